@@ -1,0 +1,67 @@
+import expo from 'eslint-config-expo/flat.js';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import typescript from 'typescript-eslint';
+
+const TESTS = ['**/*.test.{ts,tsx}', 'e2e/**', 'mobile/test/**'];
+
+const restrictImports = (...patterns) => ({ 'no-restricted-imports': ['error', { patterns }] });
+const workspace = (name) => ({
+  regex: `^@movematch/${name}|^(\\.\\./)+${name}/`,
+  message: 'The app and the server share code only through @movematch/domain.',
+});
+const featureInsides = (regex) => ({ regex, message: 'Import a feature through its index, not its files.' });
+
+export default defineConfig(
+  globalIgnores(['**/dist/', '**/.expo/', 'data/', 'demo-data/', 'mobile/{android,ios}/', '**/test-results/']),
+  {
+    files: ['mobile/**'],
+    extends: [expo],
+    settings: { 'import/resolver': { typescript: { project: 'mobile' } } },
+    // TypeScript already checks these, far faster.
+    rules: {
+      'import/namespace': 'off',
+      'import/named': 'off',
+      'import/default': 'off',
+      'import/export': 'off',
+      'import/no-unresolved': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+    },
+  },
+  {
+    extends: [typescript.configs.strict],
+    rules: {
+      eqeqeq: ['error', 'smart'],
+      'no-control-regex': 'error',
+      'max-lines': ['error', { max: 300, skipBlankLines: true, skipComments: true }],
+      '@typescript-eslint/no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],
+    },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: TESTS,
+    rules: {
+      '@typescript-eslint/consistent-type-imports': 'error',
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+    },
+  },
+  {
+    files: ['domain/src/**'],
+    ignores: TESTS,
+    rules: restrictImports(workspace('server'), workspace('mobile'), {
+      regex: '^node:',
+      message: 'The domain does no I/O.',
+    }),
+  },
+  { files: ['server/**'], rules: restrictImports(workspace('mobile'), featureInsides('/features/[^/]+/(?!tables$)')) },
+  {
+    files: ['server/src/features/**'],
+    rules: restrictImports(workspace('mobile'), featureInsides('^\\.\\./(?!\\.\\.)[^/]+/(?!tables$)')),
+  },
+  {
+    files: ['mobile/{app,src}/**'],
+    rules: restrictImports(workspace('server'), featureInsides('^@/features/[^/]+/')),
+  },
+  { files: TESTS, rules: { 'max-lines': 'off', '@typescript-eslint/no-non-null-assertion': 'off' } },
+  { files: ['mobile/*.js', 'mobile/test/**'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
+);
