@@ -1,0 +1,1 @@
+export const moderationErrors = {} as const;

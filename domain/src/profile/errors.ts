@@ -1,0 +1,1 @@
+export const profileErrors = {} as const;

@@ -1,0 +1,1 @@
+export const teamErrors = {} as const;

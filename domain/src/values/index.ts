@@ -1,0 +1,5 @@
+export * from './dates';
+export * from './money';
+export * from './numbers';
+export * from './states';
+export * from './text';
