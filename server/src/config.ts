@@ -1,0 +1,44 @@
+import { join, resolve } from 'node:path';
+import { fieldErrors, wholeNumber } from '@movematch/domain';
+import { z } from 'zod';
+import { OperatorError } from './errors';
+
+const POSITIVE = 'Use a number above 0.';
+
+const settingsSchema = z.object({
+  PORT: wholeNumber(0, 65_535).default(3000),
+  HOST: z.string().default('127.0.0.1'),
+  DATA_DIR: z.string().default('data'),
+  DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: 'Use postgres://user:password@host/database.' }).optional(),
+  SECRET_KEY: z
+    .string()
+    .regex(/^[0-9a-f]{64}$/i, 'Use 64 hex digits, such as the output of "openssl rand -hex 32".')
+    .optional(),
+  SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'Use smtp://host:port or smtps://user:password@host.' }).optional(),
+  MAIL_FROM: z.string().optional(),
+  SUPPORT_CONTACT: z.string().optional(),
+  RATE_LIMIT_SCALE: z.coerce.number(POSITIVE).positive(POSITIVE).default(1),
+  TRUST_PROXY: z.string().optional(),
+  CORS_ORIGINS: z.string().optional(),
+  MEDIA_DIR: z.string().optional(),
+  S3_URL: z
+    .url({ protocol: /^https?$/, error: 'Use https://ACCESS_KEY:SECRET@host/bucket.', abort: true })
+    .refine((url) => /^https?:\/\/[^:/]+:[^@]+@[^/]+\/[^/]+$/.test(url), 'Use https://ACCESS_KEY:SECRET@host/bucket.')
+    .optional(),
+  S3_REGION: z.string().default('us-east-1'),
+  LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info'], 'Use silent, error, warn or info.').default('info'),
+});
+
+export type Config = z.output<typeof settingsSchema> & { MEDIA_DIR: string };
+
+/** The only place that reads the environment. A blank setting counts as unset. */
+export function readConfig(env: Record<string, string | undefined> = process.env): Config {
+  const given = Object.entries(env).map(([name, value]) => [name, value?.trim() || undefined]);
+  const parsed = settingsSchema.safeParse(Object.fromEntries(given));
+  if (!parsed.success) {
+    const causes = Object.entries(fieldErrors(parsed.error));
+    throw new OperatorError(causes.map(([name, cause]) => `The setting ${name} is not valid. ${cause}`).join('\n'));
+  }
+  const DATA_DIR = resolve(parsed.data.DATA_DIR);
+  return { ...parsed.data, DATA_DIR, MEDIA_DIR: resolve(parsed.data.MEDIA_DIR ?? join(DATA_DIR, 'media')) };
+}

@@ -1,0 +1,8 @@
+import { timestamp, uuid } from 'drizzle-orm/pg-core';
+
+/* eslint-disable @typescript-eslint/explicit-function-return-type -- Drizzle's builder types cannot be named. */
+
+export const id = () => uuid().primaryKey().defaultRandom();
+
+/** Milliseconds, like a JavaScript `Date`, so that a value read back compares equal in a cursor. */
+export const instant = () => timestamp({ withTimezone: true, precision: 3 });

@@ -1,0 +1,24 @@
+import { sql } from 'drizzle-orm';
+import { readMigrationFiles } from 'drizzle-orm/migrator';
+import { OperatorError } from '../errors';
+import { MIGRATIONS_DIR } from '../paths';
+import { queryRows, type Database } from './database';
+
+/** The newest migration that this release knows, by the time it was written. */
+export function knownFormat(): number {
+  return Math.max(...readMigrationFiles({ migrationsFolder: MIGRATIONS_DIR }).map((file) => file.folderMillis));
+}
+
+export async function migrateDatabase(database: Database): Promise<void> {
+  await database.exclusively('migrations', async () => {
+    // Applies nothing to a database that is ahead of this release.
+    await database.applyMigrations(MIGRATIONS_DIR);
+    const [applied] = await queryRows<{ newest: string }>(
+      database.db,
+      sql`select max(created_at)::text as newest from drizzle.__drizzle_migrations`,
+    );
+    if (Number(applied?.newest) > knownFormat()) {
+      throw new OperatorError('This database was written by a newer release. Upgrade the program to open it.');
+    }
+  });
+}

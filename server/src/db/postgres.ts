@@ -1,0 +1,74 @@
+import { drizzle } from 'drizzle-orm/node-postgres';
+import { migrate } from 'drizzle-orm/node-postgres/migrator';
+import pg from 'pg';
+import { OperatorError } from '../errors';
+import type { Logger } from '../log';
+import { DRIZZLE_OPTIONS, failureCode, type Database, type Listener } from './database';
+
+const POOL_SIZE = 20;
+const CONNECT_TIMEOUT_MS = 10_000;
+const RELISTEN_DELAY_MS = 250;
+
+export async function openPostgres(connectionString: string, log: Logger): Promise<Database> {
+  const connection = { connectionString, keepAlive: true, connectionTimeoutMillis: CONNECT_TIMEOUT_MS };
+  const pool = new pg.Pool({ ...connection, max: POOL_SIZE });
+  // Without listeners, a connection that PostgreSQL drops would crash the process.
+  const noteLoss = (err: Error): void => log.warn({ err }, 'database connection lost');
+  pool.on('error', () => {}).on('connect', (client) => client.on('error', noteLoss));
+
+  await pool.query('select 1').catch(async (error: Error) => {
+    await pool.end();
+    throw new OperatorError(`Cannot use the database in DATABASE_URL: ${error.message || failureCode(error)}`);
+  });
+
+  const db = drizzle(pool, DRIZZLE_OPTIONS);
+  const listening = new Set<pg.Client>();
+  let isClosed = false;
+
+  async function connectAlone(): Promise<pg.Client> {
+    const client = new pg.Client(connection).on('error', noteLoss);
+    await client.connect();
+    return client;
+  }
+
+  async function listen(channel: string, listener: Listener): Promise<void> {
+    const client = await connectAlone();
+    client.on('notification', ({ payload = '' }) => listener.onPayload(payload));
+    await client.query(`listen ${pg.escapeIdentifier(channel)}`);
+    if (isClosed) return client.end();
+    listening.add(client);
+    client.once('end', () => {
+      listening.delete(client);
+      listenAgain(channel, listener);
+    });
+  }
+
+  function listenAgain(channel: string, listener: Listener): void {
+    if (isClosed) return;
+    const retry = (): void => listenAgain(channel, listener);
+    setTimeout(() => listen(channel, listener).then(() => isClosed || listener.onGap(), retry), RELISTEN_DELAY_MS);
+  }
+
+  return {
+    kind: 'postgres',
+    db,
+    run: async <Row>(name: string, text: string, values: unknown[]) =>
+      (await pool.query({ name, text, values })).rows as Row[],
+    async exclusively(name, task) {
+      // The lock ends with this connection, even if the server is killed.
+      const client = await connectAlone();
+      try {
+        await client.query('select pg_advisory_lock(hashtext($1))', [name]);
+        return await task();
+      } finally {
+        await client.end();
+      }
+    },
+    listen,
+    applyMigrations: (migrationsFolder) => migrate(db, { migrationsFolder }),
+    async close() {
+      isClosed = true;
+      await Promise.all([pool.end(), ...[...listening].map((client) => client.end())]);
+    },
+  };
+}

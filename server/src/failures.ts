@@ -1,0 +1,16 @@
+import type { ErrorBody } from '@movematch/domain';
+import { failureCode } from './db/database';
+import { Refusal } from './errors';
+import type { Logger } from './log';
+
+// SQLSTATE classes 08 and 57P are lost connections and shutdowns; E... codes come from sockets and the photo store.
+const OUTAGE = /^(08|57P|53|E[A-Z]+$|E_CANNOT_)/;
+
+/** What to tell the client about a failure. Anything but a refusal is logged and kept vague. */
+export function describeFailure(error: unknown, log: Pick<Logger, 'error'>): ErrorBody {
+  if (error instanceof Refusal) return error.body;
+  log.error({ err: error }, 'request failed');
+  return OUTAGE.test(failureCode(error) ?? '')
+    ? { code: 'unavailable', message: 'The service is unavailable just now. Please try again shortly.' }
+    : { code: 'server_error', message: 'Something went wrong on our side. Please try again.' };
+}

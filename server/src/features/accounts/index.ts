@@ -1,0 +1,28 @@
+import type { Feature } from '../../feature';
+import { dropLapsedLimits } from '../../security/limits';
+import { endpoints } from './routes';
+import { dropExpiredCredentials } from './sessions';
+
+export {
+  authenticate,
+  lockMembers,
+  requireAccess,
+  transactAs,
+  type Caller,
+  type Member,
+  type MemberWork,
+} from './caller';
+export { hashPassword } from './hashing';
+export { sendNotice } from './notices';
+export { issueResetCode } from './passwords';
+export { endSessions, startSession } from './sessions';
+export { createAccount, createAdmin } from './signIn';
+export { readUser } from './user';
+
+export const accountsFeature: Feature = {
+  endpoints,
+  jobs: [
+    { name: 'expired-credentials', schedule: '17 * * * *', run: dropExpiredCredentials },
+    { name: 'lapsed-limits', schedule: '18 * * * *', run: dropLapsedLimits },
+  ],
+};

@@ -1,0 +1,4 @@
+import type { Feature } from '../../feature';
+
+export const auditFeature: Feature = { endpoints: [] };
+export { recordStaffAction } from './service';

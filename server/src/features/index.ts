@@ -1,0 +1,24 @@
+import type { Feature } from '../feature';
+import { accountsFeature } from './accounts';
+import { auditFeature } from './audit';
+import { chatFeature } from './chat';
+import { matchingFeature } from './matching';
+import { moderationFeature } from './moderation';
+import { offersFeature } from './offers';
+import { privacyFeature } from './privacy';
+import { profileFeature } from './profile';
+import { teamFeature } from './team';
+import { verificationFeature } from './verification';
+
+export const FEATURES: Feature[] = [
+  accountsFeature,
+  profileFeature,
+  verificationFeature,
+  matchingFeature,
+  chatFeature,
+  offersFeature,
+  teamFeature,
+  moderationFeature,
+  privacyFeature,
+  auditFeature,
+];

@@ -1,0 +1,94 @@
+import { randomUUID } from 'node:crypto';
+import cors from '@fastify/cors';
+import helmet from '@fastify/helmet';
+import multipart from '@fastify/multipart';
+import rateLimit from '@fastify/rate-limit';
+import swagger from '@fastify/swagger';
+import { API_PREFIX, APP_NAME } from '@movematch/domain';
+import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import { jsonSchemaTransform } from 'fastify-type-provider-zod';
+import type { z } from 'zod';
+import type { AppContext } from '../context';
+import { scaled, tooMany } from '../security/limits';
+import type { Endpoint } from './endpoint';
+import { MAX_JSON_KILOBYTES, replyWithError } from './errorReplies';
+import { serveEndpoint } from './router';
+import { serveWebApp } from './webApp';
+
+const REQUESTS_PER_MINUTE = 1200;
+const SLOWEST_UPLOAD_MS = 120_000;
+
+export async function buildApp(ctx: AppContext, endpoints: Endpoint[]): Promise<FastifyInstance> {
+  const app = Fastify({
+    loggerInstance: ctx.log as FastifyBaseLogger,
+    logController: new LogController({ disableRequestLogging: true }),
+    genReqId: () => randomUUID(),
+    bodyLimit: MAX_JSON_KILOBYTES * 1024,
+    requestTimeout: SLOWEST_UPLOAD_MS,
+    trustProxy: ctx.config.TRUST_PROXY ?? false,
+    frameworkErrors: replyWithError,
+  });
+  app.decorateRequest('caller', null);
+  app.setErrorHandler(replyWithError);
+  // Parsing drops every field that the contract does not name, so a private column cannot leak by accident.
+  app.setSerializerCompiler<z.ZodType>(
+    ({ schema }) =>
+      (data) =>
+        JSON.stringify(schema.parse(data)),
+  );
+  acceptEmptyJson(app);
+  logRequests(app);
+
+  await app.register(helmet, {
+    contentSecurityPolicy: {
+      // Picked photos are blobs until they upload. The operator's proxy, not the page, insists on TLS.
+      directives: {
+        imgSrc: ["'self'", 'data:', 'blob:'],
+        connectSrc: ["'self'", 'data:', 'blob:'],
+        upgradeInsecureRequests: null,
+      },
+    },
+  });
+  await app.register(cors, {
+    origin: ctx.config.CORS_ORIGINS?.split(/\s*,\s*/) ?? false,
+    methods: 'GET,POST,PUT,DELETE',
+  });
+  await app.register(multipart);
+  await app.register(rateLimit, {
+    hook: 'preParsing',
+    max: scaled(ctx.config, REQUESTS_PER_MINUTE),
+    timeWindow: 60_000,
+    keyGenerator: (request) => request.caller?.id ?? request.ip,
+    errorResponseBuilder: (_request, { ttl }) => tooMany('requests', ttl),
+  });
+  await app.register(swagger, {
+    openapi: {
+      openapi: '3.1.0',
+      info: { title: `${APP_NAME} API`, version: '1' },
+      components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
+    },
+    transform: jsonSchemaTransform,
+  });
+
+  for (const endpoint of endpoints) serveEndpoint(app, ctx, endpoint);
+  app.get(`${API_PREFIX}/openapi.json`, { schema: { hide: true } }, () => app.swagger());
+  await serveWebApp(app);
+  return app;
+}
+
+/** Many clients label a POST as JSON even when it has no body. */
+function acceptEmptyJson(app: FastifyInstance): void {
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser('application/json', { parseAs: 'string' }, (request, text: string, done) =>
+    text === '' ? done(null, undefined) : parseJson(request, text, done),
+  );
+}
+
+/** Logs the route's pattern, never the address itself, which can hold a search or a signature. */
+function logRequests(app: FastifyInstance): void {
+  app.addHook('onRequest', async (request, reply) => void reply.header('x-request-id', request.id));
+  app.addHook('onResponse', async (request, reply) => {
+    const route = `${request.method} ${request.routeOptions.url ?? 'unrouted'}`;
+    request.log.info({ route, status: reply.statusCode, ms: Math.round(reply.elapsedTime) }, 'request');
+  });
+}

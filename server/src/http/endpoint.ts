@@ -1,0 +1,26 @@
+import type { FileField, ParsedInput, Route, RouteOutput } from '@movematch/domain';
+import type { FastifyReply } from 'fastify';
+import type { AppContext } from '../context';
+import type { Caller } from '../features/accounts';
+
+export type HandlerInput<R extends Route> = ParsedInput<R> & {
+  ctx: AppContext;
+  caller: R['access'] extends 'public' ? null : Caller;
+  files: Record<FileField<R>, Buffer>;
+  ip: string;
+  /** For headers only. Responses are `no-store` unless a handler says otherwise. */
+  reply: FastifyReply;
+};
+
+export interface Endpoint {
+  route: Route;
+  handler: (input: never) => unknown;
+}
+
+/** Pairs a route from the shared contract with its handler. Access and input are checked before it runs. */
+export function handle<R extends Route>(
+  route: R,
+  handler: (input: HandlerInput<R>) => Promise<RouteOutput<R>> | RouteOutput<R>,
+): Endpoint {
+  return { route, handler };
+}

@@ -1,0 +1,63 @@
+import { API_PREFIX, errorBodySchema, type Route } from '@movematch/domain';
+import type { FastifyInstance, FastifySchema } from 'fastify';
+import { z } from 'zod';
+import type { AppContext } from '../context';
+import { parseOrRefuse } from '../errors';
+import { authenticate, requireAccess, type Caller } from '../features/accounts';
+import type { Endpoint } from './endpoint';
+import { readUpload } from './uploads';
+
+declare module 'fastify' {
+  interface FastifyRequest {
+    caller: Caller | null;
+  }
+}
+
+function schemaOf(route: Route): FastifySchema {
+  return {
+    summary: route.summary,
+    description: `Access: ${route.access}.`,
+    operationId: `${route.topic}.${route.name}`,
+    tags: [route.topic],
+    security: route.access === 'public' ? [] : [{ bearer: [] }],
+    ...(route.params && { params: route.params }),
+    ...(route.query && { querystring: route.query }),
+    ...(route.body && { body: route.body }),
+    ...(route.files && { consumes: ['multipart/form-data'], body: multipartSchema(route, route.files) }),
+    response: { ...(route.response !== 'image' && { 200: route.response }), default: errorBodySchema },
+  };
+}
+
+function multipartSchema(route: Route, files: readonly string[]): z.ZodType {
+  const fields = route.body instanceof z.ZodObject ? route.body.shape : {};
+  return z.object({ ...fields, ...Object.fromEntries(files.map((name) => [name, z.file()])) });
+}
+
+/** Serves one endpoint: access first, so that a stranger's upload is never read, then input, then the handler. */
+export function serveEndpoint(app: FastifyInstance, ctx: AppContext, { route, handler }: Endpoint): void {
+  const parse = (schema: z.ZodType | undefined, value: unknown): unknown =>
+    schema && parseOrRefuse(schema, value ?? {});
+
+  app.route({
+    method: route.method,
+    url: API_PREFIX + route.path,
+    schema: schemaOf(route),
+    // Input is parsed in the handler below, where multipart fields are known too.
+    validatorCompiler: () => () => true,
+    async onRequest(request, reply) {
+      reply.header('cache-control', 'no-store');
+      if (route.access === 'public') return;
+      request.caller = await authenticate(ctx, request.headers.authorization?.replace(/^Bearer +/i, '') ?? '');
+      requireAccess(request.caller, route.access);
+    },
+    async handler(request, reply) {
+      const params = parse(route.params, request.params);
+      const query = parse(route.query, request.query);
+      const upload = route.files && (await readUpload(request, route.files));
+      const body = parse(route.body, upload ? upload.fields : request.body);
+      const input = { ctx, caller: request.caller, params, query, body, files: upload?.files, ip: request.ip, reply };
+      const result = await handler(input as never);
+      return route.response === 'image' ? reply.type('image/jpeg').send(result) : result;
+    },
+  });
+}

@@ -1,0 +1,28 @@
+import { existsSync } from 'node:fs';
+import { join } from 'node:path';
+import serveStatic from '@fastify/static';
+import { API_PREFIX } from '@movematch/domain';
+import type { FastifyInstance } from 'fastify';
+import { notFound } from '../errors';
+import { WEB_BUILD_DIR } from '../paths';
+
+const HASHED_FILE = /^\/(_expo|assets)\//;
+
+/** Serves the app's web build. Any address that is not a file or the API opens the app, which routes it. */
+export async function serveWebApp(app: FastifyInstance): Promise<void> {
+  const isBuilt = existsSync(join(WEB_BUILD_DIR, 'index.html'));
+  if (isBuilt) {
+    await app.register(serveStatic, { root: WEB_BUILD_DIR, preCompressed: true, wildcard: false, cacheControl: false });
+    app.addHook('onSend', async (request, reply) => {
+      const isImmutable = reply.statusCode === 200 && HASHED_FILE.test(request.url);
+      if (!reply.hasHeader('cache-control'))
+        reply.header('cache-control', isImmutable ? 'max-age=31536000, immutable' : 'no-cache');
+    });
+  }
+  app.setNotFoundHandler((request, reply) => {
+    const isPage =
+      request.method === 'GET' && !request.url.startsWith(`${API_PREFIX}/`) && !HASHED_FILE.test(request.url);
+    if (!isBuilt || !isPage) throw notFound('address');
+    return reply.sendFile('index.html');
+  });
+}

@@ -1,0 +1,46 @@
+import { open } from 'node:fs/promises';
+import { dirname, join } from 'node:path';
+import { Disk } from 'flydrive';
+import { FSDriver } from 'flydrive/drivers/fs';
+import type { Config } from '../config';
+
+/** Every file of a member's lives under `<area>/<member id>/`, so that deletion can find it without the database. */
+export const MEDIA_AREAS = ['photos', 'identity'] as const;
+export type MediaArea = (typeof MEDIA_AREAS)[number];
+
+export function mediaKey(area: MediaArea, memberId: string, name = ''): string {
+  return `${area}/${memberId}/${name}`;
+}
+
+export type MediaStore = Pick<Disk, 'put' | 'getBytes' | 'exists' | 'delete' | 'deleteAll' | 'listAll'>;
+
+/** An acknowledged upload must survive a power cut, like the row that points to it. */
+class FlushingFolder extends FSDriver {
+  override async put(key: string, contents: string | Uint8Array): Promise<void> {
+    await super.put(key, contents);
+    const file = join(String(this.options.location), key);
+    for (const path of [file, dirname(file)]) {
+      const handle = await open(path);
+      await handle.sync().finally(() => handle.close());
+    }
+  }
+}
+
+export async function openMediaStore(config: Config): Promise<MediaStore> {
+  if (!config.S3_URL) return new Disk(new FlushingFolder({ location: config.MEDIA_DIR, visibility: 'private' }));
+
+  const { S3Driver } = await import('flydrive/drivers/s3');
+  const url = new URL(config.S3_URL);
+  return new Disk(
+    new S3Driver({
+      endpoint: url.origin,
+      bucket: url.pathname.slice(1),
+      region: config.S3_REGION,
+      credentials: { accessKeyId: decodeURIComponent(url.username), secretAccessKey: decodeURIComponent(url.password) },
+      forcePathStyle: true,
+      supportsACL: false,
+      visibility: 'private',
+      requestHandler: { connectionTimeout: 2000, requestTimeout: 4000, throwOnRequestTimeout: true },
+    }),
+  );
+}

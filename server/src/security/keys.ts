@@ -1,0 +1,41 @@
+import { createHmac, hkdfSync, randomBytes, timingSafeEqual } from 'node:crypto';
+import { existsSync, readFileSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import type { Config } from '../config';
+
+export const SECRET_KEY_FILE = 'secret.key';
+
+export type KeyPurpose = 'access' | 'refresh' | 'reset-code' | 'limits' | 'photo-url' | 'identity' | 'key-check';
+
+/** Each purpose has its own key, derived from the one secret, so no signature is valid for another use. */
+export class Keys {
+  readonly #secret: Buffer;
+  readonly #derived = new Map<KeyPurpose, Buffer>();
+
+  constructor(secretHex: string) {
+    this.#secret = Buffer.from(secretHex, 'hex');
+  }
+
+  for(purpose: KeyPurpose): Buffer {
+    const key = this.#derived.get(purpose) ?? Buffer.from(hkdfSync('sha256', this.#secret, '', purpose, 32));
+    this.#derived.set(purpose, key);
+    return key;
+  }
+
+  sign(purpose: KeyPurpose, text: string): string {
+    return createHmac('sha256', this.for(purpose)).update(text).digest('base64url');
+  }
+
+  isSigned(purpose: KeyPurpose, text: string, signature: string): boolean {
+    const expected = Buffer.from(this.sign(purpose, text));
+    const given = Buffer.from(signature);
+    return given.length === expected.length && timingSafeEqual(given, expected);
+  }
+}
+
+export function loadKeys(config: Config): Keys {
+  if (config.SECRET_KEY) return new Keys(config.SECRET_KEY);
+  const file = join(config.DATA_DIR, SECRET_KEY_FILE);
+  if (!existsSync(file)) writeFileSync(file, randomBytes(32).toString('hex'), { mode: 0o600, flag: 'wx', flush: true });
+  return new Keys(readFileSync(file, 'utf8').trim());
+}

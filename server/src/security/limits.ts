@@ -1,0 +1,53 @@
+import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
+import { eq, lte, sql } from 'drizzle-orm';
+import type { Config } from '../config';
+import type { AppContext } from '../context';
+import { Refusal, theRow } from '../errors';
+import { rateLimits } from './tables';
+
+export interface Limit {
+  /** Completes "Too many ...". */
+  what: string;
+  max: number;
+  minutes: number;
+}
+
+export function scaled(config: Config, max: number): number {
+  return Math.ceil(max * config.RATE_LIMIT_SCALE);
+}
+
+export function tooMany(what: string, waitMs: number): Refusal {
+  const retryAfterSeconds = Math.max(1, Math.ceil(waitMs / 1000));
+  const wait = formatDistanceStrict(retryAfterSeconds * 1000, 0, { roundingMethod: 'ceil' });
+  return new Refusal('rate_limited', `Too many ${what}. Try again in ${wait}.`, { details: { retryAfterSeconds } });
+}
+
+const keyOf = (ctx: AppContext, limit: Limit, subject: string): string =>
+  ctx.keys.sign('limits', `${limit.what}:${subject}`);
+
+/** Counts one use, in the database so that the limit holds across servers, and refuses past it. */
+export async function spend(ctx: AppContext, limit: Limit, subject: string): Promise<void> {
+  const now = ctx.clock.now();
+  const lapsed = lte(rateLimits.resetsAt, now);
+  const used = await ctx.db
+    .insert(rateLimits)
+    .values({ key: keyOf(ctx, limit, subject), count: 1, resetsAt: new Date(now.getTime() + limit.minutes * 60_000) })
+    .onConflictDoUpdate({
+      target: rateLimits.key,
+      set: {
+        count: sql`case when ${lapsed} then 1 else ${rateLimits.count} + 1 end`,
+        resetsAt: sql`case when ${lapsed} then excluded.resets_at else ${rateLimits.resetsAt} end`,
+      },
+    })
+    .returning()
+    .then(theRow);
+  if (used.count > scaled(ctx.config, limit.max)) throw tooMany(limit.what, used.resetsAt.getTime() - now.getTime());
+}
+
+export async function forgive(ctx: AppContext, limit: Limit, subject: string): Promise<void> {
+  await ctx.db.delete(rateLimits).where(eq(rateLimits.key, keyOf(ctx, limit, subject)));
+}
+
+export async function dropLapsedLimits(ctx: AppContext): Promise<void> {
+  await ctx.db.delete(rateLimits).where(lte(rateLimits.resetsAt, ctx.clock.now()));
+}

@@ -1,0 +1,61 @@
+import type { Config } from './config';
+import { closeContext, openContext, type AppContext, type ContextParts } from './context';
+import { failureCode } from './db/database';
+import { OperatorError } from './errors';
+import { FEATURES } from './features';
+import { buildApp } from './http/app';
+import { startScheduler } from './jobs/scheduler';
+import { serveSockets } from './realtime/socketServer';
+
+export interface RunningServer {
+  url: string;
+  ctx: AppContext;
+  runJobs(): Promise<void>;
+  /** Stops taking work, finishes what is under way and closes the database. */
+  close(): Promise<void>;
+}
+
+export async function startServer(config: Config, parts: ContextParts = {}): Promise<RunningServer> {
+  const ctx = await openContext(config, parts);
+  const undo: (() => unknown)[] = [() => closeContext(ctx)];
+  const close = async (): Promise<void> => {
+    for (const step of undo.splice(0).reverse()) await step();
+  };
+
+  try {
+    await ctx.bus.start();
+    for (const feature of FEATURES) {
+      const stop = await feature.start?.(ctx);
+      if (stop) undo.push(stop);
+    }
+    const scheduler = startScheduler(
+      ctx,
+      FEATURES.flatMap((feature) => feature.jobs ?? []),
+    );
+    undo.push(scheduler.stop);
+    await scheduler.runAll();
+
+    const app = await buildApp(
+      ctx,
+      FEATURES.flatMap((feature) => feature.endpoints),
+    );
+    const io = serveSockets(ctx, app.server, FEATURES);
+    app.addHook('preClose', async () => void io.engine.close());
+    undo.push(() => app.close());
+    const url = await app.listen({ host: config.HOST, port: config.PORT }).catch(explainListenFailure(config));
+    return { url, ctx, runJobs: scheduler.runAll, close };
+  } catch (error) {
+    await close();
+    throw error;
+  }
+}
+
+function explainListenFailure({ HOST, PORT }: Config): (error: Error) => never {
+  return (error) => {
+    throw new OperatorError(
+      failureCode(error) === 'EADDRINUSE'
+        ? `Port ${PORT} is already in use. Stop whatever is using it, or set PORT to another.`
+        : `Cannot listen on HOST ${HOST} and PORT ${PORT}: ${error.message}`,
+    );
+  };
+}

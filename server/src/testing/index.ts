@@ -1,0 +1,14 @@
+export * from './client';
+export * from './clock';
+export * from './databases';
+export * from './fixedTokens';
+export * from './images';
+export * from './market';
+export * from './members';
+export * from './pairs';
+export * from './postgres';
+export * from './process';
+export * from './profiles';
+export * from './server';
+export * from './socket';
+export * as tables from '../db/schema';

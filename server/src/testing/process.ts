@@ -1,0 +1,51 @@
+import { spawn, type ChildProcessWithoutNullStreams } from 'node:child_process';
+import { once } from 'node:events';
+import { fileURLToPath } from 'node:url';
+
+const PROGRAM = ['--import', import.meta.resolve('tsx'), fileURLToPath(new URL('../cli/main.ts', import.meta.url))];
+
+type Env = Record<string, string | undefined>;
+
+function launch(args: string[], env: Env): { child: ChildProcessWithoutNullStreams; output: () => string } {
+  const settings = { PATH: process.env.PATH, PORT: '0', RATE_LIMIT_SCALE: '1000', ...env };
+  const child = spawn(process.execPath, [...PROGRAM, ...args], { env: settings });
+  let output = '';
+  for (const stream of [child.stdout, child.stderr]) stream.on('data', (chunk: Buffer) => (output += String(chunk)));
+  const kill = (): boolean => child.kill('SIGKILL');
+  process.once('exit', kill);
+  child.once('exit', () => process.off('exit', kill));
+  return { child, output: () => output };
+}
+
+/** Runs a command of the real program to its end. */
+export async function runCommand(args: string[], env: Env): Promise<{ exitCode: number; output: string }> {
+  const { child, output } = launch(args, env);
+  const [exitCode] = (await once(child, 'close')) as [number];
+  return { exitCode, output: output() };
+}
+
+export interface ServerProcess {
+  url: string;
+  pid: number;
+  output(): string;
+  /** Resolves with the exit code, which is null after SIGKILL. */
+  stop(signal?: NodeJS.Signals): Promise<number | null>;
+}
+
+/** The real program in its own process, for tests that kill or restart it and for benchmarks. */
+export async function startServerProcess(env: Env, args = ['serve']): Promise<ServerProcess> {
+  const { child, output } = launch(args, env);
+  const exited = once(child, 'close') as Promise<[number | null]>;
+  const url = await new Promise<string>((resolve, reject) => {
+    child.stderr.on('data', () => {
+      const ready = /is ready at (\S+)/.exec(output())?.[1];
+      if (ready) resolve(ready);
+    });
+    void exited.then(() => reject(new Error(`The server did not start:\n${output()}`)));
+  });
+  const stop = async (signal: NodeJS.Signals = 'SIGTERM'): Promise<number | null> => {
+    child.kill(signal);
+    return (await exited)[0];
+  };
+  return { url, pid: Number(child.pid), output, stop };
+}
