@@ -1,1 +1,5 @@
-export {};
+export * from './lifecycle';
+export * from './offer';
+export * from './routes';
+export * from './swap';
+export * from './terms';
