@@ -1,1 +1,10 @@
-export const teamErrors = {} as const;
+export const teamErrors = {
+  /** A different request of this kind is still open. `details.requestId` names it. */
+  request_already_open: 409,
+  /** Someone else changed the request after the caller read it. */
+  request_changed: 409,
+  request_closed: 409,
+  /** The call would replace an agent or close a search, and the member has not agreed to that. */
+  switch_unconfirmed: 409,
+  no_settlement_agent: 409,
+} as const;

@@ -1,3 +1,5 @@
 import type { Feature } from '../../feature';
 
+export { closeOpenRequests, syncBrokerRequest } from './followMember';
+
 export const teamFeature: Feature = { endpoints: [] };

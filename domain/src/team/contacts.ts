@@ -1,0 +1,63 @@
+import { z } from 'zod';
+import { emailSchema, line } from '../values/text';
+
+/** A field that may be left out, null or blank. All three are stored as null. */
+export function blankable<Output>(schema: z.ZodType<Output>): z.ZodType<Output | null, string | null | undefined> {
+  const blankToNull = (value: unknown): unknown => (typeof value === 'string' && !value.trim() ? null : value);
+  return z.preprocess(blankToNull, schema.nullable()).default(null) as z.ZodType<Output | null, string | null>;
+}
+
+/** The number as a dialler wants it. The "(0)" in "+61 (0)8 ..." is written but never dialled. */
+export function dialNumber(phone: string): string {
+  return phone.replace(/(\d)\s*\(0\)/, '$1').replace(/[^\d+]/g, '');
+}
+
+const NOT_A_PHONE = 'Enter a phone number like 0412 345 678 or (08) 9123 4567.';
+// Invisible direction marks come along when a number is copied from a phone's contacts.
+const DIRECTION_MARKS = /[\u200e\u200f\u202a-\u202e]/g;
+const PHONE_CHARACTERS = /^[\d ()+.\u2010-\u2015-]+$/;
+const DIALLABLE = /^(13\d{4}|\+?\d{8,15})$/;
+
+/** Kept as typed, because people recognise a number by its spacing. */
+export const phoneSchema = line(30, NOT_A_PHONE)
+  .overwrite((text) => text.replace(DIRECTION_MARKS, '').trim())
+  .refine((text) => PHONE_CHARACTERS.test(text) && DIALLABLE.test(dialNumber(text)), NOT_A_PHONE);
+
+/** Every state has its own style of licence number, so any line of text is accepted. */
+export const contactInputSchema = z.object(
+  {
+    name: line(100, 'Enter their name.'),
+    firm: line(120, 'Enter the name of their firm.'),
+    licence: line(60, 'Enter their licence number.'),
+    phone: blankable(phoneSchema),
+    email: blankable(emailSchema),
+  },
+  'Send a name, firm and licence number.',
+);
+
+/** A contact that staff assign is a stranger to the member, so there must be a way to reach them. */
+export const assignedContactInputSchema = contactInputSchema.refine((contact) => contact.phone ?? contact.email, {
+  path: ['phone'],
+  error: 'Enter a phone number or an email address.',
+});
+
+/** A professional on a member's move team. */
+export const contactSchema = z.object({
+  name: z.string(),
+  firm: z.string(),
+  licence: z.string(),
+  phone: z.string().nullable(),
+  email: z.string().nullable(),
+});
+export type Contact = z.infer<typeof contactSchema>;
+
+/** `own` was entered by the member; `found` was assigned by staff and then chosen. */
+export const AGENT_SOURCES = ['own', 'found'] as const;
+
+export const settlementAgentSchema = contactSchema.extend({ userId: z.string(), source: z.enum(AGENT_SOURCES) });
+export type SettlementAgent = z.infer<typeof settlementAgentSchema>;
+
+/** Whether two records name one person, whatever the letter case. */
+export function contactKey(contact: Pick<Contact, 'name' | 'firm'>): string {
+  return `${contact.name}\n${contact.firm}`.toLowerCase();
+}

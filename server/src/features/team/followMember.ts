@@ -1,0 +1,17 @@
+import type { FinanceMode } from '@movematch/domain';
+import type { Work } from '../../db/transaction';
+import { refreshScreens } from '../../realtime/announce';
+import { closeRequest, insertRequest, openRequestsOf } from './requestRows';
+
+/** Call this, holding the member's lock, when their finance mode changes. Only `broker` has an open request. */
+export async function syncBrokerRequest(work: Work, memberId: string, mode: FinanceMode): Promise<void> {
+  const [open] = await openRequestsOf(work, memberId, 'broker');
+  if (mode === 'broker' && !open) await insertRequest(work, memberId, 'broker');
+  if (mode !== 'broker' && open) await closeRequest(work, open, 'financeChanged');
+  refreshScreens(work, [memberId], 'team');
+}
+
+/** Call this, holding the member's lock, when they ask to be deleted. */
+export async function closeOpenRequests(work: Work, memberId: string): Promise<void> {
+  for (const row of await openRequestsOf(work, memberId)) await closeRequest(work, row, 'accountDeleted');
+}
