@@ -157,6 +157,40 @@ CREATE TABLE "suburbs" (
 	CONSTRAINT "suburbs_name_state_postcode_unique" UNIQUE("name","state","postcode")
 );
 --> statement-breakpoint
+CREATE TABLE "settlement_agents" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"name" text NOT NULL,
+	"firm" text NOT NULL,
+	"licence" text NOT NULL,
+	"phone" text,
+	"email" text,
+	"source" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "team_contacts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"kind" text NOT NULL,
+	"key" text NOT NULL,
+	"contact" jsonb NOT NULL,
+	"last_assigned_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "team_contacts_kind_key_unique" UNIQUE("kind","key")
+);
+--> statement-breakpoint
+CREATE TABLE "team_requests" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"topics" text[] NOT NULL,
+	"note" text,
+	"phone" text,
+	"status" text NOT NULL,
+	"contact" jsonb,
+	"timeline" jsonb NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "team_requests_assigned_has_contact" CHECK (status <> 'contactAssigned' or contact is not null)
+);
+--> statement-breakpoint
 CREATE TABLE "rate_limits" (
 	"key" text PRIMARY KEY NOT NULL,
 	"count" integer NOT NULL,
@@ -191,6 +225,8 @@ ALTER TABLE "offers" ADD CONSTRAINT "offers_seller_id_users_id_fk" FOREIGN KEY (
 ALTER TABLE "photos" ADD CONSTRAINT "photos_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "profiles" ADD CONSTRAINT "profiles_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "profiles" ADD CONSTRAINT "profiles_suburb_id_suburbs_id_fk" FOREIGN KEY ("suburb_id") REFERENCES "public"."suburbs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "settlement_agents" ADD CONSTRAINT "settlement_agents_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "team_requests" ADD CONSTRAINT "team_requests_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_expires_at_index" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "audit_log_at_id_index" ON "audit_log" USING btree ("at","id");--> statement-breakpoint
@@ -209,4 +245,11 @@ CREATE INDEX "offers_from_user_id_index" ON "offers" USING btree ("from_user_id"
 CREATE INDEX "offers_to_user_id_index" ON "offers" USING btree ("to_user_id");--> statement-breakpoint
 CREATE INDEX "offers_seller_id_index" ON "offers" USING btree ("seller_id");--> statement-breakpoint
 CREATE INDEX "deletions_purge_at_id_index" ON "deletions" USING btree ("purge_at","id");--> statement-breakpoint
-CREATE INDEX "photos_user_id_position_index" ON "photos" USING btree ("user_id","position");
+CREATE INDEX "photos_user_id_position_index" ON "photos" USING btree ("user_id","position");--> statement-breakpoint
+CREATE INDEX "team_contacts_kind_last_assigned_at_index" ON "team_contacts" USING btree ("kind","last_assigned_at");--> statement-breakpoint
+CREATE UNIQUE INDEX "team_requests_one_open" ON "team_requests" USING btree ("user_id","kind") WHERE status <> 'closed';--> statement-breakpoint
+CREATE INDEX "team_requests_user_id_created_at_id_index" ON "team_requests" USING btree ("user_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "team_requests_created_at_id_index" ON "team_requests" USING btree ("created_at","id") WHERE status <> 'closed';--> statement-breakpoint
+CREATE INDEX "team_requests_kind_created_at_id_index" ON "team_requests" USING btree ("kind","created_at","id") WHERE status <> 'closed';--> statement-breakpoint
+CREATE INDEX "team_requests_status_created_at_id_index" ON "team_requests" USING btree ("status","created_at","id");--> statement-breakpoint
+CREATE INDEX "team_requests_status_kind_created_at_id_index" ON "team_requests" USING btree ("status","kind","created_at","id");
