@@ -1,7 +1,61 @@
+import { z } from 'zod';
+import type { ErrorBody, ErrorCode } from '../api/errors';
+import { idSchema } from '../api/shapes';
+import type { Offer } from '../offers';
+import { exactText } from '../values/text';
+import { messageTextSchema, seqSchema, type Message } from './message';
+
+const NEEDS_CLIENT_ID = 'Give the message a clientId.';
+const NEEDS_OBJECT = 'Send an object.';
+
+export const clientIdSchema = exactText(100, NEEDS_CLIENT_ID).min(1, NEEDS_CLIENT_ID);
+
+export const sendFrameSchema = z.object(
+  { clientId: clientIdSchema, conversationId: idSchema, text: messageTextSchema },
+  NEEDS_OBJECT,
+);
+export type SendFrame = z.output<typeof sendFrameSchema>;
+
+export const readFrameSchema = z.object({ conversationId: idSchema, upTo: seqSchema }, NEEDS_OBJECT);
+export type ReadFrame = z.output<typeof readFrameSchema>;
+
+/** The message is committed. A repeat of its `clientId` gets the same acknowledgement. */
+export interface MessageAck extends Pick<Message, 'id' | 'conversationId' | 'seq' | 'sentAt'> {
+  clientId: string;
+}
+
+/** Goes to both members when a read marker moves. */
+export interface ReadReceipt extends ReadFrame {
+  readerId: string;
+  readAt: string;
+  /** What the reader still has unread in this conversation. */
+  unreadCount: number;
+}
+
+/** The answer to a frame that was not accepted. It carries the frame's ids when they were well formed. */
+export interface FrameRefusal extends ErrorBody {
+  clientId?: string;
+  conversationId?: string;
+}
+
+const RETRYABLE: readonly ErrorCode[] = ['rate_limited', 'unavailable', 'server_error'];
+
+/** Whether to send the same frame again later. Every other refusal is final. */
+export function isRetryable(refusal: Pick<FrameRefusal, 'code'>): boolean {
+  return RETRYABLE.includes(refusal.code);
+}
+
 export interface ChatClientEvents {
-  'message.send': (frame: { clientId: string; conversationId: string; text: string }) => void;
+  'message.send': (frame: SendFrame) => void;
+  'message.read': (frame: ReadFrame) => void;
 }
 
 export interface ChatServerEvents {
-  'message.ack': (ack: { clientId: string; id: string }) => void;
+  /** Goes to every device of both members. It can repeat or overtake another, so merge by `seq`. */
+  'message.new': (message: Message) => void;
+  'message.ack': (ack: MessageAck) => void;
+  'message.read': (receipt: ReadReceipt) => void;
+  'message.error': (refusal: FrameRefusal) => void;
+  'offer.updated': (offer: Offer) => void;
+  'conversation.blocked': (block: { conversationId: string }) => void;
 }

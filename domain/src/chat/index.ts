@@ -1,1 +1,4 @@
+export * from './conversation';
 export * from './events';
+export * from './message';
+export * from './routes';

@@ -1,0 +1,35 @@
+import { z } from 'zod';
+import { instantSchema } from '../api/shapes';
+import { wholeNumber } from '../values/numbers';
+import { exactText } from '../values/text';
+
+export const MAX_MESSAGE_LENGTH = 2000;
+
+export const MESSAGE_KINDS = ['text', 'offer', 'system'] as const;
+export type MessageKind = (typeof MESSAGE_KINDS)[number];
+
+export const MAX_SEQ = 2 ** 31 - 1;
+export const seqSchema = wholeNumber(0, MAX_SEQ);
+
+const TYPE_A_MESSAGE = 'Type a message first.';
+
+/** Never trimmed or normalised: a message arrives exactly as it was typed. */
+export const messageTextSchema = exactText(MAX_MESSAGE_LENGTH, TYPE_A_MESSAGE).regex(/\S/, TYPE_A_MESSAGE);
+
+export const messageSchema = z.object({
+  id: z.string(),
+  conversationId: z.string(),
+  /** Its place in the conversation: from 1, with no gaps. */
+  seq: z.number(),
+  /** Null once the sender has been purged. The message is then a placeholder with no text. */
+  senderId: z.string().nullable(),
+  /** Null for messages that the server wrote. */
+  clientId: z.string().nullable(),
+  kind: z.enum(MESSAGE_KINDS),
+  text: z.string().nullable(),
+  offerId: z.string().nullable(),
+  sentAt: instantSchema,
+  /** When the recipient read it. */
+  readAt: instantSchema.nullable(),
+});
+export type Message = z.infer<typeof messageSchema>;
