@@ -1,1 +1,7 @@
-export {};
+export { SUBURB_DATA_CREDITS } from './credits';
+export { distanceKm, type Point } from './distance';
+export { findSuburb } from './find';
+export { nearestSuburbs } from './nearest';
+export { searchSuburbs } from './search';
+export type { DataCredit, Suburb } from './suburb';
+export { allSuburbs } from './table';
