@@ -1,6 +1,8 @@
+import { MESSAGE_KINDS } from '@movematch/domain';
+import { sql } from 'drizzle-orm';
 import { index, integer, pgTable, primaryKey, text, unique, uuid } from 'drizzle-orm/pg-core';
 import { id, instant } from '../../db/columns';
-import { mentions } from '../accounts/tables';
+import { mentions, ownedBy } from '../accounts/tables';
 
 /** Member A is the one with the lower id, so a pair has one conversation. */
 export const conversations = pgTable(
@@ -23,6 +25,29 @@ export const conversations = pgTable(
   ],
 );
 
+/** One member's view of a conversation, kept up to date so that lists never sort or count. A block removes both. */
+export const inboxEntries = pgTable(
+  'inbox_entries',
+  {
+    conversationId: uuid()
+      .notNull()
+      .references(() => conversations.id, { onDelete: 'cascade' }),
+    userId: ownedBy(),
+    lastMessageAt: instant().notNull(),
+    unreadCount: integer().notNull().default(0),
+    readSeq: integer().notNull().default(0),
+    /** A copy of the other member's marker, so that ticks outlive their purge. */
+    otherReadSeq: integer().notNull().default(0),
+  },
+  (table) => [
+    primaryKey({ columns: [table.conversationId, table.userId] }),
+    index().on(table.userId, table.lastMessageAt, table.conversationId),
+    index()
+      .on(table.userId)
+      .where(sql`unread_count > 0`),
+  ],
+);
+
 export const messages = pgTable(
   'messages',
   {
@@ -33,10 +58,11 @@ export const messages = pgTable(
     seq: integer().notNull(),
     senderId: mentions(),
     clientId: text(),
-    kind: text({ enum: ['text', 'offer', 'system'] }).notNull(),
+    kind: text({ enum: MESSAGE_KINDS }).notNull(),
     text: text(),
     offerId: uuid(),
     sentAt: instant().notNull(),
+    readAt: instant(),
   },
   (table) => [primaryKey({ columns: [table.conversationId, table.seq] }), unique().on(table.senderId, table.clientId)],
 );

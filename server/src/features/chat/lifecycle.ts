@@ -1,0 +1,50 @@
+import { and, eq, sql, type SQL } from 'drizzle-orm';
+import type { Work } from '../../db/transaction';
+import { theRow } from '../../errors';
+import { emitTo, refreshScreens } from '../../realtime/announce';
+import { conversations, inboxEntries } from './tables';
+
+type Pair = readonly [string, string];
+
+const inOrder = ([one, other]: Pair): Pair => (one < other ? [one, other] : [other, one]);
+
+function between(pair: Pair): SQL | undefined {
+  const [memberAId, memberBId] = inOrder(pair);
+  return and(eq(conversations.memberAId, memberAId), eq(conversations.memberBId, memberBId));
+}
+
+/** The id of the pair's conversation, which is made if they have none. */
+export async function openConversation(
+  work: Work,
+  { memberIds, pinnedOwnerId }: { memberIds: Pair; pinnedOwnerId: string },
+): Promise<string> {
+  const [memberAId, memberBId] = inOrder(memberIds);
+  const now = work.clock.now();
+  const [created] = await work.db
+    .insert(conversations)
+    .values({ memberAId, memberBId, pinnedOwnerId, lastMessageAt: now, createdAt: now })
+    .onConflictDoNothing()
+    .returning({ id: conversations.id });
+  if (!created) return theRow(await work.db.select().from(conversations).where(between(memberIds))).id;
+
+  await work.db
+    .insert(inboxEntries)
+    .values(memberIds.map((userId) => ({ conversationId: created.id, userId, lastMessageAt: now })));
+  refreshScreens(work, [...memberIds], 'conversations');
+  return created.id;
+}
+
+/** Closes the pair's conversation and hides it from both. Returns its id, or null if they never connected. */
+export async function markBlocked(work: Work, oneId: string, otherId: string): Promise<string | null> {
+  const [blocked] = await work.db
+    .update(conversations)
+    .set({ blockedAt: sql`coalesce(${conversations.blockedAt}, ${work.clock.now().toISOString()})` })
+    .where(between([oneId, otherId]))
+    .returning({ conversationId: conversations.id });
+  if (!blocked) return null;
+
+  await work.db.delete(inboxEntries).where(eq(inboxEntries.conversationId, blocked.conversationId));
+  work.afterCommit((ctx) => emitTo(ctx, [oneId, otherId], 'conversation.blocked', blocked));
+  refreshScreens(work, [oneId, otherId], 'conversations');
+  return blocked.conversationId;
+}
