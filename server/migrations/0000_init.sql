@@ -50,6 +50,16 @@ CREATE TABLE "conversations" (
 	CONSTRAINT "conversations_memberAId_memberBId_unique" UNIQUE("member_a_id","member_b_id")
 );
 --> statement-breakpoint
+CREATE TABLE "inbox_entries" (
+	"conversation_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"last_message_at" timestamp (3) with time zone NOT NULL,
+	"unread_count" integer DEFAULT 0 NOT NULL,
+	"read_seq" integer DEFAULT 0 NOT NULL,
+	"other_read_seq" integer DEFAULT 0 NOT NULL,
+	CONSTRAINT "inbox_entries_conversation_id_user_id_pk" PRIMARY KEY("conversation_id","user_id")
+);
+--> statement-breakpoint
 CREATE TABLE "messages" (
 	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
 	"conversation_id" uuid NOT NULL,
@@ -60,6 +70,7 @@ CREATE TABLE "messages" (
 	"text" text,
 	"offer_id" uuid,
 	"sent_at" timestamp (3) with time zone NOT NULL,
+	"read_at" timestamp (3) with time zone,
 	CONSTRAINT "messages_conversation_id_seq_pk" PRIMARY KEY("conversation_id","seq"),
 	CONSTRAINT "messages_senderId_clientId_unique" UNIQUE("sender_id","client_id")
 );
@@ -209,6 +220,8 @@ ALTER TABLE "audit_log" ADD CONSTRAINT "audit_log_member_id_users_id_fk" FOREIGN
 ALTER TABLE "conversations" ADD CONSTRAINT "conversations_member_a_id_users_id_fk" FOREIGN KEY ("member_a_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "conversations" ADD CONSTRAINT "conversations_member_b_id_users_id_fk" FOREIGN KEY ("member_b_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "conversations" ADD CONSTRAINT "conversations_pinned_owner_id_users_id_fk" FOREIGN KEY ("pinned_owner_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "inbox_entries" ADD CONSTRAINT "inbox_entries_conversation_id_conversations_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."conversations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "inbox_entries" ADD CONSTRAINT "inbox_entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "messages_conversation_id_conversations_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."conversations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "messages_sender_id_users_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "match_choices" ADD CONSTRAINT "match_choices_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -234,6 +247,8 @@ CREATE INDEX "audit_log_staff_id_index" ON "audit_log" USING btree ("staff_id");
 CREATE INDEX "audit_log_member_id_index" ON "audit_log" USING btree ("member_id");--> statement-breakpoint
 CREATE INDEX "conversations_member_b_id_index" ON "conversations" USING btree ("member_b_id");--> statement-breakpoint
 CREATE INDEX "conversations_pinned_owner_id_index" ON "conversations" USING btree ("pinned_owner_id");--> statement-breakpoint
+CREATE INDEX "inbox_entries_user_id_last_message_at_conversation_id_index" ON "inbox_entries" USING btree ("user_id","last_message_at","conversation_id");--> statement-breakpoint
+CREATE INDEX "inbox_entries_user_id_index" ON "inbox_entries" USING btree ("user_id") WHERE unread_count > 0;--> statement-breakpoint
 CREATE INDEX "match_choices_other_id_index" ON "match_choices" USING btree ("other_id");--> statement-breakpoint
 CREATE INDEX "blocks_blocked_id_index" ON "blocks" USING btree ("blocked_id");--> statement-breakpoint
 CREATE INDEX "reports_status_created_at_id_index" ON "reports" USING btree ("status","created_at","id");--> statement-breakpoint
