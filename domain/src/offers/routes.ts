@@ -1,13 +1,13 @@
 import { z } from 'zod';
 import { defineRoutes } from '../api/route';
 import { idParams, idSchema, pageQueryFields, pageSchema } from '../api/shapes';
-import { line } from '../values/text';
+import { clientIdSchema } from '../chat/events';
 import { offerSchema } from './offer';
 import { offerInputSchema } from './terms';
 
 const makeOfferSchema = offerInputSchema.extend({
   /** Chosen by the sender. A repeat with the same one gets the first offer back. */
-  clientId: line(100, 'Send a client id as text, or leave it out.').optional(),
+  clientId: clientIdSchema.optional(),
 });
 export type MakeOffer = z.output<typeof makeOfferSchema>;
 

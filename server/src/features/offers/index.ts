@@ -1,3 +1,10 @@
 import type { Feature } from '../../feature';
+import { announceExpiredOffers } from './closing';
 
-export const offersFeature: Feature = { endpoints: [] };
+export { eraseOffersOf, withdrawOpenOffers } from './closing';
+export { acceptedOffersOf } from './reading';
+
+export const offersFeature: Feature = {
+  endpoints: [],
+  jobs: [{ name: 'expired-offers', schedule: '* * * * *', run: announceExpiredOffers }],
+};

@@ -1,5 +1,6 @@
-import type { PublicProperty } from '@movematch/domain';
-import { date, index, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { OFFER_STATUSES, type OfferHome } from '@movematch/domain';
+import { sql } from 'drizzle-orm';
+import { date, index, integer, jsonb, pgTable, text, unique, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { id, instant } from '../../db/columns';
 import { mentions } from '../accounts/tables';
 import { conversations } from '../chat/tables';
@@ -14,22 +15,38 @@ export const offers = pgTable(
       .references(() => conversations.id, { onDelete: 'cascade' }),
     fromUserId: mentions(),
     toUserId: mentions(),
+    buyerId: mentions(),
     sellerId: mentions(),
+    clientId: text(),
     /** The home as it was when the offer was made. */
-    home: jsonb().$type<Omit<PublicProperty, 'photos' | 'description' | 'lat' | 'lng'>>(),
+    home: jsonb().$type<OfferHome>(),
     amountAud: integer(),
     settlementDate: date(),
     conditions: text(),
     swapNote: text(),
-    status: text({ enum: ['open', 'accepted', 'declined', 'countered', 'withdrawn', 'expired'] }).notNull(),
+    /** Stays `open` for a moment past `expiresAt`, so read it through `offerStatusAt`. */
+    status: text({ enum: OFFER_STATUSES }).notNull(),
     parentOfferId: uuid(),
     createdAt: instant().notNull(),
     expiresAt: instant().notNull(),
+    closedAt: instant(),
   },
   (table) => [
-    index().on(table.conversationId),
-    index().on(table.fromUserId),
+    index().on(table.conversationId, table.createdAt, table.id),
+    unique().on(table.fromUserId, table.clientId),
     index().on(table.toUserId),
+    index().on(table.buyerId),
     index().on(table.sellerId),
+    uniqueIndex('offers_one_open_per_sender')
+      .on(table.conversationId, table.fromUserId)
+      .where(sql`${table.status} = 'open'`),
+    index('offers_open_by_expiry')
+      .on(table.expiresAt)
+      .where(sql`${table.status} = 'open'`),
+    index('offers_accepted_by_home')
+      .on(table.conversationId, table.sellerId, table.createdAt)
+      .where(sql`${table.status} = 'accepted'`),
   ],
 );
+
+export type OfferRow = typeof offers.$inferSelect;
