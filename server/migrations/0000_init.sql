@@ -105,7 +105,9 @@ CREATE TABLE "offers" (
 	"conversation_id" uuid NOT NULL,
 	"from_user_id" uuid,
 	"to_user_id" uuid,
+	"buyer_id" uuid,
 	"seller_id" uuid,
+	"client_id" text,
 	"home" jsonb,
 	"amount_aud" integer,
 	"settlement_date" date,
@@ -114,7 +116,9 @@ CREATE TABLE "offers" (
 	"status" text NOT NULL,
 	"parent_offer_id" uuid,
 	"created_at" timestamp (3) with time zone NOT NULL,
-	"expires_at" timestamp (3) with time zone NOT NULL
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	"closed_at" timestamp (3) with time zone,
+	CONSTRAINT "offers_fromUserId_clientId_unique" UNIQUE("from_user_id","client_id")
 );
 --> statement-breakpoint
 CREATE TABLE "deletions" (
@@ -234,6 +238,7 @@ ALTER TABLE "reports" ADD CONSTRAINT "reports_conversation_id_conversations_id_f
 ALTER TABLE "offers" ADD CONSTRAINT "offers_conversation_id_conversations_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."conversations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "offers" ADD CONSTRAINT "offers_from_user_id_users_id_fk" FOREIGN KEY ("from_user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "offers" ADD CONSTRAINT "offers_to_user_id_users_id_fk" FOREIGN KEY ("to_user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "offers" ADD CONSTRAINT "offers_buyer_id_users_id_fk" FOREIGN KEY ("buyer_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "offers" ADD CONSTRAINT "offers_seller_id_users_id_fk" FOREIGN KEY ("seller_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "photos" ADD CONSTRAINT "photos_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "profiles" ADD CONSTRAINT "profiles_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -255,10 +260,13 @@ CREATE INDEX "reports_status_created_at_id_index" ON "reports" USING btree ("sta
 CREATE INDEX "reports_reporter_id_index" ON "reports" USING btree ("reporter_id");--> statement-breakpoint
 CREATE INDEX "reports_reported_id_index" ON "reports" USING btree ("reported_id");--> statement-breakpoint
 CREATE INDEX "reports_conversation_id_index" ON "reports" USING btree ("conversation_id");--> statement-breakpoint
-CREATE INDEX "offers_conversation_id_index" ON "offers" USING btree ("conversation_id");--> statement-breakpoint
-CREATE INDEX "offers_from_user_id_index" ON "offers" USING btree ("from_user_id");--> statement-breakpoint
+CREATE INDEX "offers_conversation_id_created_at_id_index" ON "offers" USING btree ("conversation_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "offers_to_user_id_index" ON "offers" USING btree ("to_user_id");--> statement-breakpoint
+CREATE INDEX "offers_buyer_id_index" ON "offers" USING btree ("buyer_id");--> statement-breakpoint
 CREATE INDEX "offers_seller_id_index" ON "offers" USING btree ("seller_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "offers_one_open_per_sender" ON "offers" USING btree ("conversation_id","from_user_id") WHERE "offers"."status" = 'open';--> statement-breakpoint
+CREATE INDEX "offers_open_by_expiry" ON "offers" USING btree ("expires_at") WHERE "offers"."status" = 'open';--> statement-breakpoint
+CREATE INDEX "offers_accepted_by_home" ON "offers" USING btree ("conversation_id","seller_id","created_at") WHERE "offers"."status" = 'accepted';--> statement-breakpoint
 CREATE INDEX "deletions_purge_at_id_index" ON "deletions" USING btree ("purge_at","id");--> statement-breakpoint
 CREATE INDEX "photos_user_id_position_index" ON "photos" USING btree ("user_id","position");--> statement-breakpoint
 CREATE INDEX "team_contacts_kind_last_assigned_at_index" ON "team_contacts" USING btree ("kind","last_assigned_at");--> statement-breakpoint
