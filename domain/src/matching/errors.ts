@@ -1,1 +1,4 @@
-export const matchingErrors = {} as const;
+export const matchingErrors = {
+  /** Both have tapped Connect, so there is no waiting Connect to withdraw. */
+  already_connected: 409,
+} as const;
