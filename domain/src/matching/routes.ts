@@ -31,20 +31,15 @@ const typesSchema = z
   });
 
 // Strict, because a misspelt filter would otherwise quietly return everything.
-const filterSchema = z
-  .object({
-    view: choice(MATCH_VIEWS).default('all'),
-    type: typesSchema.optional(),
-    minScore: wholeNumber(0, MAX_SCORE).default(0),
-    /** Only homes in my areas. */
-    near: queryFlag.default(false),
-    direction: choice(MOVE_DIRECTIONS).optional(),
-    sort: choice(MATCH_SORTS).default('twoWay'),
-  })
-  .catchall(z.undefined('There is no filter of this name.'));
-
-type KnownFields<Schema extends z.ZodObject> = z.ZodObject<Schema['shape']>;
-const filterQuery = filterSchema as unknown as KnownFields<typeof filterSchema>;
+const filterQuery = z.strictObject({
+  view: choice(MATCH_VIEWS).default('all'),
+  type: typesSchema.optional(),
+  minScore: wholeNumber(0, MAX_SCORE).default(0),
+  /** Only homes in my areas. */
+  near: queryFlag.default(false),
+  direction: choice(MOVE_DIRECTIONS).optional(),
+  sort: choice(MATCH_SORTS).default('twoWay'),
+});
 const listQuery = filterQuery.extend(pageQueryFields);
 
 export type MatchFilter = z.output<typeof filterQuery>;
