@@ -1,1 +1,3 @@
-export const profileErrors = {} as const;
+export const profileErrors = {
+  too_many_photos: 409,
+} as const;

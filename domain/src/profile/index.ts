@@ -1,1 +1,6 @@
+export * from './homes';
+export * from './places';
+export * from './profile';
 export * from './property';
+export * from './routes';
+export * from './timeframe';

@@ -1,0 +1,113 @@
+import { z } from 'zod';
+import { audAmount } from '../values/money';
+import { wholeNumber } from '../values/numbers';
+import { choice, exactText, paragraph } from '../values/text';
+import { onceValid } from './crossChecks';
+import { placeSchema } from './places';
+import { PROPERTY_TYPES } from './property';
+
+export const MAX_ROOMS = 20;
+export const MAX_DESCRIPTION_LENGTH = 1000;
+export const MAX_MUST_HAVES = 20;
+export const MAX_MUST_HAVE_LENGTH = 100;
+const MAX_LAND_SQM = 1_000_000_000;
+
+const typeSchema = choice(PROPERTY_TYPES, `Choose a type of home: ${PROPERTY_TYPES.join(', ')}.`);
+const roomsSchema = wholeNumber(0, MAX_ROOMS);
+
+const isLand = (type: unknown): boolean => typeSchema.safeParse(type).data === 'land';
+
+/** Someone who wants only land is not asked for bedrooms. */
+export function wantsOnlyLand(types: unknown): boolean {
+  return Array.isArray(types) && types.length > 0 && types.every(isLand);
+}
+
+/** Land has no rooms, so these counts become 0 whatever was sent, or left behind in a form's hidden fields. */
+function withoutRooms<Schema extends z.ZodType>(
+  schema: Schema,
+  applies: (home: Record<string, unknown>) => boolean,
+  counts: Partial<z.output<Schema>>,
+): z.ZodType<z.output<Schema>, z.input<Schema>> {
+  const clear = (home: unknown): unknown =>
+    home instanceof Object && applies(home as Record<string, unknown>) ? { ...home, ...counts } : home;
+  return z.preprocess(clear, schema) as unknown as z.ZodType<z.output<Schema>, z.input<Schema>>;
+}
+
+/** Blank and 0 both mean that no size was given. "650 m2" and "650sqm" are 650. */
+const landSizeSchema = z
+  .preprocess(
+    (size?: number | string | null) =>
+      typeof size === 'string' ? size.trim().replace(/(?<=[\d ])(m2|m²|sq ?m)$/i, '') || null : size,
+    wholeNumber(0, MAX_LAND_SQM).nullish(),
+  )
+  .optional()
+  .transform((size) => size || null);
+
+export const ownedPropertySchema = withoutRooms(
+  z
+    .object(
+      {
+        type: typeSchema,
+        ...placeSchema.shape,
+        beds: roomsSchema,
+        baths: roomsSchema,
+        cars: roomsSchema,
+        landSqm: landSizeSchema,
+        estValueAud: audAmount(),
+        description: paragraph(MAX_DESCRIPTION_LENGTH)
+          .nullish()
+          .transform((text) => text ?? ''),
+      },
+      'Describe the home you own.',
+    )
+    .refine((home) => home.type !== 'land' || home.landSqm !== null, {
+      path: ['landSqm'],
+      error: 'Enter the size of your land.',
+      when: onceValid('type', 'landSqm'),
+    }),
+  (home) => isLand(home.type),
+  { beds: 0, baths: 0, cars: 0 },
+);
+
+/** Drops blanks and repeats, keeping the first spelling. */
+export function tidyMustHaves(mustHaves: string[]): string[] {
+  const tidied = mustHaves.map((text) => text.replace(/\s+/g, ' ').trim());
+  const keys = tidied.map((text) => text.toLowerCase());
+  return tidied.filter((text, index) => text !== '' && keys.indexOf(text.toLowerCase()) === index);
+}
+
+const NO_TYPES = 'Choose at least one type of home.';
+
+export const wantedHomeSchema = withoutRooms(
+  z
+    .object(
+      {
+        types: z
+          .array(typeSchema, NO_TYPES)
+          .min(1, NO_TYPES)
+          .transform((types) => [...new Set(types)]),
+        bedsMin: roomsSchema,
+        bedsMax: roomsSchema,
+        priceMinAud: audAmount(0),
+        priceMaxAud: audAmount(),
+        mustHaves: z
+          .array(exactText(MAX_MUST_HAVE_LENGTH), 'Give your must-haves as a list.')
+          .max(MAX_MUST_HAVES, `List up to ${MAX_MUST_HAVES} must-haves.`)
+          .nullish()
+          .transform((mustHaves) => tidyMustHaves(mustHaves ?? [])),
+      },
+      'Describe the home you want.',
+    )
+    .refine((home) => home.bedsMin <= home.bedsMax, {
+      path: ['bedsMax'],
+      error: "The most bedrooms can't be less than the fewest.",
+      when: onceValid('bedsMin', 'bedsMax'),
+    })
+    .refine((home) => home.priceMinAud <= home.priceMaxAud, {
+      path: ['priceMaxAud'],
+      error: "The highest price can't be less than the lowest.",
+      when: onceValid('priceMinAud', 'priceMaxAud'),
+    }),
+  (home) => wantsOnlyLand(home.types),
+  { bedsMin: 0, bedsMax: 0 },
+);

@@ -1,0 +1,66 @@
+import { valueBandOf, type HomeFacts, type PublicProperty } from '@movematch/domain';
+import { eq, inArray, sql } from 'drizzle-orm';
+import type { AppContext } from '../../context';
+import { linkPhoto, type Signer } from './photoLinks';
+import { photos, profiles, suburbs } from './tables';
+
+/** A home as it is stored, with its suburb joined and its photos' ids in order. */
+export interface HomeRow extends HomeFacts {
+  propertyId: string;
+  lat: number;
+  lng: number;
+  estValueAud: number;
+  description: string;
+  photoIds: string[];
+}
+
+/** Selects a `HomeRow` from profiles joined to suburbs. */
+export const homeColumns = {
+  propertyId: profiles.propertyId,
+  type: profiles.type,
+  suburb: suburbs.name,
+  state: suburbs.state,
+  postcode: suburbs.postcode,
+  lat: suburbs.lat,
+  lng: suburbs.lng,
+  beds: profiles.beds,
+  baths: profiles.baths,
+  cars: profiles.cars,
+  landSqm: profiles.landSqm,
+  estValueAud: profiles.estValueAud,
+  description: profiles.description,
+  photoIds: sql<
+    string[]
+  >`array(select ${photos.id}::text from ${photos} where ${photos.userId} = ${profiles.userId} order by ${photos.position})`,
+};
+
+/** Names each field, so that nothing private rides along from a wider row. */
+export function toPublicProperty(signer: Signer, row: HomeRow): PublicProperty {
+  return {
+    id: row.propertyId,
+    type: row.type,
+    suburb: row.suburb,
+    state: row.state,
+    postcode: row.postcode,
+    lat: row.lat,
+    lng: row.lng,
+    beds: row.beds,
+    baths: row.baths,
+    cars: row.cars,
+    landSqm: row.landSqm,
+    valueBand: valueBandOf(row.estValueAud),
+    description: row.description,
+    photos: row.photoIds.map((id) => linkPhoto(signer, id)),
+  };
+}
+
+/** By member id, leaving out members with no profile. Whether the caller may see them is for the caller to check. */
+export async function loadPublicHomes(ctx: AppContext, memberIds: string[]): Promise<Map<string, PublicProperty>> {
+  if (memberIds.length === 0) return new Map();
+  const rows = await ctx.db
+    .select({ userId: profiles.userId, ...homeColumns })
+    .from(profiles)
+    .innerJoin(suburbs, eq(suburbs.id, profiles.suburbId))
+    .where(inArray(profiles.userId, memberIds));
+  return new Map(rows.map((row) => [row.userId, toPublicProperty(ctx, row)]));
+}

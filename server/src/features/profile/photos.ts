@@ -1,0 +1,97 @@
+import { randomUUID } from 'node:crypto';
+import { MAX_PHOTOS, type Page, type Photo, type PhotoSize } from '@movematch/domain';
+import { and, eq, sql } from 'drizzle-orm';
+import type { AppContext } from '../../context';
+import type { Work } from '../../db/transaction';
+import { invalid, notFound, Refusal } from '../../errors';
+import { announceMemberChanged } from '../../realtime/announce';
+import { transactAs } from '../accounts';
+import { erasePhotoFiles, erasePhotoFolder, readPhotoFile, writePhotoFiles } from './photoFiles';
+import { linkPhoto, linkSecondsLeft } from './photoLinks';
+import { photos } from './tables';
+
+async function photoIdsOf(ctx: AppContext, userId: string): Promise<string[]> {
+  const rows = await ctx.db.select({ id: photos.id }).from(photos).where(eq(photos.userId, userId)).orderBy(photos.position);
+  return rows.map((row) => row.id);
+}
+
+export async function listPhotos(ctx: AppContext, userId: string): Promise<Page<Photo>> {
+  const ids = await photoIdsOf(ctx, userId);
+  return { items: ids.map((id) => linkPhoto(ctx, id)), nextCursor: null };
+}
+
+async function nextPosition(ctx: AppContext, userId: string): Promise<number> {
+  const { length } = await photoIdsOf(ctx, userId);
+  if (length < MAX_PHOTOS) return length;
+  const message = `You can have up to ${MAX_PHOTOS} photos. Remove one to add another.`;
+  throw new Refusal('too_many_photos', message, { fields: { photo: message } });
+}
+
+/** Files first and the row last, so that a listed photo always opens and no lock is held while the store works. */
+export async function storePhoto(ctx: AppContext, userId: string, upload: Buffer): Promise<Photo> {
+  // Refuses before the work of decoding. The count that binds is the one under the member's lock.
+  await nextPosition(ctx, userId);
+  const photo = { id: randomUUID(), userId };
+  await writePhotoFiles(ctx, photo, upload);
+  try {
+    await transactAs(ctx, { id: userId, access: 'member' }, async (work) => {
+      const position = await nextPosition(work, userId);
+      await work.db.insert(photos).values({ ...photo, position, createdAt: work.clock.now() });
+      await announceMemberChanged(work, userId);
+    });
+  } catch (error) {
+    // A deletion that overtook this upload has already removed the member's folder, which the write made again.
+    const isMemberGone = error instanceof Refusal && error.body.code === 'unauthenticated';
+    await (isMemberGone ? erasePhotoFolder(ctx, userId) : erasePhotoFiles(ctx, photo));
+    throw error;
+  }
+  return linkPhoto(ctx, photo.id);
+}
+
+async function saveOrder(work: Work, userId: string, ids: string[]): Promise<Page<Photo>> {
+  const position = sql`array_position(${sql.param(ids)}::uuid[], ${photos.id}) - 1`;
+  await work.db.update(photos).set({ position }).where(eq(photos.userId, userId));
+  await announceMemberChanged(work, userId);
+  return listPhotos(work, userId);
+}
+
+/** Photos that are not named, such as one just added on another device, follow in the order they had. */
+export function orderPhotos(ctx: AppContext, userId: string, firstIds: string[]): Promise<Page<Photo>> {
+  return transactAs(ctx, { id: userId, access: 'member' }, async (work) => {
+    const ids = await photoIdsOf(work, userId);
+    const stranger = firstIds.findIndex((id) => !ids.includes(id));
+    if (stranger >= 0) throw invalid({ [`ids.${stranger}`]: 'This is not one of your photos.' });
+    return saveOrder(work, userId, [...new Set([...firstIds, ...ids])]);
+  });
+}
+
+export function removePhoto(ctx: AppContext, userId: string, id: string): Promise<Page<Photo>> {
+  return transactAs(ctx, { id: userId, access: 'account' }, async (work) => {
+    const [photo] = await work.db
+      .delete(photos)
+      .where(and(eq(photos.id, id), eq(photos.userId, userId)))
+      .returning();
+    if (!photo) throw notFound('photo');
+    work.afterCommit((after) => erasePhotoFiles(after, photo));
+    return saveOrder(work, userId, await photoIdsOf(work, userId));
+  });
+}
+
+/** Every address stops working with the commit, and the files go straight after it. */
+export async function destroyPhotos(work: Work, userId: string): Promise<void> {
+  await work.db.delete(photos).where(eq(photos.userId, userId));
+  work.afterCommit((after) => erasePhotoFolder(after, userId));
+}
+
+export async function openPhoto(
+  ctx: AppContext,
+  { id, size }: { id: string; size: PhotoSize },
+  link: { expires: string; signature: string },
+): Promise<{ bytes: Uint8Array; secondsLeft: number }> {
+  const secondsLeft = linkSecondsLeft(ctx, id, link);
+  if (secondsLeft === 0) throw new Refusal('forbidden', "This photo's address has expired or is incomplete.");
+  const [photo] = await ctx.db.select().from(photos).where(eq(photos.id, id));
+  const bytes = photo && (await readPhotoFile(ctx, photo, size));
+  if (!bytes) throw notFound('photo');
+  return { bytes, secondsLeft };
+}

@@ -1,0 +1,91 @@
+import {
+  fieldErrors,
+  placeLabel,
+  timeframeSchemaOn,
+  todayIn,
+  type FinanceMode,
+  type Profile,
+  type User,
+  type ValidProfileInput,
+} from '@movematch/domain';
+import { eq } from 'drizzle-orm';
+import { z } from 'zod';
+import type { AppContext } from '../../context';
+import type { Work } from '../../db/transaction';
+import { invalid } from '../../errors';
+import { announceMemberChanged } from '../../realtime/announce';
+import { spend } from '../../security/limits';
+import { readUser, transactAs } from '../accounts';
+import { users } from '../accounts/tables';
+import { LIMITS } from './limits';
+import { readProfile } from './read';
+import { resolvePlace, storeSuburbs, type SuburbRow } from './suburbs';
+import { profiles } from './tables';
+
+/** Applies the rules that need the clock or the suburb file. Returns the home's suburb, then the wanted ones. */
+function checkDatesAndPlaces(ctx: AppContext, input: ValidProfileInput, saved: Profile | null): SuburbRow[] {
+  const today = todayIn(input.ownedProperty.state, ctx.clock.now());
+  const dates = z.object({ timeframe: timeframeSchemaOn(today, saved?.timeframe) }).safeParse(input);
+  const causes = dates.success ? {} : fieldErrors(dates.error);
+
+  const found = [input.ownedProperty, ...input.wantedAreas].flatMap((place, index) => {
+    const suburb = resolvePlace(place, saved);
+    const field = index === 0 ? 'ownedProperty.suburb' : `wantedAreas.${index - 1}.suburb`;
+    if (!suburb) causes[field] = `We can't find the suburb ${placeLabel(place)}. Check its name, state and postcode.`;
+    return suburb ?? [];
+  });
+  if (Object.keys(causes).length > 0) throw invalid(causes);
+  return found;
+}
+
+function changesMoney({ ownedProperty, wantedHome }: ValidProfileInput, saved: Profile): boolean {
+  return (
+    ownedProperty.estValueAud !== saved.ownedProperty.estValueAud ||
+    wantedHome.priceMinAud !== saved.wantedHome.priceMinAud ||
+    wantedHome.priceMaxAud !== saved.wantedHome.priceMaxAud
+  );
+}
+
+/** Writes one row. Matches are computed when they are read, so this costs the same in a market of any size. */
+export function saveProfile(ctx: AppContext, userId: string, input: ValidProfileInput): Promise<Profile> {
+  return transactAs(ctx, { id: userId, access: 'member' }, async (work) => {
+    const saved = await readProfile(work, userId);
+    const places = checkDatesAndPlaces(work, input, saved);
+    if (saved && changesMoney(input, saved)) await spend(work, LIMITS.moneyChanges, userId);
+
+    const [suburbId, ...areaIds] = await storeSuburbs(work, places);
+    const { suburb, state, postcode, ...home } = input.ownedProperty;
+    const { types, ...wanted } = input.wantedHome;
+    const previousMode = saved?.finance.mode ?? 'undecided';
+    const row = {
+      ...home,
+      ...wanted,
+      ...input.timeframe,
+      suburbId: suburbId as number,
+      wantedTypes: types,
+      areaSuburbIds: [...new Set(areaIds)],
+      financeMode: input.finance?.mode ?? previousMode,
+      updatedAt: work.clock.now(),
+    };
+    await work.db
+      .insert(profiles)
+      .values({ userId, ...row })
+      .onConflictDoUpdate({ target: profiles.userId, set: row });
+    await announceMemberChanged(work, userId);
+    return (await readProfile(work, userId)) as Profile;
+  });
+}
+
+/** For a caller that holds the member's lock and looks after the broker request itself. Needs a saved profile. */
+export async function setFinanceMode(work: Work, userId: string, financeMode: FinanceMode): Promise<void> {
+  await work.db.update(profiles).set({ financeMode }).where(eq(profiles.userId, userId));
+  await announceMemberChanged(work, userId);
+}
+
+export function setPaused(ctx: AppContext, userId: string, paused: boolean): Promise<User> {
+  return transactAs(ctx, { id: userId, access: 'member' }, async (work) => {
+    await work.db.update(users).set({ paused }).where(eq(users.id, userId));
+    await announceMemberChanged(work, userId);
+    return readUser(work, userId);
+  });
+}
