@@ -15,7 +15,8 @@ function spanProblem({ earliest, latest }: Timeframe): string | undefined {
   const furthest = plusMonths(earliest, MAX_TIMEFRAME_MONTHS);
   if (latest < earliest) return "Your latest date can't be before your earliest date.";
   if (latest < soonest) return `Allow at least 2 weeks. Choose ${formatDate(soonest)} or later.`;
-  if (latest > furthest) return `Allow at most ${MAX_TIMEFRAME_MONTHS} months. Choose ${formatDate(furthest)} or earlier.`;
+  if (latest > furthest)
+    return `Allow at most ${MAX_TIMEFRAME_MONTHS} months. Choose ${formatDate(furthest)} or earlier.`;
   return undefined;
 }
 

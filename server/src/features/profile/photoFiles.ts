@@ -24,7 +24,8 @@ export async function writePhotoFiles(ctx: AppContext, photo: StoredPhoto, uploa
   const edges = PHOTO_SIZES.map((size) => LONGEST_EDGES[size]);
   const copies = await cleanImage(upload, 'photo', edges);
   try {
-    for (const [index, size] of PHOTO_SIZES.entries()) await ctx.media.put(fileKey(photo, size), copies[index] as Buffer);
+    for (const [index, size] of PHOTO_SIZES.entries())
+      await ctx.media.put(fileKey(photo, size), copies[index] as Buffer);
   } catch (error) {
     await erasePhotoFiles(ctx, photo);
     throw storeIsDown(ctx, error);

@@ -11,7 +11,11 @@ import { linkPhoto, linkSecondsLeft } from './photoLinks';
 import { photos } from './tables';
 
 async function photoIdsOf(ctx: AppContext, userId: string): Promise<string[]> {
-  const rows = await ctx.db.select({ id: photos.id }).from(photos).where(eq(photos.userId, userId)).orderBy(photos.position);
+  const rows = await ctx.db
+    .select({ id: photos.id })
+    .from(photos)
+    .where(eq(photos.userId, userId))
+    .orderBy(photos.position);
   return rows.map((row) => row.id);
 }
 

@@ -17,6 +17,7 @@ import { announceMemberChanged } from '../../realtime/announce';
 import { spend } from '../../security/limits';
 import { readUser, transactAs } from '../accounts';
 import { users } from '../accounts/tables';
+import { syncBrokerRequest } from '../team';
 import { LIMITS } from './limits';
 import { readProfile } from './read';
 import { resolvePlace, storeSuburbs, type SuburbRow } from './suburbs';
@@ -71,6 +72,7 @@ export function saveProfile(ctx: AppContext, userId: string, input: ValidProfile
       .insert(profiles)
       .values({ userId, ...row })
       .onConflictDoUpdate({ target: profiles.userId, set: row });
+    if (row.financeMode !== previousMode) await syncBrokerRequest(work, userId, row.financeMode);
     await announceMemberChanged(work, userId);
     return (await readProfile(work, userId)) as Profile;
   });
