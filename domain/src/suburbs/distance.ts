@@ -3,7 +3,7 @@ export interface Point {
   lng: number;
 }
 
-const EARTH_RADIUS_KM = 6371;
+const EARTH_RADIUS_KM = 6371.0088;
 const RADIANS_PER_DEGREE = Math.PI / 180;
 
 /** Great-circle distance, by the haversine formula. */
