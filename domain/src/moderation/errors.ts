@@ -1,1 +1,4 @@
-export const moderationErrors = {} as const;
+export const moderationErrors = {
+  /** Another staff member got there first. `details.status` holds what they decided. */
+  already_decided: 409,
+} as const;

@@ -1,1 +1,4 @@
-export {};
+export * from './reports';
+export * from './safetyRoutes';
+export * from './staff';
+export * from './staffRoutes';

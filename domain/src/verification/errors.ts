@@ -1,1 +1,6 @@
-export const verificationErrors = {} as const;
+export const verificationErrors = {
+  /** Three rejections. Only staff can allow another attempt. */
+  verification_locked: 403,
+  verification_pending: 409,
+  already_verified: 409,
+} as const;

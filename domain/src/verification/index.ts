@@ -1,1 +1,3 @@
-export {};
+export * from './routes';
+export * from './rules';
+export * from './schemas';

@@ -1,4 +1,10 @@
+import { staffRoutes } from '@movematch/domain';
 import type { Feature } from '../../feature';
+import { handle } from '../../http/endpoint';
+import { listStaffActions } from './service';
 
-export const auditFeature: Feature = { endpoints: [] };
 export { recordStaffAction } from './service';
+
+export const auditFeature: Feature = {
+  endpoints: [handle(staffRoutes.auditLog, ({ ctx, query }) => listStaffActions(ctx, query.limit, query.cursor))],
+};

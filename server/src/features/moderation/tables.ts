@@ -1,3 +1,4 @@
+import { REPORT_STATUSES } from '@movematch/domain';
 import { index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { id, instant } from '../../db/columns';
 import { mentions, ownedBy } from '../accounts/tables';
@@ -17,8 +18,9 @@ export const reports = pgTable(
     reporterId: mentions(),
     reportedId: ownedBy(),
     conversationId: uuid().references(() => conversations.id, { onDelete: 'set null' }),
+    /** Null once the reporter has been purged. */
     reason: text(),
-    status: text({ enum: ['open', 'actioned', 'dismissed'] }).notNull(),
+    status: text({ enum: REPORT_STATUSES }).notNull(),
     createdAt: instant().notNull(),
   },
   (table) => [

@@ -1,3 +1,11 @@
 import type { Feature } from '../../feature';
+import { destroyDueImages } from './images';
+import { endpoints } from './routes';
 
-export const verificationFeature: Feature = { endpoints: [] };
+export { readVerifications, rejectionCount } from './records';
+export { destroyIdentityImages } from './status';
+
+export const verificationFeature: Feature = {
+  endpoints,
+  jobs: [{ name: 'identity-images', schedule: '*/5 * * * *', run: destroyDueImages }],
+};

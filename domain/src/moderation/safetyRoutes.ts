@@ -1,0 +1,39 @@
+import { z } from 'zod';
+import { defineRoutes } from '../api/route';
+import { doneSchema, idParams, pageQueryFields, pageSchema } from '../api/shapes';
+import { newReportSchema, pastConnectionSchema, reportSchema } from './reports';
+
+export const safetyRoutes = defineRoutes('safety', {
+  blockConversation: {
+    method: 'POST',
+    path: '/conversations/:id/block',
+    access: 'verified',
+    summary: 'Block the other member of a conversation. Safe to repeat',
+    params: idParams,
+    response: doneSchema,
+  },
+  blockMember: {
+    method: 'POST',
+    path: '/members/:id/block',
+    access: 'verified',
+    summary: 'Block a member, connected or not. Safe to repeat',
+    params: idParams,
+    response: doneSchema,
+  },
+  report: {
+    method: 'POST',
+    path: '/reports',
+    access: 'verified',
+    summary: 'Report a member to staff, also after a block. Either id is enough',
+    body: newReportSchema,
+    response: reportSchema,
+  },
+  pastConnections: {
+    method: 'GET',
+    path: '/me/past-connections',
+    access: 'member',
+    summary: 'Everyone I have connected with who can still be reported, newest first',
+    query: z.object(pageQueryFields),
+    response: pageSchema(pastConnectionSchema),
+  },
+});

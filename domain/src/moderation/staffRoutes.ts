@@ -1,0 +1,88 @@
+import { z } from 'zod';
+import { defineRoutes } from '../api/route';
+import { idParams, instantSchema, pageQueryFields, pageSchema } from '../api/shapes';
+import { choice, paragraph } from '../values/text';
+import { REPORT_STATUSES, reportReviewSchema } from './reports';
+import { auditEntrySchema, MAX_MEMBER_SEARCH_LENGTH, memberRecordSchema, queueCountsSchema } from './staff';
+
+export const staffRoutes = defineRoutes('admin', {
+  queueCounts: {
+    method: 'GET',
+    path: '/admin/queues',
+    access: 'admin',
+    summary: 'How much is waiting in each queue, counted up to 100',
+    response: queueCountsSchema,
+  },
+  reports: {
+    method: 'GET',
+    path: '/admin/reports',
+    access: 'admin',
+    summary: 'Reports: those open oldest first, those decided newest first',
+    query: z.object({ ...pageQueryFields, status: choice(REPORT_STATUSES).default('open') }),
+    response: pageSchema(reportReviewSchema),
+  },
+  report: {
+    method: 'GET',
+    path: '/admin/reports/:id',
+    access: 'admin',
+    summary: 'One report',
+    params: idParams,
+    response: reportReviewSchema,
+  },
+  dismissReport: {
+    method: 'POST',
+    path: '/admin/reports/:id/dismiss',
+    access: 'admin',
+    summary: 'Close a report without action',
+    params: idParams,
+    response: reportReviewSchema,
+  },
+  suspendReported: {
+    method: 'POST',
+    path: '/admin/reports/:id/suspend',
+    access: 'admin',
+    summary: 'Suspend the reported member and close the report',
+    params: idParams,
+    response: reportReviewSchema,
+  },
+  members: {
+    method: 'GET',
+    path: '/admin/members',
+    access: 'admin',
+    summary: 'Members whose name or email starts with `search`',
+    query: z.object({ ...pageQueryFields, search: paragraph(MAX_MEMBER_SEARCH_LENGTH).default('') }),
+    response: pageSchema(memberRecordSchema),
+  },
+  member: {
+    method: 'GET',
+    path: '/admin/members/:id',
+    access: 'admin',
+    summary: 'One member',
+    params: idParams,
+    response: memberRecordSchema,
+  },
+  reinstateMember: {
+    method: 'POST',
+    path: '/admin/members/:id/reinstate',
+    access: 'admin',
+    summary: 'Lift a suspension. Safe to repeat',
+    params: idParams,
+    response: memberRecordSchema,
+  },
+  issueResetCode: {
+    method: 'POST',
+    path: '/admin/members/:id/reset-code',
+    access: 'admin',
+    summary: 'Issue a password reset code for a member who is not staff',
+    params: idParams,
+    response: z.object({ code: z.string(), expiresAt: instantSchema }),
+  },
+  auditLog: {
+    method: 'GET',
+    path: '/admin/audit',
+    access: 'admin',
+    summary: 'What staff did, newest first',
+    query: z.object(pageQueryFields),
+    response: pageSchema(auditEntrySchema),
+  },
+});
