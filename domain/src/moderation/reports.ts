@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { personSchema } from '../accounts/user';
 import { idSchema, instantSchema } from '../api/shapes';
+import { messageSchema } from '../chat/message';
 import { exactText } from '../values/text';
 import { memberRecordSchema } from './staff';
 
@@ -35,8 +36,18 @@ export type Report = z.infer<typeof reportSchema>;
 export const reportReviewSchema = reportSchema.extend({
   reporter: personSchema.nullable(),
   reported: memberRecordSchema.pick({ id: true, firstName: true, lastInitial: true, role: true, status: true }),
+  /** Staff may read the conversation only while the report is open or its suspension lasts. */
+  hasEvidence: z.boolean(),
 });
 export type ReportReview = z.infer<typeof reportReviewSchema>;
+
+export const evidenceSchema = messageSchema.pick({ seq: true, senderId: true, text: true, sentAt: true }).extend({
+  /** What the sender wrote in an offer, for a message that is one. */
+  offer: z
+    .object({ amountAud: z.number().nullable(), conditions: z.string().nullable(), swapNote: z.string().nullable() })
+    .nullable(),
+});
+export type Evidence = z.infer<typeof evidenceSchema>;
 
 /** Someone I have connected with. It never says whether either of us has blocked the other. */
 export const pastConnectionSchema = z.object({

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { defineRoutes } from '../api/route';
 import { idParams, instantSchema, pageQueryFields, pageSchema } from '../api/shapes';
 import { choice, paragraph } from '../values/text';
-import { REPORT_STATUSES, reportReviewSchema } from './reports';
+import { evidenceSchema, REPORT_STATUSES, reportReviewSchema } from './reports';
 import { auditEntrySchema, MAX_MEMBER_SEARCH_LENGTH, memberRecordSchema, queueCountsSchema } from './staff';
 
 export const staffRoutes = defineRoutes('admin', {
@@ -28,6 +28,15 @@ export const staffRoutes = defineRoutes('admin', {
     summary: 'One report',
     params: idParams,
     response: reportReviewSchema,
+  },
+  reportEvidence: {
+    method: 'GET',
+    path: '/admin/reports/:id/messages',
+    access: 'admin',
+    summary: 'The reported conversation, newest first. Each view is audited',
+    params: idParams,
+    query: z.object(pageQueryFields),
+    response: pageSchema(evidenceSchema),
   },
   dismissReport: {
     method: 'POST',

@@ -3,27 +3,38 @@ import { sql } from 'drizzle-orm';
 import { boolean, index, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { id, instant } from '../../db/columns';
 
-export const users = pgTable('users', {
-  id: id(),
-  email: text().notNull().unique(),
-  passwordHash: text().notNull(),
-  role: text({ enum: ROLES }).notNull().default('member'),
-  firstName: text().notNull(),
-  lastInitial: text().notNull(),
-  createdAt: instant().notNull(),
-  // Three separate facts, so that unpausing can never lift a suspension and reinstating keeps a pause.
-  paused: boolean().notNull().default(false),
-  suspendedAt: instant(),
-  deletionRequestedAt: instant(),
-  status: text({ enum: USER_STATUSES })
-    .notNull()
-    .generatedAlwaysAs(
-      sql`case when deletion_requested_at is not null then 'deletionRequested' when suspended_at is not null then 'suspended' when paused then 'paused' else 'active' end`,
-    ),
-  verificationStatus: text({ enum: VERIFICATION_STATUSES }).notNull().default('none'),
-  pushToken: text(),
-  notifications: jsonb().$type<NotificationSettings>().notNull().default({ message: true, offer: true, connect: true }),
-});
+// Staff search these by prefix. Only in byte order is a prefix one unbroken range of an index.
+export const NAME_KEY = sql<string>`(lower(first_name || ' ' || last_initial) collate "C")`;
+export const EMAIL_KEY = sql<string>`(email collate "C")`;
+
+export const users = pgTable(
+  'users',
+  {
+    id: id(),
+    email: text().notNull().unique(),
+    passwordHash: text().notNull(),
+    role: text({ enum: ROLES }).notNull().default('member'),
+    firstName: text().notNull(),
+    lastInitial: text().notNull(),
+    createdAt: instant().notNull(),
+    // Three separate facts, so that unpausing can never lift a suspension and reinstating keeps a pause.
+    paused: boolean().notNull().default(false),
+    suspendedAt: instant(),
+    deletionRequestedAt: instant(),
+    status: text({ enum: USER_STATUSES })
+      .notNull()
+      .generatedAlwaysAs(
+        sql`case when deletion_requested_at is not null then 'deletionRequested' when suspended_at is not null then 'suspended' when paused then 'paused' else 'active' end`,
+      ),
+    verificationStatus: text({ enum: VERIFICATION_STATUSES }).notNull().default('none'),
+    pushToken: text(),
+    notifications: jsonb()
+      .$type<NotificationSettings>()
+      .notNull()
+      .default({ message: true, offer: true, connect: true }),
+  },
+  (table) => [index('users_name_search').on(NAME_KEY, table.id), index('users_email_search').on(EMAIL_KEY, table.id)],
+);
 
 /** A row that belongs to a member and goes when they are purged. */
 // eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- Drizzle's builder types cannot be named.

@@ -1,3 +1,4 @@
 import type { Feature } from '../../feature';
+import { endpoints } from './routes';
 
-export const moderationFeature: Feature = { endpoints: [] };
+export const moderationFeature: Feature = { endpoints };

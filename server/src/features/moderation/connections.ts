@@ -1,0 +1,60 @@
+import type { Page, PastConnection } from '@movematch/domain';
+import { and, eq, or, sql, type SQL } from 'drizzle-orm';
+import type { AppContext } from '../../context';
+import { keyset } from '../../db/keyset';
+import { notFound } from '../../errors';
+import { pageOf } from '../../http/cursors';
+import { users } from '../accounts/tables';
+import { conversations } from '../chat/tables';
+
+const { memberAId, memberBId } = conversations;
+
+const includes = (memberId: string): SQL | undefined => or(eq(memberAId, memberId), eq(memberBId, memberId));
+
+/** The other member of one of my conversations. Unlike chat's own check, it sees through a block. */
+export async function partnerIn(ctx: AppContext, memberId: string, conversationId: string): Promise<string> {
+  const [pair] = await ctx.db
+    .select({ memberAId, memberBId })
+    .from(conversations)
+    .where(and(eq(conversations.id, conversationId), includes(memberId)));
+  if (!pair) throw notFound('conversation');
+  const partnerId = pair.memberAId === memberId ? pair.memberBId : pair.memberAId;
+  if (!partnerId) throw notFound('member');
+  return partnerId;
+}
+
+export async function conversationBetween(ctx: AppContext, oneId: string, otherId: string): Promise<string | null> {
+  const [lower, higher] = oneId < otherId ? [oneId, otherId] : [otherId, oneId];
+  const [found] = await ctx.db
+    .select({ id: conversations.id })
+    .from(conversations)
+    .where(and(eq(memberAId, lower), eq(memberBId, higher)));
+  return found?.id ?? null;
+}
+
+export async function listPastConnections(
+  ctx: AppContext,
+  memberId: string,
+  { limit, cursor }: { limit: number; cursor?: string },
+): Promise<Page<PastConnection>> {
+  const page = keyset('newest', conversations.createdAt, conversations.id, cursor);
+  const { id, firstName, lastInitial, status } = users;
+  const rows = await ctx.db
+    .select({
+      conversationId: conversations.id,
+      createdAt: conversations.createdAt,
+      partner: { id, firstName, lastInitial, status },
+    })
+    .from(conversations)
+    .innerJoin(users, eq(id, sql`case when ${eq(memberAId, memberId)} then ${memberBId} else ${memberAId} end`))
+    .where(and(includes(memberId), page.where))
+    .orderBy(...page.orderBy)
+    .limit(limit + 1);
+  const connections = rows.map(({ conversationId, createdAt, partner }) => ({
+    conversationId,
+    memberId: partner.id,
+    member: partner.status === 'deletionRequested' ? null : partner,
+    connectedAt: createdAt.toISOString(),
+  }));
+  return pageOf(connections, limit, (connection) => [connection.connectedAt, connection.conversationId]);
+}
