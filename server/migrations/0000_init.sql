@@ -206,6 +206,23 @@ CREATE TABLE "team_requests" (
 	CONSTRAINT "team_requests_assigned_has_contact" CHECK (status <> 'contactAssigned' or contact is not null)
 );
 --> statement-breakpoint
+CREATE TABLE "image_disposals" (
+	"folder" text PRIMARY KEY NOT NULL,
+	"due_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "verifications" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"sealed_details" text NOT NULL,
+	"status" text NOT NULL,
+	"reason" text,
+	"reviewed_by" uuid,
+	"submitted_at" timestamp (3) with time zone NOT NULL,
+	"reviewed_at" timestamp (3) with time zone,
+	"unlocked_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
 CREATE TABLE "rate_limits" (
 	"key" text PRIMARY KEY NOT NULL,
 	"count" integer NOT NULL,
@@ -245,8 +262,12 @@ ALTER TABLE "profiles" ADD CONSTRAINT "profiles_user_id_users_id_fk" FOREIGN KEY
 ALTER TABLE "profiles" ADD CONSTRAINT "profiles_suburb_id_suburbs_id_fk" FOREIGN KEY ("suburb_id") REFERENCES "public"."suburbs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "settlement_agents" ADD CONSTRAINT "settlement_agents_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "team_requests" ADD CONSTRAINT "team_requests_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "verifications" ADD CONSTRAINT "verifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "verifications" ADD CONSTRAINT "verifications_reviewed_by_users_id_fk" FOREIGN KEY ("reviewed_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_expires_at_index" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
+CREATE INDEX "users_name_search" ON "users" USING btree ((lower(first_name || ' ' || last_initial) collate "C"),"id");--> statement-breakpoint
+CREATE INDEX "users_email_search" ON "users" USING btree ((email collate "C"),"id");--> statement-breakpoint
 CREATE INDEX "audit_log_at_id_index" ON "audit_log" USING btree ("at","id");--> statement-breakpoint
 CREATE INDEX "audit_log_staff_id_index" ON "audit_log" USING btree ("staff_id");--> statement-breakpoint
 CREATE INDEX "audit_log_member_id_index" ON "audit_log" USING btree ("member_id");--> statement-breakpoint
@@ -275,4 +296,8 @@ CREATE INDEX "team_requests_user_id_created_at_id_index" ON "team_requests" USIN
 CREATE INDEX "team_requests_created_at_id_index" ON "team_requests" USING btree ("created_at","id") WHERE status <> 'closed';--> statement-breakpoint
 CREATE INDEX "team_requests_kind_created_at_id_index" ON "team_requests" USING btree ("kind","created_at","id") WHERE status <> 'closed';--> statement-breakpoint
 CREATE INDEX "team_requests_status_created_at_id_index" ON "team_requests" USING btree ("status","created_at","id");--> statement-breakpoint
-CREATE INDEX "team_requests_status_kind_created_at_id_index" ON "team_requests" USING btree ("status","kind","created_at","id");
+CREATE INDEX "team_requests_status_kind_created_at_id_index" ON "team_requests" USING btree ("status","kind","created_at","id");--> statement-breakpoint
+CREATE INDEX "verifications_status_submitted_at_id_index" ON "verifications" USING btree ("status","submitted_at","id");--> statement-breakpoint
+CREATE INDEX "verifications_user_id_submitted_at_index" ON "verifications" USING btree ("user_id","submitted_at");--> statement-breakpoint
+CREATE INDEX "verifications_reviewed_by_index" ON "verifications" USING btree ("reviewed_by");--> statement-breakpoint
+CREATE UNIQUE INDEX "verifications_one_pending" ON "verifications" USING btree ("user_id") WHERE status = 'pending';
