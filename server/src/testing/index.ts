@@ -5,6 +5,7 @@ export * from './fixedTokens';
 export * from './images';
 export * from './market';
 export * from './members';
+export * from './offers';
 export * from './pairs';
 export * from './postgres';
 export * from './process';

@@ -1,10 +1,11 @@
 import type { Feature } from '../../feature';
 import { announceExpiredOffers } from './closing';
+import { endpoints } from './routes';
 
 export { eraseOffersOf, withdrawOpenOffers } from './closing';
 export { acceptedOffersOf } from './reading';
 
 export const offersFeature: Feature = {
-  endpoints: [],
+  endpoints,
   jobs: [{ name: 'expired-offers', schedule: '* * * * *', run: announceExpiredOffers }],
 };
