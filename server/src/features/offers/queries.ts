@@ -1,5 +1,5 @@
 import type { Offer, offerRoutes, RouteOutput } from '@movematch/domain';
-import { and, desc, eq, gt, inArray, or, type SQLWrapper } from 'drizzle-orm';
+import { and, desc, eq, gt, or, type SQLWrapper } from 'drizzle-orm';
 import type { AppContext } from '../../context';
 import { keyset } from '../../db/keyset';
 import { notFound, theRow } from '../../errors';
