@@ -1,20 +1,49 @@
+import { randomUUID } from 'node:crypto';
+import type { FrameRefusal, MessageAck } from '@movematch/domain';
 import { transact } from '../db/transaction';
 import { openConversation } from '../features/chat';
-import { addMember, type MemberHost, type TestMember } from './members';
+import type { MemberHost } from './members';
+import { addHomeowner, type TestHomeowner } from './profiles';
+import type { RecordingSocket } from './socket';
 
 export interface ConnectedPair {
   /** Connected first, so the conversation pins `b`'s home. */
-  a: TestMember;
-  b: TestMember;
+  a: TestHomeowner;
+  b: TestHomeowner;
   conversationId: string;
 }
 
-/** Two verified members, Alex and Blair, in a new conversation. */
+/** Two verified homeowners, Alex and Blair, in a new conversation. */
 export async function connectPair(host: MemberHost): Promise<ConnectedPair> {
-  const a = await addMember(host, { firstName: 'Alex' });
-  const b = await addMember(host, { firstName: 'Blair' });
+  const a = await addHomeowner(host, { firstName: 'Alex' });
+  const b = await addHomeowner(host, { firstName: 'Blair' });
   const conversationId = await transact(host.ctx, (work) =>
     openConversation(work, { memberIds: [a.id, b.id], pinnedOwnerId: b.id }),
   );
   return { a, b, conversationId };
+}
+
+/** Sends text and waits for the server's answer, whichever it is. */
+export function trySend(
+  socket: RecordingSocket,
+  conversationId: string,
+  text: string,
+  clientId: string = randomUUID(),
+): Promise<MessageAck | FrameRefusal> {
+  return new Promise((resolve) => {
+    const hear = (answer: MessageAck | FrameRefusal): void => {
+      if (answer.clientId !== clientId) return;
+      socket.io.off('message.ack', hear).off('message.error', hear);
+      resolve(answer);
+    };
+    socket.io.on('message.ack', hear).on('message.error', hear);
+    socket.io.emit('message.send', { clientId, conversationId, text });
+  });
+}
+
+/** Sends text that must be accepted. */
+export async function sendText(...send: Parameters<typeof trySend>): Promise<MessageAck> {
+  const answer = await trySend(...send);
+  if ('code' in answer) throw new Error(`The message was refused: ${answer.code}`);
+  return answer;
 }

@@ -1,8 +1,17 @@
 import type { Feature } from '../../feature';
+import { refreshPartners } from './partners';
+import { endpoints, socketEvents } from './routes';
 
 export { actInConversation, requireParticipant, type ChatWork, type JoinedConversation } from './access';
 export { appendMessage } from './append';
 export { markBlocked, openConversation } from './lifecycle';
 export { readLatestMessages } from './messages';
 
-export const chatFeature: Feature = { endpoints: [] };
+export const chatFeature: Feature = {
+  endpoints,
+  socketEvents,
+  async start(ctx) {
+    ctx.bus.subscribe('memberChanged', ({ memberId }) => refreshPartners(ctx, memberId));
+    return undefined;
+  },
+};
