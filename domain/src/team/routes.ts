@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { defineRoutes } from '../api/route';
 import { doneSchema, idParams, pageQueryFields, pageSchema } from '../api/shapes';
 import { FINANCE_MODES } from '../profile/property';
-import { choice, line } from '../values/text';
+import { choice } from '../values/text';
 import { contactInputSchema, settlementAgentSchema } from './contacts';
 import { moveOutlineSchema, offerOutlineSchema } from './move';
 import {
@@ -116,15 +116,6 @@ export const teamRoutes = defineRoutes('team', {
     path: '/me/settlement-agent',
     access: 'member',
     summary: 'Remove my settlement agent. Safe to repeat',
-    response: doneSchema,
-  },
-  sendAgentDetails: {
-    method: 'POST',
-    path: '/conversations/:id/agent-details',
-    access: 'verified',
-    summary: "Send my settlement agent's details as a chat message, once for each clientId",
-    params: idParams,
-    body: z.object({ clientId: line(64, 'Send an id for this message.') }),
     response: doneSchema,
   },
 });
