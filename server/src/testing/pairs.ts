@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { FrameRefusal, MessageAck } from '@movematch/domain';
+import { matchChoices } from '../db/schema';
 import { transact } from '../db/transaction';
 import { openConversation } from '../features/chat';
 import type { MemberHost } from './members';
@@ -17,10 +18,20 @@ export interface ConnectedPair {
 export async function connectPair(host: MemberHost): Promise<ConnectedPair> {
   const a = await addHomeowner(host, { firstName: 'Alex' });
   const b = await addHomeowner(host, { firstName: 'Blair' });
-  const conversationId = await transact(host.ctx, (work) =>
-    openConversation(work, { memberIds: [a.id, b.id], pinnedOwnerId: b.id }),
-  );
-  return { a, b, conversationId };
+  return { a, b, conversationId: await connectMembers(host, a.id, b.id) };
+}
+
+/** Connects two members directly, as if each had tapped Connect. The conversation pins the second one's home. */
+export function connectMembers({ ctx }: MemberHost, firstId: string, secondId: string): Promise<string> {
+  return transact(ctx, async (work) => {
+    const connectedAt = work.clock.now();
+    const choices = [
+      { userId: firstId, otherId: secondId, connectedAt },
+      { userId: secondId, otherId: firstId, connectedAt },
+    ];
+    await work.db.insert(matchChoices).values(choices).onConflictDoNothing();
+    return openConversation(work, { memberIds: [firstId, secondId], pinnedOwnerId: secondId });
+  });
 }
 
 /** Sends text and waits for the server's answer, whichever it is. */

@@ -4,6 +4,7 @@ import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { transact } from '../../db/transaction';
 import {
   addHomeowner,
+  connectMembers,
   connectPair,
   DATABASE_KINDS,
   profileInput,
@@ -14,7 +15,7 @@ import {
   type TestServer,
 } from '../../testing';
 import { users } from '../accounts/tables';
-import { markBlocked, openConversation } from '.';
+import { markBlocked } from '.';
 
 describe.each(DATABASE_KINDS)('conversations on %s', (database) => {
   let server: TestServer;
@@ -22,8 +23,7 @@ describe.each(DATABASE_KINDS)('conversations on %s', (database) => {
   afterAll(() => server.close());
 
   const view = (member: TestMember, id: string) => member.call(chatRoutes.conversation, { params: { id } });
-  const connect = (one: TestMember, other: TestMember) =>
-    transact(server.ctx, (work) => openConversation(work, { memberIds: [one.id, other.id], pinnedOwnerId: other.id }));
+  const connect = (one: TestMember, other: TestMember) => connectMembers(server, one.id, other.id);
 
   test('both members see the same pinned home, and nothing private about each other', async () => {
     const { a, b, conversationId: id } = await connectPair(server);

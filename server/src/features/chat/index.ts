@@ -5,7 +5,6 @@ import { endpoints, socketEvents } from './routes';
 export { actInConversation, requireParticipant, type ChatWork, type JoinedConversation } from './access';
 export { appendMessage } from './append';
 export { markBlocked, openConversation } from './lifecycle';
-export { readLatestMessages } from './messages';
 
 export const chatFeature: Feature = {
   endpoints,

@@ -1,4 +1,4 @@
-import { accountRoutes, chatRoutes, MAX_MESSAGE_LENGTH, type Message } from '@movematch/domain';
+import { accountRoutes, chatRoutes, MAX_MESSAGE_LENGTH } from '@movematch/domain';
 import { eq } from 'drizzle-orm';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { transact, type Work } from '../../db/transaction';
@@ -13,10 +13,11 @@ import {
 } from '../../testing';
 import { lockMembers } from '../accounts';
 import { users } from '../accounts/tables';
-import { markBlocked, readLatestMessages } from '.';
+import { markBlocked } from '.';
+import { messages } from './tables';
 
 const upTo = (count: number) => Array.from({ length: count }, (_, index) => index + 1);
-const seqsOf = (messages: Message[]) => messages.map(({ seq }) => seq);
+const seqsOf = (rows: { seq: number }[]) => rows.map(({ seq }) => seq);
 
 describe.each(DATABASE_KINDS)('messages on %s', (database) => {
   let server: TestServer;
@@ -29,7 +30,8 @@ describe.each(DATABASE_KINDS)('messages on %s', (database) => {
   }
   const page = (member: TestMember, id: string, query = {}) =>
     member.call(chatRoutes.messages, { params: { id }, query });
-  const stored = (id: string) => readLatestMessages(server.ctx, id, 1000);
+  const stored = (id: string, db = server.ctx.db) =>
+ db.select().from(messages).where(eq(messages.conversationId, id)).orderBy(messages.seq);
 
   test('a message is acknowledged and reaches every device of both members exactly as typed', async () => {
     const { a, b, id, fromA, fromB } = await openChat();
@@ -51,10 +53,10 @@ describe.each(DATABASE_KINDS)('messages on %s', (database) => {
   test('frames sent without waiting are stored in the order sent, with no gaps', async () => {
     const { id, fromA, fromB } = await openChat();
     await Promise.all(upTo(40).flatMap((n) => [sendText(fromA, id, `a${n}`), sendText(fromB, id, `b${n}`)]));
-    const messages = await stored(id);
-    expect(seqsOf(messages)).toEqual(upTo(80));
+    const rows = await stored(id);
+    expect(seqsOf(rows)).toEqual(upTo(80));
     for (const side of ['a', 'b'])
-      expect(messages.map(({ text }) => text).filter((text) => text?.startsWith(side))).toEqual(
+      expect(rows.map(({ text }) => text).filter((text) => text?.startsWith(side))).toEqual(
         upTo(40).map((n) => side + n),
       );
   });
@@ -147,7 +149,7 @@ describe.each(DATABASE_KINDS)('messages on %s', (database) => {
     await fromB.next('message.new');
     const seenByWinner = await transact(server.ctx, async (work) => {
       await close(work, a.id, b.id);
-      const seen = await readLatestMessages(work, id, 1000);
+      const seen = await stored(id, work.db);
       // Holds the change uncommitted while more sends arrive.
       await new Promise((resolve) => setTimeout(resolve, 100));
       return seen;

@@ -5,7 +5,7 @@ import type { AppContext } from '../../context';
 import { perDb } from '../../db/database';
 import { decodeCursor, encodeCursor } from '../../http/cursors';
 import { requireParticipant } from './access';
-import { conversations, messages } from './tables';
+import { messages } from './tables';
 
 const positionSchema = z.tuple([z.enum(['after', 'before']), seqSchema]);
 type Position = z.output<typeof positionSchema>;
@@ -56,11 +56,4 @@ export async function listMessages(
     items: await readRange(ctx, conversationId, first, last),
     nextCursor: hasMore ? encodeCursor([direction, isForwards ? last : first]) : null,
   };
-}
-
-/** The last messages, oldest first, as evidence for staff. It checks no access, and reads blocked chats too. */
-export async function readLatestMessages(ctx: AppContext, conversationId: string, count: number): Promise<Message[]> {
-  const [conversation] = await ctx.db.select().from(conversations).where(eq(conversations.id, conversationId));
-  const lastSeq = conversation?.lastSeq ?? 0;
-  return readRange(ctx, conversationId, lastSeq - count + 1, lastSeq);
 }
