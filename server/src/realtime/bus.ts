@@ -88,21 +88,22 @@ export class Bus {
     this.#sending = null;
   }
 
-  /** Each piece says how many follow it. One transaction's notifications arrive together and in order. */
+  /** Each piece is numbered. One transaction's notifications arrive together and in order. */
   #encode(batch: Envelope[]): string[] {
     const text = Buffer.from(JSON.stringify(batch)).toString('base64');
     const count = Math.ceil(text.length / PIECE_LENGTH);
     return Array.from({ length: count }, (_, index) => {
       const slice = text.slice(index * PIECE_LENGTH, (index + 1) * PIECE_LENGTH);
-      return `${this.#origin} ${count - 1 - index} ${slice}`;
+      return `${this.#origin} ${index + 1} ${count} ${slice}`;
     });
   }
 
   #receive(piece: string): void {
     if (piece.startsWith(this.#origin)) return;
-    const [origin = '', remaining, slice] = piece.split(' ');
-    const text = (this.#partial.get(origin) ?? '') + slice;
-    if (remaining !== '0') return void this.#partial.set(origin, text);
+    const [origin = '', number, count, slice = ''] = piece.split(' ');
+    // A first piece also discards whatever a lost connection left unfinished.
+    const text = number === '1' ? slice : this.#partial.get(origin) + slice;
+    if (number !== count) return void this.#partial.set(origin, text);
     this.#partial.delete(origin);
     for (const envelope of JSON.parse(Buffer.from(text, 'base64').toString()) as Envelope[])
       void this.#deliver(envelope);
