@@ -21,9 +21,10 @@ export interface Locality extends Suburb {
 }
 
 const STREET_TYPES = ['Delivery Area', ''];
-const BOX_POSTCODE = /^(02|09|1|58|59|68|69|78|79|8|9)|^(0801|0804|0811|0813|0814|0821|0831|0851|0861|0871|0881)/;
+/** Postcodes kept for post-office boxes, which the list doesn't always mark. */
+const BOX_POSTCODE = /^(02|09|1|[567][89]|8|9|\d001|2055|08(01|04|11|13|14|21|31|51|61|71|81))/;
 const MAIL_FACILITY =
-  /\b(DC|BC|MC|MSC|DF|PO|LPO|GPO|MILPO|RGH|DELIVERY|SHOPPING\w*|PLAZA|FAIR$|UNIVERSITY|IMMIGRATION|HOSPITAL)\b/i;
+  /\b(DC|BC|MC|MSC|DF|PO|LPO|GPO|MILPO|RGH|DELIVERY|SHOPPING\w*|PLAZA|FAIR$|UNIVERSITY|IMMIGRATION|HOSPITAL|FACILITY)\b/i;
 const SMALL_WORDS = /(?<=[ -])(Of|On|The|And|Le)(?=[ -])/g;
 const INITIALS = /\b(Hmas|Raaf)\b/g;
 
@@ -37,16 +38,19 @@ function titleCase(locality: string): string {
     .replace(INITIALS, (word) => word.toUpperCase());
 }
 
+/** Some points are missing, or belong to a namesake overseas. */
+const hasPrecisePoint = (row: PostalRow): boolean => row.Lat_precise < -9 && row.Long_precise > 72;
+
 const hasHomes = (row: PostalRow): boolean =>
   STREET_TYPES.includes(row.type) &&
   !row.status.startsWith('Removed') &&
   !BOX_POSTCODE.test(row.postcode) &&
   !MAIL_FACILITY.test(row.locality) &&
-  (row.Lat_precise < 0 || row.lat < 0);
+  (hasPrecisePoint(row) || row.lat < 0);
 
 function toLocality(row: PostalRow): Locality {
   const postcodeCentre = { lat: row.lat, lng: row.long };
-  const point = row.Lat_precise < 0 ? { lat: row.Lat_precise, lng: row.Long_precise } : postcodeCentre;
+  const point = hasPrecisePoint(row) ? { lat: row.Lat_precise, lng: row.Long_precise } : postcodeCentre;
   const { state, postcode } = row;
   return { name: titleCase(row.locality), state, postcode, ...point, population: 0, postcodeCentre };
 }

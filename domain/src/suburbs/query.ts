@@ -8,7 +8,9 @@ export interface Query {
   postcode: string;
 }
 
-const MAX_QUERY_LENGTH = 80;
+const MAX_QUERY_LENGTH = 100;
+/** The "12 Smith St," of a pasted address. */
+const STREET_ADDRESS = /^.*\d[a-z]? [a-z' -]+ [a-z]+\.?,/i;
 
 const STATE_NAMES: Record<State, string> = {
   NSW: 'new south wales',
@@ -42,6 +44,8 @@ function wordings(words: string[]): string[][] {
 }
 
 function statesStartingWith(text: string): State[] {
+  // Far more suburbs end in these than people spell out a state.
+  if (/^(north|south|west)$/.test(text)) return [];
   return STATES.filter((state) => state.toLowerCase().startsWith(text) || STATE_NAMES[state].startsWith(text));
 }
 
@@ -57,9 +61,11 @@ function withAndWithoutState(words: string[], postcode: string): Query[] {
 
 /** Every plausible reading of the text, the most literal first. */
 export function readQueries(text: string): Query[] {
-  const typed: string[] = plainWords(text.slice(0, MAX_QUERY_LENGTH)).match(/[a-z]+|\d+/g) ?? [];
+  const typed: string[] =
+    plainWords(text.slice(0, MAX_QUERY_LENGTH).replace(STREET_ADDRESS, '')).match(/[a-z]+|\d+/g) ?? [];
   if (typed.length === 0) return [];
-  const postcode = typed.filter(isNumber).pop() ?? '';
+  // Territorians often leave off the zero, and no street's postcode starts with 8.
+  const postcode = typed.filter(isNumber).pop()?.replace(/^8/, '08') ?? '';
   const words = typed.filter((word) => !isNumber(word));
   const withoutCountry = words.length > 1 && words[words.length - 1] === 'australia' ? [words.slice(0, -1)] : [];
   return [words, ...withoutCountry].flatMap(wordings).flatMap((wording) => withAndWithoutState(wording, postcode));

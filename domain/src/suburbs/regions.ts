@@ -18,7 +18,6 @@ const region = (name: string, state: State, firstPostcode: string, lastPostcode:
 export const REGIONS: readonly Region[] = [
   region('gold coast', 'QLD', '4208', '4228'),
   region('sunshine coast', 'QLD', '4550', '4575'),
-  region('hervey bay', 'QLD', '4655', '4655'),
   region('whitsundays', 'QLD', '4800', '4803'),
   region('canberra', 'ACT', '2600', '2914'),
   region('central coast', 'NSW', '2250', '2263'),

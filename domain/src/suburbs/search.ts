@@ -1,3 +1,4 @@
+import { STATES } from '../values/states';
 import { joinedNames, spacedNames } from './nameIndex';
 import { spellOut } from './names';
 import { readQueries, type Query } from './query';
@@ -51,32 +52,36 @@ const nameOfRegion: Matcher = ({ words }, take) => {
 
 const misspeltName: Matcher = (query, take) => rowsSpeltLike(lettersOf(query.words), inArea(query)).some(take);
 
-function collect(matchers: Matcher[], queries: Query[], limit: number): number[] {
+function collect(matchers: Matcher[], queries: Query[], limit: number): Suburb[] {
   const rows = new Set<number>();
   for (const match of matchers) {
     for (const query of queries) {
       const accepts = inArea(query);
       match(query, (row) => rows.size >= limit || (accepts(row) && rows.add(row).size >= limit));
-      if (rows.size >= limit) return [...rows];
+      if (rows.size >= limit) return [...rows].map(suburbAt);
     }
   }
-  return [...rows];
+  return [...rows].map(suburbAt);
 }
 
 const AS_TYPED = [wholeName, startOfName, wordsInAnyOrder, nameOfRegion];
 
+const isInhabited = (suburb: Suburb): boolean => suburb.population > 0;
+
 /** Suburbs for a name, a postcode or both, with or without a state, as far as it has been typed. Best first. */
 export function searchSuburbs(text: string, limit: number): Suburb[] {
   const queries = readQueries(text);
-  const named = queries.filter(({ words, postcode }) => postcode && words.length > 0);
-  const attempts: [Matcher[], Query[]][] = [
-    [AS_TYPED, queries],
-    [AS_TYPED, named.map((query) => ({ ...query, postcode: '' }))],
-    [[misspeltName], queries.slice(-2).reverse()],
-  ];
-  for (const [matchers, readings] of attempts) {
-    const rows = collect(matchers, readings, limit);
-    if (rows.length > 0) return rows.map(suburbAt);
-  }
-  return [];
+  // People misremember a postcode or a state more often than a name.
+  const anyPostcode = queries.filter(({ words }) => words.length > 0).map((query) => ({ ...query, postcode: '' }));
+  const anywhere = anyPostcode.map((query) => ({ ...query, states: STATES }));
+
+  let found = collect(AS_TYPED, queries, limit);
+  if (found.length === 0 && queries[0]?.postcode) found = collect(AS_TYPED, anyPostcode, limit);
+  if (found.length >= limit || found.some(isInhabited)) return found;
+
+  const barestName = [...anyPostcode].sort((a, b) => a.words.length - b.words.length).slice(0, 1);
+  const similar = collect([misspeltName], barestName, limit);
+  // A slip can spell a tiny place exactly: Paramatta is in South Australia.
+  if (found.length > 0) return [...new Set([...found, ...similar.filter(isInhabited)])].slice(0, limit);
+  return similar.length > 0 ? similar : collect([wholeName], anywhere, limit);
 }
