@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { wantsOnlyLand } from '../profile/homes';
 import type { PropertyType } from '../profile/property';
 import type { ValueBand } from '../values/money';
 import type { HomeSize, WantedSize } from './plan';
@@ -20,9 +21,9 @@ export function moveDirection(from: HomeSize, to: HomeSize): MoveDirection {
 
 /** The move that a member has in mind. A range that includes their own bedrooms is a similar size. */
 export function ownDirection(home: HomeSize, wanted: WantedSize): MoveDirection {
-  const wantsOnlyLand = wanted.types.every((type) => type === 'land');
-  if (home.type === 'land') return wantsOnlyLand ? 'similar' : 'landToHome';
-  return wantsOnlyLand ? 'homeToLand' : directionOfChange(-bedsOutside(home, wanted.bedsMin, wanted.bedsMax));
+  const isForLand = wantsOnlyLand(wanted.types);
+  if (home.type === 'land') return isForLand ? 'similar' : 'landToHome';
+  return isForLand ? 'homeToLand' : directionOfChange(-bedsOutside(home, wanted.bedsMin, wanted.bedsMax));
 }
 
 const OPPOSITES: Partial<Record<MoveDirection, MoveDirection>> = {

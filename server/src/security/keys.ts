@@ -5,7 +5,8 @@ import type { Config } from '../config';
 
 export const SECRET_KEY_FILE = 'secret.key';
 
-export type KeyPurpose = 'access' | 'refresh' | 'reset-code' | 'limits' | 'photo-url' | 'identity' | 'key-check';
+export type KeyPurpose =
+  'access' | 'refresh' | 'reset-code' | 'limits' | 'photo-url' | 'identity' | 'key-check' | 'match-cursor';
 
 /** Each purpose has its own key, derived from the one secret, so no signature is valid for another use. */
 export class Keys {

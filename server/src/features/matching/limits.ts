@@ -1,0 +1,10 @@
+import type { Limit } from '../../security/limits';
+
+const DAY_MINUTES = 24 * 60;
+
+export const LIMITS = {
+  connects: { what: 'requests to connect', max: 300, minutes: DAY_MINUTES },
+  /** Each Connect raises a notice, so withdrawing and asking again must not become a way to pester. */
+  connectsWithOneMember: { what: 'requests to connect with this member', max: 10, minutes: DAY_MINUTES },
+  hides: { what: 'homes hidden', max: 2000, minutes: DAY_MINUTES },
+} satisfies Record<string, Limit>;

@@ -1,0 +1,75 @@
+const WORDS = 4;
+const FIRST_CAPACITY = 64;
+
+/** A UUID as four numbers, which sort as its text does. */
+export function wordsOf(id: string): Uint32Array {
+  const hex = id.replaceAll('-', '');
+  const words = new Uint32Array(WORDS);
+  for (let word = 0; word < WORDS; word++) words[word] = parseInt(hex.slice(word * 8, word * 8 + 8), 16);
+  return words;
+}
+
+/**
+ * Gives each member a small permanent number, their slot. It is an open-addressed hash table over packed ids,
+ * because a Map of a million id strings would take more memory than the rest of the index together.
+ */
+export class Directory {
+  #size = 0;
+  #ids = new Uint32Array(FIRST_CAPACITY * WORDS);
+  /** Slot + 1, or 0 for an empty bucket. Never more than half full. */
+  #buckets = new Int32Array(FIRST_CAPACITY * 2);
+
+  find(id: string): number | undefined {
+    const entry = this.#buckets[this.#bucketOf(wordsOf(id))] as number;
+    return entry === 0 ? undefined : entry - 1;
+  }
+
+  findOrAdd(id: string): number {
+    if (this.#size * WORDS === this.#ids.length) this.#grow();
+    const words = wordsOf(id);
+    const bucket = this.#bucketOf(words);
+    if (this.#buckets[bucket] === 0) {
+      this.#ids.set(words, this.#size * WORDS);
+      this.#buckets[bucket] = ++this.#size;
+    }
+    return (this.#buckets[bucket] as number) - 1;
+  }
+
+  idOf(slot: number): string {
+    let hex = '';
+    for (const word of this.wordsAt(slot)) hex += word.toString(16).padStart(8, '0');
+    return `${hex.slice(0, 8)}-${hex.slice(8, 12)}-${hex.slice(12, 16)}-${hex.slice(16, 20)}-${hex.slice(20)}`;
+  }
+
+  wordsAt(slot: number): Uint32Array {
+    return this.#ids.subarray(slot * WORDS, (slot + 1) * WORDS);
+  }
+
+  /** Negative when the slot's id sorts before the given one. */
+  compare(slot: number, words: Uint32Array): number {
+    for (let word = 0; word < WORDS; word++) {
+      const difference = (this.#ids[slot * WORDS + word] as number) - (words[word] as number);
+      if (difference !== 0) return difference;
+    }
+    return 0;
+  }
+
+  /** The bucket that holds this id, or the empty one where it belongs. */
+  #bucketOf(words: Uint32Array): number {
+    const wrap = this.#buckets.length - 1;
+    // Ids are random, so their own bits serve as the hash.
+    let bucket = ((words[0] as number) ^ (words[3] as number)) & wrap;
+    for (let entry; (entry = this.#buckets[bucket] as number) !== 0; bucket = (bucket + 1) & wrap) {
+      if (this.compare(entry - 1, words) === 0) break;
+    }
+    return bucket;
+  }
+
+  #grow(): void {
+    const ids = new Uint32Array(this.#ids.length * 2);
+    ids.set(this.#ids);
+    this.#ids = ids;
+    this.#buckets = new Int32Array(this.#buckets.length * 2);
+    for (let slot = 0; slot < this.#size; slot++) this.#buckets[this.#bucketOf(this.wordsAt(slot))] = slot + 1;
+  }
+}

@@ -1,0 +1,81 @@
+import type { State } from '@movematch/domain';
+import { distanceKm, type Point } from '@movematch/domain/suburbs';
+
+export interface Place extends Point {
+  suburb: string;
+  state: State;
+  postcode: string;
+  /** Counts up from 0 with no gaps, unlike a suburb's id, so it can index a table. */
+  ordinal: number;
+}
+
+// A little under the true 111.19, so that a band of latitude never cuts a circle short.
+const KM_PER_DEGREE = 111;
+
+export function latitudeSpan(km: number): number {
+  return km / KM_PER_DEGREE;
+}
+
+/** The first position below `length` at which `isReached` holds. Once true, it must stay true. */
+export function firstWhere(length: number, isReached: (position: number) => boolean): number {
+  let [low, high] = [0, length];
+  while (low < high) {
+    const middle = (low + high) >>> 1;
+    if (isReached(middle)) high = middle;
+    else low = middle + 1;
+  }
+  return low;
+}
+
+/** The suburbs that profiles use. It only grows: when a centre moves, the whole market is loaded again. */
+export class Places {
+  readonly #bySuburbId = new Map<number, Place>();
+  readonly #byOrdinal: Place[] = [];
+  readonly #byLatitude: Place[] = [];
+
+  get size(): number {
+    return this.#byOrdinal.length;
+  }
+
+  has(suburbId: number): boolean {
+    return this.#bySuburbId.has(suburbId);
+  }
+
+  add(suburbId: number, facts: Omit<Place, 'ordinal'>): void {
+    if (this.has(suburbId)) return;
+    const { suburb, state, postcode, lat, lng } = facts;
+    const place = { suburb, state, postcode, lat, lng, ordinal: this.size };
+    this.#byLatitude.splice(this.#firstFrom(lat), 0, place);
+    this.#byOrdinal.push(place);
+    this.#bySuburbId.set(suburbId, place);
+  }
+
+  ofSuburb(suburbId: number): Place {
+    return this.#bySuburbId.get(suburbId) as Place;
+  }
+
+  at(ordinal: number): Place {
+    return this.#byOrdinal[ordinal] as Place;
+  }
+
+  within(centre: Point, km: number): Place[] {
+    const span = latitudeSpan(km);
+    // No part of Australia is far enough south for a degree of longitude to shrink by half.
+    const isClose = (place: Place): boolean =>
+      Math.abs(place.lng - centre.lng) <= 2 * span && distanceKm(centre, place) <= km;
+    return this.#byLatitude
+      .slice(this.#firstFrom(centre.lat - span), this.#firstFrom(centre.lat + span))
+      .filter(isClose);
+  }
+
+  /** A table by ordinal: 1 for each place within `km` of any centre. */
+  mask(centres: readonly Point[], km: number): Uint8Array {
+    const mask = new Uint8Array(this.size);
+    for (const centre of centres) for (const place of this.within(centre, km)) mask[place.ordinal] = 1;
+    return mask;
+  }
+
+  #firstFrom(lat: number): number {
+    return firstWhere(this.#byLatitude.length, (position) => (this.#byLatitude[position] as Place).lat >= lat);
+  }
+}

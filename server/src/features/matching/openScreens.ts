@@ -1,0 +1,108 @@
+import { setImmediate } from 'node:timers/promises';
+import { scoreParts, SUGGESTED_SCORE, totalOf, type MovePlan } from '@movematch/domain';
+import { sql } from 'drizzle-orm';
+import type { AppContext } from '../../context';
+import { queryRows } from '../../db/database';
+import { liveMarketOf, type MarketChange } from './liveMarket';
+import { todayAt } from './market/today';
+import { readPlans } from './plans';
+import { matchChoices } from './tables';
+
+const TICK_MS = 1000;
+/** One home can be a match for a large share of the market, so refetches are let out at a steady rate. */
+const REFRESHES_PER_TICK = 50;
+/** With more changed plans than this in a tick, nearly everyone is concerned and checking would be a waste. */
+const MAX_PLANS_CHECKED = 100;
+const MEMBERS_PER_TURN = 100;
+
+/** Tells the members connected to this server when someone else's change has altered their matches. */
+export class OpenScreens {
+  #changes: MarketChange[] = [];
+  /** Members waiting for a refresh, oldest first. However many changes concern one, they wait here once. */
+  readonly #stale = new Set<string>();
+  #today = '';
+  #ticking: Promise<void> | undefined;
+  readonly #timer: NodeJS.Timeout;
+
+  constructor(private readonly ctx: AppContext) {
+    this.#timer = setInterval(() => {
+      this.#ticking ??= this.#tick()
+        .catch((err: unknown) => {
+          this.refreshEveryone();
+          ctx.log.warn({ err }, 'could not tell whose matches changed');
+        })
+        .finally(() => (this.#ticking = undefined));
+    }, TICK_MS);
+  }
+
+  note(change: MarketChange): void {
+    this.#changes.push(change);
+  }
+
+  refreshEveryone(): void {
+    for (const id of this.ctx.connections.memberIds()) this.#stale.add(id);
+  }
+
+  async stop(): Promise<void> {
+    clearInterval(this.#timer);
+    await this.#ticking;
+  }
+
+  async #tick(): Promise<void> {
+    const changes = this.#changes;
+    this.#changes = [];
+    this.#noticeMidnight();
+    const connected = this.ctx.connections.memberIds();
+    if (connected.length === 0) return this.#stale.clear();
+
+    const partners = await this.#partnersOf(changes);
+    await this.#markConcerned(connected, changes);
+    const waiting = [...this.#stale].filter((id) => this.ctx.connections.of(id).length > 0 || !this.#stale.delete(id));
+    const due = new Set([...partners, ...waiting.slice(0, REFRESHES_PER_TICK)]);
+    for (const id of due) this.#stale.delete(id);
+    this.ctx.connections.emit([...due], 'changed', { topics: ['matches'] });
+  }
+
+  /** Timeframes lapse at midnight in each state, with no write to announce it. */
+  #noticeMidnight(): void {
+    const today = Object.values(todayAt(this.ctx.clock.now()).in).join();
+    if (this.#today && today !== this.#today) this.refreshEveryone();
+    this.#today = today;
+  }
+
+  /** Those with a Connect to or from a changed member. They are few, and never wait in the queue. */
+  async #partnersOf(changes: MarketChange[]): Promise<string[]> {
+    if (changes.length === 0) return [];
+    const changed = sql`any(${sql.param(changes.map((change) => change.memberId))}::uuid[])`;
+    const rows = await queryRows<{ id: string }>(
+      this.ctx.db,
+      sql`select other_id as id from ${matchChoices} where user_id = ${changed} and connected_at is not null
+        union select user_id from ${matchChoices} where other_id = ${changed} and connected_at is not null`,
+    );
+    return rows.map((row) => row.id);
+  }
+
+  async #markConcerned(connected: string[], changes: MarketChange[]): Promise<void> {
+    const changedPlans = changes.flatMap((change) => change.plans);
+    if (changedPlans.length === 0) return;
+    if (changedPlans.length > MAX_PLANS_CHECKED) return this.refreshEveryone();
+
+    const check = (id: string, plan: MovePlan): void => {
+      if (changedPlans.some((them) => them.id !== id && totalOf(scoreParts(plan, them)) >= SUGGESTED_SCORE))
+        this.#stale.add(id);
+    };
+    const market = liveMarketOf(this.ctx).current;
+    const unchecked = connected.filter((id) => !this.#stale.has(id));
+    while (unchecked.length > 0) {
+      const notIndexed: string[] = [];
+      for (const id of unchecked.splice(-MEMBERS_PER_TURN)) {
+        const plan = market.planOf(id);
+        if (plan) check(id, plan);
+        else notIndexed.push(id);
+      }
+      // The unverified are not in the market, but they do watch their count.
+      for (const { plan } of await readPlans(this.ctx, market.places, notIndexed)) check(plan.id, plan);
+      await setImmediate();
+    }
+  }
+}

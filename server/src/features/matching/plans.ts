@@ -1,0 +1,86 @@
+import { eq, inArray, sql, type InferColumnsDataTypes } from 'drizzle-orm';
+import type { AppContext } from '../../context';
+import { perDb } from '../../db/database';
+import { users } from '../accounts/tables';
+import { profiles, suburbs } from '../profile/tables';
+import type { MemberPlan } from './market/market';
+import type { Places } from './market/places';
+
+export const planColumns = {
+  id: profiles.userId,
+  type: profiles.type,
+  suburbId: profiles.suburbId,
+  beds: profiles.beds,
+  estValueAud: profiles.estValueAud,
+  wantedTypes: profiles.wantedTypes,
+  bedsMin: profiles.bedsMin,
+  bedsMax: profiles.bedsMax,
+  priceMinAud: profiles.priceMinAud,
+  priceMaxAud: profiles.priceMaxAud,
+  areaSuburbIds: profiles.areaSuburbIds,
+  earliest: profiles.earliest,
+  latest: profiles.latest,
+  financeMode: profiles.financeMode,
+};
+
+export type PlanRow = InferColumnsDataTypes<typeof planColumns>;
+
+/** Who takes part, as far as the account says. A lapsed timeframe is judged when read. */
+export const isVerifiedAndActive = sql<boolean>`(${users.status} = 'active' and ${users.verificationStatus} = 'verified')`;
+
+export const amongMembers = sql`${profiles.userId} = any(${sql.placeholder('ids')}::uuid[])`;
+
+const { id: suburbId, name: suburb, state, postcode, lat, lng } = suburbs;
+
+/** Learns these suburbs, or all of them. */
+export async function learnPlaces(ctx: AppContext, places: Places, suburbIds?: number[]): Promise<void> {
+  const rows = await ctx.db
+    .select({ suburbId, suburb, state, postcode, lat, lng })
+    .from(suburbs)
+    .where(suburbIds && inArray(suburbId, suburbIds));
+  for (const row of rows) places.add(row.suburbId, row);
+}
+
+/** Makes sure that `toPlan` knows every suburb of these rows. It seldom has anything to fetch. */
+export async function learnPlacesOf(ctx: AppContext, places: Places, rows: PlanRow[]): Promise<void> {
+  const unknown = new Set<number>();
+  for (const row of rows) {
+    if (!places.has(row.suburbId)) unknown.add(row.suburbId);
+    for (const id of row.areaSuburbIds) if (!places.has(id)) unknown.add(id);
+  }
+  if (unknown.size > 0) await learnPlaces(ctx, places, [...unknown]);
+}
+
+export function toPlan(places: Places, row: PlanRow): MemberPlan {
+  const { id, type, beds, estValueAud, bedsMin, bedsMax, priceMinAud, priceMaxAud, earliest, latest } = row;
+  const place = places.ofSuburb(row.suburbId);
+  return {
+    id,
+    ownedProperty: { type, beds, estValueAud, lat: place.lat, lng: place.lng, place },
+    wantedHome: { types: row.wantedTypes, bedsMin, bedsMax, priceMinAud, priceMaxAud },
+    wantedAreas: row.areaSuburbIds.map((areaId) => places.ofSuburb(areaId)),
+    timeframe: { earliest, latest },
+    finance: { mode: row.financeMode },
+  };
+}
+
+const plansQuery = perDb((db) =>
+  db
+    .select({ ...planColumns, takesPart: isVerifiedAndActive })
+    .from(profiles)
+    .innerJoin(users, eq(users.id, profiles.userId))
+    .where(amongMembers)
+    .prepare('match-plans'),
+);
+
+/** Members with no profile are left out. */
+export async function readPlans(
+  ctx: AppContext,
+  places: Places,
+  ids: string[],
+): Promise<{ plan: MemberPlan; takesPart: boolean }[]> {
+  if (ids.length === 0) return [];
+  const rows = await plansQuery(ctx.db).execute({ ids });
+  await learnPlacesOf(ctx, places, rows);
+  return rows.map((row) => ({ plan: toPlan(places, row), takesPart: row.takesPart }));
+}
