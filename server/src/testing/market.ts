@@ -1,1 +1,51 @@
-export {};
+import { todayIn, type Place, type ProfileInput } from '@movematch/domain';
+import type { AppContext } from '../context';
+import { transact } from '../db/transaction';
+import { inventMembers, take, type InventedMember } from '../demo/invent';
+import { memberStore } from '../demo/store';
+import { TestMember, type MemberHost } from './members';
+
+export { inventMembers, take, type InventedMember } from '../demo/invent';
+export { loadMarket } from '../features/matching';
+
+const BATCH_SIZE = 5000;
+const WRITERS = 3;
+
+/** Stores an invented market of any size, without keeping it in memory. Returns its first few thousand members. */
+export async function fillMarket(ctx: AppContext, size: number, seed = 1): Promise<InventedMember[]> {
+  const source = inventMembers(seed, todayIn('NSW', ctx.clock.now()));
+  const store = await memberStore(ctx);
+  const first = take(source, Math.min(size, BATCH_SIZE));
+  await store(first);
+  let left = size - first.length;
+  const write = async (): Promise<void> => {
+    while (left > 0) {
+      const batch = take(source, Math.min(left, BATCH_SIZE));
+      left -= batch.length;
+      await store(batch);
+    }
+  };
+  await Promise.all(Array.from({ length: WRITERS }, write));
+  return first;
+}
+
+/** Makes running servers see what was written behind their backs. This one has done so on return. */
+export function reloadMarket(ctx: AppContext): Promise<void> {
+  return transact(ctx, (work) => work.bus.publishOnCommit(work, 'gap', {}));
+}
+
+export function signInAs(host: MemberHost, member: Pick<InventedMember, 'id'>): Promise<TestMember> {
+  return new TestMember(host, member.id, `${member.id}@invented.example`).signInAgain();
+}
+
+/** What the member would send to save this profile. */
+export function profileInputOf({ home, suburb, areas, wantedHome, timeframe, finance }: InventedMember): ProfileInput {
+  const placeOf = ({ name, state, postcode }: InventedMember['suburb']): Place => ({ suburb: name, state, postcode });
+  return {
+    ownedProperty: { ...home, ...placeOf(suburb) },
+    wantedHome: { ...wantedHome, types: [...wantedHome.types] },
+    wantedAreas: areas.map(placeOf),
+    timeframe,
+    finance,
+  };
+}

@@ -34,10 +34,6 @@ export async function suggestChanges(ctx: AppContext, member: Member): Promise<S
   if (!viewer || !seesMatches(viewer)) return [];
   const now = countMatches(viewer, NO_FILTER);
   const suggestions: Suggestion[] = [];
-  for (const ladderFor of LADDERS) {
-    const found = await climb(viewer, now, ladderFor(viewer));
-    // A suburb picked for its homes would tell an unverified member where one of them is.
-    suggestions.push(...found.filter(({ change }) => viewer.standing === 'matching' || change.kind !== 'addArea'));
-  }
+  for (const ladderFor of LADDERS) suggestions.push(...(await climb(viewer, now, ladderFor(viewer))));
   return suggestions.sort(mostHelpfulFirst).slice(0, MAX_SUGGESTIONS);
 }

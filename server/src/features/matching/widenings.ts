@@ -45,7 +45,8 @@ function homesJustOutside(viewer: Viewer): Map<Place, number> {
 /** Of the closest suburbs that have such homes, the one whose own 10 km takes in the most. */
 function areas(viewer: Viewer): Ladder {
   const { wantedAreas } = viewer.plan;
-  if (wantedAreas.length >= MAX_WANTED_AREAS) return [];
+  // A suburb picked for its homes would tell an unverified member where one of them is.
+  if (viewer.standing !== 'matching' || wantedAreas.length >= MAX_WANTED_AREAS) return [];
   const homes = homesJustOutside(viewer);
   const reachOf = (area: Place): number =>
     viewer.market.places.within(area, AREA_RADIUS_KM).reduce((sum, place) => sum + (homes.get(place) ?? 0), 0);
