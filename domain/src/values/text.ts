@@ -8,7 +8,7 @@ export function lenient<Output>(
   const tidy = (value: unknown, context: z.RefinementCtx): unknown => {
     if (typeof value !== 'string') return value;
     return read(value, (message) => {
-      context.addIssue({ code: 'custom', message, continue: false });
+      context.addIssue({ code: 'custom', message });
       return z.NEVER;
     });
   };

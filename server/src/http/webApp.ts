@@ -19,6 +19,10 @@ export async function serveWebApp(app: FastifyInstance): Promise<void> {
         reply.header('cache-control', isImmutable ? 'max-age=31536000, immutable' : 'no-cache');
     });
   }
+  // Signing out in a browser calls this, to drop the photos that it has cached.
+  app.post('/clear-cache', { schema: { hide: true } }, (_request, reply) =>
+    reply.header('clear-site-data', '"cache"').send(),
+  );
   app.setNotFoundHandler((request, reply) => {
     const isPage =
       request.method === 'GET' && !request.url.startsWith(`${API_PREFIX}/`) && !HASHED_FILE.test(request.url);
