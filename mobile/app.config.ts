@@ -1,0 +1,67 @@
+import 'tsx/cjs';
+import type { ExpoConfig } from 'expo/config';
+import { APP_NAME } from '../domain/src/brand';
+import { PALETTES } from './src/theme/tokens';
+
+const APP_ID = process.env.APP_ID ?? 'au.com.movematch.app';
+const androidMapsKey = process.env.ANDROID_MAPS_KEY;
+
+const config: ExpoConfig = {
+  name: APP_NAME,
+  slug: 'movematch',
+  scheme: 'movematch',
+  version: '1.0.0',
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  ios: { bundleIdentifier: APP_ID, config: { usesNonExemptEncryption: false } },
+  android: {
+    package: APP_ID,
+    adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: PALETTES.light.brand },
+    // A backup would copy chats off the phone, out of reach of sign-out and deletion.
+    allowBackup: false,
+    blockedPermissions: ['SYSTEM_ALERT_WINDOW', 'VIBRATE'].map((name) => `android.permission.${name}`),
+  },
+  web: { output: 'single', favicon: './assets/favicon.png', lang: 'en-AU' },
+  plugins: [
+    'expo-router',
+    'expo-font',
+    'expo-image',
+    '@react-native-community/datetimepicker',
+    ['expo-secure-store', { faceIDPermission: false }],
+    ['react-native-maps', { androidGoogleMapsApiKey: androidMapsKey }],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash.png',
+        imageWidth: 120,
+        backgroundColor: PALETTES.light.page,
+        dark: { backgroundColor: PALETTES.dark.page },
+      },
+    ],
+    [
+      'expo-image-picker',
+      {
+        photosPermission: `${APP_NAME} uses the photos you choose to show your home to the members you match with.`,
+        cameraPermission: `${APP_NAME} uses the camera to photograph your ID and take a selfie. Only our staff see them.`,
+        microphonePermission: false,
+      },
+    ],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: `${APP_NAME} uses your location to suggest nearby suburbs. It never leaves your phone.`,
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+  ],
+  extra: {
+    apiUrl: process.env.API_URL,
+    devServerPort: process.env.PORT ?? '3000',
+    hasAndroidMapsKey: Boolean(androidMapsKey),
+  },
+};
+
+export default config;

@@ -1,0 +1,1 @@
+export { MoveTeamScreen as default } from '@/features/team';

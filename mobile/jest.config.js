@@ -1,0 +1,25 @@
+// Ahead of UTC, where a date read through toISOString() comes out a day early.
+process.env.TZ = 'Australia/Sydney';
+
+// Packages that ship only as ES modules or as React Native source.
+const UNTRANSPILED = [
+  '(jest-)?react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@shopify/flash-list',
+  '@gorhom',
+  'nativewind',
+  'standard-navigation',
+];
+
+const onPlatform = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ['<rootDir>/{src,test}/**/*.test.{ts,tsx}'],
+  setupFiles: ['<rootDir>/test/device.js'],
+  moduleNameMapper: { '\\.css$': '<rootDir>/test/empty.js', '^@/(.*)$': '<rootDir>/src/$1' },
+  transformIgnorePatterns: [`/node_modules/(?!(${UNTRANSPILED.join('|')}))`],
+});
+
+module.exports = { projects: [onPlatform('ios'), onPlatform('android')], testTimeout: 120_000 };

@@ -1,0 +1,90 @@
+import type { Page, Route, RouteOutput, Topic } from '@movematch/domain';
+import {
+  useInfiniteQuery,
+  useMutation,
+  useQuery,
+  type InfiniteData,
+  type QueryKey,
+  type UseInfiniteQueryResult,
+  type UseMutationOptions,
+  type UseMutationResult,
+  type UseQueryOptions,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { useMemo } from 'react';
+import { keys } from './keys';
+import type { Problem } from './problem';
+import { queryClient, refreshTopics } from './queryClient';
+import { request, type RequestArguments, type RequestInput } from './request';
+
+function send<R extends Route>(route: R, input: object | undefined): Promise<RouteOutput<R>> {
+  return request(route, ...([input] as unknown as RequestArguments<R>));
+}
+
+export interface RouteQuery<Data> {
+  queryKey: QueryKey;
+  queryFn: () => Promise<Data>;
+}
+
+/** For `queryClient.prefetchQuery` and the like. */
+export function routeQuery<R extends Route>(route: R, ...[input]: RequestArguments<R>): RouteQuery<RouteOutput<R>> {
+  return { queryKey: keys.single(route, input), queryFn: () => send(route, input) };
+}
+
+type ReadOptions<Data> = Omit<UseQueryOptions<Data, Problem>, 'queryKey' | 'queryFn'>;
+
+/** Reads a route, showing the saved copy at once while it is checked. */
+export function useRead<R extends Route>(
+  route: R,
+  ...[input, options]: RequestArguments<R, ReadOptions<RouteOutput<R>>>
+): UseQueryResult<RouteOutput<R>, Problem> {
+  return useQuery({ ...options, ...routeQuery(route, ...([input] as unknown as RequestArguments<R>)) });
+}
+
+/** Stores what an action returned as the answer to a read, so that screens show it without asking again. */
+export function storeRead<R extends Route>(route: R, input: RequestInput<R>, data: RouteOutput<R>): void {
+  queryClient.setQueryData(keys.single(route, input), data);
+}
+
+type ItemOf<R extends Route> = RouteOutput<R> extends Page<infer Item> ? Item : never;
+
+export interface PagedRead<Item, PageData = Page<Item>> {
+  items: Item[];
+  query: UseInfiniteQueryResult<InfiniteData<PageData>, Problem>;
+}
+
+/** Reads a list route page by page. */
+export function usePages<R extends Route>(
+  route: R,
+  ...[input, options]: RequestArguments<R, { enabled?: boolean }>
+): PagedRead<ItemOf<R>, RouteOutput<R>> {
+  const asPage = (page: RouteOutput<R>): Page<ItemOf<R>> => page as Page<ItemOf<R>>;
+  const query = useInfiniteQuery({
+    ...options,
+    queryKey: keys.pages(route, input),
+    queryFn: ({ pageParam }) =>
+      send(route, { ...input, query: { ...(input as { query?: object })?.query, cursor: pageParam } }),
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: (page) => asPage(page).nextCursor,
+  });
+  const pages = query.data?.pages;
+  const items = useMemo(() => pages?.flatMap((page) => (page as Page<ItemOf<R>>).items) ?? [], [pages]);
+  return { items, query };
+}
+
+type ActionOptions<Data, Input> = Omit<UseMutationOptions<Data, Problem, Input>, 'mutationFn'> & {
+  /** Topics to read again afterwards, besides the route's own. */
+  refreshes?: Topic[];
+};
+
+/** An action on a route. Offline it fails at once with "You're offline". */
+export function useAction<R extends Route>(
+  route: R,
+  { refreshes = [], ...options }: ActionOptions<RouteOutput<R>, RequestInput<R>> = {},
+): UseMutationResult<RouteOutput<R>, Problem, RequestInput<R>> {
+  return useMutation({
+    ...options,
+    // Also after a failure: a refusal often means that the screen was out of date.
+    mutationFn: (input) => send(route, input).finally(() => void refreshTopics(route.topic, ...refreshes)),
+  });
+}

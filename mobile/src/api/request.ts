@@ -1,0 +1,92 @@
+import { routeUrl, type FileField, type Route, type RouteInput, type RouteOutput } from '@movematch/domain';
+import { onlineManager } from '@tanstack/react-query';
+import { create, isAxiosError, type AxiosRequestConfig } from 'axios';
+import { config } from '@/config';
+import { localProblem, toProblem } from './problem';
+import { uploadPart } from './uploadPart';
+
+const TIMEOUT_MS = 15_000;
+// A photo on a weak signal can take longer than any other call should.
+const UPLOAD_TIMEOUT_MS = 120_000;
+
+/** `files` holds the local address of each picked photo. */
+export type RequestInput<R extends Route> = RouteInput<R> &
+  (R extends { files: readonly string[] } ? { files: Record<FileField<R>, string> } : unknown);
+export type RequestArguments<R extends Route, Options = never> =
+  object extends RequestInput<R>
+    ? [input?: RequestInput<R>, options?: Options]
+    : [input: RequestInput<R>, options?: Options];
+
+interface AnyInput {
+  params?: unknown;
+  query?: unknown;
+  body?: unknown;
+  files?: Record<string, string>;
+}
+
+export interface TokenSource {
+  /** A token believed to be valid, renewed first if it is missing, expired or the one just `refused`. */
+  accessToken(refused?: string): Promise<string>;
+}
+
+declare module 'axios' {
+  interface AxiosRequestConfig {
+    tokens?: TokenSource;
+    refusedToken?: string;
+  }
+}
+
+// XHR, because Expo's fetch rejects React Native's file parts. No Content-Type, so that uploads get their boundary.
+const http = create({
+  baseURL: config.serverUrl,
+  timeout: TIMEOUT_MS,
+  adapter: 'xhr',
+  transitional: { clarifyTimeoutError: true },
+});
+
+http.interceptors.request.use(async (outgoing) => {
+  if (outgoing.tokens)
+    outgoing.headers.Authorization = `Bearer ${await outgoing.tokens.accessToken(outgoing.refusedToken)}`;
+  return outgoing;
+});
+
+http.interceptors.response.use(undefined, (error: unknown) => {
+  const sent = isAxiosError(error) && error.status === 401 ? error.config : undefined;
+  if (!sent?.tokens || sent.refusedToken) throw error;
+  return http.request({ ...sent, refusedToken: String(sent.headers.Authorization).replace('Bearer ', '') });
+});
+
+let tokenSource: TokenSource | undefined;
+
+export function signRequestsWith(source: TokenSource): void {
+  tokenSource = source;
+}
+
+async function multipart({ body, files }: AnyInput): Promise<FormData> {
+  const form = new FormData();
+  for (const [name, value] of Object.entries(body ?? {})) form.append(name, String(value));
+  for (const [name, uri] of Object.entries(files ?? {})) form.append(name, await uploadPart(uri));
+  return form;
+}
+
+/** Calls a route of the shared contract. It never queues, and fails only with a `Problem`. */
+export async function request<R extends Route>(
+  route: R,
+  ...[given, options]: RequestArguments<R, Pick<AxiosRequestConfig, 'signal'>>
+): Promise<RouteOutput<R>> {
+  if (!onlineManager.isOnline()) throw localProblem('offline');
+  const input: AnyInput = given ?? {};
+  try {
+    const response = await http.request<RouteOutput<R>>({
+      ...options,
+      method: route.method,
+      url: routeUrl(route, input.params),
+      params: input.query,
+      tokens: route.access === 'public' ? undefined : tokenSource,
+      ...(route.files ? { data: await multipart(input), timeout: UPLOAD_TIMEOUT_MS } : { data: input.body }),
+    });
+    return response.data;
+  } catch (error) {
+    throw toProblem(error);
+  }
+}

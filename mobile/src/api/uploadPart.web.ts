@@ -1,0 +1,3 @@
+export async function uploadPart(uri: string): Promise<Blob> {
+  return (await fetch(uri)).blob();
+}

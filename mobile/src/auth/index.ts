@@ -1,0 +1,3 @@
+export { accessToken, beginSession, currentUser, resumeSession, signOut, updateUser, wipeSession } from './session';
+export { SignedIn, useOptionalUser, useUser } from './SignedIn';
+export { useFreshUser } from './useFreshUser';

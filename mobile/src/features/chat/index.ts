@@ -1,0 +1,3 @@
+export { ConversationsScreen } from './ConversationsScreen';
+export function useChatSync(): void {}
+export const useUnreadTotal = (): number => 0;

@@ -1,0 +1,2 @@
+export { MatchesScreen } from './MatchesScreen';
+export const useIncomingCount = (): number => 0;

@@ -1,0 +1,1 @@
+export { MoveTeamScreen } from './MoveTeamScreen';

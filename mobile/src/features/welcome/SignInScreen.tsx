@@ -1,0 +1,39 @@
+import { accountRoutes, signInSchema } from '@movematch/domain';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { request } from '@/api';
+import { beginSession } from '@/auth';
+import { EMAIL_INPUT, PASSWORD_INPUT, SubmitButton, TextField, useSchemaForm, useSubmission } from '@/forms';
+import { formatDay } from '@/lib';
+import { Button, Callout } from '@/ui';
+import { AccountPage } from './AccountPage';
+
+export function SignInScreen(): ReactNode {
+  const { t } = useTranslation();
+  const form = useSchemaForm(signInSchema, { email: '', password: '' });
+  const submission = useSubmission(form, async (body) => beginSession(await request(accountRoutes.signIn, { body })));
+  const purgeAt = submission.problem?.code === 'deletion_pending' && String(submission.problem.details.purgeAt);
+
+  return (
+    <AccountPage title={t('welcome.signInTitle')} subtitle={t('welcome.signInSubtitle')}>
+      <TextField
+        control={form.control}
+        name="email"
+        label={t('welcome.email')}
+        {...EMAIL_INPUT}
+        onSubmitEditing={() => form.setFocus('password')}
+      />
+      <TextField
+        control={form.control}
+        name="password"
+        label={t('welcome.password')}
+        {...PASSWORD_INPUT}
+        onSubmitEditing={submission.submit}
+      />
+      {purgeAt && <Callout isAlert message={t('welcome.deletionPending', { date: formatDay(purgeAt) })} />}
+      <SubmitButton label={t('welcome.signIn')} submission={purgeAt ? { ...submission, problem: null } : submission} />
+      <Button kind="plain" label={t('welcome.forgot')} onPress={() => router.push('/forgot-password')} />
+    </AccountPage>
+  );
+}

@@ -1,0 +1,42 @@
+import { APP_NAME } from '@movematch/domain';
+import { Image } from 'expo-image';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { RADII } from '@/theme';
+import { Button, Row, RowGroup, Screen, Text } from '@/ui';
+import mark from '../../../assets/splash.png';
+
+const MARK_STYLE = { width: 48, height: 48, borderRadius: RADII.md };
+
+export function WelcomeScreen(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Screen back={false}>
+      <View className="flex-row items-center gap-3 pt-4">
+        <Image source={mark} accessibilityLabel="" style={MARK_STYLE} />
+        <Text size="title" weight="bold">
+          {APP_NAME}
+        </Text>
+      </View>
+      <View className="grow justify-center gap-4">
+        <Text size="hero" role="heading" aria-level={1}>
+          {t('welcome.title')}
+        </Text>
+        <Text size="heading" weight="regular" colour="second" className="mb-2">
+          {t('welcome.statement')}
+        </Text>
+        <RowGroup>
+          <Row icon="shield-checkmark-outline" label={t('welcome.points.verified')} />
+          <Row icon="eye-off-outline" label={t('welcome.points.private')} />
+          <Row icon="chatbubbles-outline" label={t('welcome.points.nonBinding')} />
+        </RowGroup>
+      </View>
+      <View className="gap-3">
+        <Button label={t('welcome.signUp')} onPress={() => router.push('/sign-up')} />
+        <Button kind="secondary" label={t('welcome.signIn')} onPress={() => router.push('/sign-in')} />
+      </View>
+    </Screen>
+  );
+}

@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+import { useController, type FieldValues } from 'react-hook-form';
+import { DateInput, type DateInputProps } from './DateInput';
+import { FieldFrame, type FieldProps } from './FieldFrame';
+
+type DateFieldProps<Values extends FieldValues> = FieldProps<Values> & Pick<DateInputProps, 'opensAt'>;
+
+export function DateField<Values extends FieldValues>({
+  control,
+  name,
+  opensAt,
+  ...labelling
+}: DateFieldProps<Values>): ReactNode {
+  const {
+    field: { value, onChange, onBlur },
+    fieldState,
+  } = useController({ control, name });
+  return (
+    <FieldFrame {...labelling} error={fieldState.error?.message}>
+      <DateInput
+        label={labelling.label}
+        value={value ?? ''}
+        onChange={onChange}
+        onBlur={onBlur}
+        hasError={fieldState.invalid}
+        opensAt={opensAt}
+      />
+    </FieldFrame>
+  );
+}

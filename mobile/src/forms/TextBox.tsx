@@ -1,0 +1,50 @@
+import { useState, type ReactNode, type Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TextInput, View, type TextInputProps } from 'react-native';
+import { usePalette } from '@/theme';
+import { IconButton } from '@/ui';
+import { boxClasses, FieldFrame, type Labelling } from './FieldFrame';
+
+export interface TextBoxProps extends Labelling, TextInputProps {
+  error?: string;
+  ref?: Ref<TextInput>;
+}
+
+/** A labelled text input outside a form, such as a search box. In a form, use `TextField`. */
+export function TextBox({
+  label,
+  hint,
+  optional,
+  error,
+  secureTextEntry,
+  multiline,
+  ...input
+}: TextBoxProps): ReactNode {
+  const { t } = useTranslation();
+  const [isRevealed, setIsRevealed] = useState(false);
+  return (
+    <FieldFrame label={label} hint={hint} optional={optional} error={error}>
+      <View className="justify-center">
+        <TextInput
+          aria-label={label}
+          aria-invalid={Boolean(error)}
+          secureTextEntry={secureTextEntry && !isRevealed}
+          multiline={multiline}
+          placeholderTextColor={usePalette().quiet}
+          textAlignVertical={multiline ? 'top' : 'center'}
+          className={`w-full py-3 font-regular text-input text-ink ${boxClasses(Boolean(error))} ${multiline ? 'min-h-28' : ''} ${secureTextEntry ? 'pr-12' : ''}`}
+          {...input}
+        />
+        {secureTextEntry && (
+          <IconButton
+            icon={isRevealed ? 'eye-off-outline' : 'eye-outline'}
+            colour="second"
+            label={t(isRevealed ? 'common.hidePassword' : 'common.showPassword')}
+            onPress={() => setIsRevealed(!isRevealed)}
+            className="absolute right-1"
+          />
+        )}
+      </View>
+    </FieldFrame>
+  );
+}

@@ -1,0 +1,13 @@
+export { admin } from './admin';
+export { chat } from './chat';
+export { common } from './common';
+export { matches } from './matches';
+export { notices } from './notices';
+export { offers } from './offers';
+export { privacy } from './privacy';
+export { profile } from './profile';
+export { safety } from './safety';
+export { settings } from './settings';
+export { team } from './team';
+export { verification } from './verification';
+export { welcome } from './welcome';

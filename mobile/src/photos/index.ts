@@ -1,0 +1,2 @@
+export { discardPhoto } from './forUpload';
+export { choosePhotos, takePhoto } from './pick';

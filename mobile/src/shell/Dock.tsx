@@ -1,0 +1,70 @@
+import type { BottomTabBarProps } from 'expo-router/js-tabs';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useUnreadTotal } from '@/features/chat';
+import { useIncomingCount } from '@/features/matches';
+import { FLOATING_SHADOW, GUTTER } from '@/theme';
+import { CountDot, Icon, Text, Touchable } from '@/ui';
+
+const ICONS = {
+  matches: 'home',
+  chats: 'chatbubbles',
+  team: 'people',
+  profile: 'person',
+  admin: 'shield-checkmark',
+} as const;
+type TabName = keyof typeof ICONS;
+
+// Four labels have to share the width of a small phone, as in the system's own tab bars.
+const LARGEST_LABEL_SCALE = 1.3;
+
+export function Dock({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+  const { t } = useTranslation();
+  const counts: Partial<Record<TabName, number>> = { matches: useIncomingCount(), chats: useUnreadTotal() };
+  if (state.routes.length < 2) return <View style={{ height: insets.bottom }} />;
+
+  return (
+    <View className="px-4 pt-1" style={{ paddingBottom: Math.max(insets.bottom, GUTTER) }}>
+      <View
+        role="tablist"
+        style={FLOATING_SHADOW}
+        className="min-h-[58px] flex-row rounded-full border border-hairline bg-card p-1"
+      >
+        {state.routes.map((route, index) => {
+          const name = route.name as TabName;
+          const isActive = index === state.index;
+          const colour = isActive ? 'action-ink' : 'second';
+          const label = t(`common.tabs.${name}`);
+          const count = counts[name] ?? 0;
+          return (
+            <Touchable
+              key={route.key}
+              role="tab"
+              aria-selected={isActive}
+              aria-label={count > 0 ? t('common.tabs.withCount', { label, count }) : label}
+              onPress={() => navigation.navigate(name)}
+              className={`flex-auto items-center justify-center rounded-full px-1 ${isActive ? 'bg-action-tint' : ''}`}
+            >
+              <View>
+                <Icon name={isActive ? ICONS[name] : `${ICONS[name]}-outline`} colour={colour} />
+                <View className="absolute -top-1 left-4">
+                  <CountDot count={count} />
+                </View>
+              </View>
+              <Text
+                size="fine"
+                weight="semibold"
+                colour={colour}
+                maxFontSizeMultiplier={LARGEST_LABEL_SCALE}
+                className="web:text-[length:min(0.75rem,4vw)] web:leading-tight"
+              >
+                {label}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}

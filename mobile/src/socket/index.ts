@@ -1,0 +1,2 @@
+export { connection, useLiveConnection, useServerEvent } from './connection';
+export type { AppSocket } from './liveConnection';

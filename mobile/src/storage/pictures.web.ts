@@ -1,0 +1,4 @@
+/** A page cannot empty the browser's cache, so the server is asked to send the header that does. */
+export async function wipePictures(): Promise<void> {
+  await fetch('/clear-cache', { method: 'POST' }).catch(() => undefined);
+}

@@ -1,0 +1,3 @@
+export * from './tokens';
+export { useAppFonts } from './useAppFonts';
+export { usePalette } from './usePalette';

@@ -1,0 +1,87 @@
+import type { ReactNode } from 'react';
+import { ActivityIndicator, View } from 'react-native';
+import { usePalette, type ColourRole } from '@/theme';
+import { Icon, type IconName } from './Icon';
+import { Text, type TextColour } from './Text';
+import { Touchable, type TouchableProps } from './Touchable';
+
+const KINDS = {
+  primary: { fill: 'bg-action', colour: 'on-action' },
+  secondary: { fill: 'bg-action-tint', colour: 'action-ink' },
+  neutral: { fill: 'border border-outline', colour: 'ink' },
+  plain: { fill: '', colour: 'action-ink' },
+  danger: { fill: 'bg-danger-tint', colour: 'danger' },
+} satisfies Record<string, { fill: string; colour: TextColour }>;
+
+const DISABLED = { fill: 'bg-hairline', colour: 'second' } as const;
+
+export interface ButtonProps extends Omit<TouchableProps, 'children' | 'onPress'> {
+  label: string;
+  onPress: () => unknown;
+  kind?: keyof typeof KINDS;
+  icon?: IconName;
+  /** Shows a spinner and ignores taps. */
+  busy?: boolean;
+}
+
+export function Button({
+  label,
+  onPress,
+  kind = 'primary',
+  icon,
+  busy = false,
+  disabled,
+  className = '',
+  ...rest
+}: ButtonProps): ReactNode {
+  const { fill, colour } = disabled ? DISABLED : KINDS[kind];
+  const spinnerColour = usePalette()[colour];
+  return (
+    <Touchable
+      onPress={() => void onPress()}
+      disabled={disabled || busy}
+      aria-busy={busy}
+      className={`flex-row items-center justify-center gap-2 rounded-md px-4 py-3 ${fill} ${className}`}
+      {...rest}
+    >
+      {busy ? (
+        <View aria-hidden>
+          <ActivityIndicator color={spinnerColour} />
+        </View>
+      ) : (
+        icon && <Icon name={icon} size={20} colour={colour} />
+      )}
+      <Text weight="semibold" colour={colour} className="shrink text-center">
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+interface IconButtonProps extends Omit<TouchableProps, 'children' | 'onPress'> {
+  icon: IconName;
+  /** Read aloud, since there is no text. */
+  label: string;
+  onPress: () => unknown;
+  colour?: ColourRole;
+}
+
+export function IconButton({
+  icon,
+  label,
+  onPress,
+  colour = 'ink',
+  className = '',
+  ...rest
+}: IconButtonProps): ReactNode {
+  return (
+    <Touchable
+      aria-label={label}
+      onPress={() => void onPress()}
+      className={`h-11 w-11 items-center justify-center rounded-full ${className}`}
+      {...rest}
+    >
+      <Icon name={icon} size={24} colour={colour} />
+    </Touchable>
+  );
+}

@@ -1,0 +1,58 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Modal, ScrollView, View } from 'react-native';
+import { observable, useObserved } from '@/lib';
+import { Button } from './Button';
+import { Text } from './Text';
+
+interface Question {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  destructive?: boolean;
+}
+
+const asked = observable<(Question & { answer: (isConfirmed: boolean) => void }) | null>(null);
+
+/** Asks a yes-or-no question. `Alert.alert` would show nothing on the web. */
+export function ask(question: Question): Promise<boolean> {
+  asked.get()?.answer(false);
+  return new Promise((resolve) => {
+    const answer = (isConfirmed: boolean): void => {
+      asked.set(null);
+      resolve(isConfirmed);
+    };
+    asked.set({ ...question, answer });
+  });
+}
+
+export function DialogHost(): ReactNode {
+  const { t } = useTranslation();
+  const question = useObserved(asked);
+  if (!question) return null;
+  return (
+    <Modal transparent statusBarTranslucent aria-label={question.title} onRequestClose={() => question.answer(false)}>
+      <View className="flex-1 items-center justify-center bg-black/60 px-6 py-12">
+        <ScrollView className="w-full max-w-[400px] grow-0 rounded-xl bg-card" contentContainerClassName="gap-3 p-6">
+          <Text size="title" role="heading" aria-level={2}>
+            {question.title}
+          </Text>
+          <Text colour="second" className="mb-2">
+            {question.message}
+          </Text>
+          <Button
+            kind={question.destructive ? 'danger' : 'primary'}
+            label={question.confirmLabel}
+            onPress={() => question.answer(true)}
+          />
+          <Button
+            kind="neutral"
+            label={question.cancelLabel ?? t('common.cancel')}
+            onPress={() => question.answer(false)}
+          />
+        </ScrollView>
+      </View>
+    </Modal>
+  );
+}

@@ -1,0 +1,51 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Problem } from '@/api';
+import { Button } from './Button';
+import { ProblemBanner } from './Callout';
+import { BlankState, Skeleton } from './Placeholder';
+
+type ReadState = Pick<UseQueryResult<unknown, Problem>, 'error' | 'isPaused'> & { refetch: () => unknown };
+
+/** What to show in place of data that is not here: offline, failed or loading. */
+export function NotLoaded({ query, skeleton }: { query: ReadState; skeleton?: ReactNode }): ReactNode {
+  const { t } = useTranslation();
+  if (query.isPaused)
+    return (
+      <BlankState
+        icon="cloud-offline-outline"
+        title={t('common.offline.title')}
+        message={t('common.offline.notSaved')}
+      />
+    );
+  if (!query.error) return <Skeleton>{skeleton}</Skeleton>;
+  return (
+    <BlankState icon="alert-circle-outline" title={t('common.errors.loadFailed')} message={query.error.message}>
+      <Button kind="secondary" label={t('common.retry')} onPress={() => query.refetch()} />
+    </BlankState>
+  );
+}
+
+/** Above data that could not be checked. Being offline needs no banner of its own: the screen's strip says so. */
+export function StaleBanner({ query }: { query: ReadState }): ReactNode {
+  return query.isPaused ? null : <ProblemBanner problem={query.error} onRetry={() => query.refetch()} />;
+}
+
+interface LoadedProps<Data> {
+  query: ReadState & { data: Data | undefined };
+  skeleton?: ReactNode;
+  children: (data: Data) => ReactNode;
+}
+
+/** Shows a read's data, even when a later check of it failed, unless the server now says that it is gone. */
+export function Loaded<Data>({ query, skeleton, children }: LoadedProps<Data>): ReactNode {
+  if (query.data === undefined || query.error?.code === 'not_found')
+    return <NotLoaded query={query} skeleton={skeleton} />;
+  return (
+    <>
+      <StaleBanner query={query} />
+      {children(query.data)}
+    </>
+  );
+}

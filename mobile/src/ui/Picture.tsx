@@ -1,0 +1,67 @@
+import type { Photo } from '@movematch/domain';
+import { Image } from 'expo-image';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { config } from '@/config';
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+interface HomePictureProps {
+  photo: Photo | null | undefined;
+  /** Lists use the thumbnail. */
+  variant?: 'thumb' | 'full';
+  fit?: 'cover' | 'contain';
+  /** Leave out when the text beside the picture says it all. */
+  description?: string;
+  className: string;
+}
+
+/** A home's photo, sized by its classes, over an outline of a house for when there is none. */
+export function HomePicture({
+  photo,
+  variant = 'thumb',
+  fit = 'cover',
+  description = '',
+  className,
+}: HomePictureProps): ReactNode {
+  // Keyed by id, because the address changes as its signature is renewed.
+  const source = (of: Photo, size: 'thumb' | 'full'): { uri: string; cacheKey: string } => ({
+    uri: config.serverUrl + (size === 'thumb' ? of.thumbUrl : of.url),
+    cacheKey: `${of.id}-${size}`,
+  });
+  return (
+    <View
+      className={`items-center justify-center overflow-hidden ${fit === 'cover' ? 'bg-hairline' : ''} ${className}`}
+    >
+      {fit === 'cover' && <Icon name="home-outline" size={26} colour="quiet" />}
+      {photo && (
+        <Image
+          source={source(photo, variant)}
+          // The thumbnail is usually cached already, and is all there is offline.
+          placeholder={variant === 'full' ? source(photo, 'thumb') : undefined}
+          placeholderContentFit={fit}
+          contentFit={fit}
+          recyclingKey={photo.id}
+          cachePolicy="memory-disk"
+          accessibilityLabel={description}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+    </View>
+  );
+}
+
+/** A member's initial, or an outline for a former member. */
+export function Avatar({ name }: { name: string | undefined }): ReactNode {
+  return (
+    <View aria-hidden className="h-11 w-11 items-center justify-center rounded-full bg-action-tint">
+      {name ? (
+        <Text size="heading" colour="action-ink" allowFontScaling={false}>
+          {[...name][0]?.toUpperCase()}
+        </Text>
+      ) : (
+        <Icon name="person-outline" colour="action-ink" />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,125 @@
+import type { Href } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { KeyboardAvoidingView, KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { goBack, useIsOnline } from '@/lib';
+import { GUTTER } from '@/theme';
+import { IconButton } from './Button';
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+interface HeaderProps {
+  title?: string;
+  subtitle?: string;
+  /** Where Back leads when nothing is behind this screen, what it does instead, or false for no Back. */
+  back?: Href | (() => void) | false;
+  actions?: ReactNode;
+}
+
+interface ScreenProps extends HeaderProps {
+  /** A tab has no Back, and the dock keeps it clear of the home bar. */
+  isTab?: boolean;
+  /** False when the content scrolls itself, as a list does. It then gets no padding. */
+  scrolls?: boolean;
+  /** Stays at the bottom, above the keyboard. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+const FILL = { flex: 1 };
+// Room for a field's error and the footer between the caret and the keyboard.
+const CARET_CLEARANCE = 120;
+
+export function Screen({
+  isTab = false,
+  scrolls = true,
+  footer,
+  children,
+  back = isTab ? false : '/',
+  ...header
+}: ScreenProps): ReactNode {
+  const insets = useSafeAreaInsets();
+  const homeBar = isTab ? 0 : insets.bottom;
+  const footerBar = footer ? (
+    <View className="gap-2 border-t border-hairline bg-card px-4 pt-3" style={{ paddingBottom: homeBar + 12 }}>
+      {footer}
+    </View>
+  ) : null;
+
+  return (
+    <View className="flex-1 bg-page" style={{ paddingTop: insets.top }}>
+      <Header back={back} {...header} />
+      <OfflineStrip />
+      {scrolls ? (
+        <>
+          <KeyboardAwareScrollView
+            style={FILL}
+            bottomOffset={CARET_CLEARANCE}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={{
+              flexGrow: 1,
+              gap: 24,
+              padding: GUTTER,
+              paddingTop: 8,
+              paddingBottom: 24 + (footer ? 0 : homeBar),
+            }}
+          >
+            {children}
+          </KeyboardAwareScrollView>
+          <KeyboardStickyView offset={{ opened: homeBar }}>{footerBar}</KeyboardStickyView>
+        </>
+      ) : (
+        <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-homeBar} style={FILL}>
+          <View className="flex-1" style={{ paddingBottom: footer ? 0 : homeBar }}>
+            {children}
+          </View>
+          {footerBar}
+        </KeyboardAvoidingView>
+      )}
+    </View>
+  );
+}
+
+function Header({ title, subtitle, back, actions }: HeaderProps): ReactNode {
+  const { t } = useTranslation();
+  if (!title && !back) return null;
+  return (
+    <View className={`min-h-14 flex-row items-center gap-1 py-2 pr-2 ${back ? 'pl-1' : 'pl-4'}`}>
+      {back && (
+        <IconButton
+          icon="chevron-back"
+          label={t('common.back')}
+          onPress={typeof back === 'function' ? back : () => goBack(back)}
+        />
+      )}
+      <View className="flex-1">
+        {title && (
+          <Text size="title" role="heading" aria-level={1}>
+            {title}
+          </Text>
+        )}
+        {subtitle && (
+          <Text size="note" colour="second">
+            {subtitle}
+          </Text>
+        )}
+      </View>
+      {actions}
+    </View>
+  );
+}
+
+export function OfflineStrip(): ReactNode {
+  const { t } = useTranslation();
+  if (useIsOnline()) return null;
+  return (
+    <View role="status" className="mb-2 flex-row items-center justify-center gap-2 bg-caution-tint px-4 py-1.5">
+      <Icon name="cloud-offline-outline" size={16} colour="caution" />
+      <Text size="detail" weight="medium" colour="caution" className="shrink">
+        {t('common.offline.strip')}
+      </Text>
+    </View>
+  );
+}

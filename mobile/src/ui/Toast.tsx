@@ -1,0 +1,68 @@
+import { useEffect, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { observable, useObserved } from '@/lib';
+import { FLOATING_SHADOW } from '@/theme';
+import { useAnnouncement } from './announce';
+import { IconButton } from './Button';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface ToastAction {
+  label: string;
+  onPress: () => unknown;
+}
+
+// Long enough to read without hurrying, and longer when there is something to tap.
+const READING_MS = 5000;
+const ACTING_MS = 10_000;
+
+const shown = observable<{ message: string; action?: ToastAction } | null>(null);
+
+/** Confirms that something happened. A new toast replaces the last. */
+export function toast(message: string, action?: ToastAction): void {
+  shown.set({ message, action });
+}
+
+export function dismissToast(): void {
+  shown.set(null);
+}
+
+export function ToastHost(): ReactNode {
+  const { t } = useTranslation();
+  const { top } = useSafeAreaInsets();
+  const current = useObserved(shown);
+  useAnnouncement(current?.message);
+  useEffect(() => {
+    if (!current) return undefined;
+    const timer = setTimeout(dismissToast, current.action ? ACTING_MS : READING_MS);
+    return () => clearTimeout(timer);
+  }, [current]);
+
+  const act = (): void => {
+    dismissToast();
+    current?.action?.onPress();
+  };
+
+  // Below the header, where it covers neither Back, the dock, a footer nor the keyboard.
+  return (
+    <View role="status" pointerEvents="box-none" className="absolute inset-x-4" style={{ top: top + 60 }}>
+      {current && (
+        <View style={FLOATING_SHADOW} className="flex-row items-center rounded-md bg-ink py-1 pl-4 pr-1">
+          <Text size="label" colour="card" className="flex-1 py-2">
+            {current.message}
+          </Text>
+          {current.action && (
+            <Touchable onPress={act} className="justify-center px-3">
+              <Text size="label" weight="bold" colour="card" className="underline">
+                {current.action.label}
+              </Text>
+            </Touchable>
+          )}
+          <IconButton icon="close" colour="card" label={t('common.close')} onPress={dismissToast} />
+        </View>
+      )}
+    </View>
+  );
+}

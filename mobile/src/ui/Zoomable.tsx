@@ -1,0 +1,66 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, { clamp, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import { IconButton } from './Button';
+
+const TAP_SCALE = 2.5;
+const MAX_SCALE = 5;
+
+interface ZoomableProps {
+  /** Lets a pager stop scrolling while the picture is being dragged about. */
+  onZoomChange?: (isZoomed: boolean) => void;
+  children: ReactNode;
+}
+
+/** Fills its parent. Zooms by pinch, by double tap, or by a button for those who find gestures hard. */
+export function Zoomable({ onZoomChange, children }: ZoomableProps): ReactNode {
+  const { t } = useTranslation();
+  const [isZoomed, setIsZoomed] = useState(false);
+  const [frame, setFrame] = useState({ width: 0, height: 0 });
+  const scale = useSharedValue(1);
+  const offset = useSharedValue({ x: 0, y: 0 });
+
+  const settle = (target: number): void => {
+    scale.set(withTiming(target));
+    if (target === 1) offset.set(withTiming({ x: 0, y: 0 }));
+    setIsZoomed(target > 1);
+    onZoomChange?.(target > 1);
+  };
+  const toggle = (): void => settle(isZoomed ? 1 : TAP_SCALE);
+
+  const pinch = Gesture.Pinch()
+    .onChange(({ scaleChange }) => scale.set(clamp(scale.get() * scaleChange, 1, MAX_SCALE)))
+    .onEnd(() => scheduleOnRN(settle, scale.get() < 1.1 ? 1 : scale.get()));
+  const drag = Gesture.Pan()
+    .enabled(isZoomed)
+    .onChange(({ changeX, changeY }) => {
+      const spare = (scale.get() - 1) / 2;
+      offset.set({
+        x: clamp(offset.get().x + changeX, -spare * frame.width, spare * frame.width),
+        y: clamp(offset.get().y + changeY, -spare * frame.height, spare * frame.height),
+      });
+    });
+  const doubleTap = Gesture.Tap().numberOfTaps(2).runOnJS(true).onEnd(toggle);
+  const moved = useAnimatedStyle(() => ({
+    flex: 1,
+    transform: [{ translateX: offset.get().x }, { translateY: offset.get().y }, { scale: scale.get() }],
+  }));
+
+  return (
+    <View className="flex-1 overflow-hidden" onLayout={({ nativeEvent }) => setFrame(nativeEvent.layout)}>
+      <GestureDetector gesture={Gesture.Simultaneous(pinch, drag, doubleTap)} touchAction={isZoomed ? 'none' : 'pan-x'}>
+        <Animated.View style={moved}>{children}</Animated.View>
+      </GestureDetector>
+      <IconButton
+        icon={isZoomed ? 'remove' : 'add'}
+        colour="on-photo"
+        label={t(isZoomed ? 'common.zoom.out' : 'common.zoom.in')}
+        onPress={toggle}
+        className="absolute bottom-3 right-3 bg-black/70"
+      />
+    </View>
+  );
+}
