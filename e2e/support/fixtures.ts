@@ -1,0 +1,83 @@
+import { startTestServer, type TestMember, type TestServer } from '@movematch/server/testing';
+import {
+  test as base,
+  expect,
+  type BrowserContext,
+  type BrowserContextOptions,
+  type Locator,
+  type Page,
+} from '@playwright/test';
+import { PHONE } from './browser';
+import { signedInDevice } from './session';
+
+type OpenApp = (member: TestMember | null, path?: string, options?: BrowserContextOptions) => Promise<Page>;
+
+export const test = base.extend<{
+  server: TestServer;
+  newDevice: (options: BrowserContextOptions) => Promise<Page>;
+  openApp: OpenApp;
+}>({
+  server: async ({}, provide) => {
+    const server = await startTestServer();
+    await provide(server);
+    await server.close();
+  },
+
+  /** A phone-sized browser with its own storage. An uncaught error in the app fails the test. */
+  newDevice: async ({ browser }, provide) => {
+    const contexts: BrowserContext[] = [];
+    const crashes: string[] = [];
+    await provide(async (options) => {
+      const context = await browser.newContext({ ...PHONE, ...options });
+      contexts.push(context);
+      context.on('weberror', (failure) => crashes.push(String(failure.error().stack)));
+      return context.newPage();
+    });
+    await Promise.all(contexts.map((context) => context.close()));
+    expect(crashes).toEqual([]);
+  },
+
+  /** Opens the real app on a new device, signed in as the member or as nobody. */
+  openApp: async ({ server, newDevice }, provide) => {
+    await provide(async (member, path = '/', options = {}) => {
+      const storageState = member ? await signedInDevice(server.url, member) : undefined;
+      const page = await newDevice({ baseURL: server.url, storageState, ...options });
+      await page.goto(path);
+      return page;
+    });
+  },
+});
+
+export { expect };
+
+/** Text on the screen in front. Screens further back in the stack stay in the page, hidden. */
+export function shown(page: Page, text: string | RegExp): Locator {
+  return page.getByText(text).and(page.locator(':not([aria-hidden="true"] *)')).filter({ visible: true });
+}
+
+export function button(page: Page | Locator, name: string | RegExp): Locator {
+  return page.getByRole('button', { name, exact: true });
+}
+
+export function field(page: Page, label: string): Locator {
+  return page.getByLabel(label, { exact: true }).filter({ visible: true });
+}
+
+const APP_FILES = (url: URL): boolean => !/^\/(api|socket\.io)\//.test(url.pathname);
+
+/** Airplane mode. The app's own files still load, as they do from a phone's storage, so a reload is a cold start. */
+export async function goOffline(page: Page): Promise<void> {
+  await page.context().route(APP_FILES, async (route) => {
+    const response = await fetch(route.request().url());
+    await route.fulfill({
+      contentType: response.headers.get('content-type') ?? undefined,
+      body: Buffer.from(await response.arrayBuffer()),
+    });
+  });
+  await page.context().setOffline(true);
+}
+
+export async function goOnline(page: Page): Promise<void> {
+  await page.context().setOffline(false);
+  await page.context().unroute(APP_FILES);
+}
