@@ -1,4 +1,4 @@
-import credits from './credits.json';
+import credits from './credits.json' with { type: 'json' };
 import type { DataCredit } from './suburb';
 
 /** The notices that the bundled file's licences require. The generator writes them with the file. */

@@ -1,7 +1,7 @@
 import type { State } from '../values/states';
 import { once } from './once';
 import type { Suburb, SuburbColumns } from './suburb';
-import bundled from './suburbs.json';
+import bundled from './suburbs.json' with { type: 'json' };
 
 export const columns: SuburbColumns = bundled;
 
