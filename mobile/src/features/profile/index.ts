@@ -1,2 +1,3 @@
 export { ProfileScreen } from './ProfileScreen';
 export { OnboardingScreen } from './OnboardingScreen';
+export { useProfile, useSaveProfile } from './useProfile';
