@@ -4,7 +4,7 @@ import type { AppContext } from '../../context';
 import type { Work } from '../../db/transaction';
 import { Refusal } from '../../errors';
 import { mediaKey } from '../../media/store';
-import { seal, unseal } from './sealing';
+import { seal, unseal } from '../../security/sealing';
 import { imageDisposals } from './tables';
 
 /** Far longer than storing two images takes, so that only an upload cut short by a crash is swept. */
@@ -39,7 +39,7 @@ export async function storeImages(
   await scheduleDisposal(ctx, folderOf(submission), new Date(ctx.clock.now().getTime() + UPLOAD_GRACE_MS));
   for (const image of IDENTITY_IMAGES) {
     const key = keyOf(submission, image);
-    await ctx.media.put(key, seal(ctx.keys, key, images[image]));
+    await ctx.media.put(key, seal(ctx.keys.for('identity'), key, images[image]));
   }
 }
 
@@ -55,7 +55,7 @@ export async function keepImages(work: Work, submission: Submission): Promise<vo
 
 export async function readImage(ctx: AppContext, submission: Submission, image: IdentityImage): Promise<Buffer> {
   const key = keyOf(submission, image);
-  return unseal(ctx.keys, key, await ctx.media.getBytes(key));
+  return unseal(ctx.keys.for('identity'), key, await ctx.media.getBytes(key));
 }
 
 /** Tries as soon as the transaction commits. If that fails, `destroyDueImages` keeps trying. */

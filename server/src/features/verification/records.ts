@@ -3,18 +3,18 @@ import { and, desc, eq, isNull, sql, type SQL } from 'drizzle-orm';
 import { alias, QueryBuilder } from 'drizzle-orm/pg-core';
 import type { AppContext } from '../../context';
 import { theRow } from '../../errors';
+import { seal, unseal } from '../../security/sealing';
 import { users } from '../accounts/tables';
-import { seal, unseal } from './sealing';
 import { verifications } from './tables';
 
 export type VerificationRow = typeof verifications.$inferSelect;
 
 export function sealDetails(ctx: AppContext, id: string, details: IdentityDetails): string {
-  return seal(ctx.keys, id, Buffer.from(JSON.stringify(details))).toString('base64');
+  return seal(ctx.keys.for('identity'), id, Buffer.from(JSON.stringify(details))).toString('base64');
 }
 
 export function toVerification(ctx: AppContext, row: VerificationRow): Verification {
-  const details = unseal(ctx.keys, row.id, Buffer.from(row.sealedDetails, 'base64')).toString();
+  const details = unseal(ctx.keys.for('identity'), row.id, Buffer.from(row.sealedDetails, 'base64')).toString();
   return {
     ...(JSON.parse(details) as IdentityDetails),
     id: row.id,

@@ -5,10 +5,10 @@ import { eq } from 'drizzle-orm';
 import sharp from 'sharp';
 import { afterAll, afterEach, beforeAll, describe, expect, test, vi } from 'vitest';
 import { transact } from '../../db/transaction';
+import { seal, unseal } from '../../security/sealing';
 import { DATABASE_KINDS, plainJpeg, startTestServer, type TestMember, type TestServer } from '../../testing';
 import { destroyDueImages, storeImages } from './images';
 import { destroyIdentityImages, readVerifications } from './index';
-import { seal, unseal } from './sealing';
 import { verifications } from './tables';
 
 const body = { legalName: 'Margaret Anne Thompson', dob: '1953-04-18' };
@@ -104,8 +104,8 @@ describe.each(DATABASE_KINDS)('verification on the %s database', (database) => {
     expect(storedFiles(member)).toHaveLength(2);
     for (const file of storedFiles(member)) await expect(sharp(file).metadata()).rejects.toThrow();
 
-    const sealed = seal(server.ctx.keys, 'here', Buffer.from('secret'));
-    expect(() => unseal(server.ctx.keys, 'elsewhere', sealed)).toThrow();
+    const sealed = seal(server.ctx.keys.for('identity'), 'here', Buffer.from('secret'));
+    expect(() => unseal(server.ctx.keys.for('identity'), 'elsewhere', sealed)).toThrow();
   });
 
   test('only staff see an image, uncached and audited, and only until they decide', async () => {

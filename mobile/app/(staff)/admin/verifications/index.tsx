@@ -1,1 +1,1 @@
-export { AdminScreen as default } from '@/features/admin';
+export { VerificationQueueScreen as default } from '@/features/admin';

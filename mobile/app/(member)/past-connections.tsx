@@ -1,0 +1,1 @@
+export { PastConnectionsScreen as default } from '@/features/safety';

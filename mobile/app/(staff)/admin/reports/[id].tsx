@@ -1,0 +1,1 @@
+export { ReportReviewScreen as default } from '@/features/admin';

@@ -1,0 +1,1 @@
+export { ReportQueueScreen as default } from '@/features/admin';

@@ -1,0 +1,1 @@
+export { VerificationReviewScreen as default } from '@/features/admin';

@@ -1,0 +1,47 @@
+import { displayName, staffRoutes, type AuditEntry } from '@movematch/domain';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { usePages } from '@/api';
+import { formatInstant } from '@/lib';
+import { BlankState, Card, PagedList, Screen, Text } from '@/ui';
+
+export function AuditLogScreen(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Screen title={t('admin.audit.title')} subtitle={t('admin.audit.subtitle')} scrolls={false}>
+      <PagedList
+        list={usePages(staffRoutes.auditLog)}
+        keyExtractor={(entry) => entry.id}
+        renderItem={({ item }) => <EntryCard entry={item} />}
+        empty={
+          <BlankState
+            icon="receipt-outline"
+            title={t('admin.audit.empty.title')}
+            message={t('admin.audit.empty.message')}
+          />
+        }
+      />
+    </Screen>
+  );
+}
+
+function EntryCard({ entry }: { entry: AuditEntry }): ReactNode {
+  const { t } = useTranslation();
+  const staff = entry.staff ? displayName(entry.staff) : t('common.formerMember');
+  return (
+    <Card>
+      <View>
+        <Text weight="semibold">{t(`admin.audit.actions.${entry.action}`, { defaultValue: entry.action })}</Text>
+        <Text size="detail" colour="second">
+          {entry.member
+            ? t('admin.audit.byAbout', { staff, member: displayName(entry.member) })
+            : t('admin.audit.by', { staff })}
+        </Text>
+        <Text size="note" colour="quiet">
+          {formatInstant(entry.at)}
+        </Text>
+      </View>
+    </Card>
+  );
+}

@@ -1,0 +1,19 @@
+import { router, type Href } from 'expo-router';
+import type { Problem } from '@/api';
+import { toast } from '@/ui';
+
+/** What follows a decision. When a colleague's came first the buttons vanish, so a toast has to say why. */
+export function backToQueue(
+  queue: Href,
+  confirmation: string,
+): { onSuccess: () => void; onError: (problem: Problem) => void } {
+  return {
+    onSuccess() {
+      toast(confirmation);
+      router.dismissTo(queue);
+    },
+    onError(problem) {
+      if (problem.code === 'already_decided') toast(problem.message);
+    },
+  };
+}

@@ -1,0 +1,72 @@
+import { displayName, staffRoutes, verificationStaffRoutes, type MemberRecord } from '@movematch/domain';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useAction, useRead } from '@/api';
+import { formatDay } from '@/lib';
+import { ask, Button, Callout, Card, Detail, Loaded, ProblemBanner, Screen, toast } from '@/ui';
+import { MemberTags } from './MemberTags';
+import { ResetCode } from './ResetCode';
+
+export function MemberScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const query = useRead(staffRoutes.member, { params: { id } });
+  return (
+    <Screen title={query.data ? displayName(query.data) : t('admin.members.one')} back="/admin/members">
+      <Loaded query={query}>
+        {(member) => (
+          <>
+            <Card>
+              <View className="flex-row flex-wrap gap-2">
+                <MemberTags member={member} />
+              </View>
+              <Detail label={t('admin.verifications.email')} value={member.email} />
+              <Detail label={t('admin.members.joined')} value={formatDay(member.createdAt)} />
+            </Card>
+            {member.status !== 'deletionRequested' && <MemberActions member={member} />}
+          </>
+        )}
+      </Loaded>
+    </Screen>
+  );
+}
+
+function MemberActions({ member }: { member: MemberRecord }): ReactNode {
+  const { t } = useTranslation();
+  const name = member.firstName;
+  const input = { params: { id: member.id } };
+  const reinstatement = useAction(staffRoutes.reinstateMember, {
+    onSuccess: () => toast(t('admin.members.reinstated', { name })),
+  });
+  const unlock = useAction(verificationStaffRoutes.unlockVerification, {
+    onSuccess: () => toast(t('admin.members.unlocked', { name })),
+  });
+
+  const reinstate = async (): Promise<void> => {
+    const isSure = await ask({
+      title: t('admin.members.reinstateQuestion', { name }),
+      message: t('admin.members.reinstateConsequence'),
+      confirmLabel: t('admin.members.reinstate'),
+    });
+    if (isSure) reinstatement.mutate(input);
+  };
+
+  return (
+    <View className="gap-3">
+      <ProblemBanner problem={reinstatement.error ?? unlock.error} />
+      {member.status === 'suspended' && (
+        <Button label={t('admin.members.reinstate')} onPress={reinstate} busy={reinstatement.isPending} />
+      )}
+      {member.verificationLocked && (
+        <Button label={t('admin.members.unlock')} onPress={() => unlock.mutate(input)} busy={unlock.isPending} />
+      )}
+      {member.role === 'admin' ? (
+        <Callout tone="neutral" message={t('admin.members.staffAccount')} />
+      ) : (
+        <ResetCode member={member} />
+      )}
+    </View>
+  );
+}

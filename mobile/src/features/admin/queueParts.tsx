@@ -1,0 +1,80 @@
+import { router, type Href } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { BlankState, Card, Icon, Pill, PillRail, Row, RowGroup, Text, Touchable } from '@/ui';
+
+interface StatusRailProps<Status extends string> {
+  statuses: readonly Status[];
+  labelOf: (status: Status) => string;
+  selected: Status;
+  onSelect: (status: Status) => void;
+}
+
+export function StatusRail<Status extends string>(props: StatusRailProps<Status>): ReactNode {
+  return (
+    <PillRail>
+      {props.statuses.map((status) => (
+        <Pill
+          key={status}
+          role="radio"
+          label={props.labelOf(status)}
+          selected={status === props.selected}
+          onPress={() => props.onSelect(status)}
+        />
+      ))}
+    </PillRail>
+  );
+}
+
+interface RecordCardProps {
+  href: Href;
+  title: string;
+  detail: string;
+  tags: ReactNode;
+  /** Its age, or who it is from. */
+  aside?: string;
+}
+
+export function RecordCard({ href, title, detail, tags, aside }: RecordCardProps): ReactNode {
+  return (
+    <Touchable onPress={() => router.push(href)}>
+      <Card className="flex-row items-center">
+        <View className="flex-1 gap-1">
+          <Text weight="semibold">{title}</Text>
+          <Text size="detail" colour="second" numberOfLines={2}>
+            {detail}
+          </Text>
+          <View className="mt-1 flex-row flex-wrap items-center gap-2">
+            {tags}
+            {aside && (
+              <Text size="note" colour="quiet" className="shrink">
+                {aside}
+              </Text>
+            )}
+          </View>
+        </View>
+        <Icon name="chevron-forward" size={18} colour="quiet" />
+      </Card>
+    </Touchable>
+  );
+}
+
+export function EmptyQueue({ isWaitingList }: { isWaitingList: boolean }): ReactNode {
+  const { t } = useTranslation();
+  const title = t(isWaitingList ? 'admin.nothingWaiting' : 'admin.noneDecided');
+  return <BlankState icon="checkmark-done" title={title} message={t('admin.emptyQueue')} />;
+}
+
+export function MemberLink({ memberId }: { memberId: string }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <RowGroup>
+      <Row
+        icon="person-outline"
+        label={t('admin.openMember')}
+        onPress={() => router.push(`/admin/members/${memberId}`)}
+      />
+    </RowGroup>
+  );
+}

@@ -1,0 +1,48 @@
+import { displayName, formatAud, staffRoutes, type Evidence, type ReportReview } from '@movematch/domain';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { keys, queryClient, usePages } from '@/api';
+import { formatInstant } from '@/lib';
+import { BlankState, PagedList, Text } from '@/ui';
+
+// Every read is audited, so none happens unless staff ask for it.
+queryClient.setQueryDefaults(keys.route(staffRoutes.reportEvidence), { staleTime: 'static' });
+
+export function EvidenceList({ report, header }: { report: ReportReview; header: ReactNode }): ReactNode {
+  const { t } = useTranslation();
+  const list = usePages(staffRoutes.reportEvidence, { params: { id: report.id } });
+  return (
+    <PagedList
+      list={list}
+      header={header}
+      keyExtractor={(message) => String(message.seq)}
+      renderItem={({ item }) => <EvidenceBubble report={report} message={item} />}
+      empty={<BlankState icon="chatbubbles-outline" title={t('admin.reports.noMessages')} />}
+    />
+  );
+}
+
+function EvidenceBubble({ report, message }: { report: ReportReview; message: Evidence }): ReactNode {
+  const { t } = useTranslation();
+  const { offer } = message;
+  const isReported = message.senderId === report.reportedId;
+  const reporter = report.reporter ? displayName(report.reporter) : t('common.formerMember');
+  const offerLines = offer?.amountAud
+    ? [t('admin.reports.offer', { amount: formatAud(offer.amountAud) }), offer.conditions, offer.swapNote]
+    : [];
+  const words = [message.text, ...offerLines].filter(Boolean).join('\n');
+  return (
+    <View className={`rounded-md p-3 ${isReported ? 'mr-8 bg-caution-tint' : 'ml-8 bg-card'}`}>
+      <View className="flex-row flex-wrap justify-between gap-x-3">
+        <Text size="note" weight="semibold" className="shrink">
+          {isReported ? t('admin.reports.reportedSender', { name: displayName(report.reported) }) : reporter}
+        </Text>
+        <Text size="note" colour="second" className="shrink">
+          {formatInstant(message.sentAt)}
+        </Text>
+      </View>
+      <Text selectable>{words || t('admin.reports.erased')}</Text>
+    </View>
+  );
+}

@@ -1,0 +1,49 @@
+import { staffRoutes, type ReportReview } from '@movematch/domain';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useAction } from '@/api';
+import { useUser } from '@/auth';
+import { ask, Button, ProblemBanner, Text } from '@/ui';
+import { backToQueue } from '../backToQueue';
+
+const QUEUE = '/admin/reports';
+
+export function ReportDecision({ report }: { report: ReportReview }): ReactNode {
+  const { t } = useTranslation();
+  const name = report.reported.firstName;
+  const actions = {
+    dismiss: useAction(staffRoutes.dismissReport, backToQueue(QUEUE, t('admin.reports.dismissed'))),
+    suspend: useAction(staffRoutes.suspendReported, backToQueue(QUEUE, t('admin.reports.suspended', { name }))),
+  };
+  if (useUser().id === report.reportedId) return <Text colour="second">{t('admin.reports.ownReport')}</Text>;
+
+  const decide = async (choice: keyof typeof actions): Promise<void> => {
+    const isSure = await ask({
+      title: t(`admin.reports.${choice}Question`, { name }),
+      message: t(`admin.reports.${choice}Consequence`, { name }),
+      confirmLabel: t(`admin.reports.${choice}`),
+      destructive: choice === 'suspend',
+    });
+    if (isSure) actions[choice].mutate({ params: { id: report.id } });
+  };
+  const buttonFor = (choice: keyof typeof actions): ReactNode => (
+    <Button
+      kind={choice === 'suspend' ? 'danger' : 'neutral'}
+      label={t(`admin.reports.${choice}`)}
+      onPress={() => decide(choice)}
+      busy={actions[choice].isPending}
+      className="grow"
+    />
+  );
+
+  return (
+    <>
+      <ProblemBanner problem={actions.suspend.error ?? actions.dismiss.error} />
+      <View className="flex-row flex-wrap gap-3">
+        {buttonFor('dismiss')}
+        {report.reported.role !== 'admin' && buttonFor('suspend')}
+      </View>
+    </>
+  );
+}

@@ -1,0 +1,39 @@
+import { displayName, REPORT_STATUSES, staffRoutes, type ReportStatus } from '@movematch/domain';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { usePages } from '@/api';
+import { formatAge } from '@/lib';
+import { PagedList, Screen } from '@/ui';
+import { EmptyQueue, RecordCard, StatusRail } from '../queueParts';
+import { useWaitingText } from '../useWaitingText';
+import { ReportTag } from './ReportTag';
+
+export function ReportQueueScreen(): ReactNode {
+  const { t } = useTranslation();
+  const [status, setStatus] = useState<ReportStatus>('open');
+  const list = usePages(staffRoutes.reports, { query: { status } });
+  return (
+    <Screen title={t('admin.reports.title')} subtitle={useWaitingText('reports').text} scrolls={false}>
+      <StatusRail
+        statuses={REPORT_STATUSES}
+        labelOf={(option) => t(`admin.reports.status.${option}`)}
+        selected={status}
+        onSelect={setStatus}
+      />
+      <PagedList
+        list={list}
+        keyExtractor={(report) => report.id}
+        renderItem={({ item }) => (
+          <RecordCard
+            href={`/admin/reports/${item.id}`}
+            title={t('admin.reports.about', { name: displayName(item.reported) })}
+            detail={item.reason ?? t('admin.reports.reasonErased')}
+            tags={<ReportTag status={item.status} />}
+            aside={formatAge(item.createdAt)}
+          />
+        )}
+        empty={<EmptyQueue isWaitingList={status === 'open'} />}
+      />
+    </Screen>
+  );
+}

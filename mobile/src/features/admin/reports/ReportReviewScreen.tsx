@@ -1,0 +1,65 @@
+import { displayName, staffRoutes, type ReportReview } from '@movematch/domain';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useRead } from '@/api';
+import { formatInstant } from '@/lib';
+import { Callout, Card, Loaded, Screen, Text } from '@/ui';
+import { MemberLink } from '../queueParts';
+import { EvidenceList } from './EvidenceList';
+import { ReportDecision } from './ReportDecision';
+import { ReportTag } from './ReportTag';
+
+export function ReportReviewScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const query = useRead(staffRoutes.report, { params: { id } });
+  const report = query.data;
+  return (
+    <Screen
+      title={t('admin.reports.review')}
+      back="/admin/reports"
+      scrolls={!report?.hasEvidence}
+      footer={report?.status === 'open' ? <ReportDecision report={report} /> : undefined}
+    >
+      {report?.hasEvidence ? (
+        <EvidenceList report={report} header={<Summary report={report} />} />
+      ) : (
+        <Loaded query={query}>{(loaded) => <Summary report={loaded} />}</Loaded>
+      )}
+    </Screen>
+  );
+}
+
+function Summary({ report }: { report: ReportReview }): ReactNode {
+  const { t } = useTranslation();
+  const reporter = report.reporter ? displayName(report.reporter) : t('common.formerMember');
+  return (
+    <View className="gap-3">
+      <Card>
+        <ReportTag status={report.status} />
+        <View>
+          <Text size="heading" role="heading" aria-level={2}>
+            {t('admin.reports.about', { name: displayName(report.reported) })}
+          </Text>
+          <Text size="detail" colour="second">
+            {t('admin.reports.from', { name: reporter, time: formatInstant(report.createdAt) })}
+          </Text>
+        </View>
+        <Text selectable>{report.reason ?? t('admin.reports.reasonErased')}</Text>
+      </Card>
+      <MemberLink memberId={report.reportedId} />
+      {report.hasEvidence ? (
+        <Text size="label" colour="second" role="heading" aria-level={2} className="mt-3 px-1">
+          {t('admin.reports.conversation')}
+        </Text>
+      ) : (
+        <Callout
+          tone="neutral"
+          message={t(report.conversationId ? 'admin.reports.conversationClosed' : 'admin.reports.noConversation')}
+        />
+      )}
+    </View>
+  );
+}

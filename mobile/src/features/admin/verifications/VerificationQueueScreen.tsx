@@ -1,0 +1,39 @@
+import { REVIEW_STATUSES, verificationStaffRoutes, type ReviewStatus } from '@movematch/domain';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { usePages } from '@/api';
+import { VerificationTag } from '@/features/verification';
+import { formatAge } from '@/lib';
+import { PagedList, Screen } from '@/ui';
+import { EmptyQueue, RecordCard, StatusRail } from '../queueParts';
+import { useWaitingText } from '../useWaitingText';
+
+export function VerificationQueueScreen(): ReactNode {
+  const { t } = useTranslation();
+  const [status, setStatus] = useState<ReviewStatus>('pending');
+  const list = usePages(verificationStaffRoutes.verifications, { query: { status } });
+  return (
+    <Screen title={t('admin.verifications.title')} subtitle={useWaitingText('verifications').text} scrolls={false}>
+      <StatusRail
+        statuses={REVIEW_STATUSES}
+        labelOf={(option) => t(`verification.status.${option}`)}
+        selected={status}
+        onSelect={setStatus}
+      />
+      <PagedList
+        list={list}
+        keyExtractor={(review) => review.id}
+        renderItem={({ item }) => (
+          <RecordCard
+            href={`/admin/verifications/${item.id}`}
+            title={item.legalName}
+            detail={item.member.email}
+            tags={<VerificationTag status={item.status} />}
+            aside={formatAge(item.submittedAt)}
+          />
+        )}
+        empty={<EmptyQueue isWaitingList={status === 'pending'} />}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,55 @@
+import { displayName, safetyRoutes, type PastConnection } from '@movematch/domain';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { keys, queryClient, usePages } from '@/api';
+import { formatDay } from '@/lib';
+import { Avatar, BlankState, Button, Card, PagedList, Screen, Text } from '@/ui';
+import { openReport } from './openReport';
+
+// No notice is sent when this list changes, so it is checked on every visit.
+queryClient.setQueryDefaults(keys.route(safetyRoutes.pastConnections), { staleTime: 0 });
+
+export function PastConnectionsScreen(): ReactNode {
+  const { t } = useTranslation();
+  const list = usePages(safetyRoutes.pastConnections);
+  return (
+    <Screen title={t('safety.pastConnections.title')} scrolls={false}>
+      <PagedList
+        list={list}
+        header={<Text colour="second">{t('safety.pastConnections.note')}</Text>}
+        keyExtractor={(connection) => connection.conversationId}
+        renderItem={({ item }) => <ConnectionCard connection={item} />}
+        empty={
+          <BlankState
+            icon="people-outline"
+            title={t('safety.pastConnections.empty.title')}
+            message={t('safety.pastConnections.empty.message')}
+          />
+        }
+      />
+    </Screen>
+  );
+}
+
+function ConnectionCard({ connection: { member, memberId, connectedAt } }: { connection: PastConnection }): ReactNode {
+  const { t } = useTranslation();
+  const name = member ? displayName(member) : t('common.formerMember');
+  return (
+    <Card className="flex-row flex-wrap items-center">
+      <Avatar name={member?.firstName} />
+      <View className="min-w-24 flex-1">
+        <Text weight="semibold">{name}</Text>
+        <Text size="detail" colour="second">
+          {t('safety.pastConnections.connected', { date: formatDay(connectedAt) })}
+        </Text>
+      </View>
+      <Button
+        kind="secondary"
+        label={t('safety.report.action')}
+        aria-label={t('safety.report.title', { name })}
+        onPress={() => openReport({ id: memberId, firstName: member?.firstName })}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,54 @@
+import { IDENTITY_IMAGES, type MyVerification } from '@movematch/domain';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { DateField, SubmitButton, TextField } from '@/forms';
+import { Button, Callout, Card, Screen, Text } from '@/ui';
+import { CameraField } from './CameraField';
+import { goToMatches, RejectionReason } from './outcomes';
+import { useIdentityForm } from './useIdentityForm';
+
+// Saves most members decades of scrolling.
+const TYPICAL_BIRTH_DATE = '1965-01-01';
+
+export function IdentityForm({ rejection }: { rejection?: MyVerification }): ReactNode {
+  const { t } = useTranslation();
+  const { control, submission } = useIdentityForm(rejection);
+  return (
+    <Screen
+      title={t('verification.title')}
+      footer={<SubmitButton label={t('verification.submit')} submission={submission} />}
+    >
+      <View className="gap-3">
+        {rejection ? (
+          <>
+            <RejectionReason rejection={rejection} />
+            <Text colour="second">{t('verification.rejected.again', { count: rejection.attemptsLeft })}</Text>
+          </>
+        ) : (
+          <Callout
+            icon="shield-checkmark"
+            title={t('verification.why.title')}
+            message={t('verification.why.message')}
+          />
+        )}
+        <Card>
+          <TextField
+            control={control}
+            name="legalName"
+            label={t('verification.legalName')}
+            hint={t('verification.legalNameHint')}
+            autoComplete="name"
+            autoCapitalize="words"
+            autoCorrect={false}
+          />
+          <DateField control={control} name="dob" label={t('verification.dob')} opensAt={TYPICAL_BIRTH_DATE} />
+        </Card>
+        {IDENTITY_IMAGES.map((image) => (
+          <CameraField key={image} control={control} name={image} />
+        ))}
+        <Button kind="plain" label={t('verification.later')} onPress={goToMatches} />
+      </View>
+    </Screen>
+  );
+}

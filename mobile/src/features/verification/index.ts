@@ -1,0 +1,2 @@
+export { VerificationTag } from './VerificationTag';
+export { VerifyScreen } from './VerifyScreen';

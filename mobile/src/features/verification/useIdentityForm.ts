@@ -1,0 +1,66 @@
+import {
+  birthDateProblem,
+  fromLocalDate,
+  IDENTITY_IMAGES,
+  identityDetailsSchema,
+  verificationRoutes,
+  type MyVerification,
+} from '@movematch/domain';
+import { useNavigation } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
+import { useEffect } from 'react';
+import type { Control } from 'react-hook-form';
+import { z } from 'zod';
+import { storeRead, useAction } from '@/api';
+import { useSchemaForm, useSubmission, type Submission } from '@/forms';
+import { i18n } from '@/i18n';
+import { discardPhoto } from '@/photos';
+import { ask } from '@/ui';
+
+const formSchema = identityDetailsSchema.extend({
+  dob: z
+    .string()
+    .min(1, i18n.t('verification.dobMissing'))
+    .pipe(identityDetailsSchema.shape.dob)
+    .superRefine((dob, context) => {
+      const problem = birthDateProblem(dob, fromLocalDate(new Date()));
+      if (problem) context.addIssue(problem);
+    }),
+  idImage: z.string().min(1, i18n.t('verification.idImage.missing')),
+  selfie: z.string().min(1, i18n.t('verification.selfie.missing')),
+});
+
+export type IdentityControl = Control<z.input<typeof formSchema>, unknown, unknown>;
+
+function useQuestionBeforeLeaving(hasUnsentWork: boolean): void {
+  const navigation = useNavigation();
+  usePreventRemove(hasUnsentWork, async ({ data }) => {
+    const wantsToLeave = await ask({
+      title: i18n.t('verification.leave.title'),
+      message: i18n.t('verification.leave.message'),
+      confirmLabel: i18n.t('verification.leave.confirm'),
+      cancelLabel: i18n.t('verification.leave.cancel'),
+      destructive: true,
+    });
+    if (wantsToLeave) navigation.dispatch(data.action);
+  });
+}
+
+/** ID details are never drafted to the device, so leaving asks first, and the photos go with the form. */
+export function useIdentityForm(previous?: MyVerification): { control: IdentityControl; submission: Submission } {
+  const defaults = { legalName: previous?.legalName ?? '', dob: previous?.dob ?? '', idImage: '', selfie: '' };
+  const form = useSchemaForm(formSchema, defaults);
+  const send = useAction(verificationRoutes.submit, {
+    refreshes: ['account', 'matches'],
+    onSuccess: (mine) => storeRead(verificationRoutes.mine, {}, mine),
+  });
+  const submission = useSubmission(form, ({ idImage, selfie, ...body }) =>
+    send.mutateAsync({ body, files: { idImage, selfie } }),
+  );
+
+  useQuestionBeforeLeaving(form.formState.isDirty);
+  const { getValues } = form;
+  useEffect(() => () => getValues(IDENTITY_IMAGES).filter(Boolean).forEach(discardPhoto), [getValues]);
+
+  return { control: form.control, submission };
+}
