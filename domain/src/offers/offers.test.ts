@@ -3,7 +3,7 @@ import { describe, expect, test } from 'vitest';
 import { laterOfferCopy, offerActionsFor, offerExpiry, offerStatusAt, ruleOnOfferAction } from './lifecycle';
 import { OFFER_STATUSES, type Offer } from './offer';
 import { findSwap } from './swap';
-import { changeInTerms, settlementDateProblem, settlementFit } from './terms';
+import { changeInTerms, isFarFromBand, settlementDateProblem, settlementFit } from './terms';
 
 const ann = { id: 'ann', firstName: 'Ann', lastInitial: 'A' };
 const bob = { id: 'bob', firstName: 'Bob', lastInitial: 'B' };
@@ -68,6 +68,12 @@ describe('terms', () => {
     const timeframe = { earliest: '2027-05-01', latest: '2027-07-01' };
     const fits = ['2027-04-30', '2027-05-01', '2027-07-01', '2027-07-02'].map((day) => settlementFit(day, timeframe));
     expect(fits).toEqual(['before', 'within', 'within', 'after']);
+  });
+
+  test('a missing or extra zero stands out from hard bargaining', () => {
+    const band = { minAud: 800_000, maxAud: 900_000 };
+    const amounts = [85_000, 600_000, 1_200_000, 8_500_000];
+    expect(amounts.map((amount) => isFarFromBand(amount, band))).toEqual([true, false, false, true]);
   });
 
   test('a counter says what it changed', () => {

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { calendarDateSchema, dayNumber, type CalendarDate } from '../values/dates';
-import { audAmount } from '../values/money';
+import { audAmount, type ValueBand } from '../values/money';
 import { paragraph } from '../values/text';
 import type { OfferTerms } from './offer';
 
@@ -27,6 +27,11 @@ export function settlementFit(
   timeframe: { earliest: CalendarDate; latest: CalendarDate },
 ): 'before' | 'within' | 'after' {
   return date < timeframe.earliest ? 'before' : date > timeframe.latest ? 'after' : 'within';
+}
+
+/** Catches a missing or extra zero: under half the home's value band, or over double it. It only warns. */
+export function isFarFromBand(amountAud: number, band: ValueBand): boolean {
+  return amountAud * 2 < band.minAud || amountAud > band.maxAud * 2;
 }
 
 export interface TermsChange {

@@ -1,1 +1,5 @@
-export function useOfferUpdates(): void {}
+export { OfferCard } from './OfferCard';
+export { OfferFormScreen } from './OfferFormScreen';
+export { OfferHistoryScreen } from './OfferHistoryScreen';
+export { SwapBanner } from './SwapBanner';
+export { useOfferUpdates } from './useOffers';

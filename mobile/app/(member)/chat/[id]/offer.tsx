@@ -1,0 +1,1 @@
+export { OfferFormScreen as default } from '@/features/offers';

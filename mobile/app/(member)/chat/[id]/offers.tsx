@@ -1,0 +1,1 @@
+export { OfferHistoryScreen as default } from '@/features/offers';

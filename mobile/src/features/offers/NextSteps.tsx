@@ -1,0 +1,41 @@
+import { profileRoutes } from '@movematch/domain';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAction } from '@/api';
+import { updateUser, useUser } from '@/auth';
+import { ask, Row, RowGroup, toast } from '@/ui';
+
+/** Where an accepted offer leads. */
+export function NextSteps({ conversationId }: { conversationId: string }): ReactNode {
+  const { t } = useTranslation();
+  const isMatching = useUser().status === 'active';
+  const pause = useAction(profileRoutes.setPaused, {
+    onSuccess: (user) => {
+      updateUser(user);
+      toast(t('offers.next.paused'));
+    },
+    onError: (problem) => toast(problem.message),
+  });
+
+  const askToPause = async (): Promise<void> => {
+    const isConfirmed = await ask({
+      title: t('offers.next.pauseTitle'),
+      message: t('offers.next.pauseMessage'),
+      confirmLabel: t('offers.next.pause'),
+    });
+    if (isConfirmed) pause.mutate({ body: { paused: true } });
+  };
+
+  return (
+    <RowGroup>
+      <Row icon="briefcase-outline" label={t('offers.next.agent')} onPress={() => router.push('/team/agent')} />
+      <Row
+        icon="share-outline"
+        label={t('offers.next.share')}
+        onPress={() => router.push(`/chat/${conversationId}/agent`)}
+      />
+      {isMatching && <Row icon="pause-circle-outline" label={t('offers.next.pause')} onPress={askToPause} />}
+    </RowGroup>
+  );
+}

@@ -1,0 +1,80 @@
+import { formatAud, formatDate, offerStatusAt, termsOf, type Conversation, type Offer } from '@movematch/domain';
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useUser } from '@/auth';
+import { SubmitButton } from '@/forms';
+import { bandText, Card, HomeFactsRow, homeTitle, Screen, Text } from '@/ui';
+import { ConfirmationCard } from './ConfirmationCard';
+import { OpenOfferNotice } from './OpenOfferNotice';
+import { TermsCard } from './TermsCard';
+import { useOfferForm } from './useOfferForm';
+import { useNow } from './useOffers';
+import { nameOf, senderOf } from './wording';
+
+export function OfferForm({ conversation, parent }: { conversation: Conversation; parent?: Offer }): ReactNode {
+  const { t } = useTranslation();
+  const myId = useUser().id;
+  const now = useNow();
+  const { form, submission, isLeaving, myOpenOffer, timeframe } = useOfferForm(conversation.id, parent);
+  const { control } = form;
+  const isTicked = useWatch({ control, name: 'acknowledgedNonBinding' });
+
+  const theirHome = [conversation.pinnedProperty, conversation.otherProperty].find(
+    (each) => each && each.ownerId !== myId,
+  );
+  const home = (parent ? parent.home : theirHome) ?? undefined;
+  const parentTerms = parent && termsOf(parent);
+
+  const whyNotYet = (): string | undefined => {
+    if (isLeaving) return undefined;
+    if (conversation.readOnlyReason) return t(`offers.form.readOnly.${conversation.readOnlyReason}`);
+    const parentStatus = parent ? offerStatusAt(parent, now) : 'open';
+    if (parentStatus !== 'open') return t('offers.form.cannotCounter', { status: t(`offers.status.${parentStatus}`) });
+    if (myOpenOffer && !parent) return t('offers.form.mineOpen.blocker');
+    return isTicked ? undefined : t('offers.form.tickFirst');
+  };
+  const blocker = whyNotYet();
+  const isReplacingMine = myOpenOffer && myOpenOffer.parentOfferId !== parent?.id;
+  const sendLabel = !parent ? 'send' : isReplacingMine ? 'withdrawAndCounter' : 'sendCounter';
+
+  const footer = (
+    <>
+      {blocker && (
+        <Text size="detail" colour="second" role="status" className="text-center">
+          {blocker}
+        </Text>
+      )}
+      <SubmitButton submission={submission} label={t(`offers.form.${sendLabel}`)} disabled={blocker !== undefined} />
+    </>
+  );
+
+  return (
+    <Screen
+      title={t(parent ? 'offers.form.counterTitle' : 'offers.form.title')}
+      subtitle={t('offers.form.to', { name: nameOf(conversation.other) })}
+      back={`/chat/${conversation.id}`}
+      footer={footer}
+    >
+      {isReplacingMine && !isLeaving && <OpenOfferNotice offer={myOpenOffer} isCountering={parent !== undefined} />}
+      {home && (
+        <Card>
+          <Text size="heading">{homeTitle(home)}</Text>
+          <HomeFactsRow home={home} />
+          <Text colour="second">{t('offers.form.band', { band: bandText(home.valueBand) })}</Text>
+          {parentTerms && (
+            <Text weight="medium">
+              {t('offers.form.countering', {
+                name: nameOf(senderOf(parent), myId),
+                amount: formatAud(parentTerms.amountAud),
+                date: formatDate(parentTerms.settlementDate),
+              })}
+            </Text>
+          )}
+        </Card>
+      )}
+      <TermsCard control={control} timeframe={timeframe} />
+      <ConfirmationCard control={control} home={home} isSelling={parent?.seller?.id === myId} />
+    </Screen>
+  );
+}

@@ -1,0 +1,53 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BlankState, Button, Card, NotLoaded, PagedList, Screen, Section } from '@/ui';
+import { OfferPanel } from './OfferPanel';
+import { SwapSummary } from './SwapSummary';
+import { useOffers, useSwap } from './useOffers';
+
+export function OfferHistoryScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const list = useOffers(id);
+  const swap = useSwap(id);
+
+  const header = swap && (
+    <Card>
+      <Section title={t('offers.swap.title')}>
+        <SwapSummary swap={swap} />
+      </Section>
+    </Card>
+  );
+  const empty = (
+    <BlankState
+      icon="pricetag-outline"
+      title={t('offers.history.emptyTitle')}
+      message={t('offers.history.emptyMessage')}
+    >
+      <Button label={t('offers.form.title')} onPress={() => router.push(`/chat/${id}/offer`)} />
+    </BlankState>
+  );
+
+  return (
+    <Screen
+      title={t('offers.history.title')}
+      subtitle={t('offers.history.subtitle')}
+      back={`/chat/${id}`}
+      scrolls={false}
+    >
+      {list.query.error?.code === 'conversation_blocked' ? (
+        <NotLoaded query={list.query} />
+      ) : (
+        <PagedList
+          list={list}
+          header={header}
+          empty={empty}
+          keyExtractor={(offer) => offer.id}
+          // The key stops a recycled row from keeping another offer's open sheet.
+          renderItem={({ item }) => <OfferPanel key={item.id} offer={item} showsWhenMade />}
+        />
+      )}
+    </Screen>
+  );
+}

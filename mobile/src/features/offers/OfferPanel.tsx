@@ -1,0 +1,68 @@
+import { offerActionsFor, offerStatusAt, type Offer } from '@movematch/domain';
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useUser } from '@/auth';
+import { Button, Icon, Text, TONES } from '@/ui';
+import { NextSteps } from './NextSteps';
+import { OfferDetails } from './OfferDetails';
+import { OfferSheet } from './OfferSheet';
+import { useNow } from './useOffers';
+import { offerTitle, STATUS_LOOKS, timeLeft } from './wording';
+
+/** A whole offer, tinted by its status, with whatever this member can do next. */
+export function OfferPanel({ offer, showsWhenMade }: { offer: Offer; showsWhenMade?: boolean }): ReactNode {
+  const { t } = useTranslation();
+  const myId = useUser().id;
+  const now = useNow();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+  const status = offerStatusAt(offer, now);
+  const actions = offerActionsFor(offer, myId, now);
+  const { tone, icon } = STATUS_LOOKS[status];
+  const { fill, colour } = TONES[tone];
+  const title = offerTitle(offer, myId);
+  const isMine = offer.fromUserId === myId;
+  const areBothMembers = offer.buyer !== null && offer.seller !== null;
+
+  return (
+    <View role="group" aria-label={title} className={`gap-3 rounded-lg p-4 ${tone === 'neutral' ? 'bg-card' : fill}`}>
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+        <View className="shrink flex-row items-center gap-1.5">
+          <Icon name={icon} size={18} colour={colour} />
+          <Text size="label" weight="semibold" colour={colour} className="shrink">
+            {t(`offers.status.${status}`)}
+          </Text>
+        </View>
+        {status === 'open' && (
+          <Text size="detail" colour="second">
+            {timeLeft(offer, now)}
+          </Text>
+        )}
+      </View>
+
+      <OfferDetails offer={offer} myId={myId} title={title} showsWhenMade={showsWhenMade} />
+      <Text size="detail" weight="medium">
+        {t(status === 'accepted' ? 'offers.card.noContract' : 'offers.card.nonBinding')}
+      </Text>
+
+      {actions.length > 0 && (
+        <Button
+          kind={isMine ? 'neutral' : 'primary'}
+          label={t(isMine ? 'offers.card.manage' : 'offers.card.respond')}
+          onPress={() => setIsSheetOpen(true)}
+        />
+      )}
+      {status === 'accepted' && areBothMembers && <NextSteps conversationId={offer.conversationId} />}
+      {status === 'expired' && areBothMembers && offer.buyer?.id === myId && (
+        <Button
+          kind="secondary"
+          label={t('offers.card.offerAgain')}
+          onPress={() => router.push(`/chat/${offer.conversationId}/offer`)}
+        />
+      )}
+      {isSheetOpen && <OfferSheet offer={offer} onClose={() => setIsSheetOpen(false)} />}
+    </View>
+  );
+}

@@ -1,0 +1,45 @@
+import { laterOfferCopy, offerRoutes, type Offer, type RouteOutput } from '@movematch/domain';
+import type { InfiniteData } from '@tanstack/react-query';
+import { keys, queryClient, refreshTopics, type RequestInput } from '@/api';
+
+export type OfferPage = RouteOutput<typeof offerRoutes.list>;
+
+export function listInput(conversationId: string): RequestInput<typeof offerRoutes.list> {
+  return { params: { id: conversationId }, query: { limit: 50 } };
+}
+
+function replaced(offers: Offer[], arrived: Offer): Offer[] {
+  return offers.map((held) => (held.id === arrived.id ? laterOfferCopy(held, arrived) : held));
+}
+
+function including(offers: Offer[], arrived: Offer): Offer[] {
+  if (offers.some((held) => held.id === arrived.id)) return replaced(offers, arrived);
+  return [arrived, ...offers].sort((a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt));
+}
+
+/** An offer older than the first page's last belongs to a later page, whether or not that one is loaded. */
+function withOffer(pages: OfferPage[], arrived: Offer): OfferPage[] {
+  return pages.map((page, index) => {
+    if (index > 0) return { ...page, items: replaced(page.items, arrived) };
+    const belongsHere = page.nextCursor === null || arrived.createdAt >= (page.items.at(-1)?.createdAt ?? '');
+    return {
+      ...page,
+      items: belongsHere ? including(page.items, arrived) : page.items,
+      standing: including(page.standing, arrived),
+    };
+  });
+}
+
+/** Puts a new or changed offer everywhere that it is cached, so that no screen has to ask for it. */
+export function storeOffer(offer: Offer): void {
+  const listKey = keys.pages(offerRoutes.list, listInput(offer.conversationId));
+  const list = queryClient.setQueryData<InfiniteData<OfferPage>>(
+    listKey,
+    (held) => held && { ...held, pages: withOffer(held.pages, offer) },
+  );
+  queryClient.setQueryData<Offer>(keys.single(offerRoutes.read, { params: { id: offer.id } }), (held) =>
+    held || !list ? laterOfferCopy(held, offer) : undefined,
+  );
+  // A read that is under way may have been answered before this change, and would overwrite it.
+  if (queryClient.isFetching({ queryKey: [offerRoutes.list.topic] }) > 0) void refreshTopics('offers');
+}

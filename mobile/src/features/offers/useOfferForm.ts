@@ -1,0 +1,90 @@
+import {
+  calendarDateSchema,
+  offerInputSchema,
+  offerRoutes,
+  openOfferFrom,
+  profileRoutes,
+  settlementDateProblem,
+  termsOf,
+  todayIn,
+  type CalendarDate,
+  type Offer,
+} from '@movematch/domain';
+import { useEffect, useRef, useState } from 'react';
+import type { UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import type { z } from 'zod';
+import { refreshTopics, request, useRead } from '@/api';
+import { useUser } from '@/auth';
+import { useSchemaForm, useSubmission, type Submission } from '@/forms';
+import { goBack } from '@/lib';
+import { draftStore } from '@/storage';
+import { toast } from '@/ui';
+import { storeOffer } from './offerCache';
+import { useNow, useOffers } from './useOffers';
+
+export type OfferValues = z.input<typeof offerInputSchema>;
+type CheckedValues = z.output<typeof offerInputSchema>;
+
+interface OfferForm {
+  form: UseFormReturn<OfferValues, unknown, CheckedValues>;
+  submission: Submission;
+  /** True from the tap onwards, when the socket may already be reporting the new offer. */
+  isLeaving: boolean;
+  myOpenOffer: Offer | undefined;
+  timeframe: { earliest: CalendarDate; latest: CalendarDate } | undefined;
+}
+
+function schemaFor(today: CalendarDate | undefined): z.ZodType<CheckedValues, OfferValues> {
+  return offerInputSchema.extend({
+    settlementDate: calendarDateSchema.superRefine((date, context) => {
+      const message = today && settlementDateProblem(date, today);
+      if (message) context.addIssue({ code: 'custom', message });
+    }),
+  });
+}
+
+/** The same terms keep the same id, so sending them again after a lost reply makes no second offer. */
+function useClientId(): (values: CheckedValues) => string {
+  const last = useRef({ terms: '', id: '' });
+  return (values) => {
+    const terms = JSON.stringify(values);
+    if (terms !== last.current.terms) last.current = { terms, id: `${Date.now()}-${Math.random()}` };
+    return last.current.id;
+  };
+}
+
+/** A new offer, or a counter that starts from its parent's terms. */
+export function useOfferForm(conversationId: string, parent: Offer | undefined): OfferForm {
+  const { t } = useTranslation();
+  const now = useNow();
+  const profile = useRead(profileRoutes.read).data;
+  const myOpenOffer = openOfferFrom(useOffers(conversationId).standing, useUser().id, now);
+  const clientIdFor = useClientId();
+  const [isSent, setIsSent] = useState(false);
+
+  const draftKey = `offer/${parent?.id ?? conversationId}`;
+  const start = (parent && termsOf(parent)) ?? { amountAud: '', settlementDate: '', conditions: '' };
+  const schema = schemaFor(profile && todayIn(profile.ownedProperty.state, now));
+  const form = useSchemaForm(schema, { ...start, swapNote: '', acknowledgedNonBinding: false }, draftKey);
+
+  // A draft keeps the terms, but the tick is given afresh each time.
+  const { getValues, setValue } = form;
+  useEffect(() => {
+    if (getValues('acknowledgedNonBinding')) setValue('acknowledgedNonBinding', false);
+  }, [getValues, setValue]);
+
+  const submission = useSubmission(form, async (values) => {
+    const body = { ...values, clientId: clientIdFor(values) };
+    const sending = parent
+      ? request(offerRoutes.counter, { params: { id: parent.id }, body: { ...body, withdrawOfferId: myOpenOffer?.id } })
+      : request(offerRoutes.make, { params: { id: conversationId }, body });
+    storeOffer(await sending.finally(() => void refreshTopics('offers')));
+    setIsSent(true);
+    draftStore.remove(draftKey);
+    toast(t('offers.form.sent'));
+    goBack(`/chat/${conversationId}`);
+  });
+
+  return { form, submission, isLeaving: isSent || submission.isBusy, myOpenOffer, timeframe: profile?.timeframe };
+}

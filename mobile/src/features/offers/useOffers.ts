@@ -1,0 +1,47 @@
+import { findSwap, offerRoutes, type Offer, type Swap } from '@movematch/domain';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+import { refreshTopics, usePages, useRead, type PagedRead, type Problem } from '@/api';
+import { useUser } from '@/auth';
+import { useServerEvent } from '@/socket';
+import { listInput, storeOffer, type OfferPage } from './offerCache';
+
+const TICK_MS = 30_000;
+const NONE: Offer[] = [];
+
+export function useOfferUpdates(): void {
+  useServerEvent('offer.updated', storeOffer);
+  useServerEvent('conversation.blocked', () => void refreshTopics('offers'));
+}
+
+/** Keeps time left current, and expires an offer on screen even with no connection. */
+export function useNow(): Date {
+  const [now, setNow] = useState(() => new Date());
+  useEffect(() => {
+    const timer = setInterval(() => setNow(new Date()), TICK_MS);
+    return () => clearInterval(timer);
+  }, []);
+  return now;
+}
+
+export function useOffers(conversationId: string): PagedRead<Offer, OfferPage> & { standing: Offer[] } {
+  const list = usePages(offerRoutes.list, listInput(conversationId));
+  return { ...list, standing: list.query.data?.pages[0]?.standing ?? NONE };
+}
+
+export type OfferRead = Pick<UseQueryResult<Offer, Problem>, 'data' | 'error' | 'isPaused'> & {
+  refetch: () => unknown;
+};
+
+/** All the cards in a chat share its list. Only an offer beyond the loaded pages is read by itself. */
+export function useOffer(conversationId: string, offerId: string): OfferRead {
+  const { items, standing, query } = useOffers(conversationId);
+  const listed = [...standing, ...items].find((offer) => offer.id === offerId);
+  const enabled = !listed && !query.isLoading;
+  const { data, error, isPaused, refetch } = useRead(offerRoutes.read, { params: { id: offerId } }, { enabled });
+  return listed ? { data: listed, error: null, isPaused: false, refetch } : { data, error, isPaused, refetch };
+}
+
+export function useSwap(conversationId: string): Swap | null {
+  return findSwap(useOffers(conversationId).standing, useUser().id, useNow());
+}
