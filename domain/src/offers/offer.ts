@@ -21,6 +21,7 @@ export type OfferTerms = z.infer<typeof termsSchema>;
 export const offerSchema = z.object({
   id: z.string(),
   conversationId: z.string(),
+  clientId: z.string().nullable(),
   propertyId: z.string().nullable(),
   fromUserId: z.string().nullable(),
   toUserId: z.string().nullable(),

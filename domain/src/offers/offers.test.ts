@@ -13,6 +13,7 @@ const EXPIRY = new Date('2027-04-08T00:00:00Z');
 const annsOffer = (change: Partial<Offer> = {}): Offer => ({
   id: 'offer',
   conversationId: 'chat',
+  clientId: null,
   propertyId: 'home',
   fromUserId: ann.id,
   toUserId: bob.id,

@@ -10,13 +10,13 @@ import {
   type CalendarDate,
   type Offer,
 } from '@movematch/domain';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useState } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 import { refreshTopics, request, useRead } from '@/api';
 import { useUser } from '@/auth';
 import { useSchemaForm, useSubmission, type Submission } from '@/forms';
+import { i18n } from '@/i18n';
 import { goBack } from '@/lib';
 import { draftStore } from '@/storage';
 import { toast } from '@/ui';
@@ -44,24 +44,25 @@ function schemaFor(today: CalendarDate | undefined): z.ZodType<CheckedValues, Of
   });
 }
 
+interface Attempt {
+  terms: string;
+  clientId: string;
+  isAcknowledged?: boolean;
+}
+
 /** The same terms keep the same id, so sending them again after a lost reply makes no second offer. */
-function useClientId(): (values: CheckedValues) => string {
-  const last = useRef({ terms: '', id: '' });
-  return (values) => {
-    const terms = JSON.stringify(values);
-    if (terms !== last.current.terms) last.current = { terms, id: `${Date.now()}-${Math.random()}` };
-    return last.current.id;
-  };
+function attemptFor(values: CheckedValues, last: Attempt | undefined): Attempt {
+  const terms = JSON.stringify(values);
+  return last?.terms === terms ? last : { terms, clientId: `${Date.now()}-${Math.random()}` };
 }
 
 /** A new offer, or a counter that starts from its parent's terms. */
 export function useOfferForm(conversationId: string, parent: Offer | undefined): OfferForm {
-  const { t } = useTranslation();
   const now = useNow();
   const profile = useRead(profileRoutes.read).data;
-  const myOpenOffer = openOfferFrom(useOffers(conversationId).standing, useUser().id, now);
-  const clientIdFor = useClientId();
-  const [isSent, setIsSent] = useState(false);
+  const { standing } = useOffers(conversationId);
+  const myOpenOffer = openOfferFrom(standing, useUser().id, now);
+  const [attempt, setAttempt] = useState<Attempt>();
 
   const draftKey = `offer/${parent?.id ?? conversationId}`;
   const start = (parent && termsOf(parent)) ?? { amountAud: '', settlementDate: '', conditions: '' };
@@ -75,16 +76,25 @@ export function useOfferForm(conversationId: string, parent: Offer | undefined):
   }, [getValues, setValue]);
 
   const submission = useSubmission(form, async (values) => {
-    const body = { ...values, clientId: clientIdFor(values) };
+    const current = attemptFor(values, attempt);
+    setAttempt(current);
+    const body = { ...values, clientId: current.clientId };
     const sending = parent
       ? request(offerRoutes.counter, { params: { id: parent.id }, body: { ...body, withdrawOfferId: myOpenOffer?.id } })
       : request(offerRoutes.make, { params: { id: conversationId }, body });
     storeOffer(await sending.finally(() => void refreshTopics('offers')));
-    setIsSent(true);
     draftStore.remove(draftKey);
-    toast(t('offers.form.sent'));
-    goBack(`/chat/${conversationId}`);
+    setAttempt({ ...current, isAcknowledged: true });
   });
+
+  // When the reply is lost, the socket or the next read still shows that the offer was made.
+  const isSent = attempt?.isAcknowledged || standing.some((offer) => attempt && offer.clientId === attempt.clientId);
+  useEffect(() => {
+    if (!isSent) return;
+    draftStore.remove(draftKey);
+    toast(i18n.t('offers.form.sent'));
+    goBack(`/chat/${conversationId}`);
+  }, [isSent, draftKey, conversationId]);
 
   return { form, submission, isLeaving: isSent || submission.isBusy, myOpenOffer, timeframe: profile?.timeframe };
 }

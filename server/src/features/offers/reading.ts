@@ -26,6 +26,7 @@ function present({ row, buyer, seller, parent }: JoinedOffer, now: Date): Offer 
   return {
     id: row.id,
     conversationId: row.conversationId,
+    clientId: row.clientId,
     propertyId: home?.id ?? null,
     fromUserId: unlessFormer(row.fromUserId),
     toUserId: unlessFormer(row.toUserId),
