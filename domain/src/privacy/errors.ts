@@ -1,1 +1,4 @@
-export const privacyErrors = {} as const;
+export const privacyErrors = {
+  /** An open report about the member must be decided first. */
+  purge_held: 409,
+} as const;

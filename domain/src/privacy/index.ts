@@ -1,1 +1,3 @@
-export {};
+export * from './dataExport';
+export * from './deletion';
+export * from './routes';

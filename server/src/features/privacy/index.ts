@@ -1,3 +1,10 @@
 import type { Feature } from '../../feature';
+import { purgeDue } from './purge';
+import { endpoints } from './routes';
 
-export const privacyFeature: Feature = { endpoints: [] };
+export { reapplyDeletions } from './restore';
+
+export const privacyFeature: Feature = {
+  endpoints,
+  jobs: [{ name: 'deletions', schedule: '*/5 * * * *', run: purgeDue }],
+};

@@ -1,0 +1,59 @@
+import { z } from 'zod';
+import { userSchema } from '../accounts/user';
+import { instantSchema } from '../api/shapes';
+import { messageSchema } from '../chat/message';
+import { reportSchema } from '../moderation/reports';
+import { offerSchema } from '../offers/offer';
+import { profileSchema } from '../profile/profile';
+import { settlementAgentSchema } from '../team/contacts';
+import { teamRequestSchema } from '../team/requests';
+import { verificationSchema } from '../verification/schemas';
+
+const offerRecordSchema = offerSchema.pick({
+  id: true,
+  conversationId: true,
+  home: true,
+  amountAud: true,
+  settlementDate: true,
+  status: true,
+  parentOfferId: true,
+  createdAt: true,
+  expiresAt: true,
+  closedAt: true,
+});
+
+/** Everything held about a member. Other members appear only as ids, and their words not at all. */
+export const dataExportSchema = z.object({
+  exportedAt: instantSchema,
+  /** What is held but left out, and why. */
+  notIncluded: z.array(z.string()),
+  account: userSchema,
+  sessions: z.array(z.object({ expiresAt: instantSchema })),
+  resetCodes: z.array(z.object({ expiresAt: instantSchema })),
+  profile: profileSchema.nullable(),
+  verifications: z.array(verificationSchema),
+  matchChoices: z.array(
+    z.object({ otherId: z.string(), connectedAt: instantSchema.nullable(), hiddenAt: instantSchema.nullable() }),
+  ),
+  connectsReceived: z.array(z.object({ otherId: z.string(), connectedAt: instantSchema.nullable() })),
+  conversations: z.array(
+    z.object({
+      id: z.string(),
+      pinsMyHome: z.boolean(),
+      /** How far the member had read. Null once the conversation was closed by a block. */
+      readSeq: z.number().nullable(),
+      createdAt: instantSchema,
+    }),
+  ),
+  messages: z.array(messageSchema),
+  offersMade: z.array(offerRecordSchema.extend(offerSchema.pick({ conditions: true, swapNote: true }).shape)),
+  offersReceived: z.array(offerRecordSchema),
+  teamRequests: z.array(teamRequestSchema.omit({ contactName: true })),
+  settlementAgent: settlementAgentSchema.nullable(),
+  blocks: z.array(z.object({ blockedId: z.string(), createdAt: instantSchema })),
+  reports: z.array(reportSchema),
+  staffActions: z.array(z.object({ action: z.string(), byMe: z.boolean(), at: instantSchema })),
+  /** The files themselves, because their addresses stop working with the deletion. */
+  photos: z.array(z.object({ name: z.string(), jpegBase64: z.string() })),
+});
+export type DataExport = z.infer<typeof dataExportSchema>;

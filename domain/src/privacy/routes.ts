@@ -1,0 +1,50 @@
+import { z } from 'zod';
+import { defineRoutes } from '../api/route';
+import { idParams, pageQueryFields, pageSchema } from '../api/shapes';
+import { choice } from '../values/text';
+import { dataExportSchema } from './dataExport';
+import { DELETION_STATUSES, deletionSchema, formerMemberSchema, queuedDeletionSchema } from './deletion';
+
+export const privacyRoutes = defineRoutes('privacy', {
+  requestDeletion: {
+    method: 'POST',
+    path: '/me/deletion',
+    access: 'account',
+    summary: 'Close the account now and schedule the purge. It cannot be undone',
+    response: deletionSchema,
+  },
+  exportData: {
+    method: 'GET',
+    path: '/me/export',
+    access: 'account',
+    summary: 'Everything held about the member',
+    response: dataExportSchema,
+  },
+  formerMembers: {
+    method: 'GET',
+    path: '/me/former-members',
+    access: 'account',
+    summary: 'My conversations with members who have asked for deletion',
+    query: z.object(pageQueryFields),
+    response: pageSchema(formerMemberSchema),
+  },
+});
+
+export const privacyStaffRoutes = defineRoutes('admin', {
+  deletions: {
+    method: 'GET',
+    path: '/admin/deletions',
+    access: 'admin',
+    summary: 'Deletion requests: those waiting soonest first, receipts newest first',
+    query: z.object({ ...pageQueryFields, status: choice(DELETION_STATUSES).default('waiting') }),
+    response: pageSchema(queuedDeletionSchema),
+  },
+  purgeNow: {
+    method: 'POST',
+    path: '/admin/deletions/:id/purge',
+    access: 'admin',
+    summary: 'Purge ahead of the due date. Audited, and safe to repeat',
+    params: idParams,
+    response: deletionSchema,
+  },
+});

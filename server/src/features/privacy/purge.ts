@@ -1,0 +1,62 @@
+import { purgeDate } from '@movematch/domain';
+import { asc, eq, isNull } from 'drizzle-orm';
+import type { AppContext } from '../../context';
+import { transact } from '../../db/transaction';
+import { Refusal } from '../../errors';
+import { lockMembers, transactAs } from '../accounts';
+import { recordStaffAction } from '../audit';
+import { cleanUpIfDue } from './cleanUp';
+import { completePurge, eraseFiles, eraseRecords } from './erase';
+import { isHeld, readEntry, selectEntries, type QueueEntry } from './queue';
+import { deletions, type DeletionRow } from './tables';
+
+/** Returns false while a report holds it. Reporting takes the member's lock too, so none slips in unseen. */
+function eraseUnlessHeld(ctx: AppContext, { id, memberId, requestedAt }: DeletionRow): Promise<boolean> {
+  return transact(ctx, async (work) => {
+    await lockMembers(work, [memberId]);
+    if (isHeld(work, await readEntry(work, id))) {
+      // So that signing in never shows a date that has passed.
+      await work.db
+        .update(deletions)
+        .set({ purgeAt: purgeDate(requestedAt, true) })
+        .where(eq(deletions.id, id));
+      return false;
+    }
+    await eraseRecords(work, memberId);
+    return true;
+  });
+}
+
+async function advance(ctx: AppContext, { deletion, member }: QueueEntry): Promise<void> {
+  const isDue = purgeDate(deletion.requestedAt) <= ctx.clock.now();
+  const isErased = !member || (isDue && (await eraseUnlessHeld(ctx, deletion)));
+  if (isErased) await completePurge(ctx, deletion);
+  // The request destroys the files itself, but its server may have died or found the photo store down.
+  else if (!deletion.filesErasedAt) await eraseFiles(ctx, deletion);
+}
+
+/** Takes every waiting deletion as far as it can go now. One that fails holds up no other, and is tried again. */
+export async function purgeDue(ctx: AppContext): Promise<void> {
+  for (const entry of await selectEntries(ctx, isNull(deletions.purgedAt), [asc(deletions.purgeAt)])) {
+    await advance(ctx, entry).catch((err: unknown) => ctx.log.error({ err }, 'a deletion will be tried again'));
+  }
+  await cleanUpIfDue(ctx);
+}
+
+export async function purgeNow(ctx: AppContext, staffId: string, id: string): Promise<DeletionRow> {
+  const { deletion } = await readEntry(ctx, id);
+  if (deletion.purgedAt) return deletion;
+  await transactAs(ctx, { id: staffId, access: 'admin', withMember: deletion.memberId }, async (work) => {
+    if (!work.other) return;
+    if (isHeld(work, await readEntry(work, id)))
+      throw new Refusal('purge_held', 'There is an open report about this member. Decide it first.');
+    await eraseRecords(work, deletion.memberId);
+    await recordStaffAction(work, { staffId, action: 'deletion.purge', memberId: null, recordId: id });
+  });
+  const receipt = await completePurge(ctx, deletion).catch((err: unknown) => {
+    ctx.log.error({ err }, 'a deletion will be tried again');
+    throw new Refusal('unavailable', "Their records are erased, but we can't reach photo storage. We'll keep trying.");
+  });
+  await cleanUpIfDue(ctx);
+  return receipt;
+}

@@ -1,0 +1,84 @@
+import {
+  purgeDate,
+  type Deletion,
+  type Page,
+  type ParsedInput,
+  type Person,
+  type privacyStaffRoutes,
+  type QueuedDeletion,
+} from '@movematch/domain';
+import { and, eq, exists, isNotNull, isNull, type SQL } from 'drizzle-orm';
+import type { AppContext } from '../../context';
+import { keyset } from '../../db/keyset';
+import { notFound } from '../../errors';
+import { pageOf } from '../../http/cursors';
+import { users } from '../accounts/tables';
+import { reports } from '../moderation/tables';
+import { deletions, type DeletionRow } from './tables';
+
+export interface QueueEntry {
+  deletion: DeletionRow;
+  /** Null once their records have been erased. */
+  member: Person | null;
+  hasOpenReport: boolean;
+}
+
+export function toDeletion({ id, requestedAt, purgeAt, purgedAt }: DeletionRow): Deletion {
+  return {
+    id,
+    requestedAt: requestedAt.toISOString(),
+    purgeAt: purgeAt.toISOString(),
+    purgedAt: purgedAt?.toISOString() ?? null,
+  };
+}
+
+export function isHeld(ctx: AppContext, { deletion, hasOpenReport }: QueueEntry): boolean {
+  return hasOpenReport && ctx.clock.now() < purgeDate(deletion.requestedAt, true);
+}
+
+export function selectEntries(
+  ctx: AppContext,
+  where: SQL | undefined,
+  orderBy: SQL[] = [],
+  limit = Number.MAX_SAFE_INTEGER,
+): Promise<QueueEntry[]> {
+  const openReports = ctx.db
+    .select({ id: reports.id })
+    .from(reports)
+    .where(and(eq(reports.reportedId, deletions.memberId), eq(reports.status, 'open')));
+  return ctx.db
+    .select({
+      deletion: deletions,
+      member: { id: users.id, firstName: users.firstName, lastInitial: users.lastInitial },
+      hasOpenReport: exists(openReports).mapWith(Boolean),
+    })
+    .from(deletions)
+    .leftJoin(users, eq(users.id, deletions.memberId))
+    .where(where)
+    .orderBy(...orderBy)
+    .limit(limit);
+}
+
+export async function readEntry(ctx: AppContext, id: string): Promise<QueueEntry> {
+  const [entry] = await selectEntries(ctx, eq(deletions.id, id));
+  if (!entry) throw notFound('deletion request');
+  return entry;
+}
+
+export async function listDeletions(
+  ctx: AppContext,
+  { status, limit, cursor }: ParsedInput<typeof privacyStaffRoutes.deletions>['query'],
+): Promise<Page<QueuedDeletion>> {
+  const isWaiting = status === 'waiting';
+  const page = isWaiting
+    ? keyset('oldest', deletions.purgeAt, deletions.id, cursor)
+    : keyset('newest', deletions.purgedAt, deletions.id, cursor);
+  const inStatus = (isWaiting ? isNull : isNotNull)(deletions.purgedAt);
+  const entries = await selectEntries(ctx, and(inStatus, page.where), page.orderBy, limit + 1);
+  const items = entries.map((entry) => ({
+    ...toDeletion(entry.deletion),
+    member: entry.member,
+    heldByReport: isHeld(ctx, entry),
+  }));
+  return pageOf(items, limit, (item) => [item.purgedAt ?? item.purgeAt, item.id]);
+}
