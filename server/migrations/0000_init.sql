@@ -126,7 +126,9 @@ CREATE TABLE "deletions" (
 	"member_id" uuid NOT NULL,
 	"requested_at" timestamp (3) with time zone NOT NULL,
 	"purge_at" timestamp (3) with time zone NOT NULL,
+	"files_erased_at" timestamp (3) with time zone,
 	"purged_at" timestamp (3) with time zone,
+	"cleaned_at" timestamp (3) with time zone,
 	CONSTRAINT "deletions_memberId_unique" UNIQUE("member_id")
 );
 --> statement-breakpoint
@@ -288,7 +290,8 @@ CREATE INDEX "offers_seller_id_index" ON "offers" USING btree ("seller_id");--> 
 CREATE UNIQUE INDEX "offers_one_open_per_sender" ON "offers" USING btree ("conversation_id","from_user_id") WHERE "offers"."status" = 'open';--> statement-breakpoint
 CREATE INDEX "offers_open_by_expiry" ON "offers" USING btree ("expires_at") WHERE "offers"."status" = 'open';--> statement-breakpoint
 CREATE INDEX "offers_accepted_by_home" ON "offers" USING btree ("conversation_id","seller_id","created_at") WHERE "offers"."status" = 'accepted';--> statement-breakpoint
-CREATE INDEX "deletions_purge_at_id_index" ON "deletions" USING btree ("purge_at","id");--> statement-breakpoint
+CREATE INDEX "deletions_waiting" ON "deletions" USING btree ("purge_at","id") WHERE purged_at is null;--> statement-breakpoint
+CREATE INDEX "deletions_receipts" ON "deletions" USING btree ("purged_at","id") WHERE purged_at is not null;--> statement-breakpoint
 CREATE INDEX "photos_user_id_position_index" ON "photos" USING btree ("user_id","position");--> statement-breakpoint
 CREATE INDEX "team_contacts_kind_last_assigned_at_index" ON "team_contacts" USING btree ("kind","last_assigned_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "team_requests_one_open" ON "team_requests" USING btree ("user_id","kind") WHERE status <> 'closed';--> statement-breakpoint
