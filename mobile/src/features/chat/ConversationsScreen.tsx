@@ -1,10 +1,36 @@
-import type { ReactNode } from 'react';
-import { Screen } from '@/ui';
+import type { Conversation } from '@movematch/domain';
+import { router } from 'expo-router';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BlankState, Button, PagedList, Screen } from '@/ui';
+import { ConversationRow, RowSkeletons } from './ConversationRow';
+import { useInbox, useIsVerified } from './useInbox';
+import { VerifyPrompt } from './VerifyPrompt';
+
+const idOf = ({ id }: Conversation): string => id;
+const renderRow = ({ item }: { item: Conversation }): ReactElement => <ConversationRow conversation={item} />;
 
 export function ConversationsScreen(): ReactNode {
+  const { t } = useTranslation();
+  const inbox = useInbox();
+  const isVerified = useIsVerified();
   return (
-    <Screen isTab title="ConversationsScreen">
-      {null}
+    <Screen isTab scrolls={!isVerified} title={t('chat.title')}>
+      {isVerified ? (
+        <PagedList
+          list={inbox}
+          keyExtractor={idOf}
+          renderItem={renderRow}
+          skeleton={<RowSkeletons />}
+          empty={
+            <BlankState icon="chatbubbles-outline" title={t('chat.empty.title')} message={t('chat.empty.message')}>
+              <Button label={t('chat.empty.action')} onPress={() => router.navigate('/matches')} />
+            </BlankState>
+          }
+        />
+      ) : (
+        <VerifyPrompt />
+      )}
     </Screen>
   );
 }

@@ -1,3 +1,4 @@
+export { ChatScreen } from './ChatScreen';
 export { ConversationsScreen } from './ConversationsScreen';
-export function useChatSync(): void {}
-export const useUnreadTotal = (): number => 0;
+export { useChatSync, useUnreadTotal } from './useInbox';
+export { useConversation, useSendText } from './useThread';

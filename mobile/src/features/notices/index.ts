@@ -1,1 +1,1 @@
-export function useNotices(): void {}
+export { useNotices } from './useNotices';

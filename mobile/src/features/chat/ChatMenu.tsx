@@ -1,0 +1,72 @@
+import type { Conversation } from '@movematch/domain';
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, View } from 'react-native';
+import { openReport, useBlockMember } from '@/features/safety';
+import { homeTitle, IconButton, Row, RowGroup, Sheet } from '@/ui';
+import { openHome } from './PinnedHome';
+import { nameOf, whoseHome } from './wording';
+
+export function ChatMenu({ conversation }: { conversation: Conversation }): ReactNode {
+  const { t } = useTranslation();
+  const [isOpen, setIsOpen] = useState(false);
+  const block = useBlockMember();
+  const { id, other, otherProperty, readOnlyReason } = conversation;
+
+  const open = (): void => {
+    Keyboard.dismiss();
+    setIsOpen(true);
+  };
+  const closeThen = (action: () => unknown) => (): void => {
+    setIsOpen(false);
+    action();
+  };
+
+  return (
+    <>
+      <IconButton icon="ellipsis-horizontal" label={t('chat.menu.open')} onPress={open} />
+      {isOpen && (
+        <Sheet title={nameOf(conversation)} onClose={() => setIsOpen(false)}>
+          <View className="-mx-4">
+            <RowGroup>
+              {otherProperty && (
+                <Row
+                  icon="home-outline"
+                  label={whoseHome(otherProperty, conversation)}
+                  detail={homeTitle(otherProperty)}
+                  onPress={closeThen(() => openHome(otherProperty, conversation))}
+                />
+              )}
+              <Row
+                icon="time-outline"
+                label={t('chat.menu.offers')}
+                onPress={closeThen(() => router.push(`/chat/${id}/offers`))}
+              />
+              {!readOnlyReason && (
+                <Row
+                  icon="briefcase-outline"
+                  label={t('chat.menu.agent')}
+                  onPress={closeThen(() => router.push(`/chat/${id}/agent`))}
+                />
+              )}
+              <Row
+                icon="flag-outline"
+                label={t('chat.menu.report')}
+                onPress={closeThen(() => (other ? openReport(other) : router.push('/past-connections')))}
+              />
+              {other && (
+                <Row
+                  destructive
+                  icon="ban-outline"
+                  label={t('chat.menu.block')}
+                  onPress={closeThen(async () => (await block(other)) && router.dismissTo('/chats'))}
+                />
+              )}
+            </RowGroup>
+          </View>
+        </Sheet>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,78 @@
+import { idSchema } from '@movematch/domain';
+import { Redirect, useLocalSearchParams } from 'expo-router';
+import { useSyncExternalStore, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { toProblem } from '@/api';
+import { SwapBanner } from '@/features/offers';
+import { useIsOnline } from '@/lib';
+import { Callout, NotLoaded, Screen, StaleBanner } from '@/ui';
+import { ChatMenu } from './ChatMenu';
+import { Composer } from './Composer';
+import type { Thread, ThreadState } from './engine';
+import { GoneChat } from './GoneChat';
+import { PinnedHome } from './PinnedHome';
+import { Timeline } from './Timeline';
+import { useIsVerified } from './useInbox';
+import { useThread } from './useThread';
+import { VerifyPrompt } from './VerifyPrompt';
+import { nameOf } from './wording';
+
+export function ChatScreen(): ReactNode {
+  const id = idSchema.safeParse(useLocalSearchParams<{ id: string }>().id).data;
+  if (!useIsVerified())
+    return (
+      <PlainChat>
+        <VerifyPrompt />
+      </PlainChat>
+    );
+  return id ? <Chat key={id} id={id} /> : <Redirect href="/chats" />;
+}
+
+function PlainChat({ children }: { children: ReactNode }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Screen title={t('chat.untitled')} back="/chats">
+      {children}
+    </Screen>
+  );
+}
+
+/** One field at a time, so that a new message draws only the timeline. */
+function useThreadField<Field extends keyof ThreadState>({ state }: Thread, field: Field): ThreadState[Field] {
+  return useSyncExternalStore(state.subscribe, () => state.get()[field]);
+}
+
+function Chat({ id }: { id: string }): ReactNode {
+  const { t } = useTranslation();
+  const thread = useThread(id);
+  const conversation = useThreadField(thread, 'conversation');
+  const isGone = useThreadField(thread, 'isGone');
+  const failure = useThreadField(thread, 'failure');
+  const read = { error: failure && toProblem(failure), isPaused: !useIsOnline(), refetch: () => thread.refresh() };
+
+  if (!conversation) return <PlainChat>{isGone ? <GoneChat conversationId={id} /> : <NotLoaded query={read} />}</PlainChat>;
+  const { readOnlyReason } = conversation;
+  return (
+    <Screen
+      title={nameOf(conversation)}
+      back="/chats"
+      scrolls={false}
+      actions={<ChatMenu conversation={conversation} />}
+      footer={
+        readOnlyReason ? (
+          <Callout tone="neutral" icon="lock-closed-outline" message={t(`chat.readOnly.${readOnlyReason}`)} />
+        ) : (
+          <Composer thread={thread} />
+        )
+      }
+    >
+      <View className="z-10 gap-2 px-4">
+        <PinnedHome conversation={conversation} />
+        <SwapBanner conversationId={id} />
+        <StaleBanner query={read} />
+      </View>
+      <Timeline thread={thread} />
+    </Screen>
+  );
+}

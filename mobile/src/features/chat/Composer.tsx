@@ -1,0 +1,69 @@
+import { groupDigits, MAX_MESSAGE_LENGTH, messageTextSchema } from '@movematch/domain';
+import { memo, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TextInput, View } from 'react-native';
+import { usePalette } from '@/theme';
+import { IconButton, Text, useAnnouncement } from '@/ui';
+import type { Thread } from './engine';
+import { useSendText } from './useThread';
+
+const COUNT_FROM = MAX_MESSAGE_LENGTH - 200;
+
+/** It keeps what is typed to itself, so typing never draws the messages again. */
+export const Composer = memo(function Composer({ thread }: { thread: Thread }) {
+  const { t } = useTranslation();
+  const sendText = useSendText(thread.id);
+  const input = useRef<TextInput>(null);
+  const [text, setText] = useState(() => thread.readDraft());
+  const [error, setError] = useState<string>();
+  useAnnouncement(error);
+
+  const edit = (typed: string): void => {
+    setText(typed);
+    setError(undefined);
+    thread.saveDraft(typed);
+  };
+  const send = (): void => {
+    input.current?.focus();
+    const checked = messageTextSchema.safeParse(text);
+    if (!checked.success) return setError(checked.error.issues[0]?.message);
+    try {
+      sendText(text);
+      edit('');
+    } catch {
+      setError(t('chat.composer.notStored'));
+    }
+  };
+
+  // There is no maxLength, which would silently cut a long paste short.
+  const length = { length: groupDigits(text.length), limit: groupDigits(MAX_MESSAGE_LENGTH) };
+  return (
+    <>
+      {error && (
+        <Text size="detail" colour="danger" role="alert">
+          {error}
+        </Text>
+      )}
+      {text.length > COUNT_FROM && (
+        <Text size="note" colour={text.length > MAX_MESSAGE_LENGTH ? 'danger' : 'second'}>
+          {t('chat.composer.length', length)}
+        </Text>
+      )}
+      <View className="flex-row items-end gap-2">
+        <TextInput
+          ref={input}
+          multiline
+          value={text}
+          onChangeText={edit}
+          aria-label={t('chat.composer.label')}
+          aria-invalid={Boolean(error)}
+          placeholder={t('chat.composer.placeholder')}
+          placeholderTextColor={usePalette().quiet}
+          textAlignVertical="center"
+          className="max-h-32 min-h-11 min-w-0 flex-1 rounded-[22px] border border-outline bg-field px-4 py-2.5 font-regular text-input text-ink web:[field-sizing:content]"
+        />
+        <IconButton icon="arrow-up" colour="on-action" label={t('chat.composer.send')} onPress={send} className="bg-action" />
+      </View>
+    </>
+  );
+});

@@ -1,0 +1,86 @@
+import type { Conversation } from '@movematch/domain';
+import { router } from 'expo-router';
+import { memo, useSyncExternalStore, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useUser } from '@/auth';
+import { CARD_SHADOW } from '@/theme';
+import { Avatar, Bone, CountDot, homeTitle, Text, Touchable } from '@/ui';
+import { HomeThumb } from './HomeThumb';
+import { useEngine } from './useThread';
+import { nameOf, previewOf, shortAge } from './wording';
+
+const ROW = 'flex-row items-center gap-3 rounded-lg bg-card p-3';
+
+export const ConversationRow = memo(function ConversationRow({ conversation }: { conversation: Conversation }) {
+  const { t } = useTranslation();
+  const engine = useEngine();
+  const me = useUser();
+  const { id, other, pinnedProperty, unreadCount } = conversation;
+  const unsent = useSyncExternalStore(engine.outbox.unsent.subscribe, () => {
+    const entries = engine.outbox.inConversation(id);
+    return entries.find(({ refusal }) => refusal) ?? entries.at(-1);
+  });
+
+  const isUnread = unreadCount > 0;
+  const name = nameOf(conversation);
+  const age = shortAge(conversation.lastMessageAt);
+  const home = pinnedProperty && homeTitle(pinnedProperty);
+  const preview = unsent
+    ? t(unsent.refusal ? 'chat.preview.notSent' : 'chat.preview.sending', { text: unsent.text })
+    : previewOf(conversation.lastMessage, me.id);
+  const label = [name, isUnread && t('chat.unread', { count: unreadCount }), home, preview, age];
+
+  const open = (): void => {
+    // The row has enough to draw the chat's header without waiting.
+    if (!engine.thread(id).state.get().conversation) engine.thread(id).describe(conversation);
+    router.push(`/chat/${id}`);
+  };
+
+  return (
+    <Touchable aria-label={label.filter(Boolean).join(', ')} onPress={open} style={CARD_SHADOW} className={ROW}>
+      <Avatar name={other?.firstName} />
+      <View className="flex-1">
+        <View className="flex-row flex-wrap items-baseline justify-between gap-x-2">
+          <Text weight={isUnread ? 'bold' : 'medium'} numberOfLines={1} className="shrink">
+            {name}
+          </Text>
+          <Text size="note" colour={isUnread ? 'action-ink' : 'quiet'}>
+            {age}
+          </Text>
+        </View>
+        {home && (
+          <Text size="note" colour="quiet" numberOfLines={1}>
+            {home}
+          </Text>
+        )}
+        <View className="flex-row items-center gap-2">
+          <Text
+            size="detail"
+            weight={isUnread ? 'medium' : 'regular'}
+            colour={unsent?.refusal ? 'danger' : isUnread ? 'ink' : 'second'}
+            numberOfLines={1}
+            className="flex-1"
+          >
+            {preview}
+          </Text>
+          <CountDot count={unreadCount} />
+        </View>
+      </View>
+      {pinnedProperty && <HomeThumb home={pinnedProperty} />}
+    </Touchable>
+  );
+});
+
+export function RowSkeletons(): ReactNode {
+  return [0, 1, 2].map((row) => (
+    <View key={row} className={ROW}>
+      <Bone className="h-11 w-11 rounded-full" />
+      <View className="flex-1 gap-2 py-2">
+        <Bone className="h-5 w-1/2 rounded-xs" />
+        <Bone className="h-4 w-4/5 rounded-xs" />
+      </View>
+      <Bone className="h-11 w-11 rounded-sm" />
+    </View>
+  ));
+}

@@ -1,0 +1,25 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useObserved } from '@/lib';
+import { BlankState, Button, useAnnouncement } from '@/ui';
+import { Bubble } from './Bubble';
+import { useEngine } from './useThread';
+
+/** A blocked chat. It never says who blocked whom, and shows only what was typed here and not delivered. */
+export function GoneChat({ conversationId }: { conversationId: string }): ReactNode {
+  const { t } = useTranslation();
+  const unsent = useObserved(useEngine().outbox.unsent).filter((entry) => entry.conversationId === conversationId);
+  useAnnouncement(t('chat.gone.title'));
+  return (
+    <>
+      <BlankState icon="chatbubbles-outline" title={t('chat.gone.title')}>
+        <Button label={t('chat.gone.back')} onPress={() => router.dismissTo('/chats')} />
+        <Button kind="plain" label={t('chat.gone.report')} onPress={() => router.push('/past-connections')} />
+      </BlankState>
+      {unsent.map(({ clientId, text, queuedAt }) => (
+        <Bubble key={clientId} id={clientId} kind="text" text={text} sentAt={queuedAt} delivery="notSent" theirName={null} />
+      ))}
+    </>
+  );
+}

@@ -1,0 +1,48 @@
+import type { Conversation, ConversationHome } from '@movematch/domain';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { CARD_SHADOW } from '@/theme';
+import { bandText, Button, homeTitle, Text, Touchable } from '@/ui';
+import { HomeThumb } from './HomeThumb';
+import { whoseHome } from './wording';
+
+export function openHome(home: ConversationHome, { other, matchId }: Conversation): void {
+  router.push(home.ownerId === other?.id ? `/property/${matchId}` : '/property/mine');
+}
+
+/** The home that the chat is about, and the way to make an offer. */
+export function PinnedHome({ conversation }: { conversation: Conversation }): ReactNode {
+  const { t } = useTranslation();
+  const home = conversation.pinnedProperty;
+  if (!home) return null;
+  const whose = whoseHome(home, conversation);
+  return (
+    <View style={CARD_SHADOW} className="flex-row items-center gap-2 rounded-lg bg-card p-2">
+      <Touchable
+        aria-label={[whose, homeTitle(home), bandText(home.valueBand)].join(', ')}
+        onPress={() => openHome(home, conversation)}
+        className="flex-1 flex-row items-center gap-2"
+      >
+        <HomeThumb home={home} />
+        <View className="flex-1">
+          <Text size="label" weight="semibold" numberOfLines={1}>
+            {homeTitle(home)}
+          </Text>
+          <Text size="note" colour="second" numberOfLines={1}>
+            {whose}
+          </Text>
+        </View>
+      </Touchable>
+      {!conversation.readOnlyReason && (
+        <Button
+          kind="secondary"
+          label={t('chat.makeOffer')}
+          onPress={() => router.push(`/chat/${conversation.id}/offer`)}
+          className="max-w-[42%] !px-3 !py-2"
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,87 @@
+import { useCallback, useEffect, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, View } from 'react-native';
+import { useUser } from '@/auth';
+import { useObserved } from '@/lib';
+import { FLOATING_SHADOW } from '@/theme';
+import { Button } from '@/ui';
+import { Arrivals } from './Arrivals';
+import type { Thread } from './engine';
+import { HistoryTop } from './HistoryTop';
+import { toTimeline, type Entry } from './entries';
+import { TimelineRow } from './TimelineRow';
+import { useIsInFront, useReading } from './useReading';
+import { useEngine } from './useThread';
+
+/** Within this distance of the end, the list follows new messages. Further back it stays where it is. */
+const NEAR_END = 120;
+const KEEP_PLACE = { minIndexForVisible: 0, autoscrollToTopThreshold: NEAR_END };
+// The list is upside down, so this leaves a short chat at the top.
+const CONTENT = { flexGrow: 1, justifyContent: 'flex-end', paddingTop: 8 } as const;
+
+const idOf = ({ id }: Entry): string => id;
+
+export function Timeline({ thread }: { thread: Thread }): ReactNode {
+  const { t } = useTranslation();
+  const myId = useUser().id;
+  const { history, otherReadSeq, seenSeq, conversation } = useObserved(thread.state);
+  const allUnsent = useObserved(useEngine().outbox.unsent);
+  const unsent = useMemo(() => allUnsent.filter(({ conversationId }) => conversationId === thread.id), [allUnsent, thread]);
+  const entries = useMemo(() => toTimeline({ history, otherReadSeq }, unsent, myId), [history, otherReadSeq, unsent, myId]);
+
+  const list = useRef<FlatList<Entry>>(null);
+  const [isAtEnd, setIsAtEnd] = useState(true);
+  const isInFront = useIsInFront();
+  useReading(thread, isInFront && isAtEnd);
+
+  const goToEnd = useCallback(() => list.current?.scrollToOffset({ offset: 0, animated: false }), []);
+  const newestUnsentId = unsent.at(-1)?.clientId;
+  useEffect(() => void (newestUnsentId && goToEnd()), [newestUnsentId, goToEnd]);
+
+  const theirName = conversation?.other?.firstName ?? null;
+  const renderRow = useCallback(
+    ({ item }: { item: Entry }): ReactElement => (
+      <TimelineRow {...item} conversationId={thread.id} theirName={theirName} />
+    ),
+    [thread, theirName],
+  );
+  const top = useMemo(() => <HistoryTop thread={thread} />, [thread]);
+  const hasUnseen = !isAtEnd && history.messages.some(({ seq, senderId }) => seq > seenSeq && senderId !== myId);
+
+  return (
+    <View className="flex-1">
+      <FlatList
+        ref={list}
+        inverted
+        role="region"
+        aria-label={t('chat.messages')}
+        tabIndex={0}
+        data={entries}
+        keyExtractor={idOf}
+        renderItem={renderRow}
+        ListFooterComponent={top}
+        contentContainerStyle={CONTENT}
+        initialNumToRender={10}
+        windowSize={7}
+        maintainVisibleContentPosition={KEEP_PLACE}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="interactive"
+        scrollEventThrottle={50}
+        onScroll={({ nativeEvent }) => setIsAtEnd(nativeEvent.contentOffset.y <= NEAR_END)}
+        onEndReached={() => void thread.loadOlder()}
+        onEndReachedThreshold={2}
+      />
+      {!isAtEnd && (
+        <View style={FLOATING_SHADOW} className="absolute bottom-3 max-w-[90%] self-center rounded-md">
+          <Button
+            kind={hasUnseen ? 'primary' : 'secondary'}
+            icon="arrow-down"
+            label={t(hasUnseen ? 'chat.latestUnseen' : 'chat.latest')}
+            onPress={goToEnd}
+          />
+        </View>
+      )}
+      {isInFront && theirName && <Arrivals thread={thread} name={theirName} />}
+    </View>
+  );
+}

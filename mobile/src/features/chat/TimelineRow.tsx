@@ -1,0 +1,43 @@
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { OfferCard } from '@/features/offers';
+import { Text } from '@/ui';
+import { Bubble } from './Bubble';
+import type { Entry } from './entries';
+import { dayHeading } from './wording';
+
+interface TimelineRowProps extends Entry {
+  conversationId: string;
+  theirName: string | null;
+}
+
+/** A day's heading is part of its first row, so that an older page adds rows only above. */
+export const TimelineRow = memo(function TimelineRow({ startsDay, followsGap, ...entry }: TimelineRowProps) {
+  const { t } = useTranslation();
+  return (
+    <View className="gap-2 px-4 py-1">
+      {followsGap && <Aside text={t('chat.gap')} />}
+      {startsDay && (
+        <Text size="note" weight="semibold" colour="second" role="heading" aria-level={2} className="pt-3 text-center">
+          {dayHeading(entry.sentAt)}
+        </Text>
+      )}
+      <Content {...entry} />
+    </View>
+  );
+});
+
+function Content({ conversationId, offerId, ...entry }: Omit<TimelineRowProps, 'startsDay' | 'followsGap'>): ReactNode {
+  if (entry.kind === 'system') return <Aside text={entry.text ?? ''} />;
+  if (entry.kind === 'offer') return offerId && <OfferCard conversationId={conversationId} offerId={offerId} />;
+  return <Bubble {...entry} />;
+}
+
+export function Aside({ text }: { text: string }): ReactNode {
+  return (
+    <Text size="detail" colour="second" className="px-4 py-2 text-center">
+      {text}
+    </Text>
+  );
+}

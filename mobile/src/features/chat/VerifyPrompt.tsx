@@ -1,0 +1,19 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useUser } from '@/auth';
+import { BlankState, Button } from '@/ui';
+
+export function VerifyPrompt(): ReactNode {
+  const { t } = useTranslation();
+  const { verificationStatus } = useUser();
+  if (verificationStatus === 'verified') return null;
+  return (
+    <BlankState icon="lock-closed-outline" title={t('chat.locked.title')} message={t(`chat.locked.${verificationStatus}`)}>
+      <Button
+        label={t(verificationStatus === 'none' ? 'chat.locked.start' : 'chat.locked.status')}
+        onPress={() => router.push('/verify')}
+      />
+    </BlankState>
+  );
+}

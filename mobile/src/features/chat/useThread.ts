@@ -1,0 +1,30 @@
+import type { Conversation } from '@movematch/domain';
+import { useEffect, useMemo, useSyncExternalStore } from 'react';
+import { useUser } from '@/auth';
+import type { ChatEngine, Thread } from './engine';
+import { engineOf } from './liveEngine';
+
+export function useEngine(): ChatEngine {
+  const { id } = useUser();
+  return useMemo(() => engineOf(id), [id]);
+}
+
+/** Holds the conversation open, and so up to date, while the screen is mounted. */
+export function useThread(conversationId: string): Thread {
+  const engine = useEngine();
+  const thread = useMemo(() => engine.thread(conversationId), [engine, conversationId]);
+  useEffect(() => thread.open(), [thread]);
+  return thread;
+}
+
+/** Null until it is known, and once it is blocked. */
+export function useConversation(conversationId: string): Conversation | null {
+  const { state } = useThread(conversationId);
+  return useSyncExternalStore(state.subscribe, () => state.get().conversation);
+}
+
+/** Puts text in the outbox, as if it had been typed in the chat. */
+export function useSendText(conversationId: string): (text: string) => void {
+  const { outbox } = useEngine();
+  return (text) => outbox.add(conversationId, text);
+}

@@ -1,0 +1,42 @@
+import { displayName, type Conversation, type ConversationHome, type Message } from '@movematch/domain';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { format } from 'date-fns/format';
+import { isThisYear } from 'date-fns/isThisYear';
+import { i18n } from '@/i18n';
+
+export function nameOf({ other }: Pick<Conversation, 'other'>): string {
+  return other ? displayName(other) : i18n.t('common.formerMember');
+}
+
+export function whoseHome(home: ConversationHome, { other }: Conversation): string {
+  return home.ownerId === other?.id ? i18n.t('chat.theirHome', { name: other.firstName }) : i18n.t('chat.myHome');
+}
+
+export function clockTime(instant: string): string {
+  return format(instant, 'h:mm aaa');
+}
+
+const daysAgo = (instant: string): number => differenceInCalendarDays(Date.now(), instant);
+
+/** "Today", "Yesterday" or "Monday 4 January". */
+export function dayHeading(instant: string): string {
+  if (daysAgo(instant) === 0) return i18n.t('chat.today');
+  if (daysAgo(instant) === 1) return i18n.t('chat.yesterday');
+  return format(instant, isThisYear(instant) ? 'EEEE d MMMM' : 'd MMMM yyyy');
+}
+
+/** "3:05 pm", "Yesterday" or "4 Jan". Unlike "2 minutes ago", it stays true while the list sits open. */
+export function shortAge(instant: string): string {
+  if (daysAgo(instant) === 0) return clockTime(instant);
+  if (daysAgo(instant) === 1) return i18n.t('chat.yesterday');
+  return format(instant, isThisYear(instant) ? 'd MMM' : 'd MMM yyyy');
+}
+
+export function previewOf(message: Message | null, myId: string): string {
+  if (!message) return i18n.t('chat.preview.none');
+  if (message.senderId === null) return i18n.t('chat.erased');
+  const isMine = message.senderId === myId;
+  if (message.kind === 'offer') return i18n.t(isMine ? 'chat.preview.myOffer' : 'chat.preview.theirOffer');
+  const text = (message.text ?? '').replace(/\s+/g, ' ').trim();
+  return isMine && message.kind === 'text' ? i18n.t('chat.preview.mine', { text }) : text;
+}

@@ -1,0 +1,47 @@
+import { accountRoutes, type Notice } from '@movematch/domain';
+import { router, usePathname } from 'expo-router';
+import { useEffect, useEffectEvent } from 'react';
+import { useTranslation } from 'react-i18next';
+import { request } from '@/api';
+import { useUser } from '@/auth';
+import { useIsOnline } from '@/lib';
+import { useServerEvent } from '@/socket';
+import { toast } from '@/ui';
+import { LocalPushGateway, type PushGateway } from './pushGateway';
+
+const localGateway = new LocalPushGateway();
+const gateway: PushGateway = localGateway;
+
+function screenFor({ conversationId, matchId }: Notice): string {
+  if (conversationId) return `/chat/${conversationId}`;
+  return matchId ? `/property/${matchId}` : '/matches';
+}
+
+async function registerDevice(storedToken: string | null): Promise<void> {
+  const pushToken = await gateway.register();
+  if (pushToken !== storedToken) await request(accountRoutes.savePushToken, { body: { pushToken } });
+}
+
+/** Shows each notice as a toast that opens its screen. The server has already applied the member's toggles. */
+export function useNotices(): void {
+  const { t } = useTranslation();
+  const { pushToken, status } = useUser();
+  const pathname = usePathname();
+
+  useServerEvent('notice', (notice) => localGateway.emit(notice));
+
+  const show = useEffectEvent((notice: Notice) => {
+    const screen = screenFor(notice);
+    if (notice.conversationId && screen === pathname) return;
+    const kind = notice.kind === 'connect' && notice.conversationId ? 'connected' : notice.kind;
+    const open = { label: t('notices.open'), onPress: () => router.push(screen) };
+    toast(t(`notices.${kind}`, { name: notice.fromName }), open);
+  });
+  useEffect(() => gateway.onReceive((notice) => show(notice)), []);
+
+  const isOnline = useIsOnline();
+  useEffect(() => {
+    // Nothing depends on the token, so a failure waits for the next start or reconnection.
+    if (isOnline && status !== 'suspended') registerDevice(pushToken).catch(() => undefined);
+  }, [isOnline, status, pushToken]);
+}
