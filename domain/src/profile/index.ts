@@ -1,3 +1,4 @@
+export { onceValid } from './crossChecks';
 export * from './homes';
 export * from './places';
 export * from './profile';

@@ -1,10 +1,102 @@
-import type { ReactNode } from 'react';
-import { Screen } from '@/ui';
+import type { ProfileInput } from '@movematch/domain';
+import { Redirect, router, useFocusEffect } from 'expo-router';
+import { useCallback, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackHandler, Platform, View } from 'react-native';
+import { toProblem } from '@/api';
+import { updateUser, useUser } from '@/auth';
+import { useSchemaForm, useSubmission } from '@/forms';
+import { draftStore } from '@/storage';
+import { Button, IconButton, ProblemBanner, Screen, toast, useAnnouncement } from '@/ui';
+import { FailedUploads } from './photos/FailedUploads';
+import { StepFields } from './steps/StepFields';
+import { BLANK_PROFILE, stepHolding, STEPS, stepSchema, type Step } from './steps/stepForm';
+import { saveWholeProfile } from './useProfile';
+
+const DRAFT_KEY = 'onboarding';
+const STEP_KEY = 'onboarding.step';
 
 export function OnboardingScreen(): ReactNode {
+  // Read once: saving sets this too, and that must lead on to Verify.
+  const [hadProfile] = useState(useUser().hasProfile);
+  const [step, setStep] = useState(() => draftStore.read<Step>(STEP_KEY) ?? STEPS[0]);
+  const goTo = useCallback((next: Step) => {
+    draftStore.write(STEP_KEY, next);
+    setStep(next);
+  }, []);
+  return hadProfile ? <Redirect href="/" /> : <OnboardingStep key={step} step={step} goTo={goTo} />;
+}
+
+function OnboardingStep({ step, goTo }: { step: Step; goTo: (step: Step) => void }): ReactNode {
+  const { t } = useTranslation();
+  const user = useUser();
+  const index = STEPS.indexOf(step);
+  const [previous, next] = [STEPS[index - 1], STEPS[index + 1]];
+  const [draft] = useState(() => draftStore.read<ProfileInput>(DRAFT_KEY) ?? BLANK_PROFILE);
+  const form = useSchemaForm(stepSchema(step, draft), draft, DRAFT_KEY);
+
+  const finish = async (): Promise<void> => {
+    try {
+      await saveWholeProfile(form.getValues());
+    } catch (error) {
+      const problem = toProblem(error);
+      const stepAtFault = stepHolding(Object.keys(problem.fields)) ?? step;
+      if (stepAtFault === step) throw problem;
+      toast(problem.message);
+      return goTo(stepAtFault);
+    }
+    updateUser({ ...user, hasProfile: true });
+    draftStore.remove(DRAFT_KEY);
+    draftStore.remove(STEP_KEY);
+    router.replace('/verify');
+  };
+  const submission = useSubmission(form, async () => (next ? goTo(next) : finish()));
+
+  useFocusEffect(
+    useCallback(() => {
+      if (!previous || Platform.OS !== 'android') return undefined;
+      const backButton = BackHandler.addEventListener('hardwareBackPress', () => {
+        goTo(previous);
+        return true;
+      });
+      return () => backButton.remove();
+    }, [previous, goTo]),
+  );
+
+  const title = t(`profile.${step}.title`);
+  const progress = t('profile.stepOf', { number: index + 1, total: STEPS.length });
+  useAnnouncement(`${progress}. ${title}`);
+
   return (
-    <Screen isTab title="OnboardingScreen">
-      {null}
+    <Screen
+      title={title}
+      subtitle={progress}
+      back={false}
+      actions={<IconButton icon="settings-outline" label={t('profile.settings')} onPress={() => router.push('/settings')} />}
+      footer={
+        <>
+          <ProblemBanner problem={submission.problem} />
+          <View className="flex-row gap-2">
+            {previous && <Button kind="neutral" label={t('common.back')} onPress={() => goTo(previous)} className="min-w-28" />}
+            <Button
+              label={t(next ? 'common.next' : 'profile.finish')}
+              onPress={submission.submit}
+              busy={submission.isBusy}
+              className="flex-1"
+            />
+          </View>
+        </>
+      }
+    >
+      <View className="gap-4">
+        <View aria-hidden className="flex-row gap-1">
+          {STEPS.map((other, position) => (
+            <View key={other} className={`h-1 flex-1 rounded-full ${position <= index ? 'bg-action' : 'bg-hairline'}`} />
+          ))}
+        </View>
+        {step !== 'home' && <FailedUploads />}
+        <StepFields step={step} form={form} />
+      </View>
     </Screen>
   );
 }

@@ -1,10 +1,116 @@
+import { formatAud, hasLapsed, placeLabel, profileRoutes, type OwnedProperty, type Profile } from '@movematch/domain';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { Screen } from '@/ui';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useAction } from '@/api';
+import { updateUser, useUser } from '@/auth';
+import { Button, Callout, HomeFactsRow, HomePicture, homeTitle, Loaded, Row, RowGroup, Screen, SwitchRow, Text, toast } from '@/ui';
+import { describeDirection, describeTiming, describeWanted } from './describe';
+import { IdentityCard } from './IdentityCard';
+import { FailedUploads } from './photos/FailedUploads';
+import { todayAtHome, type Step } from './steps/stepForm';
+import { useProfile } from './useProfile';
+
+const edit = (part: Step | 'photos'): void => router.push(`/edit-profile/${part}`);
 
 export function ProfileScreen(): ReactNode {
+  const { t } = useTranslation();
   return (
-    <Screen isTab title="ProfileScreen">
-      {null}
+    <Screen isTab title={t('profile.title')}>
+      <IdentityCard />
+      <FailedUploads />
+      <Loaded query={useProfile()}>
+        {(profile) => (
+          <>
+            {hasLapsed(profile.timeframe, todayAtHome(profile)) && (
+              <Callout tone="caution" title={t('profile.summary.lapsed.title')} message={t('profile.summary.lapsed.message')}>
+                <Button label={t('profile.summary.lapsed.action')} onPress={() => edit('timeframe')} />
+              </Callout>
+            )}
+            <MyHome home={profile.ownedProperty} />
+            <MyPlans profile={profile} />
+          </>
+        )}
+      </Loaded>
+      <RowGroup>
+        <PauseSwitch />
+        <Row icon="settings-outline" label={t('profile.settings')} onPress={() => router.push('/settings')} />
+      </RowGroup>
     </Screen>
+  );
+}
+
+function MyHome({ home }: { home: OwnedProperty }): ReactNode {
+  const { t } = useTranslation();
+  const [cover] = home.photos;
+  return (
+    <RowGroup title={t('profile.summary.home')}>
+      <View>
+        {cover && <HomePicture photo={cover} variant="full" className="aspect-[2/1] w-full" />}
+        <View className="gap-1 p-4">
+          <Text size="heading">{homeTitle(home)}</Text>
+          <Text colour="second">{t('profile.summary.estimate', { amount: formatAud(home.estValueAud) })}</Text>
+          <HomeFactsRow home={home} />
+        </View>
+      </View>
+      <Row icon="create-outline" label={t('profile.summary.editHome')} onPress={() => edit('home')} />
+      <Row
+        icon="images-outline"
+        label={t('profile.photos.label')}
+        detail={t('profile.summary.photos', { count: home.photos.length })}
+        onPress={() => edit('photos')}
+      />
+      <Row icon="eye-outline" label={t('profile.summary.preview')} onPress={() => router.push('/property/mine')} />
+    </RowGroup>
+  );
+}
+
+function MyPlans({ profile }: { profile: Profile }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <RowGroup title={t('profile.summary.plans')}>
+      <Text size="heading" className="p-4">
+        {describeDirection(profile.ownedProperty, profile.wantedHome)}
+      </Text>
+      <Row
+        icon="home-outline"
+        label={t('profile.summary.wanted')}
+        detail={describeWanted(profile.wantedHome)}
+        onPress={() => edit('wanted')}
+      />
+      <Row
+        icon="location-outline"
+        label={t('profile.summary.areas')}
+        detail={profile.wantedAreas.map(placeLabel).join('\n')}
+        onPress={() => edit('areas')}
+      />
+      <Row
+        icon="calendar-outline"
+        label={t('profile.summary.timeframe')}
+        detail={describeTiming(profile)}
+        onPress={() => edit('timeframe')}
+      />
+    </RowGroup>
+  );
+}
+
+function PauseSwitch(): ReactNode {
+  const { t } = useTranslation();
+  const { status } = useUser();
+  const { mutate, isPending, variables } = useAction(profileRoutes.setPaused, {
+    refreshes: ['matches'],
+    onSuccess: updateUser,
+    onError: (problem) => toast(problem.message),
+  });
+  const isPaused = isPending ? variables.body.paused : status === 'paused';
+  return (
+    <SwitchRow
+      icon="pause-circle-outline"
+      label={t('profile.summary.pause')}
+      detail={t(isPaused ? 'profile.summary.pauseOn' : 'profile.summary.pauseOff')}
+      value={isPaused}
+      onChange={(paused) => isPending || mutate({ body: { paused } })}
+    />
   );
 }

@@ -1,3 +1,4 @@
-export { ProfileScreen } from './ProfileScreen';
+export { EditProfileScreen } from './EditProfileScreen';
 export { OnboardingScreen } from './OnboardingScreen';
+export { ProfileScreen } from './ProfileScreen';
 export { useProfile, useSaveProfile } from './useProfile';

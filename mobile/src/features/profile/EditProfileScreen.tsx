@@ -1,0 +1,84 @@
+import type { Profile } from '@movematch/domain';
+import { Redirect, useLocalSearchParams, useNavigation } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
+import { useEffect, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useUser } from '@/auth';
+import { SubmitButton, useSchemaForm, useSubmission } from '@/forms';
+import { goBack } from '@/lib';
+import { ask, Button, Card, NotLoaded, Screen, Text, toast } from '@/ui';
+import { PhotoEditor } from './photos/PhotoEditor';
+import { StepFields } from './steps/StepFields';
+import { STEPS, stepSchema, type Step } from './steps/stepForm';
+import { useProfile, useSaveProfile } from './useProfile';
+
+const MY_PROFILE = '/profile';
+
+export function EditProfileScreen(): ReactNode {
+  const { t } = useTranslation();
+  const params = useLocalSearchParams<{ step: string }>();
+  const profile = useProfile();
+  const step = STEPS.find((name) => name === params.step);
+
+  if (!useUser().hasProfile) return <Redirect href="/" />;
+  if (params.step === 'photos') return <EditPhotos />;
+  if (!step) return <Redirect href={MY_PROFILE} />;
+  if (profile.data) return <EditStep key={step} step={step} saved={profile.data} />;
+  return (
+    <Screen title={t(`profile.${step}.title`)} back={MY_PROFILE}>
+      <NotLoaded query={profile} />
+    </Screen>
+  );
+}
+
+function EditPhotos(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Screen
+      title={t('profile.photos.title')}
+      back={MY_PROFILE}
+      footer={<Button label={t('common.done')} onPress={() => goBack(MY_PROFILE)} />}
+    >
+      <Card>
+        <Text colour="second">{t('profile.photos.savedAtOnce')}</Text>
+        <PhotoEditor />
+      </Card>
+    </Screen>
+  );
+}
+
+function EditStep({ step, saved }: { step: Step; saved: Profile }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { mutateAsync, isSuccess } = useSaveProfile();
+  const form = useSchemaForm(stepSchema(step, saved, saved), saved);
+  const submission = useSubmission(form, mutateAsync);
+
+  usePreventRemove(form.formState.isDirty && !isSuccess, async ({ data }) => {
+    const isDiscarded = await ask({
+      title: t('profile.discard.title'),
+      message: t('profile.discard.message'),
+      confirmLabel: t('profile.discard.confirm'),
+      cancelLabel: t('profile.discard.cancel'),
+      destructive: true,
+    });
+    if (isDiscarded) navigation.dispatch(data.action);
+  });
+
+  // After the render that lifts the guard above, or leaving would ask about changes that are saved.
+  useEffect(() => {
+    if (!isSuccess) return;
+    toast(t('profile.saved'));
+    goBack(MY_PROFILE);
+  }, [isSuccess, t]);
+
+  return (
+    <Screen
+      title={t(`profile.${step}.title`)}
+      back={MY_PROFILE}
+      footer={<SubmitButton label={t('common.save')} submission={submission} />}
+    >
+      <StepFields step={step} form={form} saved={saved} />
+    </Screen>
+  );
+}

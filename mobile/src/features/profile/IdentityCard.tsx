@@ -1,0 +1,37 @@
+import { displayName, type VerificationStatus } from '@movematch/domain';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useUser } from '@/auth';
+import { Avatar, Card, Icon, Tag, Text, Touchable, type IconName, type Tone } from '@/ui';
+
+const BADGES: Record<VerificationStatus, { tone: Tone; icon: IconName }> = {
+  none: { tone: 'caution', icon: 'shield-outline' },
+  pending: { tone: 'info', icon: 'time' },
+  verified: { tone: 'good', icon: 'shield-checkmark' },
+  rejected: { tone: 'danger', icon: 'alert-circle' },
+};
+
+export function IdentityCard(): ReactNode {
+  const { t } = useTranslation();
+  const user = useUser();
+  const status = user.verificationStatus;
+  return (
+    <Card flush>
+      <Touchable onPress={() => router.push('/verify')} className="flex-row items-center gap-3 p-4">
+        <Avatar name={user.firstName} />
+        <View className="flex-1 gap-1">
+          <Text size="heading">{displayName(user)}</Text>
+          <Tag label={t(`profile.summary.verification.${status}`)} {...BADGES[status]} />
+          {status !== 'verified' && (
+            <Text size="detail" colour="second">
+              {t(`profile.summary.verificationHelp.${status}`)}
+            </Text>
+          )}
+        </View>
+        <Icon name="chevron-forward" size={18} colour="quiet" />
+      </Touchable>
+    </Card>
+  );
+}

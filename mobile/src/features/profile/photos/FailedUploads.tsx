@@ -1,0 +1,23 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useObserved } from '@/lib';
+import { Button, Callout } from '@/ui';
+import { dismissFailedUploads, retryUploads, uploads } from './uploads';
+
+export function FailedUploads(): ReactNode {
+  const { t } = useTranslation();
+  const problems = useObserved(uploads).flatMap(({ problem }) => problem ?? []);
+  if (problems.length === 0) return null;
+  const canRetry = problems.some((problem) => problem.isTemporary);
+  return (
+    <Callout
+      isAlert
+      tone={canRetry ? 'caution' : 'danger'}
+      title={t('profile.photos.failed', { count: problems.length })}
+      message={[...new Set(problems.map((problem) => problem.message))].join('\n')}
+    >
+      {canRetry && <Button kind="neutral" label={t('common.retry')} onPress={retryUploads} />}
+      <Button kind="neutral" label={t('profile.photos.dismiss')} onPress={dismissFailedUploads} />
+    </Callout>
+  );
+}

@@ -1,0 +1,81 @@
+import { MAX_PHOTOS } from '@movematch/domain';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, View } from 'react-native';
+import { FieldFrame } from '@/forms';
+import { usePalette } from '@/theme';
+import { HomePicture, Icon, Tag, Text, Touchable } from '@/ui';
+import { FailedUploads } from './FailedUploads';
+import { PhotoSheet } from './PhotoSheet';
+import { useMyPhotos } from './useMyPhotos';
+
+const TILE = 'h-24 w-24 rounded-md';
+
+export function PhotoEditor(): ReactNode {
+  const { t } = useTranslation();
+  const spinnerColour = usePalette().second;
+  const { photos, sending, room, add, move, remove } = useMyPhotos();
+  const [openId, setOpenId] = useState<string>();
+  const open = photos.find(({ id }) => id === openId);
+  const close = (): void => setOpenId(undefined);
+
+  return (
+    <>
+      <FieldFrame
+        label={t('profile.photos.label')}
+        hint={t(room > 0 ? 'profile.photos.hint' : 'profile.photos.full', { max: MAX_PHOTOS })}
+        optional
+      >
+        <View className="flex-row flex-wrap gap-2 py-1">
+          {photos.map((photo, index) => (
+            <Touchable
+              key={photo.id}
+              aria-label={t('profile.photos.numbered', { number: index + 1, total: photos.length })}
+              onPress={() => setOpenId(photo.id)}
+            >
+              <HomePicture photo={photo} className={TILE} />
+              {index === 0 && (
+                <View className="absolute bottom-1 left-1">
+                  <Tag tone="info" label={t('profile.photos.cover')} />
+                </View>
+              )}
+            </Touchable>
+          ))}
+          {sending.map(({ uri }) => (
+            <View key={uri} className={`items-center justify-center bg-hairline ${TILE}`}>
+              <ActivityIndicator aria-label={t('profile.photos.uploading')} color={spinnerColour} />
+            </View>
+          ))}
+          {room > 0 && (
+            <Touchable
+              onPress={() => void add()}
+              className="min-h-24 min-w-24 items-center justify-center gap-1 rounded-md border border-dashed border-outline p-2"
+            >
+              <Icon name="images-outline" colour="action-ink" />
+              <Text size="note" weight="medium" colour="action-ink">
+                {t('profile.photos.add')}
+              </Text>
+            </Touchable>
+          )}
+        </View>
+      </FieldFrame>
+      <FailedUploads />
+      {open && (
+        <PhotoSheet
+          photo={open}
+          index={photos.indexOf(open)}
+          total={photos.length}
+          onMove={(toIndex) => {
+            move(open, toIndex);
+            close();
+          }}
+          onRemove={() => {
+            remove(open);
+            close();
+          }}
+          onClose={close}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,53 @@
+import { MAX_PHOTOS, profileRoutes, type Page, type Photo } from '@movematch/domain';
+import { storeRead, useAction, useRead, type Problem } from '@/api';
+import { useUser } from '@/auth';
+import { i18n } from '@/i18n';
+import { useObserved } from '@/lib';
+import { choosePhotos, discardPhoto } from '@/photos';
+import { toast } from '@/ui';
+import { useProfile } from '../useProfile';
+import { startUploads, uploads, type Upload } from './uploads';
+
+interface MyPhotos {
+  photos: Photo[];
+  sending: Upload[];
+  /** How many more can be added. */
+  room: number;
+  add: () => Promise<void>;
+  move: (photo: Photo, toIndex: number) => void;
+  remove: (photo: Photo) => void;
+}
+
+const SHOW_RESULT = {
+  onSuccess: (list: Page<Photo>): void => storeRead(profileRoutes.photos, {}, list),
+  onError: (problem: Problem): void => toast(problem.message),
+};
+
+export function useMyPhotos(): MyPhotos {
+  const user = useUser();
+  const inProfile = useProfile().data?.ownedProperty.photos;
+  const photos = useRead(profileRoutes.photos).data?.items ?? inProfile ?? [];
+  const sending = useObserved(uploads).filter(({ problem }) => !problem);
+  const order = useAction(profileRoutes.orderPhotos, SHOW_RESULT);
+  const removal = useAction(profileRoutes.removePhoto, SHOW_RESULT);
+  const room = MAX_PHOTOS - photos.length - sending.length;
+
+  return {
+    photos,
+    sending,
+    room,
+    async add() {
+      const uris = await choosePhotos(room);
+      const extra = uris.splice(room);
+      extra.forEach(discardPhoto);
+      if (extra.length > 0) toast(i18n.t('profile.photos.tooMany', { max: MAX_PHOTOS, count: extra.length }));
+      await startUploads(user.id, uris);
+    },
+    move(photo, toIndex) {
+      const ids = photos.map(({ id }) => id).filter((id) => id !== photo.id);
+      ids.splice(toIndex, 0, photo.id);
+      order.mutate({ body: { ids } });
+    },
+    remove: ({ id }) => removal.mutate({ params: { id } }),
+  };
+}

@@ -1,0 +1,57 @@
+import { ownedPropertySchema, wantedHomeSchema, wantsOnlyLand, MAX_AMOUNT_AUD } from '@movematch/domain';
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { AmountField, ChoiceField } from '@/forms';
+import { Callout, Card, Text } from '@/ui';
+import { describeDirection } from '../describe';
+import { MustHavesField } from './MustHavesField';
+import { RoomsField } from './RoomsField';
+import { useJointCheck, type StepProps } from './stepForm';
+import { TYPE_OPTIONS } from './typeOptions';
+
+const SIZE_FIELDS = ['wantedHome.types', 'wantedHome.bedsMin', 'wantedHome.bedsMax'] as const;
+const PRICE_FIELDS = ['wantedHome.priceMinAud', 'wantedHome.priceMaxAud'] as const;
+// The direction depends on size alone, so it shows before any price is typed.
+const ANY_PRICE = { priceMinAud: 0, priceMaxAud: MAX_AMOUNT_AUD };
+
+export function WantedStep({ form }: StepProps): ReactNode {
+  const { t } = useTranslation();
+  const { control, getValues } = form;
+  const [types, bedsMin, bedsMax] = useWatch({ control, name: SIZE_FIELDS });
+  useJointCheck(form, SIZE_FIELDS);
+  useJointCheck(form, PRICE_FIELDS);
+  const home = ownedPropertySchema.safeParse(getValues('ownedProperty')).data;
+  const wanted = wantedHomeSchema.safeParse({ types, bedsMin, bedsMax, ...ANY_PRICE }).data;
+
+  return (
+    <Card>
+      <Text colour="second">{t('profile.wanted.intro')}</Text>
+      <ChoiceField
+        control={control}
+        name="wantedHome.types"
+        label={t('profile.wanted.types')}
+        hint={t('profile.wanted.typesHint')}
+        options={TYPE_OPTIONS}
+        multiple
+      />
+      {!wantsOnlyLand(types) && (
+        <>
+          <RoomsField control={control} name="wantedHome.bedsMin" label={t('profile.wanted.bedsMin')} />
+          <RoomsField control={control} name="wantedHome.bedsMax" label={t('profile.wanted.bedsMax')} />
+        </>
+      )}
+      {home && wanted && (
+        <Callout icon="swap-vertical" title={t('profile.direction.title')} message={describeDirection(home, wanted)} />
+      )}
+      <AmountField control={control} name="wantedHome.priceMinAud" label={t('profile.wanted.priceMin')} />
+      <AmountField
+        control={control}
+        name="wantedHome.priceMaxAud"
+        label={t('profile.wanted.priceMax')}
+        hint={t('profile.wanted.priceHint')}
+      />
+      <MustHavesField form={form} />
+    </Card>
+  );
+}

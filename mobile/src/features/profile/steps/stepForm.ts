@@ -1,0 +1,91 @@
+import {
+  onceValid,
+  placeLabel,
+  placeSchema,
+  profileInputSchema,
+  timeframeSchemaOn,
+  todayIn,
+  type CalendarDate,
+  type Profile,
+  type ProfileInput,
+} from '@movematch/domain';
+import { findSuburb } from '@movematch/domain/suburbs';
+import { useEffect } from 'react';
+import { useWatch, type FieldPath, type UseFormReturn } from 'react-hook-form';
+import type { z } from 'zod';
+import { i18n } from '@/i18n';
+
+export const STEPS = ['home', 'wanted', 'areas', 'timeframe'] as const;
+export type Step = (typeof STEPS)[number];
+
+/** A step's form holds the whole profile as typed, and checks and submits only its own parts. */
+export type StepForm = UseFormReturn<ProfileInput, unknown, Partial<ProfileInput>>;
+
+export interface StepProps {
+  form: StepForm;
+  /** Absent during onboarding. */
+  saved?: Profile;
+}
+
+export const BLANK_PROFILE: ProfileInput = {
+  ownedProperty: {
+    type: '',
+    suburb: '',
+    state: '',
+    postcode: '',
+    beds: '',
+    baths: '',
+    cars: '',
+    landSqm: '',
+    estValueAud: '',
+    description: '',
+  },
+  wantedHome: { types: [], bedsMin: '', bedsMax: '', priceMinAud: '', priceMaxAud: '', mustHaves: [] },
+  wantedAreas: [],
+  timeframe: { earliest: '', latest: '' },
+  finance: { mode: 'undecided' },
+};
+
+/** The saved suburb counts even if it has since left the bundled file. */
+export function isKnownSuburb(typed: unknown, saved?: Profile): boolean {
+  const place = placeSchema.safeParse(typed).data;
+  if (!place) return false;
+  return findSuburb(place) !== undefined || (saved !== undefined && placeLabel(saved.ownedProperty) === placeLabel(place));
+}
+
+export function todayAtHome({ ownedProperty }: ProfileInput): CalendarDate {
+  return todayIn(placeSchema.safeParse(ownedProperty).data?.state ?? 'NSW', new Date());
+}
+
+const PARTS = {
+  home: { ownedProperty: true },
+  wanted: { wantedHome: true },
+  areas: { wantedAreas: true },
+  timeframe: { timeframe: true, finance: true },
+} as const;
+
+export function stepSchema(step: Step, values: ProfileInput, saved?: Profile): z.ZodType<Partial<ProfileInput>, ProfileInput> {
+  const schema = profileInputSchema.extend({
+    ownedProperty: profileInputSchema.shape.ownedProperty.refine((home) => isKnownSuburb(home, saved), {
+      path: ['suburb'],
+      error: i18n.t('profile.home.unknownSuburb'),
+      when: onceValid('suburb', 'state', 'postcode'),
+    }),
+    timeframe: timeframeSchemaOn(todayAtHome(values), saved?.timeframe),
+  });
+  return schema.pick(PARTS[step]) as z.ZodType<Partial<ProfileInput>, ProfileInput>;
+}
+
+/** The first step that holds one of these fields, named by their dotted paths. */
+export function stepHolding(paths: string[]): Step | undefined {
+  return STEPS.find((step) => paths.some((path) => (path.split('.')[0] ?? '') in PARTS[step]));
+}
+
+/** The form checks only the field that changed, which would leave a stale error on the field that it is judged with. */
+export function useJointCheck({ control, getFieldState, trigger }: StepForm, names: readonly FieldPath<ProfileInput>[]): void {
+  const typed = JSON.stringify(useWatch({ control, name: names }));
+  useEffect(() => {
+    const invalid = names.filter((name) => getFieldState(name).invalid);
+    if (invalid.length > 0) void trigger(invalid);
+  }, [typed, names, getFieldState, trigger]);
+}
