@@ -41,7 +41,10 @@ export function drawnPhotos(count: number) {
   );
 }
 
-export async function pickPhotos(page: Page, files: { name: string; mimeType: string; buffer: Buffer }[]): Promise<void> {
+export async function pickPhotos(
+  page: Page,
+  files: { name: string; mimeType: string; buffer: Buffer }[],
+): Promise<void> {
   const chooser = page.waitForEvent('filechooser');
   await button(page, 'Add photos').click();
   await (await chooser).setFiles(files);

@@ -15,7 +15,10 @@ import {
   USUAL_ANSWERS,
 } from '../support/onboarding';
 
-test('a latest date before the earliest shows an inline error, and the step cannot be saved', async ({ server, openApp }) => {
+test('a latest date before the earliest shows an inline error, and the step cannot be saved', async ({
+  server,
+  openApp,
+}) => {
   const member = await server.addMember({ verified: false });
   const page = await openApp(member);
   const today = todayIn('WA', server.clock.now());
@@ -45,10 +48,16 @@ test('a latest date before the earliest shows an inline error, and the step cann
   });
 });
 
-test('the onboarding draft survives a restart at any step, and every field reaches the server', async ({ server, openApp }) => {
+test('the onboarding draft survives a restart at any step, and every field reaches the server', async ({
+  server,
+  openApp,
+}) => {
   const member = await server.addMember({ verified: false });
   const { lat, lng } = findSuburb({ suburb: 'Fremantle', state: 'WA', postcode: '6160' })!;
-  const page = await openApp(member, '/', { permissions: ['geolocation'], geolocation: { latitude: lat, longitude: lng } });
+  const page = await openApp(member, '/', {
+    permissions: ['geolocation'],
+    geolocation: { latitude: lat, longitude: lng },
+  });
 
   await button(page, 'Next').click();
   await expect(shown(page, 'Choose a suburb.')).toBeVisible();

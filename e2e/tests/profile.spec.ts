@@ -4,7 +4,10 @@ import { auditScreen } from '../support/audit';
 import { button, expect, field, goOffline, goOnline, shown, test } from '../support/fixtures';
 import { checkbox, chooseSuburb, drawnPhotos, pickPhotos, radio } from '../support/onboarding';
 
-test('My profile edits each part, asks before losing a change, pauses matching and reads offline', async ({ server, openApp }) => {
+test('My profile edits each part, asks before losing a change, pauses matching and reads offline', async ({
+  server,
+  openApp,
+}) => {
   const member = await addHomeowner(server, { firstName: 'Margaret', ownedProperty: { beds: 5 } });
   const page = await openApp(member, '/profile');
   await expect(shown(page, 'Identity verified')).toBeVisible();

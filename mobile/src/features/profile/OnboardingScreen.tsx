@@ -72,12 +72,16 @@ function OnboardingStep({ step, goTo }: { step: Step; goTo: (step: Step) => void
       title={title}
       subtitle={progress}
       back={false}
-      actions={<IconButton icon="settings-outline" label={t('profile.settings')} onPress={() => router.push('/settings')} />}
+      actions={
+        <IconButton icon="settings-outline" label={t('profile.settings')} onPress={() => router.push('/settings')} />
+      }
       footer={
         <>
           <ProblemBanner problem={submission.problem} />
           <View className="flex-row gap-2">
-            {previous && <Button kind="neutral" label={t('common.back')} onPress={() => goTo(previous)} className="min-w-28" />}
+            {previous && (
+              <Button kind="neutral" label={t('common.back')} onPress={() => goTo(previous)} className="min-w-28" />
+            )}
             <Button
               label={t(next ? 'common.next' : 'profile.finish')}
               onPress={submission.submit}
@@ -91,7 +95,10 @@ function OnboardingStep({ step, goTo }: { step: Step; goTo: (step: Step) => void
       <View className="gap-4">
         <View aria-hidden className="flex-row gap-1">
           {STEPS.map((other, position) => (
-            <View key={other} className={`h-1 flex-1 rounded-full ${position <= index ? 'bg-action' : 'bg-hairline'}`} />
+            <View
+              key={other}
+              className={`h-1 flex-1 rounded-full ${position <= index ? 'bg-action' : 'bg-hairline'}`}
+            />
           ))}
         </View>
         {step !== 'home' && <FailedUploads />}

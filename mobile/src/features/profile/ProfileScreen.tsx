@@ -5,7 +5,20 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useAction } from '@/api';
 import { updateUser, useUser } from '@/auth';
-import { Button, Callout, HomeFactsRow, HomePicture, homeTitle, Loaded, Row, RowGroup, Screen, SwitchRow, Text, toast } from '@/ui';
+import {
+  Button,
+  Callout,
+  HomeFactsRow,
+  HomePicture,
+  homeTitle,
+  Loaded,
+  Row,
+  RowGroup,
+  Screen,
+  SwitchRow,
+  Text,
+  toast,
+} from '@/ui';
 import { describeDirection, describeTiming, describeWanted } from './describe';
 import { IdentityCard } from './IdentityCard';
 import { FailedUploads } from './photos/FailedUploads';
@@ -24,7 +37,11 @@ export function ProfileScreen(): ReactNode {
         {(profile) => (
           <>
             {hasLapsed(profile.timeframe, todayAtHome(profile)) && (
-              <Callout tone="caution" title={t('profile.summary.lapsed.title')} message={t('profile.summary.lapsed.message')}>
+              <Callout
+                tone="caution"
+                title={t('profile.summary.lapsed.title')}
+                message={t('profile.summary.lapsed.message')}
+              >
                 <Button label={t('profile.summary.lapsed.action')} onPress={() => edit('timeframe')} />
               </Callout>
             )}

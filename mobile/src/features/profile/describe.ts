@@ -26,13 +26,19 @@ export function describeWanted(wanted: WantedHome): string {
   const lines = [
     wanted.types.map((type) => i18n.t(`common.home.type.${type}`)).join(', '),
     !wantsOnlyLand(wanted.types) && i18n.t('profile.summary.bedrooms', { range: bedsRange(wanted) }),
-    i18n.t('profile.summary.range', { from: formatAudShort(wanted.priceMinAud), to: formatAudShort(wanted.priceMaxAud) }),
+    i18n.t('profile.summary.range', {
+      from: formatAudShort(wanted.priceMinAud),
+      to: formatAudShort(wanted.priceMaxAud),
+    }),
     wanted.mustHaves.length > 0 && i18n.t('profile.summary.mustHaves', { list: wanted.mustHaves.join(', ') }),
   ];
   return lines.filter(Boolean).join('\n');
 }
 
 export function describeTiming({ timeframe, finance }: Profile): string {
-  const dates = i18n.t('profile.summary.range', { from: formatDate(timeframe.earliest), to: formatDate(timeframe.latest) });
+  const dates = i18n.t('profile.summary.range', {
+    from: formatDate(timeframe.earliest),
+    to: formatDate(timeframe.latest),
+  });
   return `${dates}\n${i18n.t(`profile.timeframe.modes.${finance.mode}`)}`;
 }

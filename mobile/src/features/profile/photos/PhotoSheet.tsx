@@ -20,10 +20,29 @@ export function PhotoSheet({ photo, index, total, onMove, onRemove, onClose }: P
     <Sheet title={t('profile.photos.numbered', { number: index + 1, total })} onClose={onClose}>
       <HomePicture photo={photo} variant="full" className="h-48 rounded-md" />
       <View className="gap-2">
-        {index > 0 && <Button kind="secondary" icon="star-outline" label={t('profile.photos.makeCover')} onPress={() => onMove(0)} />}
-        {index > 1 && <Button kind="neutral" icon="arrow-back" label={t('profile.photos.earlier')} onPress={() => onMove(index - 1)} />}
+        {index > 0 && (
+          <Button
+            kind="secondary"
+            icon="star-outline"
+            label={t('profile.photos.makeCover')}
+            onPress={() => onMove(0)}
+          />
+        )}
+        {index > 1 && (
+          <Button
+            kind="neutral"
+            icon="arrow-back"
+            label={t('profile.photos.earlier')}
+            onPress={() => onMove(index - 1)}
+          />
+        )}
         {index < total - 1 && (
-          <Button kind="neutral" icon="arrow-forward" label={t('profile.photos.later')} onPress={() => onMove(index + 1)} />
+          <Button
+            kind="neutral"
+            icon="arrow-forward"
+            label={t('profile.photos.later')}
+            onPress={() => onMove(index + 1)}
+          />
         )}
         <Button kind="danger" icon="trash-outline" label={t('profile.photos.remove')} onPress={onRemove} />
       </View>

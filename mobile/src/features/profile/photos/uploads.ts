@@ -30,6 +30,7 @@ function showAdded(photo: Photo): void {
     items: [...(list?.items ?? []).filter(({ id }) => id !== photo.id), photo],
     nextCursor: null,
   }));
+  void refreshTopics('profile');
 }
 
 async function send(upload: Upload): Promise<void> {
@@ -49,7 +50,6 @@ async function sendWaiting(): Promise<void> {
   const next = (): Upload | undefined => uploads.get().find(({ problem }) => !problem);
   for (let upload = next(); upload; upload = next()) await send(upload);
   isSending = false;
-  void refreshTopics('profile');
 }
 
 export function startUploads(memberId: string, uris: string[]): Promise<void> {
@@ -59,7 +59,9 @@ export function startUploads(memberId: string, uris: string[]): Promise<void> {
 
 /** Only failures that may pass by themselves: a file that is no photo would be refused again. */
 export function retryUploads(): Promise<void> {
-  uploads.set(uploads.get().map((upload) => (upload.problem?.isTemporary ? { ...upload, problem: undefined } : upload)));
+  uploads.set(
+    uploads.get().map((upload) => (upload.problem?.isTemporary ? { ...upload, problem: undefined } : upload)),
+  );
   return sendWaiting();
 }
 

@@ -48,7 +48,13 @@ export function AreasStep({ form: { control, getValues } }: StepProps): ReactNod
         <FieldNote error={error} hint={t('profile.areas.full', { max })} />
       ) : (
         <>
-          <TextBox label={t('profile.areas.search')} value={text} onChangeText={setText} error={error} {...SUBURB_INPUT} />
+          <TextBox
+            label={t('profile.areas.search')}
+            value={text}
+            onChangeText={setText}
+            error={error}
+            {...SUBURB_INPUT}
+          />
           <PlaceResults text={text} onChoose={add} />
           <NearbyFinder isChosen={isChosen} onChoose={add} />
           {homePlace && areas.length === 0 && text === '' && (

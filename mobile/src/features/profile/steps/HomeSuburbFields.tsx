@@ -37,7 +37,12 @@ export function HomeSuburbFields({ form, saved }: StepProps): ReactNode {
         {...SUBURB_INPUT}
       />
       <PlaceResults text={isSettled ? '' : suburb || String(postcode)} onChoose={choose} />
-      <ChoiceField control={control} name="ownedProperty.state" label={t('profile.home.state')} options={STATE_OPTIONS} />
+      <ChoiceField
+        control={control}
+        name="ownedProperty.state"
+        label={t('profile.home.state')}
+        options={STATE_OPTIONS}
+      />
       <TextField
         control={control}
         name="ownedProperty.postcode"

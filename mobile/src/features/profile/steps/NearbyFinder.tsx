@@ -32,7 +32,13 @@ export function NearbyFinder({ isChosen, onChoose }: NearbyFinderProps): ReactNo
 
   return (
     <>
-      <Button kind="secondary" icon="locate" label={t('profile.areas.locate')} busy={nearby === 'locating'} onPress={locate} />
+      <Button
+        kind="secondary"
+        icon="locate"
+        label={t('profile.areas.locate')}
+        busy={nearby === 'locating'}
+        onPress={locate}
+      />
       {nearby === 'unasked' || nearby === 'locating' ? (
         <Text size="detail" colour="second">
           {t('profile.areas.locateNote')}

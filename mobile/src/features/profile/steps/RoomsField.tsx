@@ -14,7 +14,8 @@ export function RoomsField({ control, name, label }: FieldProps<ProfileInput>): 
     fieldState,
   } = useController({ control, name });
   const text = String(value ?? '');
-  const stepBy = (change: number): void => onChange(Math.max(0, Math.min(MAX_ROOMS, (parseInt(text, 10) || 0) + change)));
+  const stepBy = (change: number): void =>
+    onChange(Math.max(0, Math.min(MAX_ROOMS, (parseInt(text, 10) || 0) + change)));
   const stepper = { colour: 'action-ink', className: 'bg-action-tint' } as const;
 
   return (
@@ -24,7 +25,12 @@ export function RoomsField({ control, name, label }: FieldProps<ProfileInput>): 
           {label}
         </Text>
         <View className="flex-row items-center gap-2">
-          <IconButton icon="remove" label={t('profile.count.fewer', { label })} onPress={() => stepBy(-1)} {...stepper} />
+          <IconButton
+            icon="remove"
+            label={t('profile.count.fewer', { label })}
+            onPress={() => stepBy(-1)}
+            {...stepper}
+          />
           <TextInput
             ref={ref}
             aria-label={label}

@@ -1,4 +1,11 @@
-import { calendarDateSchema, FINANCE_MODES, MAX_POINTS, plusMonths, type FinanceMode, type Timeframe } from '@movematch/domain';
+import {
+  calendarDateSchema,
+  FINANCE_MODES,
+  MAX_POINTS,
+  plusMonths,
+  type FinanceMode,
+  type Timeframe,
+} from '@movematch/domain';
 import { useEffect, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -16,7 +23,10 @@ const PRESET_MONTHS = [
 
 export function TimeframeStep({ form: { control, getValues, setValue, trigger } }: StepProps): ReactNode {
   const { t } = useTranslation();
-  const [earliest, latest, mode] = useWatch({ control, name: ['timeframe.earliest', 'timeframe.latest', 'finance.mode'] });
+  const [earliest, latest, mode] = useWatch({
+    control,
+    name: ['timeframe.earliest', 'timeframe.latest', 'finance.mode'],
+  });
   const today = todayAtHome(getValues());
   const earliestDate = calendarDateSchema.safeParse(earliest).data;
   const latestDate = calendarDateSchema.safeParse(latest).data;

@@ -33,7 +33,9 @@ export async function findNearbyPlaces(): Promise<NearbyPlaces> {
   try {
     if (!(await Location.requestForegroundPermissionsAsync()).granted) return 'denied';
     const point = await locate();
-    const nearby = nearestSuburbs(point, NEARBY).filter((suburb) => distanceKm(point, suburb) <= FURTHEST_FROM_A_SUBURB_KM);
+    const nearby = nearestSuburbs(point, NEARBY).filter(
+      (suburb) => distanceKm(point, suburb) <= FURTHEST_FROM_A_SUBURB_KM,
+    );
     return nearby.length > 0 ? nearby.map(toPlace) : 'abroad';
   } catch {
     return 'unavailable';

@@ -50,7 +50,9 @@ export const BLANK_PROFILE: ProfileInput = {
 export function isKnownSuburb(typed: unknown, saved?: Profile): boolean {
   const place = placeSchema.safeParse(typed).data;
   if (!place) return false;
-  return findSuburb(place) !== undefined || (saved !== undefined && placeLabel(saved.ownedProperty) === placeLabel(place));
+  return (
+    findSuburb(place) !== undefined || (saved !== undefined && placeLabel(saved.ownedProperty) === placeLabel(place))
+  );
 }
 
 export function todayAtHome({ ownedProperty }: ProfileInput): CalendarDate {
@@ -64,7 +66,11 @@ const PARTS = {
   timeframe: { timeframe: true, finance: true },
 } as const;
 
-export function stepSchema(step: Step, values: ProfileInput, saved?: Profile): z.ZodType<Partial<ProfileInput>, ProfileInput> {
+export function stepSchema(
+  step: Step,
+  values: ProfileInput,
+  saved?: Profile,
+): z.ZodType<Partial<ProfileInput>, ProfileInput> {
   const schema = profileInputSchema.extend({
     ownedProperty: profileInputSchema.shape.ownedProperty.refine((home) => isKnownSuburb(home, saved), {
       path: ['suburb'],
@@ -73,7 +79,7 @@ export function stepSchema(step: Step, values: ProfileInput, saved?: Profile): z
     }),
     timeframe: timeframeSchemaOn(todayAtHome(values), saved?.timeframe),
   });
-  return schema.pick(PARTS[step]) as z.ZodType<Partial<ProfileInput>, ProfileInput>;
+  return schema.pick(PARTS[step]) as unknown as z.ZodType<Partial<ProfileInput>, ProfileInput>;
 }
 
 /** The first step that holds one of these fields, named by their dotted paths. */
@@ -82,7 +88,10 @@ export function stepHolding(paths: string[]): Step | undefined {
 }
 
 /** The form checks only the field that changed, which would leave a stale error on the field that it is judged with. */
-export function useJointCheck({ control, getFieldState, trigger }: StepForm, names: readonly FieldPath<ProfileInput>[]): void {
+export function useJointCheck(
+  { control, getFieldState, trigger }: StepForm,
+  names: readonly FieldPath<ProfileInput>[],
+): void {
   const typed = JSON.stringify(useWatch({ control, name: names }));
   useEffect(() => {
     const invalid = names.filter((name) => getFieldState(name).invalid);
