@@ -72,7 +72,7 @@ async function multipart({ body, files }: AnyInput): Promise<FormData> {
 /** Calls a route of the shared contract. It never queues, and fails only with a `Problem`. */
 export async function request<R extends Route>(
   route: R,
-  ...[given, options]: RequestArguments<R, Pick<AxiosRequestConfig, 'signal'>>
+  ...[given, options]: RequestArguments<R, Pick<AxiosRequestConfig, 'signal' | 'timeout'>>
 ): Promise<RouteOutput<R>> {
   if (!onlineManager.isOnline()) throw localProblem('offline');
   const input: AnyInput = given ?? {};

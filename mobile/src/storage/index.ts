@@ -6,6 +6,7 @@ export {
   draftStore,
   openStoresFor,
   outboxStore,
+  SHARED_FILES_FOLDER,
   wipeStores,
   type MemberStore,
 } from './stores';

@@ -1,8 +1,9 @@
 import { Directory, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
+import { SHARED_FILES_FOLDER } from './stores';
 
 // Where the picker and the converter leave their copies, ID photos among them.
-const WORKING_FOLDERS = ['ImagePicker', 'ImageManipulator'];
+const WORKING_FOLDERS = ['ImagePicker', 'ImageManipulator', SHARED_FILES_FOLDER];
 
 export async function wipePictures(): Promise<void> {
   for (const name of WORKING_FOLDERS) {

@@ -1,5 +1,8 @@
 import { createMMKV, type MMKV } from 'react-native-mmkv';
 
+/** The folder of the device's cache in which files wait for the share sheet. Sign-out empties it. */
+export const SHARED_FILES_FOLDER = 'Shared';
+
 let ownerId: string | null = null;
 
 /** JSON kept for the signed-in member. With nobody signed in it reads nothing and drops writes, however late they land. */

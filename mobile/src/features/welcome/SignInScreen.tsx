@@ -9,14 +9,15 @@ import { formatDay } from '@/lib';
 import { Button, Callout } from '@/ui';
 import { AccountPage } from './AccountPage';
 
-export function SignInScreen(): ReactNode {
+/** The fields alone, for any page that needs someone to sign in. */
+export function SignInForm(): ReactNode {
   const { t } = useTranslation();
   const form = useSchemaForm(signInSchema, { email: '', password: '' });
   const submission = useSubmission(form, async (body) => beginSession(await request(accountRoutes.signIn, { body })));
   const purgeAt = submission.problem?.code === 'deletion_pending' && String(submission.problem.details.purgeAt);
 
   return (
-    <AccountPage title={t('welcome.signInTitle')} subtitle={t('welcome.signInSubtitle')}>
+    <>
       <TextField
         control={form.control}
         name="email"
@@ -34,6 +35,15 @@ export function SignInScreen(): ReactNode {
       {purgeAt && <Callout isAlert message={t('welcome.deletionPending', { date: formatDay(purgeAt) })} />}
       <SubmitButton label={t('welcome.signIn')} submission={purgeAt ? { ...submission, problem: null } : submission} />
       <Button kind="plain" label={t('welcome.forgot')} onPress={() => router.push('/forgot-password')} />
+    </>
+  );
+}
+
+export function SignInScreen(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <AccountPage title={t('welcome.signInTitle')} subtitle={t('welcome.signInSubtitle')}>
+      <SignInForm />
     </AccountPage>
   );
 }

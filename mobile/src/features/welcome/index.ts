@@ -1,5 +1,5 @@
 export { ForgotPasswordScreen } from './ForgotPasswordScreen';
-export { SignInScreen } from './SignInScreen';
+export { SignInForm, SignInScreen } from './SignInScreen';
 export { SignUpScreen } from './SignUpScreen';
 export { SuspendedScreen } from './SuspendedScreen';
 export { WelcomeScreen } from './WelcomeScreen';
