@@ -1,1 +1,175 @@
-export const privacy = {};
+const deletion = {
+  title: 'Request data deletion',
+  warningTitle: 'This cannot be undone',
+  warning: 'Your {{app}} account closes straight away, and we erase what we hold about you.',
+  consequences: [
+    {
+      title: 'Straight away',
+      points: [
+        'You are signed out everywhere, and this device is cleared.',
+        "You leave everyone's matches, and your photos and ID images are destroyed.",
+        'Open offers are withdrawn and move team requests are closed.',
+      ],
+    },
+    {
+      title: 'After {{purge}} days',
+      points: [
+        'Everything else is erased: your name, email, profile, identity details, and the words of your messages and offers.',
+        'If staff are looking into a report about you, this can wait until day {{longestHold}}.',
+        'The last backup is gone within {{promised}} days. We keep only a receipt with the dates.',
+      ],
+    },
+    {
+      title: 'What other people keep',
+      points: [
+        'People you chatted with keep their own messages and offers. You appear only as "Former member".',
+        'A broker or agent you were put in touch with keeps their own records. Ask them directly.',
+      ],
+    },
+  ],
+  copyTitle: 'First, keep a copy',
+  copy: 'One file with your details, photos, messages and offers. You cannot get it afterwards.',
+  download: 'Download my data',
+  account: 'You are signed in as {{email}}.',
+  submit: 'Delete my account and data',
+  confirmTitle: 'Delete your account?',
+  confirmMessage: 'The account for {{email}} closes now and cannot be restored.',
+  confirm: 'Yes, delete it',
+  keep: 'Keep my account',
+  signInTitle: 'Sign in to continue',
+  signInWhy: "So that we know it's you. You don't need the app, and nothing is deleted until you confirm.",
+  doneTitle: 'Your account is closed',
+  done: 'You have been signed out, and nothing of yours is left on this device. The rest of your data is due to be erased on {{date}}. After that, you are welcome to join again with the same email.',
+};
+
+const queue = {
+  title: 'Deletions',
+  subtitle: 'Each is purged automatically on its due date.',
+  status: { waiting: 'Waiting', purged: 'Purged' },
+  empty: { waiting: 'No deletions are waiting', purged: 'Nobody has been purged yet' },
+  requested: 'Requested',
+  due: 'Due',
+  held: 'Held by a report',
+  heldWhy: 'Decide the open report first. The purge goes ahead on day {{longestHold}} regardless.',
+  openReports: 'Open reports',
+  filesLeft: 'Their records are erased. Their files go as soon as photo storage answers.',
+  purge: 'Purge now',
+  purgeNamed: 'Purge now: {{name}}',
+  confirmTitle: 'Purge {{name}} now?',
+  confirmMessage: 'Everything still held about them is erased, and nobody can report them afterwards.',
+  confirm: 'Yes, purge',
+  purged: 'Purged. Only the receipt remains.',
+};
+
+const notice = {
+  title: 'Privacy',
+  intro: 'What {{app}} collects, who sees it and how long we keep it. There are no advertisements or trackers.',
+  sections: [
+    {
+      title: 'What we collect',
+      points: [
+        'Your account: first name, last initial, email, notification choices and a notification token for your device. Your password is kept only as a one-way hash.',
+        'Your plans: the home you own, its suburb, photos and estimated value, the home and areas you want, your price range, dates and finance choice. We never ask for your street.',
+        'Your identity: legal name, date of birth, a photo of your ID and a selfie. All are stored encrypted.',
+        'What you do here: who you connect with, hide, block or report, your messages and when they are read, your offers, your settlement agent and your move team requests, with any phone number you add.',
+        'Your network address, used only to limit repeated attempts.',
+      ],
+    },
+    {
+      title: 'What stays on your device',
+      points: [
+        'Your location. It is used to suggest nearby suburbs, and only the suburb you choose is sent to us.',
+        'A saved copy of your profile, matches and chats, for reading offline. Signing out clears it.',
+      ],
+    },
+    {
+      title: 'What other members see',
+      points: [
+        "Until they are verified, only your home's type, rooms and value band, and how well it suits them. Verified members see the rest below.",
+        'Your first name and initial, and that your identity is verified.',
+        "Your home's facts, suburb, photos, description and a value band. We remove the location hidden inside photos.",
+        'The types and bedrooms you want, the dates you have in common, and how well your plans fit, including whether you have made a finance choice.',
+        'Messages and offers you send them, and when you have read theirs.',
+        'They are not shown your email, legal name, date of birth, exact value, price range or list of areas. A determined member could estimate the last three from how a match score changes.',
+      ],
+    },
+    {
+      title: 'What our staff see',
+      points: [
+        'Your name, email and account status, and the identity details and images you send for checking.',
+        'Your move team requests, with an outline of your move and any accepted offers, so that they can introduce a broker or agent.',
+        'A conversation, only if one of you reports it. Each look at a conversation or an ID image is logged.',
+      ],
+    },
+    {
+      title: 'Other services',
+      points: [
+        'On a phone, maps come from Apple or Google, who learn which suburb is on screen.',
+        'A password reset code is sent through our email provider.',
+      ],
+    },
+    {
+      title: 'How long we keep it',
+      points: [
+        'Your ID photo and selfie are destroyed as soon as staff decide.',
+        'Everything else stays until you delete your account. It is then erased after {{purge}} days, or up to {{longestHold}} if a report about you is open, and is gone from backups within {{promised}}.',
+      ],
+    },
+  ],
+  choices: 'Your choices',
+  choicesRow: 'Download or delete your data',
+};
+
+const terms = {
+  title: 'Terms of use',
+  intro:
+    '{{app}} introduces Australian homeowners whose moving plans fit together. By joining, you agree to these terms.',
+  sections: [
+    {
+      title: 'Who can join',
+      points: [
+        'You must be 18 or over, use your own name, and list only a home that you own.',
+        'We check identity. We do not check who owns a home, what it is worth or what is said about it.',
+      ],
+    },
+    {
+      title: 'Offers are not contracts',
+      points: [
+        'Every offer is indicative and non-binding, even once accepted.',
+        'Pay no money and sign nothing until your settlement agent, conveyancer or solicitor has advised you.',
+      ],
+    },
+    {
+      title: 'Information, not advice',
+      points: [
+        'Scores, value bands and money gaps come from what members enter. They are not valuations, or legal or financial advice.',
+        'A broker or agent we introduce works under their own agreement with you. Check their licence and fees.',
+      ],
+    },
+    {
+      title: 'Treating each other well',
+      points: [
+        'Be honest and courteous. Do not advertise, harass, ask for money or upload photos that are not yours to share.',
+        'You can block or report anyone. Staff may suspend an account that breaks these terms.',
+      ],
+    },
+    {
+      title: 'Your content and your rights',
+      points: [
+        'Your words and photos stay yours. You let us store and show them as the Privacy page describes.',
+        'You can pause matching or delete your account at any time.',
+        'Nothing here limits your rights under the Australian Consumer Law.',
+      ],
+    },
+  ],
+};
+
+const credits = {
+  title: 'Credits',
+  suburbs: 'Suburb data',
+  design: 'Type and icons',
+  font: { name: 'DM Sans', notice: 'By the DM Sans Project Authors, under the SIL Open Font License 1.1.' },
+  icons: { name: 'Ionicons', notice: 'By Ionic, under the MIT licence.' },
+};
+
+export const privacy = { deletion, queue, notice, terms, credits };

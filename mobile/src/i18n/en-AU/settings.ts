@@ -1,1 +1,31 @@
-export const settings = {};
+export const settings = {
+  title: 'Settings',
+  notifications: {
+    title: 'Notifications',
+    note: 'These appear while the app is open. Unread counts always show.',
+    message: 'New messages',
+    offer: 'Offers',
+    connect: 'Requests to connect',
+  },
+  account: 'Account',
+  pastConnections: 'Past connections',
+  pastConnectionsDetail: 'Report someone you have connected with',
+  about: 'Help and legal',
+  version: '{{app}} {{version}}',
+  unsent: {
+    title_one: 'A message has not been sent',
+    title_other: '{{count}} messages have not been sent',
+    message: 'Signing out removes anything unsent from this device. Stay signed in to keep it.',
+    confirm: 'Sign out anyway',
+    cancel: 'Stay signed in',
+  },
+  password: {
+    title: 'Change password',
+    note: 'You will stay signed in here, and be signed out on every other device.',
+    current: 'Current password',
+    new: 'New password',
+    hint: 'At least {{count}} characters.',
+    submit: 'Save new password',
+    changed: 'Your password has been changed.',
+  },
+};

@@ -1,0 +1,1 @@
+export { DeletionQueueScreen as default } from '@/features/privacy';

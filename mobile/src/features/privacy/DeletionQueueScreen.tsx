@@ -1,0 +1,96 @@
+import {
+  DELETION_DAYS,
+  DELETION_STATUSES,
+  displayName,
+  privacyStaffRoutes,
+  type QueuedDeletion,
+} from '@movematch/domain';
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAction, usePages } from '@/api';
+import { formatInstant } from '@/lib';
+import { ask, BlankState, Button, Card, Detail, PagedList, Pill, PillRail, Screen, Tag, Text, toast } from '@/ui';
+
+function NextStep({ deletion, name }: { deletion: QueuedDeletion; name: string }): ReactNode {
+  const { t } = useTranslation();
+  const purge = useAction(privacyStaffRoutes.purgeNow, {
+    onSuccess: () => toast(t('privacy.queue.purged')),
+    onError: (problem) => toast(problem.message),
+  });
+  const confirm = async (): Promise<void> => {
+    const isConfirmed = await ask({
+      title: t('privacy.queue.confirmTitle', { name }),
+      message: t('privacy.queue.confirmMessage'),
+      confirmLabel: t('privacy.queue.confirm'),
+      destructive: true,
+    });
+    if (isConfirmed) purge.mutate({ params: { id: deletion.id } });
+  };
+
+  if (!deletion.member) return <Text colour="second">{t('privacy.queue.filesLeft')}</Text>;
+  if (deletion.heldByReport) {
+    return (
+      <>
+        <Text colour="second">{t('privacy.queue.heldWhy', DELETION_DAYS)}</Text>
+        <Button kind="secondary" label={t('privacy.queue.openReports')} onPress={() => router.push('/admin/reports')} />
+      </>
+    );
+  }
+  return (
+    <Button
+      kind="danger"
+      label={t('privacy.queue.purge')}
+      aria-label={t('privacy.queue.purgeNamed', { name })}
+      busy={purge.isPending}
+      onPress={confirm}
+    />
+  );
+}
+
+function DeletionCard({ deletion }: { deletion: QueuedDeletion }): ReactNode {
+  const { t } = useTranslation();
+  const name = deletion.member ? displayName(deletion.member) : t('common.formerMember');
+  return (
+    <Card>
+      <Text size="heading">{name}</Text>
+      {deletion.heldByReport && <Tag tone="caution" icon="flag" label={t('privacy.queue.held')} />}
+      <Detail label={t('privacy.queue.requested')} value={formatInstant(deletion.requestedAt)} />
+      {deletion.purgedAt ? (
+        <Detail label={t('privacy.queue.status.purged')} value={formatInstant(deletion.purgedAt)} />
+      ) : (
+        <>
+          <Detail label={t('privacy.queue.due')} value={formatInstant(deletion.purgeAt)} />
+          <NextStep key={deletion.id} deletion={deletion} name={name} />
+        </>
+      )}
+    </Card>
+  );
+}
+
+export function DeletionQueueScreen(): ReactNode {
+  const { t } = useTranslation();
+  const [status, setStatus] = useState<(typeof DELETION_STATUSES)[number]>('waiting');
+  const list = usePages(privacyStaffRoutes.deletions, { query: { status } });
+  return (
+    <Screen title={t('privacy.queue.title')} subtitle={t('privacy.queue.subtitle')} back="/admin" scrolls={false}>
+      <PillRail>
+        {DELETION_STATUSES.map((option) => (
+          <Pill
+            key={option}
+            role="radio"
+            label={t(`privacy.queue.status.${option}`)}
+            selected={option === status}
+            onPress={() => setStatus(option)}
+          />
+        ))}
+      </PillRail>
+      <PagedList
+        list={list}
+        keyExtractor={(deletion) => deletion.id}
+        renderItem={({ item }) => <DeletionCard deletion={item} />}
+        empty={<BlankState icon="trash-outline" title={t(`privacy.queue.empty.${status}`)} />}
+      />
+    </Screen>
+  );
+}

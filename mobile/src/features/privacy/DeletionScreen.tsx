@@ -1,0 +1,89 @@
+import { DELETION_DAYS, privacyRoutes, type Deletion } from '@movematch/domain';
+import { useMutation } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { request, toProblem } from '@/api';
+import { useOptionalUser, wipeSession } from '@/auth';
+import { confirmSignOut } from '@/features/settings';
+import { SignInForm } from '@/features/welcome';
+import { formatDay } from '@/lib';
+import { ask, BlankState, Button, Callout, ProblemBanner, Screen, Section, Text } from '@/ui';
+import { DownloadCard } from './DownloadCard';
+import { PointCards } from './PointCards';
+
+async function deleteAccount(): Promise<Deletion> {
+  const deletion = await request(privacyRoutes.requestDeletion);
+  // The account has gone whatever happens here, and the stores are emptied before anything that can fail.
+  await wipeSession().catch(() => undefined);
+  return deletion;
+}
+
+function Goodbye({ deletion }: { deletion: Deletion }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Screen back={false}>
+      <View role="alert" className="grow justify-center">
+        <BlankState
+          icon="checkmark-circle-outline"
+          title={t('privacy.deletion.doneTitle')}
+          message={t('privacy.deletion.done', { date: formatDay(deletion.purgeAt) })}
+        >
+          <Button label={t('common.done')} onPress={() => router.dismissTo('/welcome')} />
+        </BlankState>
+      </View>
+    </Screen>
+  );
+}
+
+/** Public, so that a store listing can link to it and so that it outlasts the sign-out that it causes. */
+export function DeletionScreen(): ReactNode {
+  const { t } = useTranslation();
+  const user = useOptionalUser();
+  const deleting = useMutation({ mutationFn: deleteAccount });
+  if (deleting.data) return <Goodbye deletion={deleting.data} />;
+
+  const confirm = async (): Promise<void> => {
+    const isConfirmed = await ask({
+      title: t('privacy.deletion.confirmTitle'),
+      message: t('privacy.deletion.confirmMessage', { email: user?.email }),
+      confirmLabel: t('privacy.deletion.confirm'),
+      cancelLabel: t('privacy.deletion.keep'),
+      destructive: true,
+    });
+    if (isConfirmed) deleting.mutate();
+  };
+
+  return (
+    <Screen title={t('privacy.deletion.title')} back={user ? '/settings' : '/'}>
+      <Callout tone="danger" title={t('privacy.deletion.warningTitle')} message={t('privacy.deletion.warning')} />
+      <PointCards sections={t('privacy.deletion.consequences', { returnObjects: true, ...DELETION_DAYS })} />
+      {/* The socket can sign this device out a moment before the reply arrives. */}
+      {user || deleting.isPending ? (
+        <>
+          <DownloadCard />
+          <View className="gap-3">
+            {user && <Text colour="second">{t('privacy.deletion.account', { email: user.email })}</Text>}
+            <ProblemBanner problem={deleting.error && toProblem(deleting.error)} />
+            <Button
+              kind="danger"
+              icon="trash-outline"
+              label={t('privacy.deletion.submit')}
+              busy={deleting.isPending}
+              onPress={confirm}
+            />
+            <Button kind="plain" label={t('common.signOut')} onPress={confirmSignOut} />
+          </View>
+        </>
+      ) : (
+        <Section title={t('privacy.deletion.signInTitle')}>
+          <Text colour="second">{t('privacy.deletion.signInWhy')}</Text>
+          <View className="gap-2">
+            <SignInForm />
+          </View>
+        </Section>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,3 @@
+export { DeletionQueueScreen } from './DeletionQueueScreen';
+export { DeletionScreen } from './DeletionScreen';
+export { CreditsScreen, PrivacyScreen, TermsScreen } from './LegalScreens';

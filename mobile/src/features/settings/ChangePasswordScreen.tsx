@@ -1,0 +1,42 @@
+import { accountRoutes, changePasswordSchema, MIN_PASSWORD_LENGTH } from '@movematch/domain';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { request } from '@/api';
+import { NEW_PASSWORD_INPUT, PASSWORD_INPUT, SubmitButton, TextField, useSchemaForm, useSubmission } from '@/forms';
+import { goBack } from '@/lib';
+import { Screen, Text, toast } from '@/ui';
+
+export function ChangePasswordScreen(): ReactNode {
+  const { t } = useTranslation();
+  const form = useSchemaForm(changePasswordSchema, { currentPassword: '', newPassword: '' });
+  const submission = useSubmission(form, async (body) => {
+    await request(accountRoutes.changePassword, { body });
+    toast(t('settings.password.changed'));
+    goBack('/settings');
+  });
+
+  return (
+    <Screen title={t('settings.password.title')} back="/settings">
+      <Text colour="second">{t('settings.password.note')}</Text>
+      <View className="gap-2">
+        <TextField
+          control={form.control}
+          name="currentPassword"
+          label={t('settings.password.current')}
+          {...PASSWORD_INPUT}
+          onSubmitEditing={() => form.setFocus('newPassword')}
+        />
+        <TextField
+          control={form.control}
+          name="newPassword"
+          label={t('settings.password.new')}
+          hint={t('settings.password.hint', { count: MIN_PASSWORD_LENGTH })}
+          {...NEW_PASSWORD_INPUT}
+          onSubmitEditing={submission.submit}
+        />
+        <SubmitButton label={t('settings.password.submit')} submission={submission} />
+      </View>
+    </Screen>
+  );
+}

@@ -1,0 +1,36 @@
+import { accountRoutes, notificationSettingsSchema, type NotificationSettings } from '@movematch/domain';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAction } from '@/api';
+import { updateUser, useUser } from '@/auth';
+import { RowGroup, SwitchRow, toast } from '@/ui';
+
+/** Moves at once, and moves back with a reason if the server could not keep the change. */
+function NotificationRow({ kind }: { kind: keyof NotificationSettings }): ReactNode {
+  const { t } = useTranslation();
+  const saved = useUser().notifications[kind];
+  const save = useAction(accountRoutes.saveNotifications, {
+    // One at a time, so that the last of several quick taps is the one that is kept.
+    scope: { id: 'notifications' },
+    onSuccess: updateUser,
+    onError: (problem) => toast(problem.message),
+  });
+  return (
+    <SwitchRow
+      label={t(`settings.notifications.${kind}`)}
+      value={(save.isPending ? save.variables.body[kind] : undefined) ?? saved}
+      onChange={(isOn) => save.mutate({ body: { [kind]: isOn } })}
+    />
+  );
+}
+
+export function NotificationRows(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <RowGroup title={t('settings.notifications.title')} note={t('settings.notifications.note')}>
+      {notificationSettingsSchema.keyof().options.map((kind) => (
+        <NotificationRow key={kind} kind={kind} />
+      ))}
+    </RowGroup>
+  );
+}

@@ -1,0 +1,49 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useUser } from '@/auth';
+import { config } from '@/config';
+import { Row, RowGroup, Screen, SupportRow } from '@/ui';
+import { confirmSignOut } from './confirmSignOut';
+import { NotificationRows } from './NotificationRows';
+
+export function SettingsScreen(): ReactNode {
+  const { t } = useTranslation();
+  const user = useUser();
+  const isSuspended = user.status === 'suspended';
+  return (
+    <Screen title={t('settings.title')} subtitle={user.email}>
+      {!isSuspended && <NotificationRows />}
+      <RowGroup title={t('settings.account')}>
+        <Row
+          icon="key-outline"
+          label={t('settings.password.title')}
+          onPress={() => router.push('/settings/password')}
+        />
+        {!isSuspended && user.verificationStatus === 'verified' && (
+          <Row
+            icon="people-outline"
+            label={t('settings.pastConnections')}
+            detail={t('settings.pastConnectionsDetail')}
+            onPress={() => router.push('/past-connections')}
+          />
+        )}
+        <Row icon="log-out-outline" label={t('common.signOut')} onPress={confirmSignOut} />
+      </RowGroup>
+      <RowGroup title={t('settings.about')}>
+        <SupportRow />
+        <Row icon="lock-closed-outline" label={t('privacy.notice.title')} onPress={() => router.push('/privacy')} />
+        <Row icon="document-text-outline" label={t('privacy.terms.title')} onPress={() => router.push('/terms')} />
+        <Row icon="ribbon-outline" label={t('privacy.credits.title')} onPress={() => router.push('/credits')} />
+      </RowGroup>
+      <RowGroup note={t('settings.version', { version: config.version })}>
+        <Row
+          destructive
+          icon="trash-outline"
+          label={t('privacy.deletion.title')}
+          onPress={() => router.push('/delete-account')}
+        />
+      </RowGroup>
+    </Screen>
+  );
+}

@@ -1,0 +1,3 @@
+export { ChangePasswordScreen } from './ChangePasswordScreen';
+export { confirmSignOut } from './confirmSignOut';
+export { SettingsScreen } from './SettingsScreen';
