@@ -25,17 +25,21 @@ interface ScreenProps extends HeaderProps {
   scrolls?: boolean;
   /** Stays at the bottom, above the keyboard. */
   footer?: ReactNode;
+  /** Keeps room above the keyboard for suggestions that open below a field. */
+  hasSuggestions?: boolean;
   children: ReactNode;
 }
 
 const FILL = { flex: 1 };
 // Room for a field's error and the footer between the caret and the keyboard.
 const CARET_CLEARANCE = 120;
+const TWO_SUGGESTIONS = 110;
 
 export function Screen({
   isTab = false,
   scrolls = true,
   footer,
+  hasSuggestions = false,
   children,
   back = isTab ? false : '/',
   ...header
@@ -56,7 +60,7 @@ export function Screen({
         <>
           <KeyboardAwareScrollView
             style={FILL}
-            bottomOffset={CARET_CLEARANCE}
+            bottomOffset={CARET_CLEARANCE + (hasSuggestions ? TWO_SUGGESTIONS : 0)}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={{
               flexGrow: 1,
