@@ -56,7 +56,7 @@ export interface PagedRead<Item, PageData = Page<Item>> {
 /** Reads a list route page by page. */
 export function usePages<R extends Route>(
   route: R,
-  ...[input, options]: RequestArguments<R, { enabled?: boolean }>
+  ...[input, options]: RequestArguments<R, { enabled?: boolean; staleTime?: number | 'static' }>
 ): PagedRead<ItemOf<R>, RouteOutput<R>> {
   const asPage = (page: RouteOutput<R>): Page<ItemOf<R>> => page as Page<ItemOf<R>>;
   const query = useInfiniteQuery({

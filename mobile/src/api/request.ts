@@ -82,10 +82,11 @@ export async function request<R extends Route>(
       method: route.method,
       url: routeUrl(route, input.params),
       params: input.query,
+      responseType: route.response === 'image' ? 'arraybuffer' : undefined,
       tokens: route.access === 'public' ? undefined : tokenSource,
       ...(route.files ? { data: await multipart(input), timeout: UPLOAD_TIMEOUT_MS } : { data: input.body }),
     });
-    return response.data;
+    return route.response === 'image' ? (new Uint8Array(response.data as Uint8Array) as RouteOutput<R>) : response.data;
   } catch (error) {
     throw toProblem(error);
   }

@@ -1,3 +1,4 @@
+import type { Topic } from '@movematch/domain';
 import { createSyncStoragePersister } from '@tanstack/query-sync-storage-persister';
 import type { DehydratedState, InfiniteData } from '@tanstack/react-query';
 import { persistQueryClient, removeOldestQuery, type PersistedClient } from '@tanstack/react-query-persist-client';
@@ -9,6 +10,9 @@ import { queryClient } from './queryClient';
 const MAX_QUERIES = 200;
 const MAX_PAGES = 3;
 const SAVE_EVERY_MS = 500;
+
+// Other people's details, and the member's legal name and birth date.
+const NEVER_SAVED: Topic[] = ['admin', 'verification'];
 
 type SavedQuery = DehydratedState['queries'][number];
 
@@ -53,7 +57,9 @@ export async function restoreSavedCache(): Promise<() => void> {
     persister,
     maxAge: Infinity,
     buster: config.version,
-    dehydrateOptions: { shouldDehydrateQuery: ({ queryKey, state }) => state.data != null && queryKey[0] !== 'admin' },
+    dehydrateOptions: {
+      shouldDehydrateQuery: ({ queryKey, state }) => state.data != null && !NEVER_SAVED.includes(queryKey[0] as Topic),
+    },
   });
   await restored;
   return () => {

@@ -36,7 +36,7 @@ export function Detail({ label, value }: { label: string; value: string }): Reac
       <Text colour="second" className="shrink">
         {label}
       </Text>
-      <Text weight="medium" selectable className="shrink">
+      <Text weight="medium" selectable className="max-w-full shrink">
         {value}
       </Text>
     </View>
