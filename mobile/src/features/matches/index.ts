@@ -1,2 +1,4 @@
-export { MatchesScreen } from './MatchesScreen';
-export const useIncomingCount = (): number => 0;
+export { MatchesScreen } from './list/MatchesScreen';
+export { useIncomingCount } from './list/useMatchCounts';
+export { MyHomeScreen } from './property/MyHomeScreen';
+export { PropertyScreen } from './property/PropertyScreen';

@@ -1,0 +1,1 @@
+export { MyHomeScreen as default } from '@/features/matches';

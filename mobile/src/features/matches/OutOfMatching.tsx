@@ -1,0 +1,30 @@
+import { profileRoutes } from '@movematch/domain';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAction } from '@/api';
+import { updateUser } from '@/auth';
+import { BlankState, Button, ProblemBanner } from '@/ui';
+
+/** Why a member is shown no homes, and the way back. */
+export function OutOfMatching({ standing }: { standing: 'paused' | 'timeframeLapsed' }): ReactNode {
+  const { t } = useTranslation();
+  const setPaused = useAction(profileRoutes.setPaused, { refreshes: ['matches'], onSuccess: updateUser });
+  const isPaused = standing === 'paused';
+  return (
+    <BlankState
+      icon={isPaused ? 'pause' : 'calendar-outline'}
+      title={t(`matches.standing.${standing}.title`)}
+      message={t(`matches.standing.${standing}.message`)}
+    >
+      <ProblemBanner problem={setPaused.error} />
+      <Button
+        label={t(`matches.standing.${standing}.action`)}
+        busy={setPaused.isPending}
+        onPress={() =>
+          isPaused ? setPaused.mutate({ body: { paused: false } }) : router.push('/edit-profile/timeframe')
+        }
+      />
+    </BlankState>
+  );
+}

@@ -1,0 +1,32 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useUser } from '@/auth';
+import { Button, Callout } from '@/ui';
+import { counted } from './wording';
+
+const LOOKS = {
+  none: { tone: 'info', icon: 'shield-checkmark' },
+  pending: { tone: 'caution', icon: 'time' },
+  rejected: { tone: 'danger', icon: 'alert-circle' },
+} as const;
+
+/** Draws nothing for a verified member. */
+export function VerifyPrompt({ matchCount }: { matchCount?: number }): ReactNode {
+  const { t } = useTranslation();
+  const status = useUser().verificationStatus;
+  if (status === 'verified') return null;
+  return (
+    <Callout
+      {...LOOKS[status]}
+      title={matchCount ? t('matches.verify.found', counted(matchCount)) : t('matches.verify.title')}
+      message={t(`matches.verify.${status}.message`)}
+    >
+      <Button
+        kind={status === 'pending' ? 'neutral' : 'primary'}
+        label={t(`matches.verify.${status}.action`)}
+        onPress={() => router.push('/verify')}
+      />
+    </Callout>
+  );
+}

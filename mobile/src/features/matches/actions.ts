@@ -1,0 +1,48 @@
+import type { Match } from '@movematch/domain';
+import { router } from 'expo-router';
+import { toProblem } from '@/api';
+import { i18n } from '@/i18n';
+import { toast } from '@/ui';
+import { choose, type Choice } from './choices';
+import { replaceMatch } from './savedMatches';
+
+async function attempt({ id }: Match, choice: Choice): Promise<Match | undefined> {
+  try {
+    return await choose(id, choice);
+  } catch (error) {
+    const { code, message } = toProblem(error);
+    if (code === 'not_found') replaceMatch(id, null);
+    toast(code === 'not_found' ? i18n.t('matches.done.gone') : message);
+    return undefined;
+  }
+}
+
+export function openChat({ conversationId }: Match): void {
+  // A chat and its pinned home link to each other, which must not pile up copies of both.
+  router.push(`/chat/${conversationId}`, { dangerouslySingular: true });
+}
+
+export async function connect(match: Match): Promise<void> {
+  const saved = await attempt(match, 'connect');
+  if (!saved?.conversationId) return;
+  toast(i18n.t('matches.done.connected', { name: saved.owner.firstName }), {
+    label: i18n.t('matches.action.openChat'),
+    onPress: () => openChat(saved),
+  });
+}
+
+export async function withdraw(match: Match): Promise<void> {
+  if (await attempt(match, 'withdraw')) toast(i18n.t('matches.done.withdrawn'));
+}
+
+export async function hide(match: Match): Promise<void> {
+  toast(i18n.t('matches.done.hidden', { name: match.owner.firstName }), {
+    label: i18n.t('common.undo'),
+    onPress: () => unhide(match),
+  });
+  await attempt(match, 'hide');
+}
+
+export async function unhide(match: Match): Promise<void> {
+  if (await attempt(match, 'unhide')) toast(i18n.t('matches.done.unhidden'));
+}

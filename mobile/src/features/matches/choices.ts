@@ -1,0 +1,64 @@
+import { matchRoutes, type Match } from '@movematch/domain';
+import { refreshTopics, request } from '@/api';
+import { observable, useObserved } from '@/lib';
+import { replaceMatch } from './savedMatches';
+
+interface Outcome {
+  iConnected?: boolean;
+  isHidden?: boolean;
+}
+
+const OUTCOMES = {
+  connect: { iConnected: true, isHidden: false },
+  withdraw: { iConnected: false },
+  hide: { isHidden: true },
+  unhide: { isHidden: false },
+} satisfies Record<string, Outcome>;
+
+export type Choice = keyof typeof OUTCOMES;
+type Expectations = Readonly<Record<string, Outcome | undefined>>;
+
+// Laid over the saved matches, not written into them, so that a read already under way cannot undo a tap.
+const expected = observable<Expectations>({});
+let lastRequest: Promise<unknown> = Promise.resolve();
+
+/** Shows the choice at once, and takes it back if the server does not agree. */
+export async function choose(id: string, choice: Choice): Promise<Match> {
+  const outcome = { ...expected.get()[id], ...OUTCOMES[choice] };
+  expected.set({ ...expected.get(), [id]: outcome });
+  const stopExpecting = (): void => {
+    const { [id]: latest, ...others } = expected.get();
+    if (latest === outcome) expected.set(others);
+  };
+
+  // In turn, so that a quick Undo cannot overtake its Hide.
+  const sent = lastRequest.then(() => request(matchRoutes[choice], { params: { id } }));
+  lastRequest = sent.catch(stopExpecting);
+  try {
+    const match = await sent;
+    replaceMatch(id, match);
+    return match;
+  } finally {
+    void refreshTopics('matches').then(stopExpecting);
+  }
+}
+
+export function useExpectedChoices(): Expectations {
+  return useObserved(expected);
+}
+
+export function withChoices(match: Match, expectations: Expectations): Match {
+  const outcome = expectations[match.id];
+  if (!outcome) return match;
+  const { iConnected = match.iConnected, isHidden = match.status === 'hidden' } = outcome;
+  return { ...match, iConnected, status: isHidden ? 'hidden' : match.conversationId ? 'connected' : 'suggested' };
+}
+
+/** `connecting` lasts from my tap until the server names our conversation. */
+export type Stage = 'suggested' | 'incoming' | 'waiting' | 'connecting' | 'connected';
+
+export function stageOf({ conversationId, iConnected, theyConnected }: Match): Stage {
+  if (conversationId) return 'connected';
+  if (iConnected) return theyConnected ? 'connecting' : 'waiting';
+  return theyConnected ? 'incoming' : 'suggested';
+}

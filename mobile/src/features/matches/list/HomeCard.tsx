@@ -1,0 +1,97 @@
+import type { Match, PublicProperty } from '@movematch/domain';
+import { router } from 'expo-router';
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import {
+  bandText,
+  Bone,
+  Button,
+  Card,
+  HomeFactsRow,
+  HomePicture,
+  homeTitle,
+  Icon,
+  IconLine,
+  Text,
+  Touchable,
+} from '@/ui';
+import { hide, unhide } from '../actions';
+import { ConnectButton } from '../ConnectButton';
+import { HomeSketch } from '../HomeSketch';
+import { DirectionTag, PictureMarks, StageNote } from '../MatchMarks';
+import { distanceText, sharedDatesText } from '../wording';
+
+export const HomeCard = memo(function HomeCard({ match }: { match: Match }): ReactNode {
+  const { t } = useTranslation();
+  const { property } = match;
+  const isHidden = match.status === 'hidden';
+  return (
+    <Card flush testID="match-card">
+      <Touchable onPress={() => router.push(`/property/${match.id}`)}>
+        <CoverPicture property={property} />
+        <View className="gap-1.5 px-4 pt-4">
+          <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
+            <Text size="title" className="shrink">
+              {bandText(property.valueBand)}
+            </Text>
+            <View>
+              <DirectionTag direction={match.direction} />
+            </View>
+          </View>
+          <Text weight="medium">{`${homeTitle(property)}, ${property.state}`}</Text>
+          <HomeFactsRow home={property} />
+          <IconLine icon="location-outline" text={distanceText(match)} />
+          <IconLine icon="calendar-outline" text={sharedDatesText(match)} />
+        </View>
+        <PictureMarks match={match} />
+      </Touchable>
+      <View className="gap-3 p-4">
+        <StageNote match={match} />
+        <View className="flex-row flex-wrap gap-2">
+          <ConnectButton match={match} className="grow-[3]" />
+          <Button
+            kind="neutral"
+            label={t(isHidden ? 'matches.action.unhide' : 'matches.action.hide')}
+            onPress={() => (isHidden ? unhide(match) : hide(match))}
+            className="grow"
+          />
+        </View>
+      </View>
+    </Card>
+  );
+});
+
+function CoverPicture({ property: { photos, type } }: { property: PublicProperty }): ReactNode {
+  const { t } = useTranslation();
+  if (photos.length === 0) return <HomeSketch type={type} caption={t('matches.card.noPhotos')} className="h-40" />;
+  return (
+    <View>
+      <HomePicture photo={photos[0]} className="aspect-[3/2]" />
+      <View
+        aria-hidden
+        className="absolute bottom-3 right-3 flex-row items-center gap-1 rounded-full bg-black/70 px-2 py-1"
+      >
+        <Icon name="images-outline" size={14} colour="on-photo" />
+        <Text size="fine" weight="semibold" colour="on-photo">
+          {photos.length}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+export function HomeCardBones(): ReactNode {
+  return [0, 1].map((card) => (
+    <Card key={card} flush>
+      <Bone className="aspect-[3/2]" />
+      <View className="gap-3 p-4">
+        <Bone className="h-6 w-1/2 rounded-xs" />
+        <Bone className="h-4 w-3/5 rounded-xs" />
+        <Bone className="h-4 w-4/5 rounded-xs" />
+        <Bone className="h-4 w-4/5 rounded-xs" />
+        <Bone className="mt-2 h-12 rounded-md" />
+      </View>
+    </Card>
+  ));
+}

@@ -1,0 +1,73 @@
+import type { MatchView } from '@movematch/domain';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { BlankState, Button, Text } from '@/ui';
+import { narrowingCount, type Filters } from './filters';
+import { Widenings } from './Widenings';
+
+const FEW_MATCHES = 10;
+
+/** The counts of a widening are for the whole list and for my areas, so they hold under no other filter. */
+const suitsWidening = (filters: Filters): boolean => narrowingCount({ ...filters, near: false }) === 0;
+
+interface EmptyListProps {
+  view: MatchView;
+  filters: Filters;
+  onClearFilters: () => void;
+  onSeeAll: () => void;
+}
+
+const EMPTY_ICONS = { incoming: 'hand-right-outline', waiting: 'time-outline', hidden: 'eye-off-outline' } as const;
+
+export function EmptyList({ view, filters, onClearFilters, onSeeAll }: EmptyListProps): ReactNode {
+  const { t } = useTranslation();
+  if (view !== 'all')
+    return (
+      <BlankState
+        icon={EMPTY_ICONS[view]}
+        title={t(`matches.empty.${view}.title`)}
+        message={t(`matches.empty.${view}.message`)}
+      >
+        <Button kind="secondary" label={t('matches.empty.seeAll')} onPress={onSeeAll} />
+      </BlankState>
+    );
+
+  if (narrowingCount(filters) > 0)
+    return (
+      <>
+        <BlankState icon="options-outline" title={t('matches.empty.filtered')}>
+          <Button kind="secondary" label={t('matches.filters.clear')} onPress={onClearFilters} />
+        </BlankState>
+        {suitsWidening(filters) && <Widenings onlyInMyAreas />}
+      </>
+    );
+
+  return (
+    <>
+      <BlankState icon="home-outline" title={t('matches.empty.all')} />
+      <Widenings />
+      <View className="mt-3 flex-row flex-wrap justify-center">
+        <Button kind="plain" label={t('matches.empty.editAreas')} onPress={() => router.push('/edit-profile/areas')} />
+        <Button
+          kind="plain"
+          label={t('matches.empty.editTimeframe')}
+          onPress={() => router.push('/edit-profile/timeframe')}
+        />
+      </View>
+    </>
+  );
+}
+
+export function ListEnd({ length, filters }: { length: number; filters: Filters }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <View className="gap-6 pt-3">
+      <Text size="detail" colour="second" className="px-4 text-center">
+        {t('matches.end')}
+      </Text>
+      {length < FEW_MATCHES && suitsWidening(filters) && <Widenings onlyInMyAreas={filters.near} />}
+    </View>
+  );
+}

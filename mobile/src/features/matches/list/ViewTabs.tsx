@@ -1,0 +1,46 @@
+import { MATCH_VIEWS, type MatchCounts, type MatchView } from '@movematch/domain';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { CountDot, Text, Touchable } from '@/ui';
+
+interface ViewTabsProps {
+  view: MatchView;
+  counts: MatchCounts | undefined;
+  onChange: (view: MatchView) => void;
+}
+
+export function ViewTabs({ view, counts, onChange }: ViewTabsProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <View className="mb-2 border-b border-hairline">
+      <ScrollView
+        horizontal
+        role="tablist"
+        showsHorizontalScrollIndicator={false}
+        contentContainerClassName="grow px-2"
+      >
+        {MATCH_VIEWS.map((name) => {
+          const isOpen = name === view;
+          const label = t(`matches.views.${name}`);
+          const count = name === 'all' ? 0 : (counts?.[name] ?? 0);
+          return (
+            <Touchable
+              key={name}
+              role="tab"
+              aria-selected={isOpen}
+              aria-label={count > 0 ? t('matches.viewWithCount', { label, count }) : label}
+              onPress={() => onChange(name)}
+              className={`grow flex-row items-center justify-center gap-1.5 border-b-2 px-2 ${isOpen ? 'border-action' : 'border-transparent'}`}
+            >
+              <Text size="label" weight="semibold" colour={isOpen ? 'action-ink' : 'second'}>
+                {label}
+              </Text>
+              {name === 'incoming' && <CountDot count={count} />}
+            </Touchable>
+          );
+        })}
+      </ScrollView>
+    </View>
+  );
+}

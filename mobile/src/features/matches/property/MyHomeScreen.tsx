@@ -1,0 +1,47 @@
+import { Redirect, router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useUser } from '@/auth';
+import { useProfile } from '@/features/profile';
+import { Button, Callout, NotLoaded, Screen } from '@/ui';
+import { Description, Location, Owner } from './HomeSections';
+import { HomeSummary } from './HomeSummary';
+import { PropertyBones, PropertyPage } from './PropertyPage';
+
+/** My home as my matches see it. */
+export function MyHomeScreen(): ReactNode {
+  const { t } = useTranslation();
+  const user = useUser();
+  const profile = useProfile();
+  const property = profile.data?.ownedProperty;
+  if (!user.hasProfile) return <Redirect href="/" />;
+  if (!property)
+    return (
+      <Screen back="/profile" title={t('matches.property.title')}>
+        <NotLoaded query={profile} skeleton={<PropertyBones />} />
+      </Screen>
+    );
+
+  const footer = (
+    <View className="flex-row flex-wrap gap-2">
+      <Button label={t('matches.mine.editHome')} onPress={() => router.push('/edit-profile/home')} className="grow" />
+      <Button
+        kind="secondary"
+        label={t('matches.mine.editPhotos')}
+        onPress={() => router.push('/edit-profile/photos')}
+        className="grow"
+      />
+    </View>
+  );
+  return (
+    <PropertyPage property={property} back="/profile" footer={footer}>
+      <HomeSummary property={property}>
+        <Callout icon="eye" title={t('matches.mine.title')} message={t('matches.mine.message')} />
+      </HomeSummary>
+      <Description text={property.description} />
+      <Location property={property} />
+      <Owner person={user} isVerified={user.verificationStatus === 'verified'} />
+    </PropertyPage>
+  );
+}

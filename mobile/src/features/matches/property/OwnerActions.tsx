@@ -1,0 +1,41 @@
+import type { Match } from '@movematch/domain';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { openReport, useBlockMember } from '@/features/safety';
+import { goBack } from '@/lib';
+import { Row, RowGroup } from '@/ui';
+import { hide } from '../actions';
+import { replaceMatch } from '../savedMatches';
+
+export function OwnerActions({ match }: { match: Match }): ReactNode {
+  const { t } = useTranslation();
+  const blockMember = useBlockMember();
+  const { owner } = match;
+  const name = owner.firstName;
+
+  const hideAndLeave = (): void => {
+    void hide(match);
+    goBack('/matches');
+  };
+  const block = async (): Promise<void> => {
+    if (!(await blockMember(owner))) return;
+    // Not merely back, since the screen behind may be the chat that has just closed.
+    router.dismissTo('/matches');
+    replaceMatch(match.id, null);
+  };
+
+  return (
+    <>
+      <RowGroup>
+        {match.status !== 'hidden' && (
+          <Row icon="eye-off-outline" label={t('matches.property.hide')} onPress={hideAndLeave} />
+        )}
+        <Row icon="flag-outline" label={t('matches.property.report', { name })} onPress={() => openReport(owner)} />
+      </RowGroup>
+      <RowGroup>
+        <Row destructive icon="ban-outline" label={t('matches.property.block', { name })} onPress={block} />
+      </RowGroup>
+    </>
+  );
+}

@@ -1,0 +1,85 @@
+import type { PublicProperty } from '@movematch/domain';
+import { useIsFocused, type Href } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { goBack } from '@/lib';
+import { Bone, homeTitle, IconButton, OfflineStrip, Text } from '@/ui';
+import { HomeSketch } from '../HomeSketch';
+import { PhotoHero } from './PhotoHero';
+
+const HERO_HEIGHT = 300;
+const BAR_HEIGHT = 56;
+const BODY_OVERLAP = 20;
+
+interface PropertyPageProps {
+  property: PublicProperty;
+  back: Href;
+  footer: ReactNode;
+  children: ReactNode;
+}
+
+/** Photos to the edges of the screen, a body that overlaps them, and a bar of actions that stays put. */
+export function PropertyPage({ property, back, footer, children }: PropertyPageProps): ReactNode {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const [isPastHero, setIsPastHero] = useState(false);
+  const hasPhotos = property.photos.length > 0;
+  const isOverPhoto = useIsFocused() && hasPhotos && !isPastHero;
+
+  return (
+    <View className="flex-1 bg-page">
+      {isOverPhoto && <StatusBar style="light" />}
+      <View pointerEvents="box-none" className="absolute inset-x-0 top-0 z-10">
+        <View className={isPastHero ? 'bg-card' : hasPhotos ? 'bg-black/40' : ''} style={{ height: insets.top }} />
+        <View
+          pointerEvents={isPastHero ? 'auto' : 'box-none'}
+          className={`min-h-14 flex-row items-center gap-2 border-b px-3 ${isPastHero ? 'border-hairline bg-card' : 'border-transparent'}`}
+        >
+          <IconButton icon="chevron-back" label={t('common.back')} onPress={() => goBack(back)} className="bg-card" />
+          {isPastHero && (
+            <Text size="heading" numberOfLines={1} className="flex-1">
+              {homeTitle(property)}
+            </Text>
+          )}
+        </View>
+      </View>
+
+      <ScrollView
+        scrollEventThrottle={32}
+        onScroll={({ nativeEvent }) =>
+          setIsPastHero(nativeEvent.contentOffset.y > HERO_HEIGHT - BODY_OVERLAP - BAR_HEIGHT)
+        }
+      >
+        <View style={{ height: HERO_HEIGHT + insets.top }}>
+          {hasPhotos ? (
+            <PhotoHero photos={property.photos} />
+          ) : (
+            <HomeSketch type={property.type} size={104} caption={t('matches.card.noPhotos')} className="flex-1" />
+          )}
+        </View>
+        <View className="gap-8 rounded-t-xl bg-page px-4 pb-8 pt-6" style={{ marginTop: -BODY_OVERLAP }}>
+          {children}
+        </View>
+      </ScrollView>
+
+      <View className="border-t border-hairline bg-card" style={{ paddingBottom: insets.bottom + 12 }}>
+        <OfflineStrip />
+        <View className="gap-2 px-4 pt-3">{footer}</View>
+      </View>
+    </View>
+  );
+}
+
+export function PropertyBones(): ReactNode {
+  return (
+    <>
+      <Bone className="aspect-[3/2] rounded-lg" />
+      <Bone className="h-8 w-3/5 rounded-xs" />
+      <Bone className="h-5 w-4/5 rounded-xs" />
+      <Bone className="h-24 rounded-lg" />
+    </>
+  );
+}

@@ -1,0 +1,118 @@
+import type { Match } from '@movematch/domain';
+import { useQuery } from '@tanstack/react-query';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useDeferredValue, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useUser } from '@/auth';
+import { useProfile } from '@/features/profile';
+import { BlankState, Button, Callout, NotLoaded, Screen, StaleBanner } from '@/ui';
+import { unhide } from '../actions';
+import { useExpectedChoices, withChoices } from '../choices';
+import { DirectionTag, StageNote, TwoWayTag } from '../MatchMarks';
+import { OutOfMatching } from '../OutOfMatching';
+import { fetchMatch, findListedMatch, matchKey } from '../savedMatches';
+import { VerifyPrompt } from '../VerifyPrompt';
+import { distanceText } from '../wording';
+import { ActionBar } from './ActionBar';
+import { BesideMyHome } from './BesideMyHome';
+import { FitForThem } from './FitForThem';
+import { Description, Location, Owner } from './HomeSections';
+import { HomeSummary } from './HomeSummary';
+import { OwnerActions } from './OwnerActions';
+import { PropertyBones, PropertyPage } from './PropertyPage';
+import { WhyThisMatch } from './WhyThisMatch';
+import { WorthAsking } from './WorthAsking';
+
+export function PropertyScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { matchId } = useLocalSearchParams<{ matchId: string }>();
+  const { status } = useUser();
+  const expected = useExpectedChoices();
+  // A card holds all that this screen shows, so it opens from the list's copy while that is checked.
+  const query = useQuery({
+    queryKey: matchKey(matchId),
+    queryFn: () => fetchMatch(matchId),
+    initialData: () => findListedMatch(matchId),
+    staleTime: 0,
+  });
+
+  const refusal = query.error?.code;
+  const isLockedOut = refusal === 'verification_required' || refusal === 'not_matching';
+  if (query.data && !isLockedOut)
+    return <MatchedHome match={withChoices(query.data, expected)} banner={<StaleBanner query={query} />} />;
+
+  return (
+    <Screen back="/matches" title={t('matches.property.title')}>
+      {refusal === 'verification_required' ? (
+        <VerifyPrompt />
+      ) : refusal === 'not_matching' ? (
+        <OutOfMatching standing={status === 'paused' ? 'paused' : 'timeframeLapsed'} />
+      ) : query.data === null ? (
+        <HomeGone />
+      ) : (
+        <NotLoaded query={query} skeleton={<PropertyBones />} />
+      )}
+    </Screen>
+  );
+}
+
+function HomeGone(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <BlankState
+      icon="home-outline"
+      title={t('matches.property.gone.title')}
+      message={t('matches.property.gone.message')}
+    >
+      <Button label={t('matches.property.gone.action')} onPress={() => router.dismissTo('/matches')} />
+    </BlankState>
+  );
+}
+
+function MatchedHome({ match, banner }: { match: Match; banner: ReactNode }): ReactNode {
+  const { t } = useTranslation();
+  const { property } = match;
+  // What lies below the first screenful is drawn a moment later, so that the tap is answered at once.
+  const hasOpened = useDeferredValue(true, false);
+  return (
+    <PropertyPage property={property} back="/matches" footer={<ActionBar match={match} />}>
+      <HomeSummary
+        property={property}
+        tags={
+          <>
+            {match.twoWay && <TwoWayTag />}
+            <DirectionTag direction={match.direction} />
+          </>
+        }
+      >
+        {banner}
+        <StageNote match={match} />
+        {match.status === 'hidden' && (
+          <Callout tone="neutral" icon="eye-off-outline" message={t('matches.property.hiddenNote')}>
+            <Button kind="neutral" label={t('matches.action.unhide')} onPress={() => unhide(match)} />
+          </Callout>
+        )}
+      </HomeSummary>
+      {hasOpened && <InDepth match={match} />}
+    </PropertyPage>
+  );
+}
+
+function InDepth({ match }: { match: Match }): ReactNode {
+  const profile = useProfile().data;
+  return (
+    <>
+      <Description text={match.property.description} />
+      <WhyThisMatch match={match} timeframe={profile?.timeframe} />
+      <BesideMyHome match={match} myHome={profile?.ownedProperty} />
+      <FitForThem match={match} myType={profile?.ownedProperty.type} />
+      <WorthAsking match={match} mustHaves={profile?.wantedHome.mustHaves ?? []} />
+      <Location property={match.property} distance={distanceText(match)} />
+      <View className="gap-3">
+        <Owner person={match.owner} isVerified />
+        <OwnerActions match={match} />
+      </View>
+    </>
+  );
+}

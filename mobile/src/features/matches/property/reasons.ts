@@ -1,0 +1,54 @@
+import {
+  AREA_RADIUS_KM,
+  formatAudShort,
+  MAX_POINTS,
+  type Match,
+  type MoneyGap,
+  type ScoreParts,
+} from '@movematch/domain';
+import { i18n } from '@/i18n';
+import { datesText, distanceText, sharedDatesText } from '../wording';
+
+const present = (lines: (string | false)[]): string[] => lines.filter((line) => line !== false);
+
+function homeReasons({ why: { home }, property }: Match): string[] {
+  if (home.points === MAX_POINTS.home)
+    return [i18n.t(property.type === 'land' ? 'matches.why.landFits' : 'matches.why.homeFits')];
+  const count = Math.abs(home.bedsOutside);
+  return present([
+    i18n.t(home.isTypeWanted ? 'matches.why.typeWanted' : 'matches.why.typeNotWanted'),
+    count > 0 && i18n.t(home.bedsOutside > 0 ? 'matches.why.moreBeds' : 'matches.why.fewerBeds', { count }),
+    home.price !== 'within' && i18n.t(`matches.why.price.${home.price}`),
+  ]);
+}
+
+function timeReason(match: Match): string {
+  const { shared } = match.why.time;
+  if (!shared) return sharedDatesText(match);
+  return i18n.t('matches.why.sharedDays', { count: shared.days, dates: datesText(shared.from, shared.to) });
+}
+
+/** Each part of my score in plain words, with what missed. */
+export function reasonsFor(match: Match): Record<keyof ScoreParts, string[]> {
+  const { iHaveDecided, theyHaveDecided } = match.why.finance;
+  return {
+    home: homeReasons(match),
+    area: present([distanceText(match), !match.inMyAreas && i18n.t('matches.why.areaRule', { km: AREA_RADIUS_KM })]),
+    time: [timeReason(match)],
+    finance: present([
+      iHaveDecided && theyHaveDecided && i18n.t('matches.why.financeBoth'),
+      !iHaveDecided && i18n.t('matches.why.financeMine'),
+      !theyHaveDecided && i18n.t('matches.why.financeTheirs', { name: match.owner.firstName }),
+    ]),
+  };
+}
+
+export function moneyGapText(gap: MoneyGap): string {
+  if (gap.kind === 'eitherWay')
+    return i18n.t('matches.move.gap.eitherWay', {
+      frees: formatAudShort(gap.freesUpToAud),
+      costs: formatAudShort(gap.costsUpToAud),
+    });
+  const amounts = { from: formatAudShort(gap.fromAud), to: formatAudShort(gap.toAud) };
+  return i18n.t(`matches.move.gap.${gap.kind}${gap.fromAud === 0 ? 'To' : ''}`, amounts);
+}

@@ -1,0 +1,34 @@
+import { formatDate, groupDigits, type Match } from '@movematch/domain';
+import { i18n } from '@/i18n';
+
+const EXACT_BELOW_KM = 11;
+
+/** For a string that is pluralised by a count and shows it with commas. */
+export const counted = (count: number): { count: number; total: string } => ({ count, total: groupDigits(count) });
+
+/** "5 Feb to 4 Aug 2027" */
+export function datesText(from: string, to: string): string {
+  if (from === to) return formatDate(to);
+  const start = formatDate(from).replace(` ${to.slice(0, 4)}`, '');
+  return i18n.t('matches.range', { from: start, to: formatDate(to) });
+}
+
+export function bedroomsText({ bedsMin, bedsMax }: { bedsMin: number; bedsMax: number }): string {
+  return bedsMin === bedsMax
+    ? i18n.t('matches.bedrooms', { count: bedsMin })
+    : i18n.t('matches.bedroomRange', { from: bedsMin, to: bedsMax });
+}
+
+export function distanceText({ inMyAreas, why: { area } }: Match): string {
+  const { suburb, distanceKm } = area;
+  if (distanceKm === 0) return i18n.t('matches.card.inArea', { suburb });
+  // Rounding 10.2 down would put a home inside the areas that it is just outside.
+  const km = distanceKm < EXACT_BELOW_KM ? distanceKm : groupDigits(Math.round(distanceKm));
+  return i18n.t(inMyAreas ? 'matches.card.nearArea' : 'matches.card.outsideAreas', { km, suburb });
+}
+
+export function sharedDatesText({ why: { time } }: Match): string {
+  return time.shared
+    ? i18n.t('matches.card.sharedDates', { dates: datesText(time.shared.from, time.shared.to) })
+    : i18n.t('matches.card.noSharedDates');
+}
