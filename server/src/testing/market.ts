@@ -6,6 +6,7 @@ import { memberStore } from '../demo/store';
 import { TestMember, type MemberHost } from './members';
 
 export { inventMembers, take, type InventedMember } from '../demo/invent';
+export { Random } from '../demo/random';
 export { loadMarket } from '../features/matching';
 
 const BATCH_SIZE = 5000;

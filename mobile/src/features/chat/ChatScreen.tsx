@@ -67,11 +67,11 @@ function Chat({ id }: { id: string }): ReactNode {
         )
       }
     >
-      <View className="z-10 gap-2 px-4">
+      <View className="gap-2 px-4 pb-1">
         <PinnedHome conversation={conversation} />
-        <SwapBanner conversationId={id} />
         <StaleBanner query={read} />
       </View>
+      <SwapBanner conversationId={id} />
       <Timeline thread={thread} />
     </Screen>
   );

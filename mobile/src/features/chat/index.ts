@@ -1,4 +1,4 @@
 export { ChatScreen } from './ChatScreen';
 export { ConversationsScreen } from './ConversationsScreen';
 export { useChatSync, useUnreadTotal } from './useInbox';
-export { useConversation, useSendText } from './useThread';
+export { useConversation, useSendText, useUnsentCount } from './useThread';

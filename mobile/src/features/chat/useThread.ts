@@ -1,6 +1,7 @@
 import type { Conversation } from '@movematch/domain';
 import { useEffect, useMemo, useSyncExternalStore } from 'react';
 import { useUser } from '@/auth';
+import { useObserved } from '@/lib';
 import type { ChatEngine, Thread } from './engine';
 import { engineOf } from './liveEngine';
 
@@ -27,4 +28,9 @@ export function useConversation(conversationId: string): Conversation | null {
 export function useSendText(conversationId: string): (text: string) => void {
   const { outbox } = useEngine();
   return (text) => outbox.add(conversationId, text);
+}
+
+/** How many messages exist only on this device. */
+export function useUnsentCount(): number {
+  return useObserved(useEngine().outbox.unsent).length;
 }

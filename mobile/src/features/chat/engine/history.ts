@@ -17,6 +17,12 @@ export const hasGap = (history: History): boolean => newestSeq(history) > histor
 export const floorOf = ({ messages, marker }: History): number => Math.min(messages[0]?.seq ?? Infinity, marker + 1);
 export const hasOlder = (history: History): boolean => floorOf(history) > 1;
 
+/** Whether the server has another message at a seq held here, as it can once it is restored from a backup. */
+export function contradicts(history: History, { seq, id }: Message): boolean {
+  const held = history.messages[seq - floorOf(history)];
+  return held?.seq === seq && held.id !== id;
+}
+
 /** Adds what is new, in any order. With nothing new it returns the same history. */
 export function merge(history: History, incoming: Message[]): History {
   const floor = floorOf(history);

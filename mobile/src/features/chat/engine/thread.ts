@@ -149,8 +149,7 @@ export class Thread {
       const { marker } = this.#history;
       const isFarBehind = held.newestSeq(this.#history) - marker > (marker === 0 ? PAGE_SIZE : LONGEST_BACKFILL);
       const page = await this.#fetch(isFarBehind ? { latest: true } : { after: marker });
-      // Only a server restored from a backup has less than this device, and then the server is right.
-      if (page.length === 0) return this.#change({ ...EMPTY_THREAD, conversation: this.state.get().conversation });
+      if (page.length === 0) return this.#startAfresh();
       if (isFarBehind) this.#change({ history: held.restartFrom(this.#history, page) });
       this.#add(page);
     }
@@ -186,11 +185,18 @@ export class Thread {
 
   /** The history is saved before the outbox lets go, so a message is always in one of the two. */
   #add(messages: Message[]): void {
+    if (messages.some((message) => held.contradicts(this.#history, message))) this.#startAfresh();
     const history = held.merge(this.#history, messages);
     if (history !== this.#history) this.#change({ history });
     for (const { senderId, clientId } of messages)
       if (clientId && senderId === this.ports.memberId) this.outbox.remove(clientId);
     this.#noteSeen();
+  }
+
+  /** When this device and the server disagree, the server is right. */
+  #startAfresh(): void {
+    this.#change({ history: held.NO_HISTORY, seenSeq: 0, readSeq: 0, otherReadSeq: 0 });
+    this.refresh();
   }
 
   #noteSeen(): void {
