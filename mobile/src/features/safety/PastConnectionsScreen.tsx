@@ -2,17 +2,15 @@ import { displayName, safetyRoutes, type PastConnection } from '@movematch/domai
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { keys, queryClient, usePages } from '@/api';
+import { usePages } from '@/api';
 import { formatDay } from '@/lib';
 import { Avatar, BlankState, Button, Card, PagedList, Screen, Text } from '@/ui';
 import { openReport } from './openReport';
 
-// No notice is sent when this list changes, so it is checked on every visit.
-queryClient.setQueryDefaults(keys.route(safetyRoutes.pastConnections), { staleTime: 0 });
-
 export function PastConnectionsScreen(): ReactNode {
   const { t } = useTranslation();
-  const list = usePages(safetyRoutes.pastConnections);
+  // No notice is sent when this list changes, so it is checked on every visit.
+  const list = usePages(safetyRoutes.pastConnections, {}, { staleTime: 0 });
   return (
     <Screen title={t('safety.pastConnections.title')} scrolls={false}>
       <PagedList

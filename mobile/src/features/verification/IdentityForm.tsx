@@ -1,4 +1,4 @@
-import { IDENTITY_IMAGES, type MyVerification } from '@movematch/domain';
+import { IDENTITY_IMAGES, MINIMUM_AGE, type MyVerification } from '@movematch/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -17,6 +17,14 @@ export function IdentityForm({ rejection }: { rejection?: MyVerification }): Rea
   return (
     <Screen
       title={t('verification.title')}
+      actions={
+        <Button
+          kind="plain"
+          label={t('verification.later')}
+          aria-label={t('verification.doLater')}
+          onPress={goToMatches}
+        />
+      }
       footer={<SubmitButton label={t('verification.submit')} submission={submission} />}
     >
       <View className="gap-3">
@@ -42,12 +50,17 @@ export function IdentityForm({ rejection }: { rejection?: MyVerification }): Rea
             autoCapitalize="words"
             autoCorrect={false}
           />
-          <DateField control={control} name="dob" label={t('verification.dob')} opensAt={TYPICAL_BIRTH_DATE} />
+          <DateField
+            control={control}
+            name="dob"
+            label={t('verification.dob')}
+            hint={t('verification.dobHint', { age: MINIMUM_AGE })}
+            opensAt={TYPICAL_BIRTH_DATE}
+          />
         </Card>
         {IDENTITY_IMAGES.map((image) => (
           <CameraField key={image} control={control} name={image} />
         ))}
-        <Button kind="plain" label={t('verification.later')} onPress={goToMatches} />
       </View>
     </Screen>
   );

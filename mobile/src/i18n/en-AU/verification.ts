@@ -9,6 +9,7 @@ export const verification = {
   legalName: 'Legal name',
   legalNameHint: 'Your full name, as it is on your ID.',
   dob: 'Date of birth',
+  dobHint: 'Members must be {{age}} or over.',
   dobMissing: 'Enter your date of birth.',
   idImage: {
     label: 'Photo ID',
@@ -25,7 +26,8 @@ export const verification = {
     missing: 'Take a selfie.',
   },
   submit: 'Submit for review',
-  later: 'Do this later',
+  later: 'Later',
+  doLater: 'Do this later',
   toMatches: 'Go to Matches',
   leave: {
     title: 'Leave without sending?',

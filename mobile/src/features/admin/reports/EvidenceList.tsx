@@ -2,16 +2,14 @@ import { displayName, formatAud, staffRoutes, type Evidence, type ReportReview }
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { keys, queryClient, usePages } from '@/api';
+import { usePages } from '@/api';
 import { formatInstant } from '@/lib';
 import { BlankState, PagedList, Text } from '@/ui';
 
-// Every read is audited, so none happens unless staff ask for it.
-queryClient.setQueryDefaults(keys.route(staffRoutes.reportEvidence), { staleTime: 'static' });
-
 export function EvidenceList({ report, header }: { report: ReportReview; header: ReactNode }): ReactNode {
   const { t } = useTranslation();
-  const list = usePages(staffRoutes.reportEvidence, { params: { id: report.id } });
+  // Every read is audited, so none happens unless staff ask for it.
+  const list = usePages(staffRoutes.reportEvidence, { params: { id: report.id } }, { staleTime: 'static' });
   return (
     <PagedList
       list={list}

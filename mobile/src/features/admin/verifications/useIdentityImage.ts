@@ -1,6 +1,5 @@
 import { verificationStaffRoutes, type IdentityImage } from '@movematch/domain';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import type { AxiosRequestConfig } from 'axios';
 import { keys, request } from '@/api';
 
 export interface ImageParams {
@@ -8,10 +7,8 @@ export interface ImageParams {
   image: IdentityImage;
 }
 
-const AS_BYTES: AxiosRequestConfig = { responseType: 'arraybuffer' };
-
 async function fetchAsDataUri(params: ImageParams): Promise<string> {
-  const jpeg = new Uint8Array(await request(verificationStaffRoutes.identityImage, { params }, AS_BYTES));
+  const jpeg = await request(verificationStaffRoutes.identityImage, { params });
   return `data:image/jpeg;base64,${btoa(Array.from(jpeg, (byte) => String.fromCharCode(byte)).join(''))}`;
 }
 
