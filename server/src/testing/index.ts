@@ -2,6 +2,7 @@ export * from './client';
 export * from './clock';
 export * from './databases';
 export * from './fixedTokens';
+export * from './fullLife';
 export * from './images';
 export * from './market';
 export * from './members';
