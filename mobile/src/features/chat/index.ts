@@ -1,3 +1,4 @@
+export { ChatOfferScreen } from './ChatOfferScreen';
 export { ChatScreen } from './ChatScreen';
 export { ConversationsScreen } from './ConversationsScreen';
 export { useChatSync, useUnreadTotal } from './useInbox';

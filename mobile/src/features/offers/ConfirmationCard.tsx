@@ -1,4 +1,12 @@
-import { formatAud, isFarFromBand, OFFER_LIFETIME_DAYS, offerInputSchema, type OfferHome } from '@movematch/domain';
+import {
+  calendarDateSchema,
+  formatAud,
+  formatDate,
+  isFarFromBand,
+  OFFER_LIFETIME_DAYS,
+  offerInputSchema,
+  type OfferHome,
+} from '@movematch/domain';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -17,6 +25,7 @@ interface ConfirmationCardProps extends Pick<FieldProps<OfferValues>, 'control'>
 export function ConfirmationCard({ control, home, isSelling }: ConfirmationCardProps): ReactNode {
   const { t } = useTranslation();
   const amountAud = offerInputSchema.shape.amountAud.safeParse(useWatch({ control, name: 'amountAud' })).data;
+  const date = calendarDateSchema.safeParse(useWatch({ control, name: 'settlementDate' })).data;
   return (
     <Card>
       {amountAud !== undefined && home && (
@@ -25,7 +34,11 @@ export function ConfirmationCard({ control, home, isSelling }: ConfirmationCardP
             <Text colour="second">{t(isSelling ? 'offers.form.selling' : 'offers.form.buying')}</Text>
             <Text size="display">{formatAud(amountAud)}</Text>
             <Text colour="second">
-              {t('offers.form.restated', { home: homeInSentence(home), days: OFFER_LIFETIME_DAYS })}
+              {t(date ? 'offers.form.restatedWithDate' : 'offers.form.restated', {
+                home: homeInSentence(home),
+                date: date && formatDate(date),
+                days: OFFER_LIFETIME_DAYS,
+              })}
             </Text>
           </View>
           {isFarFromBand(amountAud, home.valueBand) && (

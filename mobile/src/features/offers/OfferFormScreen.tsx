@@ -1,35 +1,31 @@
-import { chatRoutes, type Conversation } from '@movematch/domain';
-import { useLocalSearchParams } from 'expo-router';
-import type { ComponentProps, ReactNode } from 'react';
+import type { Conversation } from '@movematch/domain';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useRead } from '@/api';
 import { NotLoaded, Screen } from '@/ui';
 import { OfferForm } from './OfferForm';
 import { useOffer } from './useOffers';
 
-export function OfferFormScreen(): ReactNode {
-  const { id, counter } = useLocalSearchParams<{ id: string; counter?: string }>();
-  const read = useRead(chatRoutes.conversation, { params: { id } });
-  const isGone = read.error?.code === 'conversation_blocked' || read.error?.code === 'not_found';
-  if (!read.data || isGone) return <Waiting conversationId={id} query={read} />;
-  return counter ? (
-    <CounterForm key={counter} conversation={read.data} parentId={counter} />
+interface OfferFormScreenProps {
+  conversation: Conversation;
+  /** The offer to counter. */
+  parentId?: string;
+}
+
+export function OfferFormScreen({ conversation, parentId }: OfferFormScreenProps): ReactNode {
+  return parentId ? (
+    <CounterForm conversation={conversation} parentId={parentId} />
   ) : (
-    <OfferForm conversation={read.data} />
+    <OfferForm conversation={conversation} />
   );
 }
 
-function CounterForm({ conversation, parentId }: { conversation: Conversation; parentId: string }): ReactNode {
-  const parent = useOffer(conversation.id, parentId);
-  if (!parent.data) return <Waiting conversationId={conversation.id} query={parent} />;
-  return <OfferForm conversation={conversation} parent={parent.data} />;
-}
-
-function Waiting({ conversationId, query }: { conversationId: string } & ComponentProps<typeof NotLoaded>): ReactNode {
+function CounterForm({ conversation, parentId }: Required<OfferFormScreenProps>): ReactNode {
   const { t } = useTranslation();
+  const parent = useOffer(conversation.id, parentId);
+  if (parent.data) return <OfferForm conversation={conversation} parent={parent.data} />;
   return (
-    <Screen title={t('offers.form.title')} back={`/chat/${conversationId}`}>
-      <NotLoaded query={query} />
+    <Screen title={t('offers.form.counterTitle')} back={`/chat/${conversation.id}`}>
+      <NotLoaded query={parent} />
     </Screen>
   );
 }

@@ -1,10 +1,11 @@
+import { formatAud } from '@movematch/domain';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { CARD_SHADOW } from '@/theme';
 import { Icon, Sheet, Text, Touchable } from '@/ui';
 import { SwapSummary } from './SwapSummary';
 import { useSwap } from './useOffers';
-import { swapWording } from './wording';
 
 /** Draws nothing until each home has an open or accepted offer. */
 export function SwapBanner({ conversationId }: { conversationId: string }): ReactNode {
@@ -13,18 +14,20 @@ export function SwapBanner({ conversationId }: { conversationId: string }): Reac
   const [isOpen, setIsOpen] = useState(false);
   if (!swap) return null;
 
-  const { difference, dates } = swapWording(swap);
+  const headline = t(`offers.swap.brief.${swap.payer}`, { amount: formatAud(swap.differenceAud) });
+  const daysApart = Math.abs(swap.daysFromSaleToPurchase);
+  const dates = daysApart === 0 ? t('offers.swap.sameDay') : t('offers.swap.brief.apart', { count: daysApart });
   return (
     <>
       <Touchable
-        aria-label={t('offers.swap.open', { difference, dates })}
+        style={CARD_SHADOW}
         onPress={() => setIsOpen(true)}
-        className={`mx-4 my-1 flex-row items-center gap-3 rounded-md px-3 py-2 ${swap.isBothAccepted ? 'bg-good-tint' : 'bg-card'}`}
+        className={`flex-row items-center gap-3 rounded-lg px-4 py-2 ${swap.isBothAccepted ? 'bg-good-tint' : 'bg-card'}`}
       >
         <Icon name="swap-horizontal" colour={swap.isBothAccepted ? 'good' : 'action-ink'} />
         <View className="flex-1">
           <Text size="detail" weight="semibold" numberOfLines={2}>
-            {difference}
+            {headline}
           </Text>
           <Text size="note" colour="second" numberOfLines={1}>
             {dates}

@@ -10,6 +10,7 @@ import {
   type CalendarDate,
   type Offer,
 } from '@movematch/domain';
+import { randomUUID } from 'expo-crypto';
 import { useEffect, useState } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import type { z } from 'zod';
@@ -53,7 +54,7 @@ interface Attempt {
 /** The same terms keep the same id, so sending them again after a lost reply makes no second offer. */
 function attemptFor(values: CheckedValues, last: Attempt | undefined): Attempt {
   const terms = JSON.stringify(values);
-  return last?.terms === terms ? last : { terms, clientId: `${Date.now()}-${Math.random()}` };
+  return last?.terms === terms ? last : { terms, clientId: randomUUID() };
 }
 
 /** A new offer, or a counter that starts from its parent's terms. */

@@ -20,7 +20,7 @@ export const offers = {
     swapNote: 'Swap note',
     homeGone: "A former member's home",
     termsGone: 'The details were removed when this member left.',
-    nonBinding: 'Indicative and non-binding. This is not a contract.',
+    nonBinding: 'Indicative and non-binding. Not a contract.',
     noContract: 'This is non-binding. No contract exists, and no money should be paid.',
     respond: 'Respond',
     manage: 'Manage offer',
@@ -56,7 +56,7 @@ export const offers = {
   },
   next: {
     agent: 'Choose your settlement agent',
-    share: 'Share agent details and this offer',
+    share: 'Share details with agents',
     pause: 'Pause matching',
     pauseTitle: 'Pause matching?',
     pauseMessage:
@@ -85,8 +85,9 @@ export const offers = {
     buying: 'You are offering to pay',
     selling: 'You are asking for',
     restated: 'for the {{home}}. The offer stays open for {{days}} days.',
+    restatedWithDate: 'for the {{home}}, settling on {{date}}. The offer stays open for {{days}} days.',
     acknowledge: 'I understand this offer is indicative and non-binding',
-    tickFirst: 'Tick the non-binding box to send.',
+    tickFirst: 'To send, tick the box at the end of the form.',
     send: 'Send offer',
     sendCounter: 'Send counter-offer',
     withdrawAndCounter: 'Withdraw mine and counter',
@@ -105,7 +106,13 @@ export const offers = {
   },
   swap: {
     title: 'Your swap',
-    open: 'See the swap. {{difference}}. {{dates}}.',
+    brief: {
+      me: 'Swap: you would pay {{amount}}',
+      them: 'Swap: you would get {{amount}}',
+      nobody: 'Swap: no difference to pay',
+      apart_one: 'Settlements are 1 day apart',
+      apart_other: 'Settlements are {{count}} days apart',
+    },
     buying: 'You buy',
     selling: 'You sell',
     settles: 'Settles {{date}}',

@@ -1,1 +1,1 @@
-export { OfferFormScreen as default } from '@/features/offers';
+export { ChatOfferScreen as default } from '@/features/chat';

@@ -1,0 +1,182 @@
+import { accountRoutes, DAY_MS, offerRoutes, plusDays } from '@movematch/domain';
+import { connectPair, offerInput, type TestMember } from '@movematch/server/testing';
+import type { Page } from '@playwright/test';
+import { auditScreen } from '../support/audit';
+import { button, expect, field, goOffline, goOnline, shown, test } from '../support/fixtures';
+
+const SETTLES = offerInput().settlementDate;
+
+const make = (member: TestMember, id: string, terms?: Parameters<typeof offerInput>[0]) =>
+  member.call(offerRoutes.make, { params: { id }, body: offerInput(terms) });
+const storedOffers = async (member: TestMember, id: string) =>
+  (await member.call(offerRoutes.list, { params: { id } })).items;
+
+const card = (page: Page, name: string) => page.getByRole('group', { name, exact: true });
+const tickBox = (page: Page) =>
+  page.getByRole('checkbox', { name: 'I understand this offer is indicative and non-binding', exact: true });
+
+async function fillOffer(page: Page, amount: string) {
+  await field(page, 'Amount (AUD)').fill(amount);
+  await field(page, 'Proposed settlement date').fill(SETTLES);
+}
+
+test('acceptance check 5: submit is disabled until the non-binding box is ticked', async ({ server, openApp }) => {
+  const { a, conversationId } = await connectPair(server);
+  const page = await openApp(a, `/chat/${conversationId}`);
+  await button(page, 'Make offer').click();
+
+  await fillOffer(page, '85,000.00');
+  await expect(field(page, 'Amount (AUD)')).toHaveValue('$85,000');
+  await expect(shown(page, /Check the zeros/)).toBeVisible();
+  await field(page, 'Amount (AUD)').fill('1.2m');
+  await field(page, 'Proposed settlement date').fill(plusDays(a.profile.timeframe.latest, 1));
+  await expect(shown(page, /after your timeframe ends/)).toBeVisible();
+  await field(page, 'Conditions').fill('Subject to a building inspection');
+  await expect(button(page, 'Send offer')).toBeDisabled();
+  await auditScreen(page, 'offer-form');
+
+  await tickBox(page).click();
+  await auditScreen(page, 'offer-form-ticked');
+  await button(page, 'Send offer').click();
+  for (const text of ['$1,200,000', 'House in Cottesloe', 'Blair T.', '7 days left', 'non-binding', 'inspection'])
+    await expect(card(page, 'Your offer')).toContainText(text);
+});
+
+test('acceptance check 6: a counter marks its parent Countered and posts a new open card', async ({
+  server,
+  openApp,
+}) => {
+  const { a, b, conversationId } = await connectPair(server);
+  await make(a, conversationId, { amountAud: 1_150_000 });
+  const buyer = await openApp(a, `/chat/${conversationId}`);
+  const seller = await openApp(b, `/chat/${conversationId}`);
+
+  await button(seller, 'Respond').click();
+  await expect(button(seller, 'Decline')).toBeInViewport();
+  await auditScreen(seller, 'offer-sheet');
+  await button(seller, 'Counter').click();
+  await field(seller, 'Amount (AUD)').fill('1,225,000');
+  await expect(shown(seller, 'You are asking for')).toBeVisible();
+  await tickBox(seller).click();
+  await button(seller, 'Send counter-offer').click();
+
+  await expect(card(seller, 'Offer from Alex T.')).toContainText('Countered');
+  await expect(card(buyer, 'Your offer')).toContainText('Countered');
+  const counter = card(buyer, 'Counter-offer from Blair T.');
+  await expect(counter).toContainText('Open');
+  await expect(counter).toContainText('$75,000 more than $1,150,000');
+  await auditScreen(buyer, 'offer-cards');
+
+  await button(buyer, 'Respond').click();
+  await button(buyer, 'Accept (non-binding)').click();
+  await expect(card(seller, 'Your counter-offer')).toContainText('Accepted (non-binding)');
+  await expect(counter).toContainText('No contract exists, and no money should be paid');
+  await auditScreen(seller, 'offer-accepted');
+
+  await button(seller, 'Pause matching').click();
+  await button(seller.getByRole('dialog'), 'Pause matching').click();
+  await expect.poll(async () => (await b.call(accountRoutes.me)).status).toBe('paused');
+  await button(seller, 'Choose your settlement agent').click();
+  await expect(seller).toHaveURL(/\/team\/agent$/);
+});
+
+test('acceptance check 7: after eight days an offer shows Expired and a new one can be made', async ({
+  server,
+  openApp,
+}) => {
+  const { a, conversationId } = await connectPair(server);
+  await make(a, conversationId);
+  server.clock.advance(8 * DAY_MS);
+  const page = await openApp(a, `/chat/${conversationId}`);
+
+  await expect(card(page, 'Your offer')).toContainText('Expired');
+  await button(page, 'Make a new offer').click();
+  await fillOffer(page, '900k');
+  await tickBox(page).click();
+  await button(page, 'Send offer').click();
+  await expect(card(page, 'Your offer').filter({ hasText: '$900,000' })).toContainText('Open');
+});
+
+test('an offer whose reply is lost is shown as sent, once', async ({ server, openApp }) => {
+  const { a, conversationId } = await connectPair(server);
+  const page = await openApp(a, `/chat/${conversationId}/offer`);
+  await page.route(`**/api/conversations/${conversationId}/offers`, async (route) => {
+    await route.fetch();
+    await route.abort();
+  });
+  await fillOffer(page, '1.2m');
+  await tickBox(page).click();
+  await button(page, 'Send offer').click();
+  await expect(card(page, 'Your offer')).toContainText('Open');
+  expect(await storedOffers(a, conversationId)).toHaveLength(1);
+});
+
+test('a swap shows who pays and whether the dates line up, and ends with "Withdraw mine and counter"', async ({
+  server,
+  openApp,
+}) => {
+  const { a, b, conversationId } = await connectPair(server);
+  await make(a, conversationId, { amountAud: 1_300_000, swapNote: 'Happy to swap keys on the day.' });
+  const page = await openApp(a, `/chat/${conversationId}`);
+  await expect(card(page, 'Your offer')).toBeVisible();
+  await make(b, conversationId, { amountAud: 1_100_000, settlementDate: plusDays(SETTLES, 14) });
+
+  await button(page, /Swap: you would pay \$200,000/).click();
+  await expect(page.getByRole('dialog')).toContainText('Your purchase settles 14 days before your sale');
+  await auditScreen(page, 'swap');
+  await page.goto(`/chat/${conversationId}/offers`);
+  await expect(shown(page, 'Your swap')).toBeVisible();
+  await auditScreen(page, 'offer-history');
+
+  await button(page, 'Respond').click();
+  await button(page, 'Counter').click();
+  await expect(shown(page, 'You already have an open offer')).toBeVisible();
+  await auditScreen(page, 'counter-form');
+  await tickBox(page).click();
+  await button(page, 'Withdraw mine and counter').click();
+  await expect(card(page, 'Your counter-offer')).toContainText('Open');
+  expect((await storedOffers(a, conversationId)).map(({ status }) => status)).toEqual([
+    'open',
+    'countered',
+    'withdrawn',
+  ]);
+  await expect(shown(page, 'Your swap')).toBeHidden();
+});
+
+test('offline, offers can be read and drafted but are never queued', async ({ server, openApp }) => {
+  const { a, b, conversationId } = await connectPair(server);
+  await make(b, conversationId);
+  const page = await openApp(a, `/chat/${conversationId}`);
+  await expect(card(page, 'Offer from Blair T.')).toBeVisible();
+  await goOffline(page);
+
+  await button(page, 'Respond').click();
+  await expect(page.getByRole('dialog')).toContainText("You're offline");
+  await button(page, 'Close').click();
+  await button(page, 'Make offer').click();
+  await fillOffer(page, '1250000');
+  await tickBox(page).click();
+  await button(page, 'Send offer').click();
+  await expect(page.getByRole('alert')).toContainText("You're offline");
+
+  await page.reload();
+  await expect(field(page, 'Amount (AUD)')).toHaveValue('$1,250,000');
+  await expect(tickBox(page)).not.toBeChecked();
+  await page.goto(`/chat/${conversationId}`);
+  await expect(card(page, 'Offer from Blair T.')).toContainText('$850,000');
+  await goOnline(page);
+  await expect(shown(page, "You're offline")).toBeHidden();
+  expect(await storedOffers(a, conversationId)).toHaveLength(1);
+});
+
+test('an offer beyond the first page is still found, with its own status', async ({ server, openApp }) => {
+  const { a, b, conversationId: id } = await connectPair(server);
+  const oldest = await make(b, id, { amountAud: 777_000 });
+  for (let count = 0; count < 51; count++)
+    await a.call(offerRoutes.withdraw, { params: { id: (await make(a, id)).id } });
+  await a.call(offerRoutes.decline, { params: { id: oldest.id } });
+
+  const page = await openApp(a, `/chat/${id}/offer?counter=${oldest.id}`);
+  await expect(shown(page, /Blair T\. proposed \$777,000/)).toBeVisible();
+  await expect(shown(page, /Its status is: Declined/)).toBeVisible();
+});
