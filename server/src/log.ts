@@ -1,4 +1,4 @@
-import { pino, type DestinationStream, type Logger } from 'pino';
+import { pino, type DestinationStream, type LogFn, type Logger } from 'pino';
 import type { Config } from './config';
 
 export type { Logger };
@@ -12,6 +12,14 @@ function describeError(error: unknown): object {
   return { type: error.constructor.name, code, constraint, frames, cause: error.cause && describeError(error.cause) };
 }
 
+/** pino and Fastify both use an error's message as the line's own, unless they are given another. */
+function logWithoutErrorMessage(this: Logger, [first, message]: Parameters<LogFn>, write: LogFn): void {
+  const error = first instanceof Error ? first : (first as { err?: Error } | null)?.err;
+  const isErrorMessage = error && (message === undefined || message === error.message);
+  write.call(this, first, isErrorMessage ? 'failure' : message);
+}
+
 export function createLog(config: Config, destination?: DestinationStream): Logger {
-  return pino({ level: config.LOG_LEVEL, base: null, serializers: { err: describeError } }, destination);
+  const hooks = { logMethod: logWithoutErrorMessage };
+  return pino({ level: config.LOG_LEVEL, base: null, serializers: { err: describeError }, hooks }, destination);
 }
