@@ -12,7 +12,14 @@ const workspace = (name) => ({
 const featureInsides = (regex) => ({ regex, message: 'Import a feature through its index, not its files.' });
 
 export default defineConfig(
-  globalIgnores(['**/dist/', '**/.expo/', 'data/', 'demo-data/', 'mobile/{android,ios}/', '**/test-results/']),
+  globalIgnores([
+    '**/dist/',
+    '**/.expo/',
+    'data/',
+    'demo-data/',
+    'mobile/{android,ios,native-bundles}/',
+    '**/test-results/',
+  ]),
   {
     files: ['mobile/**'],
     extends: [expo],
