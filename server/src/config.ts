@@ -5,6 +5,8 @@ import { OperatorError } from './errors';
 
 const POSITIVE = 'Use a number above 0.';
 
+const proxySchema = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
+
 const settingsSchema = z.object({
   PORT: wholeNumber(0, 65_535).default(3000),
   HOST: z.string().default('127.0.0.1'),
@@ -18,7 +20,13 @@ const settingsSchema = z.object({
   MAIL_FROM: z.string().optional(),
   SUPPORT_CONTACT: z.string().optional(),
   RATE_LIMIT_SCALE: z.coerce.number(POSITIVE).positive(POSITIVE).default(1),
-  TRUST_PROXY: z.string().optional(),
+  TRUST_PROXY: z
+    .string()
+    .refine(
+      (list) => list.split(',').every((entry) => proxySchema.safeParse(entry.trim()).success),
+      'List addresses or ranges, such as 127.0.0.1,10.0.0.0/8.',
+    )
+    .optional(),
   CORS_ORIGINS: z.string().optional(),
   MEDIA_DIR: z.string().optional(),
   S3_URL: z
@@ -41,4 +49,28 @@ export function readConfig(env: Record<string, string | undefined> = process.env
   }
   const DATA_DIR = resolve(parsed.data.DATA_DIR);
   return { ...parsed.data, DATA_DIR, MEDIA_DIR: resolve(parsed.data.MEDIA_DIR ?? join(DATA_DIR, 'media')) };
+}
+
+const SETTING_HELP: Record<keyof Config, string> = {
+  PORT: 'the port to listen on (3000)',
+  HOST: 'the address to listen on (127.0.0.1)',
+  DATA_DIR: 'the folder for the embedded database, photos and generated key (data)',
+  DATABASE_URL: 'a PostgreSQL database to use in place of the embedded one',
+  SECRET_KEY: '64 hex digits (generated in DATA_DIR when unset)',
+  SMTP_URL: 'the mail server for password reset codes',
+  MAIL_FROM: 'the sender of that mail',
+  SUPPORT_CONTACT: 'the email or phone number that members are given for help',
+  RATE_LIMIT_SCALE: 'multiplies every rate limit (1)',
+  TRUST_PROXY: 'the proxies whose X-Forwarded-For is believed',
+  CORS_ORIGINS: 'other web origins that may call the API',
+  MEDIA_DIR: 'the folder for photos (DATA_DIR/media)',
+  S3_URL: 'an S3-compatible bucket for photos: https://ACCESS_KEY:SECRET@host/bucket',
+  S3_REGION: "that bucket's region (us-east-1)",
+  LOG_LEVEL: 'silent, error, warn or info (info)',
+};
+
+export function describeSettings(): string {
+  return Object.entries(SETTING_HELP)
+    .map(([name, help]) => `  ${name.padEnd(18)}${help}`)
+    .join('\n');
 }

@@ -1,18 +1,20 @@
-import { mkdirSync } from 'node:fs';
+import { accessSync, constants, mkdirSync } from 'node:fs';
 import type { DestinationStream } from 'pino';
 import { systemClock, type Clock } from './clock';
 import type { Config } from './config';
-import type { Database, Db } from './db/database';
+import { failureCode, type Database, type Db } from './db/database';
 import { openEmbedded } from './db/embedded';
 import { migrateDatabase } from './db/migrate';
 import { openPostgres } from './db/postgres';
+import { OperatorError } from './errors';
 import { createLog, type Logger } from './log';
 import { createMailer, type SendMail } from './mail';
 import { openMediaStore, type MediaStore } from './media/store';
 import { Bus } from './realtime/bus';
 import { Connections } from './realtime/connections';
 import { createAccessTokens, type AccessTokens } from './security/accessTokens';
-import { loadKeys, type Keys } from './security/keys';
+import type { Keys } from './security/keys';
+import { loadKeys } from './security/secretKey';
 
 /** What services are given, in place of globals. */
 export interface AppContext {
@@ -36,8 +38,17 @@ export interface ContextParts {
   logDestination?: DestinationStream;
 }
 
+export function makeDataFolder(folder: string): void {
+  try {
+    mkdirSync(folder, { recursive: true, mode: 0o700 });
+    accessSync(folder, constants.W_OK);
+  } catch (error) {
+    throw new OperatorError(`Cannot write to the folder ${folder} (${failureCode(error)}).`);
+  }
+}
+
 export async function openContext(config: Config, parts: ContextParts = {}): Promise<AppContext> {
-  mkdirSync(config.DATA_DIR, { recursive: true, mode: 0o700 });
+  makeDataFolder(config.DATA_DIR);
   const clock = parts.clock ?? systemClock;
   const log = createLog(config, parts.logDestination);
   const database =
@@ -45,7 +56,7 @@ export async function openContext(config: Config, parts: ContextParts = {}): Pro
     (await (config.DATABASE_URL ? openPostgres(config.DATABASE_URL, log) : openEmbedded(config.DATA_DIR)));
   try {
     await migrateDatabase(database);
-    const keys = loadKeys(config);
+    const keys = await loadKeys(config, database);
     return {
       config,
       clock,
@@ -78,4 +89,18 @@ export function perServer<State>(create: () => State): (ctx: AppContext) => Stat
     states.set(database, state);
     return state;
   };
+}
+
+/** Opens the server's data for one command, without serving it. */
+export async function withContext<Result>(
+  config: Config,
+  task: (ctx: AppContext) => Promise<Result>,
+  parts: ContextParts = {},
+): Promise<Result> {
+  const ctx = await openContext(config, { logDestination: process.stderr, ...parts });
+  try {
+    return await task(ctx);
+  } finally {
+    await closeContext(ctx);
+  }
 }

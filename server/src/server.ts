@@ -40,7 +40,11 @@ export async function startServer(config: Config, parts: ContextParts = {}): Pro
       FEATURES.flatMap((feature) => feature.endpoints),
     );
     const io = serveSockets(ctx, app.server, FEATURES);
-    app.addHook('preClose', async () => void io.engine.close());
+    app.addHook('preClose', async () => {
+      io.engine.close();
+      // A connection with a request under way would otherwise be kept open for over a minute after its reply.
+      app.server.keepAliveTimeout = 1;
+    });
     undo.push(() => app.close());
     const url = await app.listen({ host: config.HOST, port: config.PORT }).catch(explainListenFailure(config));
     return { url, ctx, runJobs: scheduler.runAll, close };

@@ -3,7 +3,7 @@ import { Command } from 'commander';
 import { readConfig } from '../config';
 import { OperatorError } from '../errors';
 import { createAdmin } from '../features/accounts';
-import { withContext } from './withContext';
+import { withContext } from '../context';
 
 export const createAdminCommand = new Command('create-admin')
   .description('make a staff account and print its generated password')

@@ -1,14 +1,18 @@
 import { APP_NAME } from '@movematch/domain';
 import { Command } from 'commander';
+import { describeSettings } from '../config';
 import { OperatorError } from '../errors';
+import { backupCommand, moveCommand, restoreCommand } from './data';
 import { createAdminCommand } from './createAdmin';
 import { demoCommand } from './demo';
 import { serveCommand } from './serve';
 
 const program = new Command('move-match')
   .description(`The ${APP_NAME} server. Settings come from the environment.`)
+  .addHelpText('after', `\nSettings:\n${describeSettings()}`)
   .showHelpAfterError();
-for (const command of [serveCommand, demoCommand, createAdminCommand]) program.addCommand(command);
+for (const command of [serveCommand, demoCommand, createAdminCommand, backupCommand, restoreCommand, moveCommand])
+  program.addCommand(command);
 
 try {
   await program.parseAsync();

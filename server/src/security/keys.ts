@@ -1,9 +1,4 @@
-import { createHmac, hkdfSync, randomBytes, timingSafeEqual } from 'node:crypto';
-import { existsSync, readFileSync, writeFileSync } from 'node:fs';
-import { join } from 'node:path';
-import type { Config } from '../config';
-
-export const SECRET_KEY_FILE = 'secret.key';
+import { createHmac, hkdfSync, timingSafeEqual } from 'node:crypto';
 
 export type KeyPurpose =
   'access' | 'refresh' | 'reset-code' | 'limits' | 'photo-url' | 'identity' | 'key-check' | 'match-cursor';
@@ -32,11 +27,4 @@ export class Keys {
     const given = Buffer.from(signature);
     return given.length === expected.length && timingSafeEqual(given, expected);
   }
-}
-
-export function loadKeys(config: Config): Keys {
-  if (config.SECRET_KEY) return new Keys(config.SECRET_KEY);
-  const file = join(config.DATA_DIR, SECRET_KEY_FILE);
-  if (!existsSync(file)) writeFileSync(file, randomBytes(32).toString('hex'), { mode: 0o600, flag: 'wx', flush: true });
-  return new Keys(readFileSync(file, 'utf8').trim());
 }

@@ -1,0 +1,27 @@
+import { expect, test, vi } from 'vitest';
+import { createScratchDatabase, startTestServer, TEST_POSTGRES_URL } from '../testing';
+import { startScheduler } from './scheduler';
+
+test.runIf(TEST_POSTGRES_URL)(
+  'servers that start together migrate once, and a job that is due runs on one of them',
+  async () => {
+    const postgres = await createScratchDatabase();
+    const env = { DATABASE_URL: postgres.url, SECRET_KEY: 'e'.repeat(64) };
+    const servers = await Promise.all([startTestServer({ env }), startTestServer({ env })]);
+    const run = vi.fn(async () => {});
+    const turns = servers.map(({ ctx }) => vi.spyOn(ctx.database, 'exclusively'));
+    const clock = { now: () => new Date('2027-01-01T00:00:00Z') };
+    const schedulers = servers.map(({ ctx }) =>
+      startScheduler({ ...ctx, clock }, [{ name: 'test', schedule: '* * * * * *', run }]),
+    );
+
+    await vi.waitFor(
+      () => turns.forEach((turn) => expect(turn).toHaveBeenCalledWith('job:test', expect.anything())),
+      30_000,
+    );
+    await Promise.all(schedulers.map((scheduler) => scheduler.stop()));
+    expect(run).toHaveBeenCalledTimes(1);
+    await Promise.all(servers.map((server) => server.close()));
+    await postgres.drop();
+  },
+);
