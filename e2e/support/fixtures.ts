@@ -67,6 +67,8 @@ const APP_FILES = (url: URL): boolean => !/^\/(api|socket\.io)\//.test(url.pathn
 
 /** Airplane mode. The app's own files still load, as they do from a phone's storage, so a reload is a cold start. */
 export async function goOffline(page: Page): Promise<void> {
+  // Chromium takes a page that was served this way for a public site, which must ask to open a socket to loopback.
+  await page.context().grantPermissions(['local-network-access'], { origin: new URL(page.url()).origin });
   await page.context().route(APP_FILES, async (route) => {
     const response = await fetch(route.request().url());
     await route.fulfill({
