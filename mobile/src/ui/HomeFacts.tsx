@@ -26,7 +26,7 @@ export function IconLine({ icon, text }: { icon: IconName; text: string }): Reac
       <View className="pt-0.5">
         <Icon name={icon} size={18} />
       </View>
-      <Text size="label" weight="regular" colour="second" className="shrink">
+      <Text size="label" weight="regular" colour="second" className="min-w-0 shrink">
         {text}
       </Text>
     </View>
