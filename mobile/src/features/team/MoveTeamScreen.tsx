@@ -1,10 +1,74 @@
+import { isOpenRequest, teamRoutes, type OfferOutline, type TeamRequest } from '@movematch/domain';
+import { router, useFocusEffect } from 'expo-router';
 import type { ReactNode } from 'react';
-import { Screen } from '@/ui';
+import { useTranslation } from 'react-i18next';
+import { refreshTopics, useRead } from '@/api';
+import { useServerEvent } from '@/socket';
+import { Loaded, Row, RowGroup, Screen, Section } from '@/ui';
+import { AgentSection } from './AgentSection';
+import { FinanceSection } from './FinanceSection';
+import { offerLines } from './labels';
+import { LatestRequest } from './LatestRequest';
+
+const refresh = (): void => void refreshTopics('team');
 
 export function MoveTeamScreen(): ReactNode {
+  const { t } = useTranslation();
+  // The tab stays mounted while the profile and offers that it shows are changed elsewhere.
+  useFocusEffect(refresh);
+  useServerEvent('offer.updated', (offer) => offer.status === 'accepted' && refresh());
   return (
-    <Screen isTab title="MoveTeamScreen">
-      {null}
+    <Screen isTab title={t('team.title')} subtitle={t('team.subtitle')}>
+      <Loaded query={useRead(teamRoutes.overview)}>
+        {(team) => (
+          <>
+            {team.acceptedOffers.length > 0 && <AcceptedOffers offers={team.acceptedOffers} />}
+            <AgentSection team={team} />
+            <FinanceSection team={team} />
+            <AssistanceSection request={team.latest.agentAssist} />
+            {Object.values(team.latest).some(Boolean) && (
+              <RowGroup note={t('team.whatIsShared')}>
+                <Row icon="list-outline" label={t('team.request.all')} onPress={() => router.push('/team/requests')} />
+              </RowGroup>
+            )}
+          </>
+        )}
+      </Loaded>
     </Screen>
+  );
+}
+
+function AcceptedOffers({ offers }: { offers: OfferOutline[] }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <RowGroup title={t('team.offer.accepted')} note={t('team.offer.next')}>
+      {offers.map((offer) => (
+        <Row
+          key={offer.id}
+          icon="document-text-outline"
+          {...offerLines(offer)}
+          onPress={() => router.push(`/chat/${offer.conversationId}/agent`)}
+        />
+      ))}
+    </RowGroup>
+  );
+}
+
+function AssistanceSection({ request }: { request: TeamRequest | null }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Section title={t('team.kind.agentAssist')}>
+      {!(request && isOpenRequest(request)) && (
+        <RowGroup>
+          <Row
+            icon="chatbubbles-outline"
+            label={t('team.assist.ask')}
+            detail={t('team.assist.about')}
+            onPress={() => router.push('/team/assistance')}
+          />
+        </RowGroup>
+      )}
+      <LatestRequest request={request} />
+    </Section>
   );
 }

@@ -1,1 +1,10 @@
+export { AssistanceScreen } from './AssistanceScreen';
+export { HandoverScreen } from './handover/HandoverScreen';
 export { MoveTeamScreen } from './MoveTeamScreen';
+export { MyRequestsScreen } from './MyRequestsScreen';
+export { OwnAgentScreen } from './OwnAgentScreen';
+export { RequestNoteScreen } from './RequestNoteScreen';
+export { SomeoneElseScreen } from './SomeoneElseScreen';
+export { AssignContactScreen } from './staff/AssignContactScreen';
+export { RequestFileScreen } from './staff/RequestFileScreen';
+export { RequestsQueueScreen } from './staff/RequestsQueueScreen';

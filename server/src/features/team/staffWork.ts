@@ -19,8 +19,8 @@ export async function changeRequest(ctx: AppContext, staffId: string, id: string
   const { userId: memberId } = await requireRequest(ctx, id);
   await transactAs(ctx, { id: staffId, access: 'admin', withMember: memberId }, async (work) => {
     const row = await requireRequest(work, id);
-    requireVersion(row, change.version);
     requireStillOpen(row);
+    requireVersion(row, change.version);
     const { status, contact } = change;
     if (status === row.status && !contact) return;
 

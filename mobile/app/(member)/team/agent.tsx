@@ -1,0 +1,1 @@
+export { OwnAgentScreen as default } from '@/features/team';

@@ -1,0 +1,1 @@
+export { AssistanceScreen as default } from '@/features/team';

@@ -1,0 +1,1 @@
+export { RequestNoteScreen as default } from '@/features/team';

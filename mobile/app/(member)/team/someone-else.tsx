@@ -1,0 +1,1 @@
+export { SomeoneElseScreen as default } from '@/features/team';

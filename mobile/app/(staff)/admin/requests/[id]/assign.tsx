@@ -1,0 +1,1 @@
+export { AssignContactScreen as default } from '@/features/team';

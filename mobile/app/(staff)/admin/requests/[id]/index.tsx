@@ -1,0 +1,1 @@
+export { RequestFileScreen as default } from '@/features/team';

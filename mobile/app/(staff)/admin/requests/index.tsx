@@ -1,0 +1,1 @@
+export { RequestsQueueScreen as default } from '@/features/team';

@@ -1,0 +1,36 @@
+import { ASSIST_TOPICS, newRequestSchema, teamRoutes } from '@movematch/domain';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { request } from '@/api';
+import { ChoiceField, useSchemaForm, useSubmission } from '@/forms';
+import { Callout, Card } from '@/ui';
+import { finishForm, FormScreen } from './FormScreen';
+import { NoteFields } from './NoteFields';
+import { changeTeam } from './useTeamTask';
+
+const DRAFT_KEY = 'team.assistance';
+
+export function AssistanceScreen(): ReactNode {
+  const { t } = useTranslation();
+  const form = useSchemaForm(newRequestSchema, { kind: 'agentAssist', topics: [], note: '', phone: '' }, DRAFT_KEY);
+  const submission = useSubmission(form, async (body) => {
+    await changeTeam(() => request(teamRoutes.submitRequest, { body }));
+    finishForm(DRAFT_KEY, t('team.request.sent'));
+  });
+  return (
+    <FormScreen title={t('team.kind.agentAssist')} submitLabel={t('team.assist.send')} submission={submission}>
+      <Card className="gap-1">
+        <ChoiceField
+          control={form.control}
+          name="topics"
+          label={t('team.assist.topics')}
+          hint={t('team.assist.topicsHint')}
+          options={ASSIST_TOPICS.map((value) => ({ value, label: t(`team.topic.${value}`) }))}
+          multiple
+        />
+        <NoteFields control={form.control} />
+      </Card>
+      <Callout icon="eye-outline" message={t('team.whatIsShared')} />
+    </FormScreen>
+  );
+}

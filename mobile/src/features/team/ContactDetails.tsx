@@ -1,0 +1,69 @@
+import { dialNumber, type Contact } from '@movematch/domain';
+import { openURL } from 'expo-linking';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Avatar, Button, Detail, Text, toast } from '@/ui';
+
+/** Someone's phone number and email, each written out and with a button that opens it. */
+export function WaysToReach({ name, phone, email }: Pick<Contact, 'name' | 'phone' | 'email'>): ReactNode {
+  const { t } = useTranslation();
+  if (!phone && !email) return null;
+  // A tablet has no dialler, and a phone may have no mail app.
+  const open = (url: string, address: string): Promise<unknown> =>
+    openURL(url).catch(() => toast(t('team.contact.cannotOpen', { address })));
+  return (
+    <>
+      {phone && <Detail label={t('team.contact.phone')} value={phone} />}
+      {email && <Detail label={t('team.contact.email')} value={email} />}
+      <View className="flex-row flex-wrap gap-2">
+        {phone && (
+          <Button
+            kind="secondary"
+            icon="call-outline"
+            label={t('team.contact.call')}
+            aria-label={t('team.contact.callName', { name })}
+            onPress={() => open(`tel:${dialNumber(phone)}`, phone)}
+            className="grow"
+          />
+        )}
+        {email && (
+          <Button
+            kind="secondary"
+            icon="mail-outline"
+            label={t('team.contact.email')}
+            aria-label={t('team.contact.emailName', { name })}
+            onPress={() => open(`mailto:${email}`, email)}
+            className="grow"
+          />
+        )}
+      </View>
+    </>
+  );
+}
+
+export function ContactDetails({ contact }: { contact: Contact }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <View className="gap-3">
+      <View className="flex-row items-center gap-3">
+        <Avatar name={contact.name} />
+        <View className="flex-1">
+          <Text size="heading" selectable>
+            {contact.name}
+          </Text>
+          <Text colour="second" selectable>
+            {contact.firm}
+          </Text>
+        </View>
+      </View>
+      <View className="gap-1">
+        <Detail label={t('team.contact.licence')} value={contact.licence} />
+        <Text size="note" colour="quiet">
+          {t('team.contact.unchecked')}
+        </Text>
+      </View>
+      <WaysToReach name={contact.name} phone={contact.phone} email={contact.email} />
+    </View>
+  );
+}

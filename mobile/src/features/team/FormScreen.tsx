@@ -1,0 +1,75 @@
+import { isOpenRequest, REQUEST_KINDS, teamRoutes, type MoveTeam, type TeamRequest } from '@movematch/domain';
+import { useLocalSearchParams } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useRead } from '@/api';
+import { SubmitButton, type Submission } from '@/forms';
+import { goBack } from '@/lib';
+import { draftStore } from '@/storage';
+import { BlankState, Button, NotLoaded, Screen, toast } from '@/ui';
+
+interface FormScreenProps {
+  title: string;
+  submitLabel: string;
+  submission: Submission;
+  children: ReactNode;
+}
+
+export function FormScreen({ title, submitLabel, submission, children }: FormScreenProps): ReactNode {
+  return (
+    <Screen title={title} back="/team" footer={<SubmitButton label={submitLabel} submission={submission} />}>
+      {children}
+    </Screen>
+  );
+}
+
+export function finishForm(draftKey: string, confirmation: string): void {
+  draftStore.remove(draftKey);
+  toast(confirmation);
+  goBack('/team');
+}
+
+/** Holds a form back until there is something to fill it from. */
+export function WithTeam({ title, children }: { title: string; children: (team: MoveTeam) => ReactNode }): ReactNode {
+  const query = useRead(teamRoutes.overview);
+  if (query.data) return children(query.data);
+  return (
+    <Screen title={title} back="/team">
+      <NotLoaded query={query} />
+    </Screen>
+  );
+}
+
+interface WithOpenRequestProps {
+  title: string;
+  needsContact?: boolean;
+  children: (request: TeamRequest) => ReactNode;
+}
+
+/** For a form about the open request of the kind named in the address. */
+export function WithOpenRequest(props: WithOpenRequestProps): ReactNode {
+  return <WithTeam title={props.title}>{(team) => <RequestAsOpened team={team} {...props} />}</WithTeam>;
+}
+
+/** Keeps the request as it first appeared, so that a change by staff never takes the form away in mid-sentence. */
+function RequestAsOpened({
+  team,
+  title,
+  needsContact,
+  children,
+}: WithOpenRequestProps & { team: MoveTeam }): ReactNode {
+  const { t } = useTranslation();
+  const params = useLocalSearchParams();
+  const [request] = useState(() => {
+    const kind = REQUEST_KINDS.find((each) => each === params.kind);
+    return kind && team.latest[kind];
+  });
+  if (request && isOpenRequest(request) && (request.contact || !needsContact)) return children(request);
+  return (
+    <Screen title={title} back="/team">
+      <BlankState icon="time-outline" title={t('team.request.movedOn')} message={t('team.request.movedOnHelp')}>
+        <Button label={t('team.backToTeam')} onPress={() => goBack('/team')} />
+      </BlankState>
+    </Screen>
+  );
+}

@@ -1,0 +1,39 @@
+import { teamRoutes, type TeamRequest } from '@movematch/domain';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { usePages } from '@/api';
+import { goBack } from '@/lib';
+import { BlankState, Button, Card, PagedList, Screen, Text } from '@/ui';
+import { topicList } from './labels';
+import { TitleAndStatus } from './StatusTag';
+import { Timeline } from './Timeline';
+
+export function MyRequestsScreen(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Screen title={t('team.request.all')} back="/team" scrolls={false}>
+      <PagedList
+        list={usePages(teamRoutes.requests)}
+        keyExtractor={(request) => request.id}
+        renderItem={({ item }) => <RequestHistory request={item} />}
+        empty={
+          <BlankState icon="list-outline" title={t('team.request.none')} message={t('team.request.noneHelp')}>
+            <Button label={t('team.backToTeam')} onPress={() => goBack('/team')} />
+          </BlankState>
+        }
+      />
+    </Screen>
+  );
+}
+
+function RequestHistory({ request }: { request: TeamRequest }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Card>
+      <TitleAndStatus title={t(`team.kind.${request.kind}`)} status={request.status} />
+      {request.topics.length > 0 && <Text>{topicList(request.topics)}</Text>}
+      {request.note && <Text colour="second">{request.note}</Text>}
+      <Timeline request={request} />
+    </Card>
+  );
+}

@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+import type { Control, FieldValues, Path } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { TextField } from '@/forms';
+
+/** What a member may add to any request. */
+export function NoteFields<Values extends FieldValues>({
+  control,
+}: {
+  control: Control<Values, unknown, FieldValues>;
+}): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <>
+      <TextField
+        control={control}
+        name={'note' as Path<Values>}
+        label={t('team.request.note')}
+        hint={t('team.request.noteHint')}
+        optional
+        multiline
+      />
+      <TextField
+        control={control}
+        name={'phone' as Path<Values>}
+        label={t('team.request.phone')}
+        hint={t('team.request.phoneHint')}
+        optional
+        inputMode="tel"
+        autoComplete="tel"
+      />
+    </>
+  );
+}

@@ -1,0 +1,33 @@
+import { contactInputSchema, teamRoutes, type SettlementAgent } from '@movematch/domain';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { request } from '@/api';
+import { useSchemaForm, useSubmission } from '@/forms';
+import { Text } from '@/ui';
+import { ContactFields, contactValues } from './ContactFields';
+import { finishForm, FormScreen, WithTeam } from './FormScreen';
+import { confirmingSwitch } from './useTeamTask';
+
+export function OwnAgentScreen(): ReactNode {
+  const { t } = useTranslation();
+  return <WithTeam title={t('team.agent.formTitle')}>{({ agent }) => <OwnAgentForm agent={agent} />}</WithTeam>;
+}
+
+function OwnAgentForm({ agent }: { agent: SettlementAgent | null }): ReactNode {
+  const { t } = useTranslation();
+  // An unfinished edit of one agent must not reopen over the details of the next.
+  const [draftKey] = useState(`team.agent.${agent?.licence ?? ''}`);
+  const form = useSchemaForm(contactInputSchema, contactValues(agent), draftKey);
+  const submission = useSubmission(form, async (contact) => {
+    const isSaved = await confirmingSwitch('toOwn', (switchConfirmed) =>
+      request(teamRoutes.saveAgent, { body: { ...contact, switchConfirmed } }),
+    );
+    if (isSaved) finishForm(draftKey, t('team.agent.saved'));
+  });
+  return (
+    <FormScreen title={t('team.agent.formTitle')} submitLabel={t('team.agent.save')} submission={submission}>
+      <Text colour="second">{t('team.agent.formAbout')}</Text>
+      <ContactFields form={form} />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,34 @@
+import { requestDetailsSchema, teamRoutes, type TeamRequest } from '@movematch/domain';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { request as call } from '@/api';
+import { useSchemaForm, useSubmission } from '@/forms';
+import { Callout, Card } from '@/ui';
+import { finishForm, FormScreen, WithOpenRequest } from './FormScreen';
+import { NoteFields } from './NoteFields';
+import { changeTeam } from './useTeamTask';
+
+export function RequestNoteScreen(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <WithOpenRequest title={t('team.request.noteTitle')}>{(request) => <NoteForm request={request} />}</WithOpenRequest>
+  );
+}
+
+function NoteForm({ request: { id, note, phone } }: { request: TeamRequest }): ReactNode {
+  const { t } = useTranslation();
+  const draftKey = `team.note.${id}`;
+  const form = useSchemaForm(requestDetailsSchema, { note: note ?? '', phone: phone ?? '' }, draftKey);
+  const submission = useSubmission(form, async (body) => {
+    await changeTeam(() => call(teamRoutes.editRequest, { params: { id }, body }));
+    finishForm(draftKey, t('team.request.noteSaved'));
+  });
+  return (
+    <FormScreen title={t('team.request.noteTitle')} submitLabel={t('common.save')} submission={submission}>
+      <Card className="gap-1">
+        <NoteFields control={form.control} />
+      </Card>
+      <Callout icon="eye-outline" message={t('team.whatIsShared')} />
+    </FormScreen>
+  );
+}

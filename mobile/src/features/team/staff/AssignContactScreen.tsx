@@ -1,0 +1,83 @@
+import { assignedContactInputSchema, displayName, teamStaffRoutes, type RequestFile } from '@movematch/domain';
+import { useLocalSearchParams } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { request, toProblem, useRead } from '@/api';
+import { SubmitButton, useSchemaForm, useSubmission } from '@/forms';
+import { goBack } from '@/lib';
+import { Callout, NotLoaded, Screen, toast } from '@/ui';
+import { ContactFields, contactValues } from '../ContactFields';
+import { nameAndFirm } from '../labels';
+import { changeTeam } from '../useTeamTask';
+import { Suggestions } from './Suggestions';
+
+export function AssignContactScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const query = useRead(teamStaffRoutes.teamRequest, { params: { id } });
+  if (query.data) return <AssignForm file={query.data} />;
+  return (
+    <Screen title={t('team.staff.assign')} back="/admin/requests">
+      <NotLoaded query={query} />
+    </Screen>
+  );
+}
+
+function AssignForm({ file }: { file: RequestFile }): ReactNode {
+  const { t } = useTranslation();
+  const { id, member, suggestions } = file;
+  // The file is kept live, so its own version would let this form overwrite a colleague's change unannounced.
+  const [version, setVersion] = useState(file.version);
+  const form = useSchemaForm(assignedContactInputSchema, contactValues(file.contact));
+  const typedName = useWatch({ control: form.control, name: 'name' });
+
+  const submission = useSubmission(form, async (contact) => {
+    const body = { version, status: 'contactAssigned', contact };
+    try {
+      await changeTeam(() => request(teamStaffRoutes.changeTeamRequest, { params: { id }, body }));
+    } catch (failure) {
+      // They have now been told, so saving again is a decision to go ahead.
+      const { code, details } = toProblem(failure);
+      if (code === 'request_changed') setVersion(Number(details.version));
+      throw failure;
+    }
+    toast(t('team.staff.assigned', { name: contact.name }));
+    goBack(`/admin/requests/${id}`);
+  });
+
+  const now = file.contact
+    ? t('team.staff.nowAssigned', { contact: nameAndFirm(file.contact) })
+    : t(`team.status.${file.status}`);
+  const wasOvertaken = submission.problem?.code === 'request_changed';
+  const isOutOfDate = file.version !== version && !submission.isBusy && !submission.problem;
+  return (
+    <Screen
+      title={t('team.staff.assign')}
+      subtitle={`${t(`team.kind.${file.kind}`)}, ${displayName(member)}`}
+      back={`/admin/requests/${id}`}
+      footer={
+        <>
+          {(wasOvertaken || isOutOfDate) && (
+            <Callout
+              isAlert
+              tone="caution"
+              message={t(wasOvertaken ? 'team.staff.notSaved' : 'team.staff.changedMeanwhile', { now })}
+            />
+          )}
+          <SubmitButton
+            label={t('team.staff.assignSave')}
+            submission={wasOvertaken ? { ...submission, problem: null } : submission}
+          />
+        </>
+      }
+    >
+      <Suggestions
+        contacts={suggestions}
+        typedName={typedName === file.contactName ? '' : typedName}
+        onChoose={(contact) => form.reset(contactValues(contact))}
+      />
+      <ContactFields form={form} mustBeReachable />
+    </Screen>
+  );
+}

@@ -1,0 +1,75 @@
+import {
+  REQUEST_COUNT_CAP,
+  REQUEST_KINDS,
+  REQUEST_STATUSES,
+  teamStaffRoutes,
+  type RequestCounts,
+  type RequestKind,
+  type RequestStatus,
+} from '@movematch/domain';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { usePages } from '@/api';
+import { BlankState, PagedList, Pill, PillRail, Screen } from '@/ui';
+import { QueueCard } from './QueueCard';
+
+const countText = (count: number): string => (count < REQUEST_COUNT_CAP ? String(count) : `${REQUEST_COUNT_CAP - 1}+`);
+
+export function RequestsQueueScreen(): ReactNode {
+  const { t } = useTranslation();
+  const [status, setStatus] = useState<RequestStatus>('submitted');
+  const [kind, setKind] = useState<RequestKind>();
+  const list = usePages(teamStaffRoutes.teamRequests, { query: { status, kind } });
+
+  // The last counts stay while another filter loads, so that the pills do not jump.
+  const [counts, setCounts] = useState<RequestCounts>();
+  const freshCounts = list.query.data?.pages[0]?.counts;
+  if (freshCounts && freshCounts !== counts) setCounts(freshCounts);
+
+  const statusLabel = (each: RequestStatus): string => {
+    const label = t(`team.status.${each}`);
+    return counts ? t('team.staff.withCount', { label, total: countText(counts[each]) }) : label;
+  };
+  const subtitle = counts
+    ? t('team.staff.counts', { submitted: countText(counts.submitted), inProgress: countText(counts.inProgress) })
+    : t('common.loading');
+
+  return (
+    <Screen title={t('team.staff.title')} subtitle={subtitle} back="/admin" scrolls={false}>
+      <View role="radiogroup" aria-label={t('team.staff.byStatus')}>
+        <PillRail>
+          {REQUEST_STATUSES.map((each) => (
+            <Pill
+              key={each}
+              role="radio"
+              label={statusLabel(each)}
+              selected={each === status}
+              onPress={() => setStatus(each)}
+            />
+          ))}
+        </PillRail>
+      </View>
+      <View role="radiogroup" aria-label={t('team.staff.byKind')} className="-mt-2">
+        <PillRail>
+          {[undefined, ...REQUEST_KINDS].map((each) => (
+            <Pill
+              key={each ?? 'all'}
+              role="radio"
+              label={each ? t(`team.kind.${each}`) : t('team.staff.allKinds')}
+              selected={each === kind}
+              onPress={() => setKind(each)}
+            />
+          ))}
+        </PillRail>
+      </View>
+      <PagedList
+        key={`${status}.${kind}`}
+        list={list}
+        keyExtractor={(request) => request.id}
+        renderItem={({ item }) => <QueueCard request={item} />}
+        empty={<BlankState icon="checkmark-done" title={t('team.staff.empty')} message={t('team.staff.emptyHelp')} />}
+      />
+    </Screen>
+  );
+}

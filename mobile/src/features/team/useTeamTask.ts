@@ -1,0 +1,49 @@
+import { useMutation } from '@tanstack/react-query';
+import { refreshTopics, toProblem } from '@/api';
+import { i18n } from '@/i18n';
+import { ask, toast } from '@/ui';
+
+/** Sends a change, and waits until the screens behind show it. A refusal often means that they were out of date. */
+export async function changeTeam<Result>(send: () => Promise<Result>): Promise<Result> {
+  const refresh = (): Promise<void> => refreshTopics('team', 'admin');
+  const result = await send().catch((failure: unknown) => {
+    void refresh();
+    throw failure;
+  });
+  await refresh();
+  return result;
+}
+
+/**
+ * Makes a call that may switch between one's own agent and a search. The server, not the screen, knows whether it
+ * does, so the member is asked even when the other choice was made on another device. False means they said no.
+ */
+export async function confirmingSwitch(
+  question: 'toFind' | 'toOwn',
+  send: (switchConfirmed: boolean) => Promise<unknown>,
+): Promise<boolean> {
+  try {
+    await changeTeam(() => send(false));
+  } catch (failure) {
+    if (toProblem(failure).code !== 'switch_unconfirmed') throw failure;
+    const wording = i18n.t(`team.agent.${question}`, { returnObjects: true });
+    const shared = question === 'toFind' ? `\n\n${i18n.t('team.whatIsShared')}` : '';
+    if (!(await ask({ ...wording, message: wording.message + shared }))) return false;
+    await changeTeam(() => send(true));
+  }
+  return true;
+}
+
+interface TeamTask<Input> {
+  run: (input: Input) => void;
+  isBusy: boolean;
+}
+
+/** An action outside a form. It ignores taps while it runs, and a failure becomes a toast. */
+export function useTeamTask<Input = void>(task: (input: Input) => Promise<unknown>): TeamTask<Input> {
+  const { mutate, isPending } = useMutation({
+    mutationFn: task,
+    onError: (failure) => toast(toProblem(failure).message),
+  });
+  return { run: (input) => void (isPending || mutate(input)), isBusy: isPending };
+}
