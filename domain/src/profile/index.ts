@@ -1,4 +1,3 @@
-export { onceValid } from './crossChecks';
 export * from './homes';
 export * from './places';
 export * from './profile';

@@ -76,6 +76,7 @@ function EditStep({ step, saved }: { step: Step; saved: Profile }): ReactNode {
     <Screen
       title={t(`profile.${step}.title`)}
       back={MY_PROFILE}
+      hasSuggestions
       footer={<SubmitButton label={t('common.save')} submission={submission} />}
     >
       <StepFields step={step} form={form} saved={saved} />

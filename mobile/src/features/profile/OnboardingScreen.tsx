@@ -72,6 +72,7 @@ function OnboardingStep({ step, goTo }: { step: Step; goTo: (step: Step) => void
       title={title}
       subtitle={progress}
       back={false}
+      hasSuggestions
       actions={
         <IconButton icon="settings-outline" label={t('profile.settings')} onPress={() => router.push('/settings')} />
       }

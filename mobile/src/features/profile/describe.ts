@@ -1,5 +1,5 @@
 import {
-  formatAudShort,
+  formatAud,
   formatDate,
   ownDirection,
   wantsOnlyLand,
@@ -27,8 +27,8 @@ export function describeWanted(wanted: WantedHome): string {
     wanted.types.map((type) => i18n.t(`common.home.type.${type}`)).join(', '),
     !wantsOnlyLand(wanted.types) && i18n.t('profile.summary.bedrooms', { range: bedsRange(wanted) }),
     i18n.t('profile.summary.range', {
-      from: formatAudShort(wanted.priceMinAud),
-      to: formatAudShort(wanted.priceMaxAud),
+      from: formatAud(wanted.priceMinAud),
+      to: formatAud(wanted.priceMaxAud),
     }),
     wanted.mustHaves.length > 0 && i18n.t('profile.summary.mustHaves', { list: wanted.mustHaves.join(', ') }),
   ];

@@ -120,7 +120,7 @@ export const profile = {
     modeHints: {
       broker: 'We will ask a partner broker to contact you. There is no obligation.',
       cash: "You won't need a loan to buy your next home.",
-      undecided: 'You can choose later. A match scores {{points}} more when you have both decided.',
+      undecided: 'You can choose later. A match scores {{points}} points more when you have both decided.',
     },
   },
   summary: {

@@ -1,5 +1,4 @@
 import {
-  onceValid,
   placeLabel,
   placeSchema,
   profileInputSchema,
@@ -11,7 +10,7 @@ import {
 } from '@movematch/domain';
 import { findSuburb } from '@movematch/domain/suburbs';
 import { useEffect } from 'react';
-import { useWatch, type FieldPath, type UseFormReturn } from 'react-hook-form';
+import { useFormState, useWatch, type FieldPath, type UseFormReturn } from 'react-hook-form';
 import type { z } from 'zod';
 import { i18n } from '@/i18n';
 
@@ -71,12 +70,14 @@ export function stepSchema(
   values: ProfileInput,
   saved?: Profile,
 ): z.ZodType<Partial<ProfileInput>, ProfileInput> {
+  const knownSuburb = placeSchema.refine((place) => isKnownSuburb(place, saved), {
+    path: ['suburb'],
+    error: i18n.t('profile.home.unknownSuburb'),
+    when: ({ issues }) => issues.length === 0,
+  });
   const schema = profileInputSchema.extend({
-    ownedProperty: profileInputSchema.shape.ownedProperty.refine((home) => isKnownSuburb(home, saved), {
-      path: ['suburb'],
-      error: i18n.t('profile.home.unknownSuburb'),
-      when: onceValid('suburb', 'state', 'postcode'),
-    }),
+    // Checked beside the other fields, not after them, so that every error shows at once.
+    ownedProperty: profileInputSchema.shape.ownedProperty.and(knownSuburb),
     timeframe: timeframeSchemaOn(todayAtHome(values), saved?.timeframe),
   });
   return schema.pick(PARTS[step]) as unknown as z.ZodType<Partial<ProfileInput>, ProfileInput>;
@@ -87,14 +88,12 @@ export function stepHolding(paths: string[]): Step | undefined {
   return STEPS.find((step) => paths.some((path) => (path.split('.')[0] ?? '') in PARTS[step]));
 }
 
-/** The form checks only the field that changed, which would leave a stale error on the field that it is judged with. */
-export function useJointCheck(
-  { control, getFieldState, trigger }: StepForm,
-  names: readonly FieldPath<ProfileInput>[],
-): void {
+/** The form checks only the field that changed, which would leave the fields that it is judged with out of date. */
+export function useJointCheck({ control, getFieldState, trigger }: StepForm, names: readonly FieldPath<ProfileInput>[]): void {
   const typed = JSON.stringify(useWatch({ control, name: names }));
+  const { isSubmitted } = useFormState({ control });
   useEffect(() => {
-    const invalid = names.filter((name) => getFieldState(name).invalid);
-    if (invalid.length > 0) void trigger(invalid);
-  }, [typed, names, getFieldState, trigger]);
+    const due = names.filter((name) => isSubmitted || getFieldState(name).invalid);
+    if (due.length > 0) void trigger(due);
+  }, [typed, isSubmitted, names, getFieldState, trigger]);
 }
