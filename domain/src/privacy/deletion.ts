@@ -28,7 +28,3 @@ export const queuedDeletionSchema = deletionSchema.extend({
   heldByReport: z.boolean(),
 });
 export type QueuedDeletion = z.infer<typeof queuedDeletionSchema>;
-
-/** One of my conversations whose other member has asked for deletion. Devices use it to clear their saved copies. */
-export const formerMemberSchema = z.object({ conversationId: z.string(), isPurged: z.boolean() });
-export type FormerMember = z.infer<typeof formerMemberSchema>;

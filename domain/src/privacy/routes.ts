@@ -3,7 +3,7 @@ import { defineRoutes } from '../api/route';
 import { idParams, pageQueryFields, pageSchema } from '../api/shapes';
 import { choice } from '../values/text';
 import { dataExportSchema } from './dataExport';
-import { DELETION_STATUSES, deletionSchema, formerMemberSchema, queuedDeletionSchema } from './deletion';
+import { DELETION_STATUSES, deletionSchema, queuedDeletionSchema } from './deletion';
 
 export const privacyRoutes = defineRoutes('privacy', {
   requestDeletion: {
@@ -19,14 +19,6 @@ export const privacyRoutes = defineRoutes('privacy', {
     access: 'account',
     summary: 'Everything held about the member',
     response: dataExportSchema,
-  },
-  formerMembers: {
-    method: 'GET',
-    path: '/me/former-members',
-    access: 'account',
-    summary: 'My conversations with members who have asked for deletion',
-    query: z.object(pageQueryFields),
-    response: pageSchema(formerMemberSchema),
   },
 });
 

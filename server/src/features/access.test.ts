@@ -102,7 +102,8 @@ const CAST: Record<Caller, () => Promise<{ client: ApiClient; life?: Life }>> = 
   unverified: async () => ({ client: await addHomeowner(server, { verified: false }) }),
   stranger: async () => ({ client: await addHomeowner(server) }),
   party: () => lifeThen(async () => {}),
-  blocked: () => lifeThen(({ partner, conversation }) => partner.call(safety.blockConversation, { params: conversation })),
+  blocked: () =>
+    lifeThen(({ partner, conversation }) => partner.call(safety.blockConversation, { params: conversation })),
   suspended: () => lifeThen(({ member }) => member.update({ suspendedAt: new Date() })),
   deleted: () => lifeThen(({ member }) => member.call(privacy.requestDeletion)),
   admin: async () => ({ client: await addHomeowner(server, { role: 'admin', verified: true }) }),
@@ -123,7 +124,10 @@ async function makeDesk() {
     await server.addMember(),
   ];
   const { b: reported, a: witness } = await connectPair(server);
-  const request = await assignContact(staff, await reporter.call(team.submitRequest, { body: { kind: 'settlementFind' } }));
+  const request = await assignContact(
+    staff,
+    await reporter.call(team.submitRequest, { body: { kind: 'settlementFind' } }),
+  );
   return {
     member: { id: applicant.id },
     check: { id: await submitIdentity(applicant) },
@@ -137,9 +141,15 @@ type Desk = Awaited<ReturnType<typeof makeDesk>>;
 let desk: Desk;
 
 type Input = (life: Life) => LooseInput | Promise<LooseInput>;
-const of = (thing: keyof Life, body?: unknown): Input => (life) => ({ params: life[thing], body });
-const onDesk = (thing: keyof Desk, body?: unknown): Input => () => ({ params: desk[thing], body });
-const sending = (body: unknown): Input => () => ({ body });
+const of =
+  (thing: keyof Life, body?: unknown): Input =>
+  (life) => ({ params: life[thing], body });
+const onDesk =
+  (thing: keyof Desk, body?: unknown): Input =>
+  () => ({ params: desk[thing], body });
+const sending =
+  (body: unknown): Input =>
+  () => ({ body });
 const answeringContact: Input = ({ request }) => ({ params: request, body: { version: request.version } });
 const withRefreshToken: Input = async () => ({ body: { refreshToken: (await server.addMember()).refreshToken } });
 
@@ -149,17 +159,25 @@ const USES_UP = true;
 const ROUTES: [Route, Outcomes, Input?, usesUp?: boolean][] = [
   [account.health, EVERYONE],
   [account.service, EVERYONE],
-  [account.signUp, EVERYONE, () => ({
-    body: { email: `${randomUUID()}@example.com`, password, firstName: 'New', lastInitial: 'N', acceptedTerms: true },
-  })],
+  [
+    account.signUp,
+    EVERYONE,
+    () => ({
+      body: { email: `${randomUUID()}@example.com`, password, firstName: 'New', lastInitial: 'N', acceptedTerms: true },
+    }),
+  ],
   [account.signIn, EVERYONE, () => ({ body: { email: staff.email, password } })],
   [account.refresh, EVERYONE, withRefreshToken],
   [account.signOut, EVERYONE, withRefreshToken],
   [account.forgotPassword, EVERYONE, sending({ email: 'nobody@example.com' })],
-  [account.resetPassword, EVERYONE, async () => {
-    const { id, email } = await server.addMember();
-    return { body: { email, password, code: (await issueResetCode(server.ctx, id)).code } };
-  }],
+  [
+    account.resetPassword,
+    EVERYONE,
+    async () => {
+      const { id, email } = await server.addMember();
+      return { body: { email, password, code: (await issueResetCode(server.ctx, id)).code } };
+    },
+  ],
   [account.me, SIGNED_IN],
   [account.changePassword, SIGNED_IN, sending({ currentPassword: password, newPassword: password })],
   [account.saveNotifications, MEMBERS, sending({ offer: false })],
@@ -173,15 +191,25 @@ const ROUTES: [Route, Outcomes, Input?, usesUp?: boolean][] = [
   [profile.orderPhotos, MEMBERS, sending({ ids: [] })],
   [profile.removePhoto, { ...OWNER, suspended: 'ok' }, of('photo'), USES_UP],
   // The signed address is the permission, and it dies with its owner's account.
-  [profile.photoFile, { ...EVERYONE, deleted: 'not_found' }, (life) => ({
-    params: { id: life.photo.id, size: 'full' },
-    query: Object.fromEntries(new URL(life.photo.url, server.url).searchParams),
-  })],
+  [
+    profile.photoFile,
+    { ...EVERYONE, deleted: 'not_found' },
+    (life) => ({
+      params: { id: life.photo.id, size: 'full' },
+      query: Object.fromEntries(new URL(life.photo.url, server.url).searchParams),
+    }),
+  ],
 
   [verification.mine, MEMBERS],
   [
     verification.submit,
-    { ...MEMBERS, stranger: 'already_verified', party: 'already_verified', blocked: 'already_verified', admin: 'already_verified' },
+    {
+      ...MEMBERS,
+      stranger: 'already_verified',
+      party: 'already_verified',
+      blocked: 'already_verified',
+      admin: 'already_verified',
+    },
     () => ({ body: { legalName: 'A B', dob: '1950-01-01' }, files: { idImage: photo, selfie: photo } }),
   ],
 
@@ -202,7 +230,12 @@ const ROUTES: [Route, Outcomes, Input?, usesUp?: boolean][] = [
   [offer.list, IN_CHAT, of('conversation')],
   [offer.read, IN_CHAT, of('received')],
   [offer.make, { ...IN_CHAT, party: 'offer_already_open' }, of('conversation', offerInput())],
-  [offer.counter, IN_CHAT, ({ received, sent }) => ({ params: received, body: offerInput({ withdrawOfferId: sent.id }) }), USES_UP],
+  [
+    offer.counter,
+    IN_CHAT,
+    ({ received, sent }) => ({ params: received, body: offerInput({ withdrawOfferId: sent.id }) }),
+    USES_UP,
+  ],
   [offer.accept, IN_CHAT, of('received'), USES_UP],
   [offer.decline, IN_CHAT, of('received'), USES_UP],
   [offer.withdraw, IN_CHAT, of('sent'), USES_UP],
@@ -222,11 +255,14 @@ const ROUTES: [Route, Outcomes, Input?, usesUp?: boolean][] = [
   // Being blocked stops neither a block nor a report.
   [safety.blockConversation, { ...IN_CHAT, blocked: 'ok' }, of('conversation'), USES_UP],
   [safety.blockMember, VERIFIED, () => ({ params: { id: desk.report.reportedId } })],
-  [safety.report, { ...IN_CHAT, blocked: 'ok' }, ({ conversation }) => ({ body: { conversationId: conversation.id, reason: 'Rude' } })],
+  [
+    safety.report,
+    { ...IN_CHAT, blocked: 'ok' },
+    ({ conversation }) => ({ body: { conversationId: conversation.id, reason: 'Rude' } }),
+  ],
   [safety.pastConnections, MEMBERS],
 
   [privacy.exportData, SIGNED_IN],
-  [privacy.formerMembers, SIGNED_IN],
   [privacy.requestDeletion, SIGNED_IN, undefined, USES_UP],
 
   [verificationStaffRoutes.verifications, STAFF],
@@ -237,7 +273,11 @@ const ROUTES: [Route, Outcomes, Input?, usesUp?: boolean][] = [
   [verificationStaffRoutes.unlockVerification, STAFF, onDesk('member')],
   [teamStaffRoutes.teamRequests, STAFF],
   [teamStaffRoutes.teamRequest, STAFF, onDesk('request')],
-  [teamStaffRoutes.changeTeamRequest, STAFF, () => ({ params: desk.request, body: { version: desk.request.version, status: 'closed' } })],
+  [
+    teamStaffRoutes.changeTeamRequest,
+    STAFF,
+    () => ({ params: desk.request, body: { version: desk.request.version, status: 'closed' } }),
+  ],
   [teamStaffRoutes.forgetTeamContact, STAFF, onDesk('contact')],
   [staffRoutes.queueCounts, STAFF],
   [staffRoutes.reports, STAFF],

@@ -1,15 +1,15 @@
 import { DELETION_DAYS, privacyRoutes, type Deletion } from '@movematch/domain';
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { request, toProblem } from '@/api';
-import { useOptionalUser, wipeSession } from '@/auth';
-import { confirmSignOut } from '@/features/settings';
+import { request, type Problem } from '@/api';
+import { SignedIn, useOptionalUser, useUser, wipeSession } from '@/auth';
+import { useSignOut } from '@/features/settings';
 import { SignInForm } from '@/features/welcome';
 import { formatDay } from '@/lib';
-import { ask, BlankState, Button, Callout, ProblemBanner, Screen, Section, Text } from '@/ui';
+import { ask, BlankState, Button, Callout, ProblemBanner, Screen, Section, Skeleton, Text } from '@/ui';
 import { DownloadCard } from './DownloadCard';
 import { PointCards } from './PointCards';
 
@@ -37,17 +37,15 @@ function Goodbye({ deletion }: { deletion: Deletion }): ReactNode {
   );
 }
 
-/** Public, so that a store listing can link to it and so that it outlasts the sign-out that it causes. */
-export function DeletionScreen(): ReactNode {
+/** What a signed-in member can do here: keep a copy, delete, or leave a computer that is not theirs. */
+function Choices({ deleting }: { deleting: UseMutationResult<Deletion, Problem, void> }): ReactNode {
   const { t } = useTranslation();
-  const user = useOptionalUser();
-  const deleting = useMutation({ mutationFn: deleteAccount });
-  if (deleting.data) return <Goodbye deletion={deleting.data} />;
-
+  const { email } = useUser();
+  const signOut = useSignOut();
   const confirm = async (): Promise<void> => {
     const isConfirmed = await ask({
       title: t('privacy.deletion.confirmTitle'),
-      message: t('privacy.deletion.confirmMessage', { email: user?.email }),
+      message: t('privacy.deletion.confirmMessage', { email }),
       confirmLabel: t('privacy.deletion.confirm'),
       cancelLabel: t('privacy.deletion.keep'),
       destructive: true,
@@ -56,27 +54,41 @@ export function DeletionScreen(): ReactNode {
   };
 
   return (
+    <>
+      <DownloadCard />
+      <View className="gap-3">
+        <Text colour="second">{t('privacy.deletion.account', { email })}</Text>
+        <ProblemBanner problem={deleting.error} />
+        <Button
+          kind="danger"
+          icon="trash-outline"
+          label={t('privacy.deletion.submit')}
+          busy={deleting.isPending}
+          onPress={confirm}
+        />
+        <Button kind="plain" label={t('common.signOut')} onPress={signOut} />
+      </View>
+    </>
+  );
+}
+
+/** Public, so that a store listing can link to it and so that it outlasts the sign-out that it causes. */
+export function DeletionScreen(): ReactNode {
+  const { t } = useTranslation();
+  const user = useOptionalUser();
+  const deleting = useMutation({ mutationFn: deleteAccount });
+  if (deleting.data) return <Goodbye deletion={deleting.data} />;
+
+  return (
     <Screen title={t('privacy.deletion.title')} back={user ? '/settings' : '/'}>
       <Callout tone="danger" title={t('privacy.deletion.warningTitle')} message={t('privacy.deletion.warning')} />
       <PointCards sections={t('privacy.deletion.consequences', { returnObjects: true, ...DELETION_DAYS })} />
+      <SignedIn>
+        <Choices deleting={deleting} />
+      </SignedIn>
       {/* The socket can sign this device out a moment before the reply arrives. */}
-      {user || deleting.isPending ? (
-        <>
-          <DownloadCard />
-          <View className="gap-3">
-            {user && <Text colour="second">{t('privacy.deletion.account', { email: user.email })}</Text>}
-            <ProblemBanner problem={deleting.error && toProblem(deleting.error)} />
-            <Button
-              kind="danger"
-              icon="trash-outline"
-              label={t('privacy.deletion.submit')}
-              busy={deleting.isPending}
-              onPress={confirm}
-            />
-            <Button kind="plain" label={t('common.signOut')} onPress={confirmSignOut} />
-          </View>
-        </>
-      ) : (
+      {!user && deleting.isPending && <Skeleton />}
+      {!user && !deleting.isPending && (
         <Section title={t('privacy.deletion.signInTitle')}>
           <Text colour="second">{t('privacy.deletion.signInWhy')}</Text>
           <View className="gap-2">

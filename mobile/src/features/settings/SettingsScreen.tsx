@@ -4,12 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { useUser } from '@/auth';
 import { config } from '@/config';
 import { Row, RowGroup, Screen, SupportRow } from '@/ui';
-import { confirmSignOut } from './confirmSignOut';
 import { NotificationRows } from './NotificationRows';
+import { useSignOut } from './useSignOut';
 
 export function SettingsScreen(): ReactNode {
   const { t } = useTranslation();
   const user = useUser();
+  const signOut = useSignOut();
   const isSuspended = user.status === 'suspended';
   return (
     <Screen title={t('settings.title')} subtitle={user.email}>
@@ -28,7 +29,7 @@ export function SettingsScreen(): ReactNode {
             onPress={() => router.push('/past-connections')}
           />
         )}
-        <Row icon="log-out-outline" label={t('common.signOut')} onPress={confirmSignOut} />
+        <Row icon="log-out-outline" label={t('common.signOut')} onPress={signOut} />
       </RowGroup>
       <RowGroup title={t('settings.about')}>
         <SupportRow />

@@ -1,3 +1,3 @@
 export { ChangePasswordScreen } from './ChangePasswordScreen';
-export { confirmSignOut } from './confirmSignOut';
+export { useSignOut } from './useSignOut';
 export { SettingsScreen } from './SettingsScreen';

@@ -1,7 +1,6 @@
 import { privacyRoutes, privacyStaffRoutes } from '@movematch/domain';
 import { handle } from '../../http/endpoint';
 import { exportData } from './dataExport';
-import { listFormerMembers } from './partners';
 import { purgeNow } from './purge';
 import { listDeletions, toDeletion } from './queue';
 import { requestDeletion } from './request';
@@ -9,7 +8,6 @@ import { requestDeletion } from './request';
 export const endpoints = [
   handle(privacyRoutes.requestDeletion, ({ ctx, caller }) => requestDeletion(ctx, caller.id).then(toDeletion)),
   handle(privacyRoutes.exportData, ({ ctx, caller }) => exportData(ctx, caller.id)),
-  handle(privacyRoutes.formerMembers, ({ ctx, caller, query }) => listFormerMembers(ctx, caller.id, query)),
   handle(privacyStaffRoutes.deletions, ({ ctx, query }) => listDeletions(ctx, query)),
   handle(privacyStaffRoutes.purgeNow, ({ ctx, caller, params }) =>
     purgeNow(ctx, caller.id, params.id).then(toDeletion),
