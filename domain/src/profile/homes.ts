@@ -8,8 +8,8 @@ import { PROPERTY_TYPES } from './property';
 
 export const MAX_ROOMS = 20;
 export const MAX_DESCRIPTION_LENGTH = 1000;
-export const MAX_MUST_HAVES = 20;
-export const MAX_MUST_HAVE_LENGTH = 100;
+const MAX_MUST_HAVES = 20;
+const MAX_MUST_HAVE_LENGTH = 100;
 const MAX_LAND_SQM = 1_000_000_000;
 
 const typeSchema = choice(PROPERTY_TYPES, `Choose a type of home: ${PROPERTY_TYPES.join(', ')}.`);

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { calendarDateSchema, formatDate, plusDays, plusMonths, type CalendarDate } from '../values/dates';
 import { onceValid } from './crossChecks';
 
-export const MIN_TIMEFRAME_DAYS = 14;
+const MIN_TIMEFRAME_DAYS = 14;
 export const MAX_TIMEFRAME_MONTHS = 24;
 
 export interface Timeframe {

@@ -6,7 +6,7 @@ import { mediaKey } from '../../media/store';
 
 const LONGEST_EDGES: Record<PhotoSize, number> = { full: 1600, thumb: 480 };
 
-export interface StoredPhoto {
+interface StoredPhoto {
   id: string;
   userId: string;
 }

@@ -19,7 +19,9 @@ beforeEach(() => {
 });
 
 test('a failure holds up no other photo, and only one that may pass is sent again', async () => {
-  send.mockRejectedValueOnce(new Problem('timeout', 'Too slow')).mockRejectedValueOnce(new Problem('too_large', 'Too big'));
+  send
+    .mockRejectedValueOnce(new Problem('timeout', 'Too slow'))
+    .mockRejectedValueOnce(new Problem('too_large', 'Too big'));
   await startUploads('me', ['slow', 'big', 'fine']);
   await retryUploads();
 

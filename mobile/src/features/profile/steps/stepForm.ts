@@ -89,7 +89,10 @@ export function stepHolding(paths: string[]): Step | undefined {
 }
 
 /** The form checks only the field that changed, which would leave the fields that it is judged with out of date. */
-export function useJointCheck({ control, getFieldState, trigger }: StepForm, names: readonly FieldPath<ProfileInput>[]): void {
+export function useJointCheck(
+  { control, getFieldState, trigger }: StepForm,
+  names: readonly FieldPath<ProfileInput>[],
+): void {
   const typed = JSON.stringify(useWatch({ control, name: names }));
   const { isSubmitted } = useFormState({ control });
   useEffect(() => {
