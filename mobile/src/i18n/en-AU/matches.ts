@@ -161,7 +161,7 @@ export const matches = {
     gallery: 'Photos',
   },
   mine: {
-    title: 'This is how your matches see your home',
+    title: 'How your matches see it',
     message: 'They see a range in place of your estimate, and your suburb but never your street.',
     editHome: 'Edit details',
     editPhotos: 'Edit photos',

@@ -1,5 +1,5 @@
 import type { Photo } from '@movematch/domain';
-import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
+import { useEffectEvent, useLayoutEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { IconButton } from '@/ui';
@@ -30,10 +30,11 @@ export function PhotoPager({
     if (swipedTo.current !== index) align();
     swipedTo.current = undefined;
   });
-  useEffect(() => alignUnlessSwiped(), [index]);
+  useLayoutEffect(() => alignUnlessSwiped(), [index, frame.width]);
 
   const follow = (offset: number, width: number): void => {
     const page = Math.round(offset / width);
+    // A resize moves the offset too, and is no swipe.
     if (Math.abs(width - frame.width) > 1 || page === index || !photos[page]) return;
     swipedTo.current = page;
     onIndexChange(page);

@@ -48,6 +48,7 @@ export function PropertyPage({ property, back, footer, children }: PropertyPageP
       </View>
 
       <ScrollView
+        tabIndex={0}
         scrollEventThrottle={32}
         onScroll={({ nativeEvent }) =>
           setIsPastHero(nativeEvent.contentOffset.y > HERO_HEIGHT - BODY_OVERLAP - BAR_HEIGHT)

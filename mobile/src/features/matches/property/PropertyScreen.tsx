@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useUser } from '@/auth';
 import { useProfile } from '@/features/profile';
-import { BlankState, Button, Callout, NotLoaded, Screen, StaleBanner } from '@/ui';
+import { BlankState, Button, Callout, NotLoaded, Screen, StaleBanner, Tag } from '@/ui';
 import { unhide } from '../actions';
 import { useExpectedChoices, withChoices } from '../choices';
 import { DirectionTag, StageNote, TwoWayTag } from '../MatchMarks';
@@ -81,6 +81,7 @@ function MatchedHome({ match, banner }: { match: Match; banner: ReactNode }): Re
         property={property}
         tags={
           <>
+            <Tag tone="info" label={t('matches.card.score', { score: match.score })} />
             {match.twoWay && <TwoWayTag />}
             <DirectionTag direction={match.direction} />
           </>
