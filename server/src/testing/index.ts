@@ -1,3 +1,4 @@
+export * from './albums';
 export * from './client';
 export * from './clock';
 export * from './databases';
