@@ -1,5 +1,5 @@
-import { accountRoutes, chatRoutes, safetyRoutes } from '@movematch/domain';
-import { connectPair } from '@movematch/server/testing';
+import { accountRoutes, chatRoutes, matchIdOf, safetyRoutes } from '@movematch/domain';
+import { addHomeowner, connectPair } from '@movematch/server/testing';
 import { auditScreen } from '../support/audit';
 import { button, expect, field, shown, test } from '../support/fixtures';
 
@@ -78,4 +78,16 @@ test('a reset code issued by staff sets a new password', async ({ server, openAp
 
   const body = { email: member.email, code, password: 'a brand new password' };
   expect(await server.anonymous.call(accountRoutes.resetPassword, { body })).toMatchObject({ user: { id: member.id } });
+});
+
+test('blocking from Property detail takes the match off both open screens', async ({ server, openApp }) => {
+  const alex = await addHomeowner(server, { firstName: 'Alex' });
+  const blair = await addHomeowner(server, { firstName: 'Blair' });
+  const blairPage = await openApp(blair, '/matches');
+  await expect(button(blairPage, /^Connect/)).toBeVisible();
+
+  const page = await openApp(alex, `/property/${matchIdOf(alex.id, blair.id)}`);
+  await button(page, /^Block/).click();
+  await button(page.getByRole('dialog'), 'Block').click();
+  for (const device of [page, blairPage]) await expect(shown(device, 'No matches yet')).toBeVisible();
 });

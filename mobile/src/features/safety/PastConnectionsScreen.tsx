@@ -36,7 +36,7 @@ function ConnectionCard({ connection: { member, memberId, connectedAt } }: { con
   return (
     <Card className="flex-row flex-wrap items-center">
       <Avatar name={member?.firstName} />
-      <View className="min-w-24 flex-1">
+      <View className="min-w-36 flex-1">
         <Text weight="semibold">{name}</Text>
         <Text size="detail" colour="second">
           {t('safety.pastConnections.connected', { date: formatDay(connectedAt) })}
