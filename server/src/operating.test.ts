@@ -30,6 +30,14 @@ describe('the embedded data folder', () => {
     expect(await second.stop('SIGTERM')).toBe(0);
   });
 
+  test('reset-code lets a locked-out admin back in', async () => {
+    const { output } = await runCommand(['reset-code', 'boss@example.com'], env);
+    const server = await startTestServer({ env });
+    const body = { email: 'boss@example.com', code: output.trim().split('\n').at(-1)!, password: 'a new password' };
+    expect((await server.anonymous.call(accountRoutes.resetPassword, { body })).user.role).toBe('admin');
+    await server.close();
+  });
+
   test('a commit is flushed to the disk', async () => {
     const server = await startTestServer({ env });
     const flush = vi.spyOn(fs, 'fsyncSync');

@@ -3,7 +3,7 @@ import { Command } from 'commander';
 import { describeSettings } from '../config';
 import { OperatorError } from '../errors';
 import { backupCommand, moveCommand, restoreCommand } from './data';
-import { createAdminCommand } from './createAdmin';
+import { createAdminCommand, resetCodeCommand } from './accounts';
 import { demoCommand } from './demo';
 import { serveCommand } from './serve';
 
@@ -11,7 +11,7 @@ const program = new Command('move-match')
   .description(`The ${APP_NAME} server. Settings come from the environment.`)
   .addHelpText('after', `\nSettings:\n${describeSettings()}`)
   .showHelpAfterError();
-for (const command of [serveCommand, demoCommand, createAdminCommand, backupCommand, restoreCommand, moveCommand])
+for (const command of [serveCommand, demoCommand, createAdminCommand, resetCodeCommand, backupCommand, restoreCommand, moveCommand])
   program.addCommand(command);
 
 try {

@@ -14,7 +14,7 @@ export {
 } from './caller';
 export { hashPassword } from './hashing';
 export { sendNotice } from './notices';
-export { issueResetCode } from './passwords';
+export { findResettable, issueResetCode } from './passwords';
 export { endSessions, startSession } from './sessions';
 export { createAccount, createAdmin } from './signIn';
 export { readUser } from './user';

@@ -23,7 +23,7 @@ export async function issueResetCode(ctx: AppContext, userId: string): Promise<{
   return { code, expiresAt };
 }
 
-async function findResettable(ctx: AppContext, email: string): Promise<string | undefined> {
+export async function findResettable(ctx: AppContext, email: string): Promise<string | undefined> {
   const [user] = await ctx.db
     .select({ id: users.id })
     .from(users)
