@@ -11,7 +11,15 @@ const program = new Command('move-match')
   .description(`The ${APP_NAME} server. Settings come from the environment.`)
   .addHelpText('after', `\nSettings:\n${describeSettings()}`)
   .showHelpAfterError();
-for (const command of [serveCommand, demoCommand, createAdminCommand, resetCodeCommand, backupCommand, restoreCommand, moveCommand])
+for (const command of [
+  serveCommand,
+  demoCommand,
+  createAdminCommand,
+  resetCodeCommand,
+  backupCommand,
+  restoreCommand,
+  moveCommand,
+])
   program.addCommand(command);
 
 try {
