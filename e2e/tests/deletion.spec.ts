@@ -101,7 +101,7 @@ test('the other party sees "Former member" and loses the erased words, even on a
 
   server.clock.advance(7 * DAY_MS);
   await server.runJobs();
-  await expect(shown(watching, 'Message removed')).toBeVisible();
+  await expect(shown(watching, 'Message removed').first()).toBeVisible();
   await expect(shown(watching, 'See you on Sunday')).toBeVisible();
   await goOnline(away);
   for (const device of [watching, away, closed]) {

@@ -87,7 +87,7 @@ async function gatherTeam(member: TestMember, admin: TestMember, canary: Canary)
   const agent = { name: canary('agent'), firm: canary('firm'), licence: canary('licence') };
   const reachAt = { phone: canary('agent phone', asPhone), email: canary('agent email', asEmail) };
   await member.call(teamRoutes.saveAgent, { body: { ...agent, ...reachAt } });
-  await member.call(teamRoutes.submitRequest, { body: { kind: 'broker' } });
+  await member.call(teamRoutes.submitRequest, { body: { kind: 'broker', note: null, phone: null } });
 }
 
 async function negotiate({ member, partner, conversationId }: FullLife, canary: Canary): Promise<void> {

@@ -14,6 +14,7 @@ export function TermsScreen(): ReactNode {
       <Text>{t('privacy.terms.intro')}</Text>
       <PointCards sections={t('privacy.terms.sections', { returnObjects: true })} />
       <RowGroup>
+        <Row icon="lock-closed-outline" label={t('privacy.notice.title')} onPress={() => router.push('/privacy')} />
         <SupportRow />
       </RowGroup>
     </Screen>
