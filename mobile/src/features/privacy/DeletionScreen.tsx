@@ -57,7 +57,7 @@ function Choices({ deleting }: { deleting: UseMutationResult<Deletion, Problem, 
     <>
       <DownloadCard />
       <View className="gap-3">
-        <Text colour="second">{t('privacy.deletion.account', { email })}</Text>
+        <Text colour="second">{t('settings.signedInAs', { email })}</Text>
         <ProblemBanner problem={deleting.error} />
         <Button
           kind="danger"

@@ -13,9 +13,9 @@ export function SettingsScreen(): ReactNode {
   const signOut = useSignOut();
   const isSuspended = user.status === 'suspended';
   return (
-    <Screen title={t('settings.title')} subtitle={user.email}>
+    <Screen title={t('settings.title')}>
       {!isSuspended && <NotificationRows />}
-      <RowGroup title={t('settings.account')}>
+      <RowGroup title={t('settings.account')} note={t('settings.signedInAs', { email: user.email })}>
         <Row
           icon="key-outline"
           label={t('settings.password.title')}

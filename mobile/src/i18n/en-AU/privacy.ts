@@ -30,7 +30,6 @@ const deletion = {
   copyTitle: 'First, keep a copy',
   copy: 'One file with your details, photos, messages and offers. You cannot get it afterwards.',
   download: 'Download my data',
-  account: 'You are signed in as {{email}}.',
   submit: 'Delete my account and data',
   confirmTitle: 'Delete your account?',
   confirmMessage: 'The account for {{email}} closes now and cannot be restored.',

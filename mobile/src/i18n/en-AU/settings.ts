@@ -8,6 +8,7 @@ export const settings = {
     connect: 'Requests to connect',
   },
   account: 'Account',
+  signedInAs: 'You are signed in as {{email}}.',
   pastConnections: 'Past connections',
   pastConnectionsDetail: 'Report someone you have connected with',
   about: 'Help and legal',
