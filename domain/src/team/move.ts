@@ -22,10 +22,10 @@ export const offerOutlineSchema = z.object({
 });
 export type OfferOutline = z.infer<typeof offerOutlineSchema>;
 
-export type SettlementRole = 'settlementAgent' | 'conveyancer' | 'conveyancingAgent' | 'solicitor';
+type SettlementRole = 'settlementAgent' | 'conveyancer' | 'conveyancingAgent' | 'solicitor';
 
 /** Who settles a property depends on the state that it is in. */
-export const SETTLEMENT_ROLES: Record<State, SettlementRole> = {
+const SETTLEMENT_ROLES: Record<State, SettlementRole> = {
   WA: 'settlementAgent',
   NSW: 'conveyancer',
   VIC: 'conveyancer',
@@ -36,7 +36,7 @@ export const SETTLEMENT_ROLES: Record<State, SettlementRole> = {
   ACT: 'solicitor',
 };
 
-export interface SettlementNeed {
+interface SettlementNeed {
   state: State;
   side: 'selling' | 'buying' | 'both';
   role: SettlementRole;

@@ -20,7 +20,7 @@ export const ASSIST_TOPICS = [
 export type AssistTopic = (typeof ASSIST_TOPICS)[number];
 
 /** Why a request moved to a status. */
-export const STEP_CAUSES = [
+const STEP_CAUSES = [
   'requested',
   'staff',
   'someoneElse',
@@ -32,7 +32,7 @@ export const STEP_CAUSES = [
 ] as const;
 export type StepCause = (typeof STEP_CAUSES)[number];
 
-export const MAX_REQUEST_NOTE_LENGTH = 1000;
+const MAX_REQUEST_NOTE_LENGTH = 1000;
 
 const requestStepSchema = z.object({
   status: z.enum(REQUEST_STATUSES),

@@ -92,8 +92,8 @@ function ShareSummary({ offers }: { offers: Offer[] }): ReactNode {
   return (
     <Card>
       <Text colour="second">{t('team.handover.summaryAbout')}</Text>
-      <Preview text={summary} />
       <Button kind="secondary" icon="share-outline" label={t('team.handover.share')} onPress={share} />
+      <Preview text={summary} />
     </Card>
   );
 }
