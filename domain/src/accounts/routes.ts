@@ -32,7 +32,10 @@ export const signUpSchema = z.object({
   password: newPasswordSchema,
   firstName: line(50, 'Enter your first name.'),
   lastInitial: lastInitialSchema,
-  acceptedTerms: z.boolean('Accept the terms to join.').refine(Boolean, 'Accept the terms to join.'),
+  acceptedTerms: z
+    .boolean('Accept the terms to join.')
+    .refine(Boolean, 'Accept the terms to join.')
+    .meta({ enum: [true] }),
 });
 
 export const forgotPasswordSchema = z.object({ email: emailSchema });

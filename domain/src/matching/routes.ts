@@ -19,10 +19,11 @@ export const MATCH_SORTS = ['twoWay', 'score'] as const;
 export type MatchSort = (typeof MATCH_SORTS)[number];
 
 const typeChoice = choice(PROPERTY_TYPES);
+const typeName = z.string().meta({ enum: [...PROPERTY_TYPES] });
 
 /** One type, several joined by commas, or the parameter repeated. */
 const typesSchema = z
-  .union([z.string(), z.array(z.string())])
+  .union([typeName, z.array(typeName)])
   .transform((given) => [given].flat().flatMap((text) => text.split(',')))
   .transform((names, context) => {
     const types = z.array(typeChoice).safeParse(names);

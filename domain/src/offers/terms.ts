@@ -13,7 +13,10 @@ export const offerInputSchema = z.object({
   settlementDate: calendarDateSchema,
   conditions: paragraph(MAX_OFFER_TEXT_LENGTH).nullish(),
   swapNote: paragraph(MAX_OFFER_TEXT_LENGTH).nullish(),
-  acknowledgedNonBinding: z.boolean(TICK_NEEDED).refine(Boolean, TICK_NEEDED),
+  acknowledgedNonBinding: z
+    .boolean(TICK_NEEDED)
+    .refine(Boolean, TICK_NEEDED)
+    .meta({ enum: [true] }),
 });
 
 /** Why a settlement date is refused, if it is. `today` is today in the sender's state. */

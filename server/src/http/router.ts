@@ -13,6 +13,9 @@ declare module 'fastify' {
   }
 }
 
+const IMAGE_TYPE = 'image/jpeg';
+const IMAGE_RESPONSE = { description: 'The image', content: { [IMAGE_TYPE]: { schema: z.file() } } };
+
 function schemaOf(route: Route): FastifySchema {
   return {
     summary: route.summary,
@@ -24,7 +27,7 @@ function schemaOf(route: Route): FastifySchema {
     ...(route.query && { querystring: route.query }),
     ...(route.body && { body: route.body }),
     ...(route.files && { consumes: ['multipart/form-data'], body: multipartSchema(route, route.files) }),
-    response: { ...(route.response !== 'image' && { 200: route.response }), default: errorBodySchema },
+    response: { 200: route.response === 'image' ? IMAGE_RESPONSE : route.response, default: errorBodySchema },
   };
 }
 
@@ -57,7 +60,7 @@ export function serveEndpoint(app: FastifyInstance, ctx: AppContext, { route, ha
       const body = parse(route.body, upload ? upload.fields : request.body);
       const input = { ctx, caller: request.caller, params, query, body, files: upload?.files, ip: request.ip, reply };
       const result = await handler(input as never);
-      return route.response === 'image' ? reply.type('image/jpeg').send(result) : result;
+      return route.response === 'image' ? reply.type(IMAGE_TYPE).send(result) : result;
     },
   });
 }
