@@ -2,7 +2,7 @@ import type { Feature } from '../../feature';
 import { destroyDueImages } from './images';
 import { endpoints } from './routes';
 
-export { readVerifications, rejectionCount } from './records';
+export { readVerifications, sealDetails, rejectionCount } from './records';
 export { destroyIdentityImages } from './status';
 
 export const verificationFeature: Feature = {
