@@ -1,4 +1,12 @@
-import { accountRoutes, chatRoutes, matchIdOf, matchRoutes, safetyRoutes } from '@movematch/domain';
+import {
+  accountRoutes,
+  chatRoutes,
+  matchIdOf,
+  matchRoutes,
+  privacyRoutes,
+  privacyStaffRoutes,
+  safetyRoutes,
+} from '@movematch/domain';
 import { addHomeowner, connectMembers, connectPair, sendText, type ConnectedPair } from '@movematch/server/testing';
 import type { Page } from '@playwright/test';
 import { auditScreen } from '../support/audit';
@@ -192,13 +200,13 @@ test('a queued message that is refused shows Not sent, and can be tried again', 
 
   await goOffline(page);
   await sendMessage(page, 'Are you there?');
-  await b.update({ status: 'suspended' });
+  await b.update({ suspendedAt: new Date() });
   await goOnline(page);
   await expect(messageRow(page, 'Are you there?')).toContainText('Not sent');
   await expect(shown(page, /You can still read this chat/)).toBeVisible();
   await auditScreen(page, 'chat-not-sent');
 
-  await b.update({ status: 'active' });
+  await b.update({ suspendedAt: null });
   await expect(field(page, 'Message')).toBeVisible();
   await button(page, 'Try again').click();
   await expect(messageRow(page, 'Are you there?')).toContainText('Sent');
@@ -210,4 +218,29 @@ test('a queued message that is refused shows Not sent, and can be tried again', 
   await expect(shown(page, 'This chat is no longer available')).toBeVisible();
   await expect(messageRow(page, 'Too late')).toContainText('Not sent');
   await auditScreen(page, 'chat-gone');
+});
+
+test('a member who leaves becomes Former member, and their words go from the device at the purge', async ({
+  server,
+  openApp,
+}) => {
+  const { a, b, conversationId } = await connectPair(server);
+  const page = await openApp(a, `/chat/${conversationId}`);
+  await sendMessage(page, 'My own words');
+  await sendText(await b.openSocket(), conversationId, 'Private words');
+  await expect(messageRow(page, 'Private words')).toBeVisible();
+
+  await b.call(privacyRoutes.requestDeletion);
+  await expect(page.getByRole('heading', { name: 'Former member' })).toBeVisible();
+  await expect(messageRow(page, 'Private words')).toContainText('Former member');
+  await expect(field(page, 'Message')).toHaveCount(0);
+  await expect.poll(() => savedOn(page)).not.toContain('Blair');
+
+  const admin = await server.addAdmin();
+  const [deletion] = (await admin.call(privacyStaffRoutes.deletions)).items;
+  await admin.call(privacyStaffRoutes.purgeNow, { params: { id: deletion!.id } });
+  await expect(messageRow(page, 'Message removed')).toContainText('Former member');
+  await expect(messageRow(page, 'My own words')).toBeVisible();
+  await expect.poll(() => savedOn(page)).not.toContain('Private words');
+  await auditScreen(page, 'chat-former-member');
 });

@@ -98,7 +98,7 @@ export async function startFaultyDevice({ member, conversationId, serverPort, ra
     const launched = new ChatEngine(ports as unknown as ChatPorts);
     launched.start();
     launched.thread(conversationId).open();
-    launched.thread(conversationId).setInFront(true);
+    launched.thread(conversationId).watch();
     live.reconnect();
     return launched;
   }

@@ -2,6 +2,7 @@ import { groupDigits, MAX_MESSAGE_LENGTH, messageTextSchema } from '@movematch/d
 import { memo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
+import { useObserved } from '@/lib';
 import { usePalette } from '@/theme';
 import { IconButton, Text, useAnnouncement } from '@/ui';
 import type { Thread } from './engine';
@@ -9,17 +10,16 @@ import { useSendText } from './useThread';
 
 const COUNT_FROM = MAX_MESSAGE_LENGTH - 200;
 
-/** It keeps what is typed to itself, so typing never draws the messages again. */
+/** Nothing else follows the draft, so typing never draws the messages again. */
 export const Composer = memo(function Composer({ thread }: { thread: Thread }) {
   const { t } = useTranslation();
   const sendText = useSendText(thread.id);
   const input = useRef<TextInput>(null);
-  const [text, setText] = useState(() => thread.readDraft());
+  const text = useObserved(thread.draft);
   const [error, setError] = useState<string>();
   useAnnouncement(error);
 
   const edit = (typed: string): void => {
-    setText(typed);
     setError(undefined);
     thread.saveDraft(typed);
   };
@@ -62,7 +62,13 @@ export const Composer = memo(function Composer({ thread }: { thread: Thread }) {
           textAlignVertical="center"
           className="max-h-32 min-h-11 min-w-0 flex-1 rounded-[22px] border border-outline bg-field px-4 py-2.5 font-regular text-input text-ink web:[field-sizing:content]"
         />
-        <IconButton icon="arrow-up" colour="on-action" label={t('chat.composer.send')} onPress={send} className="bg-action" />
+        <IconButton
+          icon="arrow-up"
+          colour="on-action"
+          label={t('chat.composer.send')}
+          onPress={send}
+          className="bg-action"
+        />
       </View>
     </>
   );

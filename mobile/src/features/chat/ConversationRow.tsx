@@ -42,7 +42,7 @@ export const ConversationRow = memo(function ConversationRow({ conversation }: {
       <Avatar name={other?.firstName} />
       <View className="flex-1">
         <View className="flex-row flex-wrap items-baseline justify-between gap-x-2">
-          <Text weight={isUnread ? 'bold' : 'medium'} numberOfLines={1} className="shrink">
+          <Text weight={isUnread ? 'bold' : 'medium'} numberOfLines={1} className="min-w-[50%] flex-1">
             {name}
           </Text>
           <Text size="note" colour={isUnread ? 'action-ink' : 'quiet'}>

@@ -27,7 +27,7 @@ export function PinnedHome({ conversation }: { conversation: Conversation }): Re
       >
         <HomeThumb home={home} />
         <View className="flex-1">
-          <Text size="label" weight="semibold" numberOfLines={1}>
+          <Text size="label" weight="semibold" numberOfLines={2}>
             {homeTitle(home)}
           </Text>
           <Text size="note" colour="second" numberOfLines={1}>

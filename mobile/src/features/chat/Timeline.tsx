@@ -10,7 +10,7 @@ import type { Thread } from './engine';
 import { HistoryTop } from './HistoryTop';
 import { toTimeline, type Entry } from './entries';
 import { TimelineRow } from './TimelineRow';
-import { useIsInFront, useReading } from './useReading';
+import { useIsInFront } from './useIsInFront';
 import { useEngine } from './useThread';
 
 /** Within this distance of the end, the list follows new messages. Further back it stays where it is. */
@@ -24,15 +24,21 @@ const idOf = ({ id }: Entry): string => id;
 export function Timeline({ thread }: { thread: Thread }): ReactNode {
   const { t } = useTranslation();
   const myId = useUser().id;
-  const { history, otherReadSeq, seenSeq, conversation } = useObserved(thread.state);
+  const { history, otherReadSeq, seenSeq, conversation, olderPage } = useObserved(thread.state);
   const allUnsent = useObserved(useEngine().outbox.unsent);
-  const unsent = useMemo(() => allUnsent.filter(({ conversationId }) => conversationId === thread.id), [allUnsent, thread]);
-  const entries = useMemo(() => toTimeline({ history, otherReadSeq }, unsent, myId), [history, otherReadSeq, unsent, myId]);
+  const unsent = useMemo(
+    () => allUnsent.filter(({ conversationId }) => conversationId === thread.id),
+    [allUnsent, thread],
+  );
+  const entries = useMemo(
+    () => toTimeline({ history, otherReadSeq }, unsent, myId),
+    [history, otherReadSeq, unsent, myId],
+  );
 
   const list = useRef<FlatList<Entry>>(null);
   const [isAtEnd, setIsAtEnd] = useState(true);
   const isInFront = useIsInFront();
-  useReading(thread, isInFront && isAtEnd);
+  useEffect(() => (isInFront && isAtEnd ? thread.watch() : undefined), [thread, isInFront, isAtEnd]);
 
   const goToEnd = useCallback(() => list.current?.scrollToOffset({ offset: 0, animated: false }), []);
   const newestUnsentId = unsent.at(-1)?.clientId;
@@ -68,7 +74,7 @@ export function Timeline({ thread }: { thread: Thread }): ReactNode {
         keyboardDismissMode="interactive"
         scrollEventThrottle={50}
         onScroll={({ nativeEvent }) => setIsAtEnd(nativeEvent.contentOffset.y <= NEAR_END)}
-        onEndReached={() => void thread.loadOlder()}
+        onEndReached={() => void (olderPage === 'idle' && thread.loadOlder())}
         onEndReachedThreshold={2}
       />
       {!isAtEnd && (

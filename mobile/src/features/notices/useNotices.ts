@@ -1,12 +1,12 @@
 import { accountRoutes, type Notice } from '@movematch/domain';
 import { router, usePathname } from 'expo-router';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { request } from '@/api';
 import { useUser } from '@/auth';
 import { useIsOnline } from '@/lib';
 import { useServerEvent } from '@/socket';
-import { toast } from '@/ui';
+import { dismissToast, toast } from '@/ui';
 import { LocalPushGateway, type PushGateway } from './pushGateway';
 
 const localGateway = new LocalPushGateway();
@@ -27,6 +27,7 @@ export function useNotices(): void {
   const { t } = useTranslation();
   const { pushToken, status } = useUser();
   const pathname = usePathname();
+  const noticedScreen = useRef<string>(undefined);
 
   useServerEvent('notice', (notice) => localGateway.emit(notice));
 
@@ -35,9 +36,17 @@ export function useNotices(): void {
     if (notice.conversationId && screen === pathname) return;
     const kind = notice.kind === 'connect' && notice.conversationId ? 'connected' : notice.kind;
     const open = { label: t('notices.open'), onPress: () => router.push(screen) };
+    noticedScreen.current = screen;
     toast(t(`notices.${kind}`, { name: notice.fromName }), open);
   });
   useEffect(() => gateway.onReceive((notice) => show(notice)), []);
+
+  // A member who gets there by another way has no more use for the notice, and it covers the pinned home.
+  useEffect(() => {
+    if (pathname !== noticedScreen.current) return;
+    noticedScreen.current = undefined;
+    dismissToast();
+  }, [pathname]);
 
   const isOnline = useIsOnline();
   useEffect(() => {

@@ -92,11 +92,11 @@ describe('ticks', () => {
   test('receipts go only while the chat is in front, a burst as one, and never past a gap', async () => {
     const rig = await opened(2);
     expect(receiptsSent(rig)).toEqual([]);
-    rig.thread.setInFront(true);
+    const lookAway = rig.thread.watch();
     rig.server.failing = 'messages';
     await rig.play(arrives(3), arrives(4), arrives(6));
     await rig.wait(RECEIPT_INTERVAL_MS);
-    rig.thread.setInFront(false);
+    lookAway();
     await rig.play(arrives(5));
     await rig.wait(RECEIPT_INTERVAL_MS);
     expect(receiptsSent(rig)).toEqual([2, 4]);
@@ -105,7 +105,7 @@ describe('ticks', () => {
   test('what was read offline is reported after a restart, until the server confirms it', async () => {
     const rig = await opened(3);
     await rig.play(['disconnect']);
-    rig.thread.setInFront(true);
+    rig.thread.watch();
     rig.launch();
     for (const answer of [[], [receipt(ME, 3)], []]) {
       await rig.play(['connect']);
@@ -156,5 +156,5 @@ test('each conversation keeps its own draft over a restart', () => {
   const rig = new Rig();
   rig.thread.saveDraft('Half a thought');
   rig.launch();
-  expect([rig.thread.readDraft(), rig.engine.thread('elsewhere').readDraft()]).toEqual(['Half a thought', '']);
+  expect([rig.thread.draft.get(), rig.engine.thread('elsewhere').draft.get()]).toEqual(['Half a thought', '']);
 });

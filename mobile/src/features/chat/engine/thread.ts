@@ -23,11 +23,12 @@ export interface ThreadState extends SavedThread {
 /** One conversation on this device: its history, ticks and draft, kept in step with the server. */
 export class Thread {
   readonly state: Observable<ThreadState>;
+  readonly draft: Observable<string>;
   readonly #sync: Job;
   readonly #receipts: Receipts;
   #needsDetails = false;
   #screens = 0;
-  #isInFront = false;
+  #screensInFront = 0;
   #isStopped = false;
 
   constructor(
@@ -37,6 +38,7 @@ export class Thread {
   ) {
     const saved = loadThread(ports.stores.history, id);
     this.state = observable<ThreadState>({ ...saved, isGone: false, failure: null, olderPage: 'idle' });
+    this.draft = observable(ports.stores.drafts.read<string>(`chat/${id}`) ?? '');
     this.#sync = new Job(ports.timers, () => this.#catchUp());
     this.#receipts = new Receipts(ports, id, this.state.get);
   }
@@ -45,11 +47,8 @@ export class Thread {
     return this.#screens > 0;
   }
 
-  readDraft(): string {
-    return this.ports.stores.drafts.read<string>(`chat/${this.id}`) ?? '';
-  }
-
   saveDraft(text: string): void {
+    this.draft.set(text);
     if (text) this.ports.stores.drafts.write(`chat/${this.id}`, text);
     else this.ports.stores.drafts.remove(`chat/${this.id}`);
   }
@@ -66,10 +65,11 @@ export class Thread {
     };
   }
 
-  /** Messages count as read only while this is true. */
-  setInFront(isInFront: boolean): void {
-    this.#isInFront = isInFront;
+  /** For as long as its newest messages can really be seen. Only then do they count as read. */
+  watch(): Cancel {
+    this.#screensInFront += 1;
     this.#noteSeen();
+    return () => void (this.#screensInFront -= 1);
   }
 
   refresh(): void {
@@ -200,7 +200,7 @@ export class Thread {
   }
 
   #noteSeen(): void {
-    if (!this.#isInFront || this.#isStopped) return;
+    if (this.#screensInFront === 0 || this.#isStopped) return;
     const { history, seenSeq } = this.state.get();
     const isTheirs = ({ seq, senderId }: Message): boolean => seq <= history.marker && senderId !== this.ports.memberId;
     // Their unread messages may all be further back than the page that is held.

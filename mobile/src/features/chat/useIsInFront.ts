@@ -1,7 +1,6 @@
 import { focusManager } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
-import { useEffect, useSyncExternalStore } from 'react';
-import type { Thread } from './engine';
+import { useSyncExternalStore } from 'react';
 
 const watchApp = (listener: () => void): (() => void) => focusManager.subscribe(listener);
 
@@ -9,12 +8,4 @@ const watchApp = (listener: () => void): (() => void) => focusManager.subscribe(
 export function useIsInFront(): boolean {
   const isAppInFront = useSyncExternalStore(watchApp, () => focusManager.isFocused());
   return useIsFocused() && isAppInFront;
-}
-
-/** Lets the thread send read receipts, for as long as its newest messages can really be seen. */
-export function useReading(thread: Thread, canSeeNewest: boolean): void {
-  useEffect(() => {
-    thread.setInFront(canSeeNewest);
-    return () => thread.setInFront(false);
-  }, [thread, canSeeNewest]);
 }
