@@ -4,7 +4,14 @@ import { APP_NAME } from '../domain/src/brand';
 import { PALETTES } from './src/theme/tokens';
 
 const APP_ID = process.env.APP_ID ?? 'au.com.movematch.app';
+const BUILD_NUMBER = process.env.BUILD_NUMBER ?? '1';
 const androidMapsKey = process.env.ANDROID_MAPS_KEY;
+const apiUrl = process.env.API_URL?.trim().replace(/\/+$/, '') || undefined;
+
+// Xcode and Gradle run this command to put the JavaScript into a release build.
+const isStoreBuild = process.argv.includes('export:embed') && process.env.NODE_ENV === 'production';
+if (isStoreBuild && !apiUrl?.startsWith('https://'))
+  throw new Error('A release build needs the server\'s address. Put API_URL=https://... in mobile/.env.');
 
 const config: ExpoConfig = {
   name: APP_NAME,
@@ -14,13 +21,15 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: APP_ID, config: { usesNonExemptEncryption: false } },
+  primaryColor: PALETTES.light.action,
+  ios: { bundleIdentifier: APP_ID, buildNumber: BUILD_NUMBER, config: { usesNonExemptEncryption: false } },
   android: {
     package: APP_ID,
+    versionCode: Number(BUILD_NUMBER),
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: PALETTES.light.brand },
     // A backup would copy chats off the phone, out of reach of sign-out and deletion.
     allowBackup: false,
-    blockedPermissions: ['SYSTEM_ALERT_WINDOW', 'VIBRATE'].map((name) => `android.permission.${name}`),
+    blockedPermissions: ['SYSTEM_ALERT_WINDOW', 'VIBRATE', 'ACCESS_WIFI_STATE'].map((name) => `android.permission.${name}`),
   },
   web: { output: 'single', favicon: './assets/favicon.png', lang: 'en-AU' },
   plugins: [
@@ -58,7 +67,7 @@ const config: ExpoConfig = {
     ],
   ],
   extra: {
-    apiUrl: process.env.API_URL,
+    apiUrl,
     devServerPort: process.env.PORT ?? '3000',
     hasAndroidMapsKey: Boolean(androidMapsKey),
   },

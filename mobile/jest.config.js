@@ -14,11 +14,17 @@ const UNTRANSPILED = [
 ];
 
 const onPlatform = (platform) => ({
+  // One id gives both platforms one transform cache.
+  id: 'movematch',
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/{src,test}/**/*.test.{ts,tsx}'],
-  setupFiles: ['<rootDir>/test/device.js'],
-  moduleNameMapper: { '\\.css$': '<rootDir>/test/empty.js', '^@/(.*)$': '<rootDir>/src/$1' },
+  setupFiles: ['<rootDir>/test/device/index.js'],
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+  transform: {
+    '\\.[jt]sx?$': ['<rootDir>/test/transform/scripts.js', { platform }],
+    '\\.css$': ['<rootDir>/test/transform/styles.js', { platform }],
+  },
   transformIgnorePatterns: [`/node_modules/(?!(${UNTRANSPILED.join('|')}))`],
 });
 

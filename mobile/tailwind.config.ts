@@ -38,6 +38,8 @@ export default {
       // A line height clips DM Sans in a text field.
       input: rem(TYPE_SCALE.body[0]),
     },
+    // On a phone, NativeWind's own `border-hairline` would add a width to all four sides of our colour's class.
+    extend: { borderWidth: { hairline: undefined } },
   },
   plugins: [
     plugin(({ addBase }) =>

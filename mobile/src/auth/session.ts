@@ -3,7 +3,7 @@ import { jwtDecode } from 'jwt-decode';
 import { Problem, queryClient, request, restoreSavedCache, signRequestsWith } from '@/api';
 import { i18n } from '@/i18n';
 import { observable } from '@/lib';
-import { accountStore, openStoresFor, refreshTokenStore, wipePictures, wipeStores } from '@/storage';
+import { accountStore, openStoresFor, refreshTokenStore, sweepPickedPhotos, wipePictures, wipeStores } from '@/storage';
 
 const USER_KEY = 'user';
 const RENEW_EARLY_MS = 30_000;
@@ -35,6 +35,7 @@ export function updateUser(user: User): void {
 
 /** Opens on the saved member without waiting for the network. */
 export async function resumeSession(): Promise<void> {
+  sweepPickedPhotos();
   const saved = accountStore.getString(USER_KEY);
   if (saved) return open(JSON.parse(saved) as User);
   currentUser.set(null);

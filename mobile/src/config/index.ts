@@ -12,7 +12,7 @@ const extra: Extra = Constants.expoConfig?.extra ?? {};
 function findServer(): string {
   // The web build is served by the server itself.
   if (Platform.OS === 'web' && !__DEV__) return window.location.origin;
-  if (extra.apiUrl) return extra.apiUrl.replace(/\/+$/, '');
+  if (extra.apiUrl) return extra.apiUrl;
   // In development the server runs on the computer that serves the bundle.
   const developerHost = Constants.expoConfig?.hostUri?.split(':')[0] ?? 'localhost';
   return `http://${developerHost}:${extra.devServerPort}`;

@@ -1,10 +1,13 @@
 import { formatDate, fromLocalDate, toLocalDate, type CalendarDate } from '@movematch/domain';
 import DateTimePicker from '@react-native-community/datetimepicker';
-import { useState, type ReactNode } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Platform } from 'react-native';
 import { Button, Icon, Text, Touchable } from '@/ui';
 import { boxClasses } from './FieldFrame';
+
+// Android shows a dialog that closes itself. iOS shows wheels in place, which report every turn.
+const IS_INLINE = Platform.OS === 'ios';
 
 export interface DateInputProps {
   label: string;
@@ -27,13 +30,22 @@ export function DateInput({ label, value, onChange, onBlur, hasError, opensAt }:
     Keyboard.dismiss();
     setIsOpen(true);
   };
-  const finish = (date?: CalendarDate): void => {
+  // Given new handlers, Android's open dialog would jump back to the date that it opened on.
+  const close = useCallback(() => {
     setIsOpen(false);
-    if (date) onChange(date);
     onBlur();
+  }, [onBlur]);
+  const pick = useCallback(
+    (_: unknown, date: Date) => {
+      onChange(fromLocalDate(date));
+      if (!IS_INLINE) close();
+    },
+    [onChange, close],
+  );
+  const confirm = (): void => {
+    onChange(shown);
+    close();
   };
-  // Android shows a dialog that closes itself. iOS shows wheels in place, which report every turn.
-  const isInline = Platform.OS === 'ios';
 
   return (
     <>
@@ -52,13 +64,13 @@ export function DateInput({ label, value, onChange, onBlur, hasError, opensAt }:
         <DateTimePicker
           testID="date-picker"
           mode="date"
-          display={isInline ? 'spinner' : 'default'}
+          display={IS_INLINE ? 'spinner' : 'default'}
           value={toLocalDate(shown)}
-          onValueChange={(_, date) => (isInline ? onChange : finish)(fromLocalDate(date))}
-          onDismiss={() => finish()}
+          onValueChange={pick}
+          onDismiss={close}
         />
       )}
-      {isOpen && isInline && <Button kind="secondary" label={t('common.done')} onPress={() => finish(shown)} />}
+      {isOpen && IS_INLINE && <Button kind="secondary" label={t('common.done')} onPress={confirm} />}
     </>
   );
 }

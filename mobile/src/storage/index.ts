@@ -1,4 +1,4 @@
-export { wipePictures } from './pictures';
+export { sweepPickedPhotos, wipePictures } from './pictures';
 export { refreshTokenStore } from './refreshToken';
 export {
   accountStore,

@@ -3,12 +3,25 @@ import { Image } from 'expo-image';
 import { SHARED_FILES_FOLDER } from './stores';
 
 // Where the picker and the converter leave their copies, ID photos among them.
-const WORKING_FOLDERS = ['ImagePicker', 'ImageManipulator', SHARED_FILES_FOLDER];
+const PICKED_PHOTO_FOLDERS = ['ImagePicker', 'ImageManipulator'];
+
+function removeFolders(names: string[]): void {
+  for (const name of names) {
+    const folder = new Directory(Paths.cache, name);
+    try {
+      if (folder.exists) folder.delete();
+    } catch {
+      // A file that will not go must not stop the app from opening, or a member from signing out.
+    }
+  }
+}
+
+/** For start-up: an app that was closed halfway through a form had no chance to remove its photos. */
+export function sweepPickedPhotos(): void {
+  removeFolders(PICKED_PHOTO_FOLDERS);
+}
 
 export async function wipePictures(): Promise<void> {
-  for (const name of WORKING_FOLDERS) {
-    const folder = new Directory(Paths.cache, name);
-    if (folder.exists) folder.delete();
-  }
+  removeFolders([...PICKED_PHOTO_FOLDERS, SHARED_FILES_FOLDER]);
   await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
 }

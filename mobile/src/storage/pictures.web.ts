@@ -1,3 +1,6 @@
+/** A browser forgets picked photos with the page. */
+export function sweepPickedPhotos(): void {}
+
 /** A page cannot empty the browser's cache, so the server is asked to send the header that does. */
 export async function wipePictures(): Promise<void> {
   await fetch('/clear-cache', { method: 'POST' }).catch(() => undefined);

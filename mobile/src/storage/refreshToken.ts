@@ -1,8 +1,8 @@
 import * as SecureStore from 'expo-secure-store';
 
 const KEY = 'refresh-token';
-// Readable while the phone is locked, so that a refresh in the background is not taken for a sign-out.
-const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK };
+// Readable while the phone is locked, for a refresh in the background, and never restored to another phone.
+const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
 export const refreshTokenStore = {
   read: (): Promise<string | null> => SecureStore.getItemAsync(KEY, OPTIONS),

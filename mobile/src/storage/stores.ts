@@ -1,4 +1,5 @@
 import { createMMKV, type MMKV } from 'react-native-mmkv';
+import { cacheFolder } from './cacheFolder';
 
 /** The folder of the device's cache in which files wait for the share sheet. Sign-out empties it. */
 export const SHARED_FILES_FOLDER = 'Shared';
@@ -38,7 +39,7 @@ export class MemberStore {
 
 const disks = {
   account: createMMKV({ id: 'account' }),
-  cache: createMMKV({ id: 'cache' }),
+  cache: createMMKV({ id: 'cache', path: cacheFolder }),
   // These two hold what exists nowhere else. A new format needs a new id and a migration from this one.
   outbox: createMMKV({ id: 'outbox.v1' }),
   drafts: createMMKV({ id: 'drafts.v1' }),

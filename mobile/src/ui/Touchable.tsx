@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 
-const PRESSED =
-  'transition-transform duration-100 active:scale-[0.97] active:opacity-80 motion-reduce:active:scale-100';
+// A phone only dims. There, a transition would hand every control's whole style to Reanimated, even in long lists.
+const PRESSED = 'active:opacity-70 web:transition-transform web:duration-100 web:motion-safe:active:scale-[0.97]';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'children'> {
   style?: StyleProp<ViewStyle>;

@@ -26,12 +26,13 @@ jest.mock('react-native-maps', () => ({
 jest.mock('expo-secure-store', () => {
   const keychain = new Map();
   return {
-    AFTER_FIRST_UNLOCK: 'afterFirstUnlock',
+    AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'afterFirstUnlockThisDeviceOnly',
     getItemAsync: jest.fn(async (key) => keychain.get(key) ?? null),
     setItemAsync: jest.fn(async (key, value) => void keychain.set(key, value)),
     deleteItemAsync: jest.fn(async (key) => void keychain.delete(key)),
   };
 });
+jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
 // Fonts count as loaded, as they are once the splash screen has gone.
 jest.mock('expo-font', () => ({
   ...jest.requireActual('expo-font'),

@@ -1,0 +1,131 @@
+import { join } from 'node:path';
+import { addDays, format } from 'date-fns';
+import { act, renderRouter, screen } from 'expo-router/testing-library';
+import { colorScheme } from 'nativewind';
+import { PALETTES, TYPE_SCALE } from '@/theme/tokens';
+import { camera } from './device/camera';
+import './device/network';
+import { onServer, startServer, stopServer } from './server';
+import { control, eventually, fill, pickDate, see, tap } from './user';
+
+jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const phone = () => ({ x: 0, y: 0, width: 390, height: 844 });
+  const actual = jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout');
+  return { ...actual, measureParentSize: phone, measureFirstChildLayout: phone, measureItemLayout: phone };
+});
+
+beforeAll(async () => {
+  await startServer();
+  camera.jpeg = Uint8Array.from(await onServer('jpeg'));
+});
+afterAll(stopServer);
+
+function launch() {
+  renderRouter(join(__dirname, '../app'));
+  // It freezes the clock, but the server and its socket keep real time.
+  act(() => jest.runOnlyPendingTimers());
+  jest.useRealTimers();
+}
+
+async function checkStyles() {
+  const button = await control('Create an account');
+  const label = screen.getByText('Create an account');
+  const [fontSize, lineHeight] = TYPE_SCALE.body;
+  expect(label).toHaveStyle({ fontSize, lineHeight, fontFamily: 'DMSans_600SemiBold' });
+  for (const scheme of ['dark', 'light'] as const) {
+    act(() => colorScheme.set(scheme));
+    expect(button).toHaveStyle({ minHeight: 44, backgroundColor: PALETTES[scheme].action.toLowerCase() });
+  }
+}
+
+async function signUp() {
+  await tap('Create an account');
+  await fill({ 'First name': 'Margaret', 'Last initial': 'T', Email: 'margaret@example.com', Password: 'a long password' });
+  await tap(/terms/i, 'checkbox');
+  await tap('Create account');
+}
+
+async function onboard() {
+  await tap('House', 'radio');
+  await fill({ Suburb: 'cottes' });
+  await tap('Cottesloe WA 6011');
+  await fill({ Bedrooms: '4', Bathrooms: '2', 'Car spaces': '1', 'Estimated value': '1200000' });
+  await tap('Add photos');
+  await control('Photo 1 of 1');
+  await tap('Next');
+
+  await tap('House', 'checkbox');
+  await fill({ 'Fewest bedrooms': '2', 'Most bedrooms': '3', 'Lowest price': '800k', 'Highest price': '1400000' });
+  await tap('Next');
+
+  await fill({ 'Suburb or postcode': '6011' });
+  await tap('Cottesloe WA 6011');
+  await tap('Next');
+
+  await tap('In 3 to 6 months', 'radio');
+  await tap('Cash buyer', 'radio');
+  await tap('Save my profile');
+}
+
+async function verify() {
+  await fill({ 'Legal name': 'Margaret Zoë Thompson' });
+  await pickDate('Date of birth', new Date(1953, 3, 18, 0, 5));
+  await tap('Photograph your ID');
+  await tap('Take a selfie');
+  await eventually(() => screen.getByLabelText('Selfie'));
+  await tap('Submit for review');
+  await see("We're checking your details");
+  expect(camera.filesLeft()).toEqual([]);
+
+  await tap('Go to Matches');
+  await eventually(() => screen.getByTestId('locked-card'));
+  expect(screen.queryByText(/Cottesloe/)).toBeNull();
+  expect(await onServer('approveVerification')).toMatchObject({ legalName: 'Margaret Zoë Thompson', dob: '1953-04-18' });
+}
+
+async function connect() {
+  await tap(/House in Cottesloe/);
+  await see(/Blair T\./);
+  await tap('Connect');
+  await control(/^Withdraw/);
+  const match = await onServer('neighbourConnects', require('@/auth').currentUser.get().id);
+  expect(match).toMatchObject({ status: 'connected', twoWay: true, property: { photos: [expect.anything()] } });
+  await tap(/^Chat$/);
+  return match.conversationId!;
+}
+
+async function chat(conversationId: string) {
+  await fill({ Message: 'Could we visit on Saturday? 🏡' });
+  await tap('Send');
+  expect(await onServer('neighbourHears')).toMatchObject({ text: 'Could we visit on Saturday? 🏡' });
+  await see('Sent');
+  await onServer('neighbourSays', conversationId, 'Saturday suits us.');
+  await see('Saturday suits us.');
+}
+
+async function offer(conversationId: string) {
+  const settles = addDays(new Date(), 120);
+  await tap('Make offer');
+  await fill({ 'Amount (AUD)': '1.2m' });
+  await pickDate('Proposed settlement date', settles);
+  expect(await control('Send offer')).toBeDisabled();
+  await tap('I understand this offer is indicative and non-binding', 'checkbox');
+  await tap('Send offer');
+  await see('Your offer');
+
+  const accepted = await onServer('neighbourAccepts', conversationId);
+  expect(accepted).toMatchObject({ amountAud: 1_200_000, settlementDate: format(settles, 'yyyy-MM-dd') });
+  await see('Accepted (non-binding)');
+}
+
+test('a new member goes from sign-up to an accepted offer', async () => {
+  launch();
+  await checkStyles();
+  await signUp();
+  await onboard();
+  await verify();
+  const conversationId = await connect();
+  await chat(conversationId);
+  await offer(conversationId);
+}, 300_000);

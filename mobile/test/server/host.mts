@@ -1,0 +1,46 @@
+// Runs in its own process: the real server, and the staff and other members that a test needs.
+import { matchIdOf, matchRoutes, offerRoutes, verificationStaffRoutes, type Role } from '@movematch/domain';
+import { addHomeowner, plainJpeg, sendText, startTestServer } from '@movematch/server/testing';
+
+const server = await startTestServer();
+const staff = await server.addAdmin();
+const neighbour = await addHomeowner(server, { firstName: 'Blair' });
+const neighbourSocket = await neighbour.openSocket();
+
+const commands = {
+  url: () => server.url,
+  jpeg: async () => [...(await plainJpeg())],
+  advanceClock: (ms: number) => server.clock.advance(ms),
+  async addAccount(role: Role) {
+    const { email, password } = await server.addMember({ role });
+    return { email, password };
+  },
+  async approveVerification() {
+    const [waiting] = (await staff.call(verificationStaffRoutes.verifications)).items;
+    const params = { id: waiting!.id };
+    const verification = await staff.call(verificationStaffRoutes.verification, { params });
+    await staff.call(verificationStaffRoutes.approveVerification, { params });
+    return verification;
+  },
+  neighbourConnects: (memberId: string) =>
+    neighbour.call(matchRoutes.connect, { params: { id: matchIdOf(neighbour.id, memberId) } }),
+  neighbourSays: (conversationId: string, text: string) => sendText(neighbourSocket, conversationId, text),
+  neighbourHears: () => neighbourSocket.next('message.new', ({ kind, senderId }) => kind === 'text' && senderId !== neighbour.id),
+  async neighbourAccepts(conversationId: string) {
+    const [offer] = (await neighbour.call(offerRoutes.list, { params: { id: conversationId } })).items;
+    return neighbour.call(offerRoutes.accept, { params: { id: offer!.id } });
+  },
+};
+
+export type Commands = typeof commands;
+
+process.on('message', async ([name, ...args]: [keyof Commands, ...unknown[]]) => {
+  try {
+    process.send!({ result: await Reflect.apply(commands[name], undefined, args) });
+  } catch (error) {
+    process.send!({ failure: String(error) });
+  }
+});
+// Also when the test's process dies.
+process.on('disconnect', () => void server.close().finally(() => process.exit()));
+process.send!({});
