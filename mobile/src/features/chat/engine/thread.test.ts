@@ -149,6 +149,7 @@ describe('endings', () => {
     await rig.play(['connect']);
     expect(savedText(rig)).not.toContain('Theirs');
     expect(savedText(rig)).toContain('Mine');
+    expect(rig.parted).toEqual([THEM, THEM]);
   });
 });
 

@@ -160,9 +160,11 @@ export class Thread {
     const { memberId } = this.ports;
     if (this.state.get().conversation?.readOnlyReason !== 'formerMember') return;
     const theirs = this.#history.messages.find(({ senderId }) => senderId !== null && senderId !== memberId);
-    if (!theirs) return;
+    if (!theirs?.senderId) return;
     const [current] = await this.#fetch({ after: theirs.seq - 1, limit: 1 });
-    if (current?.senderId === null) this.#change({ history: held.eraseTheirs(this.#history, memberId) });
+    if (current?.senderId !== null || this.#isStopped) return;
+    this.#change({ history: held.eraseTheirs(this.#history, memberId) });
+    this.ports.listener?.parted(this.id, theirs.senderId);
   }
 
   async #fetch(query: { after?: number; before?: number; latest?: true; limit?: number }): Promise<Message[]> {
