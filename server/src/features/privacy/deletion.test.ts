@@ -283,6 +283,7 @@ describe.each(DATABASE_KINDS)('on %s', (database) => {
   });
 
   test.runIf(database === 'embedded')('a large database is cleaned at night, or after a day', async () => {
+    await passDays(30);
     await server.ctx.db.execute(`insert into users (email, password_hash, first_name, last_initial, created_at)
       select n, repeat('x', 1700), '', '', now() from generate_series(1, 10000) n`);
     const purgeAtMidday = async () => {
@@ -293,7 +294,6 @@ describe.each(DATABASE_KINDS)('on %s', (database) => {
       expect((await receiptOf(member)).cleanedAt).toBeNull();
       return member;
     };
-    await passDays(30);
     for (const later of ['2040-01-01T17:05:00Z', '2040-01-02T02:05:00Z']) {
       const member = await purgeAtMidday();
       server.clock.set(later);
