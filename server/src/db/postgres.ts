@@ -1,4 +1,4 @@
-import { drizzle } from 'drizzle-orm/node-postgres';
+import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
 import { OperatorError } from '../errors';
@@ -8,6 +8,23 @@ import { DRIZZLE_OPTIONS, failureCode, type Database, type Listener } from './da
 const POOL_SIZE = 20;
 const CONNECT_TIMEOUT_MS = 10_000;
 const RELISTEN_DELAY_MS = 250;
+
+/** Drizzle never gives back a connection on which `begin` fails, so each outage would shrink the pool for good. */
+function drizzleOn(pool: pg.Pool): NodePgDatabase {
+  const db = drizzle(pool, DRIZZLE_OPTIONS);
+  const onClient = new WeakMap<pg.PoolClient, NodePgDatabase>();
+  db.transaction = async (task, config) => {
+    const client = await pool.connect();
+    try {
+      const alone = onClient.get(client) ?? drizzle(client, DRIZZLE_OPTIONS);
+      onClient.set(client, alone);
+      return await alone.transaction(task, config);
+    } finally {
+      client.release();
+    }
+  };
+  return db;
+}
 
 export async function openPostgres(connectionString: string, log: Logger): Promise<Database> {
   const connection = { connectionString, keepAlive: true, connectionTimeoutMillis: CONNECT_TIMEOUT_MS };
@@ -21,7 +38,7 @@ export async function openPostgres(connectionString: string, log: Logger): Promi
     throw new OperatorError(`Cannot use the database in DATABASE_URL: ${error.message || failureCode(error)}`);
   });
 
-  const db = drizzle(pool, DRIZZLE_OPTIONS);
+  const db = drizzleOn(pool);
   const listening = new Set<pg.Client>();
   let isClosed = false;
 
