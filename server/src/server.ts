@@ -1,6 +1,7 @@
 import type { Config } from './config';
 import { closeContext, openContext, type AppContext, type ContextParts } from './context';
 import { failureCode } from './db/database';
+import { databaseUpkeep } from './db/upkeep';
 import { OperatorError } from './errors';
 import { FEATURES } from './features';
 import { buildApp } from './http/app';
@@ -28,10 +29,7 @@ export async function startServer(config: Config, parts: ContextParts = {}): Pro
       const stop = await feature.start?.(ctx);
       if (stop) undo.push(stop);
     }
-    const scheduler = startScheduler(
-      ctx,
-      FEATURES.flatMap((feature) => feature.jobs ?? []),
-    );
+    const scheduler = startScheduler(ctx, [...FEATURES.flatMap((feature) => feature.jobs ?? []), databaseUpkeep]);
     undo.push(scheduler.stop);
     await scheduler.runAll();
 
