@@ -51,7 +51,8 @@ function Chat({ id }: { id: string }): ReactNode {
   const failure = useThreadField(thread, 'failure');
   const read = { error: failure && toProblem(failure), isPaused: !useIsOnline(), refetch: () => thread.refresh() };
 
-  if (!conversation) return <PlainChat>{isGone ? <GoneChat conversationId={id} /> : <NotLoaded query={read} />}</PlainChat>;
+  if (!conversation)
+    return <PlainChat>{isGone ? <GoneChat conversationId={id} /> : <NotLoaded query={read} />}</PlainChat>;
   const { readOnlyReason } = conversation;
   return (
     <Screen

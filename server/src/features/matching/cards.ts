@@ -17,6 +17,7 @@ import { perDb } from '../../db/database';
 import { users } from '../accounts/tables';
 import { toPublicProperty, type HomeRow } from '../profile';
 import { photos, profiles } from '../profile/tables';
+import { jsonRow } from './jsonRow';
 import { pairWith, type Pairing } from './pairing';
 import { amongMembers, isVerifiedAndActive, learnPlacesOf, planColumns, toPlan } from './plans';
 import type { Viewer } from './viewer';
@@ -31,21 +32,23 @@ export interface Candidate extends Pairing {
 
 const candidatesQuery = perDb((db) =>
   db
-    .select({
-      ...planColumns,
-      propertyId: profiles.propertyId,
-      baths: profiles.baths,
-      cars: profiles.cars,
-      landSqm: profiles.landSqm,
-      description: profiles.description,
-      photoIds: sql<string[]>`to_json(array(
+    .select(
+      jsonRow({
+        ...planColumns,
+        propertyId: profiles.propertyId,
+        baths: profiles.baths,
+        cars: profiles.cars,
+        landSqm: profiles.landSqm,
+        description: profiles.description,
+        photoIds: sql<string[]>`array(
         select ${photos.id} from ${photos} where ${photos.userId} = ${profiles.userId} order by ${photos.position}
-      ))`,
-      firstName: users.firstName,
-      lastInitial: users.lastInitial,
-      status: users.status,
-      takesPart: isVerifiedAndActive,
-    })
+      )`,
+        firstName: users.firstName,
+        lastInitial: users.lastInitial,
+        status: users.status,
+        takesPart: isVerifiedAndActive,
+      }),
+    )
     .from(profiles)
     .innerJoin(users, eq(users.id, profiles.userId))
     .where(amongMembers)
@@ -56,15 +59,20 @@ const candidatesQuery = perDb((db) =>
 export async function readCandidates(ctx: AppContext, viewer: Viewer, ids: string[]): Promise<Candidate[]> {
   if (ids.length === 0) return [];
   const { places } = viewer.market;
-  const rows = await candidatesQuery(ctx.db).execute({ ids });
+  const rows = (await candidatesQuery(ctx.db).execute({ ids })).map(({ row }) => row);
   await learnPlacesOf(ctx, places, rows);
   const rowsById = new Map(rows.map((row) => [row.id, row]));
   return ids.flatMap((id) => {
     const row = rowsById.get(id);
     if (!row) return [];
     const { firstName, lastInitial, status, takesPart } = row;
-    const home = { ...row, ...places.ofSuburb(row.suburbId) };
-    return { ...pairWith(viewer, toPlan(places, row)), owner: { id, firstName, lastInitial }, status, takesPart, home };
+    const home = Object.assign(row, places.ofSuburb(row.suburbId));
+    return Object.assign(pairWith(viewer, toPlan(places, row)), {
+      owner: { id, firstName, lastInitial },
+      status,
+      takesPart,
+      home,
+    });
   });
 }
 

@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { sql } from 'drizzle-orm';
 import type { AppContext } from '../../context';
 import { queryRows } from '../../db/database';
@@ -11,23 +12,34 @@ import { isVerifiedAndActive, learnPlaces, learnPlacesOf, toPlan, type PlanRow }
 // Small enough that a reload never holds up other requests for long.
 const BATCH_ROWS = 2000;
 
-// Arrays are read as text, because the driver's general array parser would take most of the load's time.
-type StreamedRow = Omit<PlanRow, 'wantedTypes' | 'areaSuburbIds'> & { wantedTypes: string; areaSuburbIds: string };
-
+// A member is one line of text, because parsing fourteen cells each would take most of the load's time.
 const DECLARE_CURSOR = sql`
   declare market no scroll cursor for
-  select user_id as id, type, suburb_id as "suburbId", beds, est_value_aud as "estValueAud",
-    wanted_types::text as "wantedTypes", beds_min as "bedsMin", beds_max as "bedsMax",
-    price_min_aud as "priceMinAud", price_max_aud as "priceMaxAud", area_suburb_ids::text as "areaSuburbIds",
-    earliest::text, latest::text, finance_mode as "financeMode"
+  select concat_ws(' ', user_id, type, suburb_id, beds, est_value_aud, wanted_types, beds_min, beds_max,
+    price_min_aud, price_max_aud, area_suburb_ids, earliest, latest, finance_mode) as line
   from ${profiles} join ${users} on ${users.id} = ${profiles.userId}
   where ${isVerifiedAndActive}`;
 
-const itemsOf = (arrayText: string): string[] => arrayText.slice(1, -1).split(',');
+const itemsOf = (array = ''): string[] => array.slice(1, -1).split(',');
 
-function unpack(row: StreamedRow): PlanRow {
-  const wantedTypes = itemsOf(row.wantedTypes) as PlanRow['wantedTypes'];
-  return { ...row, wantedTypes, areaSuburbIds: itemsOf(row.areaSuburbIds).map(Number) };
+function parseLine({ line }: { line: string }): PlanRow {
+  const cells = line.split(' ');
+  return {
+    id: cells[0],
+    type: cells[1],
+    suburbId: Number(cells[2]),
+    beds: Number(cells[3]),
+    estValueAud: Number(cells[4]),
+    wantedTypes: itemsOf(cells[5]),
+    bedsMin: Number(cells[6]),
+    bedsMax: Number(cells[7]),
+    priceMinAud: Number(cells[8]),
+    priceMaxAud: Number(cells[9]),
+    areaSuburbIds: itemsOf(cells[10]).map(Number),
+    earliest: cells[11],
+    latest: cells[12],
+    financeMode: cells[13],
+  } as PlanRow;
 }
 
 async function* streamPlans(work: Work, places: Places): AsyncGenerator<MemberPlan[]> {
@@ -35,11 +47,16 @@ async function* streamPlans(work: Work, places: Places): AsyncGenerator<MemberPl
   // A cursor is otherwise planned for its first rows, not for all of them.
   await work.db.execute(sql`set local cursor_tuple_fraction = 1`);
   await work.db.execute(DECLARE_CURSOR);
-  for (;;) {
-    const rows = (await queryRows<StreamedRow>(work.db, sql.raw(`fetch ${BATCH_ROWS} from market`))).map(unpack);
-    if (rows.length === 0) return;
+  const fetchBatch = (): Promise<{ line: string }[]> => queryRows(work.db, sql.raw(`fetch ${BATCH_ROWS} from market`));
+  for (let lines = await fetchBatch(); lines.length > 0;) {
+    const rows = lines.map(parseLine);
     await learnPlacesOf(work, places, rows);
+    // PostgreSQL prepares the next batch while this one is shelved.
+    const next = fetchBatch();
+    next.catch(() => {});
+    await setImmediate();
     yield rows.map((row) => toPlan(places, row));
+    lines = await next;
   }
 }
 

@@ -164,7 +164,8 @@ const filters = fc.record(
 );
 
 async function applyEdit({ kind, who, whom }: { kind: string; who: number; whom: number }) {
-  const [client, me, them] = [clients[who]!, members[who]!, members[whom]!];
+  const [me, them] = [members[who]!, members[whom]!];
+  const client = clients[who] ?? (await signInAs(server, me));
   if (kind === 'save') {
     Object.assign(me, spareProfiles.pop(), { id: me.id });
     await client.call(profileRoutes.save, { body: profileInputOf(me) });
@@ -194,6 +195,8 @@ test('whole lists and their counts equal a brute-force ranking, after random edi
     const listed = expectedList(members[who]!, {});
     const target = members.findIndex(({ id }) => id === listed[limit % listed.length]?.id);
     const aimed = target < 0 ? [] : [{ kind: limit % 2 ? 'hide' : 'connect', who, whom: target }];
+    const admirer = members.findIndex((them, at) => at > limit && score(them, members[who]!) >= 50);
+    if (admirer >= 0) aimed.push({ kind: 'connect', who: admirer, whom: who });
     for (const edit of [...aimed, ...changes]) await applyEdit(edit);
     const views = MATCH_VIEWS.map((view) => ({ view, sort: filter.sort }));
     for (const query of [filter, { ...filter, view: 'all', direction: undefined }, ...views]) {

@@ -1,11 +1,22 @@
 const WORDS = 4;
 const FIRST_CAPACITY = 64;
 
-/** A UUID as four numbers, which sort as its text does. */
+const [DASH, ZERO, NINE, LETTER_A] = [...'-09a'].map((character) => character.charCodeAt(0)) as [
+  number,
+  number,
+  number,
+  number,
+];
+
+/** A lower-case UUID as four numbers, which sort as its text does. */
 export function wordsOf(id: string): Uint32Array {
-  const hex = id.replaceAll('-', '');
   const words = new Uint32Array(WORDS);
-  for (let word = 0; word < WORDS; word++) words[word] = parseInt(hex.slice(word * 8, word * 8 + 8), 16);
+  for (let at = 0, digits = 0; at < id.length; at++) {
+    const code = id.charCodeAt(at);
+    if (code === DASH) continue;
+    const word = digits++ >> 3;
+    words[word] = ((words[word] as number) << 4) | (code <= NINE ? code - ZERO : code - LETTER_A + 10);
+  }
   return words;
 }
 

@@ -22,9 +22,11 @@ export const typeBit = (type: PropertyType): number => 1 << PROPERTY_TYPES.index
 /** Each shelf holds values up to a quarter above its lowest. */
 const VALUE_STEP = Math.log(1.25);
 
+/** With fewer than five areas, the last is repeated. */
+const areaAt = (areas: readonly Place[], at: number): number =>
+  (areas[Math.min(at, areas.length - 1)] as Place).ordinal;
+
 function rowOf(slot: number, { ownedProperty, wantedHome, wantedAreas, timeframe }: MemberPlan): ShelfRow {
-  // With fewer than five areas, the last is repeated.
-  const area = (at: number): number => (wantedAreas[Math.min(at, wantedAreas.length - 1)] as Place).ordinal;
   return {
     slot,
     latitude: latitudeKey(ownedProperty.lat),
@@ -37,11 +39,11 @@ function rowOf(slot: number, { ownedProperty, wantedHome, wantedAreas, timeframe
     bedsMax: wantedHome.bedsMax,
     priceMin: wantedHome.priceMinAud,
     priceMax: wantedHome.priceMaxAud,
-    area0: area(0),
-    area1: area(1),
-    area2: area(2),
-    area3: area(3),
-    area4: area(4),
+    area0: areaAt(wantedAreas, 0),
+    area1: areaAt(wantedAreas, 1),
+    area2: areaAt(wantedAreas, 2),
+    area3: areaAt(wantedAreas, 3),
+    area4: areaAt(wantedAreas, 4),
   };
 }
 

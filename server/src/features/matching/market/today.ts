@@ -8,9 +8,17 @@ export interface Today {
   latest: number;
 }
 
+const MINUTE_MS = 60_000;
+let last: { minute: number; today: Today } | undefined;
+
+/** Asking eight calendars is slow, and the answer can change only on the minute. */
 export function todayAt(now: Date): Today {
+  const minute = Math.floor(now.getTime() / MINUTE_MS);
+  if (last?.minute === minute) return last.today;
   const days = STATES.map((state) => [state, dayNumber(todayIn(state, now))] as const);
-  return { in: Object.fromEntries(days) as Today['in'], latest: Math.max(...days.map(([, day]) => day)) };
+  const today = { in: Object.fromEntries(days) as Today['in'], latest: Math.max(...days.map(([, day]) => day)) };
+  last = { minute, today };
+  return today;
 }
 
 export function isLapsed({ ownedProperty, timeframe }: MemberPlan, today: Today): boolean {
