@@ -1,3 +1,16 @@
 @tailwind base;
 @tailwind components;
 @tailwind utilities;
+
+/*
+ * The router hides a screen that is behind another with `display: none`. Its list would then measure every row as
+ * zero, lose its place and lay itself out afresh on the way back. This hides it as thoroughly and keeps its layout.
+ */
+@supports (content-visibility: hidden) {
+  [aria-hidden='true'][style*='display: none'] {
+    display: flex !important;
+    content-visibility: hidden;
+    opacity: 0;
+    pointer-events: none;
+  }
+}
