@@ -1,5 +1,5 @@
 import { formatAudShort, groupDigits, type HomeFacts, type ValueBand } from '@movematch/domain';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { i18n } from '@/i18n';
@@ -20,7 +20,7 @@ export function bandText({ minAud, maxAud }: ValueBand): string {
 }
 
 /** A short line of text led by an icon. */
-export function IconLine({ icon, text }: { icon: IconName; text: string }): ReactNode {
+export const IconLine = memo(function IconLine({ icon, text }: { icon: IconName; text: string }): ReactNode {
   return (
     <View className="max-w-full flex-row gap-1.5">
       <View className="pt-0.5">
@@ -31,7 +31,7 @@ export function IconLine({ icon, text }: { icon: IconName; text: string }): Reac
       </Text>
     </View>
   );
-}
+});
 
 export function HomeFactsRow({
   home,

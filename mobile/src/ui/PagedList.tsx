@@ -9,7 +9,7 @@ import { Bone, Skeleton } from './Placeholder';
 
 interface PagedListProps<Item> extends Pick<
   FlashListProps<Item>,
-  'renderItem' | 'keyExtractor' | 'getItemType' | 'drawDistance'
+  'renderItem' | 'keyExtractor' | 'getItemType' | 'drawDistance' | 'onEndReachedThreshold'
 > {
   list: PagedRead<Item, unknown>;
   empty: ReactNode;

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 // Class names are spelled out in full, because Tailwind finds them by reading the source.
@@ -47,7 +47,13 @@ export interface TextProps extends NativeTextProps {
   colour?: TextColour;
 }
 
-export function Text({ size = 'body', weight, colour = 'ink', className = '', ...rest }: TextProps): ReactNode {
+export const Text = memo(function Text({
+  size = 'body',
+  weight,
+  colour = 'ink',
+  className = '',
+  ...rest
+}: TextProps): ReactNode {
   const font = WEIGHTS[weight ?? USUAL_WEIGHTS[size] ?? 'regular'];
   return <NativeText className={`${SIZES[size]} ${font} ${COLOURS[colour]} ${className}`} {...rest} />;
-}
+});
