@@ -201,7 +201,10 @@ test('an open list follows changes, and says why when I am paused or my dates ha
   await expect(page).toHaveURL('/edit-profile/timeframe');
 });
 
-test('the list scrolls through every page to its end', async ({ server, openApp }) => {
+test('the list scrolls through every page to its end, and keeps its place behind a home', async ({
+  server,
+  openApp,
+}) => {
   const me = await addHomeowner(server);
   await fillMarket(server.ctx, 400);
   await reloadMarket(server.ctx);
@@ -217,6 +220,10 @@ test('the list scrolls through every page to its end', async ({ server, openApp 
   }).toPass({ timeout: 90_000 });
   loaded.delete(null);
   expect(loaded.size).toBeGreaterThan(0);
+
+  await page.mouse.click(200, 400);
+  await button(page, 'Back').click();
+  await expect(shown(page, "That's every home")).toBeInViewport();
 });
 
 test('matches and a home read after a cold start with no network', async ({ server, openApp }) => {

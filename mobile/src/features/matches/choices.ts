@@ -22,6 +22,8 @@ type Expectations = Readonly<Record<string, Outcome | undefined>>;
 const expected = observable<Expectations>({});
 let lastRequest: Promise<unknown> = Promise.resolve();
 
+const afterDrawing = (): Promise<void> => new Promise((resolve) => setTimeout(resolve));
+
 /** Shows the choice at once, and takes it back if the server does not agree. */
 export async function choose(id: string, choice: Choice): Promise<Match> {
   const outcome = { ...expected.get()[id], ...OUTCOMES[choice] };
@@ -32,7 +34,7 @@ export async function choose(id: string, choice: Choice): Promise<Match> {
   };
 
   // In turn, so that a quick Undo cannot overtake its Hide.
-  const sent = lastRequest.then(() => request(matchRoutes[choice], { params: { id } }));
+  const sent = lastRequest.then(afterDrawing).then(() => request(matchRoutes[choice], { params: { id } }));
   lastRequest = sent.catch(stopExpecting);
   try {
     const match = await sent;

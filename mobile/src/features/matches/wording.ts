@@ -6,6 +6,12 @@ const EXACT_BELOW_KM = 11;
 /** For a string that is pluralised by a count and shows it with commas. */
 export const counted = (count: number): { count: number; total: string } => ({ count, total: groupDigits(count) });
 
+/** "houses, units or villas". Hermes has no list format. */
+export function eitherOf(words: string[]): string {
+  const [others, last = ''] = [words.slice(0, -1).join(', '), words.at(-1)];
+  return others ? i18n.t('matches.either', { others, last }) : last;
+}
+
 /** "5 Feb to 4 Aug 2027" */
 export function datesText(from: string, to: string): string {
   if (from === to) return formatDate(to);

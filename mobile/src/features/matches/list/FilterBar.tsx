@@ -1,5 +1,5 @@
 import { ownDirection } from '@movematch/domain';
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useProfile } from '@/features/profile';
 import { CountDot, Pill, PillRail } from '@/ui';
@@ -12,7 +12,7 @@ interface FilterBarProps {
 }
 
 /** The filters that are one tap away. Those set in the sheet show their value here, and a tap takes them off. */
-export function FilterBar({ filters, onChange }: FilterBarProps): ReactNode {
+export const FilterBar = memo(function FilterBar({ filters, onChange }: FilterBarProps): ReactNode {
   const { t } = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const profile = useProfile().data;
@@ -70,4 +70,4 @@ export function FilterBar({ filters, onChange }: FilterBarProps): ReactNode {
       )}
     </>
   );
-}
+});

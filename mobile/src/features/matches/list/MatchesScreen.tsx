@@ -18,6 +18,9 @@ import { useMatchCounts } from './useMatchCounts';
 import { useMatchList } from './useMatchList';
 import { ViewTabs } from './ViewTabs';
 
+// About half a page, so that the next one has arrived before even a fast fling needs it.
+const SCREENS_AHEAD = 8;
+
 const renderCard: ListRenderItem<MatchCard> = ({ item }) =>
   item.locked ? <LockedCard match={item} /> : <HomeCard match={item} />;
 const keyOf = (card: MatchCard, index: number): string => (card.locked ? String(index) : card.id);
@@ -59,6 +62,7 @@ export function MatchesScreen(): ReactNode {
         list={list}
         renderItem={renderCard}
         keyExtractor={keyOf}
+        onEndReachedThreshold={SCREENS_AHEAD}
         skeleton={<HomeCardBones />}
         header={isLocked && <VerifyPrompt matchCount={allCounts?.total} />}
         empty={

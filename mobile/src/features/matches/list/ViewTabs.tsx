@@ -1,5 +1,5 @@
 import { MATCH_VIEWS, type MatchCounts, type MatchView } from '@movematch/domain';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { CountDot, Text, Touchable } from '@/ui';
@@ -10,7 +10,7 @@ interface ViewTabsProps {
   onChange: (view: MatchView) => void;
 }
 
-export function ViewTabs({ view, counts, onChange }: ViewTabsProps): ReactNode {
+export const ViewTabs = memo(function ViewTabs({ view, counts, onChange }: ViewTabsProps): ReactNode {
   const { t } = useTranslation();
   return (
     <View className="mb-2 border-b border-hairline">
@@ -43,4 +43,4 @@ export function ViewTabs({ view, counts, onChange }: ViewTabsProps): ReactNode {
       </ScrollView>
     </View>
   );
-}
+});

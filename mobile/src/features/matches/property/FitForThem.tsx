@@ -2,7 +2,7 @@ import { wantsOnlyLand, type Match, type PropertyType } from '@movematch/domain'
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, IconLine, Section, Tag, Text, type IconName } from '@/ui';
-import { bedroomsText } from '../wording';
+import { bedroomsText, eitherOf } from '../wording';
 
 const LEVEL_TONES = { strong: 'good', fair: 'info', weak: 'neutral' } as const;
 
@@ -13,7 +13,7 @@ export function FitForThem({ match, myType }: { match: Match; myType: PropertyTy
   const { t } = useTranslation();
   const { theyWant, fitForThem: fit } = match;
   const wantsRooms = !wantsOnlyLand(theyWant.types);
-  const types = theyWant.types.map((type) => t(`matches.widen.types.${type}`)).join(', ');
+  const types = eitherOf(theyWant.types.map((type) => t(`matches.widen.types.${type}`)));
   const count = Math.abs(fit.bedsOutside);
   const bedsKey = count === 0 ? 'bedsFit' : fit.bedsOutside > 0 ? 'moreBeds' : 'fewerBeds';
 

@@ -27,7 +27,7 @@ export function PhotoPager({
 
   const align = (): void => scroller.current?.scrollTo({ x: index * frame.width, animated: false });
   const alignUnlessSwiped = useEffectEvent((): void => {
-    if (swipedTo.current !== index) align();
+    if (swipedTo.current !== index && frame.width > 0) align();
     swipedTo.current = undefined;
   });
   useLayoutEffect(() => alignUnlessSwiped(), [index, frame.width]);

@@ -1,7 +1,7 @@
 import type { Match } from '@movematch/domain';
 import { useQuery } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useDeferredValue, type ReactNode } from 'react';
+import { memo, useDeferredValue, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useUser } from '@/auth';
@@ -100,7 +100,7 @@ function MatchedHome({ match, banner }: { match: Match; banner: ReactNode }): Re
   );
 }
 
-function InDepth({ match }: { match: Match }): ReactNode {
+const InDepth = memo(function InDepth({ match }: { match: Match }): ReactNode {
   const profile = useProfile().data;
   return (
     <>
@@ -116,4 +116,4 @@ function InDepth({ match }: { match: Match }): ReactNode {
       </View>
     </>
   );
-}
+});
