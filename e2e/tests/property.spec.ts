@@ -64,7 +64,7 @@ test('Property detail explains the score and the move, and unlocks offers once c
   await expect(button(gallery, 'Zoom in')).toBeVisible();
   await auditScreen(page, 'property-gallery');
   await button(gallery, 'Close').click();
-  await expect(shown(page, '3 of 3')).toBeVisible();
+  await expect(shown(page, '2 of 3')).toBeVisible();
 
   await button(page, 'Read more').click();
   await expect(button(page, 'Show less')).toBeVisible();

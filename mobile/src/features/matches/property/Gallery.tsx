@@ -9,20 +9,21 @@ import { PhotoPager } from './PhotoPager';
 
 interface GalleryProps {
   photos: Photo[];
-  index: number;
-  onIndexChange: (index: number) => void;
+  opensAt: number;
   onClose: () => void;
 }
 
-export function Gallery({ photos, index, onIndexChange, onClose }: GalleryProps): ReactNode {
+export function Gallery({ photos, opensAt, onClose }: GalleryProps): ReactNode {
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
   const [isZoomed, setIsZoomed] = useState(false);
+  const [turnedTo, setTurnedTo] = useState(opensAt);
+  const index = Math.min(turnedTo, photos.length - 1);
   const caption = (position: number): string =>
     t('matches.photos.photo', { position: position + 1, count: photos.length });
   const turnTo = (position: number): void => {
     setIsZoomed(false);
-    onIndexChange(position);
+    setTurnedTo(position);
   };
 
   const renderPhoto = (photo: Photo, position: number): ReactNode => {

@@ -39,9 +39,7 @@ export function PhotoHero({ photos }: { photos: Photo[] }): ReactNode {
           {t('matches.photos.position', { position: index + 1, count })}
         </Text>
       </View>
-      {isGalleryOpen && (
-        <Gallery photos={photos} index={index} onIndexChange={setTurnedTo} onClose={() => setIsGalleryOpen(false)} />
-      )}
+      {isGalleryOpen && <Gallery photos={photos} opensAt={index} onClose={() => setIsGalleryOpen(false)} />}
     </View>
   );
 }
