@@ -16,7 +16,12 @@ export const sendFrameSchema = z.object(
 );
 export type SendFrame = z.output<typeof sendFrameSchema>;
 
-export const readFrameSchema = z.object({ conversationId: idSchema, upTo: seqSchema }, NEEDS_OBJECT);
+const readMarkerSchema = z.union(
+  [seqSchema, idSchema, z.iso.datetime({ offset: true })],
+  'Give the seq, id or sentAt of the last message read.',
+);
+
+export const readFrameSchema = z.object({ conversationId: idSchema, upTo: readMarkerSchema }, NEEDS_OBJECT);
 export type ReadFrame = z.output<typeof readFrameSchema>;
 
 /** The message is committed. A repeat of its `clientId` gets the same acknowledgement. */
@@ -26,6 +31,8 @@ export interface MessageAck extends Pick<Message, 'id' | 'conversationId' | 'seq
 
 /** Goes to both members when a read marker moves. */
 export interface ReadReceipt extends ReadFrame {
+  /** Always a seq, however the reader named the message. */
+  upTo: number;
   readerId: string;
   readAt: string;
   /** What the reader still has unread in this conversation. */

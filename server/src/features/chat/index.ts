@@ -1,4 +1,5 @@
 import type { Feature } from '../../feature';
+import { followBroadcasts } from './broadcasts';
 import { refreshPartners } from './partners';
 import { endpoints, socketEvents } from './routes';
 
@@ -11,6 +12,7 @@ export const chatFeature: Feature = {
   socketEvents,
   async start(ctx) {
     ctx.bus.subscribe('memberChanged', ({ memberId }) => refreshPartners(ctx, memberId));
+    followBroadcasts(ctx);
     return undefined;
   },
 };

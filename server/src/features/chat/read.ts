@@ -1,11 +1,24 @@
-import type { ReadFrame } from '@movematch/domain';
-import { and, between, eq, ne, sql } from 'drizzle-orm';
+import { idSchema, type ReadFrame } from '@movematch/domain';
+import { and, between, eq, gt, max, ne, sql } from 'drizzle-orm';
 import type { AppContext } from '../../context';
 import { theRow } from '../../errors';
 import { emitTo } from '../../realtime/announce';
 import { transactAs } from '../accounts';
 import { lockConversation } from './access';
 import { inboxEntries, messages } from './tables';
+
+/** The seq that a frame names. An id or a time is sought only past the marker, since messages are indexed by seq. */
+async function seqNamedBy(ctx: AppContext, { conversationId, upTo }: ReadFrame, readSeq: number): Promise<number> {
+  if (typeof upTo === 'number') return upTo;
+  const isNamed = idSchema.safeParse(upTo).success
+    ? eq(messages.id, upTo)
+    : sql`extract(epoch from ${messages.sentAt}) * 1000 <= ${Date.parse(upTo)}`;
+  const [found] = await ctx.db
+    .select({ seq: max(messages.seq) })
+    .from(messages)
+    .where(and(eq(messages.conversationId, conversationId), gt(messages.seq, readSeq), isNamed));
+  return found?.seq ?? readSeq;
+}
 
 /** Moves a member's read marker, never back or past the end. It touches only the messages newly read. */
 export function markRead(ctx: AppContext, readerId: string, frame: ReadFrame): Promise<void> {
@@ -16,7 +29,7 @@ export function markRead(ctx: AppContext, readerId: string, frame: ReadFrame): P
   return transactAs(ctx, { id: readerId, access: 'verified' }, async (work) => {
     const { lastSeq, otherId } = await lockConversation(work, readerId, conversationId);
     const entry = theRow(await work.db.select().from(inboxEntries).where(mine));
-    const upTo = Math.min(frame.upTo, lastSeq);
+    const upTo = Math.min(await seqNamedBy(work, frame, entry.readSeq), lastSeq);
     if (upTo <= entry.readSeq) return;
 
     const readAt = work.clock.now();

@@ -5,6 +5,7 @@ import { invalid, Refusal } from '../../errors';
 import { emitTo } from '../../realtime/announce';
 import { actInConversation } from './access';
 import { appendMessage } from './append';
+import { mayBeUnheard } from './broadcasts';
 import { GroupCommit } from './groupCommit';
 import { toMessage } from './messages';
 import { messages } from './tables';
@@ -28,8 +29,8 @@ async function sendAlone(ctx: AppContext, senderId: string, frame: SendFrame): P
       const original = await findOriginal(work, senderId, frame);
       if (!original)
         return appendMessage(work, work.conversation, { kind: 'text', text: frame.text, clientId: frame.clientId });
-      // The server that stored it may have died before it could broadcast.
-      work.afterCommit((committed) => emitTo(committed, [work.other.id, senderId], 'message.new', original));
+      if (mayBeUnheard(work, original))
+        work.afterCommit((committed) => emitTo(committed, [work.other.id, senderId], 'message.new', original));
       return original;
     });
   } catch (error) {
