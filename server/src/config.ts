@@ -3,6 +3,8 @@ import { fieldErrors, wholeNumber } from '@movematch/domain';
 import { z } from 'zod';
 import { OperatorError } from './errors';
 
+export const SECRET_KEY_PATTERN = /^[0-9a-f]{64}$/i;
+
 const POSITIVE = 'Use a number above 0.';
 
 const proxySchema = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
@@ -14,7 +16,7 @@ const settingsSchema = z.object({
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: 'Use postgres://user:password@host/database.' }).optional(),
   SECRET_KEY: z
     .string()
-    .regex(/^[0-9a-f]{64}$/i, 'Use 64 hex digits, such as the output of "openssl rand -hex 32".')
+    .regex(SECRET_KEY_PATTERN, 'Use 64 hex digits, such as the output of "openssl rand -hex 32".')
     .optional(),
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'Use smtp://host:port or smtps://user:password@host.' }).optional(),
   MAIL_FROM: z.string().optional(),

@@ -1,8 +1,8 @@
 import { randomBytes } from 'node:crypto';
-import { existsSync, readFileSync, writeFileSync } from 'node:fs';
+import { existsSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { eq } from 'drizzle-orm';
-import type { Config } from '../config';
+import { SECRET_KEY_PATTERN, type Config } from '../config';
 import type { Database, Db } from '../db/database';
 import { serverState } from '../db/tables';
 import { OperatorError } from '../errors';
@@ -11,13 +11,18 @@ import { Keys } from './keys';
 const KEY_FILE = 'secret.key';
 const KEY_CHECK = 'key-check';
 
+/** An empty file, which a crash or a full disk can leave, counts as none. Any other text would make a guessable key. */
 export function readKeyFile(dataDir: string): string | undefined {
   const file = join(dataDir, KEY_FILE);
-  return existsSync(file) ? readFileSync(file, 'utf8').trim() : undefined;
+  const secret = existsSync(file) ? readFileSync(file, 'utf8').trim() : '';
+  if (secret && !SECRET_KEY_PATTERN.test(secret)) throw new OperatorError(`${file} must hold 64 hex digits.`);
+  return secret || undefined;
 }
 
 export function writeKeyFile(dataDir: string, secret: string): string {
-  writeFileSync(join(dataDir, KEY_FILE), secret, { mode: 0o600, flag: 'wx', flush: true });
+  const file = join(dataDir, KEY_FILE);
+  if (!readKeyFile(dataDir)) rmSync(file, { force: true });
+  writeFileSync(file, secret, { mode: 0o600, flag: 'wx', flush: true });
   return secret;
 }
 
