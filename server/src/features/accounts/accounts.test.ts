@@ -90,6 +90,13 @@ describe.each(DATABASE_KINDS)('accounts on %s', (database) => {
     expect((await refresh(other.refreshToken)).user.id).toBe(member.id);
   });
 
+  test('signing out forgets the push token', async () => {
+    const member = await server.addMember();
+    await member.call(routes.savePushToken, { body: { pushToken: 'this-phone' } });
+    await server.anonymous.call(routes.signOut, { body: { refreshToken: member.refreshToken } });
+    expect((await (await member.signInAgain()).call(routes.me)).pushToken).toBeNull();
+  });
+
   test('a reset code works once and ends every session', async () => {
     const member = await server.addMember();
     const { code } = await issueResetCode(server.ctx, member.id);

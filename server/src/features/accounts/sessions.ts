@@ -3,7 +3,7 @@ import { and, eq, gt, lte, ne } from 'drizzle-orm';
 import type { AppContext } from '../../context';
 import { transact, type Work } from '../../db/transaction';
 import { Refusal, theRow } from '../../errors';
-import { resetCodes, sessions } from './tables';
+import { resetCodes, sessions, users } from './tables';
 import { readUser } from './user';
 
 const IDLE_DAYS = 90;
@@ -61,11 +61,15 @@ export async function refreshSession(ctx: AppContext, refreshToken: string): Pro
   return signedIn;
 }
 
+/** The push token goes too, or the device's next user would get this member's notices. Other devices register again. */
 export async function signOut(ctx: AppContext, refreshToken: string): Promise<void> {
-  await transact(ctx, async (work) => {
+  const userId = await transact(ctx, async (work) => {
     const found = await lockSession(work, refreshToken);
     if (found) await endSessions(work, found.session.userId, { onlyId: found.session.id });
+    return found?.session.userId;
   });
+  // Apart from the transaction, because a member's row is never locked after a session's.
+  if (userId) await ctx.db.update(users).set({ pushToken: null }).where(eq(users.id, userId));
 }
 
 /** Ends a member's sessions and closes their sockets, on every server. */
