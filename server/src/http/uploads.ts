@@ -1,12 +1,44 @@
+import type { MultipartFile } from '@fastify/multipart';
 import { MAX_UPLOAD_MEGABYTES } from '@movematch/domain';
 import type { FastifyRequest } from 'fastify';
 import { invalid, Refusal } from '../errors';
+import { MAX_HELD_BYTES, tooBusy } from '../media/photoQueue';
 
 const LIMITS = { fileSize: MAX_UPLOAD_MEGABYTES * 1024 * 1024, fieldSize: 4096, parts: 10 };
 
 export interface Upload {
   fields: Record<string, unknown>;
   files: Record<string, Buffer>;
+}
+
+let arrivingBytes = 0;
+
+/** Uploads that are still arriving share one cap on memory. A refused file is read to its end, so its sender hears why. */
+async function receive({ file, fieldname }: MultipartFile): Promise<Buffer> {
+  let chunks: Buffer[] | undefined = [];
+  let heldBytes = 0;
+  const letGo = (): void => {
+    arrivingBytes -= heldBytes;
+    heldBytes = 0;
+    chunks = undefined;
+  };
+  try {
+    for await (const chunk of file as AsyncIterable<Buffer>) {
+      if (arrivingBytes + chunk.length > MAX_HELD_BYTES) letGo();
+      if (!chunks) continue;
+      chunks.push(chunk);
+      heldBytes += chunk.length;
+      arrivingBytes += chunk.length;
+    }
+    if (file.truncated) {
+      const message = `This photo is over ${MAX_UPLOAD_MEGABYTES} MB. Choose a smaller one.`;
+      throw new Refusal('too_large', message, { fields: { [fieldname]: message } });
+    }
+    if (!chunks) throw tooBusy();
+    return Buffer.concat(chunks);
+  } finally {
+    letGo();
+  }
 }
 
 /** Reads a multipart request that must hold exactly the named files. */
@@ -16,19 +48,14 @@ export async function readUpload(request: FastifyRequest, names: readonly string
   }
   const fields = new Map<string, unknown>();
   const files = new Map<string, Buffer>();
-  let current = 'body';
   try {
     for await (const part of request.parts({ limits: { ...LIMITS, files: names.length } })) {
-      current = part.fieldname;
-      if (part.type === 'field') fields.set(current, part.value);
-      else files.set(current, await part.toBuffer());
+      if (part.type === 'field') fields.set(part.fieldname, part.value);
+      else files.set(part.fieldname, await receive(part));
     }
   } catch (error) {
-    if (!(error instanceof request.server.multipartErrors.RequestFileTooLargeError)) {
-      throw invalid({ body: `This upload is incomplete, or holds more than ${names.join(' and ')}.` });
-    }
-    const message = `This photo is over ${MAX_UPLOAD_MEGABYTES} MB. Choose a smaller one.`;
-    throw new Refusal('too_large', message, { fields: { [current]: message } });
+    if (error instanceof Refusal) throw error;
+    throw invalid({ body: `This upload is incomplete, or holds more than ${names.join(' and ')}.` });
   }
 
   const missing = names.filter((name) => !files.get(name)?.length);

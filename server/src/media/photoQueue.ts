@@ -1,7 +1,12 @@
 import pLimit from 'p-limit';
 import { Refusal } from '../errors';
 
-const MAX_QUEUED_BYTES = 200 * 1024 * 1024;
+/** For the uploads that are arriving, and again for those that wait here. */
+export const MAX_HELD_BYTES = 200 * 1024 * 1024;
+
+export function tooBusy(): Refusal {
+  return new Refusal('unavailable', "We're handling a lot of photos just now. Please try again in a minute.");
+}
 
 // One photo at a time in each lane caps memory, and leaves half of Node's thread pool to files and passwords.
 const lanes = { quick: pLimit(1), slow: pLimit(1) };
@@ -13,9 +18,7 @@ export async function inTurn<Result>(
   bytes: number,
   task: () => Promise<Result>,
 ): Promise<Result> {
-  if (queuedBytes + bytes > MAX_QUEUED_BYTES) {
-    throw new Refusal('unavailable', "We're handling a lot of photos just now. Please try again in a minute.");
-  }
+  if (queuedBytes + bytes > MAX_HELD_BYTES) throw tooBusy();
   queuedBytes += bytes;
   try {
     return await lanes[lane](task);
