@@ -32,6 +32,20 @@ describe.each(DATABASE_KINDS)('photos on %s', (database) => {
     );
   const filesOf = (member: TestMember) => pathsOf(member).filter((path) => path.endsWith('.jpg'));
 
+  it('keeps the files of a photo that was saved although the reply to its commit was lost', async () => {
+    const member = await server.addMember();
+    const { db, log } = server.ctx;
+    const commit = db.transaction.bind(db);
+    vi.spyOn(log, 'child').mockReturnValue(log.child({}, { level: 'silent' }) as never);
+    vi.spyOn(db, 'transaction').mockImplementationOnce(async (task) => {
+      await commit(task);
+      throw Object.assign(new Error('connection lost'), { code: 'ECONNRESET' });
+    });
+    expect((await member.refusal(routes.addPhoto, { files: { photo: small } })).status).toBe(503);
+    const [photo] = await listed(member);
+    expect((await open(photo!.url)).status).toBe(200);
+  });
+
   it('takes a photo before the profile exists, and serves it in two sizes without a token', async () => {
     const member = await server.addMember({ verified: false });
     const photo = await upload(member, await plainJpeg('teal', 3000, 2000));

@@ -44,8 +44,10 @@ export async function storePhoto(ctx: AppContext, userId: string, upload: Buffer
       await announceMemberChanged(work, userId);
     });
   } catch (error) {
+    // Only a refusal proves that no row was saved: a commit can succeed although its reply was lost.
+    if (!(error instanceof Refusal)) throw error;
     // A deletion that overtook this upload has already removed the member's folder, which the write made again.
-    const isMemberGone = error instanceof Refusal && error.body.code === 'unauthenticated';
+    const isMemberGone = error.body.code === 'unauthenticated';
     await (isMemberGone ? erasePhotoFolder(ctx, userId) : erasePhotoFiles(ctx, photo));
     throw error;
   }
