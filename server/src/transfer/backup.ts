@@ -14,11 +14,12 @@ import { DAY_MS, DELETION_DAYS } from '@movematch/domain';
 import { create } from 'tar';
 import { systemClock } from '../clock';
 import type { Config } from '../config';
-import { makeDataFolder, withContext } from '../context';
+import { makeDataFolder, withContext, type AppContext } from '../context';
 import { DATABASE_FOLDER } from '../db/embedded';
 import { lockFolder } from '../db/folderLock';
 import { deletions } from '../db/schema';
 import { OperatorError } from '../errors';
+import { reapplyDeletions } from '../features/privacy';
 import { MEDIA_AREAS } from '../media/store';
 import { archiveName, archivesIn, MANIFEST_FILE, MEDIA_FOLDER, type Manifest } from './archive';
 import { counter, type Progress } from './progress';
@@ -33,7 +34,7 @@ export async function backUp(config: Config, folder: string, progress: Progress,
   makeDataFolder(folder);
 
   // Opening and closing it also finishes any crash recovery, so the archive holds a clean database.
-  const receipts = await withContext(config, (ctx) => ctx.db.select().from(deletions), { clock });
+  const receipts = await withContext(config, settleDeletions, { clock });
   const file = join(folder, archiveName(clock.now()));
   const unlock = lockFolder(config.DATA_DIR);
   try {
@@ -49,6 +50,14 @@ export async function backUp(config: Config, folder: string, progress: Progress,
     progress(`Removed ${old.file}, which was ${DELETION_DAYS.backups} days old`);
   }
   return file;
+}
+
+/** The archive copies files, so the photos and row bytes that a deletion has yet to sweep must go first. */
+async function settleDeletions(ctx: AppContext): Promise<Manifest['deletions']> {
+  const receipts = await ctx.db.select().from(deletions);
+  const unswept = receipts.filter((receipt) => !receipt.filesErasedAt);
+  await reapplyDeletions(ctx, unswept);
+  return receipts;
 }
 
 async function writeArchive(

@@ -25,7 +25,8 @@ export async function moveToPostgres(config: Config, progress: Progress): Promis
     ...config,
     DATABASE_URL: undefined,
     S3_URL: undefined,
-    MEDIA_DIR: join(config.DATA_DIR, MEDIA_FOLDER),
+    // With a bucket to move to, MEDIA_DIR can only mean where the photos are now.
+    MEDIA_DIR: config.S3_URL ? config.MEDIA_DIR : join(config.DATA_DIR, MEDIA_FOLDER),
   };
 
   await withContext(embedded, async (source) => {

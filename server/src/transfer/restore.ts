@@ -46,8 +46,7 @@ export async function restore(
   const unlock = lockFolder(config.DATA_DIR);
   try {
     progress('Unpacking');
-    rmSync(staging, { recursive: true, force: true });
-    mkdirSync(staging, { mode: 0o700 });
+    emptyFolder(staging);
     await extract({ file, cwd: staging, strict: true });
 
     const keyFolders = [config.DATA_DIR, manifest.dataDir, ...(newer && !isDatabaseUrl(newer) ? [newer] : [])];
@@ -72,11 +71,21 @@ export async function restore(
 
     const secret = SECRET_KEY ?? readKeyFile(staging);
     if (secret && !config.SECRET_KEY && !readKeyFile(config.DATA_DIR)) writeKeyFile(config.DATA_DIR, secret);
+    rmSync(staged.MEDIA_DIR, { recursive: true, force: true });
     renameSync(join(staging, DATABASE_FOLDER), join(config.DATA_DIR, DATABASE_FOLDER));
     rmSync(staging, { recursive: true });
+  } catch (error) {
+    // No deletion would ever reach what was unpacked. The folder itself stays, to mark the next run as a retry.
+    emptyFolder(staging);
+    throw error;
   } finally {
     unlock();
   }
+}
+
+function emptyFolder(folder: string): void {
+  rmSync(folder, { recursive: true, force: true });
+  mkdirSync(folder, { mode: 0o700 });
 }
 
 function refuseToOverwrite(config: Config, isRetry: boolean): void {

@@ -1,5 +1,9 @@
-import { cpSync, existsSync, readdirSync, readFileSync, rmSync, truncateSync, writeFileSync } from 'node:fs';
+import { cpSync, readdirSync, readFileSync, renameSync, rmSync, truncateSync, writeFileSync } from 'node:fs';
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
 import { join, relative } from 'node:path';
+import { gunzipSync } from 'node:zlib';
 import {
   accountRoutes,
   chatRoutes,
@@ -10,7 +14,7 @@ import {
   teamRoutes,
   verificationRoutes,
 } from '@movematch/domain';
-import { sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { list } from 'tar';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { readConfig } from '../config';
@@ -28,6 +32,7 @@ import {
   scratchFolder,
   sendText,
   startTestServer,
+  tables,
   TEST_POSTGRES_URL,
   type ConnectedPair,
 } from '../testing';
@@ -122,10 +127,22 @@ describe('backup and restore', () => {
     await expect(restore(configOf('unused', { SECRET_KEY: 'a'.repeat(64) }), backup, {}, quiet)).rejects.toThrow(
       'SECRET_KEY',
     );
-    expect(existsSync(at('unused', 'database'))).toBe(false);
+    expect(readdirSync(at('unused'), { recursive: true }).sort()).toEqual(['lock', 'restoring']);
     await withContext(configOf('original'), () =>
       expect(backUp(configOf('original'), at('backups'), quiet)).rejects.toThrow('in use'),
     );
+  });
+
+  test('the archive holds no bytes of a purged member whose clean-up was still waiting for the night', async () => {
+    cpSync(at('original'), at('unswept'), { recursive: true });
+    const { id, email } = pair.b;
+    await withContext(configOf('unswept'), async ({ db }) => {
+      const now = new Date();
+      await db.delete(tables.users).where(eq(tables.users.id, id));
+      await db.insert(tables.deletions).values({ memberId: id, requestedAt: now, purgeAt: now, purgedAt: now });
+    });
+    const archive = gunzipSync(readFileSync(await backUp(configOf('unswept'), at('swept'), quiet)));
+    expect([pair.a.email, email, `photos/${id}`].map((text) => archive.includes(text))).toEqual([true, false, false]);
   });
 
   test('without the key, members carry on and a waiting check is asked for again', async () => {
@@ -186,3 +203,22 @@ test.runIf(TEST_POSTGRES_URL)(
     await postgres.drop();
   },
 );
+
+test.runIf(TEST_POSTGRES_URL)('a move to a bucket takes the photos from MEDIA_DIR', async () => {
+  const stored: string[] = [];
+  const bucket = createServer((request, response) => {
+    stored.push(new URL(request.url!, 'http://bucket').pathname);
+    request.resume().on('end', () => response.end());
+  }).listen(0, '127.0.0.1');
+  await once(bucket, 'listening');
+  cpSync(at('original'), at('apart'), { recursive: true });
+  renameSync(at('apart', 'media'), at('photos-apart'));
+  const postgres = await createScratchDatabase();
+  const S3_URL = `http://key:secret@127.0.0.1:${(bucket.address() as AddressInfo).port}/bucket`;
+
+  await moveToPostgres(configOf('apart', { DATABASE_URL: postgres.url, MEDIA_DIR: at('photos-apart'), S3_URL }), quiet);
+  const files = Object.keys(original).filter((name) => name.includes('/'));
+  expect(stored.sort()).toEqual(files.map((name) => `/bucket/${name}`).sort());
+  bucket.close();
+  await postgres.drop();
+});
