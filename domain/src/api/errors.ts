@@ -48,6 +48,10 @@ export type ErrorBody = Omit<z.infer<typeof errorBodySchema>, 'code'> & { code: 
 
 /** The first cause for each field. A problem with the input as a whole is keyed by `whole`. */
 export function fieldErrors(error: z.ZodError, whole = 'body'): Record<string, string> {
-  const causes = error.issues.map((issue) => [issue.path.join('.') || whole, issue.message] as const);
+  const causes = error.issues.flatMap((issue) =>
+    issue.code === 'unrecognized_keys'
+      ? issue.keys.map((key) => [[...issue.path, key].join('.'), 'This is not a name that we know.'])
+      : [[issue.path.join('.') || whole, issue.message]],
+  );
   return Object.fromEntries(causes.reverse());
 }

@@ -19,6 +19,9 @@ export const pageQueryFields = {
   cursor: z.string().max(400, 'This cursor is not one that we gave out.').optional(),
 };
 
+/** A staff queue runs oldest first, so a short first page would leave out whatever has just arrived. */
+export const queueQueryFields = { ...pageQueryFields, limit: wholeNumber(1, MAX_PAGE_SIZE).default(MAX_PAGE_SIZE) };
+
 export const queryFlag = lenient(z.boolean('Use true or false.'), (text) => {
   const flag = z.stringbool().safeParse(text.trim());
   return flag.success ? flag.data : text;

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { defineRoutes } from '../api/route';
-import { idParams, instantSchema, pageQueryFields, pageSchema } from '../api/shapes';
+import { idParams, instantSchema, pageQueryFields, pageSchema, queueQueryFields } from '../api/shapes';
 import { choice, paragraph } from '../values/text';
 import { evidenceSchema, REPORT_STATUSES, reportReviewSchema } from './reports';
 import { auditEntrySchema, MAX_MEMBER_SEARCH_LENGTH, memberRecordSchema, queueCountsSchema } from './staff';
@@ -18,7 +18,7 @@ export const staffRoutes = defineRoutes('admin', {
     path: '/admin/reports',
     access: 'admin',
     summary: 'Reports: those open oldest first, those decided newest first',
-    query: z.object({ ...pageQueryFields, status: choice(REPORT_STATUSES).default('open') }),
+    query: z.object({ ...queueQueryFields, status: choice(REPORT_STATUSES).default('open') }),
     response: pageSchema(reportReviewSchema),
   },
   report: {

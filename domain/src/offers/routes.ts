@@ -7,13 +7,13 @@ import { offerInputSchema } from './terms';
 
 const makeOfferSchema = offerInputSchema.extend({
   /** Chosen by the sender. A repeat with the same one gets the first offer back. */
-  clientId: clientIdSchema.optional(),
+  clientId: clientIdSchema.nullish(),
 });
 export type MakeOffer = z.output<typeof makeOfferSchema>;
 
 const counterOfferSchema = makeOfferSchema.extend({
   /** The sender's own open offer, to be withdrawn in the same step. */
-  withdrawOfferId: idSchema.optional(),
+  withdrawOfferId: idSchema.nullish(),
 });
 export type CounterOffer = z.output<typeof counterOfferSchema>;
 

@@ -7,7 +7,7 @@ import { wantedAreasSchema } from './places';
 import { FINANCE_MODES, PROPERTY_TYPES, publicPropertySchema } from './property';
 import { timeframeSchema } from './timeframe';
 
-const financeInputSchema = z.object({ mode: choice(FINANCE_MODES).optional() }, 'Give finance as { mode }.');
+const financeInputSchema = z.object({ mode: choice(FINANCE_MODES).nullish() }, 'Give finance as { mode }.');
 
 export const profileInputSchema = z.object({
   ownedProperty: ownedPropertySchema,

@@ -28,7 +28,10 @@ export const contactInputSchema = z.object(
   {
     name: line(100, 'Enter their name.'),
     firm: line(120, 'Enter the name of their firm.'),
-    licence: line(60, 'Enter their licence number.'),
+    licence: z.preprocess(
+      (licence: string | number) => (Number.isSafeInteger(licence) ? String(licence) : licence),
+      line(60, 'Enter their licence number.'),
+    ),
     phone: blankable(phoneSchema),
     email: blankable(emailSchema),
   },

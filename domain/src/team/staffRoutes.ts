@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { userSchema } from '../accounts/user';
 import { defineRoutes } from '../api/route';
-import { doneSchema, idParams, pageQueryFields, pageSchema } from '../api/shapes';
+import { doneSchema, idParams, queueQueryFields, pageSchema } from '../api/shapes';
 import { choice } from '../values/text';
 import { contactSchema } from './contacts';
 import { moveOutlineSchema, offerOutlineSchema } from './move';
@@ -43,7 +43,7 @@ export const teamStaffRoutes = defineRoutes('admin', {
     access: 'admin',
     summary: `Requests, oldest first, with counts by status up to ${REQUEST_COUNT_CAP}. Without a status, all open ones`,
     query: z.object({
-      ...pageQueryFields,
+      ...queueQueryFields,
       status: choice(REQUEST_STATUSES).optional(),
       kind: choice(REQUEST_KINDS).optional(),
     }),

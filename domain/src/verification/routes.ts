@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { defineRoutes } from '../api/route';
-import { doneSchema, idParams, pageQueryFields, pageSchema } from '../api/shapes';
+import { doneSchema, idParams, queueQueryFields, pageSchema } from '../api/shapes';
 import { choice } from '../values/text';
 import {
   IDENTITY_IMAGES,
@@ -36,7 +36,7 @@ export const verificationStaffRoutes = defineRoutes('admin', {
     path: '/admin/verifications',
     access: 'admin',
     summary: 'Identity checks: those waiting oldest first, those decided newest first',
-    query: z.object({ ...pageQueryFields, status: choice(REVIEW_STATUSES).default('pending') }),
+    query: z.object({ ...queueQueryFields, status: choice(REVIEW_STATUSES).default('pending') }),
     response: pageSchema(verificationReviewSchema),
   },
   verification: {

@@ -36,6 +36,11 @@ function multipartSchema(route: Route, files: readonly string[]): z.ZodType {
   return z.object({ ...fields, ...Object.fromEntries(files.map((name) => [name, z.file()])) });
 }
 
+/** Forms and URL builders send `?cursor=` for a parameter that was left out. */
+function withoutBlanks(query: object): object {
+  return Object.fromEntries(Object.entries(query).filter(([, value]) => value !== ''));
+}
+
 /** Serves one endpoint: access first, so that a stranger's upload is never read, then input, then the handler. */
 export function serveEndpoint(app: FastifyInstance, ctx: AppContext, { route, handler }: Endpoint): void {
   const parse = (schema: z.ZodType | undefined, value: unknown): unknown =>
@@ -55,7 +60,7 @@ export function serveEndpoint(app: FastifyInstance, ctx: AppContext, { route, ha
     },
     async handler(request, reply) {
       const params = parse(route.params, request.params);
-      const query = parse(route.query, request.query);
+      const query = parse(route.query, withoutBlanks(request.query as object));
       const upload = route.files && (await readUpload(request, route.files));
       const body = parse(route.body, upload ? upload.fields : request.body);
       const input = { ctx, caller: request.caller, params, query, body, files: upload?.files, ip: request.ip, reply };

@@ -29,7 +29,7 @@ function storedTerms({ amountAud, settlementDate, conditions, swapNote }: MakeOf
 
 /** The offer that this very request has already made, if it is a retry. */
 async function findRepeat(work: ChatWork, input: MakeOffer, parentOfferId: string | null): Promise<Offer | undefined> {
-  if (input.clientId === undefined) return undefined;
+  if (!input.clientId) return undefined;
   const [first] = await loadOffers(
     work,
     and(eq(offers.fromUserId, work.me.id), eq(offers.clientId, input.clientId)),
