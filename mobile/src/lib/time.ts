@@ -1,9 +1,13 @@
 import { format } from 'date-fns/format';
 import { formatDistanceToNowStrict } from 'date-fns/formatDistanceToNowStrict';
+import { i18n } from '@/i18n';
+
+const MINUTE_MS = 60_000;
 
 /** "3 hours ago". Hermes has no RelativeTimeFormat. */
 export function formatAge(instant: string): string {
-  return formatDistanceToNowStrict(Math.min(Date.parse(instant), Date.now() - 1), { addSuffix: true });
+  if (Date.now() - Date.parse(instant) < MINUTE_MS) return i18n.t('common.justNow');
+  return formatDistanceToNowStrict(instant, { addSuffix: true });
 }
 
 /** "6 Jan 2027, 3:05 pm", in this device's time zone. */

@@ -3,6 +3,7 @@ export const common = {
   next: 'Next',
   save: 'Save',
   cancel: 'Cancel',
+  justNow: 'just now',
   close: 'Close',
   done: 'Done',
   undo: 'Undo',
