@@ -11,7 +11,7 @@ const apiUrl = process.env.API_URL?.trim().replace(/\/+$/, '') || undefined;
 // Xcode and Gradle run this command to put the JavaScript into a release build.
 const isStoreBuild = process.argv.includes('export:embed') && process.env.NODE_ENV === 'production';
 if (isStoreBuild && !apiUrl?.startsWith('https://'))
-  throw new Error('A release build needs the server\'s address. Put API_URL=https://... in mobile/.env.');
+  throw new Error("A release build needs the server's address. Put API_URL=https://... in mobile/.env.");
 
 const config: ExpoConfig = {
   name: APP_NAME,
@@ -29,7 +29,9 @@ const config: ExpoConfig = {
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: PALETTES.light.brand },
     // A backup would copy chats off the phone, out of reach of sign-out and deletion.
     allowBackup: false,
-    blockedPermissions: ['SYSTEM_ALERT_WINDOW', 'VIBRATE', 'ACCESS_WIFI_STATE'].map((name) => `android.permission.${name}`),
+    blockedPermissions: ['SYSTEM_ALERT_WINDOW', 'VIBRATE', 'ACCESS_WIFI_STATE'].map(
+      (name) => `android.permission.${name}`,
+    ),
   },
   web: { output: 'single', favicon: './assets/favicon.png', lang: 'en-AU' },
   plugins: [

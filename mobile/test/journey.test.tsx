@@ -1,7 +1,9 @@
 import { join } from 'node:path';
 import { addDays, format } from 'date-fns';
-import { act, renderRouter, screen } from 'expo-router/testing-library';
+import { ExpoRoot, router } from 'expo-router';
+import { act, getMockContext, render, screen } from 'expo-router/testing-library';
 import { colorScheme } from 'nativewind';
+import { StyleSheet } from 'react-native';
 import { PALETTES, TYPE_SCALE } from '@/theme/tokens';
 import { camera } from './device/camera';
 import './device/network';
@@ -21,12 +23,8 @@ beforeAll(async () => {
 });
 afterAll(stopServer);
 
-function launch() {
-  renderRouter(join(__dirname, '../app'));
-  // It freezes the clock, but the server and its socket keep real time.
-  act(() => jest.runOnlyPendingTimers());
-  jest.useRealTimers();
-}
+// Not renderRouter, which freezes the clock: the server and its socket keep real time.
+const launch = () => render(<ExpoRoot context={getMockContext(join(__dirname, '../app'))} location="/" />);
 
 async function checkStyles() {
   const button = await control('Create an account');
@@ -41,7 +39,12 @@ async function checkStyles() {
 
 async function signUp() {
   await tap('Create an account');
-  await fill({ 'First name': 'Margaret', 'Last initial': 'T', Email: 'margaret@example.com', Password: 'a long password' });
+  await fill({
+    'First name': 'Margaret',
+    'Last initial': 'T',
+    Email: 'margaret@example.com',
+    Password: 'a long password',
+  });
   await tap(/terms/i, 'checkbox');
   await tap('Create account');
 }
@@ -49,6 +52,8 @@ async function signUp() {
 async function onboard() {
   await tap('House', 'radio');
   await fill({ Suburb: 'cottes' });
+  // `border-hairline` is our colour, and must not also bring NativeWind's hairline width.
+  expect(await control('Cottesloe WA 6011')).not.toHaveStyle({ borderWidth: StyleSheet.hairlineWidth });
   await tap('Cottesloe WA 6011');
   await fill({ Bedrooms: '4', Bathrooms: '2', 'Car spaces': '1', 'Estimated value': '1200000' });
   await tap('Add photos');
@@ -81,7 +86,10 @@ async function verify() {
   await tap('Go to Matches');
   await eventually(() => screen.getByTestId('locked-card'));
   expect(screen.queryByText(/Cottesloe/)).toBeNull();
-  expect(await onServer('approveVerification')).toMatchObject({ legalName: 'Margaret Zoë Thompson', dob: '1953-04-18' });
+  expect(await onServer('approveVerification')).toMatchObject({
+    legalName: 'Margaret Zoë Thompson',
+    dob: '1953-04-18',
+  });
 }
 
 async function connect() {
@@ -119,7 +127,21 @@ async function offer(conversationId: string) {
   await see('Accepted (non-binding)');
 }
 
+async function signOut() {
+  act(() => router.dismissAll());
+  await tap('Move team', 'tab');
+  await control('Find me one');
+  await tap('Profile', 'tab');
+  await tap('Settings');
+  await tap('Sign out');
+  await control('Create an account');
+}
+
 test('a new member goes from sign-up to an accepted offer', async () => {
+  // The server's events arrive when they like, so updates outside act() are expected.
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+  // NativeWind reports a class that would remount its component through console.log.
+  const complaints = (['log', 'warn', 'error'] as const).map((level) => jest.spyOn(console, level));
   launch();
   await checkStyles();
   await signUp();
@@ -128,4 +150,6 @@ test('a new member goes from sign-up to an accepted offer', async () => {
   const conversationId = await connect();
   await chat(conversationId);
   await offer(conversationId);
-}, 300_000);
+  await signOut();
+  expect(complaints.flatMap(({ mock }) => mock.calls)).toEqual([]);
+}, 240_000);

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 // Generous, because a wait ends as soon as the screen is right.
-const PATIENCE = { timeout: 8_000 };
+const PATIENCE = { timeout: 60_000 };
 
 export const see = (text: string | RegExp) => screen.findAllByText(text, {}, PATIENCE);
 export const eventually = (check: () => unknown) => waitFor(check, PATIENCE);

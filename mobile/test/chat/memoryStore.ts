@@ -19,4 +19,8 @@ export class MemoryStore {
   }
 }
 
-export const memoryStores = () => ({ outbox: new MemoryStore(), history: new MemoryStore(), drafts: new MemoryStore() });
+export const memoryStores = () => ({
+  outbox: new MemoryStore(),
+  history: new MemoryStore(),
+  drafts: new MemoryStore(),
+});

@@ -25,7 +25,8 @@ const commands = {
   neighbourConnects: (memberId: string) =>
     neighbour.call(matchRoutes.connect, { params: { id: matchIdOf(neighbour.id, memberId) } }),
   neighbourSays: (conversationId: string, text: string) => sendText(neighbourSocket, conversationId, text),
-  neighbourHears: () => neighbourSocket.next('message.new', ({ kind, senderId }) => kind === 'text' && senderId !== neighbour.id),
+  neighbourHears: () =>
+    neighbourSocket.next('message.new', ({ kind, senderId }) => kind === 'text' && senderId !== neighbour.id),
   async neighbourAccepts(conversationId: string) {
     const [offer] = (await neighbour.call(offerRoutes.list, { params: { id: conversationId } })).items;
     return neighbour.call(offerRoutes.accept, { params: { id: offer!.id } });

@@ -26,7 +26,11 @@ export async function startServer(): Promise<void> {
   host = fork(require.resolve('./host.mts'), { execArgv: ['--import', 'tsx'] });
   await nextReply();
   const expoConfig = { version: 'test', extra: { apiUrl: await onServer('url') } };
-  jest.doMock('expo-constants', () => ({ ...jest.requireActual('expo-constants'), __esModule: true, default: { expoConfig } }));
+  jest.doMock('expo-constants', () => ({
+    ...jest.requireActual('expo-constants'),
+    __esModule: true,
+    default: { expoConfig },
+  }));
 }
 
 export async function stopServer(): Promise<void> {
