@@ -4,7 +4,7 @@ import type { AppContext } from '../../context';
 import { mediaKey } from '../../media/store';
 import { spend, type Limit } from '../../security/limits';
 import { readUser } from '../accounts';
-import { resetCodes, sessions } from '../accounts/tables';
+import { resetCodes, sessions, users } from '../accounts/tables';
 import { auditLog } from '../audit/tables';
 import { conversations, inboxEntries, messages } from '../chat/tables';
 import { matchChoices } from '../matching/tables';
@@ -36,8 +36,17 @@ async function readPhotos({ media }: AppContext, memberId: string): Promise<Data
 const offersWhere =
   (party: typeof offers.fromUserId | typeof offers.toUserId): Section =>
   async ({ db, clock }, id) => {
-    const rows = await db.select().from(offers).where(eq(party, id)).orderBy(offers.createdAt);
-    return rows.map((row) => ({ ...row, status: offerStatusAt(row, clock.now()) }));
+    const rows = await db
+      .select({ row: offers, sellerLeftAt: users.deletionRequestedAt })
+      .from(offers)
+      .leftJoin(users, eq(users.id, offers.sellerId))
+      .where(eq(party, id))
+      .orderBy(offers.createdAt);
+    return rows.map(({ row, sellerLeftAt }) => ({
+      ...row,
+      home: sellerLeftAt ? null : row.home,
+      status: offerStatusAt(row, clock.now()),
+    }));
   };
 
 /** Sections may read whole rows: the export's schema lets through only the fields that it names. */

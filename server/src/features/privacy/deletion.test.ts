@@ -20,6 +20,7 @@ import {
   connectPair,
   DATABASE_KINDS,
   liveFullLife,
+  offerInput,
   plainJpeg,
   sendText,
   startTestServer,
@@ -65,6 +66,16 @@ describe.each(DATABASE_KINDS)('on %s', (database) => {
     await server.runJobs();
     for (const member of [admin, ...stillSignedIn]) await member.signInAgain();
   }
+
+  test("a former member's home leaves the other party's export at once", async () => {
+    const { a, b, conversationId: id } = await connectPair(server);
+    await a.call(offerRoutes.make, { params: { id }, body: offerInput() });
+    const exportedHome = async () => (await a.call(privacyRoutes.exportData)).offersMade[0]?.home;
+    expect(await exportedHome()).toMatchObject({ id: b.profile.ownedProperty.id });
+    const request = await b.call(privacyRoutes.requestDeletion);
+    expect(await exportedHome()).toBeNull();
+    await admin.call(privacyStaffRoutes.purgeNow, { params: { id: request.id } });
+  });
 
   test('a request takes effect at once, and the purge follows after seven days', async () => {
     const { member, partner, conversationId, canaries } = await liveFullLife(server, admin);
