@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { defineRoutes } from '../api/route';
-import { idParams, pageQueryFields, pageSchema } from '../api/shapes';
+import { idParams, queueQueryFields, pageSchema } from '../api/shapes';
 import { choice } from '../values/text';
 import { dataExportSchema } from './dataExport';
 import { DELETION_STATUSES, deletionSchema, queuedDeletionSchema } from './deletion';
@@ -28,7 +28,7 @@ export const privacyStaffRoutes = defineRoutes('admin', {
     path: '/admin/deletions',
     access: 'admin',
     summary: 'Deletion requests: those waiting soonest first, receipts newest first',
-    query: z.object({ ...pageQueryFields, status: choice(DELETION_STATUSES).default('waiting') }),
+    query: z.object({ ...queueQueryFields, status: choice(DELETION_STATUSES).default('waiting') }),
     response: pageSchema(queuedDeletionSchema),
   },
   purgeNow: {

@@ -134,6 +134,9 @@ const reinstating: Prepare = async (scenes) => {
   return { params: { id: member.id } };
 };
 
+/** One that a small market's queue can fill, so that timings compare pages of the same size. */
+const shortPage = (): LooseInput => ({ query: { limit: 20 } });
+
 /** Routes that need no input are left out. */
 const CALLS = new Map<Route, Prepare>([
   [account.signUp, signingUp],
@@ -198,6 +201,10 @@ const CALLS = new Map<Route, Prepare>([
   [staffRoutes.reportEvidence, onReport('staff')],
   [staffRoutes.dismissReport, onReport('staff')],
   [staffRoutes.suspendReported, onReport('staff')],
+  [checks.verifications, shortPage],
+  [teamStaffRoutes.teamRequests, shortPage],
+  [staffRoutes.reports, shortPage],
+  [privacyStaffRoutes.deletions, shortPage],
   [staffRoutes.members, () => ({ query: { search: 'M' } })],
   [staffRoutes.member, onMember('staff')],
   [staffRoutes.reinstateMember, reinstating],
