@@ -7,7 +7,7 @@ import {
   type privacyStaffRoutes,
   type QueuedDeletion,
 } from '@movematch/domain';
-import { and, eq, exists, isNotNull, isNull, type SQL } from 'drizzle-orm';
+import { and, eq, isNotNull, isNull, sql, type SQL } from 'drizzle-orm';
 import type { AppContext } from '../../context';
 import { keyset } from '../../db/keyset';
 import { notFound } from '../../errors';
@@ -42,15 +42,16 @@ export function selectEntries(
   orderBy: SQL[] = [],
   limit = Number.MAX_SAFE_INTEGER,
 ): Promise<QueueEntry[]> {
-  const openReports = ctx.db
-    .select({ id: reports.id })
-    .from(reports)
-    .where(and(eq(reports.reportedId, deletions.memberId), eq(reports.status, 'open')));
+  // Counted, because the planner may answer `exists` by reading every open report.
+  const openReports = ctx.db.$count(
+    reports,
+    and(eq(reports.reportedId, deletions.memberId), eq(reports.status, 'open')),
+  );
   return ctx.db
     .select({
       deletion: deletions,
       member: { id: users.id, firstName: users.firstName, lastInitial: users.lastInitial },
-      hasOpenReport: exists(openReports).mapWith(Boolean),
+      hasOpenReport: sql<boolean>`${openReports} > 0`,
     })
     .from(deletions)
     .leftJoin(users, eq(users.id, deletions.memberId))
