@@ -11,6 +11,6 @@
     display: flex !important;
     content-visibility: hidden;
     opacity: 0;
-    pointer-events: none;
+    z-index: -1 !important;
   }
 }

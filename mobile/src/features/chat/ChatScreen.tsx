@@ -1,6 +1,6 @@
 import { idSchema } from '@movematch/domain';
 import { Redirect, useLocalSearchParams } from 'expo-router';
-import { useSyncExternalStore, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { toProblem } from '@/api';
@@ -9,12 +9,11 @@ import { useIsOnline } from '@/lib';
 import { Callout, NotLoaded, Screen, StaleBanner } from '@/ui';
 import { ChatMenu } from './ChatMenu';
 import { Composer } from './Composer';
-import type { Thread, ThreadState } from './engine';
 import { GoneChat } from './GoneChat';
 import { PinnedHome } from './PinnedHome';
 import { Timeline } from './Timeline';
 import { useIsVerified } from './useInbox';
-import { useThread } from './useThread';
+import { useThread, useThreadField } from './useThread';
 import { VerifyPrompt } from './VerifyPrompt';
 import { nameOf } from './wording';
 
@@ -36,11 +35,6 @@ function PlainChat({ children }: { children: ReactNode }): ReactNode {
       {children}
     </Screen>
   );
-}
-
-/** One field at a time, so that a new message draws only the timeline. */
-function useThreadField<Field extends keyof ThreadState>({ state }: Thread, field: Field): ThreadState[Field] {
-  return useSyncExternalStore(state.subscribe, () => state.get()[field]);
 }
 
 function Chat({ id }: { id: string }): ReactNode {
@@ -73,7 +67,7 @@ function Chat({ id }: { id: string }): ReactNode {
         <StaleBanner query={read} />
       </View>
       <SwapBanner conversationId={id} />
-      <Timeline thread={thread} />
+      <Timeline thread={thread} theirName={conversation.other?.firstName ?? null} />
     </Screen>
   );
 }

@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { memo, useCallback, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 import { useUser } from '@/auth';
@@ -11,7 +11,7 @@ import { HistoryTop } from './HistoryTop';
 import { toTimeline, type Entry } from './entries';
 import { TimelineRow } from './TimelineRow';
 import { useIsInFront } from './useIsInFront';
-import { useEngine } from './useThread';
+import { useEngine, useThreadField } from './useThread';
 
 /** Within this distance of the end, the list follows new messages. Further back it stays where it is. */
 const NEAR_END = 120;
@@ -21,10 +21,17 @@ const CONTENT = { flexGrow: 1, justifyContent: 'flex-end', paddingTop: 8 } as co
 
 const idOf = ({ id }: Entry): string => id;
 
-export function Timeline({ thread }: { thread: Thread }): ReactNode {
+interface TimelineProps {
+  thread: Thread;
+  /** Null for a former member. */
+  theirName: string | null;
+}
+
+export const Timeline = memo(function Timeline({ thread, theirName }: TimelineProps) {
   const { t } = useTranslation();
   const myId = useUser().id;
-  const { history, otherReadSeq, seenSeq, conversation, olderPage } = useObserved(thread.state);
+  const history = useThreadField(thread, 'history');
+  const otherReadSeq = useThreadField(thread, 'otherReadSeq');
   const allUnsent = useObserved(useEngine().outbox.unsent);
   const unsent = useMemo(
     () => allUnsent.filter(({ conversationId }) => conversationId === thread.id),
@@ -44,7 +51,6 @@ export function Timeline({ thread }: { thread: Thread }): ReactNode {
   const newestUnsentId = unsent.at(-1)?.clientId;
   useEffect(() => void (newestUnsentId && goToEnd()), [newestUnsentId, goToEnd]);
 
-  const theirName = conversation?.other?.firstName ?? null;
   const renderRow = useCallback(
     ({ item }: { item: Entry }): ReactElement => (
       <TimelineRow {...item} conversationId={thread.id} theirName={theirName} />
@@ -52,6 +58,7 @@ export function Timeline({ thread }: { thread: Thread }): ReactNode {
     [thread, theirName],
   );
   const top = useMemo(() => <HistoryTop thread={thread} />, [thread]);
+  const { seenSeq } = thread.state.get();
   const hasUnseen = !isAtEnd && history.messages.some(({ seq, senderId }) => seq > seenSeq && senderId !== myId);
 
   return (
@@ -67,14 +74,14 @@ export function Timeline({ thread }: { thread: Thread }): ReactNode {
         renderItem={renderRow}
         ListFooterComponent={top}
         contentContainerStyle={CONTENT}
-        initialNumToRender={10}
+        initialNumToRender={8}
         windowSize={7}
         maintainVisibleContentPosition={KEEP_PLACE}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="interactive"
         scrollEventThrottle={50}
         onScroll={({ nativeEvent }) => setIsAtEnd(nativeEvent.contentOffset.y <= NEAR_END)}
-        onEndReached={() => void (olderPage === 'idle' && thread.loadOlder())}
+        onEndReached={() => void (thread.state.get().olderPage === 'idle' && thread.loadOlder())}
         onEndReachedThreshold={2}
       />
       {!isAtEnd && (
@@ -90,4 +97,4 @@ export function Timeline({ thread }: { thread: Thread }): ReactNode {
       {isInFront && theirName && <Arrivals thread={thread} name={theirName} />}
     </View>
   );
-}
+});

@@ -2,7 +2,7 @@ import type { Conversation } from '@movematch/domain';
 import { useEffect, useMemo, useSyncExternalStore } from 'react';
 import { useUser } from '@/auth';
 import { useObserved } from '@/lib';
-import type { ChatEngine, Thread } from './engine';
+import type { ChatEngine, Thread, ThreadState } from './engine';
 import { engineOf } from './liveEngine';
 
 export function useEngine(): ChatEngine {
@@ -18,10 +18,14 @@ export function useThread(conversationId: string): Thread {
   return thread;
 }
 
+/** One field at a time, so that a change draws only what shows it. */
+export function useThreadField<Field extends keyof ThreadState>({ state }: Thread, field: Field): ThreadState[Field] {
+  return useSyncExternalStore(state.subscribe, () => state.get()[field]);
+}
+
 /** Null until it is known, and once it is blocked. */
 export function useConversation(conversationId: string): Conversation | null {
-  const { state } = useThread(conversationId);
-  return useSyncExternalStore(state.subscribe, () => state.get().conversation);
+  return useThreadField(useThread(conversationId), 'conversation');
 }
 
 /** Puts text in the outbox, as if it had been typed in the chat. */

@@ -64,7 +64,7 @@ export function PhotoPager({
       >
         {photos.map((photo, position) => (
           <View key={photo.id} style={{ width: frame.width, height: frame.height }}>
-            {Math.abs(position - index) <= 1 && renderPhoto(photo, position)}
+            {frame.width > 0 && Math.abs(position - index) <= 1 && renderPhoto(photo, position)}
           </View>
         ))}
       </ScrollView>
