@@ -14,8 +14,6 @@ const UNTRANSPILED = [
 ];
 
 const onPlatform = (platform) => ({
-  // One id gives both platforms one transform cache.
-  id: 'movematch',
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/{src,test}/**/*.test.{ts,tsx}'],

@@ -1,16 +1,16 @@
 import { join } from 'node:path';
 import { addDays, format } from 'date-fns';
+import { Image } from 'expo-image';
 import { ExpoRoot, router } from 'expo-router';
 import { act, getMockContext, render, screen } from 'expo-router/testing-library';
 import { colorScheme } from 'nativewind';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { PALETTES, TYPE_SCALE } from '@/theme/tokens';
 import { camera } from './device/camera';
 import './device/network';
 import { onServer, startServer, stopServer } from './server';
 import { control, eventually, fill, pickDate, see, tap } from './user';
 
-jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   const phone = () => ({ x: 0, y: 0, width: 390, height: 844 });
   const actual = jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout');
@@ -18,13 +18,25 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 });
 
 beforeAll(async () => {
+  expect(Platform.OS).toBe(process.env.EXPO_OS);
   await startServer();
   camera.jpeg = Uint8Array.from(await onServer('jpeg'));
 });
 afterAll(stopServer);
 
-// Not renderRouter, which freezes the clock: the server and its socket keep real time.
-const launch = () => render(<ExpoRoot context={getMockContext(join(__dirname, '../app'))} location="/" />);
+// NativeWind reports a class that would remount its component through console.log.
+const complaints = (['log', 'warn', 'error'] as const).map((level) => jest.spyOn(console, level));
+
+beforeEach(() => {
+  // The server's events arrive when they like, so updates outside act() are expected.
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+  // Not renderRouter, which freezes the clock: the server and its socket keep real time.
+  render(<ExpoRoot context={getMockContext(join(__dirname, '../app'))} location="/" />);
+});
+afterEach(async () => {
+  await act(() => require('@/auth').wipeSession());
+  expect(complaints.flatMap(({ mock }) => mock.calls.splice(0))).toEqual([]);
+});
 
 async function checkStyles() {
   const button = await control('Create an account');
@@ -127,22 +139,24 @@ async function offer(conversationId: string) {
   await see('Accepted (non-binding)');
 }
 
-async function signOut() {
+async function lookAround() {
   act(() => router.dismissAll());
   await tap('Move team', 'tab');
   await control('Find me one');
   await tap('Profile', 'tab');
+  await tap('See my home as others do');
+  await tap('Open photo 1 of 1');
+  await tap('Zoom in');
+  act(() => router.back());
+}
+
+async function signOut() {
   await tap('Settings');
   await tap('Sign out');
   await control('Create an account');
 }
 
 test('a new member goes from sign-up to an accepted offer', async () => {
-  // The server's events arrive when they like, so updates outside act() are expected.
-  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
-  // NativeWind reports a class that would remount its component through console.log.
-  const complaints = (['log', 'warn', 'error'] as const).map((level) => jest.spyOn(console, level));
-  launch();
   await checkStyles();
   await signUp();
   await onboard();
@@ -150,6 +164,21 @@ test('a new member goes from sign-up to an accepted offer', async () => {
   const conversationId = await connect();
   await chat(conversationId);
   await offer(conversationId);
+  await lookAround();
   await signOut();
-  expect(complaints.flatMap(({ mock }) => mock.calls)).toEqual([]);
 }, 240_000);
+
+test('staff sign in and enlarge an ID photo, which is never cached', async () => {
+  await onServer('addApplicant', 'Pat Applicant');
+  const { email, password } = await onServer('addAccount', 'admin');
+  await tap('Sign in');
+  await fill({ Email: email, Password: password });
+  await tap('Sign in');
+  await tap(/Verification queue/);
+  await tap(/Pat Applicant/);
+  await tap('Enlarge Selfie');
+  await tap('Zoom in');
+  await control('Zoom out');
+  const source = { uri: expect.stringMatching(/^data:image\/jpeg;base64,\/9j\//) };
+  expect(screen.UNSAFE_getAllByType(Image).at(-1)!.props).toMatchObject({ source, cachePolicy: 'none' });
+});

@@ -3,8 +3,6 @@ import { Platform } from 'react-native';
 import '@/i18n';
 import { DateInput } from './DateInput';
 
-jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
-
 test('a date picked just after midnight is that day, not the one before', () => {
   const onChange = jest.fn();
   render(<DateInput label="Earliest" value="" onChange={onChange} onBlur={() => {}} hasError={false} />);

@@ -1,5 +1,12 @@
 // Runs in its own process: the real server, and the staff and other members that a test needs.
-import { matchIdOf, matchRoutes, offerRoutes, verificationStaffRoutes, type Role } from '@movematch/domain';
+import {
+  matchIdOf,
+  matchRoutes,
+  offerRoutes,
+  verificationRoutes,
+  verificationStaffRoutes,
+  type Role,
+} from '@movematch/domain';
 import { addHomeowner, plainJpeg, sendText, startTestServer } from '@movematch/server/testing';
 
 const server = await startTestServer();
@@ -14,6 +21,11 @@ const commands = {
   async addAccount(role: Role) {
     const { email, password } = await server.addMember({ role });
     return { email, password };
+  },
+  async addApplicant(legalName: string) {
+    const applicant = await server.addMember({ verified: false });
+    const files = { idImage: await plainJpeg(), selfie: await plainJpeg() };
+    await applicant.call(verificationRoutes.submit, { body: { legalName, dob: '1953-04-18' }, files });
   },
   async approveVerification() {
     const [waiting] = (await staff.call(verificationStaffRoutes.verifications)).items;

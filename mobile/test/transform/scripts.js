@@ -1,6 +1,7 @@
 // Our code and Flow source go through the app's Babel config. Other libraries go through esbuild, which is far faster.
 const { createHash } = require('node:crypto');
-const { readFileSync } = require('node:fs');
+const { existsSync, readFileSync, renameSync, writeFileSync, mkdirSync } = require('node:fs');
+const { dirname, join } = require('node:path');
 const babelJest = require('babel-jest');
 const esbuild = require('esbuild');
 
@@ -11,23 +12,40 @@ const toolchain = hash(...SETTINGS.map((file) => readFileSync(require.resolve(fi
 const needsBabel = (source, path) =>
   !/node_modules/.test(path) || /node_modules.@?react-native[\\/]/.test(path) || /@flow|jest\.mock\(/.test(source);
 
+function withEsbuild(source, path, platform) {
+  const { code } = esbuild.transformSync(source, {
+    sourcefile: path,
+    loader: /\.(tsx?)$/.exec(path)?.[1] ?? 'jsx',
+    format: 'cjs',
+    jsx: 'automatic',
+    define: { 'process.env.EXPO_OS': JSON.stringify(platform) },
+    supported: { 'dynamic-import': false },
+    tsconfigRaw: { compilerOptions: { useDefineForClassFields: false } },
+  });
+  return { code };
+}
+
+// Jest keeps a cache for each project. Giving both one `id` would share it, but also their module resolver.
+function sharedBetweenPlatforms(file, transform) {
+  if (existsSync(file)) return JSON.parse(readFileSync(file, 'utf8'));
+  const result = transform();
+  mkdirSync(dirname(file), { recursive: true });
+  // Renamed into place, because another worker may be reading it.
+  writeFileSync(`${file}.${process.pid}`, JSON.stringify(result));
+  renameSync(`${file}.${process.pid}`, file);
+  return result;
+}
+
 exports.createTransformer = ({ platform }) => {
   const babel = babelJest.createTransformer({ caller: { name: 'metro', bundler: 'jest', platform } });
+  // The platform changes the output only where it is inlined.
+  const getCacheKey = (source, path) => hash(toolchain, path, source, source.includes('EXPO_OS') && platform);
   return {
-    // The platform changes the output only where it is inlined.
-    getCacheKey: (source, path) => hash(toolchain, path, source, source.includes('EXPO_OS') && platform),
+    getCacheKey,
     process(source, path, options) {
-      if (needsBabel(source, path)) return babel.process(source, path, options);
-      const { code } = esbuild.transformSync(source, {
-        sourcefile: path,
-        loader: /\.(tsx?)$/.exec(path)?.[1] ?? 'jsx',
-        format: 'cjs',
-        jsx: 'automatic',
-        define: { 'process.env.EXPO_OS': JSON.stringify(platform) },
-        supported: { 'dynamic-import': false },
-        tsconfigRaw: { compilerOptions: { useDefineForClassFields: false } },
-      });
-      return { code };
+      if (!needsBabel(source, path)) return withEsbuild(source, path, platform);
+      const file = join(options.config.cacheDirectory, 'babel-output', getCacheKey(source, path));
+      return sharedBetweenPlatforms(file, () => babel.process(source, path, options));
     },
   };
 };
