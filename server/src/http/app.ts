@@ -7,7 +7,7 @@ import swagger from '@fastify/swagger';
 import { API_PREFIX, APP_NAME } from '@movematch/domain';
 import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
-import type { z } from 'zod';
+import { z } from 'zod';
 import type { AppContext } from '../context';
 import { scaled, tooMany } from '../security/limits';
 import type { Endpoint } from './endpoint';
@@ -31,11 +31,10 @@ export async function buildApp(ctx: AppContext, endpoints: Endpoint[]): Promise<
   app.decorateRequest('caller', null);
   app.setErrorHandler(replyWithError);
   // Parsing drops every field that the contract does not name, so a private column cannot leak by accident.
-  app.setSerializerCompiler<z.ZodType>(
-    ({ schema }) =>
-      (data) =>
-        JSON.stringify(schema.parse(data)),
-  );
+  app.setSerializerCompiler<z.ZodType>(({ schema }) => {
+    const compiled = z.compile(schema);
+    return (data) => JSON.stringify(compiled.parse(data));
+  });
   acceptEmptyJson(app);
   logRequests(app);
 

@@ -3,6 +3,9 @@ import { createHmac, hkdfSync, timingSafeEqual } from 'node:crypto';
 export type KeyPurpose =
   'access' | 'refresh' | 'reset-code' | 'limits' | 'photo-url' | 'identity' | 'key-check' | 'match-cursor';
 
+// 132 bits, which is ample, and keeps a page of signed photo addresses small.
+const SIGNATURE_LENGTH = 22;
+
 /** Each purpose has its own key, derived from the one secret, so no signature is valid for another use. */
 export class Keys {
   readonly #secret: Buffer;
@@ -19,7 +22,7 @@ export class Keys {
   }
 
   sign(purpose: KeyPurpose, text: string): string {
-    return createHmac('sha256', this.for(purpose)).update(text).digest('base64url');
+    return createHmac('sha256', this.for(purpose)).update(text).digest('base64url').slice(0, SIGNATURE_LENGTH);
   }
 
   isSigned(purpose: KeyPurpose, text: string, signature: string): boolean {
