@@ -25,7 +25,7 @@ interface StoredRow {
   lastInitial: string;
 }
 
-const CAN_CHAT = sql.raw(`status in ('${CHATTING_STATUSES.join("', '")}') and verification_status = 'verified'`);
+export const CAN_CHAT = sql.raw(`status in ('${CHATTING_STATUSES.join("', '")}') and verification_status = 'verified'`);
 
 /**
  * The only statement that writes messages. It takes at most one draft for each conversation, and passes over any

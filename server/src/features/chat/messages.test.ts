@@ -197,6 +197,22 @@ describe.each(DATABASE_KINDS)('messages on %s', (database) => {
     expect(await view(b)).toMatchObject({ lastSeq: 5, readSeq: 4, otherReadSeq: 0, unreadCount: 1 });
   });
 
+  test('read markers from two devices that race with new messages keep the unread count true', async () => {
+    const { b, id, fromA, fromB } = await openChat();
+    const readers = [fromB, await b.openSocket()];
+    for (let count = 0; count < 40; count++) {
+      const sending = sendText(fromA, id, 'Hello');
+      for (const { io } of readers) io.emit('message.read', { conversationId: id, upTo: 1000 });
+      await sending;
+    }
+    for (const reader of readers) await sendText(reader, id, 'This follows my markers');
+    const unread = (await stored(id)).filter(({ senderId, readAt }) => senderId !== b.id && !readAt);
+    const { readSeq, unreadCount } = await b.call(chatRoutes.conversation, { params: { id } });
+    expect(unreadCount).toBe(unread.length);
+    expect(unread.filter(({ seq }) => seq <= readSeq)).toEqual([]);
+    expect(readers.flatMap((reader) => reader.unclaimed('message.error'))).toEqual([]);
+  });
+
   test("a read marker also takes a message's id or time, and passes over one that names nothing unread", async () => {
     const { id, fromA, fromB } = await openChat();
     const acks = [];
