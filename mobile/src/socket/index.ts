@@ -1,2 +1,2 @@
 export { connection, useLiveConnection, useServerEvent } from './connection';
-export type { AppSocket } from './liveConnection';
+export type { LiveSocket } from './liveConnection';

@@ -2,13 +2,13 @@ import type { ClientEvents, ErrorBody, ServerEvents } from '@movematch/domain';
 import { io, type Socket } from 'socket.io-client';
 import { backoffMs } from '../lib/backoff';
 
-export type AppSocket = Socket<ServerEvents, ClientEvents>;
+export type LiveSocket = Socket<ServerEvents, ClientEvents>;
 
 const CONNECT_TIMEOUT_MS = 10_000;
 
 /** A socket that keeps itself connected while it is wanted, with a fresh token each time. */
 export class LiveConnection {
-  readonly socket: AppSocket;
+  readonly socket: LiveSocket;
   #isWanted = false;
   #isFetchingToken = false;
   #failures = 0;

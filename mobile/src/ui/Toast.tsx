@@ -9,7 +9,7 @@ import { IconButton } from './Button';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-interface ToastAction {
+interface ToastButton {
   label: string;
   onPress: () => unknown;
 }
@@ -18,10 +18,10 @@ interface ToastAction {
 const READING_MS = 5000;
 const ACTING_MS = 10_000;
 
-const shown = observable<{ message: string; action?: ToastAction } | null>(null);
+const shown = observable<{ message: string; action?: ToastButton } | null>(null);
 
 /** Confirms that something happened. A new toast replaces the last. */
-export function toast(message: string, action?: ToastAction): void {
+export function toast(message: string, action?: ToastButton): void {
   shown.set({ message, action });
 }
 

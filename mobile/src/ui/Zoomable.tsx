@@ -6,8 +6,8 @@ import Animated, { clamp, useAnimatedStyle, useSharedValue, withTiming } from 'r
 import { scheduleOnRN } from 'react-native-worklets';
 import { IconButton } from './Button';
 
-const TAP_SCALE = 2.5;
-const MAX_SCALE = 5;
+const TAP_ZOOM = 2.5;
+const CLOSEST_ZOOM = 5;
 
 interface ZoomableProps {
   /** Lets a pager stop scrolling while the picture is being dragged about. */
@@ -29,10 +29,10 @@ export function Zoomable({ onZoomChange, children }: ZoomableProps): ReactNode {
     setIsZoomed(target > 1);
     onZoomChange?.(target > 1);
   };
-  const toggle = (): void => settle(isZoomed ? 1 : TAP_SCALE);
+  const toggle = (): void => settle(isZoomed ? 1 : TAP_ZOOM);
 
   const pinch = Gesture.Pinch()
-    .onChange(({ scaleChange }) => scale.set(clamp(scale.get() * scaleChange, 1, MAX_SCALE)))
+    .onChange(({ scaleChange }) => scale.set(clamp(scale.get() * scaleChange, 1, CLOSEST_ZOOM)))
     .onEnd(() => scheduleOnRN(settle, scale.get() < 1.1 ? 1 : scale.get()));
   const drag = Gesture.Pan()
     .enabled(isZoomed)

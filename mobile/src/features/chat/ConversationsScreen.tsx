@@ -3,12 +3,12 @@ import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BlankState, Button, PagedList, Screen } from '@/ui';
-import { ConversationRow, RowSkeletons } from './ConversationRow';
+import { InboxEntry, RowSkeletons } from './InboxEntry';
 import { useInbox, useIsVerified } from './useInbox';
 import { VerifyPrompt } from './VerifyPrompt';
 
 const idOf = ({ id }: Conversation): string => id;
-const renderRow = ({ item }: { item: Conversation }): ReactElement => <ConversationRow conversation={item} />;
+const renderRow = ({ item }: { item: Conversation }): ReactElement => <InboxEntry conversation={item} />;
 
 export function ConversationsScreen(): ReactNode {
   const { t } = useTranslation();

@@ -2,4 +2,4 @@ export { ChatOfferScreen } from './ChatOfferScreen';
 export { ChatScreen } from './ChatScreen';
 export { ConversationsScreen } from './ConversationsScreen';
 export { useChatSync, useUnreadTotal } from './useInbox';
-export { useConversation, useSendText, useUnsentCount } from './useThread';
+export { useChatSummary, useSendText, useUnsentCount } from './useThread';

@@ -24,7 +24,7 @@ export function useThreadField<Field extends keyof ThreadState>({ state }: Threa
 }
 
 /** Null until it is known, and once it is blocked. */
-export function useConversation(conversationId: string): Conversation | null {
+export function useChatSummary(conversationId: string): Conversation | null {
   return useThreadField(useThread(conversationId), 'conversation');
 }
 

@@ -6,7 +6,7 @@ import { updateUser, useUser } from '@/auth';
 import { RowGroup, SwitchRow, toast } from '@/ui';
 
 /** Moves at once, and moves back with a reason if the server could not keep the change. */
-function NotificationRow({ kind }: { kind: keyof NotificationSettings }): ReactNode {
+function NoticeSwitch({ kind }: { kind: keyof NotificationSettings }): ReactNode {
   const { t } = useTranslation();
   const saved = useUser().notifications[kind];
   const save = useAction(accountRoutes.saveNotifications, {
@@ -29,7 +29,7 @@ export function NotificationRows(): ReactNode {
   return (
     <RowGroup title={t('settings.notifications.title')} note={t('settings.notifications.note')}>
       {notificationSettingsSchema.keyof().options.map((kind) => (
-        <NotificationRow key={kind} kind={kind} />
+        <NoticeSwitch key={kind} kind={kind} />
       ))}
     </RowGroup>
   );

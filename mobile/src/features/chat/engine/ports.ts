@@ -1,5 +1,5 @@
 import type { Route, RouteInput, RouteOutput } from '@movematch/domain';
-import type { AppSocket } from '../../../socket/liveConnection';
+import type { LiveSocket } from '../../../socket/liveConnection';
 
 export interface Store {
   read<Value>(key: string): Value | undefined;
@@ -24,7 +24,7 @@ export interface CallFailure {
 /** All that the engine knows of the device and the network, so that the app and Node can both drive it. */
 export interface ChatPorts {
   memberId: string;
-  connection: { socket: Pick<AppSocket, 'connected' | 'on' | 'off' | 'emit'>; reconnect(): void };
+  connection: { socket: Pick<LiveSocket, 'connected' | 'on' | 'off' | 'emit'>; reconnect(): void };
   /** Rejects with a `CallFailure`. */
   call<R extends Route>(route: R, input: RouteInput<R>): Promise<RouteOutput<R>>;
   stores: { outbox: Store; history: Store; drafts: Store };

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { openDeviceSettings } from '@/lib';
 import { Button, Callout, Text } from '@/ui';
 import { PlaceChoices } from './PlaceChoices';
-import { findNearbyPlaces, type NearbyPlaces } from './places';
+import { findNearbyPlaces, type NearbyOutcome } from './places';
 
 interface NearbyFinderProps {
   isChosen: (place: Place) => boolean;
@@ -13,7 +13,7 @@ interface NearbyFinderProps {
 
 export function NearbyFinder({ isChosen, onChoose }: NearbyFinderProps): ReactNode {
   const { t } = useTranslation();
-  const [nearby, setNearby] = useState<NearbyPlaces | 'unasked' | 'locating'>('unasked');
+  const [nearby, setNearby] = useState<NearbyOutcome | 'unasked' | 'locating'>('unasked');
   const locate = async (): Promise<void> => {
     setNearby('locating');
     setNearby(await findNearbyPlaces());

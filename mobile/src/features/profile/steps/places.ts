@@ -26,10 +26,10 @@ function locate(): Promise<Point> {
   });
 }
 
-export type NearbyPlaces = Place[] | 'denied' | 'unavailable' | 'abroad';
+export type NearbyOutcome = Place[] | 'denied' | 'unavailable' | 'abroad';
 
 /** The position is compared with the bundled file here, and is neither stored nor sent. */
-export async function findNearbyPlaces(): Promise<NearbyPlaces> {
+export async function findNearbyPlaces(): Promise<NearbyOutcome> {
   try {
     if (!(await Location.requestForegroundPermissionsAsync()).granted) return 'denied';
     const point = await locate();

@@ -12,7 +12,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useRead } from '@/api';
 import { useUser } from '@/auth';
-import { useConversation, useSendText } from '@/features/chat';
+import { useChatSummary, useSendText } from '@/features/chat';
 import { Button, Callout, Card, Loaded, Screen, Section, Text, toast } from '@/ui';
 import { shareText } from './shareText';
 import { agentDetailsText, offerSummaryText } from './texts';
@@ -22,7 +22,7 @@ export function HandoverScreen(): ReactNode {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
   const team = useRead(teamRoutes.overview);
-  const conversation = useConversation(id);
+  const conversation = useChatSummary(id);
   const offers = useRead(offerRoutes.list, { params: { id } });
   return (
     <Screen title={t('team.kind.settlementFind')} back={`/chat/${id}`}>
