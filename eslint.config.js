@@ -1,3 +1,4 @@
+import { readdirSync } from 'node:fs';
 import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import typescript from 'typescript-eslint';
@@ -9,7 +10,17 @@ const workspace = (name) => ({
   regex: `^@movematch/${name}|^(\\.\\./)+${name}/`,
   message: 'The app and the server share code only through @movematch/domain.',
 });
-const featureInsides = (regex) => ({ regex, message: 'Import a feature through its index, not its files.' });
+
+/** A path into one of a workspace's features, by alias or from any depth. */
+function featureInsides(name, { except } = {}) {
+  const features = readdirSync(new URL(`${name}/src/features`, import.meta.url), { withFileTypes: true })
+    .filter((entry) => entry.isDirectory())
+    .map((entry) => entry.name);
+  return {
+    regex: `(/features/|^(\\.\\./)+)(${features.join('|')})/${except ? `(?!${except}$)` : ''}`,
+    message: 'Import a feature through its index, not its files.',
+  };
+}
 
 export default defineConfig(
   globalIgnores([
@@ -60,14 +71,10 @@ export default defineConfig(
       message: 'The domain does no I/O.',
     }),
   },
-  { files: ['server/**'], rules: restrictImports(workspace('mobile'), featureInsides('/features/[^/]+/(?!tables$)')) },
-  {
-    files: ['server/src/features/**'],
-    rules: restrictImports(workspace('mobile'), featureInsides('^\\.\\./(?!\\.\\.)[^/]+/(?!tables$)')),
-  },
+  { files: ['server/**'], rules: restrictImports(workspace('mobile'), featureInsides('server', { except: 'tables' })) },
   {
     files: ['mobile/{app,src}/**'],
-    rules: restrictImports(workspace('server'), featureInsides('^@/features/[^/]+/')),
+    rules: restrictImports(workspace('server'), featureInsides('mobile')),
   },
   { files: TESTS, rules: { 'max-lines': 'off', '@typescript-eslint/no-non-null-assertion': 'off' } },
   { files: ['mobile/*.js', 'mobile/test/**'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
