@@ -55,9 +55,14 @@ export function shown(page: Page, text: string | RegExp): Locator {
   return page.getByText(text).and(page.locator(':not([aria-hidden="true"] *)')).filter({ visible: true });
 }
 
-export function button(page: Page | Locator, name: string | RegExp): Locator {
-  return page.getByRole('button', { name, exact: true });
+function named(role: Parameters<Page['getByRole']>[0]) {
+  return (within: Page | Locator, name: string | RegExp): Locator => within.getByRole(role, { name, exact: true });
 }
+
+export const button = named('button');
+export const checkbox = named('checkbox');
+export const radio = named('radio');
+export const tab = named('tab');
 
 export function field(page: Page, label: string): Locator {
   return page.getByLabel(label, { exact: true }).filter({ visible: true });

@@ -1,6 +1,6 @@
 import { plainJpeg } from '@movematch/server/testing';
 import type { Page } from '@playwright/test';
-import { button, expect, field, shown } from './fixtures';
+import { button, checkbox, expect, field, radio, shown } from './fixtures';
 
 /** What a member enters, in the words on the screen. Any two members who give these match two-way at 100. */
 export const USUAL_ANSWERS = {
@@ -19,12 +19,9 @@ export const USUAL_ANSWERS = {
   finance: 'Cash buyer',
 };
 
-export type OnboardingAnswers = typeof USUAL_ANSWERS;
+type OnboardingAnswers = typeof USUAL_ANSWERS;
 
 const COLOURS = ['steelblue', 'tan', 'seagreen'];
-
-export const radio = (page: Page, name: string) => page.getByRole('radio', { name, exact: true });
-export const checkbox = (page: Page, name: string) => page.getByRole('checkbox', { name, exact: true });
 
 export async function chooseSuburb(page: Page, label: string, typed: string, suburb = typed): Promise<void> {
   await field(page, label).fill(typed);
@@ -50,7 +47,7 @@ export async function pickPhotos(
   await (await chooser).setFiles(files);
 }
 
-export async function fillHome(page: Page, answers = USUAL_ANSWERS): Promise<void> {
+async function fillHome(page: Page, answers = USUAL_ANSWERS): Promise<void> {
   await radio(page, answers.type).click();
   await chooseSuburb(page, 'Suburb', answers.suburb);
   await field(page, 'Bedrooms').fill(String(answers.beds));

@@ -12,6 +12,7 @@ import type { Page } from '@playwright/test';
 import { auditScreen } from '../support/audit';
 import { messageRow, openChatMenu, sendMessage } from '../support/chat';
 import { button, expect, field, goOffline, goOnline, shown, test } from '../support/fixtures';
+import { savedOnDevice } from '../support/storage';
 
 const chatsTab = (page: Page) => page.getByRole('tab', { name: /^Chats/ });
 const timeline = (page: Page) => page.getByRole('region', { name: 'Messages' });
@@ -22,7 +23,6 @@ async function storedTexts({ b, conversationId }: ConnectedPair) {
 }
 
 /** Everything that the app has saved on the device. */
-const savedOn = (page: Page) => page.evaluate(() => JSON.stringify(localStorage));
 
 test('acceptance 4: the header shows the pinned property and opens Property detail', async ({ server, openApp }) => {
   const { a, b, conversationId } = await connectPair(server);
@@ -187,7 +187,7 @@ test('a block closes the chat on both open screens and leaves none of it saved',
   await button(alex.getByRole('dialog', { name: /^Block/ }), /^Block/).click();
   await expect(shown(alex, 'No chats yet')).toBeVisible();
   await expect(shown(blair, 'This chat is no longer available')).toBeVisible();
-  for (const page of [alex, blair]) await expect.poll(() => savedOn(page)).not.toContain('Something unwelcome');
+  for (const page of [alex, blair]) await expect.poll(() => savedOnDevice(page)).not.toContain('Something unwelcome');
 });
 
 test('a queued message that is refused shows Not sent, and can be tried again', async ({ server, openApp }) => {
@@ -234,13 +234,13 @@ test('a member who leaves becomes Former member, and their words go from the dev
   await expect(page.getByRole('heading', { name: 'Former member' })).toBeVisible();
   await expect(messageRow(page, 'Private words')).toContainText('Former member');
   await expect(field(page, 'Message')).toHaveCount(0);
-  await expect.poll(() => savedOn(page)).not.toContain('Blair');
+  await expect.poll(() => savedOnDevice(page)).not.toContain('Blair');
 
   const admin = await server.addAdmin();
   const [deletion] = (await admin.call(privacyStaffRoutes.deletions)).items;
   await admin.call(privacyStaffRoutes.purgeNow, { params: { id: deletion!.id } });
   await expect(messageRow(page, 'Message removed')).toContainText('Former member');
   await expect(messageRow(page, 'My own words')).toBeVisible();
-  await expect.poll(() => savedOn(page)).not.toContain('Private words');
+  await expect.poll(() => savedOnDevice(page)).not.toContain('Private words');
   await auditScreen(page, 'chat-former-member');
 });

@@ -2,12 +2,10 @@ import { chatRoutes, matchIdOf, matchRoutes, profileRoutes } from '@movematch/do
 import { addHomeowner, fillMarket, plainJpeg, profileInput, reloadMarket, tables } from '@movematch/server/testing';
 import type { Page } from '@playwright/test';
 import { auditScreen } from '../support/audit';
-import { button, expect, goOffline, shown, test } from '../support/fixtures';
+import { button, checkbox, expect, goOffline, shown, tab, test } from '../support/fixtures';
 
 const cards = (page: Page) => page.getByTestId('match-card').filter({ visible: true });
 const cardOf = (page: Page, title: string) => cards(page).filter({ hasText: title });
-const tab = (page: Page, name: string) => page.getByRole('tab', { name, exact: true });
-const pill = (page: Page, name: string) => page.getByRole('checkbox', { name, exact: true });
 
 const UNIT = { type: 'unit', beds: 2, landSqm: null } as const;
 const RICHMOND = { suburb: 'Richmond', state: 'VIC', postcode: '3121' } as const;
@@ -103,21 +101,21 @@ test('filters narrow the list from the sheet or in one tap', async ({ server, op
 
   await expect(shown(page, '2 matches, 1 in your areas')).toBeVisible();
   await expect.poll(topCard).toContain('House in Richmond');
-  await pill(page, 'Best for me').click();
+  await checkbox(page, 'Best for me').click();
   await expect.poll(topCard).toContain('Unit in Cottesloe');
-  await pill(page, 'In my areas').click();
+  await checkbox(page, 'In my areas').click();
   await expect(cards(page)).toHaveText([/Unit in Cottesloe/]);
-  await pill(page, 'Upsizing').click();
+  await checkbox(page, 'Upsizing').click();
   await button(page, 'Clear filters').click();
 
   await button(page, 'Filters').click();
-  await pill(page, 'House').click();
+  await checkbox(page, 'House').click();
   await page.getByRole('radio', { name: '90 or more' }).click();
   await expect(button(page, 'Show 0 matches')).toBeVisible();
   await auditScreen(page, 'matches-filters');
   await button(page, 'Reset').click();
   await expect(button(page, 'Show 2 matches')).toBeVisible();
-  await pill(page, 'House').click();
+  await checkbox(page, 'House').click();
   await button(page, 'Show 1 match').click();
   await expect(page.getByRole('dialog')).toBeHidden();
   await expect(cards(page)).toHaveText([/House in Richmond/]);

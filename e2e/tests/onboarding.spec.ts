@@ -1,16 +1,14 @@
 import { plusDays, plusMonths, profileRoutes, todayIn } from '@movematch/domain';
 import { findSuburb } from '@movematch/domain/suburbs';
 import { auditScreen } from '../support/audit';
-import { button, expect, field, goOffline, goOnline, shown, test } from '../support/fixtures';
+import { button, checkbox, expect, field, goOffline, goOnline, radio, shown, test } from '../support/fixtures';
 import {
-  checkbox,
   chooseSuburb,
   completeOnboarding,
   drawnPhotos,
   fillWanted,
   nextStep,
   pickPhotos,
-  radio,
   reachTimeframeStep,
   USUAL_ANSWERS,
 } from '../support/onboarding';

@@ -1,8 +1,8 @@
 import { accountRoutes, plusDays, profileRoutes, todayIn } from '@movematch/domain';
 import { addHomeowner, tables } from '@movematch/server/testing';
 import { auditScreen } from '../support/audit';
-import { button, expect, field, goOffline, goOnline, shown, test } from '../support/fixtures';
-import { checkbox, chooseSuburb, drawnPhotos, pickPhotos, radio } from '../support/onboarding';
+import { button, checkbox, expect, field, goOffline, goOnline, radio, shown, test } from '../support/fixtures';
+import { chooseSuburb, drawnPhotos, pickPhotos } from '../support/onboarding';
 
 test('My profile edits each part, asks before losing a change, pauses matching and reads offline', async ({
   server,

@@ -3,8 +3,8 @@ import { addHomeowner, plainJpeg } from '@movematch/server/testing';
 import type { Page } from '@playwright/test';
 import { auditScreen } from '../support/audit';
 import { button, expect, shown, test } from '../support/fixtures';
+import { savedOnDevice } from '../support/storage';
 
-const savedText = (page: Page) => page.evaluate(() => Object.values(localStorage).join());
 const scrollTo = (page: Page, heading: string) =>
   page.getByRole('heading', { name: heading }).evaluate((element) => element.scrollIntoView());
 
@@ -85,11 +85,11 @@ test('a home that has gone says so, and its copy leaves the device', async ({ se
   const blair = await addHomeowner(server, { ownedProperty: { description: 'Lemon tree at the back.' } });
   const page = await openApp(alex);
   await shown(page, 'House in Cottesloe').click();
-  await expect.poll(() => savedText(page)).toContain('Lemon tree');
+  await expect.poll(() => savedOnDevice(page)).toContain('Lemon tree');
 
   await blair.call(safetyRoutes.blockMember, { params: { id: alex.id } });
   await expect(shown(page, 'This home is no longer available')).toBeVisible();
-  await expect.poll(() => savedText(page)).not.toContain('Lemon tree');
+  await expect.poll(() => savedOnDevice(page)).not.toContain('Lemon tree');
   await auditScreen(page, 'property-gone');
   await button(page, 'Back to matches').click();
   await expect(shown(page, 'No matches yet.')).toBeVisible();

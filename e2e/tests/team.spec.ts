@@ -3,7 +3,7 @@ import { addHomeowner, connectPair, profileInput } from '@movematch/server/testi
 import type { Page } from '@playwright/test';
 import { auditScreen } from '../support/audit';
 import { openChatMenu } from '../support/chat';
-import { button, expect, field, goOffline, goOnline, shown, test } from '../support/fixtures';
+import { button, expect, field, goOffline, goOnline, radio, shown, test } from '../support/fixtures';
 
 const PAT = { name: 'Pat Lee', firm: 'Lee Settlements', licence: 'SA 1234', phone: '(08) 9123 4567' };
 const SAM = { name: 'Sam Ng', firm: 'Ng Legal', licence: '77', email: 'sam@example.com' };
@@ -14,7 +14,6 @@ async function fillContact(page: Page, contact: Partial<Record<keyof typeof LABE
     await field(page, LABELS[name as keyof typeof LABELS]).fill(value);
 }
 
-const radio = (page: Page, name: string | RegExp) => page.getByRole('radio', { name });
 const step = (page: Page, text: string | RegExp) => page.getByRole('listitem').filter({ hasText: text });
 
 test('acceptance check 9: "Find me one" makes a Submitted request that staff see in Requests', async ({
