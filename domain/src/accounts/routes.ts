@@ -8,7 +8,7 @@ export const MIN_PASSWORD_LENGTH = 8;
 export const RESET_CODE_LENGTH = 8;
 export const RESET_CODE_MINUTES = 30;
 
-export const passwordSchema = exactText(200, 'Enter your password.').min(1, 'Enter your password.');
+const passwordSchema = exactText(200, 'Enter your password.').min(1, 'Enter your password.');
 const newPasswordSchema = exactText(200, 'Choose a password.').min(
   MIN_PASSWORD_LENGTH,
   `Use at least ${MIN_PASSWORD_LENGTH} characters.`,

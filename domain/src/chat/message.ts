@@ -6,7 +6,6 @@ import { exactText } from '../values/text';
 export const MAX_MESSAGE_LENGTH = 2000;
 
 export const MESSAGE_KINDS = ['text', 'offer', 'system'] as const;
-export type MessageKind = (typeof MESSAGE_KINDS)[number];
 
 export const MAX_SEQ = 2 ** 31 - 1;
 export const seqSchema = wholeNumber(0, MAX_SEQ);

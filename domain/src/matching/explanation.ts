@@ -88,7 +88,7 @@ export const fitForThemSchema = z.object({
   /** My bedrooms above (positive) or below (negative) their range. */
   bedsOutside: z.number(),
 });
-export type FitForThem = z.infer<typeof fitForThemSchema>;
+type FitForThem = z.infer<typeof fitForThemSchema>;
 
 const STRONG_SCORE = 80;
 

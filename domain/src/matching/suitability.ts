@@ -58,7 +58,7 @@ const QUESTIONS = {
   homeToLand: ['services', 'buildingRules', 'somewhereToLive'],
 } as const satisfies Record<MoveDirection, readonly string[]>;
 
-export type QuestionTopic = (typeof QUESTIONS)[MoveDirection][number] | 'strataFees';
+type QuestionTopic = (typeof QUESTIONS)[MoveDirection][number] | 'strataFees';
 
 const USUALLY_STRATA: readonly PropertyType[] = ['townhouse', 'unit', 'apartment', 'villa'];
 

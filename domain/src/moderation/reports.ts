@@ -11,7 +11,7 @@ export type ReportStatus = (typeof REPORT_STATUSES)[number];
 export const MAX_REPORT_LENGTH = 2000;
 
 const SAY_WHAT_HAPPENED = 'Tell us what happened.';
-export const reportReasonSchema = exactText(MAX_REPORT_LENGTH, SAY_WHAT_HAPPENED).trim().min(1, SAY_WHAT_HAPPENED);
+const reportReasonSchema = exactText(MAX_REPORT_LENGTH, SAY_WHAT_HAPPENED).trim().min(1, SAY_WHAT_HAPPENED);
 
 export const newReportSchema = z
   .object({ reportedId: idSchema.nullish(), conversationId: idSchema.nullish(), reason: reportReasonSchema })

@@ -30,7 +30,7 @@ export function offerStatusAt(offer: Timed, now: Date): OfferStatus {
   return offer.status === 'open' && now >= new Date(offer.expiresAt) ? 'expired' : offer.status;
 }
 
-export type OfferRuling =
+type OfferRuling =
   | { ok: true; status: ClosedOfferStatus }
   | { ok: false; reason: 'wrongParty' }
   | { ok: false; reason: 'closed'; status: ClosedOfferStatus };

@@ -4,7 +4,7 @@ import { audAmount, type ValueBand } from '../values/money';
 import { paragraph } from '../values/text';
 import type { OfferTerms } from './offer';
 
-export const MAX_OFFER_TEXT_LENGTH = 500;
+const MAX_OFFER_TEXT_LENGTH = 500;
 
 const TICK_NEEDED = 'Tick the box to confirm that this offer is indicative and non-binding.';
 
@@ -37,7 +37,7 @@ export function isFarFromBand(amountAud: number, band: ValueBand): boolean {
   return amountAud * 2 < band.minAud || amountAud > band.maxAud * 2;
 }
 
-export interface TermsChange {
+interface TermsChange {
   /** Positive when the counter is higher. */
   amountAud: number;
   /** Positive when the counter settles later. */

@@ -3,5 +3,5 @@ export { distanceKm, type Point } from './distance';
 export { findSuburb } from './find';
 export { nearestSuburbs } from './nearest';
 export { searchSuburbs } from './search';
-export type { DataCredit, Suburb } from './suburb';
+export type { Suburb } from './suburb';
 export { allSuburbs } from './table';

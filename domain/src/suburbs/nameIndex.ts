@@ -6,7 +6,7 @@ import { columns } from './table';
  * Every name in one string, each between newlines. The engine's own `indexOf` scans it far faster than a loop in
  * JavaScript can without a JIT, and there is next to nothing to build.
  */
-export class NameIndex {
+class NameIndex {
   readonly names: string[];
   private readonly text: string;
   private readonly rowAt: Uint16Array;

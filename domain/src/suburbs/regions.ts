@@ -1,6 +1,6 @@
 import type { State } from '../values/states';
 
-export interface Region {
+interface Region {
   name: string;
   state: State;
   firstPostcode: string;

@@ -2,13 +2,11 @@ import { z } from 'zod';
 import { userSchema } from '../accounts/user';
 import { defineRoutes } from '../api/route';
 import { doneSchema, idParams, queueQueryFields, pageSchema } from '../api/shapes';
+import { QUEUE_COUNT_CAP } from '../moderation/staff';
 import { choice } from '../values/text';
 import { contactSchema } from './contacts';
 import { moveOutlineSchema, offerOutlineSchema } from './move';
 import { REQUEST_KINDS, REQUEST_STATUSES, staffChangeSchema, teamRequestSchema } from './requests';
-
-/** Counting stops here, so that a long queue costs no more than a short one. This count reads "99+". */
-export const REQUEST_COUNT_CAP = 100;
 
 const queuedRequestSchema = teamRequestSchema.extend({
   member: userSchema.pick({
@@ -41,7 +39,7 @@ export const teamStaffRoutes = defineRoutes('admin', {
     method: 'GET',
     path: '/admin/team-requests',
     access: 'admin',
-    summary: `Requests, oldest first, with counts by status up to ${REQUEST_COUNT_CAP}. Without a status, all open ones`,
+    summary: `Requests, oldest first, with counts by status up to ${QUEUE_COUNT_CAP}. Without a status, all open ones`,
     query: z.object({
       ...queueQueryFields,
       status: choice(REQUEST_STATUSES).optional(),

@@ -7,6 +7,7 @@ import { lenient } from './text';
 /** A day on the calendar as `YYYY-MM-DD`, with no time or zone. These sort as text. */
 export type CalendarDate = string;
 
+export const MINUTE_MS = 60_000;
 export const DAY_MS = 86_400_000;
 
 /** Days since 1970. Differences between these are untouched by daylight saving. */

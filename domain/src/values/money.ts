@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { groupDigits } from './numbers';
 import { lenient } from './text';
 
-export type ParsedAud = { ok: true; amountAud: number } | { ok: false; message: string };
+type ParsedAud = { ok: true; amountAud: number } | { ok: false; message: string };
 
 const NOT_AN_AMOUNT = 'Enter an amount in dollars, like $850,000.';
 const NOT_WHOLE = 'Enter whole dollars, without cents.';

@@ -21,7 +21,7 @@ function send<R extends Route>(route: R, input: object | undefined): Promise<Rou
   return request(route, ...([input] as unknown as RequestArguments<R>));
 }
 
-export interface RouteQuery<Data> {
+interface RouteQuery<Data> {
   queryKey: QueryKey;
   queryFn: () => Promise<Data>;
 }

@@ -3,7 +3,7 @@ import { isAxiosError } from 'axios';
 import { i18n } from '@/i18n';
 
 type LocalCode = 'offline' | 'timeout' | 'unexpected';
-export type ProblemCode = ErrorCode | LocalCode;
+type ProblemCode = ErrorCode | LocalCode;
 
 const TEMPORARY: ProblemCode[] = ['offline', 'timeout', 'unexpected', 'server_error', 'unavailable'];
 

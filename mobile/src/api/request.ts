@@ -24,7 +24,7 @@ interface AnyInput {
   files?: Record<string, string>;
 }
 
-export interface TokenSource {
+interface TokenSource {
   /** A token believed to be valid, renewed first if it is missing, expired or the one just `refused`. */
   accessToken(refused?: string): Promise<string>;
 }

@@ -5,7 +5,7 @@ import { usePalette } from '@/theme';
 import { IconButton } from '@/ui';
 import { boxClasses, FieldFrame, type Labelling } from './FieldFrame';
 
-export interface TextBoxProps extends Labelling, TextInputProps {
+interface TextBoxProps extends Labelling, TextInputProps {
   error?: string;
   ref?: Ref<TextInput>;
 }

@@ -1,6 +1,6 @@
 export { ChoiceField, TickField } from './ChoiceField';
 export { DateField } from './DateField';
-export { boxClasses, FieldFrame, FieldNote, type FieldProps } from './FieldFrame';
+export { FieldFrame, FieldNote, type FieldProps } from './FieldFrame';
 export { SubmitButton } from './SubmitButton';
 export { TextBox } from './TextBox';
 export { AmountField, EMAIL_INPUT, NEW_PASSWORD_INPUT, PASSWORD_INPUT, TextField } from './TextField';

@@ -1,8 +1,7 @@
+import { MINUTE_MS } from '@movematch/domain';
 import { format } from 'date-fns/format';
 import { formatDistanceToNowStrict } from 'date-fns/formatDistanceToNowStrict';
 import { i18n } from '@/i18n';
-
-const MINUTE_MS = 60_000;
 
 /** "3 hours ago". Hermes has no RelativeTimeFormat. */
 export function formatAge(instant: string): string {

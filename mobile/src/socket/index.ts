@@ -1,2 +1,1 @@
 export { connection, useLiveConnection, useServerEvent } from './connection';
-export type { LiveSocket } from './liveConnection';

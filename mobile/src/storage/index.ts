@@ -8,5 +8,4 @@ export {
   outboxStore,
   SHARED_FILES_FOLDER,
   wipeStores,
-  type MemberStore,
 } from './stores';

@@ -7,7 +7,7 @@ export const SHARED_FILES_FOLDER = 'Shared';
 let ownerId: string | null = null;
 
 /** JSON kept for the signed-in member. With nobody signed in it reads nothing and drops writes, however late they land. */
-export class MemberStore {
+class MemberStore {
   constructor(private readonly disk: MMKV) {}
 
   read<Value>(key: string): Value | undefined {

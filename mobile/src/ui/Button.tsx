@@ -15,7 +15,7 @@ const KINDS = {
 
 const DISABLED = { fill: 'bg-hairline', colour: 'second' } as const;
 
-export interface ButtonProps extends Omit<TouchableProps, 'children' | 'onPress'> {
+interface ButtonProps extends Omit<TouchableProps, 'children' | 'onPress'> {
   label: string;
   onPress: () => unknown;
   kind?: keyof typeof KINDS;

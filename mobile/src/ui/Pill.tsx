@@ -57,3 +57,27 @@ export function PillRail({ children }: { children: ReactNode }): ReactNode {
     </View>
   );
 }
+
+interface RadioRailProps<Option> {
+  options: readonly Option[];
+  labelOf: (option: Option) => string;
+  selected: Option;
+  onSelect: (option: Option) => void;
+}
+
+/** A rail on which exactly one option is chosen. */
+export function RadioRail<Option extends string | undefined>(props: RadioRailProps<Option>): ReactNode {
+  return (
+    <PillRail>
+      {props.options.map((option) => (
+        <Pill
+          key={String(option)}
+          role="radio"
+          label={props.labelOf(option)}
+          selected={option === props.selected}
+          onPress={() => props.onSelect(option)}
+        />
+      ))}
+    </PillRail>
+  );
+}

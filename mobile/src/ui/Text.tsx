@@ -41,7 +41,7 @@ const USUAL_WEIGHTS: Partial<Record<Size, Weight>> = {
   tag: 'semibold',
 };
 
-export interface TextProps extends NativeTextProps {
+interface TextProps extends NativeTextProps {
   size?: Size;
   weight?: Weight;
   colour?: TextColour;

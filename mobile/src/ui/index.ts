@@ -8,7 +8,7 @@ export { Icon, type IconName } from './Icon';
 export { Loaded, NotLoaded, StaleBanner } from './Loaded';
 export { PagedList } from './PagedList';
 export { Avatar, HomePicture } from './Picture';
-export { Pill, PillRail } from './Pill';
+export { Pill, PillRail, RadioRail } from './Pill';
 export { BlankState, Bone, Skeleton } from './Placeholder';
 export { Row, RowGroup, SwitchRow } from './Rows';
 export { OfflineStrip, Screen } from './Screen';

@@ -1,5 +1,5 @@
 /** A device's disk. It keeps JSON text, as MMKV does, so nothing survives a restart by reference. */
-export class MemoryStore {
+class MemoryStore {
   readonly texts = new Map<string, string>();
 
   read(key: string) {

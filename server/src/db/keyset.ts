@@ -6,7 +6,7 @@ import { decodeCursor } from '../http/cursors';
 
 const positionSchema = z.tuple([z.iso.datetime().refine((time) => time >= '1970'), idSchema]);
 
-export interface Keyset {
+interface Keyset {
   where: SQL | undefined;
   orderBy: SQL[];
 }

@@ -5,7 +5,7 @@ import { MIGRATIONS_DIR } from '../paths';
 import { queryRows, type Database } from './database';
 
 /** The newest migration that this release knows, by the time it was written. */
-export function knownFormat(): number {
+function knownFormat(): number {
   return Math.max(...readMigrationFiles({ migrationsFolder: MIGRATIONS_DIR }).map((file) => file.folderMillis));
 }
 

@@ -3,7 +3,7 @@ import type { FastifyReply } from 'fastify';
 import type { AppContext } from '../context';
 import type { Caller } from '../features/accounts';
 
-export type HandlerInput<R extends Route> = ParsedInput<R> & {
+type HandlerInput<R extends Route> = ParsedInput<R> & {
   ctx: AppContext;
   caller: R['access'] extends 'public' ? null : Caller;
   files: Record<FileField<R>, Buffer>;

@@ -6,7 +6,7 @@ import { MAX_HELD_BYTES, tooBusy } from '../media/photoQueue';
 
 const LIMITS = { fileSize: MAX_UPLOAD_MEGABYTES * 1024 * 1024, fieldSize: 4096, parts: 10 };
 
-export interface Upload {
+interface Upload {
   fields: Record<string, unknown>;
   files: Record<string, Buffer>;
 }

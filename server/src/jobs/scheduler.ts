@@ -27,7 +27,7 @@ async function runOnce(ctx: AppContext, job: Job, isScheduled: boolean): Promise
   });
 }
 
-export interface Scheduler {
+interface Scheduler {
   /** Runs every job now, as at start-up. */
   runAll(): Promise<void>;
   stop(): Promise<void>;

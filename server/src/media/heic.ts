@@ -3,7 +3,7 @@ import { createRequire } from 'node:module';
 import { Worker } from 'node:worker_threads';
 import type { Metadata } from 'sharp';
 
-export interface RgbaPixels {
+interface RgbaPixels {
   width: number;
   height: number;
   data: Uint8ClampedArray;

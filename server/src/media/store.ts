@@ -6,7 +6,7 @@ import type { Config } from '../config';
 
 /** Every file of a member's lives under `<area>/<member id>/`, so that deletion can find it without the database. */
 export const MEDIA_AREAS = ['photos', 'identity'] as const;
-export type MediaArea = (typeof MEDIA_AREAS)[number];
+type MediaArea = (typeof MEDIA_AREAS)[number];
 
 export function mediaKey(area: MediaArea, memberId: string, name = ''): string {
   return `${area}/${memberId}/${name}`;

@@ -5,7 +5,7 @@ import type { Database } from '../db/database';
 import type { Work } from '../db/transaction';
 import type { Logger } from '../log';
 
-export interface BusMessages {
+interface BusMessages {
   /** A socket event for some members, or for all staff. */
   emit: { to: string[]; event: keyof ServerEvents; payload: unknown };
   sessionsEnded: { memberId: string; onlyId?: string; exceptId?: string };

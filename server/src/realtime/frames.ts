@@ -23,7 +23,7 @@ function refusalFor(ctx: AppContext, frame: unknown, error: unknown): FrameRefus
 }
 
 /** Handles a socket's frames one at a time, in the order sent, starting once `ready` has resolved. */
-export type FrameReader = (socket: MemberSocket, ready: Promise<void>) => void;
+type FrameReader = (socket: MemberSocket, ready: Promise<void>) => void;
 
 export function createFrameReader(ctx: AppContext, features: Feature[]): FrameReader {
   const handlers = new Map(features.flatMap((feature) => Object.entries(feature.socketEvents ?? {})));

@@ -1,6 +1,6 @@
 import { createHmac, hkdfSync, timingSafeEqual } from 'node:crypto';
 
-export type KeyPurpose =
+type KeyPurpose =
   'access' | 'refresh' | 'reset-code' | 'limits' | 'photo-url' | 'identity' | 'key-check' | 'match-cursor';
 
 // 132 bits, which is ample, and keeps a page of signed photo addresses small.

@@ -7,7 +7,7 @@ import {
   type RouteOutput,
 } from '@movematch/domain';
 
-export type CallInput<R extends Route> = RouteInput<R> & { files?: Partial<Record<FileField<R>, Uint8Array>> };
+type CallInput<R extends Route> = RouteInput<R> & { files?: Partial<Record<FileField<R>, Uint8Array>> };
 type CallArguments<R extends Route> = object extends CallInput<R> ? [input?: CallInput<R>] : [input: CallInput<R>];
 
 export interface LooseInput {

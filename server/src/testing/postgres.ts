@@ -25,7 +25,7 @@ function runTool(tool: string, args: string[]): Promise<unknown> {
   return promisify(execFile)(command, [...prefix, ...args], { cwd: '/' });
 }
 
-export interface OwnPostgres {
+interface OwnPostgres {
   url: string;
   /** Stops it without warning, as a crash would, and starts it again. */
   crashAndRestart(): Promise<void>;

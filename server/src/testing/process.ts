@@ -24,7 +24,7 @@ export async function runCommand(args: string[], env: Env): Promise<{ exitCode: 
   return { exitCode, output: output() };
 }
 
-export interface ServerProcess {
+interface ServerProcess {
   url: string;
   pid: number;
   output(): string;

@@ -109,7 +109,7 @@ export function malformedFor(schema: JsonSchema, known: Known, name: string): Va
 }
 
 /** One value within a request, at any depth. */
-export interface Place {
+interface Place {
   name: string;
   schema: JsonSchema;
   /** A copy of `whole` with `value` in this place. */

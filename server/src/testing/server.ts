@@ -8,7 +8,7 @@ import { MovableClock } from './clock';
 import { createScratchDatabase, openInMemory, type DatabaseKind } from './databases';
 import { addMember, type MemberOptions, type TestMember } from './members';
 
-export interface TestServerOptions {
+interface TestServerOptions {
   /** Embedded and in memory by default. With `env.DATA_DIR` or `env.DATABASE_URL`, that data is used and kept. */
   database?: DatabaseKind;
   env?: Record<string, string>;

@@ -2,30 +2,7 @@ import { router, type Href } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { BlankState, Card, Icon, Pill, PillRail, Row, RowGroup, Text, Touchable } from '@/ui';
-
-interface StatusRailProps<Status extends string> {
-  statuses: readonly Status[];
-  labelOf: (status: Status) => string;
-  selected: Status;
-  onSelect: (status: Status) => void;
-}
-
-export function StatusRail<Status extends string>(props: StatusRailProps<Status>): ReactNode {
-  return (
-    <PillRail>
-      {props.statuses.map((status) => (
-        <Pill
-          key={status}
-          role="radio"
-          label={props.labelOf(status)}
-          selected={status === props.selected}
-          onPress={() => props.onSelect(status)}
-        />
-      ))}
-    </PillRail>
-  );
-}
+import { BlankState, Card, Icon, Row, RowGroup, Text, Touchable } from '@/ui';
 
 interface RecordCardProps {
   href: Href;

@@ -5,6 +5,7 @@ import {
   formatDate,
   offerExpiry,
   termsOf,
+  MINUTE_MS,
   type HomeFacts,
   type Offer,
   type OfferStatus,
@@ -14,8 +15,6 @@ import {
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { i18n } from '@/i18n';
 import type { IconName, Tone } from '@/ui';
-
-const MINUTE_MS = 60_000;
 
 export const STATUS_LOOKS: Record<OfferStatus, { tone: Tone; icon: IconName }> = {
   open: { tone: 'info', icon: 'pricetag' },

@@ -10,7 +10,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAction, usePages } from '@/api';
 import { formatInstant } from '@/lib';
-import { ask, BlankState, Button, Card, Detail, PagedList, Pill, PillRail, Screen, Tag, Text, toast } from '@/ui';
+import { ask, BlankState, Button, Card, Detail, PagedList, RadioRail, Screen, Tag, Text, toast } from '@/ui';
 
 function NextStep({ deletion, name }: { deletion: QueuedDeletion; name: string }): ReactNode {
   const { t } = useTranslation();
@@ -74,17 +74,12 @@ export function DeletionQueueScreen(): ReactNode {
   const list = usePages(privacyStaffRoutes.deletions, { query: { status } });
   return (
     <Screen title={t('privacy.queue.title')} subtitle={t('privacy.queue.subtitle')} back="/admin" scrolls={false}>
-      <PillRail>
-        {DELETION_STATUSES.map((option) => (
-          <Pill
-            key={option}
-            role="radio"
-            label={t(`privacy.queue.status.${option}`)}
-            selected={option === status}
-            onPress={() => setStatus(option)}
-          />
-        ))}
-      </PillRail>
+      <RadioRail
+        options={DELETION_STATUSES}
+        labelOf={(option) => t(`privacy.queue.status.${option}`)}
+        selected={status}
+        onSelect={setStatus}
+      />
       <PagedList
         list={list}
         keyExtractor={(deletion) => deletion.id}

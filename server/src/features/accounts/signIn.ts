@@ -11,12 +11,12 @@ import { LIMITS } from './limits';
 import { startSession } from './sessions';
 import { users } from './tables';
 
-export interface Credentials {
+interface Credentials {
   email: string;
   password: string;
 }
 
-export interface NewAccount extends Credentials {
+interface NewAccount extends Credentials {
   firstName: string;
   lastInitial: string;
 }

@@ -7,7 +7,7 @@ import { pageOf } from '../../http/cursors';
 import { users } from '../accounts/tables';
 import { auditLog } from './tables';
 
-export interface StaffAction {
+interface StaffAction {
   staffId: string;
   /** Such as "verification.approve". Never text that anyone typed. */
   action: `${string}.${string}`;

@@ -15,7 +15,7 @@ const RETRY_MS = 1000;
  * This server's market, kept in step with the database. A change is only a prompt to read that member again, and the
  * reads take turns, so an older row can never overwrite a newer one.
  */
-export class LiveMarket {
+class LiveMarket {
   current = new Market();
   onChange: (change: MarketChange) => void = () => {};
 

@@ -16,11 +16,7 @@ export interface Tie {
 
 export const NO_TIE: Readonly<Tie> = { iConnected: false, theyConnected: false, hidden: false, blocked: false };
 
-export type TieFact = [
-  otherId: string,
-  flag: Exclude<keyof Tie, 'conversationId'> | null,
-  conversationId: string | null,
-];
+type TieFact = [otherId: string, flag: Exclude<keyof Tie, 'conversationId'> | null, conversationId: string | null];
 
 /** A JSON list of `TieFact`s. Every branch is an index look-up, so the cost follows the member's own activity. */
 export function tieFactsOf(me: Placeholder): SQL<TieFact[]> {

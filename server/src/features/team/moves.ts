@@ -5,7 +5,7 @@ import { conversations } from '../chat/tables';
 import { acceptedOffersOf } from '../offers';
 import { profiles, suburbs } from '../profile/tables';
 
-export interface MoveFacts {
+interface MoveFacts {
   move: MoveOutline | null;
   acceptedOffers: OfferOutline[];
 }

@@ -1,5 +1,5 @@
 import {
-  REQUEST_COUNT_CAP,
+  QUEUE_COUNT_CAP,
   REQUEST_STATUSES,
   type Page,
   type QueuedRequest,
@@ -33,7 +33,7 @@ function countByStatus(ctx: AppContext, kind: RequestKind | undefined): Promise<
     (status) => sql`(
       select count(*)::int from (
         select from ${teamRequests} where ${matching({ status, kind })}
-        order by ${teamRequests.createdAt} limit ${REQUEST_COUNT_CAP}
+        order by ${teamRequests.createdAt} limit ${QUEUE_COUNT_CAP}
       ) capped
     ) as ${sql.identifier(status)}`,
   );

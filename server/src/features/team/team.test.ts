@@ -2,7 +2,7 @@ import {
   offerRoutes,
   plusDays,
   profileRoutes,
-  REQUEST_COUNT_CAP,
+  QUEUE_COUNT_CAP,
   teamRoutes as routes,
   teamStaffRoutes as staffRoutes,
   todayIn,
@@ -287,7 +287,7 @@ describe.each(DATABASE_KINDS)('the move team on %s', (database) => {
 
     test('pages oldest first, filters by status and kind, and counts up to the cap', async () => {
       const start = Date.now() - 1_000_000;
-      const closed = Array.from({ length: REQUEST_COUNT_CAP + 5 }, (_, n) => ({
+      const closed = Array.from({ length: QUEUE_COUNT_CAP + 5 }, (_, n) => ({
         id: crypto.randomUUID(),
         userId: member.id,
         kind: 'broker' as const,
@@ -301,7 +301,7 @@ describe.each(DATABASE_KINDS)('the move team on %s', (database) => {
 
       const all = await staff.call(staffRoutes.teamRequests);
       expect(all.items.map((item) => item.id)).toEqual([find.id, broker.id]);
-      expect(all.counts).toEqual({ submitted: 1, inProgress: 1, contactAssigned: 0, closed: REQUEST_COUNT_CAP });
+      expect(all.counts).toEqual({ submitted: 1, inProgress: 1, contactAssigned: 0, closed: QUEUE_COUNT_CAP });
       expect(await staff.call(staffRoutes.teamRequests, { query: { kind: 'settlementFind' } })).toMatchObject({
         items: [{ id: find.id }],
         counts: { submitted: 0, inProgress: 1, closed: 0 },

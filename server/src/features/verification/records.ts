@@ -7,7 +7,7 @@ import { seal, unseal } from '../../security/sealing';
 import { users } from '../accounts/tables';
 import { verifications } from './tables';
 
-export type VerificationRow = typeof verifications.$inferSelect;
+type VerificationRow = typeof verifications.$inferSelect;
 
 export function sealDetails(ctx: AppContext, id: string, details: IdentityDetails): string {
   return seal(ctx.keys.for('identity'), id, Buffer.from(JSON.stringify(details))).toString('base64');

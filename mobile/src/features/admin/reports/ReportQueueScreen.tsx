@@ -3,8 +3,8 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePages } from '@/api';
 import { formatAge } from '@/lib';
-import { PagedList, Screen } from '@/ui';
-import { EmptyQueue, RecordCard, StatusRail } from '../queueParts';
+import { PagedList, RadioRail, Screen } from '@/ui';
+import { EmptyQueue, RecordCard } from '../queueParts';
 import { useWaitingText } from '../useWaitingText';
 import { ReportTag } from './ReportTag';
 
@@ -14,8 +14,8 @@ export function ReportQueueScreen(): ReactNode {
   const list = usePages(staffRoutes.reports, { query: { status } });
   return (
     <Screen title={t('admin.reports.title')} subtitle={useWaitingText('reports').text} scrolls={false}>
-      <StatusRail
-        statuses={REPORT_STATUSES}
+      <RadioRail
+        options={REPORT_STATUSES}
         labelOf={(option) => t(`admin.reports.status.${option}`)}
         selected={status}
         onSelect={setStatus}

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { usePages } from '@/api';
 import { VerificationTag } from '@/features/verification';
 import { formatAge } from '@/lib';
-import { PagedList, Screen } from '@/ui';
-import { EmptyQueue, RecordCard, StatusRail } from '../queueParts';
+import { PagedList, RadioRail, Screen } from '@/ui';
+import { EmptyQueue, RecordCard } from '../queueParts';
 import { useWaitingText } from '../useWaitingText';
 
 export function VerificationQueueScreen(): ReactNode {
@@ -14,8 +14,8 @@ export function VerificationQueueScreen(): ReactNode {
   const list = usePages(verificationStaffRoutes.verifications, { query: { status } });
   return (
     <Screen title={t('admin.verifications.title')} subtitle={useWaitingText('verifications').text} scrolls={false}>
-      <StatusRail
-        statuses={REVIEW_STATUSES}
+      <RadioRail
+        options={REVIEW_STATUSES}
         labelOf={(option) => t(`verification.status.${option}`)}
         selected={status}
         onSelect={setStatus}

@@ -6,7 +6,7 @@ import { dropThread, savedThreadIds } from './savedThreads';
 import { Thread } from './thread';
 
 /** The most recently active conversations are saved for reading offline, and as many others that were opened. */
-export const SAVED_THREADS = 20;
+const SAVED_THREADS = 20;
 
 type Handlers = Partial<ServerEvents> & Record<'connect' | 'disconnect', () => void>;
 

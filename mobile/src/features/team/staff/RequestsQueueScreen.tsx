@@ -1,5 +1,5 @@
 import {
-  REQUEST_COUNT_CAP,
+  formatQueueCount,
   REQUEST_KINDS,
   REQUEST_STATUSES,
   teamStaffRoutes,
@@ -11,10 +11,8 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { usePages } from '@/api';
-import { BlankState, PagedList, Pill, PillRail, Screen } from '@/ui';
+import { BlankState, PagedList, RadioRail, Screen } from '@/ui';
 import { QueueCard } from './QueueCard';
-
-const countText = (count: number): string => (count < REQUEST_COUNT_CAP ? String(count) : `${REQUEST_COUNT_CAP - 1}+`);
 
 export function RequestsQueueScreen(): ReactNode {
   const { t } = useTranslation();
@@ -27,41 +25,29 @@ export function RequestsQueueScreen(): ReactNode {
   const freshCounts = list.query.data?.pages[0]?.counts;
   if (freshCounts && freshCounts !== counts) setCounts(freshCounts);
 
-  const statusLabel = (each: RequestStatus): string => {
+  const countedStatus = (each: RequestStatus): string => {
     const label = t(`team.status.${each}`);
-    return counts ? t('team.staff.withCount', { label, total: countText(counts[each]) }) : label;
+    return counts ? t('team.staff.withCount', { label, total: formatQueueCount(counts[each]) }) : label;
   };
   const subtitle = counts
-    ? t('team.staff.counts', { submitted: countText(counts.submitted), inProgress: countText(counts.inProgress) })
+    ? t('team.staff.counts', {
+        submitted: formatQueueCount(counts.submitted),
+        inProgress: formatQueueCount(counts.inProgress),
+      })
     : t('common.loading');
 
   return (
     <Screen title={t('team.staff.title')} subtitle={subtitle} back="/admin" scrolls={false}>
       <View role="radiogroup" aria-label={t('team.staff.byStatus')}>
-        <PillRail>
-          {REQUEST_STATUSES.map((each) => (
-            <Pill
-              key={each}
-              role="radio"
-              label={statusLabel(each)}
-              selected={each === status}
-              onPress={() => setStatus(each)}
-            />
-          ))}
-        </PillRail>
+        <RadioRail options={REQUEST_STATUSES} labelOf={countedStatus} selected={status} onSelect={setStatus} />
       </View>
       <View role="radiogroup" aria-label={t('team.staff.byKind')} className="-mt-2">
-        <PillRail>
-          {[undefined, ...REQUEST_KINDS].map((each) => (
-            <Pill
-              key={each ?? 'all'}
-              role="radio"
-              label={each ? t(`team.kind.${each}`) : t('team.staff.allKinds')}
-              selected={each === kind}
-              onPress={() => setKind(each)}
-            />
-          ))}
-        </PillRail>
+        <RadioRail
+          options={[undefined, ...REQUEST_KINDS]}
+          labelOf={(each) => (each ? t(`team.kind.${each}`) : t('team.staff.allKinds'))}
+          selected={kind}
+          onSelect={setKind}
+        />
       </View>
       <PagedList
         key={`${status}.${kind}`}

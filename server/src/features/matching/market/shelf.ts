@@ -11,7 +11,7 @@ const COLUMNS = [
 
 type Column = (typeof COLUMNS)[number];
 export type ShelfRow = Record<Column, number>;
-export type Columns = Record<Column, Int32Array>;
+type Columns = Record<Column, Int32Array>;
 
 const ROOM_TO_GROW = 1.25;
 const roomFor = (rows: number): number => Math.ceil(rows * ROOM_TO_GROW) + 4;

@@ -1,4 +1,4 @@
-import { dayNumber, STATES, todayIn, type State } from '@movematch/domain';
+import { dayNumber, STATES, todayIn, MINUTE_MS, type State } from '@movematch/domain';
 import type { MemberPlan } from './market';
 
 /** The day number in each state, which differs for a few hours around midnight. */
@@ -8,7 +8,6 @@ export interface Today {
   latest: number;
 }
 
-const MINUTE_MS = 60_000;
 let last: { minute: number; today: Today } | undefined;
 
 /** Asking eight calendars is slow, and the answer can change only on the minute. */
