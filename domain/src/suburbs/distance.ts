@@ -3,6 +3,9 @@ export interface Point {
   lng: number;
 }
 
+/** Of latitude. A little under the true 111.19, so that a band of latitude never cuts a circle short. */
+export const MIN_KM_PER_DEGREE = 111;
+
 const EARTH_RADIUS_KM = 6371.0088;
 const RADIANS_PER_DEGREE = Math.PI / 180;
 

@@ -1,3 +1,4 @@
+export { memberName } from './names';
 export { goBack } from './navigation';
 export { followDeviceState, useIsOnline } from './network';
 export { observable, useObserved } from './observable';

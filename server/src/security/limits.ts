@@ -12,6 +12,8 @@ export interface Limit {
   minutes: number;
 }
 
+export const DAY_MINUTES = 24 * 60;
+
 export function scaled(config: Config, max: number): number {
   return Math.ceil(max * config.RATE_LIMIT_SCALE);
 }

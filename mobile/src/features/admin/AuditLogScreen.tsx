@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { usePages } from '@/api';
-import { formatInstant } from '@/lib';
+import { formatInstant, memberName } from '@/lib';
 import { BlankState, Card, PagedList, Screen, Text } from '@/ui';
 
 export function AuditLogScreen(): ReactNode {
@@ -28,7 +28,7 @@ export function AuditLogScreen(): ReactNode {
 
 function EntryCard({ entry }: { entry: AuditEntry }): ReactNode {
   const { t } = useTranslation();
-  const staff = entry.staff ? displayName(entry.staff) : t('common.formerMember');
+  const staff = memberName(entry.staff);
   return (
     <Card>
       <View>

@@ -1,11 +1,12 @@
-import { displayName, type Conversation, type ConversationHome, type Message } from '@movematch/domain';
+import type { Conversation, ConversationHome, Message } from '@movematch/domain';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import { isThisYear } from 'date-fns/isThisYear';
 import { i18n } from '@/i18n';
+import { memberName } from '@/lib';
 
 export function nameOf({ other }: Pick<Conversation, 'other'>): string {
-  return other ? displayName(other) : i18n.t('common.formerMember');
+  return memberName(other);
 }
 
 export function whoseHome(home: ConversationHome, { other }: Conversation): string {

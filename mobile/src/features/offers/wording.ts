@@ -1,6 +1,5 @@
 import {
   changeInTerms,
-  displayName,
   formatAud,
   formatDate,
   offerExpiry,
@@ -14,6 +13,7 @@ import {
 } from '@movematch/domain';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { i18n } from '@/i18n';
+import { memberName } from '@/lib';
 import type { IconName, Tone } from '@/ui';
 
 export const STATUS_LOOKS: Record<OfferStatus, { tone: Tone; icon: IconName }> = {
@@ -26,8 +26,7 @@ export const STATUS_LOOKS: Record<OfferStatus, { tone: Tone; icon: IconName }> =
 };
 
 export function nameOf(person: Person | null, myId?: string): string {
-  if (!person) return i18n.t('common.formerMember');
-  return person.id === myId ? i18n.t('offers.you') : displayName(person);
+  return person && person.id === myId ? i18n.t('offers.you') : memberName(person);
 }
 
 export function senderOf(offer: Offer): Person | null {

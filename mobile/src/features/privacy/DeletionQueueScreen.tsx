@@ -1,15 +1,9 @@
-import {
-  DELETION_DAYS,
-  DELETION_STATUSES,
-  displayName,
-  privacyStaffRoutes,
-  type QueuedDeletion,
-} from '@movematch/domain';
+import { DELETION_DAYS, DELETION_STATUSES, privacyStaffRoutes, type QueuedDeletion } from '@movematch/domain';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAction, usePages } from '@/api';
-import { formatInstant } from '@/lib';
+import { formatInstant, memberName } from '@/lib';
 import { ask, BlankState, Button, Card, Detail, PagedList, RadioRail, Screen, Tag, Text, toast } from '@/ui';
 
 function NextStep({ deletion, name }: { deletion: QueuedDeletion; name: string }): ReactNode {
@@ -50,7 +44,7 @@ function NextStep({ deletion, name }: { deletion: QueuedDeletion; name: string }
 
 function DeletionCard({ deletion }: { deletion: QueuedDeletion }): ReactNode {
   const { t } = useTranslation();
-  const name = deletion.member ? displayName(deletion.member) : t('common.formerMember');
+  const name = memberName(deletion.member);
   return (
     <Card>
       <Text size="heading">{name}</Text>

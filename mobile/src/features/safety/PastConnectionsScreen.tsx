@@ -1,9 +1,9 @@
-import { displayName, safetyRoutes, type PastConnection } from '@movematch/domain';
+import { safetyRoutes, type PastConnection } from '@movematch/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { usePages } from '@/api';
-import { formatDay } from '@/lib';
+import { formatDay, memberName } from '@/lib';
 import { Avatar, BlankState, Button, Card, PagedList, Screen, Text } from '@/ui';
 import { openReport } from './openReport';
 
@@ -32,7 +32,7 @@ export function PastConnectionsScreen(): ReactNode {
 
 function ConnectionCard({ connection: { member, memberId, connectedAt } }: { connection: PastConnection }): ReactNode {
   const { t } = useTranslation();
-  const name = member ? displayName(member) : t('common.formerMember');
+  const name = memberName(member);
   return (
     <Card className="flex-row flex-wrap items-center">
       <Avatar name={member?.firstName} />

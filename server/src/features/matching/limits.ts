@@ -1,6 +1,4 @@
-import type { Limit } from '../../security/limits';
-
-const DAY_MINUTES = 24 * 60;
+import { DAY_MINUTES, type Limit } from '../../security/limits';
 
 export const LIMITS = {
   connects: { what: 'requests to connect', max: 300, minutes: DAY_MINUTES },

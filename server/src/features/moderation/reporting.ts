@@ -3,12 +3,12 @@ import { and, eq } from 'drizzle-orm';
 import type { AppContext } from '../../context';
 import { invalid, notFound, theRow } from '../../errors';
 import { refreshScreens, STAFF } from '../../realtime/announce';
-import { spend, type Limit } from '../../security/limits';
+import { DAY_MINUTES, spend, type Limit } from '../../security/limits';
 import { transactAs } from '../accounts';
 import { conversationBetween, partnerIn } from './connections';
 import { reports } from './tables';
 
-const REPORTS: Limit = { what: 'reports', max: 30, minutes: 24 * 60 };
+const REPORTS: Limit = { what: 'reports', max: 30, minutes: DAY_MINUTES };
 
 export function toReport(row: typeof reports.$inferSelect): Report {
   return { ...row, createdAt: row.createdAt.toISOString() };

@@ -1,6 +1,4 @@
-import type { Limit } from '../../security/limits';
-
-const DAY_MINUTES = 24 * 60;
+import { DAY_MINUTES, type Limit } from '../../security/limits';
 
 export const LIMITS = {
   // Scores answer each change, so unlimited changes would let a member home in on another's value or budget.

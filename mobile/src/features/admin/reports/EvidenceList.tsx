@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { usePages } from '@/api';
-import { formatInstant } from '@/lib';
+import { formatInstant, memberName } from '@/lib';
 import { BlankState, PagedList, Text } from '@/ui';
 
 export function EvidenceList({ report, header }: { report: ReportReview; header: ReactNode }): ReactNode {
@@ -25,7 +25,7 @@ function EvidenceBubble({ report, message }: { report: ReportReview; message: Ev
   const { t } = useTranslation();
   const { offer } = message;
   const isReported = message.senderId === report.reportedId;
-  const reporter = report.reporter ? displayName(report.reporter) : t('common.formerMember');
+  const reporter = memberName(report.reporter);
   const offerLines = offer?.amountAud
     ? [t('admin.reports.offer', { amount: formatAud(offer.amountAud) }), offer.conditions, offer.swapNote]
     : [];

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useRead } from '@/api';
-import { formatInstant } from '@/lib';
+import { formatInstant, memberName } from '@/lib';
 import { Callout, Card, Loaded, Screen, Text } from '@/ui';
 import { MemberLink } from '../queueParts';
 import { EvidenceList } from './EvidenceList';
@@ -34,7 +34,7 @@ export function ReportReviewScreen(): ReactNode {
 
 function Summary({ report }: { report: ReportReview }): ReactNode {
   const { t } = useTranslation();
-  const reporter = report.reporter ? displayName(report.reporter) : t('common.formerMember');
+  const reporter = memberName(report.reporter);
   return (
     <View className="gap-3">
       <Card>

@@ -1,5 +1,5 @@
 import type { State } from '@movematch/domain';
-import { distanceKm, type Point } from '@movematch/domain/suburbs';
+import { distanceKm, MIN_KM_PER_DEGREE, type Point } from '@movematch/domain/suburbs';
 
 export interface Place extends Point {
   suburb: string;
@@ -9,11 +9,8 @@ export interface Place extends Point {
   ordinal: number;
 }
 
-// A little under the true 111.19, so that a band of latitude never cuts a circle short.
-const KM_PER_DEGREE = 111;
-
 export function latitudeSpan(km: number): number {
-  return km / KM_PER_DEGREE;
+  return km / MIN_KM_PER_DEGREE;
 }
 
 /** The first position below `length` at which `isReached` holds. Once true, it must stay true. */
