@@ -1,5 +1,5 @@
 import { groupDigits, MAX_MESSAGE_LENGTH, messageTextSchema } from '@movematch/domain';
-import { memo, useRef, useState } from 'react';
+import { memo, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 import { useObserved } from '@/lib';
@@ -11,7 +11,7 @@ import { useSendText } from './useThread';
 const COUNT_FROM = MAX_MESSAGE_LENGTH - 200;
 
 /** Nothing else follows the draft, so typing never draws the messages again. */
-export const Composer = memo(function Composer({ thread }: { thread: Thread }) {
+export const Composer = memo(function Composer({ thread }: { thread: Thread }): ReactNode {
   const { t } = useTranslation();
   const sendText = useSendText(thread.id);
   const input = useRef<TextInput>(null);

@@ -12,7 +12,7 @@ import { nameOf, previewOf, shortAge } from './wording';
 
 const ROW = 'flex-row items-center gap-3 rounded-lg bg-card p-3';
 
-export const InboxEntry = memo(function InboxEntry({ conversation }: { conversation: Conversation }) {
+export const InboxEntry = memo(function InboxEntry({ conversation }: { conversation: Conversation }): ReactNode {
   const { t } = useTranslation();
   const engine = useEngine();
   const me = useUser();

@@ -1,4 +1,4 @@
-import { memo, useCallback, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { memo, useCallback, useEffect, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 import { useUser } from '@/auth';
@@ -27,7 +27,7 @@ interface TimelineProps {
   theirName: string | null;
 }
 
-export const Timeline = memo(function Timeline({ thread, theirName }: TimelineProps) {
+export const Timeline = memo(function Timeline({ thread, theirName }: TimelineProps): ReactNode {
   const { t } = useTranslation();
   const myId = useUser().id;
   const history = useThreadField(thread, 'history');

@@ -13,7 +13,7 @@ interface TimelineRowProps extends Entry {
 }
 
 /** A day's heading is part of its first row, so that an older page adds rows only above. */
-export const TimelineRow = memo(function TimelineRow({ startsDay, followsGap, ...entry }: TimelineRowProps) {
+export const TimelineRow = memo(function TimelineRow({ startsDay, followsGap, ...entry }: TimelineRowProps): ReactNode {
   const { t } = useTranslation();
   return (
     <View className="gap-2 px-4 py-1">

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { usePages } from '@/api';
 import { EMAIL_INPUT, TextBox } from '@/forms';
 import { BlankState, PagedList, Screen } from '@/ui';
-import { RecordCard } from '../queueParts';
+import { RecordCard } from '../RecordCard';
 import { MemberTags } from './MemberTags';
 
 const TYPING_PAUSE_MS = 250;

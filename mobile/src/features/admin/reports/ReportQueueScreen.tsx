@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { usePages } from '@/api';
 import { formatAge } from '@/lib';
 import { PagedList, RadioRail, Screen } from '@/ui';
-import { EmptyQueue, RecordCard } from '../queueParts';
+import { EmptyQueue } from '../EmptyQueue';
+import { RecordCard } from '../RecordCard';
 import { useWaitingText } from '../useWaitingText';
 import { ReportTag } from './ReportTag';
 

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { useRead } from '@/api';
 import { formatInstant, memberName } from '@/lib';
 import { Callout, Card, Loaded, Screen, Text } from '@/ui';
-import { MemberLink } from '../queueParts';
+import { MemberLink } from '../MemberLink';
 import { EvidenceList } from './EvidenceList';
 import { ReportDecision } from './ReportDecision';
 import { ReportTag } from './ReportTag';

@@ -5,7 +5,8 @@ import { usePages } from '@/api';
 import { VerificationTag } from '@/features/verification';
 import { formatAge } from '@/lib';
 import { PagedList, RadioRail, Screen } from '@/ui';
-import { EmptyQueue, RecordCard } from '../queueParts';
+import { EmptyQueue } from '../EmptyQueue';
+import { RecordCard } from '../RecordCard';
 import { useWaitingText } from '../useWaitingText';
 
 export function VerificationQueueScreen(): ReactNode {

@@ -7,7 +7,7 @@ import { useUser } from '@/auth';
 import { VerificationTag } from '@/features/verification';
 import { formatInstant } from '@/lib';
 import { Callout, Card, Detail, Loaded, Screen } from '@/ui';
-import { MemberLink } from '../queueParts';
+import { MemberLink } from '../MemberLink';
 import { Decision } from './Decision';
 import { IdentityImages } from './IdentityImages';
 

@@ -1,8 +1,7 @@
 import { router, type Href } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { BlankState, Card, Icon, Row, RowGroup, Text, Touchable } from '@/ui';
+import { Card, Icon, Text, Touchable } from '@/ui';
 
 interface RecordCardProps {
   href: Href;
@@ -34,24 +33,5 @@ export function RecordCard({ href, title, detail, tags, aside }: RecordCardProps
         <Icon name="chevron-forward" size={18} colour="quiet" />
       </Card>
     </Touchable>
-  );
-}
-
-export function EmptyQueue({ isWaitingList }: { isWaitingList: boolean }): ReactNode {
-  const { t } = useTranslation();
-  const title = t(isWaitingList ? 'admin.nothingWaiting' : 'admin.noneDecided');
-  return <BlankState icon="checkmark-done" title={title} message={t('admin.emptyQueue')} />;
-}
-
-export function MemberLink({ memberId }: { memberId: string }): ReactNode {
-  const { t } = useTranslation();
-  return (
-    <RowGroup>
-      <Row
-        icon="person-outline"
-        label={t('admin.openMember')}
-        onPress={() => router.push(`/admin/members/${memberId}`)}
-      />
-    </RowGroup>
   );
 }
