@@ -2,7 +2,7 @@ import { join } from 'node:path';
 import { addDays, format } from 'date-fns';
 import { Image } from 'expo-image';
 import { ExpoRoot, router } from 'expo-router';
-import { act, getMockContext, render, screen } from 'expo-router/testing-library';
+import { act, fireEvent, getMockContext, render, screen } from 'expo-router/testing-library';
 import { colorScheme } from 'nativewind';
 import { Platform, StyleSheet } from 'react-native';
 import { PALETTES, TYPE_SCALE } from '@/theme/tokens';
@@ -139,13 +139,22 @@ async function offer(conversationId: string) {
   await see('Accepted (non-binding)');
 }
 
+// A photo pager draws nothing until it knows its size, and nothing is laid out here.
+function measurePager() {
+  const pager = screen.UNSAFE_getAllByProps({ pagingEnabled: true }).at(-1)!;
+  fireEvent(pager, 'layout', { nativeEvent: { layout: { width: 390, height: 300 } } });
+}
+
 async function lookAround() {
   act(() => router.dismissAll());
   await tap('Move team', 'tab');
   await control('Find me one');
   await tap('Profile', 'tab');
   await tap('See my home as others do');
+  await see('1 of 1');
+  measurePager();
   await tap('Open photo 1 of 1');
+  measurePager();
   await tap('Zoom in');
   act(() => router.back());
 }
