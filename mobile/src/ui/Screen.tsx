@@ -9,6 +9,7 @@ import { GUTTER } from '@/theme';
 import { IconButton } from './Button';
 import { Icon } from './Icon';
 import { Text } from './Text';
+import { useToastFloor } from './toastFloor';
 
 interface HeaderProps {
   title?: string;
@@ -27,6 +28,8 @@ interface ScreenProps extends HeaderProps {
   footer?: ReactNode;
   /** Keeps room above the keyboard for suggestions that open below a field. */
   hasSuggestions?: boolean;
+  /** Keeps toasts at the top, where the newest content is at the bottom. */
+  readsUpwards?: boolean;
   children: ReactNode;
 }
 
@@ -34,26 +37,34 @@ const FILL = { flex: 1 };
 // Room for a field's error and the footer between the caret and the keyboard.
 const CARET_CLEARANCE = 120;
 const TWO_SUGGESTIONS = 110;
+// The header never scrolls away, so at large text sizes it grows less than the content does.
+const LARGEST_TITLE_SCALE = 1.5;
 
 export function Screen({
   isTab = false,
   scrolls = true,
   footer,
   hasSuggestions = false,
+  readsUpwards = false,
   children,
   back = isTab ? false : '/',
   ...header
 }: ScreenProps): ReactNode {
   const insets = useSafeAreaInsets();
   const homeBar = isTab ? 0 : insets.bottom;
-  const footerBar = footer ? (
-    <View className="gap-2 border-t border-hairline bg-card px-4 pt-3" style={{ paddingBottom: homeBar + 12 }}>
-      {footer}
+  const { onScreenLayout, onFooterLayout } = useToastFloor(!readsUpwards);
+  const footerBar = (
+    <View onLayout={onFooterLayout}>
+      {footer ? (
+        <View className="gap-2 border-t border-hairline bg-card px-4 pt-3" style={{ paddingBottom: homeBar + 12 }}>
+          {footer}
+        </View>
+      ) : null}
     </View>
-  ) : null;
+  );
 
   return (
-    <View className="flex-1 bg-page" style={{ paddingTop: insets.top }}>
+    <View onLayout={onScreenLayout} className="flex-1 bg-page" style={{ paddingTop: insets.top }}>
       <Header back={back} {...header} />
       <OfflineStrip />
       {scrolls ? (
@@ -100,7 +111,13 @@ function Header({ title, subtitle, back, actions }: HeaderProps): ReactNode {
       )}
       <View className="flex-1">
         {title && (
-          <Text size="title" role="heading" aria-level={1}>
+          <Text
+            size="title"
+            role="heading"
+            aria-level={1}
+            maxFontSizeMultiplier={LARGEST_TITLE_SCALE}
+            className="web:text-[length:min(1.375rem,33px)] web:leading-tight"
+          >
             {title}
           </Text>
         )}

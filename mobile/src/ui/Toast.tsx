@@ -1,12 +1,14 @@
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { observable, useObserved } from '@/lib';
 import { FLOATING_SHADOW } from '@/theme';
 import { useAnnouncement } from './announce';
 import { IconButton } from './Button';
 import { Text } from './Text';
+import { toastFloor } from './toastFloor';
 import { Touchable } from './Touchable';
 
 interface ToastButton {
@@ -17,6 +19,7 @@ interface ToastButton {
 // Long enough to read without hurrying, and longer when there is something to tap.
 const READING_MS = 5000;
 const ACTING_MS = 10_000;
+const HEADER_HEIGHT = 60;
 
 const shown = observable<{ message: string; action?: ToastButton } | null>(null);
 
@@ -31,7 +34,9 @@ export function dismissToast(): void {
 
 export function ToastHost(): ReactNode {
   const { t } = useTranslation();
-  const { top } = useSafeAreaInsets();
+  const insets = useSafeAreaInsets();
+  const windowHeight = useWindowDimensions().height;
+  const floor = useObserved(toastFloor);
   const current = useObserved(shown);
   useAnnouncement(current?.message);
   useEffect(() => {
@@ -45,24 +50,33 @@ export function ToastHost(): ReactNode {
     current?.action?.onPress();
   };
 
-  // Below the header, where it covers neither Back, the dock, a footer nor the keyboard.
+  const place =
+    floor === null
+      ? { top: insets.top + HEADER_HEIGHT }
+      : { top: 0, height: Math.min(floor, windowHeight - insets.bottom) - 8 };
   return (
-    <View role="status" pointerEvents="box-none" className="absolute inset-x-4" style={{ top: top + 60 }}>
-      {current && (
-        <View style={FLOATING_SHADOW} className="flex-row items-center rounded-md bg-ink py-1 pl-4 pr-1">
-          <Text size="label" colour="card" className="flex-1 py-2">
-            {current.message}
-          </Text>
-          {current.action && (
-            <Touchable onPress={act} className="justify-center px-3">
-              <Text size="label" weight="bold" colour="card" className="underline">
-                {current.action.label}
-              </Text>
-            </Touchable>
+    <View pointerEvents="box-none" className="absolute inset-x-4 justify-end" style={place}>
+      <KeyboardStickyView enabled={floor !== null} offset={{ opened: insets.bottom }}>
+        <View role="status">
+          {current && (
+            <View style={FLOATING_SHADOW} className="flex-row items-center rounded-md bg-ink py-1 pl-4 pr-1">
+              <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-4">
+                <Text size="label" colour="card" className="shrink py-2">
+                  {current.message}
+                </Text>
+                {current.action && (
+                  <Touchable onPress={act} className="justify-center">
+                    <Text size="label" weight="bold" colour="card" className="underline">
+                      {current.action.label}
+                    </Text>
+                  </Touchable>
+                )}
+              </View>
+              <IconButton icon="close" colour="card" label={t('common.close')} onPress={dismissToast} />
+            </View>
           )}
-          <IconButton icon="close" colour="card" label={t('common.close')} onPress={dismissToast} />
         </View>
-      )}
+      </KeyboardStickyView>
     </View>
   );
 }

@@ -17,6 +17,7 @@ export { SupportRow } from './SupportRow';
 export { CountDot, Tag } from './Tag';
 export { Text, type TextColour } from './Text';
 export { dismissToast, toast, ToastHost } from './Toast';
+export { useToastFloor } from './toastFloor';
 export { TONES, type Tone } from './tones';
 export { Touchable } from './Touchable';
 export { Zoomable } from './Zoomable';

@@ -53,6 +53,7 @@ function Chat({ id }: { id: string }): ReactNode {
       title={nameOf(conversation)}
       back="/chats"
       scrolls={false}
+      readsUpwards
       actions={<ChatMenu conversation={conversation} />}
       footer={
         readOnlyReason ? (
