@@ -7,10 +7,11 @@ import {
 } from '@gorhom/bottom-sheet';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Platform, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './Button';
 import { Text } from './Text';
+import { useModalKeys } from './useModalKeys';
 
 interface SheetProps {
   title: string;
@@ -25,26 +26,22 @@ const Backdrop = (props: BottomSheetBackdropProps): ReactNode => (
 const Surface = ({ style }: BottomSheetBackgroundProps): ReactNode => (
   <View style={style} className="rounded-t-xl bg-card" />
 );
-const Handle = (): ReactNode => <View className="mt-2 h-1 w-10 self-center rounded-full bg-outline" />;
+// Padding, because the library leaves a margin out of the sheet's height and then overshoots the bottom edge.
+const Handle = (): ReactNode => (
+  <View className="items-center py-2">
+    <View className="h-1 w-10 rounded-full bg-outline" />
+  </View>
+);
 
 /**
  * Open while it is mounted. Its children are drawn at the app's root, where `useUser` and route parameters are out
  * of reach: pass what they need as props. Keep text fields out, because the keyboard covers them on Android.
  */
 export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
-  const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const sheet = useRef<BottomSheetModal>(null);
 
-  useEffect(() => {
-    sheet.current?.present();
-    if (Platform.OS !== 'android') return undefined;
-    const backButton = BackHandler.addEventListener('hardwareBackPress', () => {
-      sheet.current?.dismiss();
-      return true;
-    });
-    return () => backButton.remove();
-  }, []);
+  useEffect(() => sheet.current?.present(), []);
 
   return (
     <BottomSheetModal
@@ -59,22 +56,36 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
       accessibilityLabel={null}
     >
       <BottomSheetScrollView>
-        <View
-          role="dialog"
-          aria-modal
-          aria-label={title}
-          className="gap-4 px-4"
-          style={{ paddingBottom: insets.bottom + 16 }}
-        >
-          <View className="flex-row items-center">
-            <Text size="title" role="heading" aria-level={2} className="flex-1">
-              {title}
-            </Text>
-            <IconButton icon="close" label={t('common.close')} onPress={() => sheet.current?.dismiss()} />
-          </View>
+        <Panel title={title} onClose={() => sheet.current?.dismiss()}>
           {children}
-        </View>
+        </Panel>
       </BottomSheetScrollView>
     </BottomSheetModal>
+  );
+}
+
+function Panel({ title, onClose, children }: SheetProps): ReactNode {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const panel = useRef<View>(null);
+  useModalKeys(panel, onClose);
+  return (
+    <View
+      ref={panel}
+      role="dialog"
+      aria-modal
+      aria-label={title}
+      tabIndex={-1}
+      className="gap-4 px-4 web:outline-none"
+      style={{ paddingBottom: insets.bottom + 16 }}
+    >
+      <View className="flex-row items-center">
+        <Text size="title" role="heading" aria-level={2} className="flex-1">
+          {title}
+        </Text>
+        <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+      </View>
+      {children}
+    </View>
   );
 }
