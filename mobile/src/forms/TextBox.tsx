@@ -32,7 +32,7 @@ export function TextBox({
           multiline={multiline}
           placeholderTextColor={usePalette().quiet}
           textAlignVertical={multiline ? 'top' : 'center'}
-          className={`w-full py-3 font-regular text-input text-ink ${boxClasses(Boolean(error))} ${multiline ? 'min-h-28' : ''} ${secureTextEntry ? 'pr-12' : ''}`}
+          className={`w-full py-3 font-regular text-input text-ink ${boxClasses(Boolean(error))} ${multiline ? 'min-h-28 web:[field-sizing:content]' : ''} ${secureTextEntry ? 'pr-12' : ''}`}
           {...input}
         />
         {secureTextEntry && (

@@ -40,7 +40,7 @@ export function HomeFactsRow({
 }): ReactNode {
   const { t } = useTranslation();
   return (
-    <View className="flex-row flex-wrap gap-x-4 gap-y-1">
+    <View className="flex-row flex-wrap gap-x-3 gap-y-1">
       {home.type !== 'land' && (
         <>
           <IconLine icon="bed-outline" text={t('common.home.beds', { count: home.beds })} />

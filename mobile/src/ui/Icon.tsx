@@ -1,6 +1,6 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { memo, type ReactNode } from 'react';
-import { Text } from 'react-native';
+import { Platform, Text } from 'react-native';
 import { usePalette, type ColourRole } from '@/theme';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
@@ -13,14 +13,30 @@ interface IconProps {
 
 const fontFamily = Ionicons.getFontFamily();
 
+// An icon grows with the text beside it, as far as a 44-point button has room for. A larger one is a picture.
+const LARGEST_SCALE = 1.5;
+const LARGEST_GROWING_SIZE = 28;
+
+/** A browser scales text through `rem`, which React Native's types do not know. */
+function growingSize(size: number): number {
+  return Platform.OS === 'web' ? (`min(${size / 16}rem, ${size * LARGEST_SCALE}px)` as unknown as number) : size;
+}
+
 /**
  * Decoration only: the text or control beside it carries the meaning.
  * A bare glyph, since the font is loaded before any screen and the library's component checks for it on each mount.
  */
 export const Icon = memo(function Icon({ name, size = 22, colour = 'second' }: IconProps): ReactNode {
   const color = usePalette()[colour];
+  const grows = size <= LARGEST_GROWING_SIZE;
   return (
-    <Text aria-hidden allowFontScaling={false} selectable={false} style={{ fontFamily, fontSize: size, color }}>
+    <Text
+      aria-hidden
+      allowFontScaling={grows}
+      maxFontSizeMultiplier={LARGEST_SCALE}
+      selectable={false}
+      style={{ fontFamily, fontSize: grows ? growingSize(size) : size, color }}
+    >
       {String.fromCodePoint(Number(Ionicons.glyphMap[name]))}
     </Text>
   );

@@ -35,7 +35,7 @@ export function Pill({
       {...rest}
     >
       <View
-        className={`min-h-9 flex-row items-center justify-center gap-1.5 rounded-lg border px-3.5 py-1 ${selected ? 'border-action bg-action-tint' : 'border-hairline bg-card'}`}
+        className={`min-h-9 flex-row items-center justify-center gap-1.5 rounded-lg border px-3.5 py-1 ${selected ? 'border-action bg-action-tint' : 'border-outline bg-card'}`}
       >
         {shownIcon && <Icon name={shownIcon} size={16} colour={colour} />}
         <Text size="label" colour={colour} className="shrink">

@@ -42,7 +42,7 @@ export const InboxEntry = memo(function InboxEntry({ conversation }: { conversat
       <Avatar name={other?.firstName} />
       <View className="flex-1">
         <View className="flex-row flex-wrap items-baseline justify-between gap-x-2">
-          <Text weight={isUnread ? 'bold' : 'medium'} numberOfLines={1} className="min-w-[50%] flex-1">
+          <Text weight={isUnread ? 'bold' : 'medium'} numberOfLines={1} className="shrink">
             {name}
           </Text>
           <Text size="note" colour={isUnread ? 'action-ink' : 'quiet'}>

@@ -2,7 +2,7 @@ import { formatAud, formatDate, type Swap, type SwapSide } from '@movematch/doma
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Callout, homeTitle, IconLine, Text, TONES } from '@/ui';
+import { Callout, homeTitle, IconLine, Tag, Text } from '@/ui';
 import { STATUS_LOOKS, swapWording } from './wording';
 
 export function SwapSummary({ swap }: { swap: Swap }): ReactNode {
@@ -33,9 +33,7 @@ function Side({ label, side: { offer, amountAud, settlementDate } }: { label: st
         <Text size="label" colour="second">
           {label}
         </Text>
-        <Text size="label" colour={TONES[STATUS_LOOKS[offer.status].tone].colour} className="shrink">
-          {t(`offers.status.${offer.status}`)}
-        </Text>
+        <Tag {...STATUS_LOOKS[offer.status]} label={t(`offers.status.${offer.status}`)} />
       </View>
       <Text size="title">{formatAud(amountAud)}</Text>
       {offer.home && <IconLine icon="home-outline" text={homeTitle(offer.home)} />}

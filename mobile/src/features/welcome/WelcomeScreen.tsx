@@ -12,8 +12,14 @@ const MARK_STYLE = { width: 48, height: 48, borderRadius: RADII.md };
 
 export function WelcomeScreen(): ReactNode {
   const { t } = useTranslation();
+  const waysIn = (
+    <>
+      <Button label={t('welcome.signUp')} onPress={() => router.push('/sign-up')} />
+      <Button kind="secondary" label={t('welcome.signIn')} onPress={() => router.push('/sign-in')} />
+    </>
+  );
   return (
-    <Screen back={false}>
+    <Screen back={false} footer={waysIn}>
       <View className="flex-row items-center gap-3 pt-4">
         <Image source={mark} accessibilityLabel="" style={MARK_STYLE} />
         <Text size="title" weight="bold">
@@ -32,10 +38,6 @@ export function WelcomeScreen(): ReactNode {
           <Row icon="eye-off-outline" label={t('welcome.points.private')} />
           <Row icon="chatbubbles-outline" label={t('welcome.points.nonBinding')} />
         </RowGroup>
-      </View>
-      <View className="gap-3">
-        <Button label={t('welcome.signUp')} onPress={() => router.push('/sign-up')} />
-        <Button kind="secondary" label={t('welcome.signIn')} onPress={() => router.push('/sign-in')} />
       </View>
     </Screen>
   );
