@@ -1,10 +1,13 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import type { Problem } from '@/api';
 import { Button } from './Button';
 import { ProblemBanner } from './Callout';
 import { BlankState, Skeleton } from './Placeholder';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
 
 type ReadState = Pick<UseQueryResult<unknown, Problem>, 'error' | 'isPaused'> & { refetch: () => unknown };
 
@@ -29,7 +32,21 @@ export function NotLoaded({ query, skeleton }: { query: ReadState; skeleton?: Re
 
 /** Above data that could not be checked. Being offline needs no banner of its own: the screen's strip says so. */
 export function StaleBanner({ query }: { query: ReadState }): ReactNode {
-  return query.isPaused ? null : <ProblemBanner problem={query.error} onRetry={() => query.refetch()} />;
+  const { t } = useTranslation();
+  if (query.isPaused || !query.error) return null;
+  if (!query.error.isTemporary) return <ProblemBanner problem={query.error} />;
+  return (
+    <View className="flex-row flex-wrap items-center justify-between gap-x-3 rounded-md bg-caution-tint px-3">
+      <Text size="label" weight="regular" role="alert" className="shrink py-2">
+        {t('common.errors.notUpdated')}
+      </Text>
+      <Touchable onPress={() => void query.refetch()} className="justify-center">
+        <Text size="label" weight="bold" colour="caution" className="underline">
+          {t('common.retry')}
+        </Text>
+      </Touchable>
+    </View>
+  );
 }
 
 interface LoadedProps<Data> {

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import type { PagedRead } from '@/api';
 import { useIsOnline } from '@/lib';
 import { GUTTER } from '@/theme';
+import { ProblemBanner } from './Callout';
 import { NotLoaded, StaleBanner } from './Loaded';
 import { Bone, Skeleton } from './Placeholder';
 
@@ -69,9 +70,7 @@ export function PagedList<Item>({
       ListEmptyComponent={<View>{query.data ? empty : <NotLoaded query={query} skeleton={skeleton} />}</View>}
       ListFooterComponent={
         <View className="pt-3">
-          {query.isFetchNextPageError && (
-            <StaleBanner query={{ error: query.error, isPaused: query.isPaused, refetch: loadMore }} />
-          )}
+          {query.isFetchNextPageError && !query.isPaused && <ProblemBanner problem={query.error} onRetry={loadMore} />}
           {query.isFetchingNextPage && (
             <Skeleton>
               <Bone className="h-16 rounded-lg" />

@@ -1,6 +1,6 @@
 import type { Photo } from '@movematch/domain';
 import { Image } from 'expo-image';
-import type { ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { config } from '@/config';
 import { Icon } from './Icon';
@@ -16,6 +16,19 @@ interface HomePictureProps {
   className: string;
 }
 
+const RETRY_MS = 15_000;
+
+/** Addresses that did not load, forgotten after a while so that they are tried again. */
+function useFailures(): [failed: string[], add: (uri: string) => void] {
+  const [failed, setFailed] = useState<string[]>([]);
+  useEffect(() => {
+    if (failed.length === 0) return undefined;
+    const timer = setTimeout(() => setFailed([]), RETRY_MS);
+    return () => clearTimeout(timer);
+  }, [failed]);
+  return [failed, (uri) => setFailed((uris) => [...uris, uri])];
+}
+
 /** A home's photo, sized by its classes, over an outline of a house for when there is none. */
 export function HomePicture({
   photo,
@@ -29,15 +42,18 @@ export function HomePicture({
     uri: config.serverUrl + (size === 'thumb' ? of.thumbUrl : of.url),
     cacheKey: `${of.id}-${size}`,
   });
+  const [failed, addFailure] = useFailures();
+  // The thumbnail is usually cached already, and is all there is offline.
+  const shown = photo && [source(photo, variant), source(photo, 'thumb')].find(({ uri }) => !failed.includes(uri));
   return (
     <View
       className={`items-center justify-center overflow-hidden ${fit === 'cover' ? 'bg-hairline' : ''} ${className}`}
     >
       {fit === 'cover' && <Icon name="home-outline" size={26} colour="quiet" />}
-      {photo && (
+      {shown && (
         <Image
-          source={source(photo, variant)}
-          // The thumbnail is usually cached already, and is all there is offline.
+          source={shown}
+          onError={() => addFailure(shown.uri)}
           placeholder={variant === 'full' ? source(photo, 'thumb') : undefined}
           placeholderContentFit={fit}
           contentFit={fit}

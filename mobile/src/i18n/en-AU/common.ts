@@ -34,6 +34,7 @@ export const common = {
     unexpected: 'Something went wrong. Please try again.',
     sessionEnded: 'Your session has ended. Please sign in again.',
     loadFailed: "We couldn't load this",
+    notUpdated: "We couldn't check for updates.",
     checkFields: 'Please check the highlighted details.',
     crashed: 'Something went wrong',
     crashedHelp: 'Nothing you saved has been lost.',
