@@ -29,7 +29,7 @@ export function NextSteps({ conversationId }: { conversationId: string }): React
 
   return (
     <RowGroup>
-      <Row icon="briefcase-outline" label={t('offers.next.agent')} onPress={() => router.push('/team/agent')} />
+      <Row icon="briefcase-outline" label={t('offers.next.agent')} onPress={() => router.dismissTo('/team')} />
       <Row
         icon="share-outline"
         label={t('offers.next.share')}
