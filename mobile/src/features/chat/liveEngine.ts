@@ -1,6 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { request } from '@/api';
 import { currentUser } from '@/auth';
+import { dropOfferDrafts } from '@/features/offers';
 import { connection } from '@/socket';
 import { cacheStore, draftStore, outboxStore } from '@/storage';
 import { ChatEngine, type ChatPorts } from './engine';
@@ -29,7 +30,13 @@ function devicePorts(memberId: string): ChatPorts {
       },
     },
     newId: randomUUID,
-    listener: { seen: showSeen, parted: forgetMember },
+    listener: {
+      seen: showSeen,
+      parted(conversationId, otherId) {
+        forgetMember(conversationId, otherId);
+        dropOfferDrafts(conversationId);
+      },
+    },
   };
 }
 

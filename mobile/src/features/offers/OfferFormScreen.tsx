@@ -22,7 +22,8 @@ export function OfferFormScreen({ conversation, parentId }: OfferFormScreenProps
 function CounterForm({ conversation, parentId }: Required<OfferFormScreenProps>): ReactNode {
   const { t } = useTranslation();
   const parent = useOffer(conversation.id, parentId);
-  if (parent.data) return <OfferForm conversation={conversation} parent={parent.data} />;
+  // A purge erases the parent's terms, and the form must let go of its copy of them.
+  if (parent.data) return <OfferForm key={parent.data.amountAud} conversation={conversation} parent={parent.data} />;
   return (
     <Screen title={t('offers.form.counterTitle')} back={`/chat/${conversation.id}`}>
       <NotLoaded query={parent} />

@@ -1,3 +1,4 @@
+export { dropOfferDrafts } from './drafts';
 export { OfferCard } from './OfferCard';
 export { OfferFormScreen } from './OfferFormScreen';
 export { OfferHistoryScreen } from './OfferHistoryScreen';

@@ -21,6 +21,7 @@ import { i18n } from '@/i18n';
 import { goBack } from '@/lib';
 import { draftStore } from '@/storage';
 import { toast } from '@/ui';
+import { offerDraftKey } from './drafts';
 import { storeOffer } from './offerCache';
 import { useNow, useOffers } from './useOffers';
 
@@ -65,7 +66,7 @@ export function useOfferForm(conversationId: string, parent: Offer | undefined):
   const myOpenOffer = openOfferFrom(standing, useUser().id, now);
   const [attempt, setAttempt] = useState<Attempt>();
 
-  const draftKey = `offer/${parent?.id ?? conversationId}`;
+  const draftKey = offerDraftKey(conversationId, parent?.id);
   const start = (parent && termsOf(parent)) ?? { amountAud: '', settlementDate: '', conditions: '' };
   const schema = schemaFor(profile && todayIn(profile.ownedProperty.state, now));
   const form = useSchemaForm(schema, { ...start, swapNote: '', acknowledgedNonBinding: false }, draftKey);
