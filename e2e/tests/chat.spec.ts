@@ -24,7 +24,10 @@ async function storedTexts({ b, conversationId }: ConnectedPair) {
 
 /** Everything that the app has saved on the device. */
 
-test('acceptance 4: the header shows the pinned property and opens Property detail', async ({ server, openApp }) => {
+test('acceptance check 4: the header shows the pinned property and opens Property detail', async ({
+  server,
+  openApp,
+}) => {
   const { a, b, conversationId } = await connectPair(server);
   const page = await openApp(a, '/chats');
   await button(page, /^Blair/).click();
@@ -36,7 +39,7 @@ test('acceptance 4: the header shows the pinned property and opens Property deta
   await expect(owner).toHaveURL('/property/mine');
 });
 
-test('acceptance 10: offline text shows Sending, survives a reload and is delivered once', async ({
+test('acceptance check 10: offline text shows Sending, survives a reload and is delivered once', async ({
   server,
   openApp,
 }) => {
@@ -133,7 +136,7 @@ test('an unverified member is asked to verify', async ({ server, openApp }) => {
   const page = await openApp(await addHomeowner(server, { verified: false }), '/chats');
   await expect(shown(page, 'Verify your identity to chat')).toBeVisible();
   await auditScreen(page, 'chats-locked');
-  await button(page, 'Verify identity').click();
+  await button(page, 'Verify my identity').click();
   await expect(page).toHaveURL('/verify');
 });
 

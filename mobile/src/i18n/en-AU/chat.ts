@@ -16,10 +16,10 @@ export const chat = {
   locked: {
     title: 'Verify your identity to chat',
     none: 'Everyone you chat with has had their identity checked. Chat and offers open once yours has been too.',
-    pending: "We're checking your details. Chat and offers open as soon as that's done.",
-    rejected: "We couldn't verify your details. See why, then try again.",
-    start: 'Verify identity',
-    status: 'See my verification',
+    pending: "We're checking your ID. Chat and offers open as soon as that's done.",
+    rejected: "We couldn't verify your identity. See why, then try again.",
+    start: 'Verify my identity',
+    status: 'See my status',
   },
   preview: {
     none: "You're connected. Say hello.",

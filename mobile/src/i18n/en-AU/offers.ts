@@ -25,7 +25,7 @@ export const offers = {
     respond: 'Respond',
     manage: 'Manage offer',
     offerAgain: 'Make a new offer',
-    notSaved: "This offer will load when you're back online.",
+    notSaved: 'This offer will load when you reconnect.',
   },
   change: {
     higher: '{{amount}} more than {{previous}}',
@@ -47,21 +47,21 @@ export const offers = {
     answering: 'Accepting only shows that you would like to go ahead. It creates no contract.',
     withdrawing: 'It stays open until {{expiry}}. If you withdraw it, you can make another.',
     closed: 'This offer is no longer open.',
-    offline: "Offers need a connection, and aren't sent later. Try again when you're back online.",
+    offline: "Offers need a connection, and aren't sent later. Try again when you reconnect.",
     done: {
-      accept: 'You accepted this offer',
-      decline: 'You declined this offer',
-      withdraw: 'You withdrew your offer',
+      accept: 'You accepted the offer.',
+      decline: 'You declined the offer.',
+      withdraw: 'You withdrew your offer.',
     },
   },
   next: {
     agent: 'Choose your settlement agent',
-    share: 'Share details with agents',
+    share: 'Brief your agent',
     pause: 'Pause matching',
     pauseTitle: 'Pause matching?',
     pauseMessage:
       "Other members won't see your home while you work on this move. Your chats and offers carry on, and you can resume from Profile.",
-    paused: 'Matching is paused',
+    paused: 'Matching is paused.',
   },
   form: {
     title: 'Make an offer',
@@ -91,7 +91,7 @@ export const offers = {
     send: 'Send offer',
     sendCounter: 'Send counter-offer',
     withdrawAndCounter: 'Withdraw mine and counter',
-    sent: 'Offer sent',
+    sent: 'Offer sent.',
     mineOpen: {
       title: 'You already have an open offer',
       forCounter: 'You can have one at a time, so sending this counter-offer withdraws yours: {{summary}}.',

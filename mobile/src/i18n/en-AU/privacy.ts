@@ -61,7 +61,7 @@ const queue = {
 };
 
 const notice = {
-  title: 'Privacy',
+  title: 'Privacy notice',
   intro: 'What {{app}} collects, who sees it and how long we keep it. There are no advertisements or trackers.',
   sections: [
     {

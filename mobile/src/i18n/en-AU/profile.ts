@@ -118,7 +118,7 @@ export const profile = {
     finance: 'Finance',
     modes: { broker: 'Talk to partner broker', cash: 'Cash buyer', undecided: 'Not decided yet' },
     modeHints: {
-      broker: 'We will ask a partner broker to contact you. There is no obligation.',
+      broker: "We'll ask a partner broker to contact you. There is no obligation.",
       cash: "You won't need a loan to buy your next home.",
       undecided: 'You can choose later. A match scores {{points}} points more when you have both decided.',
     },
@@ -132,7 +132,7 @@ export const profile = {
     },
     verificationHelp: {
       none: 'Verify your identity to see your matches.',
-      pending: 'We are checking your ID.',
+      pending: "We're checking your ID.",
       rejected: 'See why, and what to do next.',
     },
     lapsed: {

@@ -53,10 +53,10 @@ export const team = {
     ownInstead: 'I have my own instead',
     source: { own: 'Your own agent', found: 'Found for you' },
     use: 'Use this agent',
-    chosen: '{{name}} is now your settlement agent',
+    chosen: '{{name}} is now your settlement agent.',
     edit: 'Edit details',
     remove: 'Remove agent',
-    removed: 'Agent removed',
+    removed: 'Agent removed.',
     removeQuestion: {
       title: 'Remove {{name}}?',
       message: "Their details will be removed from {{app}}. We won't tell them, so let them know yourself.",
@@ -76,7 +76,7 @@ export const team = {
     formTitle: 'My settlement agent',
     formAbout: 'These details are only for you, unless you choose to send them in a chat.',
     save: 'Save agent',
-    saved: 'Agent saved',
+    saved: 'Agent saved.',
   },
   finance: {
     title: 'Finance',
@@ -108,7 +108,7 @@ export const team = {
       contactAssigned: 'Talk to them and ask about fees before you decide.',
       closed: 'This request is closed, but you can still get in touch with them.',
     },
-    sent: 'Request sent',
+    sent: 'Request sent.',
     note: 'Note',
     noteHint: 'Anything that would help, such as the best time to call.',
     phone: 'Your phone number',
@@ -120,9 +120,9 @@ export const team = {
     someoneElse: 'Ask for someone else',
     someoneElseAbout: "We'll take {{name}} off your request and look again. You keep your place in the queue.",
     reason: 'What would suit you better?',
-    lookingAgain: "We'll look for someone else",
+    lookingAgain: "We'll look for someone else.",
     cancel: 'Cancel request',
-    cancelled: 'Request cancelled',
+    cancelled: 'Request cancelled.',
     cancelQuestion: {
       title: 'Cancel this request?',
       message: 'Our staff will stop working on it. You can ask again at any time.',
@@ -207,10 +207,10 @@ export const team = {
     assign: 'Assign a contact',
     reassign: 'Change the contact',
     moveTo: { submitted: 'Move back to Submitted', inProgress: 'Mark In progress', closed: 'Close request' },
-    moved: 'Status changed to {{status}}',
+    moved: 'Status changed to {{status}}.',
     closeQuestion: {
       title: 'Close this request?',
-      message: 'It cannot be reopened, though the member can ask again. They keep any assigned contact.',
+      message: "It can't be reopened, though the member can ask again. They keep any assigned contact.",
       confirmLabel: 'Yes, close it',
     },
     unassignQuestion: {
@@ -232,6 +232,6 @@ export const team = {
     },
     reachHint: 'A phone number or an email address is needed.',
     assignSave: 'Assign contact',
-    assigned: '{{name}} assigned',
+    assigned: '{{name}} is assigned.',
   },
 };

@@ -3,7 +3,7 @@ export const welcome = {
   statement:
     '{{app}} introduces you to verified homeowners whose plans fit yours, before their homes reach the market.',
   points: {
-    verified: 'Every member has had their ID checked',
+    verified: 'Every match has had their ID checked',
     private: 'Your street address is never shown',
     nonBinding: 'Chat and make offers with no obligation',
   },
