@@ -56,10 +56,23 @@ test('signing in says when it is offline or wrong, then leads a returning member
   await expect(page.getByRole('tab', { name: 'Matches' })).toBeVisible();
 });
 
+test('an address that does not exist offers a way back', async ({ openApp }) => {
+  const page = await openApp(null, '/no-such-page');
+  await expect(shown(page, "We couldn't find that page")).toBeVisible();
+  await auditScreen(page, 'not-found');
+  await button(page, 'Go to the start').click();
+  await expect(page).toHaveURL(/welcome/);
+});
+
 test('staff screens are closed to members and open to staff', async ({ server, openApp }) => {
   const memberPage = await openApp(await addHomeowner(server), '/admin/verifications');
   await expect(memberPage).toHaveURL(/matches/);
-  await expect(memberPage.getByRole('tab')).toHaveText([/Matches/, /Chats/, /Move team/, /Profile/]);
+  await expect(memberPage.getByRole('tablist').last().getByRole('tab')).toHaveText([
+    /Matches/,
+    /Chats/,
+    /Move team/,
+    /Profile/,
+  ]);
   await expect(await openApp(await server.addAdmin())).toHaveURL(/admin$/);
 });
 

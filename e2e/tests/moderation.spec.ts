@@ -61,6 +61,8 @@ test('a member can block straight after reporting', async ({ server, openApp }) 
   await field(page, 'What happened?').fill('Keeps asking for my street address.');
   await button(page, 'Send report').click();
 
+  await expect(shown(page, 'Thank you for telling us')).toBeVisible();
+  await auditScreen(page, 'report-sent');
   await button(page, 'Block Blair').click();
   await button(page.getByRole('dialog'), 'Block').click();
   await expect(shown(page, 'You have blocked Blair.')).toBeVisible();
@@ -76,8 +78,19 @@ test('a reset code issued by staff sets a new password', async ({ server, openAp
   const code = await shown(page, /^\d{4} \d{4}$/).innerText();
   await auditScreen(page, 'member');
 
-  const body = { email: member.email, code, password: 'a brand new password' };
-  expect(await server.anonymous.call(accountRoutes.resetPassword, { body })).toMatchObject({ user: { id: member.id } });
+  const device = await openApp(null, '/forgot-password');
+  await expect(shown(device, 'Our staff can give you a reset code.')).toBeVisible();
+  await auditScreen(device, 'forgot-password');
+  await button(device, 'I have a code').click();
+  await field(device, 'Email').fill(member.email);
+  await field(device, 'Reset code').fill(code);
+  await field(device, 'New password').fill('a brand new password');
+  await auditScreen(device, 'reset-password');
+  await button(device, 'Set password and sign in').click();
+  await expect(device).toHaveURL(/onboarding/);
+
+  const body = { email: member.email, password: 'a brand new password' };
+  expect(await server.anonymous.call(accountRoutes.signIn, { body })).toMatchObject({ user: { id: member.id } });
 });
 
 test('blocking from Property detail takes the match off both open screens', async ({ server, openApp }) => {

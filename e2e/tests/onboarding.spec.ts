@@ -13,7 +13,7 @@ import {
   USUAL_ANSWERS,
 } from '../support/onboarding';
 
-test('a latest date before the earliest shows an inline error, and the step cannot be saved', async ({
+test('acceptance check 8: a latest date before the earliest shows an inline error, and the step cannot be saved', async ({
   server,
   openApp,
 }) => {

@@ -1,6 +1,6 @@
 import { matchRoutes, offerRoutes, teamRoutes, teamStaffRoutes } from '@movematch/domain';
 import { addHomeowner, connectPair, profileInput } from '@movematch/server/testing';
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 import { auditScreen } from '../support/audit';
 import { openChatMenu } from '../support/chat';
 import { button, expect, field, goOffline, goOnline, radio, shown, test } from '../support/fixtures';
@@ -12,6 +12,24 @@ const LABELS = { name: 'Name', firm: 'Firm', licence: 'Licence number', phone: '
 async function fillContact(page: Page, contact: Partial<Record<keyof typeof LABELS, string>>) {
   for (const [name, value] of Object.entries(contact))
     await field(page, LABELS[name as keyof typeof LABELS]).fill(value);
+}
+
+/** Presses a button that leaves for another app, and stops the browser from going there. */
+async function addressOpenedBy(control: Locator): Promise<string> {
+  const leaving = await control.page().evaluateHandle(() => ({
+    address: new Promise<string>((resolve) => {
+      navigation.addEventListener(
+        'navigate',
+        (event) => {
+          event.preventDefault();
+          resolve(event.destination.url);
+        },
+        { once: true },
+      );
+    }),
+  }));
+  await control.click();
+  return leaving.evaluate(({ address }) => address);
 }
 
 const step = (page: Page, text: string | RegExp) => page.getByRole('listitem').filter({ hasText: text });
@@ -81,7 +99,7 @@ test('the find journey: a note, a contact, someone else, then "Use this agent", 
     await auditScreen(desk, 'request-assign');
   });
 
-  await expect(button(page, 'Email Sam Ng')).toBeVisible();
+  expect(await addressOpenedBy(button(page, 'Email Sam Ng'))).toBe('mailto:sam@example.com');
   await button(page, 'Ask for someone else').click();
   await field(page, 'What would suit you better?').fill('Someone nearer');
   await auditScreen(page, 'team-someone-else');
@@ -94,7 +112,7 @@ test('the find journey: a note, a contact, someone else, then "Use this agent", 
   await fillContact(desk, PAT);
   await button(desk, 'Assign contact').click();
 
-  await expect(button(page, 'Call Pat Lee')).toBeVisible();
+  expect(await addressOpenedBy(button(page, 'Call Pat Lee'))).toBe('tel:0891234567');
   await auditScreen(page, 'team-assigned');
   await button(page, 'Use this agent').click();
   await expect(shown(page, 'Found for you')).toBeVisible();

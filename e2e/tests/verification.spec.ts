@@ -10,7 +10,7 @@ import {
   takeIdentityPhotos,
 } from '../support/verification';
 
-test('acceptance 12: a member rejected with a reason sees Rejected with that reason and can resubmit', async ({
+test('acceptance check 12: a member rejected with a reason sees Rejected with that reason and can resubmit', async ({
   server,
   openApp,
 }) => {
@@ -44,6 +44,11 @@ test('acceptance 12: a member rejected with a reason sees Rejected with that rea
   await auditScreen(staffPage, 'verification-queue');
   await approveVerification(staffPage);
   await expect(shown(page, 'Your identity is verified')).toBeVisible();
+  await auditScreen(page, 'verify-verified');
+  await staffPage.getByRole('radio', { name: 'Verified' }).click();
+  await staffPage.getByRole('button', { name: LEGAL_NAME }).click();
+  await expect(shown(staffPage, 'Both photos were destroyed')).toBeVisible();
+  await auditScreen(staffPage, 'verification-decided');
   await button(page, 'Go to Matches').click();
   await expect(page).toHaveURL(/\/matches$/);
 
