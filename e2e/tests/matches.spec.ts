@@ -41,14 +41,11 @@ test('acceptance check 1: an unverified member sees blurred matches, and Chats a
   }
 });
 
-test('acceptance checks 2 and 3: a full fit scores 100 and is two-way, and a chat needs both Connects', async ({
-  server,
-  openApp,
-}) => {
+test('acceptance check 2: a full fit scores 100 and is two-way', async ({ server, openApp }) => {
   const alex = await addHomeowner(server, { firstName: 'Alex', wantedHome: { types: ['unit'] } });
   const blair = await addHomeowner(server, { firstName: 'Blair', ownedProperty: UNIT });
   await blair.call(profileRoutes.addPhoto, { files: { photo: await plainJpeg() } });
-  const [page, blairsPage] = await Promise.all([openApp(alex), openApp(blair)]);
+  const page = await openApp(alex);
 
   const card = cardOf(page, 'Unit in Cottesloe');
   for (const fact of [
@@ -63,6 +60,13 @@ test('acceptance checks 2 and 3: a full fit scores 100 and is two-way, and a cha
     await expect(card).toContainText(fact);
   await expect(card.locator('img')).toHaveAttribute('src', /\/thumb\?/);
   await auditScreen(page, 'matches');
+});
+
+test('acceptance check 3: there is no conversation until both have tapped Connect', async ({ server, openApp }) => {
+  const alex = await addHomeowner(server, { firstName: 'Alex', wantedHome: { types: ['unit'] } });
+  const blair = await addHomeowner(server, { firstName: 'Blair', ownedProperty: UNIT });
+  const [page, blairsPage] = await Promise.all([openApp(alex), openApp(blair)]);
+  const card = cardOf(page, 'Unit in Cottesloe');
 
   await button(card, 'Connect').click();
   await expect(tab(blairsPage, 'Matches, 1 new')).toBeVisible();

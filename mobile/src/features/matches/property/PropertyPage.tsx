@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { goBack } from '@/lib';
-import { Bone, homeTitle, IconButton, OfflineStrip, Text } from '@/ui';
+import { Bone, homeTitle, IconButton, OfflineStrip, Text, useToastFloor } from '@/ui';
 import { HomeSketch } from '../HomeSketch';
 import { PhotoHero } from './PhotoHero';
 
@@ -26,11 +26,12 @@ export function PropertyPage({ property, back, footer, children }: PropertyPageP
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const [isPastHero, setIsPastHero] = useState(false);
+  const { onScreenLayout, onFooterLayout } = useToastFloor();
   const hasPhotos = property.photos.length > 0;
   const isOverPhoto = useIsFocused() && hasPhotos && !isPastHero;
 
   return (
-    <View className="flex-1 bg-page">
+    <View onLayout={onScreenLayout} className="flex-1 bg-page">
       {isOverPhoto && <StatusBar style="light" />}
       <View pointerEvents="box-none" className="absolute inset-x-0 top-0 z-10">
         <View className={isPastHero ? 'bg-card' : hasPhotos ? 'bg-black/40' : ''} style={{ height: insets.top }} />
@@ -66,7 +67,11 @@ export function PropertyPage({ property, back, footer, children }: PropertyPageP
         </View>
       </ScrollView>
 
-      <View className="border-t border-hairline bg-card" style={{ paddingBottom: insets.bottom + 12 }}>
+      <View
+        onLayout={onFooterLayout}
+        className="border-t border-hairline bg-card"
+        style={{ paddingBottom: insets.bottom + 12 }}
+      >
         <OfflineStrip />
         <View className="gap-2 px-4 pt-3">{footer}</View>
       </View>
