@@ -198,7 +198,7 @@ test('an open list follows changes, and says why when I am paused or my dates ha
 
   await server.ctx.db.update(tables.profiles).set({ earliest: '2020-01-01', latest: '2020-06-01' });
   await page.reload();
-  await expect(shown(page, 'Your moving dates have passed')).toBeVisible();
+  await expect(shown(page, 'Your move dates have passed')).toBeVisible();
   await button(page, 'Choose new dates').click();
   await expect(page).toHaveURL('/edit-profile/timeframe');
 });

@@ -26,7 +26,7 @@ export const matches = {
     nearArea: 'In your areas, {{km}} km from {{suburb}}',
     outsideAreas: '{{km}} km from {{suburb}}',
     sharedDates: 'Both can move {{dates}}',
-    noSharedDates: "Your moving dates don't overlap",
+    noSharedDates: "Your move dates don't overlap",
     locked: 'Shown once you are verified',
   },
   stage: {
@@ -91,7 +91,7 @@ export const matches = {
       action: 'Resume matching',
     },
     timeframeLapsed: {
-      title: 'Your moving dates have passed',
+      title: 'Your move dates have passed',
       message: 'Choose new dates to see matches and have your home shown again.',
       action: 'Choose new dates',
     },
@@ -99,7 +99,7 @@ export const matches = {
   verify: {
     found_one: '{{total}} home matches your plans',
     found_other: '{{total}} homes match your plans',
-    title: 'Every member is verified',
+    title: 'Everyone you meet here is verified',
     none: { message: 'Verify your identity to see your matches and connect.', action: 'Verify my identity' },
     pending: {
       message: "We're checking your ID. Your matches unlock as soon as that's done.",
