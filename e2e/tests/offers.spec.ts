@@ -108,6 +108,19 @@ test('acceptance check 7: after eight days an offer shows Expired and a new one 
   await expect(card(page, 'Your offer').filter({ hasText: '$900,000' })).toContainText('Open');
 });
 
+test('a device whose clock is fast still lets an open offer be answered', async ({ server, openApp }) => {
+  const { a, b, conversationId } = await connectPair(server);
+  await make(b, conversationId);
+  const page = await openApp(a, '/terms');
+  await page.clock.setSystemTime(Date.now() + 9 * DAY_MS);
+  await page.goto(`/chat/${conversationId}`);
+
+  await expect(card(page, 'Offer from Blair T.')).toContainText('7 days left');
+  await button(page, 'Respond').click();
+  await button(page, 'Accept (non-binding)').click();
+  await expect(card(page, 'Offer from Blair T.')).toContainText('No contract exists');
+});
+
 test("an unsent counter does not keep a purged member's conditions", async ({ server, openApp }) => {
   const { a, b, conversationId } = await connectPair(server);
   const offer = await make(b, conversationId, { conditions: 'Private conditions' });

@@ -4,3 +4,4 @@ export { Problem, toProblem } from './problem';
 export { queryClient, refreshEverything, refreshTopics } from './queryClient';
 export { request, signRequestsWith, type RequestInput } from './request';
 export { restoreSavedCache } from './savedCache';
+export { onServerClockChange, serverNow } from './serverClock';

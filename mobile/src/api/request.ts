@@ -3,6 +3,7 @@ import { onlineManager } from '@tanstack/react-query';
 import { create, isAxiosError, type AxiosRequestConfig } from 'axios';
 import { config } from '@/config';
 import { localProblem, toProblem } from './problem';
+import { noteServerTime } from './serverClock';
 import { uploadPart } from './uploadPart';
 
 const TIMEOUT_MS = 15_000;
@@ -86,6 +87,7 @@ export async function request<R extends Route>(
       tokens: route.access === 'public' ? undefined : tokenSource,
       ...(route.files ? { data: await multipart(input), timeout: UPLOAD_TIMEOUT_MS } : { data: input.body }),
     });
+    noteServerTime(response.headers.date);
     return route.response === 'image' ? (new Uint8Array(response.data as Uint8Array) as RouteOutput<R>) : response.data;
   } catch (error) {
     throw toProblem(error);

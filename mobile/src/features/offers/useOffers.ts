@@ -1,7 +1,7 @@
 import { findSwap, offerRoutes, type Offer, type Swap } from '@movematch/domain';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
-import { refreshTopics, usePages, useRead, type PagedRead, type Problem } from '@/api';
+import { onServerClockChange, refreshTopics, serverNow, usePages, useRead, type PagedRead, type Problem } from '@/api';
 import { useUser } from '@/auth';
 import { useServerEvent } from '@/socket';
 import { listInput, storeOffer, type OfferPage } from './offerCache';
@@ -14,12 +14,17 @@ export function useOfferUpdates(): void {
   useServerEvent('conversation.blocked', () => void refreshTopics('offers'));
 }
 
-/** Keeps time left current, and expires an offer on screen even with no connection. */
+/** The server's time. It keeps time left current, and expires an offer on screen even with no connection. */
 export function useNow(): Date {
-  const [now, setNow] = useState(() => new Date());
+  const [now, setNow] = useState(serverNow);
   useEffect(() => {
-    const timer = setInterval(() => setNow(new Date()), TICK_MS);
-    return () => clearInterval(timer);
+    const tick = (): void => setNow(serverNow());
+    const timer = setInterval(tick, TICK_MS);
+    const stopFollowing = onServerClockChange(tick);
+    return () => {
+      clearInterval(timer);
+      stopFollowing();
+    };
   }, []);
   return now;
 }
