@@ -52,9 +52,13 @@ export function HomePicture({
       {fit === 'cover' && <Icon name="home-outline" size={26} colour="quiet" />}
       {shown && (
         <Image
+          // In a browser, a placeholder that becomes the source reports no failure, so each attempt starts afresh.
+          key={failed.length}
           source={shown}
           onError={() => addFailure(shown.uri)}
-          placeholder={variant === 'full' ? source(photo, 'thumb') : undefined}
+          placeholder={
+            variant === 'full' && !failed.includes(source(photo, 'full').uri) ? source(photo, 'thumb') : undefined
+          }
           placeholderContentFit={fit}
           contentFit={fit}
           recyclingKey={photo.id}
