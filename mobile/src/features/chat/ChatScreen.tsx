@@ -65,9 +65,9 @@ function Chat({ id }: { id: string }): ReactNode {
     >
       <View className="gap-2 px-4 pb-1">
         <PinnedHome conversation={conversation} />
+        <SwapBanner conversationId={id} />
         <StaleBanner query={read} />
       </View>
-      <SwapBanner conversationId={id} />
       <Timeline thread={thread} theirName={conversation.other?.firstName ?? null} />
     </Screen>
   );
