@@ -14,3 +14,8 @@
     z-index: -1 !important;
   }
 }
+
+/* The router leaves the other tabs beneath the open one, where the keyboard could still reach them. */
+[style*='z-index: -1'] > [aria-hidden='true'] {
+  content-visibility: hidden;
+}

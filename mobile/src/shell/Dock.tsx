@@ -1,11 +1,12 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useUnreadTotal } from '@/features/chat';
 import { useIncomingCount } from '@/features/matches';
 import { FLOATING_SHADOW, GUTTER } from '@/theme';
 import { CountDot, Icon, Text, Touchable } from '@/ui';
+import { usePreloadedTab } from './usePreloadedTab';
 
 const ICONS = {
   matches: 'home',
@@ -20,7 +21,7 @@ type TabName = keyof typeof ICONS;
 const LARGEST_LABEL_SCALE = 1.3;
 
 export function Dock({ state, navigation, insets }: BottomTabBarProps): ReactNode {
-  const { t } = useTranslation();
+  usePreloadedTab({ state, navigation }, 'chats');
   const counts: Partial<Record<TabName, number>> = { matches: useIncomingCount(), chats: useUnreadTotal() };
   if (state.routes.length < 2) return <View style={{ height: insets.bottom }} />;
 
@@ -31,40 +32,53 @@ export function Dock({ state, navigation, insets }: BottomTabBarProps): ReactNod
         style={FLOATING_SHADOW}
         className="min-h-[58px] flex-row rounded-full border border-hairline bg-card p-1"
       >
-        {state.routes.map((route, index) => {
-          const name = route.name as TabName;
-          const isActive = index === state.index;
-          const colour = isActive ? 'action-ink' : 'second';
-          const label = t(`common.tabs.${name}`);
-          const count = counts[name] ?? 0;
-          return (
-            <Touchable
-              key={route.key}
-              role="tab"
-              aria-selected={isActive}
-              aria-label={count > 0 ? t('common.tabs.withCount', { label, count }) : label}
-              onPress={() => navigation.navigate(name)}
-              className={`flex-auto items-center justify-center rounded-full px-1 ${isActive ? 'bg-action-tint' : ''}`}
-            >
-              <View>
-                <Icon name={isActive ? ICONS[name] : `${ICONS[name]}-outline`} colour={colour} />
-                <View className="absolute -top-1 left-4">
-                  <CountDot count={count} />
-                </View>
-              </View>
-              <Text
-                size="fine"
-                weight="semibold"
-                colour={colour}
-                maxFontSizeMultiplier={LARGEST_LABEL_SCALE}
-                className="web:text-[length:min(0.75rem,4vw)] web:leading-tight"
-              >
-                {label}
-              </Text>
-            </Touchable>
-          );
-        })}
+        {state.routes.map(({ key, name }, index) => (
+          <DockTab
+            key={key}
+            name={name as TabName}
+            isActive={index === state.index}
+            count={counts[name as TabName] ?? 0}
+            navigation={navigation}
+          />
+        ))}
       </View>
     </View>
   );
 }
+
+interface DockTabProps extends Pick<BottomTabBarProps, 'navigation'> {
+  name: TabName;
+  isActive: boolean;
+  count: number;
+}
+
+const DockTab = memo(function DockTab({ name, isActive, count, navigation }: DockTabProps): ReactNode {
+  const { t } = useTranslation();
+  const colour = isActive ? 'action-ink' : 'second';
+  const label = t(`common.tabs.${name}`);
+  return (
+    <Touchable
+      role="tab"
+      aria-selected={isActive}
+      aria-label={count > 0 ? t('common.tabs.withCount', { label, count }) : label}
+      onPress={() => navigation.navigate(name)}
+      className={`flex-auto items-center justify-center rounded-full px-1 ${isActive ? 'bg-action-tint' : ''}`}
+    >
+      <View>
+        <Icon name={isActive ? ICONS[name] : `${ICONS[name]}-outline`} colour={colour} />
+        <View className="absolute -top-1 left-4">
+          <CountDot count={count} />
+        </View>
+      </View>
+      <Text
+        size="fine"
+        weight="semibold"
+        colour={colour}
+        maxFontSizeMultiplier={LARGEST_LABEL_SCALE}
+        className="web:text-[length:min(0.75rem,4vw)] web:leading-tight"
+      >
+        {label}
+      </Text>
+    </Touchable>
+  );
+});
