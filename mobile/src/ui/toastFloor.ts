@@ -1,5 +1,5 @@
-import { useIsFocused } from 'expo-router';
-import { useEffect, useState } from 'react';
+import { useFocusEffect } from 'expo-router/react-navigation';
+import { useCallback, useRef } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
 import { observable } from '@/lib';
 
@@ -8,18 +8,28 @@ export const toastFloor = observable<number | null>(null);
 
 type OnLayout = (event: LayoutChangeEvent) => void;
 
-/** Rests toasts just above this screen's footer, or above the dock, while the screen is in front. */
+/**
+ * Rests toasts just above this screen's footer, or above the dock, while the screen is in front.
+ * It keeps no state, which would draw the screen again at each measurement and each navigation.
+ */
 export function useToastFloor(isWanted = true): { onScreenLayout: OnLayout; onFooterLayout: OnLayout } {
-  const [screenHeight, setScreenHeight] = useState(0);
-  const [footerHeight, setFooterHeight] = useState(0);
-  const isInFront = useIsFocused();
-  useEffect(() => {
-    if (!isInFront || !isWanted || screenHeight === 0) return undefined;
-    toastFloor.set(screenHeight - footerHeight);
-    return () => toastFloor.set(null);
-  }, [isInFront, isWanted, screenHeight, footerHeight]);
+  const latest = useRef({ screenHeight: 0, footerHeight: 0, isInFront: false });
+  const update = useCallback((change: Partial<typeof latest.current>): void => {
+    const { screenHeight, footerHeight, isInFront } = Object.assign(latest.current, change);
+    if (isInFront && screenHeight > 0) toastFloor.set(screenHeight - footerHeight);
+  }, []);
+  useFocusEffect(
+    useCallback(() => {
+      if (!isWanted) return undefined;
+      update({ isInFront: true });
+      return () => {
+        update({ isInFront: false });
+        toastFloor.set(null);
+      };
+    }, [isWanted, update]),
+  );
   return {
-    onScreenLayout: ({ nativeEvent }) => setScreenHeight(nativeEvent.layout.height),
-    onFooterLayout: ({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height),
+    onScreenLayout: ({ nativeEvent }) => update({ screenHeight: nativeEvent.layout.height }),
+    onFooterLayout: ({ nativeEvent }) => update({ footerHeight: nativeEvent.layout.height }),
   };
 }
