@@ -28,7 +28,7 @@ export function Bubble({ id, kind, text, sentAt, delivery, refusal, theirName }:
   const theirFill = isErased ? 'border border-outline' : 'bg-card';
 
   return (
-    <View className="gap-1">
+    <>
       <View
         accessible
         role="article"
@@ -59,7 +59,7 @@ export function Bubble({ id, kind, text, sentAt, delivery, refusal, theirName }:
         </View>
       </View>
       {refusal && <Refusal clientId={id} reason={refusal} />}
-    </View>
+    </>
   );
 }
 

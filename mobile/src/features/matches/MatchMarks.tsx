@@ -24,7 +24,7 @@ export function DirectionTag({ direction }: { direction: MoveDirection }): React
 }
 
 /** Lies over the top of a card's picture. */
-export function PictureMarks({ match }: { match: MatchCard }): ReactNode {
+export function PictureMarks({ match }: { match: Pick<MatchCard, 'score' | 'twoWay'> }): ReactNode {
   const { t } = useTranslation();
   return (
     <View className="absolute inset-x-3 top-3 flex-row flex-wrap items-start gap-1">

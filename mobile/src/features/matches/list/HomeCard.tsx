@@ -24,28 +24,18 @@ import { distanceText, sharedDatesText } from '../wording';
 
 export const HomeCard = memo(function HomeCard({ match }: { match: Match }): ReactNode {
   const { t } = useTranslation();
-  const { property } = match;
   const isHidden = match.status === 'hidden';
   return (
     <Card flush testID="match-card">
-      <Touchable onPress={() => router.push(`/property/${match.id}`)}>
-        <CoverPicture property={property} />
-        <View className="gap-1.5 px-4 pt-4">
-          <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
-            <Text size="title" className="shrink">
-              {bandText(property.valueBand)}
-            </Text>
-            <View>
-              <DirectionTag direction={match.direction} />
-            </View>
-          </View>
-          <Text weight="medium">{`${homeTitle(property)}, ${property.state}`}</Text>
-          <HomeFactsRow home={property} />
-          <IconLine icon="location-outline" text={distanceText(match)} />
-          <IconLine icon="calendar-outline" text={sharedDatesText(match)} />
-        </View>
-        <PictureMarks match={match} />
-      </Touchable>
+      <Overview
+        id={match.id}
+        property={match.property}
+        direction={match.direction}
+        score={match.score}
+        twoWay={match.twoWay}
+        distance={distanceText(match)}
+        dates={sharedDatesText(match)}
+      />
       <View className="gap-3 p-4">
         <StageNote match={match} />
         <View className="flex-row flex-wrap gap-2">
@@ -59,6 +49,42 @@ export const HomeCard = memo(function HomeCard({ match }: { match: Match }): Rea
         </View>
       </View>
     </Card>
+  );
+});
+
+interface OverviewProps extends Pick<Match, 'id' | 'property' | 'direction' | 'score' | 'twoWay'> {
+  distance: string;
+  dates: string;
+}
+
+/** Takes only what it shows, so that a tap on Connect draws just the buttons again. */
+const Overview = memo(function Overview({
+  id,
+  property,
+  direction,
+  distance,
+  dates,
+  ...marks
+}: OverviewProps): ReactNode {
+  return (
+    <Touchable onPress={() => router.push(`/property/${id}`)}>
+      <CoverPicture property={property} />
+      <View className="gap-1.5 px-4 pt-4">
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
+          <Text size="title" className="shrink">
+            {bandText(property.valueBand)}
+          </Text>
+          <View>
+            <DirectionTag direction={direction} />
+          </View>
+        </View>
+        <Text weight="medium">{`${homeTitle(property)}, ${property.state}`}</Text>
+        <HomeFactsRow home={property} />
+        <IconLine icon="location-outline" text={distance} />
+        <IconLine icon="calendar-outline" text={dates} />
+      </View>
+      <PictureMarks match={marks} />
+    </Touchable>
   );
 });
 
