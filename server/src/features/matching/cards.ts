@@ -17,7 +17,7 @@ import { perDb } from '../../db/database';
 import { users } from '../accounts/tables';
 import { toPublicProperty, type HomeRow } from '../profile';
 import { photos, profiles } from '../profile/tables';
-import { jsonRow } from './jsonRow';
+import { jsonRow } from '../../db/jsonRow';
 import { pairWith, type Pairing } from './pairing';
 import { amongMembers, isVerifiedAndActive, learnPlacesOf, planColumns, toPlan } from './plans';
 import type { Viewer } from './viewer';

@@ -1,6 +1,8 @@
 import { valueBandOf, type HomeFacts, type PublicProperty } from '@movematch/domain';
-import { eq, inArray, sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { AppContext } from '../../context';
+import { perDb } from '../../db/database';
+import { jsonRow } from '../../db/jsonRow';
 import { linkPhoto, type Signer } from './photoLinks';
 import { photos, profiles, suburbs } from './tables';
 
@@ -54,13 +56,18 @@ export function toPublicProperty(signer: Signer, row: HomeRow): PublicProperty {
   };
 }
 
+const homesQuery = perDb((db) =>
+  db
+    .select(jsonRow({ userId: profiles.userId, ...homeColumns }))
+    .from(profiles)
+    .innerJoin(suburbs, eq(suburbs.id, profiles.suburbId))
+    .where(sql`${profiles.userId} = any(${sql.placeholder('memberIds')}::uuid[])`)
+    .prepare('public-homes'),
+);
+
 /** By member id, leaving out members with no profile. Whether the caller may see them is for the caller to check. */
 export async function loadPublicHomes(ctx: AppContext, memberIds: string[]): Promise<Map<string, PublicProperty>> {
   if (memberIds.length === 0) return new Map();
-  const rows = await ctx.db
-    .select({ userId: profiles.userId, ...homeColumns })
-    .from(profiles)
-    .innerJoin(suburbs, eq(suburbs.id, profiles.suburbId))
-    .where(inArray(profiles.userId, memberIds));
-  return new Map(rows.map((row) => [row.userId, toPublicProperty(ctx, row)]));
+  const rows = await homesQuery(ctx.db).execute({ memberIds });
+  return new Map(rows.map(({ row }) => [row.userId, toPublicProperty(ctx, row)]));
 }
