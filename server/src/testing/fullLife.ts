@@ -73,7 +73,10 @@ async function join(server: TestServer, admin: TestMember, canary: Canary): Prom
   await member.call(profileRoutes.addPhoto, { files: { photo: await plainJpeg() } });
 
   const rejected = { id: await submitIdentity(member, canary('first legalName')) };
-  await admin.call(verificationStaffRoutes.rejectVerification, { params: rejected, body: { reason: canary('reason') } });
+  await admin.call(verificationStaffRoutes.rejectVerification, {
+    params: rejected,
+    body: { reason: canary('reason') },
+  });
   const approved = { id: await submitIdentity(member, canary('second legalName')) };
   await admin.call(verificationStaffRoutes.approveVerification, { params: approved });
   await admin.call(staffRoutes.issueResetCode, { params: { id: member.id } });

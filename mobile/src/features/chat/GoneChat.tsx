@@ -18,7 +18,15 @@ export function GoneChat({ conversationId }: { conversationId: string }): ReactN
         <Button kind="plain" label={t('chat.gone.report')} onPress={() => router.push('/past-connections')} />
       </BlankState>
       {unsent.map(({ clientId, text, queuedAt }) => (
-        <Bubble key={clientId} id={clientId} kind="text" text={text} sentAt={queuedAt} delivery="notSent" theirName={null} />
+        <Bubble
+          key={clientId}
+          id={clientId}
+          kind="text"
+          text={text}
+          sentAt={queuedAt}
+          delivery="notSent"
+          theirName={null}
+        />
       ))}
     </>
   );

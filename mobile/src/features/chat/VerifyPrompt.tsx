@@ -9,7 +9,11 @@ export function VerifyPrompt(): ReactNode {
   const { verificationStatus } = useUser();
   if (verificationStatus === 'verified') return null;
   return (
-    <BlankState icon="lock-closed-outline" title={t('chat.locked.title')} message={t(`chat.locked.${verificationStatus}`)}>
+    <BlankState
+      icon="lock-closed-outline"
+      title={t('chat.locked.title')}
+      message={t(`chat.locked.${verificationStatus}`)}
+    >
       <Button
         label={t(verificationStatus === 'none' ? 'chat.locked.start' : 'chat.locked.status')}
         onPress={() => router.push('/verify')}

@@ -25,33 +25,33 @@ export function toTimeline(
   unsent: Unsent[],
   myId: string,
 ): Entry[] {
-  const stored = history.messages.map(({ id, seq, senderId, clientId, kind, text, offerId, sentAt }, index): Undated => {
-    const isMine = senderId === myId;
-    return {
-      id: (isMine && clientId) || id,
-      kind: senderId === null ? 'erased' : kind,
-      delivery: isMine ? (seq <= otherReadSeq ? 'read' : 'sent') : null,
-      followsGap: seq > (history.messages[index - 1]?.seq ?? history.marker) + 1,
-      text,
-      offerId,
-      sentAt,
-    };
-  });
+  const stored = history.messages.map(
+    ({ id, seq, senderId, clientId, kind, text, offerId, sentAt }, index): Undated => {
+      const isMine = senderId === myId;
+      return {
+        id: (isMine && clientId) || id,
+        kind: senderId === null ? 'erased' : kind,
+        delivery: isMine ? (seq <= otherReadSeq ? 'read' : 'sent') : null,
+        followsGap: seq > (history.messages[index - 1]?.seq ?? history.marker) + 1,
+        text,
+        offerId,
+        sentAt,
+      };
+    },
+  );
   const storedIds = new Set(stored.map(({ id }) => id));
   const waiting = unsent
     .filter(({ clientId }) => !storedIds.has(clientId))
-    .map(
-      ({ clientId, text, queuedAt, refusal }): Undated => ({
-        id: clientId,
-        kind: 'text',
-        delivery: refusal ? 'notSent' : 'sending',
-        followsGap: false,
-        offerId: null,
-        sentAt: queuedAt,
-        text,
-        refusal,
-      }),
-    );
+    .map(({ clientId, text, queuedAt, refusal }): Undated => ({
+      id: clientId,
+      kind: 'text',
+      delivery: refusal ? 'notSent' : 'sending',
+      followsGap: false,
+      offerId: null,
+      sentAt: queuedAt,
+      text,
+      refusal,
+    }));
 
   // A message that waited overnight sits below newer ones, and must not bring yesterday back.
   let latest: string | undefined;

@@ -52,7 +52,8 @@ export function showReceipt({ conversationId, readerId, upTo, unreadCount }: Rea
 
 /** Clears the count at once, and also offline. */
 export function showSeen(conversationId: string, upTo: number): void {
-  if (upTo >= (findRow(conversationId)?.lastSeq ?? Infinity)) changeRow(conversationId, { readSeq: upTo, unreadCount: 0 });
+  if (upTo >= (findRow(conversationId)?.lastSeq ?? Infinity))
+    changeRow(conversationId, { readSeq: upTo, unreadCount: 0 });
 }
 
 export function removeRow(conversationId: string): void {

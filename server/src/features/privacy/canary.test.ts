@@ -11,7 +11,10 @@ afterAll(() => rmSync(DATA_DIR, { recursive: true, force: true }));
 /** The names of the needles found anywhere in the data folder or the logs. */
 function search(needles: Record<string, string | Buffer>, logs: string[]): string[] {
   const files = readdirSync(DATA_DIR, { recursive: true, withFileTypes: true }).filter((entry) => entry.isFile());
-  const haystacks = [Buffer.from(logs.join('')), ...files.map((file) => readFileSync(join(file.parentPath, file.name)))];
+  const haystacks = [
+    Buffer.from(logs.join('')),
+    ...files.map((file) => readFileSync(join(file.parentPath, file.name))),
+  ];
   return Object.keys(needles).filter((name) => haystacks.some((bytes) => bytes.includes(needles[name]!)));
 }
 

@@ -86,7 +86,8 @@ afterAll(() => server.close());
 
 async function columnsHolding(text: string): Promise<string[]> {
   const searches = ALL_COLUMNS.map(
-    ({ name }) => sql`select ${name} as name from ${sql.raw(tableOf(name))} where strpos(${sql.raw(name)}::text, ${text}) > 0`,
+    ({ name }) =>
+      sql`select ${name} as name from ${sql.raw(tableOf(name))} where strpos(${sql.raw(name)}::text, ${text}) > 0`,
   );
   return (await queryRows<{ name: string }>(server.ctx.db, sql.join(searches, sql` union `))).map(({ name }) => name);
 }
@@ -122,7 +123,8 @@ test('the canaries fill every free-text column, and the clean-up rewrites every 
   const filled = new Set<string>();
   for (const canary of Object.values(life.canaries)) for (const name of await columnsHolding(canary)) filled.add(name);
   const freeText = ALL_COLUMNS.filter(
-    ({ name, type, isChoice }) => /^(text|json)/.test(type) && !isChoice && !TABLES_ABOUT_NOBODY.includes(tableOf(name)),
+    ({ name, type, isChoice }) =>
+      /^(text|json)/.test(type) && !isChoice && !TABLES_ABOUT_NOBODY.includes(tableOf(name)),
   );
   expect(freeText.map(({ name }) => name).sort()).toEqual([...filled, ...NO_CANARY].sort());
   expect([...new Set([...filled].map(tableOf))].sort()).toEqual([...PERSONAL_TABLES].sort());
@@ -137,7 +139,8 @@ test("the export has every section and every word of the member's, and nothing o
   const missing = Object.keys(life.canaries).filter((field) => !text.includes(life.canaries[field]!));
   // The first draft was overwritten, and an offer's clientId is only a guard against retries.
   expect(missing).toEqual(['first description', 'first mustHave', 'offer clientId']);
-  for (const secret of ["Partner's", life.partner.email, 'argon2', 'report.dismiss']) expect(text).not.toContain(secret);
+  for (const secret of ["Partner's", life.partner.email, 'argon2', 'report.dismiss'])
+    expect(text).not.toContain(secret);
   expect(data.connectsReceived.map(({ otherId }) => otherId)).toEqual([life.partner.id]);
   expect(data.blocks).toHaveLength(1);
   expect(Buffer.from(data.photos[0]!.jpegBase64, 'base64').subarray(0, 2)).toEqual(Buffer.from([0xff, 0xd8]));

@@ -64,7 +64,8 @@ export class Outbox {
     const entry = this.find(refusal.clientId ?? '');
     const attempt = entry && this.#attempts.get(entry.conversationId);
     if (!entry || attempt?.clientId !== entry.clientId) return;
-    if (!isRetryable(refusal)) return this.#markRefused(entry, Object.values(refusal.fields ?? {})[0] ?? refusal.message);
+    if (!isRetryable(refusal))
+      return this.#markRefused(entry, Object.values(refusal.fields ?? {})[0] ?? refusal.message);
 
     const wait = Math.max(backoffMs(attempt.failures), Number(refusal.details?.retryAfterSeconds ?? 0) * 1000);
     attempt.cancelTimer();
