@@ -73,6 +73,13 @@ export default defineConfig(
   },
   { files: ['server/**'], rules: restrictImports(workspace('mobile'), featureInsides('server', { except: 'tables' })) },
   {
+    files: ['{domain,server}/src/**'],
+    ignores: TESTS,
+    plugins: { import: expo.find(({ plugins }) => plugins?.import).plugins.import },
+    settings: { 'import/extensions': ['.ts'], 'import/resolver': { node: { extensions: ['.ts'] } } },
+    rules: { 'import/no-cycle': ['error', { ignoreExternal: true }] },
+  },
+  {
     files: ['mobile/{app,src}/**'],
     rules: restrictImports(workspace('server'), featureInsides('mobile')),
   },

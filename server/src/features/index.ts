@@ -7,12 +7,12 @@ import { moderationFeature } from './moderation';
 import { offersFeature } from './offers';
 import { privacyFeature } from './privacy';
 import { profileFeature } from './profile';
-import { teamFeature } from './team';
+import { syncBrokerRequest, teamFeature } from './team';
 import { verificationFeature } from './verification';
 
 export const FEATURES: Feature[] = [
   accountsFeature,
-  profileFeature,
+  profileFeature(syncBrokerRequest),
   verificationFeature,
   matchingFeature,
   chatFeature,

@@ -1,5 +1,6 @@
 import type { Feature } from '../../feature';
-import { endpoints } from './routes';
+import { endpointsWith } from './routes';
+import type { FinanceFollower } from './save';
 import { followSuburbFile } from './suburbs';
 
 export { loadPublicHomes, toPublicProperty, type HomeRow } from './homes';
@@ -8,7 +9,10 @@ export { memberToday, readProfile } from './read';
 export { saveProfile, setFinanceMode } from './save';
 export { storeSuburbs } from './suburbs';
 
-export const profileFeature: Feature = {
-  endpoints,
-  start: (ctx) => followSuburbFile(ctx).then(() => undefined),
-};
+/** The team builds on profiles, so its part in a change of finance mode is handed in. */
+export function profileFeature(followFinance: FinanceFollower): Feature {
+  return {
+    endpoints: endpointsWith(followFinance),
+    start: (ctx) => followSuburbFile(ctx).then(() => undefined),
+  };
+}

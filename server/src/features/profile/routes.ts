@@ -1,19 +1,19 @@
 import { profileRoutes as routes } from '@movematch/domain';
 import { Refusal } from '../../errors';
-import { handle } from '../../http/endpoint';
+import { handle, type Endpoint } from '../../http/endpoint';
 import { spend } from '../../security/limits';
 import { LIMITS } from './limits';
 import { listPhotos, openPhoto, orderPhotos, removePhoto, storePhoto } from './photos';
 import { readProfile } from './read';
-import { saveProfile, setPaused } from './save';
+import { saveProfile, setPaused, type FinanceFollower } from './save';
 
-export const endpoints = [
+export const endpointsWith = (followFinance: FinanceFollower): Endpoint[] => [
   handle(routes.read, async ({ ctx, caller }) => {
     const profile = await readProfile(ctx, caller.id);
     if (!profile) throw new Refusal('not_found', "You haven't saved a profile yet.");
     return profile;
   }),
-  handle(routes.save, ({ ctx, caller, body }) => saveProfile(ctx, caller.id, body)),
+  handle(routes.save, ({ ctx, caller, body }) => saveProfile(ctx, caller.id, body, followFinance)),
   handle(routes.setPaused, ({ ctx, caller, body }) => setPaused(ctx, caller.id, body.paused)),
   handle(routes.photos, ({ ctx, caller }) => listPhotos(ctx, caller.id)),
   handle(routes.addPhoto, async ({ ctx, caller, files }) => {

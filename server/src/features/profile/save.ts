@@ -17,11 +17,13 @@ import { announceMemberChanged } from '../../realtime/announce';
 import { spend } from '../../security/limits';
 import { readUser, transactAs } from '../accounts';
 import { users } from '../accounts/tables';
-import { syncBrokerRequest } from '../team';
 import { LIMITS } from './limits';
 import { readProfile } from './read';
 import { resolvePlace, storeSuburbs, type SuburbRow } from './suburbs';
 import { profiles } from './tables';
+
+/** Runs in the transaction that changes a member's finance mode, holding their lock. */
+export type FinanceFollower = (work: Work, memberId: string, mode: FinanceMode) => Promise<void>;
 
 /** Applies the rules that need the clock or the suburb file. Returns the home's suburb, then the wanted ones. */
 function checkDatesAndPlaces(ctx: AppContext, input: ValidProfileInput, saved: Profile | null): SuburbRow[] {
@@ -48,7 +50,12 @@ function changesMoney({ ownedProperty, wantedHome }: ValidProfileInput, saved: P
 }
 
 /** Writes one row. Matches are computed when they are read, so this costs the same in a market of any size. */
-export function saveProfile(ctx: AppContext, userId: string, input: ValidProfileInput): Promise<Profile> {
+export function saveProfile(
+  ctx: AppContext,
+  userId: string,
+  input: ValidProfileInput,
+  followFinance: FinanceFollower,
+): Promise<Profile> {
   return transactAs(ctx, { id: userId, access: 'member' }, async (work) => {
     const saved = await readProfile(work, userId);
     const places = checkDatesAndPlaces(work, input, saved);
@@ -72,7 +79,7 @@ export function saveProfile(ctx: AppContext, userId: string, input: ValidProfile
       .insert(profiles)
       .values({ userId, ...row })
       .onConflictDoUpdate({ target: profiles.userId, set: row });
-    if (row.financeMode !== previousMode) await syncBrokerRequest(work, userId, row.financeMode);
+    if (row.financeMode !== previousMode) await followFinance(work, userId, row.financeMode);
     await announceMemberChanged(work, userId);
     return (await readProfile(work, userId)) as Profile;
   });
