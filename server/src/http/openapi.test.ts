@@ -1,18 +1,15 @@
-import { ERROR_STATUS, PROPERTY_TYPES, todayIn, type ErrorBody, type Role, type Route } from '@movematch/domain';
+import { ERROR_STATUS, PROPERTY_TYPES, type ErrorBody, type Role, type Route } from '@movematch/domain';
 import fc from 'fast-check';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { z } from 'zod';
-import { memberStore } from '../demo/store';
 import {
   DATABASE_KINDS,
-  inventMembers,
+  inventedHomeowners,
   plainJpeg,
   prepareCall,
   Scenes,
   SERVED_ROUTES,
-  signInAs,
   startTestServer,
-  take,
   type ReadyCall,
   type TestServer,
 } from '../testing';
@@ -106,22 +103,9 @@ describe.each(DATABASE_KINDS)('requests generated from the OpenAPI description (
   beforeAll(async () => {
     server = await startTestServer({ database });
     operations = await readOperations(server.url);
-    const [staff, photo, store] = [
-      await server.addAdmin(),
-      await plainJpeg('grey', 300, 200),
-      await memberStore(server.ctx),
-    ];
-    const invented = inventMembers(SEED, todayIn('NSW', new Date()));
-    const scenesFor = (role: Role) => {
-      const homeowner = async () => {
-        const batch = take(invented, 1);
-        await store(batch);
-        const member = await signInAs(server, batch[0]!);
-        await member.update({ role });
-        return member;
-      };
-      return new Scenes({ server, staff, photo, role, homeowner });
-    };
+    const [staff, photo] = [await server.addAdmin(), await plainJpeg('grey', 300, 200)];
+    const invent = await inventedHomeowners(server, SEED);
+    const scenesFor = (role: Role) => new Scenes({ server, staff, photo, role, homeowner: () => invent({ role }) });
     scenes = { member: scenesFor('member'), admin: scenesFor('admin') };
     known = { ids: [staff.id], photo: Uint8Array.from(photo) };
   });

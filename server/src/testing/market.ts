@@ -3,7 +3,7 @@ import type { AppContext } from '../context';
 import { transact } from '../db/transaction';
 import { inventMembers, take, type InventedMember } from '../demo/invent';
 import { memberStore } from '../demo/store';
-import { TestMember, type MemberHost } from './members';
+import { TestMember, type AccountChange, type MemberHost } from './members';
 
 export { inventMembers, take, type InventedMember } from '../demo/invent';
 export { Random } from '../demo/random';
@@ -37,6 +37,22 @@ export function reloadMarket(ctx: AppContext): Promise<void> {
 
 export function signInAs(host: MemberHost, member: Pick<InventedMember, 'id'>): Promise<TestMember> {
   return new TestMember(host, member.id, `${member.id}@invented.example`).signInAgain();
+}
+
+/** Adds one invented member a call, with a change to their account. It hashes no password, so it suits hundreds. */
+export async function inventedHomeowners(
+  host: MemberHost,
+  seed = 1,
+): Promise<(change: AccountChange) => Promise<TestMember>> {
+  const source = inventMembers(seed, todayIn('NSW', host.ctx.clock.now()));
+  const store = await memberStore(host.ctx);
+  return async (change) => {
+    const invented = source.next().value;
+    await store([invented]);
+    const member = await signInAs(host, invented);
+    await member.update(change);
+    return member;
+  };
 }
 
 /** What the member would send to save this profile. */

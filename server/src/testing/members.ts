@@ -24,6 +24,8 @@ export interface MemberHost {
   ctx: AppContext;
 }
 
+export type AccountChange = Partial<typeof users.$inferInsert>;
+
 /** A signed-in member, with no profile yet. */
 export class TestMember extends ApiClient {
   readonly password = TEST_PASSWORD;
@@ -48,7 +50,7 @@ export class TestMember extends ApiClient {
   }
 
   /** Changes the account directly, for tests that are not about how it got that way. */
-  async update(change: Partial<typeof users.$inferInsert>): Promise<void> {
+  async update(change: AccountChange): Promise<void> {
     await transact(this.host.ctx, async (work) => {
       await work.db.update(users).set(change).where(eq(users.id, this.id));
       await announceMemberChanged(work, this.id);

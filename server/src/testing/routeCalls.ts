@@ -13,6 +13,7 @@ import {
   teamStaffRoutes,
   verificationRoutes as verification,
   verificationStaffRoutes as checks,
+  type ClientEvents,
   type Route,
 } from '@movematch/domain';
 import { FEATURES } from '../features';
@@ -88,9 +89,9 @@ const orderingPhotos: Prepare = async (scenes) => {
 };
 
 const fetchingPhoto: Prepare = async (scenes) => {
-  const { id, url } = await scenes.photo();
+  const { member, id, url } = await scenes.photo();
   const { searchParams } = new URL(url, scenes.stage.server.url);
-  return { params: { id, size: 'full' }, query: Object.fromEntries(searchParams) };
+  return { client: member, params: { id, size: 'full' }, query: Object.fromEntries(searchParams) };
 };
 
 const submittingIdentity: Prepare = async (scenes) => ({
@@ -223,4 +224,18 @@ export async function prepareCall(route: Route, scenes: Scenes): Promise<ReadyCa
     throw new Error(`Add an example of ${route.method} ${route.path} to routeCalls.ts`);
   const call = await prepare?.(scenes);
   return { ...call, client: call?.client ?? (await usualCaller(route, scenes)) };
+}
+
+const FRAMES: Record<keyof ClientEvents, object> = {
+  'message.send': { clientId: 'one', text: 'Hello' },
+  'message.read': { upTo: 1 },
+};
+
+/** A socket frame that will be accepted from `client`. */
+export async function prepareFrame(
+  event: keyof ClientEvents,
+  scenes: Scenes,
+): Promise<{ client: ApiClient; frame: object }> {
+  const { other, id } = await scenes.openOffer();
+  return { client: other, frame: { ...FRAMES[event], conversationId: id } };
 }
