@@ -6,11 +6,10 @@ import { queryRows } from '../../db/database';
 import { liveMarketOf, type MarketChange } from './liveMarket';
 import { todayAt } from './market/today';
 import { readPlans } from './plans';
+import { RefreshQueue } from './refreshQueue';
 import { matchChoices } from './tables';
 
 const TICK_MS = 1000;
-/** One home can be a match for a large share of the market, so refetches are let out at a steady rate. */
-const REFRESHES_PER_TICK = 50;
 /** With more changed plans than this in a tick, nearly everyone is concerned and checking would be a waste. */
 const MAX_PLANS_CHECKED = 100;
 const MEMBERS_PER_TURN = 100;
@@ -18,8 +17,7 @@ const MEMBERS_PER_TURN = 100;
 /** Tells the members connected to this server when someone else's change has altered their matches. */
 export class OpenScreens {
   #changes: MarketChange[] = [];
-  /** Members waiting for a refresh, oldest first. However many changes concern one, they wait here once. */
-  readonly #stale = new Set<string>();
+  readonly #stale = new RefreshQueue((id) => this.#refresh(id));
   #today = '';
   #ticking: Promise<void> | undefined;
   readonly #timer: NodeJS.Timeout;
@@ -46,6 +44,7 @@ export class OpenScreens {
   async stop(): Promise<void> {
     clearInterval(this.#timer);
     await this.#ticking;
+    this.#stale.clear();
   }
 
   async #tick(): Promise<void> {
@@ -55,12 +54,19 @@ export class OpenScreens {
     const connected = this.ctx.connections.memberIds();
     if (connected.length === 0) return this.#stale.clear();
 
-    const partners = await this.#partnersOf(changes);
-    await this.#markConcerned(connected, changes);
-    const waiting = [...this.#stale].filter((id) => this.ctx.connections.of(id).length > 0 || !this.#stale.delete(id));
-    const due = new Set([...partners, ...waiting.slice(0, REFRESHES_PER_TICK)]);
-    for (const id of due) this.#stale.delete(id);
-    this.ctx.connections.emit([...due], 'changed', { topics: ['matches'] });
+    const partners = new Set(await this.#partnersOf(changes));
+    for (const id of partners) {
+      this.#stale.delete(id);
+      this.#refresh(id);
+    }
+    const others = connected.filter((id) => !partners.has(id));
+    await this.#markConcerned(others, changes);
+  }
+
+  /** Returns whether the member is connected. */
+  #refresh(memberId: string): boolean {
+    this.ctx.connections.emit([memberId], 'changed', { topics: ['matches'] });
+    return this.ctx.connections.of(memberId).length > 0;
   }
 
   /** Timeframes lapse at midnight in each state, with no write to announce it. */
@@ -85,7 +91,7 @@ export class OpenScreens {
   async #markConcerned(connected: string[], changes: MarketChange[]): Promise<void> {
     const changedPlans = changes.flatMap((change) => change.plans);
     if (changedPlans.length === 0) return;
-    if (changedPlans.length > MAX_PLANS_CHECKED) return this.refreshEveryone();
+    if (changedPlans.length > MAX_PLANS_CHECKED) return connected.forEach((id) => this.#stale.add(id));
 
     const check = (id: string, plan: MovePlan): void => {
       if (changedPlans.some((them) => them.id !== id && totalOf(scoreParts(plan, them)) >= SUGGESTED_SCORE))
