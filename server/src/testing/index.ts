@@ -1,4 +1,5 @@
 export * from './albums';
+export * from './bytes';
 export * from './client';
 export * from './clock';
 export * from './databases';

@@ -2,13 +2,19 @@ import { spawn, type ChildProcessWithoutNullStreams } from 'node:child_process';
 import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
 
-const PROGRAM = ['--import', import.meta.resolve('tsx'), fileURLToPath(new URL('../cli/main.ts', import.meta.url))];
+const PROGRAM = new URL('../cli/main.ts', import.meta.url);
 
 type Env = Record<string, string | undefined>;
 
-function launch(args: string[], env: Env): { child: ChildProcessWithoutNullStreams; output: () => string } {
+function launch(
+  args: string[],
+  env: Env,
+  program = PROGRAM,
+): { child: ChildProcessWithoutNullStreams; output: () => string } {
   const settings = { PATH: process.env.PATH, PORT: '0', RATE_LIMIT_SCALE: '1000', ...env };
-  const child = spawn(process.execPath, [...PROGRAM, ...args], { env: settings });
+  const child = spawn(process.execPath, ['--import', import.meta.resolve('tsx'), fileURLToPath(program), ...args], {
+    env: settings,
+  });
   let output = '';
   for (const stream of [child.stdout, child.stderr]) stream.on('data', (chunk: Buffer) => (output += String(chunk)));
   const kill = (): boolean => child.kill('SIGKILL');
@@ -33,8 +39,8 @@ interface ServerProcess {
 }
 
 /** The real program in its own process, for tests that kill or restart it and for benchmarks. */
-export async function startServerProcess(env: Env, args = ['serve']): Promise<ServerProcess> {
-  const { child, output } = launch(args, env);
+export async function startServerProcess(env: Env, args = ['serve'], program?: URL): Promise<ServerProcess> {
+  const { child, output } = launch(args, env, program);
   const exited = once(child, 'close') as Promise<[number | null]>;
   const url = await new Promise<string>((resolve, reject) => {
     child.stderr.on('data', () => {

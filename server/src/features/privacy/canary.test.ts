@@ -1,22 +1,21 @@
-import { readdirSync, readFileSync, rmSync } from 'node:fs';
-import { join } from 'node:path';
+import { rmSync } from 'node:fs';
 import { accountRoutes, DAY_MS, privacyRoutes, profileRoutes } from '@movematch/domain';
 import { eq } from 'drizzle-orm';
 import { afterAll, expect, test } from 'vitest';
-import { liveFullLife, MovableClock, profileInput, scratchFolder, startTestServer, tables } from '../../testing';
+import {
+  foundIn,
+  liveFullLife,
+  MovableClock,
+  profileInput,
+  scratchFolder,
+  startTestServer,
+  tables,
+} from '../../testing';
 
 const DATA_DIR = scratchFolder();
 afterAll(() => rmSync(DATA_DIR, { recursive: true, force: true }));
 
-/** The names of the needles found anywhere in the data folder or the logs. */
-function search(needles: Record<string, string | Buffer>, logs: string[]): string[] {
-  const files = readdirSync(DATA_DIR, { recursive: true, withFileTypes: true }).filter((entry) => entry.isFile());
-  const haystacks = [
-    Buffer.from(logs.join('')),
-    ...files.map((file) => readFileSync(join(file.parentPath, file.name))),
-  ];
-  return Object.keys(needles).filter((name) => haystacks.some((bytes) => bytes.includes(needles[name]!)));
-}
+const search = (needles: Record<string, string | Buffer>, logs: string[]) => foundIn(DATA_DIR, needles, logs);
 
 test('no byte of what a member wrote survives the purge, in the data folder or the logs', async () => {
   const options = { env: { DATA_DIR }, clock: new MovableClock() };
