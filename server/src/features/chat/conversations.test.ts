@@ -1,6 +1,6 @@
 import { chatRoutes, matchIdOf, profileRoutes } from '@movematch/domain';
 import { eq } from 'drizzle-orm';
-import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { transact } from '../../db/transaction';
 import {
   addHomeowner,
@@ -9,18 +9,17 @@ import {
   DATABASE_KINDS,
   profileInput,
   sendText,
-  startTestServer,
   trySend,
   type TestMember,
   type TestServer,
 } from '../../testing';
+import { serveSuite } from '../../testing/suite';
 import { users } from '../accounts/tables';
 import { markBlocked } from '.';
 
 describe.each(DATABASE_KINDS)('conversations on %s', (database) => {
   let server: TestServer;
-  beforeAll(async () => void (server = await startTestServer({ database })));
-  afterAll(() => server.close());
+  serveSuite(database, (started) => (server = started));
 
   const view = (member: TestMember, id: string) => member.call(chatRoutes.conversation, { params: { id } });
   const connect = (one: TestMember, other: TestMember) => connectMembers(server, one.id, other.id);

@@ -1,16 +1,9 @@
 import { accountRoutes, chatRoutes, MAX_MESSAGE_LENGTH } from '@movematch/domain';
 import { eq } from 'drizzle-orm';
-import { afterAll, beforeAll, describe, expect, test, vi } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 import { transact, type Work } from '../../db/transaction';
-import {
-  connectPair,
-  DATABASE_KINDS,
-  sendText,
-  startTestServer,
-  trySend,
-  type TestMember,
-  type TestServer,
-} from '../../testing';
+import { connectPair, DATABASE_KINDS, sendText, trySend, type TestMember, type TestServer } from '../../testing';
+import { serveSuite } from '../../testing/suite';
 import { lockMembers } from '../accounts';
 import { users } from '../accounts/tables';
 import { markBlocked } from '.';
@@ -21,8 +14,7 @@ const seqsOf = (rows: { seq: number }[]) => rows.map(({ seq }) => seq);
 
 describe.each(DATABASE_KINDS)('messages on %s', (database) => {
   let server: TestServer;
-  beforeAll(async () => void (server = await startTestServer({ database })));
-  afterAll(() => server.close());
+  serveSuite(database, (started) => (server = started));
 
   async function openChat() {
     const { a, b, conversationId: id } = await connectPair(server);

@@ -1,6 +1,7 @@
 import { accountRoutes, offerRoutes, QUEUE_COUNT_CAP, safetyRoutes, staffRoutes as routes } from '@movematch/domain';
-import { afterAll, beforeAll, describe, expect, test } from 'vitest';
-import { connectPair, DATABASE_KINDS, startTestServer, type TestMember, type TestServer } from '../../testing';
+import { describe, expect, test } from 'vitest';
+import { connectPair, DATABASE_KINDS, type TestMember, type TestServer } from '../../testing';
+import { serveSuite } from '../../testing/suite';
 import { reports } from './tables';
 
 const offer = {
@@ -13,12 +14,7 @@ const offer = {
 describe.each(DATABASE_KINDS)('staff on the %s database', (database) => {
   let server: TestServer;
   let admin: TestMember;
-
-  beforeAll(async () => {
-    server = await startTestServer({ database });
-    admin = await server.addAdmin();
-  });
-  afterAll(() => server.close());
+  serveSuite(database, (...started) => ([server, admin] = started));
 
   async function report(reporter: TestMember, reported: TestMember) {
     const { id } = await reporter.call(safetyRoutes.report, { body: { reportedId: reported.id, reason: 'A scam' } });

@@ -13,7 +13,7 @@ import {
   verificationRoutes,
 } from '@movematch/domain';
 import { eq } from 'drizzle-orm';
-import { afterAll, afterEach, beforeAll, beforeEach, describe, expect, test, vi } from 'vitest';
+import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
 import { MEDIA_AREAS, mediaKey } from '../../media/store';
 import {
   addHomeowner,
@@ -23,29 +23,24 @@ import {
   offerInput,
   plainJpeg,
   sendText,
-  startTestServer,
   submitIdentity,
   tables,
   trySend,
   type TestMember,
   type TestServer,
 } from '../../testing';
+import { serveSuite } from '../../testing/suite';
 import { reapplyDeletions } from '.';
 
 describe.each(DATABASE_KINDS)('on %s', (database) => {
   let server: TestServer;
   let admin: TestMember;
-
-  beforeAll(async () => {
-    server = await startTestServer({ database });
-    admin = await server.addAdmin();
-  });
+  serveSuite(database, (...started) => ([server, admin] = started));
   beforeEach(async () => {
     server.clock.set(new Date());
     await admin.signInAgain();
   });
   afterEach(() => void vi.restoreAllMocks());
-  afterAll(() => server.close());
 
   const isOnRecord = async ({ id }: TestMember) =>
     (await server.ctx.db.$count(tables.users, eq(tables.users.id, id))) > 0;
@@ -251,7 +246,7 @@ describe.each(DATABASE_KINDS)('on %s', (database) => {
     expect([await countFiles(late), (await receiptOf(late)).purgedAt]).toEqual([0, expect.any(Date)]);
   });
 
-  test('a purge that dies half-way changes nothing, holds up no other and finishes next time', async () => {
+  test('a purge that fails half-way changes nothing, holds up no other and finishes next time', async () => {
     const { a, b, conversationId } = await connectPair(server);
     const bystander = await server.addMember();
     await sendText(await a.openSocket(), conversationId, 'Hello');

@@ -11,17 +11,10 @@ import {
   type TeamRequest,
 } from '@movematch/domain';
 import { eq } from 'drizzle-orm';
-import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 import { transact } from '../../db/transaction';
-import {
-  addHomeowner,
-  connectPair,
-  DATABASE_KINDS,
-  startTestServer,
-  tables,
-  type TestMember,
-  type TestServer,
-} from '../../testing';
+import { addHomeowner, connectPair, DATABASE_KINDS, tables, type TestMember, type TestServer } from '../../testing';
+import { serveSuite } from '../../testing/suite';
 import { markBlocked } from '../chat';
 import { closeOpenRequests } from '.';
 
@@ -33,16 +26,12 @@ describe.each(DATABASE_KINDS)('the move team on %s', (database) => {
   let server: TestServer;
   let staff: TestMember;
   let member: TestMember;
-  beforeAll(async () => {
-    server = await startTestServer({ database });
-    staff = await server.addAdmin();
-  });
+  serveSuite(database, (...started) => ([server, staff] = started));
   beforeEach(async () => {
     await server.ctx.db.delete(tables.teamRequests);
     await server.ctx.db.delete(tables.teamContacts);
     member = await addHomeowner(server, { finance: { mode: 'undecided' } });
   });
-  afterAll(() => server.close());
 
   const ask = (kind: RequestKind = 'settlementFind', who = member) =>
     who.call(routes.submitRequest, { body: { kind } });

@@ -3,10 +3,11 @@ import { join } from 'node:path';
 import { staffRoutes, verificationRoutes as routes, verificationStaffRoutes as staff } from '@movematch/domain';
 import { eq } from 'drizzle-orm';
 import sharp from 'sharp';
-import { afterAll, afterEach, beforeAll, describe, expect, test, vi } from 'vitest';
+import { afterEach, describe, expect, test, vi } from 'vitest';
 import { transact } from '../../db/transaction';
 import { seal, unseal } from '../../security/sealing';
-import { DATABASE_KINDS, plainJpeg, startTestServer, type TestMember, type TestServer } from '../../testing';
+import { DATABASE_KINDS, plainJpeg, type TestMember, type TestServer } from '../../testing';
+import { serveSuite } from '../../testing/suite';
 import { destroyDueImages, storeImages } from './images';
 import { destroyIdentityImages, readVerifications } from './index';
 import { verifications } from './tables';
@@ -17,12 +18,7 @@ const files = { idImage: await plainJpeg('red'), selfie: await plainJpeg('blue')
 describe.each(DATABASE_KINDS)('verification on the %s database', (database) => {
   let server: TestServer;
   let admin: TestMember;
-
-  beforeAll(async () => {
-    server = await startTestServer({ database });
-    admin = await server.addAdmin();
-  });
-  afterAll(() => server.close());
+  serveSuite(database, (...started) => ([server, admin] = started));
   afterEach(() => vi.restoreAllMocks());
 
   const newcomer = () => server.addMember({ verified: false });
