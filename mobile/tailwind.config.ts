@@ -22,6 +22,8 @@ const gridSteps = [
 export default {
   content: ['./{app,src}/**/*.{ts,tsx}'],
   presets: [nativewind],
+  // Otherwise a browser sets some fifty variables on every element.
+  experimental: { optimizeUniversalDefaults: true },
   // Each weight is its own font family.
   corePlugins: { fontWeight: false },
   theme: {

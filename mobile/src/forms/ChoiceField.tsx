@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
-import { View } from 'react-native';
-import { Icon, Pill, Text, Touchable } from '@/ui';
+import { Box, Icon, Pill, Text, Touchable } from '@/ui';
 import { FieldFrame, FieldNote, type FieldProps } from './FieldFrame';
 
 interface ChoiceFieldProps<Values extends FieldValues> extends FieldProps<Values> {
@@ -23,11 +22,7 @@ export function ChoiceField<Values extends FieldValues>({
     chosen.includes(value) ? chosen.filter((other) => other !== value) : [...chosen, value];
   return (
     <FieldFrame {...labelling} error={fieldState.error?.message}>
-      <View
-        role={multiple ? 'group' : 'radiogroup'}
-        aria-label={labelling.label}
-        className="flex-row flex-wrap gap-x-2"
-      >
+      <Box role={multiple ? 'group' : 'radiogroup'} aria-label={labelling.label} className="flex-row flex-wrap gap-x-2">
         {options.map(({ value, label }) => (
           <Pill
             key={value}
@@ -37,7 +32,7 @@ export function ChoiceField<Values extends FieldValues>({
             onPress={() => field.onChange(multiple ? toggled(value) : value)}
           />
         ))}
-      </View>
+      </Box>
     </FieldFrame>
   );
 }
@@ -46,7 +41,7 @@ export function TickField<Values extends FieldValues>({ control, name, label, hi
   const { field, fieldState } = useController({ control, name });
   const isTicked = field.value === true;
   return (
-    <View>
+    <Box>
       <Touchable
         role="checkbox"
         aria-checked={isTicked}
@@ -57,6 +52,6 @@ export function TickField<Values extends FieldValues>({ control, name, label, hi
         <Text className="flex-1">{label}</Text>
       </Touchable>
       <FieldNote error={fieldState.error?.message} hint={hint} />
-    </View>
+    </Box>
   );
 }

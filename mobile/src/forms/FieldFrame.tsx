@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import type { Control, FieldValues, Path } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Text, useAnnouncement } from '@/ui';
+import { Box, Text, useAnnouncement } from '@/ui';
 
 export interface Labelling {
   label: string;
@@ -39,10 +38,10 @@ export function FieldFrame({
 }: Labelling & { error?: string; children: ReactNode }): ReactNode {
   const { t } = useTranslation();
   return (
-    <View className="gap-1">
+    <Box className="gap-1">
       <Text size="label">{optional ? t('common.optional', { label }) : label}</Text>
       {children}
       <FieldNote error={error} hint={hint} />
-    </View>
+    </Box>
   );
 }

@@ -1,11 +1,10 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useUnreadTotal } from '@/features/chat';
 import { useIncomingCount } from '@/features/matches';
 import { FLOATING_SHADOW, GUTTER } from '@/theme';
-import { CountDot, Icon, Text, Touchable } from '@/ui';
+import { Box, CountDot, Icon, Text, Touchable } from '@/ui';
 import { usePreloadedTab } from './usePreloadedTab';
 
 const ICONS = {
@@ -23,11 +22,11 @@ const LARGEST_LABEL_SCALE = 1.3;
 export function Dock({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   usePreloadedTab({ state, navigation }, 'chats');
   const counts: Partial<Record<TabName, number>> = { matches: useIncomingCount(), chats: useUnreadTotal() };
-  if (state.routes.length < 2) return <View style={{ height: insets.bottom }} />;
+  if (state.routes.length < 2) return <Box style={{ height: insets.bottom }} />;
 
   return (
-    <View className="px-4 pt-1" style={{ paddingBottom: Math.max(insets.bottom, GUTTER) }}>
-      <View
+    <Box className="px-4 pt-1" style={{ paddingBottom: Math.max(insets.bottom, GUTTER) }}>
+      <Box
         role="tablist"
         style={FLOATING_SHADOW}
         className="min-h-[58px] flex-row rounded-full border border-hairline bg-card p-1"
@@ -41,8 +40,8 @@ export function Dock({ state, navigation, insets }: BottomTabBarProps): ReactNod
             navigation={navigation}
           />
         ))}
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }
 
@@ -64,12 +63,12 @@ const DockTab = memo(function DockTab({ name, isActive, count, navigation }: Doc
       onPress={() => navigation.navigate(name)}
       className={`flex-auto items-center justify-center rounded-full px-1 ${isActive ? 'bg-action-tint' : ''}`}
     >
-      <View>
+      <Box>
         <Icon name={isActive ? ICONS[name] : `${ICONS[name]}-outline`} colour={colour} />
-        <View className="absolute -top-1 left-4">
+        <Box className="absolute -top-1 left-4">
           <CountDot count={count} />
-        </View>
-      </View>
+        </Box>
+      </Box>
       <Text
         size="fine"
         weight="semibold"

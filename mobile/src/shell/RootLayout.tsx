@@ -4,14 +4,13 @@ import { DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import { hideAsync, preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useMemo, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { queryClient } from '@/api';
 import { currentUser, resumeSession, SignedIn } from '@/auth';
 import { followDeviceState, useObserved } from '@/lib';
 import { useAppFonts, usePalette } from '@/theme';
-import { DialogHost, ToastHost } from '@/ui';
+import { Box, DialogHost, ToastHost } from '@/ui';
 import { BackgroundWork } from './BackgroundWork';
 import { NO_HEADER } from './stacks';
 
@@ -28,7 +27,7 @@ export function RootLayout(): ReactNode {
     if (isReady) void hideAsync();
   }, [isReady]);
 
-  if (!isReady) return <View className="flex-1 bg-page" />;
+  if (!isReady) return <Box className="flex-1 bg-page" />;
   const isMember = user !== null && user.status !== 'suspended';
 
   return (
@@ -36,7 +35,7 @@ export function RootLayout(): ReactNode {
       <QueryClientProvider client={queryClient}>
         <KeyboardProvider>
           <ThemeProvider value={theme}>
-            <View className="w-full max-w-[640px] flex-1 self-center">
+            <Box className="w-full max-w-[640px] flex-1 self-center">
               <BottomSheetModalProvider>
                 <Stack screenOptions={NO_HEADER}>
                   <Stack.Screen name="index" />
@@ -55,7 +54,7 @@ export function RootLayout(): ReactNode {
                 </Stack>
               </BottomSheetModalProvider>
               <ToastHost />
-            </View>
+            </Box>
             <DialogHost />
             <SignedIn>
               <BackgroundWork />

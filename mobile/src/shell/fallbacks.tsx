@@ -1,8 +1,7 @@
 import { router, type ErrorBoundaryProps } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { BlankState, Button, Screen } from '@/ui';
+import { BlankState, Box, Button, Screen } from '@/ui';
 
 export function NotFoundScreen(): ReactNode {
   const { t } = useTranslation();
@@ -19,7 +18,7 @@ export function NotFoundScreen(): ReactNode {
 export function CrashScreen({ retry }: ErrorBoundaryProps): ReactNode {
   const { t } = useTranslation();
   return (
-    <View className="flex-1 justify-center bg-page">
+    <Box className="flex-1 justify-center bg-page">
       <BlankState
         icon="alert-circle-outline"
         title={t('common.errors.crashed')}
@@ -27,6 +26,6 @@ export function CrashScreen({ retry }: ErrorBoundaryProps): ReactNode {
       >
         <Button label={t('common.retry')} onPress={retry} />
       </BlankState>
-    </View>
+    </Box>
   );
 }

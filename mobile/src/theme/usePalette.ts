@@ -1,15 +1,14 @@
-import { useSyncExternalStore } from 'react';
 import { Appearance } from 'react-native';
+import { observable, useObserved } from '@/lib';
 import { PALETTES, type Palette } from './tokens';
 
-const current = (): Palette => (Appearance.getColorScheme() === 'dark' ? PALETTES.dark : PALETTES.light);
+const systemPalette = (): Palette => (Appearance.getColorScheme() === 'dark' ? PALETTES.dark : PALETTES.light);
 
-function subscribe(listener: () => void): () => void {
-  const subscription = Appearance.addChangeListener(listener);
-  return () => subscription.remove();
-}
+// One listener for the whole app, since every icon asks.
+const palette = observable(systemPalette());
+Appearance.addChangeListener(() => palette.set(systemPalette()));
 
-/** For props that take a colour and no class. The web's `useColorScheme` would subscribe afresh on every render. */
+/** For props that take a colour and no class. */
 export function usePalette(): Palette {
-  return useSyncExternalStore(subscribe, current);
+  return useObserved(palette);
 }

@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 import { usePalette, type ColourRole } from '@/theme';
+import type { BareButtonProps } from './elementProps';
+import { Box } from './elements';
 import { Icon, type IconName } from './Icon';
 import { Text, type TextColour } from './Text';
-import { Touchable, type TouchableProps } from './Touchable';
+import { Touchable } from './Touchable';
 
 const KINDS = {
   primary: { fill: 'bg-action', colour: 'on-action' },
@@ -15,7 +17,7 @@ const KINDS = {
 
 const DISABLED = { fill: 'bg-hairline', colour: 'second' } as const;
 
-interface ButtonProps extends Omit<TouchableProps, 'children' | 'onPress'> {
+interface ButtonProps extends Omit<BareButtonProps, 'children' | 'onPress'> {
   label: string;
   onPress: () => unknown;
   kind?: keyof typeof KINDS;
@@ -45,9 +47,9 @@ export function Button({
       {...rest}
     >
       {busy ? (
-        <View aria-hidden>
+        <Box aria-hidden>
           <ActivityIndicator color={spinnerColour} />
-        </View>
+        </Box>
       ) : (
         icon && <Icon name={icon} size={20} colour={colour} />
       )}
@@ -58,7 +60,7 @@ export function Button({
   );
 }
 
-interface IconButtonProps extends Omit<TouchableProps, 'children' | 'onPress'> {
+interface IconButtonProps extends Omit<BareButtonProps, 'children' | 'onPress'> {
   icon: IconName;
   /** Read aloud, since there is no text. */
   label: string;

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, ScrollView, View } from 'react-native';
+import { Modal, ScrollView } from 'react-native';
 import { observable, useObserved } from '@/lib';
 import { Button } from './Button';
+import { Box } from './elements';
 import { Text } from './Text';
 
 interface Question {
@@ -33,7 +34,7 @@ export function DialogHost(): ReactNode {
   if (!question) return null;
   return (
     <Modal transparent statusBarTranslucent aria-label={question.title} onRequestClose={() => question.answer(false)}>
-      <View className="flex-1 items-center justify-center bg-black/60 px-6 py-12">
+      <Box className="flex-1 items-center justify-center bg-black/60 px-6 py-12">
         <ScrollView className="w-full max-w-[400px] grow-0 rounded-xl bg-card" contentContainerClassName="gap-3 p-6">
           <Text size="title" role="heading" aria-level={2}>
             {question.title}
@@ -52,7 +53,7 @@ export function DialogHost(): ReactNode {
             onPress={() => question.answer(false)}
           />
         </ScrollView>
-      </View>
+      </Box>
     </Modal>
   );
 }

@@ -1,8 +1,8 @@
 import { formatAudShort, groupDigits, type HomeFacts, type ValueBand } from '@movematch/domain';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { i18n } from '@/i18n';
+import { Box } from './elements';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
@@ -22,14 +22,14 @@ export function bandText({ minAud, maxAud }: ValueBand): string {
 /** A short line of text led by an icon. */
 export const IconLine = memo(function IconLine({ icon, text }: { icon: IconName; text: string }): ReactNode {
   return (
-    <View className="max-w-full flex-row gap-1.5">
-      <View className="pt-0.5">
+    <Box className="max-w-full flex-row gap-1.5">
+      <Box className="pt-0.5">
         <Icon name={icon} size={18} />
-      </View>
+      </Box>
       <Text size="label" weight="regular" colour="second" className="min-w-0 shrink">
         {text}
       </Text>
-    </View>
+    </Box>
   );
 });
 
@@ -40,7 +40,7 @@ export function HomeFactsRow({
 }): ReactNode {
   const { t } = useTranslation();
   return (
-    <View className="flex-row flex-wrap gap-x-3 gap-y-1">
+    <Box className="flex-row flex-wrap gap-x-3 gap-y-1">
       {home.type !== 'land' && (
         <>
           <IconLine icon="bed-outline" text={t('common.home.beds', { count: home.beds })} />
@@ -51,6 +51,6 @@ export function HomeFactsRow({
       {home.landSqm ? (
         <IconLine icon="resize-outline" text={t('common.home.land', { size: groupDigits(home.landSqm) })} />
       ) : null}
-    </View>
+    </Box>
   );
 }

@@ -1,7 +1,8 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { memo, type ReactNode } from 'react';
-import { Platform, Text } from 'react-native';
+import { Platform } from 'react-native';
 import { usePalette, type ColourRole } from '@/theme';
+import { BareText } from './elements';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 
@@ -30,7 +31,7 @@ export const Icon = memo(function Icon({ name, size = 22, colour = 'second' }: I
   const color = usePalette()[colour];
   const grows = size <= LARGEST_GROWING_SIZE;
   return (
-    <Text
+    <BareText
       aria-hidden
       allowFontScaling={grows}
       maxFontSizeMultiplier={LARGEST_SCALE}
@@ -38,6 +39,6 @@ export const Icon = memo(function Icon({ name, size = 22, colour = 'second' }: I
       style={{ fontFamily, fontSize: grows ? growingSize(size) : size, color }}
     >
       {String.fromCodePoint(Number(Ionicons.glyphMap[name]))}
-    </Text>
+    </BareText>
   );
 });

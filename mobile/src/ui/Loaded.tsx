@@ -1,10 +1,10 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import type { Problem } from '@/api';
 import { Button } from './Button';
 import { ProblemBanner } from './Callout';
+import { Box } from './elements';
 import { BlankState, Skeleton } from './Placeholder';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -36,7 +36,7 @@ export function StaleBanner({ query }: { query: ReadState }): ReactNode {
   if (query.isPaused || !query.error) return null;
   if (!query.error.isTemporary) return <ProblemBanner problem={query.error} />;
   return (
-    <View className="flex-row flex-wrap items-center justify-between gap-x-3 rounded-md bg-caution-tint px-3">
+    <Box className="flex-row flex-wrap items-center justify-between gap-x-3 rounded-md bg-caution-tint px-3">
       <Text size="label" weight="regular" role="alert" className="shrink py-2">
         {t('common.errors.notUpdated')}
       </Text>
@@ -45,7 +45,7 @@ export function StaleBanner({ query }: { query: ReadState }): ReactNode {
           {t('common.retry')}
         </Text>
       </Touchable>
-    </View>
+    </Box>
   );
 }
 

@@ -1,10 +1,10 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
 import type { PagedRead } from '@/api';
 import { useIsOnline } from '@/lib';
 import { GUTTER } from '@/theme';
 import { ProblemBanner } from './Callout';
+import { Box } from './elements';
 import { NotLoaded, StaleBanner } from './Loaded';
 import { Bone, Skeleton } from './Placeholder';
 
@@ -25,7 +25,7 @@ const PADDING = { paddingHorizontal: GUTTER, paddingTop: 4, paddingBottom: GUTTE
 const STAY_PUT = { disabled: true };
 
 // FlashList ignores `gap`.
-const Gap = (): ReactNode => <View className="h-3" />;
+const Gap = (): ReactNode => <Box className="h-3" />;
 
 /** An endless list with pull to refresh, and its loading, empty and failed states. */
 export function PagedList<Item>({
@@ -62,14 +62,14 @@ export function PagedList<Item>({
       onEndReached={() => void loadMore()}
       onEndReachedThreshold={3}
       ListHeaderComponent={
-        <View className={header || query.error ? 'gap-3 pb-3' : ''}>
+        <Box className={header || query.error ? 'gap-3 pb-3' : ''}>
           {query.data && !query.isFetchNextPageError && <StaleBanner query={query} />}
           {header}
-        </View>
+        </Box>
       }
-      ListEmptyComponent={<View>{query.data ? empty : <NotLoaded query={query} skeleton={skeleton} />}</View>}
+      ListEmptyComponent={<Box>{query.data ? empty : <NotLoaded query={query} skeleton={skeleton} />}</Box>}
       ListFooterComponent={
-        <View className="pt-3">
+        <Box className="pt-3">
           {query.isFetchNextPageError && !query.isPaused && <ProblemBanner problem={query.error} onRetry={loadMore} />}
           {query.isFetchingNextPage && (
             <Skeleton>
@@ -77,7 +77,7 @@ export function PagedList<Item>({
             </Skeleton>
           )}
           {items.length > 0 && !query.hasNextPage && footer}
-        </View>
+        </Box>
       }
       {...rest}
     />

@@ -1,8 +1,9 @@
 import type { Photo } from '@movematch/domain';
 import { Image } from 'expo-image';
 import { useEffect, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { config } from '@/config';
+import { Box } from './elements';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
@@ -46,9 +47,7 @@ export function HomePicture({
   // The thumbnail is usually cached already, and is all there is offline.
   const shown = photo && [source(photo, variant), source(photo, 'thumb')].find(({ uri }) => !failed.includes(uri));
   return (
-    <View
-      className={`items-center justify-center overflow-hidden ${fit === 'cover' ? 'bg-hairline' : ''} ${className}`}
-    >
+    <Box className={`items-center justify-center overflow-hidden ${fit === 'cover' ? 'bg-hairline' : ''} ${className}`}>
       {fit === 'cover' && <Icon name="home-outline" size={26} colour="quiet" />}
       {shown && (
         <Image
@@ -67,14 +66,14 @@ export function HomePicture({
           style={StyleSheet.absoluteFill}
         />
       )}
-    </View>
+    </Box>
   );
 }
 
 /** A member's initial, or an outline for a former member. */
 export function Avatar({ name }: { name: string | undefined }): ReactNode {
   return (
-    <View aria-hidden className="h-11 w-11 items-center justify-center rounded-full bg-action-tint">
+    <Box aria-hidden className="h-11 w-11 items-center justify-center rounded-full bg-action-tint">
       {name ? (
         <Text size="heading" colour="action-ink" allowFontScaling={false}>
           {[...name][0]?.toUpperCase()}
@@ -82,6 +81,6 @@ export function Avatar({ name }: { name: string | undefined }): ReactNode {
       ) : (
         <Icon name="person-outline" colour="action-ink" />
       )}
-    </View>
+    </Box>
   );
 }

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
+import { Box } from './elements';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -34,7 +35,7 @@ export function Pill({
       className="max-w-full justify-center py-1"
       {...rest}
     >
-      <View
+      <Box
         className={`min-h-9 flex-row items-center justify-center gap-1.5 rounded-lg border px-3.5 py-1 ${selected ? 'border-action bg-action-tint' : 'border-outline bg-card'}`}
       >
         {shownIcon && <Icon name={shownIcon} size={16} colour={colour} />}
@@ -42,7 +43,7 @@ export function Pill({
           {label}
         </Text>
         {trailing}
-      </View>
+      </Box>
     </Touchable>
   );
 }
@@ -50,11 +51,11 @@ export function Pill({
 /** A row of pills that scrolls from edge to edge. */
 export function PillRail({ children }: { children: ReactNode }): ReactNode {
   return (
-    <View>
+    <Box>
       <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerClassName="gap-2 px-4 pb-2">
         {children}
       </ScrollView>
-    </View>
+    </Box>
   );
 }
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Card } from './Card';
+import { Box } from './elements';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
@@ -15,10 +15,10 @@ interface BlankStateProps {
 
 export function BlankState({ icon, title, message, children }: BlankStateProps): ReactNode {
   return (
-    <View className="items-center gap-3 px-4 py-10">
-      <View className="h-16 w-16 items-center justify-center rounded-full bg-action-tint">
+    <Box className="items-center gap-3 px-4 py-10">
+      <Box className="h-16 w-16 items-center justify-center rounded-full bg-action-tint">
         <Icon name={icon} size={30} colour="action-ink" />
-      </View>
+      </Box>
       <Text size="heading" role="heading" aria-level={2} className="max-w-full text-center">
         {title}
       </Text>
@@ -27,21 +27,21 @@ export function BlankState({ icon, title, message, children }: BlankStateProps):
           {message}
         </Text>
       )}
-      {children && <View className="mt-2 gap-2 self-stretch">{children}</View>}
-    </View>
+      {children && <Box className="mt-2 gap-2 self-stretch">{children}</Box>}
+    </Box>
   );
 }
 
 /** One grey shape of a skeleton. Size it with classes. */
 export function Bone({ className }: { className: string }): ReactNode {
-  return <View className={`bg-hairline ${className}`} />;
+  return <Box className={`bg-hairline ${className}`} />;
 }
 
 /** Stands in for content that is loading. Without children it draws three plain cards. */
 export function Skeleton({ children }: { children?: ReactNode }): ReactNode {
   const { t } = useTranslation();
   return (
-    <View accessible role="progressbar" aria-label={t('common.loading')} className="gap-3">
+    <Box accessible role="progressbar" aria-label={t('common.loading')} className="gap-3">
       {children ??
         [0, 1, 2].map((card) => (
           <Card key={card}>
@@ -49,6 +49,6 @@ export function Skeleton({ children }: { children?: ReactNode }): ReactNode {
             <Bone className="h-4 w-4/5 rounded-xs" />
           </Card>
         ))}
-    </View>
+    </Box>
   );
 }

@@ -1,5 +1,5 @@
 import { Children, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { Box } from './elements';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -12,26 +12,26 @@ interface RowGroupProps {
 
 export function RowGroup({ title, note, children }: RowGroupProps): ReactNode {
   return (
-    <View className="gap-2">
+    <Box className="gap-2">
       {title && (
         <Text size="label" colour="second" role="heading" aria-level={2} className="px-1">
           {title}
         </Text>
       )}
-      <View className="overflow-hidden rounded-md bg-card">
+      <Box className="overflow-hidden rounded-md bg-card">
         {Children.toArray(children).map((row, index) => (
-          <View key={(row as { key?: string }).key ?? index}>
-            {index > 0 && <View className="ml-4 h-px bg-hairline" />}
+          <Box key={(row as { key?: string }).key ?? index}>
+            {index > 0 && <Box className="ml-4 h-px bg-hairline" />}
             {row}
-          </View>
+          </Box>
         ))}
-      </View>
+      </Box>
       {note && (
         <Text size="note" colour="quiet" className="px-1">
           {note}
         </Text>
       )}
-    </View>
+    </Box>
   );
 }
 
@@ -49,15 +49,15 @@ function RowBody({ label, detail, icon, destructive, trailing }: RowContent): Re
   return (
     <>
       {icon && <Icon name={icon} colour={destructive ? 'danger' : 'second'} />}
-      <View className="flex-1">
+      <Box className="flex-1">
         <Text colour={destructive ? 'danger' : 'ink'}>{label}</Text>
         {detail ? (
           <Text size="detail" colour="second">
             {detail}
           </Text>
         ) : null}
-      </View>
-      {trailing ? <View className="max-w-[45%]">{trailing}</View> : null}
+      </Box>
+      {trailing ? <Box className="max-w-[45%]">{trailing}</Box> : null}
     </>
   );
 }
@@ -65,9 +65,9 @@ function RowBody({ label, detail, icon, destructive, trailing }: RowContent): Re
 export function Row({ onPress, ...content }: RowContent & { onPress?: () => unknown }): ReactNode {
   if (!onPress) {
     return (
-      <View className={ROW}>
+      <Box className={ROW}>
         <RowBody {...content} />
-      </View>
+      </Box>
     );
   }
   return (
@@ -87,11 +87,11 @@ export function SwitchRow({
   return (
     <Touchable role="switch" aria-checked={value} onPress={() => onChange(!value)} className={ROW}>
       <RowBody {...content} />
-      <View
+      <Box
         className={`h-8 w-14 justify-center rounded-full p-1 ${value ? 'items-end bg-action' : 'items-start bg-outline'}`}
       >
-        <View className="h-6 w-6 rounded-full bg-card" />
-      </View>
+        <Box className="h-6 w-6 rounded-full bg-card" />
+      </Box>
     </Touchable>
   );
 }

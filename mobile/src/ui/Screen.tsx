@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { goBack, useIsOnline } from '@/lib';
 import { GUTTER } from '@/theme';
 import { IconButton } from './Button';
+import { Box } from './elements';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { useToastFloor } from './toastFloor';
@@ -56,9 +57,9 @@ export function Screen({
   const footerBar = (
     <View onLayout={onFooterLayout}>
       {footer ? (
-        <View className="gap-2 border-t border-hairline bg-card px-4 pt-3" style={{ paddingBottom: homeBar + 12 }}>
+        <Box className="gap-2 border-t border-hairline bg-card px-4 pt-3" style={{ paddingBottom: homeBar + 12 }}>
           {footer}
-        </View>
+        </Box>
       ) : null}
     </View>
   );
@@ -87,9 +88,9 @@ export function Screen({
         </>
       ) : (
         <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-homeBar} style={FILL}>
-          <View className="flex-1" style={{ paddingBottom: footer ? 0 : homeBar }}>
+          <Box className="flex-1" style={{ paddingBottom: footer ? 0 : homeBar }}>
             {children}
-          </View>
+          </Box>
           {footerBar}
         </KeyboardAvoidingView>
       )}
@@ -101,7 +102,7 @@ function Header({ title, subtitle, back, actions }: HeaderProps): ReactNode {
   const { t } = useTranslation();
   if (!title && !back) return null;
   return (
-    <View className={`min-h-14 flex-row items-center gap-1 py-2 pr-2 ${back ? 'pl-1' : 'pl-4'}`}>
+    <Box className={`min-h-14 flex-row items-center gap-1 py-2 pr-2 ${back ? 'pl-1' : 'pl-4'}`}>
       {back && (
         <IconButton
           icon="chevron-back"
@@ -109,7 +110,7 @@ function Header({ title, subtitle, back, actions }: HeaderProps): ReactNode {
           onPress={typeof back === 'function' ? back : () => goBack(back)}
         />
       )}
-      <View className="flex-1">
+      <Box className="flex-1">
         {title && (
           <Text
             size="title"
@@ -126,9 +127,9 @@ function Header({ title, subtitle, back, actions }: HeaderProps): ReactNode {
             {subtitle}
           </Text>
         )}
-      </View>
+      </Box>
       {actions}
-    </View>
+    </Box>
   );
 }
 
@@ -136,11 +137,11 @@ export function OfflineStrip(): ReactNode {
   const { t } = useTranslation();
   if (useIsOnline()) return null;
   return (
-    <View role="status" className="mb-2 flex-row items-center justify-center gap-2 bg-caution-tint px-4 py-1.5">
+    <Box role="status" className="mb-2 flex-row items-center justify-center gap-2 bg-caution-tint px-4 py-1.5">
       <Icon name="cloud-offline-outline" size={16} colour="caution" />
       <Text size="detail" weight="medium" colour="caution" className="shrink">
         {t('common.offline.strip')}
       </Text>
-    </View>
+    </Box>
   );
 }

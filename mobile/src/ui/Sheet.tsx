@@ -10,6 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './Button';
+import { Box } from './elements';
 import { Text } from './Text';
 import { useModalKeys } from './useModalKeys';
 
@@ -28,9 +29,9 @@ const Surface = ({ style }: BottomSheetBackgroundProps): ReactNode => (
 );
 // Padding, because the library leaves a margin out of the sheet's height and then overshoots the bottom edge.
 const Handle = (): ReactNode => (
-  <View className="items-center py-2">
-    <View className="h-1 w-10 rounded-full bg-outline" />
-  </View>
+  <Box className="items-center py-2">
+    <Box className="h-1 w-10 rounded-full bg-outline" />
+  </Box>
 );
 
 /**
@@ -79,12 +80,12 @@ function Panel({ title, onClose, children }: SheetProps): ReactNode {
       className="gap-4 px-4 web:outline-none"
       style={{ paddingBottom: insets.bottom + 16 }}
     >
-      <View className="flex-row items-center">
+      <Box className="flex-row items-center">
         <Text size="title" role="heading" aria-level={2} className="flex-1">
           {title}
         </Text>
         <IconButton icon="close" label={t('common.close')} onPress={onClose} />
-      </View>
+      </Box>
       {children}
     </View>
   );

@@ -1,5 +1,6 @@
 import { memo, type ReactNode } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import type { BareTextProps } from './elementProps';
+import { BareText } from './elements';
 
 // Class names are spelled out in full, because Tailwind finds them by reading the source.
 const SIZES = {
@@ -41,7 +42,7 @@ const USUAL_WEIGHTS: Partial<Record<Size, Weight>> = {
   tag: 'semibold',
 };
 
-interface TextProps extends NativeTextProps {
+interface TextProps extends BareTextProps {
   size?: Size;
   weight?: Weight;
   colour?: TextColour;
@@ -55,5 +56,5 @@ export const Text = memo(function Text({
   ...rest
 }: TextProps): ReactNode {
   const font = WEIGHTS[weight ?? USUAL_WEIGHTS[size] ?? 'regular'];
-  return <NativeText className={`${SIZES[size]} ${font} ${COLOURS[colour]} ${className}`} {...rest} />;
+  return <BareText className={`${SIZES[size]} ${font} ${COLOURS[colour]} ${className}`} {...rest} />;
 });

@@ -7,6 +7,7 @@ import { observable, useObserved } from '@/lib';
 import { FLOATING_SHADOW } from '@/theme';
 import { useAnnouncement } from './announce';
 import { IconButton } from './Button';
+import { Box } from './elements';
 import { Text } from './Text';
 import { toastFloor } from './toastFloor';
 import { Touchable } from './Touchable';
@@ -57,10 +58,10 @@ export function ToastHost(): ReactNode {
   return (
     <View pointerEvents="box-none" className="absolute inset-x-4 justify-end" style={place}>
       <KeyboardStickyView enabled={floor !== null} offset={{ opened: insets.bottom }}>
-        <View role="status">
+        <Box role="status">
           {current && (
-            <View style={FLOATING_SHADOW} className="flex-row items-center rounded-md bg-ink py-1 pl-4 pr-1">
-              <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-4">
+            <Box style={FLOATING_SHADOW} className="flex-row items-center rounded-md bg-ink py-1 pl-4 pr-1">
+              <Box className="flex-1 flex-row flex-wrap items-center justify-between gap-x-4">
                 <Text size="label" colour="card" className="shrink py-2">
                   {current.message}
                 </Text>
@@ -71,11 +72,11 @@ export function ToastHost(): ReactNode {
                     </Text>
                   </Touchable>
                 )}
-              </View>
+              </Box>
               <IconButton icon="close" colour="card" label={t('common.close')} onPress={dismissToast} />
-            </View>
+            </Box>
           )}
-        </View>
+        </Box>
       </KeyboardStickyView>
     </View>
   );

@@ -3,6 +3,7 @@ export { Button, IconButton } from './Button';
 export { Callout, ProblemBanner } from './Callout';
 export { Card, Detail, Section } from './Card';
 export { ask, DialogHost } from './Dialog';
+export { Box } from './elements';
 export { bandText, HomeFactsRow, homeTitle, IconLine } from './HomeFacts';
 export { Icon, type IconName } from './Icon';
 export { Loaded, NotLoaded, StaleBanner } from './Loaded';

@@ -1,10 +1,9 @@
 import { displayName, staffRoutes, type AuditEntry } from '@movematch/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { usePages } from '@/api';
 import { formatInstant, memberName } from '@/lib';
-import { BlankState, Card, PagedList, Screen, Text } from '@/ui';
+import { BlankState, Box, Card, PagedList, Screen, Text } from '@/ui';
 
 export function AuditLogScreen(): ReactNode {
   const { t } = useTranslation();
@@ -31,7 +30,7 @@ function EntryCard({ entry }: { entry: AuditEntry }): ReactNode {
   const staff = memberName(entry.staff);
   return (
     <Card>
-      <View>
+      <Box>
         <Text weight="semibold">{t(`admin.audit.actions.${entry.action}`, { defaultValue: entry.action })}</Text>
         <Text size="detail" colour="second">
           {entry.member
@@ -41,7 +40,7 @@ function EntryCard({ entry }: { entry: AuditEntry }): ReactNode {
         <Text size="note" colour="quiet">
           {formatInstant(entry.at)}
         </Text>
-      </View>
+      </Box>
     </Card>
   );
 }

@@ -1,7 +1,6 @@
 import { router, type Href } from 'expo-router';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { Card, Icon, Text, Touchable } from '@/ui';
+import { Box, Card, Icon, Text, Touchable } from '@/ui';
 
 interface RecordCardProps {
   href: Href;
@@ -16,20 +15,20 @@ export function RecordCard({ href, title, detail, tags, aside }: RecordCardProps
   return (
     <Touchable onPress={() => router.push(href)}>
       <Card className="flex-row items-center">
-        <View className="flex-1 gap-1">
+        <Box className="flex-1 gap-1">
           <Text weight="semibold">{title}</Text>
           <Text size="detail" colour="second" numberOfLines={2}>
             {detail}
           </Text>
-          <View className="mt-1 flex-row flex-wrap items-center gap-2">
+          <Box className="mt-1 flex-row flex-wrap items-center gap-2">
             {tags}
             {aside && (
               <Text size="note" colour="quiet" className="shrink">
                 {aside}
               </Text>
             )}
-          </View>
-        </View>
+          </Box>
+        </Box>
         <Icon name="chevron-forward" size={18} colour="quiet" />
       </Card>
     </Touchable>

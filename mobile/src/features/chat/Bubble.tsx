@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Button, Icon, Text, useAnnouncement, type IconName, type TextColour } from '@/ui';
+import { Box, Button, Icon, Text, useAnnouncement, type IconName, type TextColour } from '@/ui';
 import type { Delivery, Entry } from './entries';
 import { useEngine } from './useThread';
 import { clockTime } from './wording';
@@ -29,20 +28,20 @@ export function Bubble({ id, kind, text, sentAt, delivery, refusal, theirName }:
 
   return (
     <>
-      <View
+      <Box
         accessible
         role="article"
         aria-label={[t('chat.spoken', { name: sender, text: words }), time, status].filter(Boolean).join(', ')}
         className={`gap-0.5 ${delivery ? 'items-end' : 'items-start'}`}
       >
-        <View
+        <Box
           className={`max-w-[80%] rounded-[22px] px-4 py-2.5 ${delivery ? 'rounded-br-xs bg-action' : `rounded-bl-xs ${theirFill}`}`}
         >
           <Text selectable colour={delivery ? 'on-action' : isErased ? 'second' : 'ink'}>
             {words}
           </Text>
-        </View>
-        <View className="flex-row flex-wrap items-center gap-x-1 px-1">
+        </Box>
+        <Box className="flex-row flex-wrap items-center gap-x-1 px-1">
           {time && (
             <Text size="note" colour="quiet">
               {delivery || theirName ? time : `${sender} · ${time}`}
@@ -56,8 +55,8 @@ export function Bubble({ id, kind, text, sentAt, delivery, refusal, theirName }:
               </Text>
             </>
           )}
-        </View>
-      </View>
+        </Box>
+      </Box>
       {refusal && <Refusal clientId={id} reason={refusal} />}
     </>
   );
@@ -68,14 +67,14 @@ function Refusal({ clientId, reason }: { clientId: string; reason: string }): Re
   const { outbox } = useEngine();
   useAnnouncement(`${t('chat.delivery.notSent')}. ${reason}`);
   return (
-    <View className="items-end">
+    <Box className="items-end">
       <Text size="detail" colour="danger" role="alert" className="max-w-[80%] text-right">
         {reason}
       </Text>
-      <View className="flex-row flex-wrap justify-end">
+      <Box className="flex-row flex-wrap justify-end">
         <Button kind="plain" label={t('chat.remove')} onPress={() => outbox.remove(clientId)} />
         <Button kind="plain" label={t('common.retry')} onPress={() => outbox.retry(clientId)} />
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }

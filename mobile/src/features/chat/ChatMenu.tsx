@@ -2,9 +2,9 @@ import type { Conversation } from '@movematch/domain';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { Keyboard } from 'react-native';
 import { openReport, useBlockMember } from '@/features/safety';
-import { homeTitle, IconButton, Row, RowGroup, Sheet } from '@/ui';
+import { Box, homeTitle, IconButton, Row, RowGroup, Sheet } from '@/ui';
 import { openHome } from './PinnedHome';
 import { nameOf, whoseHome } from './wording';
 
@@ -28,7 +28,7 @@ export function ChatMenu({ conversation }: { conversation: Conversation }): Reac
       <IconButton icon="ellipsis-horizontal" label={t('chat.menu.open')} onPress={open} />
       {isOpen && (
         <Sheet title={nameOf(conversation)} onClose={() => setIsOpen(false)}>
-          <View className="-mx-4">
+          <Box className="-mx-4">
             <RowGroup>
               {otherProperty && (
                 <Row
@@ -64,7 +64,7 @@ export function ChatMenu({ conversation }: { conversation: Conversation }): Reac
                 />
               )}
             </RowGroup>
-          </View>
+          </Box>
         </Sheet>
       )}
     </>

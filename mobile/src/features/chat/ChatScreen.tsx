@@ -2,11 +2,10 @@ import { idSchema } from '@movematch/domain';
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { toProblem } from '@/api';
 import { SwapBanner } from '@/features/offers';
 import { useIsOnline } from '@/lib';
-import { Callout, NotLoaded, Screen, StaleBanner } from '@/ui';
+import { Box, Callout, NotLoaded, Screen, StaleBanner } from '@/ui';
 import { ChatMenu } from './ChatMenu';
 import { Composer } from './Composer';
 import { GoneChat } from './GoneChat';
@@ -63,11 +62,11 @@ function Chat({ id }: { id: string }): ReactNode {
         )
       }
     >
-      <View className="gap-2 px-4 pb-1">
+      <Box className="gap-2 px-4 pb-1">
         <PinnedHome conversation={conversation} />
         <SwapBanner conversationId={id} />
         <StaleBanner query={read} />
-      </View>
+      </Box>
       <Timeline thread={thread} theirName={conversation.other?.firstName ?? null} />
     </Screen>
   );

@@ -1,10 +1,10 @@
 import { groupDigits, MAX_MESSAGE_LENGTH, messageTextSchema } from '@movematch/domain';
 import { memo, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput, View } from 'react-native';
+import { TextInput } from 'react-native';
 import { useObserved } from '@/lib';
 import { usePalette } from '@/theme';
-import { IconButton, Text, useAnnouncement } from '@/ui';
+import { Box, IconButton, Text, useAnnouncement } from '@/ui';
 import type { Thread } from './engine';
 import { useSendText } from './useThread';
 
@@ -49,7 +49,7 @@ export const Composer = memo(function Composer({ thread }: { thread: Thread }): 
           {t('chat.composer.length', length)}
         </Text>
       )}
-      <View className="flex-row items-end gap-2">
+      <Box className="flex-row items-end gap-2">
         <TextInput
           ref={input}
           multiline
@@ -69,7 +69,7 @@ export const Composer = memo(function Composer({ thread }: { thread: Thread }): 
           onPress={send}
           className="bg-action"
         />
-      </View>
+      </Box>
     </>
   );
 });

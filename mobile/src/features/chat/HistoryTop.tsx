@@ -1,8 +1,7 @@
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useIsOnline, useObserved } from '@/lib';
-import { Bone, Button, Callout, Skeleton } from '@/ui';
+import { Bone, Box, Button, Callout, Skeleton } from '@/ui';
 import { hasGap, hasOlder, type Thread } from './engine';
 import { Aside } from './TimelineRow';
 
@@ -17,14 +16,14 @@ export function HistoryTop({ thread }: { thread: Thread }): ReactNode {
   if (!hasOlder(history)) {
     if (conversation?.readOnlyReason || (history.marker === 0 && hasGap(history))) return null;
     return (
-      <View className="px-4 pt-4">
+      <Box className="px-4 pt-4">
         <Callout icon="people-outline" title={t('chat.beginning.title')} message={t('chat.beginning.message')} />
-      </View>
+      </Box>
     );
   }
   if (!isOnline) return <Aside text={t('chat.older.offline')} />;
   return (
-    <View className="px-4 pt-4">
+    <Box className="px-4 pt-4">
       {olderPage === 'loading' ? (
         <Skeleton>
           <Bone className="h-12 w-3/5 rounded-lg" />
@@ -32,6 +31,6 @@ export function HistoryTop({ thread }: { thread: Thread }): ReactNode {
       ) : (
         <Button kind="plain" label={t('chat.older.retry')} onPress={() => thread.loadOlder()} />
       )}
-    </View>
+    </Box>
   );
 }

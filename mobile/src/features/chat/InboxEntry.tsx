@@ -2,10 +2,9 @@ import type { Conversation } from '@movematch/domain';
 import { router } from 'expo-router';
 import { memo, useSyncExternalStore, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useUser } from '@/auth';
 import { CARD_SHADOW } from '@/theme';
-import { Avatar, Bone, CountDot, homeTitle, Text, Touchable } from '@/ui';
+import { Avatar, Bone, Box, CountDot, homeTitle, Text, Touchable } from '@/ui';
 import { HomeThumb } from './HomeThumb';
 import { useEngine } from './useThread';
 import { nameOf, previewOf, shortAge } from './wording';
@@ -40,21 +39,21 @@ export const InboxEntry = memo(function InboxEntry({ conversation }: { conversat
   return (
     <Touchable aria-label={label.filter(Boolean).join(', ')} onPress={open} style={CARD_SHADOW} className={ROW}>
       <Avatar name={other?.firstName} />
-      <View className="flex-1">
-        <View className="flex-row flex-wrap items-baseline justify-between gap-x-2">
+      <Box className="flex-1">
+        <Box className="flex-row flex-wrap items-baseline justify-between gap-x-2">
           <Text weight={isUnread ? 'bold' : 'medium'} numberOfLines={1} className="shrink">
             {name}
           </Text>
           <Text size="note" colour={isUnread ? 'action-ink' : 'quiet'}>
             {age}
           </Text>
-        </View>
+        </Box>
         {home && (
           <Text size="note" colour="quiet" numberOfLines={1}>
             {home}
           </Text>
         )}
-        <View className="flex-row items-center gap-2">
+        <Box className="flex-row items-center gap-2">
           <Text
             size="detail"
             weight={isUnread ? 'medium' : 'regular'}
@@ -65,8 +64,8 @@ export const InboxEntry = memo(function InboxEntry({ conversation }: { conversat
             {preview}
           </Text>
           <CountDot count={unreadCount} />
-        </View>
-      </View>
+        </Box>
+      </Box>
       {pinnedProperty && <HomeThumb home={pinnedProperty} />}
     </Touchable>
   );
@@ -74,13 +73,13 @@ export const InboxEntry = memo(function InboxEntry({ conversation }: { conversat
 
 export function RowSkeletons(): ReactNode {
   return [0, 1, 2].map((row) => (
-    <View key={row} className={ROW}>
+    <Box key={row} className={ROW}>
       <Bone className="h-11 w-11 rounded-full" />
-      <View className="flex-1 gap-2 py-2">
+      <Box className="flex-1 gap-2 py-2">
         <Bone className="h-5 w-1/2 rounded-xs" />
         <Bone className="h-4 w-4/5 rounded-xs" />
-      </View>
+      </Box>
       <Bone className="h-11 w-11 rounded-sm" />
-    </View>
+    </Box>
   ));
 }

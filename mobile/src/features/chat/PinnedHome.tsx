@@ -2,9 +2,8 @@ import type { Conversation, ConversationHome } from '@movematch/domain';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { CARD_SHADOW } from '@/theme';
-import { bandText, Button, homeTitle, Text, Touchable } from '@/ui';
+import { bandText, Box, Button, homeTitle, Text, Touchable } from '@/ui';
 import { HomeThumb } from './HomeThumb';
 import { whoseHome } from './wording';
 
@@ -19,21 +18,21 @@ export function PinnedHome({ conversation }: { conversation: Conversation }): Re
   if (!home) return null;
   const whose = whoseHome(home, conversation);
   return (
-    <View style={CARD_SHADOW} className="flex-row items-center gap-2 rounded-lg bg-card p-2">
+    <Box style={CARD_SHADOW} className="flex-row items-center gap-2 rounded-lg bg-card p-2">
       <Touchable
         aria-label={[whose, homeTitle(home), bandText(home.valueBand)].join(', ')}
         onPress={() => openHome(home, conversation)}
         className="flex-1 flex-row items-center gap-2"
       >
         <HomeThumb home={home} />
-        <View className="flex-1">
+        <Box className="flex-1">
           <Text size="label" weight="semibold" numberOfLines={2}>
             {homeTitle(home)}
           </Text>
           <Text size="note" colour="second" numberOfLines={1}>
             {whose}
           </Text>
-        </View>
+        </Box>
       </Touchable>
       {!conversation.readOnlyReason && (
         <Button
@@ -43,6 +42,6 @@ export function PinnedHome({ conversation }: { conversation: Conversation }): Re
           className="max-w-[42%] !px-3 !py-2"
         />
       )}
-    </View>
+    </Box>
   );
 }

@@ -1,10 +1,10 @@
 import { memo, useCallback, useEffect, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, View } from 'react-native';
+import { FlatList } from 'react-native';
 import { useUser } from '@/auth';
 import { useObserved } from '@/lib';
 import { FLOATING_SHADOW } from '@/theme';
-import { Button } from '@/ui';
+import { Box, Button } from '@/ui';
 import { Arrivals } from './Arrivals';
 import type { Thread } from './engine';
 import { HistoryTop } from './HistoryTop';
@@ -62,7 +62,7 @@ export const Timeline = memo(function Timeline({ thread, theirName }: TimelinePr
   const hasUnseen = !isAtEnd && history.messages.some(({ seq, senderId }) => seq > seenSeq && senderId !== myId);
 
   return (
-    <View className="flex-1">
+    <Box className="flex-1">
       <FlatList
         ref={list}
         inverted
@@ -85,16 +85,16 @@ export const Timeline = memo(function Timeline({ thread, theirName }: TimelinePr
         onEndReachedThreshold={2}
       />
       {!isAtEnd && (
-        <View style={FLOATING_SHADOW} className="absolute bottom-3 max-w-[90%] self-center rounded-md">
+        <Box style={FLOATING_SHADOW} className="absolute bottom-3 max-w-[90%] self-center rounded-md">
           <Button
             kind={hasUnseen ? 'primary' : 'secondary'}
             icon="arrow-down"
             label={t(hasUnseen ? 'chat.latestUnseen' : 'chat.latest')}
             onPress={goToEnd}
           />
-        </View>
+        </Box>
       )}
       {isInFront && theirName && <Arrivals thread={thread} name={theirName} />}
-    </View>
+    </Box>
   );
 });

@@ -1,8 +1,7 @@
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { OfferCard } from '@/features/offers';
-import { Text } from '@/ui';
+import { Box, Text } from '@/ui';
 import { Bubble } from './Bubble';
 import type { Entry } from './entries';
 import { dayHeading } from './wording';
@@ -16,7 +15,7 @@ interface TimelineRowProps extends Entry {
 export const TimelineRow = memo(function TimelineRow({ startsDay, followsGap, ...entry }: TimelineRowProps): ReactNode {
   const { t } = useTranslation();
   return (
-    <View className="gap-2 px-4 py-1">
+    <Box className="gap-2 px-4 py-1">
       {followsGap && <Aside text={t('chat.gap')} />}
       {startsDay && (
         <Text size="note" weight="semibold" colour="second" role="heading" aria-level={2} className="pt-3 text-center">
@@ -24,7 +23,7 @@ export const TimelineRow = memo(function TimelineRow({ startsDay, followsGap, ..
         </Text>
       )}
       <Content {...entry} />
-    </View>
+    </Box>
   );
 });
 

@@ -1,8 +1,7 @@
 import type { Match, MatchCard, MoveDirection } from '@movematch/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Icon, Tag, Text, TONES, type IconName, type Tone } from '@/ui';
+import { Box, Icon, Tag, Text, TONES, type IconName, type Tone } from '@/ui';
 import { stageOf, type Stage } from './choices';
 
 const DIRECTION_ICONS: Record<MoveDirection, IconName> = {
@@ -27,14 +26,14 @@ export function DirectionTag({ direction }: { direction: MoveDirection }): React
 export function PictureMarks({ match }: { match: Pick<MatchCard, 'score' | 'twoWay'> }): ReactNode {
   const { t } = useTranslation();
   return (
-    <View className="absolute inset-x-3 top-3 flex-row flex-wrap items-start gap-1">
+    <Box className="absolute inset-x-3 top-3 flex-row flex-wrap items-start gap-1">
       {match.twoWay && <TwoWayTag />}
-      <View className="ml-auto rounded-full bg-card px-3 py-1">
+      <Box className="ml-auto rounded-full bg-card px-3 py-1">
         <Text size="detail" weight="bold">
           {t('matches.card.score', { score: match.score })}
         </Text>
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }
 
@@ -53,11 +52,11 @@ export function StageNote({ match }: { match: Match }): ReactNode {
   const { tone, icon } = STAGE_LOOKS[stage];
   const { fill, colour } = TONES[tone];
   return (
-    <View className={`flex-row items-center gap-2 rounded-sm px-3 py-2 ${fill}`}>
+    <Box className={`flex-row items-center gap-2 rounded-sm px-3 py-2 ${fill}`}>
       <Icon name={icon} size={18} colour={colour} />
       <Text size="label" colour={colour} className="flex-1">
         {t(`matches.stage.${stage}`, { name: match.owner.firstName })}
       </Text>
-    </View>
+    </Box>
   );
 }

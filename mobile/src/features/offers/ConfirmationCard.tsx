@@ -10,9 +10,8 @@ import {
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { TickField, type FieldProps } from '@/forms';
-import { bandText, Callout, Card, Text } from '@/ui';
+import { bandText, Box, Callout, Card, Text } from '@/ui';
 import type { OfferValues } from './useOfferForm';
 import { homeInSentence } from './wording';
 
@@ -30,7 +29,7 @@ export function ConfirmationCard({ control, home, isSelling }: ConfirmationCardP
     <Card>
       {amountAud !== undefined && home && (
         <>
-          <View>
+          <Box>
             <Text colour="second">{t(isSelling ? 'offers.form.selling' : 'offers.form.buying')}</Text>
             <Text size="display">{formatAud(amountAud)}</Text>
             <Text colour="second">
@@ -40,7 +39,7 @@ export function ConfirmationCard({ control, home, isSelling }: ConfirmationCardP
                 days: OFFER_LIFETIME_DAYS,
               })}
             </Text>
-          </View>
+          </Box>
           {isFarFromBand(amountAud, home.valueBand) && (
             <Callout
               tone="caution"

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Bone, Callout, ProblemBanner, Skeleton } from '@/ui';
+import { Bone, Box, Callout, ProblemBanner, Skeleton } from '@/ui';
 import { OfferPanel } from './OfferPanel';
 import { useOffer, type OfferRead } from './useOffers';
 
@@ -9,9 +8,9 @@ import { useOffer, type OfferRead } from './useOffers';
 export function OfferCard({ conversationId, offerId }: { conversationId: string; offerId: string }): ReactNode {
   const read = useOffer(conversationId, offerId);
   return (
-    <View className="w-full max-w-[420px] self-center">
+    <Box className="w-full max-w-[420px] self-center">
       {read.data ? <OfferPanel offer={read.data} /> : <MissingOffer read={read} />}
-    </View>
+    </Box>
   );
 }
 

@@ -2,9 +2,8 @@ import { offerActionsFor, offerStatusAt, type Offer } from '@movematch/domain';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useUser } from '@/auth';
-import { Button, Icon, Text, TONES } from '@/ui';
+import { Box, Button, Icon, Text, TONES } from '@/ui';
 import { NextSteps } from './NextSteps';
 import { OfferDetails } from './OfferDetails';
 import { OfferSheet } from './OfferSheet';
@@ -27,20 +26,20 @@ export function OfferPanel({ offer, showsWhenMade }: { offer: Offer; showsWhenMa
   const areBothMembers = offer.buyer !== null && offer.seller !== null;
 
   return (
-    <View role="group" aria-label={title} className={`gap-3 rounded-lg p-4 ${tone === 'neutral' ? 'bg-card' : fill}`}>
-      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-        <View className="shrink flex-row items-center gap-1.5">
+    <Box role="group" aria-label={title} className={`gap-3 rounded-lg p-4 ${tone === 'neutral' ? 'bg-card' : fill}`}>
+      <Box className="flex-row flex-wrap items-center justify-between gap-x-3">
+        <Box className="shrink flex-row items-center gap-1.5">
           <Icon name={icon} size={18} colour={colour} />
           <Text size="label" weight="semibold" colour={colour} className="shrink">
             {t(`offers.status.${status}`)}
           </Text>
-        </View>
+        </Box>
         {status === 'open' && (
           <Text size="detail" colour="second">
             {timeLeft(offer, now)}
           </Text>
         )}
-      </View>
+      </Box>
 
       <OfferDetails offer={offer} myId={myId} title={title} showsWhenMade={showsWhenMade} />
       <Text size="detail" weight="medium">
@@ -63,6 +62,6 @@ export function OfferPanel({ offer, showsWhenMade }: { offer: Offer; showsWhenMa
         />
       )}
       {isSheetOpen && <OfferSheet offer={offer} onClose={() => setIsSheetOpen(false)} />}
-    </View>
+    </Box>
   );
 }

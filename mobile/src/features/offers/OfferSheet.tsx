@@ -10,11 +10,10 @@ import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { refreshTopics, request, toProblem } from '@/api';
 import { useUser } from '@/auth';
 import { formatInstant, useIsOnline } from '@/lib';
-import { Button, Callout, ProblemBanner, Sheet, Text, toast } from '@/ui';
+import { Box, Button, Callout, ProblemBanner, Sheet, Text, toast } from '@/ui';
 import { storeOffer } from './offerCache';
 import { useNow } from './useOffers';
 import { offerSummary, offerTitle } from './wording';
@@ -72,7 +71,7 @@ export function OfferSheet({ offer, onClose }: { offer: Offer; onClose: () => vo
           ) : (
             <Callout isAlert tone="caution" title={t('common.offline.title')} message={t('offers.sheet.offline')} />
           )}
-          <View className="gap-2">
+          <Box className="gap-2">
             {offerActionsFor(shown, myId, now).map((action) => (
               <Button
                 key={action}
@@ -83,7 +82,7 @@ export function OfferSheet({ offer, onClose }: { offer: Offer; onClose: () => vo
                 onPress={() => act(action)}
               />
             ))}
-          </View>
+          </Box>
         </>
       ) : (
         <Callout isAlert tone="caution" title={t(`offers.status.${status}`)} message={t('offers.sheet.closed')} />

@@ -1,9 +1,8 @@
 import { formatAud } from '@movematch/domain';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { CARD_SHADOW } from '@/theme';
-import { Icon, Sheet, Text, Touchable } from '@/ui';
+import { Box, Icon, Sheet, Text, Touchable } from '@/ui';
 import { SwapSummary } from './SwapSummary';
 import { useSwap } from './useOffers';
 
@@ -25,14 +24,14 @@ export function SwapBanner({ conversationId }: { conversationId: string }): Reac
         className={`flex-row items-center gap-3 rounded-lg px-4 py-2 ${swap.isBothAccepted ? 'bg-good-tint' : 'bg-card'}`}
       >
         <Icon name="swap-horizontal" colour={swap.isBothAccepted ? 'good' : 'action-ink'} />
-        <View className="flex-1">
+        <Box className="flex-1">
           <Text size="detail" weight="semibold" numberOfLines={2}>
             {headline}
           </Text>
           <Text size="note" colour="second" numberOfLines={1}>
             {dates}
           </Text>
-        </View>
+        </Box>
         <Icon name="chevron-forward" size={18} colour="quiet" />
       </Touchable>
       {isOpen && (

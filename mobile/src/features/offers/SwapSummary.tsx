@@ -1,15 +1,14 @@
 import { formatAud, formatDate, type Swap, type SwapSide } from '@movematch/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Callout, homeTitle, IconLine, Tag, Text } from '@/ui';
+import { Box, Callout, homeTitle, IconLine, Tag, Text } from '@/ui';
 import { STATUS_LOOKS, swapWording } from './wording';
 
 export function SwapSummary({ swap }: { swap: Swap }): ReactNode {
   const { t } = useTranslation();
   const { difference, dates, datesHelp } = swapWording(swap);
   return (
-    <View className="gap-3">
+    <Box className="gap-3">
       <Side label={t('offers.swap.selling')} side={swap.selling} />
       <Side label={t('offers.swap.buying')} side={swap.buying} />
       <Text size="heading">{difference}</Text>
@@ -21,23 +20,23 @@ export function SwapSummary({ swap }: { swap: Swap }): ReactNode {
       <Text size="detail" colour="second">
         {t('offers.swap.costs')}
       </Text>
-    </View>
+    </Box>
   );
 }
 
 function Side({ label, side: { offer, amountAud, settlementDate } }: { label: string; side: SwapSide }): ReactNode {
   const { t } = useTranslation();
   return (
-    <View className="gap-0.5 rounded-md bg-field p-3">
-      <View className="flex-row flex-wrap justify-between gap-x-3">
+    <Box className="gap-0.5 rounded-md bg-field p-3">
+      <Box className="flex-row flex-wrap justify-between gap-x-3">
         <Text size="label" colour="second">
           {label}
         </Text>
         <Tag {...STATUS_LOOKS[offer.status]} label={t(`offers.status.${offer.status}`)} />
-      </View>
+      </Box>
       <Text size="title">{formatAud(amountAud)}</Text>
       {offer.home && <IconLine icon="home-outline" text={homeTitle(offer.home)} />}
       <IconLine icon="calendar-outline" text={t('offers.swap.settles', { date: formatDate(settlementDate) })} />
-    </View>
+    </Box>
   );
 }

@@ -3,13 +3,12 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { request, type Problem } from '@/api';
 import { SignedIn, useOptionalUser, useUser, wipeSession } from '@/auth';
 import { useSignOut } from '@/features/settings';
 import { SignInForm } from '@/features/welcome';
 import { formatDay } from '@/lib';
-import { ask, BlankState, Button, Callout, ProblemBanner, Screen, Section, Skeleton, Text } from '@/ui';
+import { ask, BlankState, Box, Button, Callout, ProblemBanner, Screen, Section, Skeleton, Text } from '@/ui';
 import { DownloadCard } from './DownloadCard';
 import { PointCards } from './PointCards';
 
@@ -24,7 +23,7 @@ function Goodbye({ deletion }: { deletion: Deletion }): ReactNode {
   const { t } = useTranslation();
   return (
     <Screen back={false}>
-      <View role="alert" className="grow justify-center">
+      <Box role="alert" className="grow justify-center">
         <BlankState
           icon="checkmark-circle-outline"
           title={t('privacy.deletion.doneTitle')}
@@ -32,7 +31,7 @@ function Goodbye({ deletion }: { deletion: Deletion }): ReactNode {
         >
           <Button label={t('common.done')} onPress={() => router.dismissTo('/welcome')} />
         </BlankState>
-      </View>
+      </Box>
     </Screen>
   );
 }
@@ -56,7 +55,7 @@ function Choices({ deleting }: { deleting: UseMutationResult<Deletion, Problem, 
   return (
     <>
       <DownloadCard />
-      <View className="gap-3">
+      <Box className="gap-3">
         <Text colour="second">{t('settings.signedInAs', { email })}</Text>
         <ProblemBanner problem={deleting.error} />
         <Button
@@ -67,7 +66,7 @@ function Choices({ deleting }: { deleting: UseMutationResult<Deletion, Problem, 
           onPress={confirm}
         />
         <Button kind="plain" label={t('common.signOut')} onPress={signOut} />
-      </View>
+      </Box>
     </>
   );
 }
@@ -91,9 +90,9 @@ export function DeletionScreen(): ReactNode {
       {!user && !deleting.isPending && (
         <Section title={t('privacy.deletion.signInTitle')}>
           <Text colour="second">{t('privacy.deletion.signInWhy')}</Text>
-          <View className="gap-2">
+          <Box className="gap-2">
             <SignInForm />
-          </View>
+          </Box>
         </Section>
       )}
     </Screen>

@@ -2,9 +2,8 @@ import { displayName, type VerificationStatus } from '@movematch/domain';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useUser } from '@/auth';
-import { Avatar, Card, Icon, Tag, Text, Touchable, type IconName, type Tone } from '@/ui';
+import { Avatar, Box, Card, Icon, Tag, Text, Touchable, type IconName, type Tone } from '@/ui';
 
 const BADGES: Record<VerificationStatus, { tone: Tone; icon: IconName }> = {
   none: { tone: 'caution', icon: 'shield-outline' },
@@ -21,7 +20,7 @@ export function IdentityCard(): ReactNode {
     <Card flush>
       <Touchable onPress={() => router.push('/verify')} className="flex-row items-center gap-3 p-4">
         <Avatar name={user.firstName} />
-        <View className="flex-1 gap-1">
+        <Box className="flex-1 gap-1">
           <Text size="heading">{displayName(user)}</Text>
           <Tag label={t(`profile.summary.verification.${status}`)} {...BADGES[status]} />
           {status !== 'verified' && (
@@ -29,7 +28,7 @@ export function IdentityCard(): ReactNode {
               {t(`profile.summary.verificationHelp.${status}`)}
             </Text>
           )}
-        </View>
+        </Box>
         <Icon name="chevron-forward" size={18} colour="quiet" />
       </Touchable>
     </Card>

@@ -2,12 +2,12 @@ import type { ProfileInput } from '@movematch/domain';
 import { Redirect, router, useFocusEffect } from 'expo-router';
 import { useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Platform, View } from 'react-native';
+import { BackHandler, Platform } from 'react-native';
 import { toProblem } from '@/api';
 import { updateUser, useUser } from '@/auth';
 import { useSchemaForm, useSubmission } from '@/forms';
 import { draftStore } from '@/storage';
-import { Button, IconButton, ProblemBanner, Screen, toast, useAnnouncement } from '@/ui';
+import { Box, Button, IconButton, ProblemBanner, Screen, toast, useAnnouncement } from '@/ui';
 import { FailedUploads } from './photos/FailedUploads';
 import { StepFields } from './steps/StepFields';
 import { BLANK_PROFILE, stepHolding, STEPS, stepSchema, type Step } from './steps/stepForm';
@@ -79,7 +79,7 @@ function OnboardingStep({ step, goTo }: { step: Step; goTo: (step: Step) => void
       footer={
         <>
           <ProblemBanner problem={submission.problem} />
-          <View className="flex-row gap-2">
+          <Box className="flex-row gap-2">
             {previous && (
               <Button kind="neutral" label={t('common.back')} onPress={() => goTo(previous)} className="min-w-28" />
             )}
@@ -89,22 +89,19 @@ function OnboardingStep({ step, goTo }: { step: Step; goTo: (step: Step) => void
               busy={submission.isBusy}
               className="flex-1"
             />
-          </View>
+          </Box>
         </>
       }
     >
-      <View className="gap-4">
-        <View aria-hidden className="flex-row gap-1">
+      <Box className="gap-4">
+        <Box aria-hidden className="flex-row gap-1">
           {STEPS.map((other, position) => (
-            <View
-              key={other}
-              className={`h-1 flex-1 rounded-full ${position <= index ? 'bg-action' : 'bg-hairline'}`}
-            />
+            <Box key={other} className={`h-1 flex-1 rounded-full ${position <= index ? 'bg-action' : 'bg-hairline'}`} />
           ))}
-        </View>
+        </Box>
         {step !== 'home' && <FailedUploads />}
         <StepFields step={step} form={form} />
-      </View>
+      </Box>
     </Screen>
   );
 }

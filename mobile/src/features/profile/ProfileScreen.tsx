@@ -2,10 +2,10 @@ import { formatAud, hasLapsed, placeLabel, profileRoutes, type OwnedProperty, ty
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useAction } from '@/api';
 import { updateUser, useUser } from '@/auth';
 import {
+  Box,
   Button,
   Callout,
   HomeFactsRow,
@@ -63,14 +63,14 @@ function MyHome({ home }: { home: OwnedProperty }): ReactNode {
   const [cover] = home.photos;
   return (
     <RowGroup title={t('profile.summary.home')}>
-      <View>
+      <Box>
         {cover && <HomePicture photo={cover} variant="full" className="aspect-[2/1] w-full" />}
-        <View className="gap-1 p-4">
+        <Box className="gap-1 p-4">
           <Text size="heading">{homeTitle(home)}</Text>
           <Text colour="second">{t('profile.summary.estimate', { amount: formatAud(home.estValueAud) })}</Text>
           <HomeFactsRow home={home} />
-        </View>
-      </View>
+        </Box>
+      </Box>
       <Row icon="create-outline" label={t('profile.summary.editHome')} onPress={() => edit('home')} />
       <Row
         icon="images-outline"

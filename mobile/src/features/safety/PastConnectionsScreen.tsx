@@ -1,10 +1,9 @@
 import { safetyRoutes, type PastConnection } from '@movematch/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { usePages } from '@/api';
 import { formatDay, memberName } from '@/lib';
-import { Avatar, BlankState, Button, Card, PagedList, Screen, Text } from '@/ui';
+import { Avatar, BlankState, Box, Button, Card, PagedList, Screen, Text } from '@/ui';
 import { openReport } from './openReport';
 
 export function PastConnectionsScreen(): ReactNode {
@@ -36,12 +35,12 @@ function ConnectionCard({ connection: { member, memberId, connectedAt } }: { con
   return (
     <Card className="flex-row flex-wrap items-center">
       <Avatar name={member?.firstName} />
-      <View className="min-w-36 flex-1">
+      <Box className="min-w-36 flex-1">
         <Text weight="semibold">{name}</Text>
         <Text size="detail" colour="second">
           {t('safety.pastConnections.connected', { date: formatDay(connectedAt) })}
         </Text>
-      </View>
+      </Box>
       <Button
         kind="secondary"
         label={t('safety.report.action')}

@@ -1,11 +1,10 @@
 import { accountRoutes, changePasswordSchema, MIN_PASSWORD_LENGTH } from '@movematch/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { request } from '@/api';
 import { NEW_PASSWORD_INPUT, PASSWORD_INPUT, SubmitButton, TextField, useSchemaForm, useSubmission } from '@/forms';
 import { goBack } from '@/lib';
-import { Screen, Text, toast } from '@/ui';
+import { Box, Screen, Text, toast } from '@/ui';
 
 export function ChangePasswordScreen(): ReactNode {
   const { t } = useTranslation();
@@ -19,7 +18,7 @@ export function ChangePasswordScreen(): ReactNode {
   return (
     <Screen title={t('settings.password.title')} back="/settings">
       <Text colour="second">{t('settings.password.note')}</Text>
-      <View className="gap-2">
+      <Box className="gap-2">
         <TextField
           control={form.control}
           name="currentPassword"
@@ -36,7 +35,7 @@ export function ChangePasswordScreen(): ReactNode {
           onSubmitEditing={submission.submit}
         />
         <SubmitButton label={t('settings.password.submit')} submission={submission} />
-      </View>
+      </Box>
     </Screen>
   );
 }

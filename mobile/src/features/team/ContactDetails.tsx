@@ -2,8 +2,7 @@ import { dialNumber, type Contact } from '@movematch/domain';
 import { openURL } from 'expo-linking';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Avatar, Button, Detail, Text, toast } from '@/ui';
+import { Avatar, Box, Button, Detail, Text, toast } from '@/ui';
 
 /** Someone's phone number and email, each written out and with a button that opens it. */
 export function WaysToReach({ name, phone, email }: Pick<Contact, 'name' | 'phone' | 'email'>): ReactNode {
@@ -16,7 +15,7 @@ export function WaysToReach({ name, phone, email }: Pick<Contact, 'name' | 'phon
     <>
       {phone && <Detail label={t('team.contact.phone')} value={phone} />}
       {email && <Detail label={t('team.contact.email')} value={email} />}
-      <View className="flex-row flex-wrap gap-2">
+      <Box className="flex-row flex-wrap gap-2">
         {phone && (
           <Button
             kind="secondary"
@@ -37,7 +36,7 @@ export function WaysToReach({ name, phone, email }: Pick<Contact, 'name' | 'phon
             className="grow"
           />
         )}
-      </View>
+      </Box>
     </>
   );
 }
@@ -45,25 +44,25 @@ export function WaysToReach({ name, phone, email }: Pick<Contact, 'name' | 'phon
 export function ContactDetails({ contact }: { contact: Contact }): ReactNode {
   const { t } = useTranslation();
   return (
-    <View className="gap-3">
-      <View className="flex-row items-center gap-3">
+    <Box className="gap-3">
+      <Box className="flex-row items-center gap-3">
         <Avatar name={contact.name} />
-        <View className="flex-1">
+        <Box className="flex-1">
           <Text size="heading" selectable>
             {contact.name}
           </Text>
           <Text colour="second" selectable>
             {contact.firm}
           </Text>
-        </View>
-      </View>
-      <View className="gap-1">
+        </Box>
+      </Box>
+      <Box className="gap-1">
         <Detail label={t('team.contact.licence')} value={contact.licence} />
         <Text size="note" colour="quiet">
           {t('team.contact.unchecked')}
         </Text>
-      </View>
+      </Box>
       <WaysToReach name={contact.name} phone={contact.phone} email={contact.email} />
-    </View>
+    </Box>
   );
 }

@@ -1,9 +1,8 @@
 import { isOpenRequest, teamRoutes, type MoveTeam } from '@movematch/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { request } from '@/api';
-import { ask, Button, Icon, RowGroup, Section, Text, Touchable } from '@/ui';
+import { ask, Box, Button, Icon, RowGroup, Section, Text, Touchable } from '@/ui';
 import { LatestRequest } from './LatestRequest';
 import { changeTeam, useTeamTask } from './useTeamTask';
 
@@ -20,7 +19,7 @@ export function FinanceSection({ team: { financeMode, latest } }: { team: MoveTe
 
   return (
     <Section title={t('team.finance.title')}>
-      <View role="radiogroup" aria-label={t('team.finance.title')} aria-busy={choose.isBusy}>
+      <Box role="radiogroup" aria-label={t('team.finance.title')} aria-busy={choose.isBusy}>
         <RowGroup note={t('team.finance.note')}>
           {MODES.map((mode) => {
             const isChosen = mode === financeMode;
@@ -36,17 +35,17 @@ export function FinanceSection({ team: { financeMode, latest } }: { team: MoveTe
                   name={isChosen ? 'radio-button-on' : 'radio-button-off'}
                   colour={isChosen ? 'action' : 'second'}
                 />
-                <View className="flex-1">
+                <Box className="flex-1">
                   <Text>{t(`team.finance.${mode}`)}</Text>
                   <Text size="detail" colour="second">
                     {t(`team.finance.${mode}Detail`)}
                   </Text>
-                </View>
+                </Box>
               </Touchable>
             );
           })}
         </RowGroup>
-      </View>
+      </Box>
       <LatestRequest request={latest.broker} />
       {financeMode === 'broker' && !isWaitingForBroker && (
         <Button

@@ -1,30 +1,29 @@
 import { settlementNeeds, type MoveOutline } from '@movematch/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Icon, Text } from '@/ui';
+import { Box, Icon, Text } from '@/ui';
 
 /** Who settles a property in each state of this move. */
 export function SettlementRoles({ move }: { move: MoveOutline }): ReactNode {
   const { t } = useTranslation();
   const needs = settlementNeeds(move);
   return (
-    <View className="gap-2 rounded-md bg-field p-3">
+    <Box className="gap-2 rounded-md bg-field p-3">
       {needs.map(({ state, side, role }) => (
-        <View key={state} className="flex-row gap-2">
+        <Box key={state} className="flex-row gap-2">
           <Icon name="location-outline" size={20} />
-          <View className="flex-1">
+          <Box className="flex-1">
             <Text size="label">{t(`team.agent.side.${side}`, { state })}</Text>
             <Text size="detail" colour="second">
               {t(`team.agent.role.${role}`)}
             </Text>
-          </View>
-        </View>
+          </Box>
+        </Box>
       ))}
       <Text size="note" colour="second">
         {needs.length > 1 && `${t('team.agent.border')} `}
         {t('team.agent.notAdvice')}
       </Text>
-    </View>
+    </Box>
   );
 }

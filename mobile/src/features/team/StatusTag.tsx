@@ -1,8 +1,7 @@
 import type { RequestStatus } from '@movematch/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Tag, Text, type Tone } from '@/ui';
+import { Box, Tag, Text, type Tone } from '@/ui';
 
 const STATUS_TONES: Record<RequestStatus, Tone> = {
   submitted: 'info',
@@ -19,11 +18,11 @@ export function StatusTag({ status }: { status: RequestStatus }): ReactNode {
 /** A card's first line. The status drops below a title that is too long to sit beside it. */
 export function TitleAndStatus({ title, status }: { title: string; status: RequestStatus }): ReactNode {
   return (
-    <View className="flex-row flex-wrap items-center justify-between gap-2">
+    <Box className="flex-row flex-wrap items-center justify-between gap-2">
       <Text weight="semibold" className="shrink">
         {title}
       </Text>
       <StatusTag status={status} />
-    </View>
+    </Box>
   );
 }

@@ -1,10 +1,9 @@
 import { REQUEST_STATUSES, type RequestStep, type TeamRequest } from '@movematch/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { i18n } from '@/i18n';
 import { formatInstant } from '@/lib';
-import { Icon, Text } from '@/ui';
+import { Box, Icon, Text } from '@/ui';
 import { nameAndFirm } from './labels';
 
 function explain({ status, cause, contact, reason }: RequestStep): string | undefined {
@@ -25,16 +24,16 @@ export function Timeline({ request }: { request: TeamRequest }): ReactNode {
     ...toCome.map((status) => ({ status, at: undefined, detail: undefined })),
   ];
   return (
-    <View role="list" aria-label={t('team.timeline.label')}>
+    <Box role="list" aria-label={t('team.timeline.label')}>
       {steps.map(({ status, at, detail }, index) => {
         const isLast = index === steps.length - 1;
         return (
-          <View key={index} role="listitem" accessible className="flex-row gap-3">
-            <View className="items-center">
+          <Box key={index} role="listitem" accessible className="flex-row gap-3">
+            <Box className="items-center">
               <Icon name={at ? 'checkmark-circle' : 'ellipse-outline'} colour={at ? 'action' : 'outline'} />
-              {!isLast && <View className="w-0.5 flex-1 bg-hairline" />}
-            </View>
-            <View className={`flex-1 ${isLast ? '' : 'pb-3'}`}>
+              {!isLast && <Box className="w-0.5 flex-1 bg-hairline" />}
+            </Box>
+            <Box className={`flex-1 ${isLast ? '' : 'pb-3'}`}>
               <Text size="label" colour={at ? 'ink' : 'second'}>
                 {t(`team.status.${status}`)}
               </Text>
@@ -42,10 +41,10 @@ export function Timeline({ request }: { request: TeamRequest }): ReactNode {
               <Text size="note" colour="quiet">
                 {at ? formatInstant(at) : t('team.timeline.toCome')}
               </Text>
-            </View>
-          </View>
+            </Box>
+          </Box>
         );
       })}
-    </View>
+    </Box>
   );
 }

@@ -3,10 +3,10 @@ import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { FieldNote } from '@/forms';
 import { discardPhoto, takePhoto } from '@/photos';
-import { Button, Card, Icon, Text } from '@/ui';
+import { Box, Button, Card, Icon, Text } from '@/ui';
 import type { IdentityControl } from './useIdentityForm';
 
 const SHOTS = {
@@ -29,17 +29,17 @@ export function CameraField({ control, name }: { control: IdentityControl; name:
 
   return (
     <Card>
-      <View className="flex-row gap-3">
+      <Box className="flex-row gap-3">
         <Icon name={uri ? 'checkmark-circle' : SHOTS[name].icon} size={26} colour={uri ? 'good' : 'second'} />
-        <View className="flex-1">
+        <Box className="flex-1">
           <Text weight="semibold">{t(`verification.${name}.label`)}</Text>
           <Text size="detail" colour="second">
             {t(`verification.${name}.hint`)}
           </Text>
-        </View>
-      </View>
+        </Box>
+      </Box>
       {uri ? (
-        <View className="h-48 overflow-hidden rounded-md bg-field">
+        <Box className="h-48 overflow-hidden rounded-md bg-field">
           <Image
             source={{ uri }}
             cachePolicy="none"
@@ -47,7 +47,7 @@ export function CameraField({ control, name }: { control: IdentityControl; name:
             accessibilityLabel={t(`verification.${name}.label`)}
             style={StyleSheet.absoluteFill}
           />
-        </View>
+        </Box>
       ) : null}
       <Button
         kind={uri ? 'neutral' : 'secondary'}

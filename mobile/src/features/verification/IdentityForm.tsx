@@ -1,9 +1,8 @@
 import { IDENTITY_IMAGES, MINIMUM_AGE, type MyVerification } from '@movematch/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { DateField, SubmitButton, TextField } from '@/forms';
-import { Button, Callout, Card, Screen, Text } from '@/ui';
+import { Box, Button, Callout, Card, Screen, Text } from '@/ui';
 import { CameraField } from './CameraField';
 import { goToMatches, RejectionReason } from './outcomes';
 import { useIdentityForm } from './useIdentityForm';
@@ -27,7 +26,7 @@ export function IdentityForm({ rejection }: { rejection?: MyVerification }): Rea
       }
       footer={<SubmitButton label={t('verification.submit')} submission={submission} />}
     >
-      <View className="gap-3">
+      <Box className="gap-3">
         {rejection ? (
           <>
             <RejectionReason rejection={rejection} />
@@ -61,7 +60,7 @@ export function IdentityForm({ rejection }: { rejection?: MyVerification }): Rea
         {IDENTITY_IMAGES.map((image) => (
           <CameraField key={image} control={control} name={image} />
         ))}
-      </View>
+      </Box>
     </Screen>
   );
 }

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { Screen, Text } from '@/ui';
+import { Box, Screen, Text } from '@/ui';
 
 interface AccountPageProps {
   title: string;
@@ -12,13 +11,13 @@ interface AccountPageProps {
 export function AccountPage({ title, subtitle, children }: AccountPageProps): ReactNode {
   return (
     <Screen back="/welcome">
-      <View className="gap-2">
+      <Box className="gap-2">
         <Text size="hero" role="heading" aria-level={1}>
           {title}
         </Text>
         <Text colour="second">{subtitle}</Text>
-      </View>
-      <View className="gap-2">{children}</View>
+      </Box>
+      <Box className="gap-2">{children}</Box>
     </Screen>
   );
 }

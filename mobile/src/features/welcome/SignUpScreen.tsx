@@ -2,7 +2,6 @@ import { accountRoutes, MIN_PASSWORD_LENGTH, signUpSchema } from '@movematch/dom
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { request } from '@/api';
 import { beginSession } from '@/auth';
 import {
@@ -14,7 +13,7 @@ import {
   useSchemaForm,
   useSubmission,
 } from '@/forms';
-import { Button } from '@/ui';
+import { Box, Button } from '@/ui';
 import { AccountPage } from './AccountPage';
 
 export function SignUpScreen(): ReactNode {
@@ -55,7 +54,7 @@ export function SignUpScreen(): ReactNode {
       />
       <TickField control={control} name="acceptedTerms" label={t('welcome.acceptTerms')} />
       <SubmitButton label={t('welcome.join')} submission={submission} />
-      <View className="flex-row flex-wrap justify-center">
+      <Box className="flex-row flex-wrap justify-center">
         <Button kind="plain" label={t('welcome.terms')} onPress={() => router.push('/terms')} className="max-w-full" />
         <Button
           kind="plain"
@@ -63,7 +62,7 @@ export function SignUpScreen(): ReactNode {
           onPress={() => router.push('/privacy')}
           className="max-w-full"
         />
-      </View>
+      </Box>
     </AccountPage>
   );
 }

@@ -3,9 +3,8 @@ import { Image } from 'expo-image';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { RADII } from '@/theme';
-import { Button, Row, RowGroup, Screen, Text } from '@/ui';
+import { Box, Button, Row, RowGroup, Screen, Text } from '@/ui';
 import mark from '../../../assets/splash.png';
 
 const MARK_STYLE = { width: 48, height: 48, borderRadius: RADII.md };
@@ -20,13 +19,13 @@ export function WelcomeScreen(): ReactNode {
   );
   return (
     <Screen back={false} footer={waysIn}>
-      <View className="flex-row items-center gap-3 pt-4">
+      <Box className="flex-row items-center gap-3 pt-4">
         <Image source={mark} accessibilityLabel="" style={MARK_STYLE} />
         <Text size="title" weight="bold">
           {APP_NAME}
         </Text>
-      </View>
-      <View className="grow justify-center gap-4">
+      </Box>
+      <Box className="grow justify-center gap-4">
         <Text size="hero" role="heading" aria-level={1}>
           {t('welcome.title')}
         </Text>
@@ -38,7 +37,7 @@ export function WelcomeScreen(): ReactNode {
           <Row icon="eye-off-outline" label={t('welcome.points.private')} />
           <Row icon="chatbubbles-outline" label={t('welcome.points.nonBinding')} />
         </RowGroup>
-      </View>
+      </Box>
     </Screen>
   );
 }

@@ -2,10 +2,9 @@ import { displayName, staffRoutes, verificationStaffRoutes, type MemberRecord } 
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useAction, useRead } from '@/api';
 import { formatDay } from '@/lib';
-import { ask, Button, Callout, Card, Detail, Loaded, ProblemBanner, Screen, toast } from '@/ui';
+import { ask, Box, Button, Callout, Card, Detail, Loaded, ProblemBanner, Screen, toast } from '@/ui';
 import { MemberTags } from './MemberTags';
 import { ResetCode } from './ResetCode';
 
@@ -19,9 +18,9 @@ export function MemberScreen(): ReactNode {
         {(member) => (
           <>
             <Card>
-              <View className="flex-row flex-wrap gap-2">
+              <Box className="flex-row flex-wrap gap-2">
                 <MemberTags member={member} />
-              </View>
+              </Box>
               <Detail label={t('admin.verifications.email')} value={member.email} />
               <Detail label={t('admin.members.joined')} value={formatDay(member.createdAt)} />
             </Card>
@@ -54,7 +53,7 @@ function MemberActions({ member }: { member: MemberRecord }): ReactNode {
   };
 
   return (
-    <View className="gap-3">
+    <Box className="gap-3">
       <ProblemBanner problem={reinstatement.error ?? unlock.error} />
       {member.status === 'suspended' && (
         <Button label={t('admin.members.reinstate')} onPress={reinstate} busy={reinstatement.isPending} />
@@ -67,6 +66,6 @@ function MemberActions({ member }: { member: MemberRecord }): ReactNode {
       ) : (
         <ResetCode member={member} />
       )}
-    </View>
+    </Box>
   );
 }

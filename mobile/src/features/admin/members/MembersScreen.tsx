@@ -1,10 +1,9 @@
 import { displayName, MAX_MEMBER_SEARCH_LENGTH, staffRoutes } from '@movematch/domain';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { usePages } from '@/api';
 import { EMAIL_INPUT, TextBox } from '@/forms';
-import { BlankState, PagedList, Screen } from '@/ui';
+import { BlankState, Box, PagedList, Screen } from '@/ui';
 import { RecordCard } from '../RecordCard';
 import { MemberTags } from './MemberTags';
 
@@ -21,7 +20,7 @@ export function MembersScreen(): ReactNode {
 
   return (
     <Screen title={t('admin.members.title')} scrolls={false}>
-      <View className="px-4">
+      <Box className="px-4">
         <TextBox
           {...EMAIL_INPUT}
           autoComplete="off"
@@ -30,7 +29,7 @@ export function MembersScreen(): ReactNode {
           value={typed}
           onChangeText={setTyped}
         />
-      </View>
+      </Box>
       <PagedList
         list={usePages(staffRoutes.members, { query: { search } })}
         keyExtractor={(member) => member.id}

@@ -1,10 +1,9 @@
 import { displayName, formatAud, staffRoutes, type Evidence, type ReportReview } from '@movematch/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { usePages } from '@/api';
 import { formatInstant, memberName } from '@/lib';
-import { BlankState, PagedList, Text } from '@/ui';
+import { BlankState, Box, PagedList, Text } from '@/ui';
 
 export function EvidenceList({ report, header }: { report: ReportReview; header: ReactNode }): ReactNode {
   const { t } = useTranslation();
@@ -31,16 +30,16 @@ function EvidenceBubble({ report, message }: { report: ReportReview; message: Ev
     : [];
   const words = [message.text, ...offerLines].filter(Boolean).join('\n');
   return (
-    <View className={`rounded-md p-3 ${isReported ? 'mr-8 bg-caution-tint' : 'ml-8 bg-card'}`}>
-      <View className="flex-row flex-wrap justify-between gap-x-3">
+    <Box className={`rounded-md p-3 ${isReported ? 'mr-8 bg-caution-tint' : 'ml-8 bg-card'}`}>
+      <Box className="flex-row flex-wrap justify-between gap-x-3">
         <Text size="note" weight="semibold" className="shrink">
           {isReported ? t('admin.reports.reportedSender', { name: displayName(report.reported) }) : reporter}
         </Text>
         <Text size="note" colour="second" className="shrink">
           {formatInstant(message.sentAt)}
         </Text>
-      </View>
+      </Box>
       <Text selectable>{words || t('admin.reports.erased')}</Text>
-    </View>
+    </Box>
   );
 }

@@ -1,10 +1,9 @@
 import { staffRoutes, type ReportReview } from '@movematch/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useAction } from '@/api';
 import { useUser } from '@/auth';
-import { ask, Button, ProblemBanner, Text } from '@/ui';
+import { ask, Box, Button, ProblemBanner, Text } from '@/ui';
 import { backToQueue } from '../backToQueue';
 
 const QUEUE = '/admin/reports';
@@ -40,10 +39,10 @@ export function ReportDecision({ report }: { report: ReportReview }): ReactNode 
   return (
     <>
       <ProblemBanner problem={actions.suspend.error ?? actions.dismiss.error} />
-      <View className="flex-row flex-wrap gap-3">
+      <Box className="flex-row flex-wrap gap-3">
         {buttonFor('dismiss')}
         {report.reported.role !== 'admin' && buttonFor('suspend')}
-      </View>
+      </Box>
     </>
   );
 }

@@ -2,10 +2,9 @@ import { displayName, staffRoutes, type ReportReview } from '@movematch/domain';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useRead } from '@/api';
 import { formatInstant, memberName } from '@/lib';
-import { Callout, Card, Loaded, Screen, Text } from '@/ui';
+import { Box, Callout, Card, Loaded, Screen, Text } from '@/ui';
 import { MemberLink } from '../MemberLink';
 import { EvidenceList } from './EvidenceList';
 import { ReportDecision } from './ReportDecision';
@@ -36,17 +35,17 @@ function Summary({ report }: { report: ReportReview }): ReactNode {
   const { t } = useTranslation();
   const reporter = memberName(report.reporter);
   return (
-    <View className="gap-3">
+    <Box className="gap-3">
       <Card>
         <ReportTag status={report.status} />
-        <View>
+        <Box>
           <Text size="heading" role="heading" aria-level={2}>
             {t('admin.reports.about', { name: displayName(report.reported) })}
           </Text>
           <Text size="detail" colour="second">
             {t('admin.reports.from', { name: reporter, time: formatInstant(report.createdAt) })}
           </Text>
-        </View>
+        </Box>
         <Text selectable>{report.reason ?? t('admin.reports.reasonErased')}</Text>
       </Card>
       <MemberLink memberId={report.reportedId} />
@@ -60,6 +59,6 @@ function Summary({ report }: { report: ReportReview }): ReactNode {
           message={t(report.conversationId ? 'admin.reports.conversationClosed' : 'admin.reports.noConversation')}
         />
       )}
-    </View>
+    </Box>
   );
 }

@@ -2,10 +2,9 @@ import { attemptsLeft, rejectionSchema, verificationStaffRoutes, type Verificati
 import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useAction } from '@/api';
 import { SubmitButton, TextField, useSchemaForm, useSubmission } from '@/forms';
-import { ask, Button, Callout, Card, Pill, ProblemBanner, Text } from '@/ui';
+import { ask, Box, Button, Callout, Card, Pill, ProblemBanner, Text } from '@/ui';
 import { backToQueue } from '../backToQueue';
 
 const COMMON_REASONS = ['unreadable', 'expired', 'details', 'face', 'document'] as const;
@@ -31,9 +30,9 @@ export function Decision({ review }: { review: VerificationReview }): ReactNode 
 
   if (isRejecting) return <Rejection review={review} onCancel={() => setIsRejecting(false)} />;
   return (
-    <View className="gap-3">
+    <Box className="gap-3">
       <ProblemBanner problem={approval.error} />
-      <View className="flex-row flex-wrap gap-3">
+      <Box className="flex-row flex-wrap gap-3">
         <Button
           kind="danger"
           label={t('admin.verifications.reject')}
@@ -41,8 +40,8 @@ export function Decision({ review }: { review: VerificationReview }): ReactNode 
           className="grow"
         />
         <Button label={t('admin.verifications.approve')} onPress={approve} busy={approval.isPending} className="grow" />
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }
 
@@ -59,11 +58,7 @@ function Rejection({ review, onCancel }: { review: VerificationReview; onCancel:
   return (
     <Card>
       <Text size="label">{t('admin.verifications.commonReasons')}</Text>
-      <View
-        role="radiogroup"
-        aria-label={t('admin.verifications.commonReasons')}
-        className="flex-row flex-wrap gap-x-2"
-      >
+      <Box role="radiogroup" aria-label={t('admin.verifications.commonReasons')} className="flex-row flex-wrap gap-x-2">
         {COMMON_REASONS.map((common) => {
           const text = t(`admin.verifications.reasons.${common}.text`);
           return (
@@ -76,7 +71,7 @@ function Rejection({ review, onCancel }: { review: VerificationReview; onCancel:
             />
           );
         })}
-      </View>
+      </Box>
       <TextField
         control={form.control}
         name="reason"

@@ -2,8 +2,8 @@ import { IDENTITY_IMAGES, type IdentityImage } from '@movematch/domain';
 import { Image } from 'expo-image';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { Bone, Button, Skeleton, Text, Touchable, Zoomable } from '@/ui';
+import { StyleSheet } from 'react-native';
+import { Bone, Box, Button, Skeleton, Text, Touchable, Zoomable } from '@/ui';
 import { useIdentityImage, type ImageParams } from './useIdentityImage';
 
 /** Side by side for comparing faces. Either can be opened below at full width, while the other stays in view. */
@@ -11,8 +11,8 @@ export function IdentityImages({ verificationId }: { verificationId: string }): 
   const { t } = useTranslation();
   const [enlarged, setEnlarged] = useState<IdentityImage>();
   return (
-    <View className="gap-3">
-      <View className="flex-row gap-3">
+    <Box className="gap-3">
+      <Box className="flex-row gap-3">
         {IDENTITY_IMAGES.map((image) => (
           <Thumbnail
             key={image}
@@ -22,18 +22,18 @@ export function IdentityImages({ verificationId }: { verificationId: string }): 
             onPress={() => setEnlarged(image === enlarged ? undefined : image)}
           />
         ))}
-      </View>
+      </Box>
       {enlarged && (
-        <View className="aspect-square overflow-hidden rounded-md bg-black">
+        <Box className="aspect-square overflow-hidden rounded-md bg-black">
           <Zoomable key={enlarged}>
             <Photo id={verificationId} image={enlarged} />
           </Zoomable>
-        </View>
+        </Box>
       )}
       <Text size="detail" colour="second">
         {t('admin.verifications.compare')}
       </Text>
-    </View>
+    </Box>
   );
 }
 
@@ -60,7 +60,7 @@ function Thumbnail({
   const { data: uri, isError, refetch } = useIdentityImage(params);
   const label = t(`verification.${params.image}.label`);
   return (
-    <View className="flex-1 gap-1">
+    <Box className="flex-1 gap-1">
       <Text size="label">{label}</Text>
       {uri ? (
         <Touchable
@@ -78,6 +78,6 @@ function Thumbnail({
           <Bone className="aspect-square rounded-md" />
         </Skeleton>
       )}
-    </View>
+    </Box>
   );
 }

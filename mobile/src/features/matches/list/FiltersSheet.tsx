@@ -1,8 +1,7 @@
 import { PROPERTY_TYPES, type MoveDirection, type PropertyType } from '@movematch/domain';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Button, Pill, Sheet, Text } from '@/ui';
+import { Box, Button, Pill, Sheet, Text } from '@/ui';
 import { counted } from '../wording';
 import { NO_FILTERS, type Filters } from './filters';
 import { useMatchCounts } from './useMatchCounts';
@@ -67,7 +66,7 @@ export function FiltersSheet({ applied, directions, onApply, onClose }: FiltersS
       <PillGroup title={t('matches.filters.more')} help={t('matches.filters.moreHelp')}>
         <AreaAndOrderPills filters={draft} onChange={change} />
       </PillGroup>
-      <View className="flex-row flex-wrap gap-2">
+      <Box className="flex-row flex-wrap gap-2">
         <Button
           kind="neutral"
           label={t('matches.filters.reset')}
@@ -79,7 +78,7 @@ export function FiltersSheet({ applied, directions, onApply, onClose }: FiltersS
           onPress={apply}
           className="grow-[3] basis-48"
         />
-      </View>
+      </Box>
     </Sheet>
   );
 }
@@ -113,16 +112,16 @@ interface PillGroupProps {
 
 function PillGroup({ title, help, role = 'group', children }: PillGroupProps): ReactNode {
   return (
-    <View className="gap-1">
+    <Box className="gap-1">
       <Text weight="semibold">{title}</Text>
-      <View role={role} aria-label={title} className="flex-row flex-wrap gap-x-2">
+      <Box role={role} aria-label={title} className="flex-row flex-wrap gap-x-2">
         {children}
-      </View>
+      </Box>
       {help && (
         <Text size="note" colour="second">
           {help}
         </Text>
       )}
-    </View>
+    </Box>
   );
 }

@@ -2,10 +2,10 @@ import type { Match, PublicProperty } from '@movematch/domain';
 import { router } from 'expo-router';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import {
   bandText,
   Bone,
+  Box,
   Button,
   Card,
   HomeFactsRow,
@@ -36,9 +36,9 @@ export const HomeCard = memo(function HomeCard({ match }: { match: Match }): Rea
         distance={distanceText(match)}
         dates={sharedDatesText(match)}
       />
-      <View className="gap-3 p-4">
+      <Box className="gap-3 p-4">
         <StageNote match={match} />
-        <View className="flex-row flex-wrap gap-2">
+        <Box className="flex-row flex-wrap gap-2">
           <ConnectButton match={match} className="grow-[3]" />
           <Button
             kind="neutral"
@@ -46,8 +46,8 @@ export const HomeCard = memo(function HomeCard({ match }: { match: Match }): Rea
             onPress={() => (isHidden ? unhide(match) : hide(match))}
             className="grow"
           />
-        </View>
-      </View>
+        </Box>
+      </Box>
     </Card>
   );
 });
@@ -69,20 +69,20 @@ const Overview = memo(function Overview({
   return (
     <Touchable onPress={() => router.push(`/property/${id}`)}>
       <CoverPicture property={property} />
-      <View className="gap-1.5 px-4 pt-4">
-        <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
+      <Box className="gap-1.5 px-4 pt-4">
+        <Box className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
           <Text size="title" className="shrink">
             {bandText(property.valueBand)}
           </Text>
-          <View>
+          <Box>
             <DirectionTag direction={direction} />
-          </View>
-        </View>
+          </Box>
+        </Box>
         <Text weight="medium">{`${homeTitle(property)}, ${property.state}`}</Text>
         <HomeFactsRow home={property} />
         <IconLine icon="location-outline" text={distance} />
         <IconLine icon="calendar-outline" text={dates} />
-      </View>
+      </Box>
       <PictureMarks match={marks} />
     </Touchable>
   );
@@ -92,9 +92,9 @@ function CoverPicture({ property: { photos, type } }: { property: PublicProperty
   const { t } = useTranslation();
   if (photos.length === 0) return <HomeSketch type={type} caption={t('matches.card.noPhotos')} className="h-40" />;
   return (
-    <View>
+    <Box>
       <HomePicture photo={photos[0]} className="aspect-[3/2]" />
-      <View
+      <Box
         aria-hidden
         className="absolute bottom-3 right-3 flex-row items-center gap-1 rounded-full bg-black/70 px-2 py-1"
       >
@@ -102,8 +102,8 @@ function CoverPicture({ property: { photos, type } }: { property: PublicProperty
         <Text size="fine" weight="semibold" colour="on-photo">
           {photos.length}
         </Text>
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }
 
@@ -111,13 +111,13 @@ export function HomeCardBones(): ReactNode {
   return [0, 1].map((card) => (
     <Card key={card} flush>
       <Bone className="aspect-[3/2]" />
-      <View className="gap-3 p-4">
+      <Box className="gap-3 p-4">
         <Bone className="h-6 w-1/2 rounded-xs" />
         <Bone className="h-4 w-3/5 rounded-xs" />
         <Bone className="h-4 w-4/5 rounded-xs" />
         <Bone className="h-4 w-4/5 rounded-xs" />
         <Bone className="mt-2 h-12 rounded-md" />
-      </View>
+      </Box>
     </Card>
   ));
 }

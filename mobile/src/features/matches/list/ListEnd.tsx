@@ -2,8 +2,7 @@ import type { MatchView } from '@movematch/domain';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { BlankState, Button, Text } from '@/ui';
+import { BlankState, Box, Button, Text } from '@/ui';
 import { narrowingCount, type Filters } from './filters';
 import { Widenings } from './Widenings';
 
@@ -48,14 +47,14 @@ export function EmptyList({ view, filters, onClearFilters, onSeeAll }: EmptyList
     <>
       <BlankState icon="home-outline" title={t('matches.empty.all')} />
       <Widenings />
-      <View className="mt-3 flex-row flex-wrap justify-center">
+      <Box className="mt-3 flex-row flex-wrap justify-center">
         <Button kind="plain" label={t('matches.empty.editAreas')} onPress={() => router.push('/edit-profile/areas')} />
         <Button
           kind="plain"
           label={t('matches.empty.editTimeframe')}
           onPress={() => router.push('/edit-profile/timeframe')}
         />
-      </View>
+      </Box>
     </>
   );
 }
@@ -63,11 +62,11 @@ export function EmptyList({ view, filters, onClearFilters, onSeeAll }: EmptyList
 export function ListEnd({ length, filters }: { length: number; filters: Filters }): ReactNode {
   const { t } = useTranslation();
   return (
-    <View className="gap-6 pt-3">
+    <Box className="gap-6 pt-3">
       <Text size="detail" colour="second" className="px-4 text-center">
         {t('matches.end')}
       </Text>
       {length < FEW_MATCHES && suitsWidening(filters) && <Widenings onlyInMyAreas={filters.near} />}
-    </View>
+    </Box>
   );
 }

@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import { useRef, type ReactNode, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useColorScheme, View } from 'react-native';
-import { bandText, Card, HomeFactsRow, Icon, Text, Touchable } from '@/ui';
+import { bandText, Box, Card, HomeFactsRow, Icon, Text, Touchable } from '@/ui';
 import { HomeSketch } from '../HomeSketch';
 import { PictureMarks } from '../MatchMarks';
 
@@ -18,24 +18,24 @@ export function LockedCard({ match }: { match: LockedMatch }): ReactNode {
     <Card flush testID="locked-card">
       <Touchable onPress={() => router.push('/verify')}>
         <BlurTargetView ref={target}>
-          <View aria-hidden className="bg-card">
+          <Box aria-hidden className="bg-card">
             <HomeSketch type={property.type} size={104} className="h-48" />
-            <View className="gap-1.5 p-4">
+            <Box className="gap-1.5 p-4">
               <Text size="title">{bandText(property.valueBand)}</Text>
               <Text weight="medium">{t(`common.home.type.${property.type}`)}</Text>
               <HomeFactsRow home={{ ...property, landSqm: null }} />
-            </View>
-          </View>
+            </Box>
+          </Box>
         </BlurTargetView>
         <Frost target={target} />
-        <View className="absolute inset-0 items-center justify-center p-4">
-          <View className="max-w-full flex-row items-center gap-2 rounded-lg bg-card px-4 py-2">
+        <Box className="absolute inset-0 items-center justify-center p-4">
+          <Box className="max-w-full flex-row items-center gap-2 rounded-lg bg-card px-4 py-2">
             <Icon name="lock-closed" size={18} colour="ink" />
             <Text size="label" className="shrink">
               {t('matches.card.locked')}
             </Text>
-          </View>
-        </View>
+          </Box>
+        </Box>
         <PictureMarks match={match} />
       </Touchable>
     </Card>

@@ -2,8 +2,7 @@ import type { Match } from '@movematch/domain';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Button, Text } from '@/ui';
+import { Box, Button, Text } from '@/ui';
 import { stageOf } from '../choices';
 import { ConnectButton } from '../ConnectButton';
 
@@ -20,7 +19,7 @@ export function ActionBar({ match }: { match: Match }): ReactNode {
           })}
         </Text>
       )}
-      <View className="flex-row flex-wrap gap-2">
+      <Box className="flex-row flex-wrap gap-2">
         <ConnectButton match={match} className="grow" />
         <Button
           label={t('matches.action.offer')}
@@ -28,7 +27,7 @@ export function ActionBar({ match }: { match: Match }): ReactNode {
           onPress={() => router.push(`/chat/${match.conversationId}/offer`)}
           className="grow"
         />
-      </View>
+      </Box>
     </>
   );
 }

@@ -1,8 +1,7 @@
 import type { HomeFacts, Match } from '@movematch/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Callout, Card, Icon, Section, Text } from '@/ui';
+import { Box, Callout, Card, Icon, Section, Text } from '@/ui';
 import { SIZE_FACTS, sizeFactOf } from './HomeSummary';
 import { moneyGapText } from './reasons';
 
@@ -22,12 +21,12 @@ export function BesideMyHome({ match, myHome }: { match: Match; myHome: HomeFact
       {myHome && <Comparison mine={myHome} theirs={match.property} />}
       <Card className="flex-row">
         <Icon name="wallet-outline" colour="action-ink" />
-        <View className="flex-1">
+        <Box className="flex-1">
           <Text weight="semibold">{moneyGapText(moneyGap)}</Text>
           <Text size="detail" colour="second">
             {t('matches.move.gap.caveat')}
           </Text>
-        </View>
+        </Box>
       </Card>
     </Section>
   );
@@ -43,14 +42,14 @@ function Comparison({ mine, theirs }: { mine: HomeFacts; theirs: HomeFacts }): R
       : (sizeFactOf(home, fact) ?? t(fact === 'land' ? 'matches.move.notGiven' : 'matches.move.none'));
   return (
     <Card>
-      <View aria-hidden className="flex-row gap-2">
-        <View className="flex-[2]" />
+      <Box aria-hidden className="flex-row gap-2">
+        <Box className="flex-[2]" />
         {(['yours', 'theirs'] as const).map((side) => (
           <Text key={side} size="detail" weight="semibold" colour="second" className="flex-[3]">
             {t(`matches.move.${side}`)}
           </Text>
         ))}
-      </View>
+      </Box>
       {FACTS.map((fact) => {
         const row = {
           label: t(`matches.property.facts.${fact}`),
@@ -58,7 +57,7 @@ function Comparison({ mine, theirs }: { mine: HomeFacts; theirs: HomeFacts }): R
           theirs: valueOf(theirs, fact),
         };
         return (
-          <View
+          <Box
             key={fact}
             accessible
             role="group"
@@ -74,7 +73,7 @@ function Comparison({ mine, theirs }: { mine: HomeFacts; theirs: HomeFacts }): R
             <Text size="label" weight="semibold" className="flex-[3]">
               {row.theirs}
             </Text>
-          </View>
+          </Box>
         );
       })}
     </Card>

@@ -1,10 +1,10 @@
 import type { Photo } from '@movematch/domain';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, View } from 'react-native';
+import { Modal } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { HomePicture, IconButton, Text, Zoomable } from '@/ui';
+import { Box, HomePicture, IconButton, Text, Zoomable } from '@/ui';
 import { PhotoPager } from './PhotoPager';
 
 interface GalleryProps {
@@ -43,13 +43,13 @@ export function Gallery({ photos, opensAt, onClose }: GalleryProps): ReactNode {
     >
       {/* On Android a modal lies outside the app's own gesture root. */}
       <GestureHandlerRootView style={{ flex: 1 }}>
-        <View className="flex-1 bg-black" style={{ paddingTop: top, paddingBottom: bottom }}>
-          <View className="min-h-14 flex-row items-center pl-4 pr-2">
+        <Box className="flex-1 bg-black" style={{ paddingTop: top, paddingBottom: bottom }}>
+          <Box className="min-h-14 flex-row items-center pl-4 pr-2">
             <Text weight="semibold" colour="on-photo" aria-live="polite" className="flex-1">
               {caption(index)}
             </Text>
             <IconButton icon="close" colour="on-photo" label={t('common.close')} onPress={onClose} />
-          </View>
+          </Box>
           <PhotoPager
             photos={photos}
             index={index}
@@ -57,7 +57,7 @@ export function Gallery({ photos, opensAt, onClose }: GalleryProps): ReactNode {
             isLocked={isZoomed}
             renderPhoto={renderPhoto}
           />
-        </View>
+        </Box>
       </GestureHandlerRootView>
     </Modal>
   );

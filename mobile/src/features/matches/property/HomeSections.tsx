@@ -2,7 +2,7 @@ import { displayName, placeLabel, type Person, type PublicProperty } from '@move
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Avatar, Card, Icon, Section, Tag, Text, Touchable } from '@/ui';
+import { Avatar, Box, Card, Icon, Section, Tag, Text, Touchable } from '@/ui';
 import { SuburbMap } from './SuburbMap';
 
 const FOLDED_LINES = 6;
@@ -15,7 +15,7 @@ export function Description({ text }: { text: string }): ReactNode {
   if (!text) return null;
   return (
     <Section title={t('matches.property.about')}>
-      <View className="overflow-hidden">
+      <Box className="overflow-hidden">
         {/* An unseen whole copy tells whether the fold hides anything, at any width and text size. */}
         <View
           aria-hidden
@@ -25,13 +25,11 @@ export function Description({ text }: { text: string }): ReactNode {
         >
           <Text>{text}</Text>
         </View>
-        <Text
-          colour="second"
-          numberOfLines={isOpen ? undefined : FOLDED_LINES}
-          onLayout={({ nativeEvent }) => setShownHeight(nativeEvent.layout.height)}
-        >
-          {text}
-        </Text>
+        <View onLayout={({ nativeEvent }) => setShownHeight(nativeEvent.layout.height)}>
+          <Text colour="second" numberOfLines={isOpen ? undefined : FOLDED_LINES}>
+            {text}
+          </Text>
+        </View>
         {(isOpen || fullHeight > shownHeight + 1) && (
           <Touchable aria-expanded={isOpen} onPress={() => setIsOpen(!isOpen)} className="justify-center self-start">
             <Text weight="semibold" colour="action-ink">
@@ -39,7 +37,7 @@ export function Description({ text }: { text: string }): ReactNode {
             </Text>
           </Touchable>
         )}
-      </View>
+      </Box>
     </Section>
   );
 }
@@ -51,11 +49,11 @@ export function Location({ property, distance }: { property: PublicProperty; dis
     <Section title={t('matches.property.location')}>
       <Card flush>
         <SuburbMap centre={property} label={t('matches.property.mapOf', { suburb: property.suburb })} />
-        <View className="flex-row items-center gap-3 p-4">
-          <View className="h-11 w-11 items-center justify-center rounded-full bg-action-tint">
+        <Box className="flex-row items-center gap-3 p-4">
+          <Box className="h-11 w-11 items-center justify-center rounded-full bg-action-tint">
             <Icon name="location" colour="action-ink" />
-          </View>
-          <View className="flex-1">
+          </Box>
+          <Box className="flex-1">
             <Text weight="semibold">{placeLabel(property)}</Text>
             {distance && (
               <Text size="detail" colour="second">
@@ -65,8 +63,8 @@ export function Location({ property, distance }: { property: PublicProperty; dis
             <Text size="detail" colour="second">
               {t('matches.property.suburbOnly')}
             </Text>
-          </View>
-        </View>
+          </Box>
+        </Box>
       </Card>
     </Section>
   );
@@ -77,13 +75,13 @@ export function Owner({ person, isVerified }: { person: Person; isVerified: bool
   return (
     <Section title={t('matches.property.owner')}>
       <Card>
-        <View className="flex-row items-center gap-3">
+        <Box className="flex-row items-center gap-3">
           <Avatar name={person.firstName} />
-          <View className="flex-1 gap-1">
+          <Box className="flex-1 gap-1">
             <Text weight="semibold">{displayName(person)}</Text>
             {isVerified && <Tag tone="good" icon="shield-checkmark" label={t('matches.property.verified')} />}
-          </View>
-        </View>
+          </Box>
+        </Box>
         <Text size="detail" colour="second">
           {t('matches.property.verifiedNote')}
         </Text>

@@ -1,10 +1,9 @@
 import { Redirect, router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useUser } from '@/auth';
 import { useProfile } from '@/features/profile';
-import { Button, Callout, NotLoaded, Screen } from '@/ui';
+import { Box, Button, Callout, NotLoaded, Screen } from '@/ui';
 import { Description, Location, Owner } from './HomeSections';
 import { HomeSummary } from './HomeSummary';
 import { PropertyBones, PropertyPage } from './PropertyPage';
@@ -24,7 +23,7 @@ export function MyHomeScreen(): ReactNode {
     );
 
   const footer = (
-    <View className="flex-row flex-wrap gap-2">
+    <Box className="flex-row flex-wrap gap-2">
       <Button label={t('matches.mine.editHome')} onPress={() => router.push('/edit-profile/home')} className="grow" />
       <Button
         kind="secondary"
@@ -32,7 +31,7 @@ export function MyHomeScreen(): ReactNode {
         onPress={() => router.push('/edit-profile/photos')}
         className="grow"
       />
-    </View>
+    </Box>
   );
   return (
     <PropertyPage property={property} back="/profile" footer={footer}>

@@ -2,7 +2,7 @@ import type { Photo } from '@movematch/domain';
 import { useEffectEvent, useLayoutEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
-import { IconButton } from '@/ui';
+import { Box, IconButton } from '@/ui';
 
 interface PhotoPagerProps {
   photos: Photo[];
@@ -63,9 +63,9 @@ export function PhotoPager({
         onScroll={({ nativeEvent }) => follow(nativeEvent.contentOffset.x, nativeEvent.layoutMeasurement.width)}
       >
         {photos.map((photo, position) => (
-          <View key={photo.id} style={{ width: frame.width, height: frame.height }}>
+          <Box key={photo.id} style={{ width: frame.width, height: frame.height }}>
             {frame.width > 0 && Math.abs(position - index) <= 1 && renderPhoto(photo, position)}
-          </View>
+          </Box>
         ))}
       </ScrollView>
       {arrow(-1)}

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { goBack } from '@/lib';
-import { Bone, homeTitle, IconButton, OfflineStrip, Text, useToastFloor } from '@/ui';
+import { Bone, Box, homeTitle, IconButton, OfflineStrip, Text, useToastFloor } from '@/ui';
 import { HomeSketch } from '../HomeSketch';
 import { PhotoHero } from './PhotoHero';
 
@@ -34,7 +34,7 @@ export function PropertyPage({ property, back, footer, children }: PropertyPageP
     <View onLayout={onScreenLayout} className="flex-1 bg-page">
       {isOverPhoto && <StatusBar style="light" />}
       <View pointerEvents="box-none" className="absolute inset-x-0 top-0 z-10">
-        <View className={isPastHero ? 'bg-card' : hasPhotos ? 'bg-black/40' : ''} style={{ height: insets.top }} />
+        <Box className={isPastHero ? 'bg-card' : hasPhotos ? 'bg-black/40' : ''} style={{ height: insets.top }} />
         <View
           pointerEvents={isPastHero ? 'auto' : 'box-none'}
           className={`min-h-14 flex-row items-center gap-2 border-b px-3 ${isPastHero ? 'border-hairline bg-card' : 'border-transparent'}`}
@@ -55,16 +55,16 @@ export function PropertyPage({ property, back, footer, children }: PropertyPageP
           setIsPastHero(nativeEvent.contentOffset.y > HERO_HEIGHT - BODY_OVERLAP - BAR_HEIGHT)
         }
       >
-        <View style={{ height: HERO_HEIGHT + insets.top }}>
+        <Box style={{ height: HERO_HEIGHT + insets.top }}>
           {hasPhotos ? (
             <PhotoHero photos={property.photos} />
           ) : (
             <HomeSketch type={property.type} size={104} caption={t('matches.card.noPhotos')} className="flex-1" />
           )}
-        </View>
-        <View className="gap-8 rounded-t-xl bg-page px-4 pb-8 pt-6" style={{ marginTop: -BODY_OVERLAP }}>
+        </Box>
+        <Box className="gap-8 rounded-t-xl bg-page px-4 pb-8 pt-6" style={{ marginTop: -BODY_OVERLAP }}>
           {children}
-        </View>
+        </Box>
       </ScrollView>
 
       <View
@@ -73,7 +73,7 @@ export function PropertyPage({ property, back, footer, children }: PropertyPageP
         style={{ paddingBottom: insets.bottom + 12 }}
       >
         <OfflineStrip />
-        <View className="gap-2 px-4 pt-3">{footer}</View>
+        <Box className="gap-2 px-4 pt-3">{footer}</Box>
       </View>
     </View>
   );

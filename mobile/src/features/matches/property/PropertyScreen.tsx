@@ -3,10 +3,9 @@ import { useQuery } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
 import { memo, useDeferredValue, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useUser } from '@/auth';
 import { useProfile } from '@/features/profile';
-import { BlankState, Button, Callout, NotLoaded, Screen, StaleBanner, Tag } from '@/ui';
+import { BlankState, Box, Button, Callout, NotLoaded, Screen, StaleBanner, Tag } from '@/ui';
 import { unhide } from '../actions';
 import { useExpectedChoices, withChoices } from '../choices';
 import { DirectionTag, StageNote, TwoWayTag } from '../MatchMarks';
@@ -110,10 +109,10 @@ const InDepth = memo(function InDepth({ match }: { match: Match }): ReactNode {
       <FitForThem match={match} myType={profile?.ownedProperty.type} />
       <WorthAsking match={match} mustHaves={profile?.wantedHome.mustHaves ?? []} />
       <Location property={match.property} distance={distanceText(match)} />
-      <View className="gap-3">
+      <Box className="gap-3">
         <Owner person={match.owner} isVerified />
         <OwnerActions match={match} />
-      </View>
+      </Box>
     </>
   );
 });

@@ -1,10 +1,10 @@
 import { MAX_PHOTOS } from '@movematch/domain';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 import { FieldFrame } from '@/forms';
 import { usePalette } from '@/theme';
-import { HomePicture, Icon, Tag, Text, Touchable } from '@/ui';
+import { Box, HomePicture, Icon, Tag, Text, Touchable } from '@/ui';
 import { FailedUploads } from './FailedUploads';
 import { PhotoSheet } from './PhotoSheet';
 import { useMyPhotos } from './useMyPhotos';
@@ -26,7 +26,7 @@ export function PhotoEditor(): ReactNode {
         hint={t(room > 0 ? 'profile.photos.hint' : 'profile.photos.full', { max: MAX_PHOTOS })}
         optional
       >
-        <View className="flex-row flex-wrap gap-2 py-1">
+        <Box className="flex-row flex-wrap gap-2 py-1">
           {photos.map((photo, index) => (
             <Touchable
               key={photo.id}
@@ -35,16 +35,16 @@ export function PhotoEditor(): ReactNode {
             >
               <HomePicture photo={photo} className={TILE} />
               {index === 0 && (
-                <View className="absolute bottom-1 left-1">
+                <Box className="absolute bottom-1 left-1">
                   <Tag tone="info" label={t('profile.photos.cover')} />
-                </View>
+                </Box>
               )}
             </Touchable>
           ))}
           {sending.map(({ uri }) => (
-            <View key={uri} className={`items-center justify-center bg-hairline ${TILE}`}>
+            <Box key={uri} className={`items-center justify-center bg-hairline ${TILE}`}>
               <ActivityIndicator aria-label={t('profile.photos.uploading')} color={spinnerColour} />
-            </View>
+            </Box>
           ))}
           {room > 0 && (
             <Touchable
@@ -57,7 +57,7 @@ export function PhotoEditor(): ReactNode {
               </Text>
             </Touchable>
           )}
-        </View>
+        </Box>
       </FieldFrame>
       <FailedUploads />
       {open && (

@@ -1,8 +1,7 @@
 import type { Photo } from '@movematch/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Button, HomePicture, Sheet } from '@/ui';
+import { Box, Button, HomePicture, Sheet } from '@/ui';
 
 interface PhotoSheetProps {
   photo: Photo;
@@ -19,7 +18,7 @@ export function PhotoSheet({ photo, index, total, onMove, onRemove, onClose }: P
   return (
     <Sheet title={t('profile.photos.numbered', { number: index + 1, total })} onClose={onClose}>
       <HomePicture photo={photo} variant="full" className="h-48 rounded-md" />
-      <View className="gap-2">
+      <Box className="gap-2">
         {index > 0 && (
           <Button
             kind="secondary"
@@ -45,7 +44,7 @@ export function PhotoSheet({ photo, index, total, onMove, onRemove, onClose }: P
           />
         )}
         <Button kind="danger" icon="trash-outline" label={t('profile.photos.remove')} onPress={onRemove} />
-      </View>
+      </Box>
     </Sheet>
   );
 }

@@ -2,9 +2,8 @@ import { tidyMustHaves } from '@movematch/domain';
 import { useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { FieldFrame, TextBox } from '@/forms';
-import { Pill } from '@/ui';
+import { Box, Pill } from '@/ui';
 import { listError } from './listError';
 import type { StepProps } from './stepForm';
 
@@ -31,11 +30,11 @@ export function MustHavesField({ form: { control } }: StepProps): ReactNode {
   return (
     <>
       <FieldFrame label={t('profile.wanted.mustHaves')} hint={t('profile.wanted.mustHavesHint')} optional>
-        <View role="group" aria-label={t('profile.wanted.mustHaves')} className="flex-row flex-wrap gap-x-2">
+        <Box role="group" aria-label={t('profile.wanted.mustHaves')} className="flex-row flex-wrap gap-x-2">
           {common.map((wish) => (
             <Pill key={wish} label={wish} selected={ticked.includes(wish)} onPress={() => toggle(wish)} />
           ))}
-        </View>
+        </Box>
       </FieldFrame>
       <TextBox
         label={t('profile.wanted.otherMustHaves')}

@@ -1,8 +1,7 @@
 import { placeLabel, type Place } from '@movematch/domain';
 import { useDeferredValue, useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Icon, Text, Touchable } from '@/ui';
+import { Box, Icon, Text, Touchable } from '@/ui';
 import { searchPlaces } from './places';
 
 export const SUBURB_INPUT = { autoCapitalize: 'words', autoCorrect: false, autoComplete: 'off' } as const;
@@ -15,7 +14,7 @@ interface PlaceChoicesProps {
 
 export function PlaceChoices({ label, places, onChoose }: PlaceChoicesProps): ReactNode {
   return (
-    <View role="group" aria-label={label} className="overflow-hidden rounded-md border border-hairline">
+    <Box role="group" aria-label={label} className="overflow-hidden rounded-md border border-hairline">
       {places.map((place, index) => (
         <Touchable
           key={placeLabel(place)}
@@ -26,7 +25,7 @@ export function PlaceChoices({ label, places, onChoose }: PlaceChoicesProps): Re
           <Text className="flex-1">{placeLabel(place)}</Text>
         </Touchable>
       ))}
-    </View>
+    </Box>
   );
 }
 
@@ -37,7 +36,7 @@ export function PlaceResults({ text, onChoose }: { text: string } & Pick<PlaceCh
   const places = useMemo(() => (query ? searchPlaces(query) : []), [query]);
   if (!query) return null;
   return (
-    <View className="mb-3">
+    <Box className="mb-3">
       {places.length > 0 ? (
         <PlaceChoices label={t('profile.suburbs.results')} places={places} onChoose={onChoose} />
       ) : (
@@ -45,6 +44,6 @@ export function PlaceResults({ text, onChoose }: { text: string } & Pick<PlaceCh
           {t('profile.suburbs.none')}
         </Text>
       )}
-    </View>
+    </Box>
   );
 }

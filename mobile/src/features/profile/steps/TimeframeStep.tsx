@@ -9,9 +9,8 @@ import {
 import { useEffect, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { ChoiceField, DateField, FieldFrame } from '@/forms';
-import { Card, Pill, Text } from '@/ui';
+import { Box, Card, Pill, Text } from '@/ui';
 import { todayAtHome, type StepProps } from './stepForm';
 
 const PRESET_MONTHS = [
@@ -45,7 +44,7 @@ export function TimeframeStep({ form: { control, getValues, setValue, trigger } 
     <Card>
       <Text colour="second">{t('profile.timeframe.intro')}</Text>
       <FieldFrame label={t('profile.timeframe.presets')}>
-        <View role="radiogroup" aria-label={t('profile.timeframe.presets')} className="flex-row flex-wrap gap-x-2">
+        <Box role="radiogroup" aria-label={t('profile.timeframe.presets')} className="flex-row flex-wrap gap-x-2">
           {PRESET_MONTHS.map(({ from, to }) => {
             const preset = { earliest: plusMonths(today, from), latest: plusMonths(today, to) };
             return (
@@ -58,7 +57,7 @@ export function TimeframeStep({ form: { control, getValues, setValue, trigger } 
               />
             );
           })}
-        </View>
+        </Box>
       </FieldFrame>
       <DateField control={control} name="timeframe.earliest" label={t('profile.timeframe.earliest')} opensAt={today} />
       <DateField

@@ -9,11 +9,10 @@ import {
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useRead } from '@/api';
 import { useUser } from '@/auth';
 import { useChatSummary, useSendText } from '@/features/chat';
-import { Button, Callout, Card, Loaded, Screen, Section, Text, toast } from '@/ui';
+import { Box, Button, Callout, Card, Loaded, Screen, Section, Text, toast } from '@/ui';
 import { shareText } from './shareText';
 import { agentDetailsText, offerSummaryText } from './texts';
 
@@ -40,11 +39,11 @@ export function HandoverScreen(): ReactNode {
 
 function Preview({ text }: { text: string }): ReactNode {
   return (
-    <View className="rounded-md bg-field p-3">
+    <Box className="rounded-md bg-field p-3">
       <Text size="label" weight="regular" selectable>
         {text}
       </Text>
-    </View>
+    </Box>
   );
 }
 

@@ -2,9 +2,8 @@ import { displayName, type QueuedRequest } from '@movematch/domain';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { formatAge } from '@/lib';
-import { Card, Icon, IconLine, Text, Touchable } from '@/ui';
+import { Box, Card, Icon, IconLine, Text, Touchable } from '@/ui';
 import { nameAndFirm, offerLines, timeframeText } from '../labels';
 import { TitleAndStatus } from '../StatusTag';
 
@@ -14,13 +13,13 @@ export function QueueCard({ request }: { request: QueuedRequest }): ReactNode {
   return (
     <Touchable onPress={() => router.push(`/admin/requests/${id}`)}>
       <Card>
-        <View>
+        <Box>
           <TitleAndStatus title={displayName(member)} status={status} />
           <Text size="label" colour="second">
             {t(`team.kind.${kind}`)}
           </Text>
-        </View>
-        <View className="gap-1">
+        </Box>
+        <Box className="gap-1">
           <IconLine icon="mail-outline" text={member.email} />
           {move && (
             <>
@@ -39,13 +38,13 @@ export function QueueCard({ request }: { request: QueuedRequest }): ReactNode {
             />
           ))}
           {contact && <IconLine icon="person-outline" text={nameAndFirm(contact)} />}
-        </View>
-        <View className="flex-row items-center border-t border-hairline pt-2">
+        </Box>
+        <Box className="flex-row items-center border-t border-hairline pt-2">
           <Text size="note" colour="quiet" className="flex-1">
             {t('team.staff.asked', { age: formatAge(createdAt) })}
           </Text>
           <Icon name="chevron-forward" size={18} colour="quiet" />
-        </View>
+        </Box>
       </Card>
     </Touchable>
   );

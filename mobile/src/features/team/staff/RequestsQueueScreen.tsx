@@ -9,9 +9,8 @@ import {
 } from '@movematch/domain';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { usePages } from '@/api';
-import { BlankState, PagedList, RadioRail, Screen } from '@/ui';
+import { BlankState, Box, PagedList, RadioRail, Screen } from '@/ui';
 import { QueueCard } from './QueueCard';
 
 export function RequestsQueueScreen(): ReactNode {
@@ -38,17 +37,17 @@ export function RequestsQueueScreen(): ReactNode {
 
   return (
     <Screen title={t('team.staff.title')} subtitle={subtitle} back="/admin" scrolls={false}>
-      <View role="radiogroup" aria-label={t('team.staff.byStatus')}>
+      <Box role="radiogroup" aria-label={t('team.staff.byStatus')}>
         <RadioRail options={REQUEST_STATUSES} labelOf={countedStatus} selected={status} onSelect={setStatus} />
-      </View>
-      <View role="radiogroup" aria-label={t('team.staff.byKind')} className="-mt-2">
+      </Box>
+      <Box role="radiogroup" aria-label={t('team.staff.byKind')} className="-mt-2">
         <RadioRail
           options={[undefined, ...REQUEST_KINDS]}
           labelOf={(each) => (each ? t(`team.kind.${each}`) : t('team.staff.allKinds'))}
           selected={kind}
           onSelect={setKind}
         />
-      </View>
+      </Box>
       <PagedList
         key={`${status}.${kind}`}
         list={list}

@@ -1,9 +1,8 @@
 import { contactKey, teamStaffRoutes, type SuggestedContact } from '@movematch/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { request } from '@/api';
-import { ask, IconButton, RowGroup, Text, Touchable } from '@/ui';
+import { ask, Box, IconButton, RowGroup, Text, Touchable } from '@/ui';
 import { nameAndFirm } from '../labels';
 import { changeTeam, useTeamTask } from '../useTeamTask';
 
@@ -33,7 +32,7 @@ export function Suggestions({ contacts, typedName, onChoose }: SuggestionsProps)
       note={contacts.length > MOST_SHOWN ? t('team.staff.moreSuggestions') : undefined}
     >
       {shown.map((contact) => (
-        <View key={contact.id} className="flex-row items-center pr-1">
+        <Box key={contact.id} className="flex-row items-center pr-1">
           <Touchable
             aria-label={t('team.staff.fillIn', { contact: nameAndFirm(contact) })}
             onPress={() => onChoose(contact)}
@@ -52,7 +51,7 @@ export function Suggestions({ contacts, typedName, onChoose }: SuggestionsProps)
             label={t('team.staff.forget', { name: contact.name })}
             onPress={() => forget.run(contact)}
           />
-        </View>
+        </Box>
       ))}
     </RowGroup>
   );
