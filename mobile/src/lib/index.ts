@@ -1,6 +1,7 @@
 export { memberName } from './names';
 export { goBack } from './navigation';
-export { followDeviceState, useIsOnline } from './network';
+export { followDeviceState, untilDoneOrOffline, useIsOnline } from './network';
 export { observable, useObserved } from './observable';
 export { openDeviceSettings } from './openSettings';
 export { formatAge, formatDay, formatInstant } from './time';
+export { useWhenInFront } from './useWhenInFront';

@@ -24,3 +24,11 @@ const online = {
 export function useIsOnline(): boolean {
   return useObserved(online);
 }
+
+/** For waiting on a read, which pauses when the connection drops and does not end until it returns. */
+export function untilDoneOrOffline(reading: Promise<void>): Promise<void> {
+  return new Promise((resolve, reject) => {
+    const stop = onlineManager.subscribe((isOnline) => isOnline || resolve());
+    void reading.then(resolve, reject).finally(stop);
+  });
+}

@@ -18,7 +18,7 @@ import { refreshTopics, request, useRead } from '@/api';
 import { useUser } from '@/auth';
 import { useSchemaForm, useSubmission, type Submission } from '@/forms';
 import { i18n } from '@/i18n';
-import { goBack } from '@/lib';
+import { goBack, useWhenInFront } from '@/lib';
 import { draftStore } from '@/storage';
 import { toast } from '@/ui';
 import { offerDraftKey } from './drafts';
@@ -61,6 +61,7 @@ function attemptFor(values: CheckedValues, last: Attempt | undefined): Attempt {
 /** A new offer, or a counter that starts from its parent's terms. */
 export function useOfferForm(conversationId: string, parent: Offer | undefined): OfferForm {
   const now = useNow();
+  const whenInFront = useWhenInFront();
   const profile = useRead(profileRoutes.read).data;
   const { standing } = useOffers(conversationId);
   const myOpenOffer = openOfferFrom(standing, useUser().id, now);
@@ -95,8 +96,8 @@ export function useOfferForm(conversationId: string, parent: Offer | undefined):
     if (!isSent) return;
     draftStore.remove(draftKey);
     toast(i18n.t('offers.form.sent'));
-    goBack(`/chat/${conversationId}`);
-  }, [isSent, draftKey, conversationId]);
+    whenInFront(() => goBack(`/chat/${conversationId}`));
+  }, [isSent, draftKey, conversationId, whenInFront]);
 
   return { form, submission, isLeaving: isSent || submission.isBusy, myOpenOffer, timeframe: profile?.timeframe };
 }

@@ -5,7 +5,7 @@ import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useUser } from '@/auth';
 import { SubmitButton, useSchemaForm, useSubmission } from '@/forms';
-import { goBack } from '@/lib';
+import { goBack, useWhenInFront } from '@/lib';
 import { ask, Button, Card, NotLoaded, Screen, Text, toast } from '@/ui';
 import { PhotoEditor } from './photos/PhotoEditor';
 import { StepFields } from './steps/StepFields';
@@ -50,6 +50,7 @@ function EditPhotos(): ReactNode {
 function EditStep({ step, saved }: { step: Step; saved: Profile }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const whenInFront = useWhenInFront();
   const { mutateAsync, isSuccess } = useSaveProfile();
   const form = useSchemaForm(stepSchema(step, saved, saved), saved);
   const submission = useSubmission(form, mutateAsync);
@@ -62,15 +63,16 @@ function EditStep({ step, saved }: { step: Step; saved: Profile }): ReactNode {
       cancelLabel: t('profile.discard.cancel'),
       destructive: true,
     });
-    if (isDiscarded) navigation.dispatch(data.action);
+    // A save that was under way may have closed the screen behind the question.
+    if (isDiscarded) whenInFront(() => navigation.dispatch(data.action));
   });
 
   // After the render that lifts the guard above, or leaving would ask about changes that are saved.
   useEffect(() => {
     if (!isSuccess) return;
     toast(t('profile.saved'));
-    goBack(MY_PROFILE);
-  }, [isSuccess, t]);
+    whenInFront(() => goBack(MY_PROFILE));
+  }, [isSuccess, t, whenInFront]);
 
   return (
     <Screen

@@ -6,6 +6,7 @@ import { BackHandler, Platform } from 'react-native';
 import { toProblem } from '@/api';
 import { updateUser, useUser } from '@/auth';
 import { useSchemaForm, useSubmission } from '@/forms';
+import { useWhenInFront } from '@/lib';
 import { draftStore } from '@/storage';
 import { Box, Button, IconButton, ProblemBanner, Screen, toast, useAnnouncement } from '@/ui';
 import { FailedUploads } from './photos/FailedUploads';
@@ -30,6 +31,7 @@ export function OnboardingScreen(): ReactNode {
 function OnboardingStep({ step, goTo }: { step: Step; goTo: (step: Step) => void }): ReactNode {
   const { t } = useTranslation();
   const user = useUser();
+  const whenInFront = useWhenInFront();
   const index = STEPS.indexOf(step);
   const [previous, next] = [STEPS[index - 1], STEPS[index + 1]];
   const [draft] = useState(() => draftStore.read<ProfileInput>(DRAFT_KEY) ?? BLANK_PROFILE);
@@ -48,7 +50,7 @@ function OnboardingStep({ step, goTo }: { step: Step; goTo: (step: Step) => void
     updateUser({ ...user, hasProfile: true });
     draftStore.remove(DRAFT_KEY);
     draftStore.remove(STEP_KEY);
-    router.replace('/verify');
+    whenInFront(() => router.replace('/verify'));
   };
   const submission = useSubmission(form, async () => (next ? goTo(next) : finish()));
 

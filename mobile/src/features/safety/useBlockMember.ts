@@ -1,12 +1,22 @@
 import { safetyRoutes } from '@movematch/domain';
 import { useTranslation } from 'react-i18next';
 import { toProblem, useAction } from '@/api';
+import { useWhenInFront } from '@/lib';
 import { ask, toast } from '@/ui';
 import { openReport, type OtherMember } from './openReport';
 
-/** Asks, then blocks. Resolves true once the member is blocked, when the caller should leave their screen. */
-export function useBlockMember({ offersReport = true } = {}): (member: OtherMember) => Promise<boolean> {
+interface BlockOptions {
+  offersReport?: boolean;
+  /** Runs whichever screen is open by then. */
+  onBlocked?: () => void;
+}
+
+/** Asks, then blocks. Resolves true once the member is blocked and the caller's screen is in front, to be left. */
+export function useBlockMember({ offersReport = true, onBlocked }: BlockOptions = {}): (
+  member: OtherMember,
+) => Promise<boolean> {
   const { t } = useTranslation();
+  const whenInFront = useWhenInFront();
   const block = useAction(safetyRoutes.blockMember, { refreshes: ['matches', 'conversations', 'offers'] });
 
   return async (member) => {
@@ -26,6 +36,7 @@ export function useBlockMember({ offersReport = true } = {}): (member: OtherMemb
     }
     const report = { label: t('safety.report.action'), onPress: () => openReport(member) };
     toast(t('safety.block.done', { name }), offersReport ? report : undefined);
-    return true;
+    onBlocked?.();
+    return new Promise((resolve) => whenInFront(() => resolve(true)));
   };
 }

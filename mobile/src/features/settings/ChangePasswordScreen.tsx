@@ -3,16 +3,17 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { request } from '@/api';
 import { NEW_PASSWORD_INPUT, PASSWORD_INPUT, SubmitButton, TextField, useSchemaForm, useSubmission } from '@/forms';
-import { goBack } from '@/lib';
+import { goBack, useWhenInFront } from '@/lib';
 import { Box, Screen, Text, toast } from '@/ui';
 
 export function ChangePasswordScreen(): ReactNode {
   const { t } = useTranslation();
+  const whenInFront = useWhenInFront();
   const form = useSchemaForm(changePasswordSchema, { currentPassword: '', newPassword: '' });
   const submission = useSubmission(form, async (body) => {
     await request(accountRoutes.changePassword, { body });
     toast(t('settings.password.changed'));
-    goBack('/settings');
+    whenInFront(() => goBack('/settings'));
   });
 
   return (

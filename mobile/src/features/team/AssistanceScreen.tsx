@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { request } from '@/api';
 import { ChoiceField, useSchemaForm, useSubmission } from '@/forms';
 import { Callout, Card } from '@/ui';
-import { finishForm, FormScreen } from './FormScreen';
+import { FormScreen, useFinishForm } from './FormScreen';
 import { NoteFields } from './NoteFields';
 import { changeTeam } from './useTeamTask';
 
@@ -13,9 +13,10 @@ const DRAFT_KEY = 'team.assistance';
 export function AssistanceScreen(): ReactNode {
   const { t } = useTranslation();
   const form = useSchemaForm(newRequestSchema, { kind: 'agentAssist', topics: [], note: '', phone: '' }, DRAFT_KEY);
+  const finish = useFinishForm(DRAFT_KEY);
   const submission = useSubmission(form, async (body) => {
     await changeTeam(() => request(teamRoutes.submitRequest, { body }));
-    finishForm(DRAFT_KEY, t('team.request.sent'));
+    finish(t('team.request.sent'));
   });
   return (
     <FormScreen title={t('team.kind.agentAssist')} submitLabel={t('team.assist.send')} submission={submission}>

@@ -4,7 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRead } from '@/api';
 import { SubmitButton, type Submission } from '@/forms';
-import { goBack } from '@/lib';
+import { goBack, useWhenInFront } from '@/lib';
 import { draftStore } from '@/storage';
 import { BlankState, Button, NotLoaded, Screen, toast } from '@/ui';
 
@@ -23,10 +23,13 @@ export function FormScreen({ title, submitLabel, submission, children }: FormScr
   );
 }
 
-export function finishForm(draftKey: string, confirmation: string): void {
-  draftStore.remove(draftKey);
-  toast(confirmation);
-  goBack('/team');
+export function useFinishForm(draftKey: string): (confirmation: string) => void {
+  const whenInFront = useWhenInFront();
+  return (confirmation) => {
+    draftStore.remove(draftKey);
+    toast(confirmation);
+    whenInFront(() => goBack('/team'));
+  };
 }
 
 /** Holds a form back until there is something to fill it from. */

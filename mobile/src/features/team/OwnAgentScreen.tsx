@@ -5,7 +5,7 @@ import { request } from '@/api';
 import { useSchemaForm, useSubmission } from '@/forms';
 import { Text } from '@/ui';
 import { ContactFields, contactValues } from './ContactFields';
-import { finishForm, FormScreen, WithTeam } from './FormScreen';
+import { FormScreen, useFinishForm, WithTeam } from './FormScreen';
 import { confirmingSwitch } from './useTeamTask';
 
 export function OwnAgentScreen(): ReactNode {
@@ -18,11 +18,12 @@ function OwnAgentForm({ agent }: { agent: SettlementAgent | null }): ReactNode {
   // An unfinished edit of one agent must not reopen over the details of the next.
   const [draftKey] = useState(`team.agent.${agent?.licence ?? ''}`);
   const form = useSchemaForm(contactInputSchema, contactValues(agent), draftKey);
+  const finish = useFinishForm(draftKey);
   const submission = useSubmission(form, async (contact) => {
     const isSaved = await confirmingSwitch('toOwn', (switchConfirmed) =>
       request(teamRoutes.saveAgent, { body: { ...contact, switchConfirmed } }),
     );
-    if (isSaved) finishForm(draftKey, t('team.agent.saved'));
+    if (isSaved) finish(t('team.agent.saved'));
   });
   return (
     <FormScreen title={t('team.agent.formTitle')} submitLabel={t('team.agent.save')} submission={submission}>

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { request as call } from '@/api';
 import { useSchemaForm, useSubmission } from '@/forms';
 import { Callout, Card } from '@/ui';
-import { finishForm, FormScreen, WithOpenRequest } from './FormScreen';
+import { FormScreen, useFinishForm, WithOpenRequest } from './FormScreen';
 import { NoteFields } from './NoteFields';
 import { changeTeam } from './useTeamTask';
 
@@ -19,9 +19,10 @@ function NoteForm({ request: { id, note, phone } }: { request: TeamRequest }): R
   const { t } = useTranslation();
   const draftKey = `team.note.${id}`;
   const form = useSchemaForm(requestDetailsSchema, { note: note ?? '', phone: phone ?? '' }, draftKey);
+  const finish = useFinishForm(draftKey);
   const submission = useSubmission(form, async (body) => {
     await changeTeam(() => call(teamRoutes.editRequest, { params: { id }, body }));
-    finishForm(draftKey, t('team.request.noteSaved'));
+    finish(t('team.request.noteSaved'));
   });
   return (
     <FormScreen title={t('team.request.noteTitle')} submitLabel={t('common.save')} submission={submission}>

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { request as call } from '@/api';
 import { TextField, useSchemaForm, useSubmission } from '@/forms';
 import { Card, Text } from '@/ui';
-import { finishForm, FormScreen, WithOpenRequest } from './FormScreen';
+import { FormScreen, useFinishForm, WithOpenRequest } from './FormScreen';
 import { changeTeam } from './useTeamTask';
 
 const reasonSchema = someoneElseSchema.pick({ reason: true });
@@ -22,9 +22,10 @@ function ReasonForm({ request: { id, version, contactName } }: { request: TeamRe
   const { t } = useTranslation();
   const draftKey = `team.reason.${id}`;
   const form = useSchemaForm(reasonSchema, { reason: '' }, draftKey);
+  const finish = useFinishForm(draftKey);
   const submission = useSubmission(form, async ({ reason }) => {
     await changeTeam(() => call(teamRoutes.askForSomeoneElse, { params: { id }, body: { version, reason } }));
-    finishForm(draftKey, t('team.request.lookingAgain'));
+    finish(t('team.request.lookingAgain'));
   });
   return (
     <FormScreen title={t('team.request.someoneElse')} submitLabel={t('team.assist.send')} submission={submission}>

@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { refreshTopics, toProblem } from '@/api';
 import { i18n } from '@/i18n';
+import { untilDoneOrOffline } from '@/lib';
 import { ask, toast } from '@/ui';
 
 /** Sends a change, and waits until the screens behind show it. A refusal often means that they were out of date. */
@@ -10,7 +11,7 @@ export async function changeTeam<Result>(send: () => Promise<Result>): Promise<R
     void refresh();
     throw failure;
   });
-  await refresh();
+  await untilDoneOrOffline(refresh());
   return result;
 }
 

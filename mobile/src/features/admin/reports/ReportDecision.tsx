@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useAction } from '@/api';
 import { useUser } from '@/auth';
 import { ask, Box, Button, ProblemBanner, Text } from '@/ui';
-import { backToQueue } from '../backToQueue';
+import { useBackToQueue } from '../useBackToQueue';
 
 const QUEUE = '/admin/reports';
 
@@ -12,8 +12,8 @@ export function ReportDecision({ report }: { report: ReportReview }): ReactNode 
   const { t } = useTranslation();
   const name = report.reported.firstName;
   const actions = {
-    dismiss: useAction(staffRoutes.dismissReport, backToQueue(QUEUE, t('admin.reports.dismissed'))),
-    suspend: useAction(staffRoutes.suspendReported, backToQueue(QUEUE, t('admin.reports.suspended', { name }))),
+    dismiss: useAction(staffRoutes.dismissReport, useBackToQueue(QUEUE, t('admin.reports.dismissed'))),
+    suspend: useAction(staffRoutes.suspendReported, useBackToQueue(QUEUE, t('admin.reports.suspended', { name }))),
   };
   if (useUser().id === report.reportedId) return <Text colour="second">{t('admin.reports.ownReport')}</Text>;
 

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useAction } from '@/api';
 import { SubmitButton, TextField, useSchemaForm, useSubmission } from '@/forms';
 import { ask, Box, Button, Callout, Card, Pill, ProblemBanner, Text } from '@/ui';
-import { backToQueue } from '../backToQueue';
+import { useBackToQueue } from '../useBackToQueue';
 
 const COMMON_REASONS = ['unreadable', 'expired', 'details', 'face', 'document'] as const;
 const QUEUE = '/admin/verifications';
@@ -16,7 +16,7 @@ export function Decision({ review }: { review: VerificationReview }): ReactNode 
   const name = review.member.firstName;
   const approval = useAction(
     verificationStaffRoutes.approveVerification,
-    backToQueue(QUEUE, t('admin.verifications.approved', { name })),
+    useBackToQueue(QUEUE, t('admin.verifications.approved', { name })),
   );
 
   const approve = async (): Promise<void> => {
@@ -51,7 +51,7 @@ function Rejection({ review, onCancel }: { review: VerificationReview; onCancel:
   const reason = useWatch({ control: form.control, name: 'reason' });
   const rejection = useAction(
     verificationStaffRoutes.rejectVerification,
-    backToQueue(QUEUE, t('admin.verifications.rejected', { name: review.member.firstName })),
+    useBackToQueue(QUEUE, t('admin.verifications.rejected', { name: review.member.firstName })),
   );
   const submission = useSubmission(form, (body) => rejection.mutateAsync({ params: { id: review.id }, body }));
 

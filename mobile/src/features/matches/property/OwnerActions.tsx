@@ -10,7 +10,7 @@ import { replaceMatch } from '../savedMatches';
 
 export function OwnerActions({ match }: { match: Match }): ReactNode {
   const { t } = useTranslation();
-  const blockMember = useBlockMember();
+  const blockMember = useBlockMember({ onBlocked: () => replaceMatch(match.id, null) });
   const { owner } = match;
   const name = owner.firstName;
 
@@ -22,7 +22,6 @@ export function OwnerActions({ match }: { match: Match }): ReactNode {
     if (!(await blockMember(owner))) return;
     // Not merely back, since the screen behind may be the chat that has just closed.
     router.dismissTo('/matches');
-    replaceMatch(match.id, null);
   };
 
   return (

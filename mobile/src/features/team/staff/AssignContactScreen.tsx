@@ -5,7 +5,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { request, toProblem, useRead } from '@/api';
 import { SubmitButton, useSchemaForm, useSubmission } from '@/forms';
-import { goBack } from '@/lib';
+import { goBack, useWhenInFront } from '@/lib';
 import { Callout, NotLoaded, Screen, toast } from '@/ui';
 import { ContactFields, contactValues } from '../ContactFields';
 import { nameAndFirm } from '../labels';
@@ -31,6 +31,7 @@ function AssignForm({ file }: { file: RequestFile }): ReactNode {
   const [version, setVersion] = useState(file.version);
   const form = useSchemaForm(assignedContactInputSchema, contactValues(file.contact));
   const typedName = useWatch({ control: form.control, name: 'name' });
+  const whenInFront = useWhenInFront();
 
   const submission = useSubmission(form, async (contact) => {
     const body = { version, status: 'contactAssigned', contact };
@@ -43,7 +44,7 @@ function AssignForm({ file }: { file: RequestFile }): ReactNode {
       throw failure;
     }
     toast(t('team.staff.assigned', { name: contact.name }));
-    goBack(`/admin/requests/${id}`);
+    whenInFront(() => goBack(`/admin/requests/${id}`));
   });
 
   const now = file.contact
