@@ -5,9 +5,9 @@ import {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
-import { useEffect, useRef, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './Button';
 import { Box } from './elements';
@@ -17,6 +17,8 @@ import { useModalKeys } from './useModalKeys';
 interface SheetProps {
   title: string;
   onClose: () => void;
+  /** Stays in sight while the rest scrolls. */
+  footer?: ReactNode;
   children: ReactNode;
 }
 
@@ -38,7 +40,7 @@ const Handle = (): ReactNode => (
  * Open while it is mounted. Its children are drawn at the app's root, where `useUser` and route parameters are out
  * of reach: pass what they need as props. Keep text fields out, because the keyboard covers them on Android.
  */
-export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
+export function Sheet({ title, onClose, footer, children }: SheetProps): ReactNode {
   const insets = useSafeAreaInsets();
   const sheet = useRef<BottomSheetModal>(null);
 
@@ -56,37 +58,48 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
       accessibilityRole="none"
       accessibilityLabel={null}
     >
-      <BottomSheetScrollView>
-        <Panel title={title} onClose={() => sheet.current?.dismiss()}>
-          {children}
-        </Panel>
-      </BottomSheetScrollView>
+      <Panel title={title} footer={footer} onClose={() => sheet.current?.dismiss()}>
+        {children}
+      </Panel>
     </BottomSheetModal>
   );
 }
 
-function Panel({ title, onClose, children }: SheetProps): ReactNode {
+function Panel({ title, onClose, footer, children }: SheetProps): ReactNode {
   const { t } = useTranslation();
-  const insets = useSafeAreaInsets();
+  const homeBar = useSafeAreaInsets().bottom;
   const panel = useRef<View>(null);
+  // The library sizes the sheet by what scrolls, so the footer lies over room that is left for it there.
+  const [footerHeight, setFooterHeight] = useState(0);
+  const covered = footer ? footerHeight : homeBar;
   useModalKeys(panel, onClose);
   return (
-    <View
-      ref={panel}
-      role="dialog"
-      aria-modal
-      aria-label={title}
-      tabIndex={-1}
-      className="gap-4 px-4 web:outline-none"
-      style={{ paddingBottom: insets.bottom + 16 }}
-    >
-      <Box className="flex-row items-center">
-        <Text size="title" role="heading" aria-level={2} className="flex-1">
-          {title}
-        </Text>
-        <IconButton icon="close" label={t('common.close')} onPress={onClose} />
-      </Box>
-      {children}
+    <View ref={panel} role="dialog" aria-modal aria-label={title} tabIndex={-1} className="flex-1 web:outline-none">
+      <BottomSheetScrollView style={keepFocusAbove(covered)}>
+        <Box className="gap-4 px-4" style={{ paddingBottom: covered + 16 }}>
+          <Box className="flex-row items-center">
+            <Text size="title" role="heading" aria-level={2} className="flex-1">
+              {title}
+            </Text>
+            <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+          </Box>
+          {children}
+        </Box>
+      </BottomSheetScrollView>
+      {footer ? (
+        <View
+          onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+          className="absolute inset-x-0 bottom-0 border-t border-hairline bg-card px-4 pt-3"
+          style={{ paddingBottom: homeBar + 12 }}
+        >
+          {footer}
+        </View>
+      ) : null}
     </View>
   );
+}
+
+/** Has a browser scroll a control that gets the keyboard's focus out from under the footer. */
+function keepFocusAbove(height: number): object | undefined {
+  return Platform.OS === 'web' ? { scrollPaddingBottom: height } : undefined;
 }

@@ -29,8 +29,19 @@ export function FiltersSheet({ applied, directions, onApply, onClose }: FiltersS
     onClose();
   };
 
+  const footer = (
+    <Box className="flex-row flex-wrap gap-2">
+      <Button kind="neutral" label={t('matches.filters.reset')} onPress={() => setDraft(NO_FILTERS)} className="grow" />
+      <Button
+        label={total === undefined ? t('matches.filters.apply') : t('matches.filters.applyCount', counted(total))}
+        onPress={apply}
+        className="grow-[3] basis-40"
+      />
+    </Box>
+  );
+
   return (
-    <Sheet title={t('matches.filters.title')} onClose={onClose}>
+    <Sheet title={t('matches.filters.title')} onClose={onClose} footer={footer}>
       <PillGroup title={t('matches.filters.type')}>
         {PROPERTY_TYPES.map((type) => (
           <Pill
@@ -66,19 +77,6 @@ export function FiltersSheet({ applied, directions, onApply, onClose }: FiltersS
       <PillGroup title={t('matches.filters.more')} help={t('matches.filters.moreHelp')}>
         <AreaAndOrderPills filters={draft} onChange={change} />
       </PillGroup>
-      <Box className="flex-row flex-wrap gap-2">
-        <Button
-          kind="neutral"
-          label={t('matches.filters.reset')}
-          onPress={() => setDraft(NO_FILTERS)}
-          className="grow"
-        />
-        <Button
-          label={total === undefined ? t('matches.filters.apply') : t('matches.filters.applyCount', counted(total))}
-          onPress={apply}
-          className="grow-[3] basis-48"
-        />
-      </Box>
     </Sheet>
   );
 }
