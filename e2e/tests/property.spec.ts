@@ -59,7 +59,11 @@ test('Property detail explains the score and the move, and unlocks offers once c
   const gallery = page.getByRole('dialog');
   await button(gallery, 'Zoom in').click();
   await expect(button(gallery, 'Zoom out')).toBeVisible();
+  const zoomed = await gallery.getByRole('img', { name: 'Photo 2 of 3' }).last().elementHandle();
   await button(gallery, 'Next photo').click();
+  await expect(shown(page, 'Photo 3 of 3')).toBeVisible();
+  // The same element at its own size: one that was built afresh would flash in mid-swipe.
+  await expect.poll(async () => (await zoomed?.boundingBox())?.width).toBe(page.viewportSize()!.width);
   await expect(gallery.getByRole('img', { name: 'Photo 3 of 3' }).last()).toBeInViewport();
   await expect(button(gallery, 'Zoom in')).toBeVisible();
   await auditScreen(page, 'property-gallery');

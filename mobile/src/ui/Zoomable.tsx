@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -10,18 +10,27 @@ const TAP_ZOOM = 2.5;
 const CLOSEST_ZOOM = 5;
 
 interface ZoomableProps {
+  /** False for a pager's neighbouring pictures, which return to their own size and cannot be zoomed. */
+  isCurrent?: boolean;
   /** Lets a pager stop scrolling while the picture is being dragged about. */
   onZoomChange?: (isZoomed: boolean) => void;
   children: ReactNode;
 }
 
 /** Fills its parent. Zooms by pinch, by double tap, or by a button for those who find gestures hard. */
-export function Zoomable({ onZoomChange, children }: ZoomableProps): ReactNode {
+export function Zoomable({ isCurrent = true, onZoomChange, children }: ZoomableProps): ReactNode {
   const { t } = useTranslation();
   const [isZoomed, setIsZoomed] = useState(false);
   const [frame, setFrame] = useState({ width: 0, height: 0 });
   const scale = useSharedValue(1);
   const offset = useSharedValue({ x: 0, y: 0 });
+
+  if (isZoomed && !isCurrent) setIsZoomed(false);
+  useEffect(() => {
+    if (isCurrent) return;
+    scale.set(1);
+    offset.set({ x: 0, y: 0 });
+  }, [isCurrent, scale, offset]);
 
   const settle = (target: number): void => {
     scale.set(withTiming(target));
@@ -32,6 +41,7 @@ export function Zoomable({ onZoomChange, children }: ZoomableProps): ReactNode {
   const toggle = (): void => settle(isZoomed ? 1 : TAP_ZOOM);
 
   const pinch = Gesture.Pinch()
+    .enabled(isCurrent)
     .onChange(({ scaleChange }) => scale.set(clamp(scale.get() * scaleChange, 1, CLOSEST_ZOOM)))
     .onEnd(() => scheduleOnRN(settle, scale.get() < 1.1 ? 1 : scale.get()));
   const drag = Gesture.Pan()
@@ -43,7 +53,7 @@ export function Zoomable({ onZoomChange, children }: ZoomableProps): ReactNode {
         y: clamp(offset.get().y + changeY, -spare * frame.height, spare * frame.height),
       });
     });
-  const doubleTap = Gesture.Tap().numberOfTaps(2).runOnJS(true).onEnd(toggle);
+  const doubleTap = Gesture.Tap().enabled(isCurrent).numberOfTaps(2).runOnJS(true).onEnd(toggle);
   const moved = useAnimatedStyle(() => ({
     flex: 1,
     transform: [{ translateX: offset.get().x }, { translateY: offset.get().y }, { scale: scale.get() }],
@@ -54,13 +64,15 @@ export function Zoomable({ onZoomChange, children }: ZoomableProps): ReactNode {
       <GestureDetector gesture={Gesture.Simultaneous(pinch, drag, doubleTap)} touchAction={isZoomed ? 'none' : 'pan-x'}>
         <Animated.View style={moved}>{children}</Animated.View>
       </GestureDetector>
-      <IconButton
-        icon={isZoomed ? 'remove' : 'add'}
-        colour="on-photo"
-        label={t(isZoomed ? 'common.zoom.out' : 'common.zoom.in')}
-        onPress={toggle}
-        className="absolute bottom-3 right-3 bg-black/70"
-      />
+      {isCurrent && (
+        <IconButton
+          icon={isZoomed ? 'remove' : 'add'}
+          colour="on-photo"
+          label={t(isZoomed ? 'common.zoom.out' : 'common.zoom.in')}
+          onPress={toggle}
+          className="absolute bottom-3 right-3 bg-black/70"
+        />
+      )}
     </View>
   );
 }

@@ -26,13 +26,11 @@ export function Gallery({ photos, opensAt, onClose }: GalleryProps): ReactNode {
     setTurnedTo(position);
   };
 
-  const renderPhoto = (photo: Photo, position: number): ReactNode => {
-    const picture = (
+  const renderPhoto = (photo: Photo, position: number): ReactNode => (
+    <Zoomable isCurrent={position === index} onZoomChange={setIsZoomed}>
       <HomePicture photo={photo} variant="full" fit="contain" description={caption(position)} className="flex-1" />
-    );
-    // Only the photo in view can zoom, so one that is left behind returns to its own size.
-    return position === index ? <Zoomable onZoomChange={setIsZoomed}>{picture}</Zoomable> : picture;
-  };
+    </Zoomable>
+  );
 
   return (
     <Modal
