@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Card } from './Card';
 import { Box } from './elements';
 import { Icon, type IconName } from './Icon';
+import { Pulse } from './Pulse';
 import { Text } from './Text';
 
 interface BlankStateProps {
@@ -15,7 +16,7 @@ interface BlankStateProps {
 
 export function BlankState({ icon, title, message, children }: BlankStateProps): ReactNode {
   return (
-    <Box className="items-center gap-3 px-4 py-10">
+    <Box className="grow items-center justify-center gap-3 px-4 py-10">
       <Box className="h-16 w-16 items-center justify-center rounded-full bg-action-tint">
         <Icon name={icon} size={30} colour="action-ink" />
       </Box>
@@ -41,14 +42,16 @@ export function Bone({ className }: { className: string }): ReactNode {
 export function Skeleton({ children }: { children?: ReactNode }): ReactNode {
   const { t } = useTranslation();
   return (
-    <Box accessible role="progressbar" aria-label={t('common.loading')} className="gap-3">
-      {children ??
-        [0, 1, 2].map((card) => (
-          <Card key={card}>
-            <Bone className="h-5 w-1/2 rounded-xs" />
-            <Bone className="h-4 w-4/5 rounded-xs" />
-          </Card>
-        ))}
+    <Box accessible role="progressbar" aria-label={t('common.loading')}>
+      <Pulse>
+        {children ??
+          [0, 1, 2].map((card) => (
+            <Card key={card}>
+              <Bone className="h-5 w-1/2 rounded-xs" />
+              <Bone className="h-4 w-4/5 rounded-xs" />
+            </Card>
+          ))}
+      </Pulse>
     </Box>
   );
 }
