@@ -247,3 +247,20 @@ test('a member who leaves becomes Former member, and their words go from the dev
   await expect.poll(() => savedOnDevice(page)).not.toContain('Private words');
   await auditScreen(page, 'chat-former-member');
 });
+
+test('online with the server out of reach, the chat says that a message will go later', async ({ server, openApp }) => {
+  const pair = await connectPair(server);
+  const page = await openApp(pair.a, '/chats');
+  let isReachable = false;
+  await page.routeWebSocket(/socket\.io/, (socket) => (isReachable ? socket.connectToServer() : socket.close()));
+  await page.goto(`/chat/${pair.conversationId}`);
+  await sendMessage(page, 'Anyone there?');
+  const note = shown(page, 'It will be sent when the connection returns');
+  await expect(note).toBeVisible();
+  await expect(messageRow(page, 'Anyone there?')).toContainText('Sending');
+  await auditScreen(page, 'chat-waiting');
+
+  isReachable = true;
+  await expect(messageRow(page, 'Anyone there?')).toContainText('Sent');
+  await expect(note).toBeHidden();
+});

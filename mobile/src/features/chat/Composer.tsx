@@ -7,6 +7,7 @@ import { usePalette } from '@/theme';
 import { Box, IconButton, Text, useAnnouncement } from '@/ui';
 import type { Thread } from './engine';
 import { useSendText } from './useThread';
+import { WaitingNote } from './WaitingNote';
 
 const COUNT_FROM = MAX_MESSAGE_LENGTH - 200;
 
@@ -39,6 +40,7 @@ export const Composer = memo(function Composer({ thread }: { thread: Thread }): 
   const length = { length: groupDigits(text.length), limit: groupDigits(MAX_MESSAGE_LENGTH) };
   return (
     <>
+      <WaitingNote conversationId={thread.id} />
       {error && (
         <Text size="detail" colour="danger" role="alert">
           {error}
@@ -60,7 +62,7 @@ export const Composer = memo(function Composer({ thread }: { thread: Thread }): 
           placeholder={t('chat.composer.placeholder')}
           placeholderTextColor={usePalette().quiet}
           textAlignVertical="center"
-          className="max-h-32 min-h-11 min-w-0 flex-1 rounded-[22px] border border-outline bg-field px-4 py-2.5 font-regular text-input text-ink web:[field-sizing:content]"
+          className="max-h-32 min-h-11 min-w-0 flex-1 rounded-[22px] border border-outline bg-field px-4 py-2.5 font-regular text-input text-ink focus:border-action web:[field-sizing:content]"
         />
         <IconButton
           icon="arrow-up"

@@ -49,6 +49,7 @@ export const chat = {
     placeholder: 'Write a message',
     send: 'Send',
     length: '{{length}} of {{limit}} characters',
+    waiting: 'Your message is saved. It will be sent when the connection returns.',
     notStored: "Your device couldn't save this message, so it wasn't sent. Free up some space and try again.",
   },
   makeOffer: 'Make offer',
