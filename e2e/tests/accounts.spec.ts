@@ -1,3 +1,4 @@
+import { accountRoutes } from '@movematch/domain';
 import { addHomeowner } from '@movematch/server/testing';
 import { auditScreen } from '../support/audit';
 import { button, expect, field, goOffline, goOnline, shown, test } from '../support/fixtures';
@@ -93,4 +94,25 @@ test('an expired token renews unnoticed, a suspension shows at once, and an ende
   await page.reload();
   await expect(page).toHaveURL(/welcome/);
   await expect.poll(() => page.evaluate(() => Object.keys(localStorage))).toEqual([]);
+});
+
+test('a member whose session is ended from elsewhere is told why they see Welcome', async ({ server, openApp }) => {
+  const member = await addHomeowner(server);
+  const page = await openApp(member);
+  await expect.poll(() => server.ctx.connections.of(member.id)).toHaveLength(1);
+  const body = { currentPassword: member.password, newPassword: 'a brand new password' };
+  await member.call(accountRoutes.changePassword, { body });
+  await expect(page.getByRole('alert')).toContainText('You have been signed out');
+  await auditScreen(page, 'welcome-signed-out');
+});
+
+test('Sign in and Create account lead to each other, and Back leads to Welcome', async ({ openApp }) => {
+  const page = await openApp(null);
+  await button(page, 'Create an account').click();
+  await button(page, 'Already a member? Sign in').click();
+  await expect(page).toHaveURL('/sign-in');
+  await button(page, 'New here? Create an account').click();
+  await expect(page).toHaveURL('/sign-up');
+  await button(page, 'Back').click();
+  await expect(page).toHaveURL('/welcome');
 });

@@ -70,6 +70,7 @@ test("acceptance check 11: requesting deletion signs the member out and takes th
     await expect(button(device, 'Create an account')).toBeVisible();
     expect(await savedOnDevice(device)).toBe('{}');
   }
+  await expect(shown(page, 'You have been signed out')).toBeHidden();
   await expect(shown(other, 'No matches yet')).toBeVisible();
   await expect.poll(() => savedOnDevice(other)).not.toContain('Margaret');
 });

@@ -1,3 +1,12 @@
-export { accessToken, beginSession, currentUser, resumeSession, signOut, updateUser, wipeSession } from './session';
+export {
+  accessToken,
+  beginSession,
+  currentUser,
+  resumeSession,
+  signOut,
+  updateUser,
+  wasSignedOutByServer,
+  wipeSession,
+} from './session';
 export { SignedIn, useOptionalUser, useUser } from './SignedIn';
 export { useFreshUser } from './useFreshUser';

@@ -11,6 +11,9 @@ const RENEW_EARLY_MS = 30_000;
 /** Undefined until the saved session has been read, and null when nobody is signed in. */
 export const currentUser = observable<User | null | undefined>(undefined);
 
+/** True while nobody is signed in because the server ended the session, rather than the member. */
+export const wasSignedOutByServer = observable(false);
+
 let access: { token: string; renewAt: number } | null = null;
 let renewal: Promise<string> | null = null;
 let stopSavingCache: (() => void) | null = null;
@@ -54,13 +57,15 @@ async function keepTokens({ accessToken: token, refreshToken, user }: SignedIn):
 
 export async function beginSession(signedIn: SignedIn): Promise<void> {
   await open(await keepTokens(signedIn));
+  wasSignedOutByServer.set(false);
 }
 
 /** Leaves nothing of the member on this device. Writes stop first, so that none lands after the wipe. */
-export async function wipeSession(): Promise<void> {
+export async function wipeSession({ isByServer = false } = {}): Promise<void> {
   stopSavingCache?.();
   access = null;
   wipeStores();
+  wasSignedOutByServer.set(isByServer);
   currentUser.set(null);
   queryClient.clear();
   await Promise.all([refreshTokenStore.clear(), wipePictures()]);
@@ -87,7 +92,8 @@ async function renew(): Promise<string> {
     return signedIn.accessToken;
   } catch (error) {
     // Only a refusal signs out. A timeout, a server fault or a locked keychain means trying again later.
-    if (error instanceof Problem && error.code === 'session_ended' && isStillSignedIn()) await wipeSession();
+    if (error instanceof Problem && error.code === 'session_ended' && isStillSignedIn())
+      await wipeSession({ isByServer: true });
     throw error;
   }
 }

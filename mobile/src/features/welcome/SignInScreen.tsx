@@ -44,6 +44,7 @@ export function SignInScreen(): ReactNode {
   return (
     <AccountPage title={t('welcome.signInTitle')} subtitle={t('welcome.signInSubtitle')}>
       <SignInForm />
+      <Button kind="plain" label={t('welcome.toSignUp')} onPress={() => router.replace('/sign-up')} />
     </AccountPage>
   );
 }

@@ -63,6 +63,7 @@ export function SignUpScreen(): ReactNode {
           className="max-w-full"
         />
       </Box>
+      <Button kind="plain" label={t('welcome.toSignIn')} onPress={() => router.replace('/sign-in')} />
     </AccountPage>
   );
 }

@@ -3,18 +3,29 @@ import { Image } from 'expo-image';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { wasSignedOutByServer } from '@/auth';
+import { useObserved } from '@/lib';
 import { RADII } from '@/theme';
-import { Box, Button, Row, RowGroup, Screen, Text } from '@/ui';
+import { Box, Button, Callout, Row, RowGroup, Screen, Text } from '@/ui';
 import mark from '../../../assets/splash.png';
 
 const MARK_STYLE = { width: 48, height: 48, borderRadius: RADII.md };
 
 export function WelcomeScreen(): ReactNode {
   const { t } = useTranslation();
+  const isReturning = useObserved(wasSignedOutByServer);
   const waysIn = (
     <>
-      <Button label={t('welcome.signUp')} onPress={() => router.push('/sign-up')} />
-      <Button kind="secondary" label={t('welcome.signIn')} onPress={() => router.push('/sign-in')} />
+      <Button
+        kind={isReturning ? 'secondary' : 'primary'}
+        label={t('welcome.signUp')}
+        onPress={() => router.push('/sign-up')}
+      />
+      <Button
+        kind={isReturning ? 'primary' : 'secondary'}
+        label={t('welcome.signIn')}
+        onPress={() => router.push('/sign-in')}
+      />
     </>
   );
   return (
@@ -25,6 +36,9 @@ export function WelcomeScreen(): ReactNode {
           {APP_NAME}
         </Text>
       </Box>
+      {isReturning && (
+        <Callout isAlert tone="caution" title={t('welcome.signedOut.title')} message={t('welcome.signedOut.message')} />
+      )}
       <Box className="grow justify-center gap-4">
         <Text size="hero" role="heading" aria-level={1}>
           {t('welcome.title')}

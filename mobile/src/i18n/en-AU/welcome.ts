@@ -9,6 +9,13 @@ export const welcome = {
   },
   signIn: 'Sign in',
   signUp: 'Create an account',
+  toSignIn: 'Already a member? Sign in',
+  toSignUp: 'New here? Create an account',
+  signedOut: {
+    title: 'You have been signed out',
+    message:
+      'This can follow a new password or a long time away. Anything unsent was removed from this device. Please sign in again.',
+  },
   email: 'Email',
   password: 'Password',
   signInTitle: 'Welcome back',
