@@ -20,6 +20,8 @@ test('a sheet holds the focus, fits the window at 200% text and closes on Escape
     await page.mouse.move(195, 500);
     await page.mouse.wheel(0, 2000);
     expect((await edgesOf(sheet)).bottom).toBeLessThanOrEqual(page.viewportSize()!.height + 1);
+    const lastGroup = sheet.getByRole('group').last().locator('..');
+    expect((await edgesOf(lastGroup)).bottom).toBeLessThan((await edgesOf(button(sheet, 'Reset'))).top);
   }).toPass({ timeout: 20_000 });
   await page.keyboard.press('Tab');
   await expect(button(sheet, 'Close')).toBeFocused();
@@ -27,6 +29,32 @@ test('a sheet holds the focus, fits the window at 200% text and closes on Escape
   await page.keyboard.press('Escape');
   await expect(sheet).toBeHidden();
   await expect(button(page, 'Filters')).toBeFocused();
+});
+
+test('the filters keep Reset and Apply in sight on a small phone and at 200% text', async ({ server, openApp }) => {
+  await addHomeowner(server);
+  const page = await openApp(await addHomeowner(server), '/', { viewport: { width: 320, height: 640 } });
+  for (const fontSize of ['100%', '200%']) {
+    await page.evaluate((size) => void (document.documentElement.style.fontSize = size), fontSize);
+    await button(page, 'Filters').click();
+    for (const name of ['Close', 'Reset', 'Show 1 match'])
+      await expect(button(page, name)).toBeInViewport({ ratio: 1 });
+    await button(page, 'Show 1 match').click();
+    await expect(page.getByRole('dialog')).toBeHidden();
+  }
+});
+
+test('a failure does not look like a confirmation', async ({ server, openApp }) => {
+  await addHomeowner(server);
+  const page = await openApp(await addHomeowner(server));
+  const toastSaying = (text: string) => page.getByRole('status').filter({ hasText: text }).locator('> *');
+  await button(page, 'Hide').click();
+  await expect(toastSaying("won't be told")).toHaveCSS('background-color', 'rgb(23, 23, 23)');
+
+  await page.route('**/api/matches/**', (route) => route.fulfill({ status: 502, body: '' }));
+  await button(page, 'Undo').click();
+  await expect(toastSaying('Something went wrong')).toHaveCSS('background-color', 'rgb(254, 226, 226)');
+  await auditScreen(page, 'toast-failure');
 });
 
 test('a toast rests just above the dock, clear of the top of the screen', async ({ server, openApp }) => {

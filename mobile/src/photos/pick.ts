@@ -1,6 +1,6 @@
 import * as ImagePicker from 'expo-image-picker';
 import { i18n } from '@/i18n';
-import { toast } from '@/ui';
+import { toastFailure } from '@/ui';
 import { prepareForUpload } from './forUpload';
 import { offerDeviceSettings } from './permissionPrompt';
 
@@ -15,7 +15,7 @@ async function pickWith(
     // One at a time, because ten decoded camera photos would not fit in an older phone's memory.
     else for (const picked of (await launch()).assets ?? []) uris.push(await prepareForUpload(picked));
   } catch {
-    toast(i18n.t('common.photoUnreadable'));
+    toastFailure(i18n.t('common.photoUnreadable'));
   }
   return uris;
 }

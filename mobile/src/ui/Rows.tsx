@@ -62,7 +62,13 @@ function RowBody({ label, detail, icon, destructive, trailing }: RowContent): Re
   );
 }
 
-export function Row({ onPress, ...content }: RowContent & { onPress?: () => unknown }): ReactNode {
+interface RowProps extends RowContent {
+  onPress?: () => unknown;
+  /** It does something here, so it has no chevron, which promises another page. */
+  isAction?: boolean;
+}
+
+export function Row({ onPress, isAction = false, ...content }: RowProps): ReactNode {
   if (!onPress) {
     return (
       <Box className={ROW}>
@@ -73,7 +79,7 @@ export function Row({ onPress, ...content }: RowContent & { onPress?: () => unkn
   return (
     <Touchable onPress={() => void onPress()} className={ROW}>
       <RowBody {...content} />
-      <Icon name="chevron-forward" size={18} colour="quiet" />
+      {!isAction && <Icon name="chevron-forward" size={18} colour="quiet" />}
     </Touchable>
   );
 }

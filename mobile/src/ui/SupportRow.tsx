@@ -1,8 +1,8 @@
 import { accountRoutes } from '@movematch/domain';
-import { openURL } from 'expo-linking';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRead } from '@/api';
+import { openAddress } from './openAddress';
 import { Row } from './Rows';
 
 function linkTo(contact: string): string | undefined {
@@ -13,14 +13,15 @@ function linkTo(contact: string): string | undefined {
 /** How to reach the operator's staff, for a `RowGroup`. */
 export function SupportRow(): ReactNode {
   const { t } = useTranslation();
-  const contact = useRead(accountRoutes.service).data?.supportContact;
-  const link = contact ? linkTo(contact) : undefined;
-  return (
-    <Row
-      icon="help-buoy-outline"
-      label={t('common.support.contact')}
-      detail={contact ?? t('common.support.none')}
-      onPress={link ? () => openURL(link) : undefined}
-    />
-  );
+  const { data, error, isPaused, isFetching, refetch } = useRead(accountRoutes.service);
+  const row = { icon: 'help-buoy-outline', label: t('common.support.contact') } as const;
+  if (!data) {
+    if (isPaused) return <Row {...row} detail={t('common.support.offline')} />;
+    if (isFetching || !error) return <Row {...row} detail={t('common.loading')} />;
+    return <Row {...row} isAction detail={t('common.support.failed')} onPress={refetch} />;
+  }
+  const contact = data.supportContact;
+  if (!contact) return <Row {...row} detail={t('common.support.none')} />;
+  const link = linkTo(contact);
+  return <Row {...row} detail={contact} onPress={link ? () => openAddress(link, contact) : undefined} />;
 }

@@ -8,6 +8,7 @@ import { FLOATING_SHADOW } from '@/theme';
 import { useAnnouncement } from './announce';
 import { IconButton } from './Button';
 import { Box } from './elements';
+import { Icon } from './Icon';
 import { Text } from './Text';
 import { toastFloor } from './toastFloor';
 import { Touchable } from './Touchable';
@@ -17,16 +18,21 @@ interface ToastButton {
   onPress: () => unknown;
 }
 
-// Long enough to read without hurrying, and longer when there is something to tap.
+// Long enough to read without hurrying, and longer when there is something to tap or to put right.
 const READING_MS = 5000;
 const ACTING_MS = 10_000;
 const HEADER_HEIGHT = 60;
 
-const shown = observable<{ message: string; action?: ToastButton } | null>(null);
+const shown = observable<{ message: string; action?: ToastButton; isFailure?: boolean } | null>(null);
 
 /** Confirms that something happened. A new toast replaces the last. */
 export function toast(message: string, action?: ToastButton): void {
   shown.set({ message, action });
+}
+
+/** Says that something did not happen, and must never be taken for a confirmation. */
+export function toastFailure(message: string): void {
+  shown.set({ message, isFailure: true });
 }
 
 export function dismissToast(): void {
@@ -42,7 +48,7 @@ export function ToastHost(): ReactNode {
   useAnnouncement(current?.message);
   useEffect(() => {
     if (!current) return undefined;
-    const timer = setTimeout(dismissToast, current.action ? ACTING_MS : READING_MS);
+    const timer = setTimeout(dismissToast, current.action || current.isFailure ? ACTING_MS : READING_MS);
     return () => clearTimeout(timer);
   }, [current]);
 
@@ -51,6 +57,7 @@ export function ToastHost(): ReactNode {
     current?.action?.onPress();
   };
 
+  const colour = current?.isFailure ? 'ink' : 'card';
   const place =
     floor === null
       ? { top: insets.top + HEADER_HEIGHT }
@@ -60,20 +67,28 @@ export function ToastHost(): ReactNode {
       <KeyboardStickyView enabled={floor !== null} offset={{ opened: insets.bottom }}>
         <Box role="status">
           {current && (
-            <Box style={FLOATING_SHADOW} className="flex-row items-center rounded-md bg-ink py-1 pl-4 pr-1">
+            <Box
+              style={FLOATING_SHADOW}
+              className={`flex-row items-center rounded-md py-1 pl-4 pr-1 ${current.isFailure ? 'border border-danger bg-danger-tint' : 'bg-ink'}`}
+            >
+              {current.isFailure && (
+                <Box className="pr-2">
+                  <Icon name="alert-circle" colour="danger" />
+                </Box>
+              )}
               <Box className="flex-1 flex-row flex-wrap items-center justify-between gap-x-4">
-                <Text size="label" colour="card" className="shrink py-2">
+                <Text size="label" colour={colour} className="shrink py-2">
                   {current.message}
                 </Text>
                 {current.action && (
                   <Touchable onPress={act} className="justify-center">
-                    <Text size="label" weight="bold" colour="card" className="underline">
+                    <Text size="label" weight="bold" colour={colour} className="underline">
                       {current.action.label}
                     </Text>
                   </Touchable>
                 )}
               </Box>
-              <IconButton icon="close" colour="card" label={t('common.close')} onPress={dismissToast} />
+              <IconButton icon="close" colour={colour} label={t('common.close')} onPress={dismissToast} />
             </Box>
           )}
         </Box>

@@ -1,7 +1,7 @@
 import { router, type Href } from 'expo-router';
 import type { Problem } from '@/api';
 import { useWhenInFront } from '@/lib';
-import { toast } from '@/ui';
+import { toast, toastFailure } from '@/ui';
 
 /** What follows a decision. When a colleague's came first the buttons vanish, so a toast has to say why. */
 export function useBackToQueue(
@@ -15,7 +15,7 @@ export function useBackToQueue(
       whenInFront(() => router.dismissTo(queue));
     },
     onError(problem) {
-      if (problem.code === 'already_decided') toast(problem.message);
+      if (problem.code === 'already_decided') toastFailure(problem.message);
     },
   };
 }

@@ -2,7 +2,7 @@ import type { Match } from '@movematch/domain';
 import { router } from 'expo-router';
 import { toProblem } from '@/api';
 import { i18n } from '@/i18n';
-import { toast } from '@/ui';
+import { toast, toastFailure } from '@/ui';
 import { choose, type Choice } from './choices';
 import { replaceMatch } from './savedMatches';
 
@@ -12,7 +12,7 @@ async function attempt({ id }: Match, choice: Choice): Promise<Match | undefined
   } catch (error) {
     const { code, message } = toProblem(error);
     if (code === 'not_found') replaceMatch(id, null);
-    toast(code === 'not_found' ? i18n.t('matches.done.gone') : message);
+    toastFailure(code === 'not_found' ? i18n.t('matches.done.gone') : message);
     return undefined;
   }
 }

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAction } from '@/api';
 import { updateUser, useUser } from '@/auth';
-import { ask, Row, RowGroup, toast } from '@/ui';
+import { ask, Row, RowGroup, toast, toastFailure } from '@/ui';
 
 /** Where an accepted offer leads. */
 export function NextSteps({ conversationId }: { conversationId: string }): ReactNode {
@@ -15,7 +15,7 @@ export function NextSteps({ conversationId }: { conversationId: string }): React
       updateUser(user);
       toast(t('offers.next.paused'));
     },
-    onError: (problem) => toast(problem.message),
+    onError: (problem) => toastFailure(problem.message),
   });
 
   const askToPause = async (): Promise<void> => {
@@ -35,7 +35,7 @@ export function NextSteps({ conversationId }: { conversationId: string }): React
         label={t('offers.next.share')}
         onPress={() => router.push(`/chat/${conversationId}/agent`)}
       />
-      {isMatching && <Row icon="pause-circle-outline" label={t('offers.next.pause')} onPress={askToPause} />}
+      {isMatching && <Row isAction icon="pause-circle-outline" label={t('offers.next.pause')} onPress={askToPause} />}
     </RowGroup>
   );
 }

@@ -4,13 +4,26 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAction, usePages } from '@/api';
 import { formatInstant, memberName } from '@/lib';
-import { ask, BlankState, Button, Card, Detail, PagedList, RadioRail, Screen, Tag, Text, toast } from '@/ui';
+import {
+  ask,
+  BlankState,
+  Button,
+  Card,
+  Detail,
+  PagedList,
+  RadioRail,
+  Screen,
+  Tag,
+  Text,
+  toast,
+  toastFailure,
+} from '@/ui';
 
 function NextStep({ deletion, name }: { deletion: QueuedDeletion; name: string }): ReactNode {
   const { t } = useTranslation();
   const purge = useAction(privacyStaffRoutes.purgeNow, {
     onSuccess: () => toast(t('privacy.queue.purged')),
-    onError: (problem) => toast(problem.message),
+    onError: (problem) => toastFailure(problem.message),
   });
   const confirm = async (): Promise<void> => {
     const isConfirmed = await ask({

@@ -1,10 +1,9 @@
 import { DELETION_DAYS } from '@movematch/domain';
 import { SUBURB_DATA_CREDITS } from '@movematch/domain/suburbs';
-import { openURL } from 'expo-linking';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Row, RowGroup, Screen, SupportRow, Text } from '@/ui';
+import { openAddress, Row, RowGroup, Screen, SupportRow, Text } from '@/ui';
 import { PointCards } from './PointCards';
 
 export function TermsScreen(): ReactNode {
@@ -45,7 +44,7 @@ export function CreditsScreen(): ReactNode {
     <Screen title={t('privacy.credits.title')}>
       <RowGroup title={t('privacy.credits.suburbs')}>
         {SUBURB_DATA_CREDITS.map(({ name, notice, url }) => (
-          <Row key={name} label={name} detail={notice} onPress={() => openURL(url)} />
+          <Row key={name} label={name} detail={notice} onPress={() => openAddress(url)} />
         ))}
       </RowGroup>
       <RowGroup title={t('privacy.credits.design')}>

@@ -8,7 +8,7 @@ import { updateUser, useUser } from '@/auth';
 import { useSchemaForm, useSubmission } from '@/forms';
 import { useWhenInFront } from '@/lib';
 import { draftStore } from '@/storage';
-import { Box, Button, IconButton, ProblemBanner, Screen, toast, useAnnouncement } from '@/ui';
+import { Box, Button, IconButton, ProblemBanner, Screen, toastFailure, useAnnouncement } from '@/ui';
 import { FailedUploads } from './photos/FailedUploads';
 import { StepFields } from './steps/StepFields';
 import { BLANK_PROFILE, stepHolding, STEPS, stepSchema, type Step } from './steps/stepForm';
@@ -44,7 +44,7 @@ function OnboardingStep({ step, goTo }: { step: Step; goTo: (step: Step) => void
       const problem = toProblem(error);
       const stepAtFault = stepHolding(Object.keys(problem.fields)) ?? step;
       if (stepAtFault === step) throw problem;
-      toast(problem.message);
+      toastFailure(problem.message);
       return goTo(stepAtFault);
     }
     updateUser({ ...user, hasProfile: true });

@@ -17,7 +17,7 @@ import {
   Screen,
   SwitchRow,
   Text,
-  toast,
+  toastFailure,
 } from '@/ui';
 import { describeDirection, describeTiming, describeWanted } from './describe';
 import { IdentityCard } from './IdentityCard';
@@ -118,7 +118,7 @@ function PauseSwitch(): ReactNode {
   const { mutate, isPending, variables } = useAction(profileRoutes.setPaused, {
     refreshes: ['matches'],
     onSuccess: updateUser,
-    onError: (problem) => toast(problem.message),
+    onError: (problem) => toastFailure(problem.message),
   });
   const isPaused = isPending ? variables.body.paused : status === 'paused';
   return (

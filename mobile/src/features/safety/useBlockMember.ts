@@ -2,7 +2,7 @@ import { safetyRoutes } from '@movematch/domain';
 import { useTranslation } from 'react-i18next';
 import { toProblem, useAction } from '@/api';
 import { useWhenInFront } from '@/lib';
-import { ask, toast } from '@/ui';
+import { ask, toast, toastFailure } from '@/ui';
 import { openReport, type OtherMember } from './openReport';
 
 interface BlockOptions {
@@ -31,7 +31,7 @@ export function useBlockMember({ offersReport = true, onBlocked }: BlockOptions 
     try {
       await block.mutateAsync({ params: { id: member.id } });
     } catch (error) {
-      toast(toProblem(error).message);
+      toastFailure(toProblem(error).message);
       return false;
     }
     const report = { label: t('safety.report.action'), onPress: () => openReport(member) };

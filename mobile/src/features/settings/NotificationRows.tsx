@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAction } from '@/api';
 import { updateUser, useUser } from '@/auth';
-import { RowGroup, SwitchRow, toast } from '@/ui';
+import { RowGroup, SwitchRow, toastFailure } from '@/ui';
 
 /** Moves at once, and moves back with a reason if the server could not keep the change. */
 function NoticeSwitch({ kind }: { kind: keyof NotificationSettings }): ReactNode {
@@ -13,7 +13,7 @@ function NoticeSwitch({ kind }: { kind: keyof NotificationSettings }): ReactNode
     // One at a time, so that the last of several quick taps is the one that is kept.
     scope: { id: 'notifications' },
     onSuccess: updateUser,
-    onError: (problem) => toast(problem.message),
+    onError: (problem) => toastFailure(problem.message),
   });
   return (
     <SwitchRow

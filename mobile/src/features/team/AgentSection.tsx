@@ -82,10 +82,10 @@ function MyAgent({ agent, move }: { agent: SettlementAgent; move: MoveOutline | 
       </Card>
       <RowGroup>
         <Row icon="create-outline" label={t('team.agent.edit')} onPress={enterOwnAgent} />
-        <Row icon="search-outline" label={t('team.agent.findInstead')} onPress={find.run} />
+        <Row isAction icon="search-outline" label={t('team.agent.findInstead')} onPress={find.run} />
       </RowGroup>
       <RowGroup>
-        <Row destructive icon="trash-outline" label={t('team.agent.remove')} onPress={remove.run} />
+        <Row isAction destructive icon="trash-outline" label={t('team.agent.remove')} onPress={remove.run} />
       </RowGroup>
     </>
   );

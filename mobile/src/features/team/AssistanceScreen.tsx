@@ -20,7 +20,7 @@ export function AssistanceScreen(): ReactNode {
   });
   return (
     <FormScreen title={t('team.kind.agentAssist')} submitLabel={t('team.assist.send')} submission={submission}>
-      <Card className="gap-1">
+      <Card>
         <ChoiceField
           control={form.control}
           name="topics"

@@ -1,16 +1,12 @@
 import { dialNumber, type Contact } from '@movematch/domain';
-import { openURL } from 'expo-linking';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Avatar, Box, Button, Detail, Text, toast } from '@/ui';
+import { Avatar, Box, Button, Detail, openAddress, Text } from '@/ui';
 
 /** Someone's phone number and email, each written out and with a button that opens it. */
 export function WaysToReach({ name, phone, email }: Pick<Contact, 'name' | 'phone' | 'email'>): ReactNode {
   const { t } = useTranslation();
   if (!phone && !email) return null;
-  // A tablet has no dialler, and a phone may have no mail app.
-  const open = (url: string, address: string): Promise<unknown> =>
-    openURL(url).catch(() => toast(t('team.contact.cannotOpen', { address })));
   return (
     <>
       {phone && <Detail label={t('team.contact.phone')} value={phone} />}
@@ -22,7 +18,7 @@ export function WaysToReach({ name, phone, email }: Pick<Contact, 'name' | 'phon
             icon="call-outline"
             label={t('team.contact.call')}
             aria-label={t('team.contact.callName', { name })}
-            onPress={() => open(`tel:${dialNumber(phone)}`, phone)}
+            onPress={() => openAddress(`tel:${dialNumber(phone)}`, phone)}
             className="grow"
           />
         )}
@@ -32,7 +28,7 @@ export function WaysToReach({ name, phone, email }: Pick<Contact, 'name' | 'phon
             icon="mail-outline"
             label={t('team.contact.email')}
             aria-label={t('team.contact.emailName', { name })}
-            onPress={() => open(`mailto:${email}`, email)}
+            onPress={() => openAddress(`mailto:${email}`, email)}
             className="grow"
           />
         )}

@@ -33,7 +33,7 @@ export function ContactFields({ form, mustBeReachable = false }: ContactFieldsPr
       onSubmitEditing: () => next && form.setFocus(next),
     }) as const;
   return (
-    <Card className="gap-1">
+    <Card>
       <TextField {...fieldProps('name', 'firm')} autoCapitalize="words" />
       <TextField {...fieldProps('firm', 'licence')} autoCapitalize="words" />
       <TextField {...fieldProps('licence', 'phone')} autoCapitalize="characters" hint={t('team.contact.licenceHint')} />

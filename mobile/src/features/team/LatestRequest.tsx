@@ -94,7 +94,7 @@ function RequestActions({ request, children }: { request: TeamRequest; children:
         {children}
       </RowGroup>
       <RowGroup>
-        <Row destructive icon="close-circle-outline" label={t('team.request.cancel')} onPress={cancel.run} />
+        <Row isAction destructive icon="close-circle-outline" label={t('team.request.cancel')} onPress={cancel.run} />
       </RowGroup>
     </>
   );

@@ -26,7 +26,7 @@ function NoteForm({ request: { id, note, phone } }: { request: TeamRequest }): R
   });
   return (
     <FormScreen title={t('team.request.noteTitle')} submitLabel={t('common.save')} submission={submission}>
-      <Card className="gap-1">
+      <Card>
         <NoteFields control={form.control} />
       </Card>
       <Callout icon="eye-outline" message={t('team.whatIsShared')} />

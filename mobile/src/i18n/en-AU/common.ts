@@ -30,9 +30,10 @@ export const common = {
   },
   errors: {
     offline: "You're offline. Check your connection and try again.",
-    timeout: 'That took too long. Please try again.',
+    timeout: "We didn't get an answer in time. Check your connection and try again.",
     unexpected: 'Something went wrong. Please try again.',
     sessionEnded: 'Your session has ended. Please sign in again.',
+    cannotOpen: "This device couldn't open that. Use {{address}} yourself.",
     loadFailed: "We couldn't load this",
     notUpdated: "We couldn't check for updates.",
     checkFields: 'Please check the highlighted details.',
@@ -54,7 +55,12 @@ export const common = {
   },
   photoUnreadable: "We couldn't open that photo. Please choose it again.",
   zoom: { in: 'Zoom in', out: 'Zoom out' },
-  support: { contact: 'Contact support', none: 'Ask the {{app}} team who invited you.' },
+  support: {
+    contact: 'Contact support',
+    none: 'Ask the {{app}} team who invited you.',
+    offline: 'The details will load when you reconnect.',
+    failed: "We couldn't load the details. Tap to try again.",
+  },
   home: {
     type: {
       house: 'House',

@@ -25,7 +25,6 @@ export const team = {
     call: 'Call',
     callName: 'Call {{name}}',
     emailName: 'Email {{name}}',
-    cannotOpen: "This device couldn't open that. Use {{address}} yourself.",
     nameAndFirm: '{{name}}, {{firm}}',
   },
   offer: {

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { toProblem, useRead } from '@/api';
 import { useProfile, useSaveProfile } from '@/features/profile';
 import { i18n } from '@/i18n';
-import { Button, Card, Section, Text, toast } from '@/ui';
+import { Button, Card, Section, Text, toast, toastFailure } from '@/ui';
 import { bedroomsText, counted, datesText } from '../wording';
 
 const CHANGED_PARTS = {
@@ -52,7 +52,7 @@ function WideningCard({ change, moreMatches, moreInMyAreas }: Suggestion): React
   if (!profile) return null;
 
   const part = CHANGED_PARTS[change.kind];
-  const showFailure = (error: unknown): void => toast(toProblem(error).message);
+  const showFailure = (error: unknown): void => toastFailure(toProblem(error).message);
   const undo = (): Promise<unknown> => save.mutateAsync({ [part]: profile[part] }).catch(showFailure);
   const apply = (): Promise<void> =>
     save

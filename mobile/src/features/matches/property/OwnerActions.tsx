@@ -28,12 +28,12 @@ export function OwnerActions({ match }: { match: Match }): ReactNode {
     <>
       <RowGroup>
         {match.status !== 'hidden' && (
-          <Row icon="eye-off-outline" label={t('matches.property.hide')} onPress={hideAndLeave} />
+          <Row isAction icon="eye-off-outline" label={t('matches.property.hide')} onPress={hideAndLeave} />
         )}
         <Row icon="flag-outline" label={t('matches.property.report', { name })} onPress={() => openReport(owner)} />
       </RowGroup>
       <RowGroup>
-        <Row destructive icon="ban-outline" label={t('matches.property.block', { name })} onPress={block} />
+        <Row isAction destructive icon="ban-outline" label={t('matches.property.block', { name })} onPress={block} />
       </RowGroup>
     </>
   );

@@ -4,7 +4,7 @@ import { useUser } from '@/auth';
 import { i18n } from '@/i18n';
 import { useObserved } from '@/lib';
 import { choosePhotos, discardPhoto } from '@/photos';
-import { toast } from '@/ui';
+import { toastFailure } from '@/ui';
 import { useProfile } from '../useProfile';
 import { startUploads, uploads, type Upload } from './uploads';
 
@@ -20,7 +20,7 @@ interface MyPhotos {
 
 const SHOW_RESULT = {
   onSuccess: (list: Page<Photo>): void => storeRead(profileRoutes.photos, {}, list),
-  onError: (problem: Problem): void => toast(problem.message),
+  onError: (problem: Problem): void => toastFailure(problem.message),
 };
 
 export function useMyPhotos(): MyPhotos {
@@ -40,7 +40,7 @@ export function useMyPhotos(): MyPhotos {
       const uris = await choosePhotos(room);
       const extra = uris.splice(room);
       extra.forEach(discardPhoto);
-      if (extra.length > 0) toast(i18n.t('profile.photos.tooMany', { max: MAX_PHOTOS, count: extra.length }));
+      if (extra.length > 0) toastFailure(i18n.t('profile.photos.tooMany', { max: MAX_PHOTOS, count: extra.length }));
       await startUploads(user.id, uris);
     },
     move(photo, toIndex) {

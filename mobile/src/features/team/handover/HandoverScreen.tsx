@@ -12,7 +12,7 @@ import { useTranslation } from 'react-i18next';
 import { useRead } from '@/api';
 import { useUser } from '@/auth';
 import { useChatSummary, useSendText } from '@/features/chat';
-import { Box, Button, Callout, Card, Loaded, Screen, Section, Text, toast } from '@/ui';
+import { Box, Button, Callout, Card, Loaded, Screen, Section, Text, toast, toastFailure } from '@/ui';
 import { shareText } from './shareText';
 import { agentDetailsText, offerSummaryText } from './texts';
 
@@ -86,7 +86,7 @@ function ShareSummary({ offers }: { offers: Offer[] }): ReactNode {
   const share = (): Promise<void> =>
     shareText(t('team.handover.summary.heading'), summary).then(
       (outcome) => (outcome === 'copied' ? toast(t('team.handover.copied')) : undefined),
-      () => toast(t('team.handover.shareFailed')),
+      () => toastFailure(t('team.handover.shareFailed')),
     );
   return (
     <Card>
