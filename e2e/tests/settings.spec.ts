@@ -35,6 +35,33 @@ test('notification choices and a new password are kept on the server', async ({ 
   await expect(offers).not.toBeChecked();
 });
 
+test('signing out always asks, and staying keeps an unfinished form', async ({ server, openApp }) => {
+  const page = await openApp(await server.addMember(), '/onboarding');
+  await field(page, 'Description').fill('Half a description');
+  await button(page, 'Settings').click();
+  await button(page, 'Sign out').click();
+  await expect(shown(page, 'Any form you have not finished')).toBeVisible();
+  await auditScreen(page, 'sign-out');
+  await button(page, 'Stay signed in').click();
+  expect(await savedOnDevice(page)).toContain('Half a description');
+
+  await button(page, 'Sign out').click();
+  await button(page, 'Yes, sign out').click();
+  await expect(button(page, 'Create an account')).toBeVisible();
+  await expect(shown(page, 'You have been signed out')).toBeHidden();
+  expect(await savedOnDevice(page)).toBe('{}');
+});
+
+test('support details that could not be loaded can be asked for again', async ({ server, openApp }) => {
+  const page = await openApp(await server.addMember(), '/onboarding');
+  await page.route('**/api/service', (route) => route.fulfill({ status: 502, body: '' }));
+  await button(page, 'Settings').click();
+  await expect(shown(page, "We couldn't load the details")).toBeVisible();
+  await page.unrouteAll();
+  await button(page, /^Contact support/).click();
+  await expect(shown(page, 'team who invited you')).toBeVisible();
+});
+
 test('signing out warns of unsent messages, then leaves nothing on the device', async ({ server, openApp }) => {
   const { a: member, conversationId } = await connectPair(server);
   const page = await openApp(member, `/chat/${conversationId}`);

@@ -51,6 +51,9 @@ async function checkStyles() {
 
 async function signUp() {
   await tap('Create an account');
+  await control('Create account');
+  await act(async () => fireEvent(screen.getByLabelText('First name'), 'focus'));
+  expect(screen.getByLabelText('First name')).toHaveStyle({ borderColor: PALETTES.light.action.toLowerCase() });
   await fill({
     'First name': 'Margaret',
     'Last initial': 'T',
@@ -162,6 +165,7 @@ async function lookAround() {
 async function signOut() {
   await tap('Settings');
   await tap('Sign out');
+  await tap('Yes, sign out');
   await control('Create an account');
 }
 

@@ -15,7 +15,7 @@ export function SettingsScreen(): ReactNode {
   return (
     <Screen title={t('settings.title')}>
       {!isSuspended && <NotificationRows />}
-      <RowGroup title={t('settings.account')} note={t('settings.signedInAs', { email: user.email })}>
+      <RowGroup title={t('settings.account')}>
         <Row
           icon="key-outline"
           label={t('settings.password.title')}
@@ -29,7 +29,9 @@ export function SettingsScreen(): ReactNode {
             onPress={() => router.push('/past-connections')}
           />
         )}
-        <Row icon="log-out-outline" label={t('common.signOut')} onPress={signOut} />
+      </RowGroup>
+      <RowGroup note={t('settings.signedInAs', { email: user.email })}>
+        <Row isAction icon="log-out-outline" label={t('common.signOut')} onPress={signOut} />
       </RowGroup>
       <RowGroup title={t('settings.about')}>
         <SupportRow />

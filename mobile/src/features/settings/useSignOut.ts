@@ -3,20 +3,19 @@ import { signOut } from '@/auth';
 import { useUnsentCount } from '@/features/chat';
 import { ask } from '@/ui';
 
-/** Signs out, asking first if that would lose messages that exist nowhere else. */
+/** Always asks, since signing out wipes drafts and unsent messages, which exist nowhere else. */
 export function useSignOut(): () => Promise<void> {
   const { t } = useTranslation();
   const count = useUnsentCount();
   return async () => {
-    const mayProceed =
-      count === 0 ||
-      (await ask({
-        title: t('settings.unsent.title', { count }),
-        message: t('settings.unsent.message'),
-        confirmLabel: t('settings.unsent.confirm'),
-        cancelLabel: t('settings.unsent.cancel'),
-        destructive: true,
-      }));
-    if (mayProceed) await signOut();
+    const hasUnsent = count > 0;
+    const isSure = await ask({
+      title: hasUnsent ? t('settings.unsent.title', { count }) : t('settings.signOut.title'),
+      message: t(hasUnsent ? 'settings.unsent.message' : 'settings.signOut.message'),
+      confirmLabel: t(hasUnsent ? 'settings.unsent.confirm' : 'settings.signOut.confirm'),
+      cancelLabel: t('settings.signOut.cancel'),
+      destructive: hasUnsent,
+    });
+    if (isSure) await signOut();
   };
 }

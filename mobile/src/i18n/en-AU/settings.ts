@@ -13,12 +13,18 @@ export const settings = {
   pastConnectionsDetail: 'Report someone you have connected with',
   about: 'Help and legal',
   version: '{{app}} {{version}}',
+  signOut: {
+    title: 'Sign out?',
+    message:
+      'Any form you have not finished will be removed from this device. You will need your password to sign in again.',
+    confirm: 'Yes, sign out',
+    cancel: 'Stay signed in',
+  },
   unsent: {
     title_one: 'A message has not been sent',
     title_other: '{{count}} messages have not been sent',
-    message: 'Signing out removes anything unsent from this device. Stay signed in to keep it.',
+    message: 'Signing out removes unsent messages and unfinished forms from this device. Stay signed in to keep them.',
     confirm: 'Sign out anyway',
-    cancel: 'Stay signed in',
   },
   password: {
     title: 'Change password',
