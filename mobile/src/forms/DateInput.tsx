@@ -1,8 +1,8 @@
 import { formatDate, fromLocalDate, toLocalDate, type CalendarDate } from '@movematch/domain';
 import DateTimePicker from '@react-native-community/datetimepicker';
 import { useCallback, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, Platform } from 'react-native';
+import { useTranslate } from '@/i18n';
 import { Button, Icon, Text, Touchable } from '@/ui';
 import { boxClasses } from './FieldFrame';
 
@@ -21,7 +21,7 @@ export interface DateInputProps {
 }
 
 export function DateInput({ label, value, onChange, onBlur, hasError, opensAt }: DateInputProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const [isOpen, setIsOpen] = useState(false);
   const shown = value || opensAt || fromLocalDate(new Date());
   const text = value ? formatDate(value) : t('common.chooseDate');

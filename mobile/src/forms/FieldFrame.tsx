@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import type { Control, FieldValues, Path } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
+import { useTranslate } from '@/i18n';
 import { Box, Text, useAnnouncement } from '@/ui';
 
 export interface Labelling {
@@ -36,7 +36,7 @@ export function FieldFrame({
   error,
   children,
 }: Labelling & { error?: string; children: ReactNode }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <Box className="gap-1">
       <Text size="label">{optional ? t('common.optional', { label }) : label}</Text>

@@ -1,6 +1,6 @@
 import { useState, type ReactNode, type Ref } from 'react';
-import { useTranslation } from 'react-i18next';
 import { TextInput, type TextInputProps } from 'react-native';
+import { useTranslate } from '@/i18n';
 import { usePalette } from '@/theme';
 import { Box, IconButton } from '@/ui';
 import { boxClasses, FieldFrame, type Labelling } from './FieldFrame';
@@ -20,7 +20,7 @@ export function TextBox({
   multiline,
   ...input
 }: TextBoxProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const [isRevealed, setIsRevealed] = useState(false);
   return (
     <FieldFrame label={label} hint={hint} optional={optional} error={error}>

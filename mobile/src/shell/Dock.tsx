@@ -1,8 +1,8 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useUnreadTotal } from '@/features/chat';
 import { useIncomingCount } from '@/features/matches';
+import { useTranslate } from '@/i18n';
 import { FLOATING_SHADOW, GUTTER } from '@/theme';
 import { Box, CountDot, Icon, Text, Touchable } from '@/ui';
 import { usePreloadedTab } from './usePreloadedTab';
@@ -52,7 +52,7 @@ interface DockTabProps extends Pick<BottomTabBarProps, 'navigation'> {
 }
 
 const DockTab = memo(function DockTab({ name, isActive, count, navigation }: DockTabProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const colour = isActive ? 'action-ink' : 'second';
   const label = t(`common.tabs.${name}`);
   return (

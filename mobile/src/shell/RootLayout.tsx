@@ -8,6 +8,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { queryClient } from '@/api';
 import { currentUser, resumeSession, SignedIn } from '@/auth';
+import { Translations } from '@/i18n';
 import { followDeviceState, useObserved } from '@/lib';
 import { useAppFonts, usePalette } from '@/theme';
 import { Box, DialogHost, ToastHost } from '@/ui';
@@ -34,33 +35,35 @@ export function RootLayout(): ReactNode {
     <GestureHandlerRootView style={{ flex: 1, backgroundColor: page }}>
       <QueryClientProvider client={queryClient}>
         <KeyboardProvider>
-          <ThemeProvider value={theme}>
-            <Box className="w-full max-w-[640px] flex-1 self-center">
-              <BottomSheetModalProvider>
-                <Stack screenOptions={NO_HEADER}>
-                  <Stack.Screen name="index" />
-                  <Stack.Protected guard={user === null}>
-                    <Stack.Screen name="(signed-out)" />
-                  </Stack.Protected>
-                  <Stack.Protected guard={user !== null}>
-                    <Stack.Screen name="(account)" />
-                  </Stack.Protected>
-                  <Stack.Protected guard={isMember}>
-                    <Stack.Screen name="(member)" />
-                  </Stack.Protected>
-                  <Stack.Protected guard={isMember && user.role === 'admin'}>
-                    <Stack.Screen name="(staff)" />
-                  </Stack.Protected>
-                </Stack>
-              </BottomSheetModalProvider>
-              <ToastHost />
-            </Box>
-            <DialogHost />
-            <SignedIn>
-              <BackgroundWork />
-            </SignedIn>
-            <StatusBar style="auto" />
-          </ThemeProvider>
+          <Translations>
+            <ThemeProvider value={theme}>
+              <Box className="w-full max-w-[640px] flex-1 self-center">
+                <BottomSheetModalProvider>
+                  <Stack screenOptions={NO_HEADER}>
+                    <Stack.Screen name="index" />
+                    <Stack.Protected guard={user === null}>
+                      <Stack.Screen name="(signed-out)" />
+                    </Stack.Protected>
+                    <Stack.Protected guard={user !== null}>
+                      <Stack.Screen name="(account)" />
+                    </Stack.Protected>
+                    <Stack.Protected guard={isMember}>
+                      <Stack.Screen name="(member)" />
+                    </Stack.Protected>
+                    <Stack.Protected guard={isMember && user.role === 'admin'}>
+                      <Stack.Screen name="(staff)" />
+                    </Stack.Protected>
+                  </Stack>
+                </BottomSheetModalProvider>
+                <ToastHost />
+              </Box>
+              <DialogHost />
+              <SignedIn>
+                <BackgroundWork />
+              </SignedIn>
+              <StatusBar style="auto" />
+            </ThemeProvider>
+          </Translations>
         </KeyboardProvider>
       </QueryClientProvider>
     </GestureHandlerRootView>

@@ -1,10 +1,10 @@
 import { router, type ErrorBoundaryProps } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslate } from '@/i18n';
 import { BlankState, Box, Button, Screen } from '@/ui';
 
 export function NotFoundScreen(): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <Screen>
       <BlankState icon="compass-outline" title={t('common.notFound.title')}>
@@ -16,7 +16,7 @@ export function NotFoundScreen(): ReactNode {
 
 /** Drawn in place of the root layout, so it can rely on none of its providers. */
 export function CrashScreen({ retry }: ErrorBoundaryProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <Box className="flex-1 justify-center bg-page">
       <BlankState

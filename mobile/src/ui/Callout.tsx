@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Problem } from '@/api';
+import { useTranslate } from '@/i18n';
 import { useAnnouncement } from './announce';
 import { Button } from './Button';
 import { Box } from './elements';
@@ -50,7 +50,7 @@ export function ProblemBanner({
   problem: Problem | null | undefined;
   onRetry?: () => unknown;
 }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   if (!problem) return null;
   return (
     <Callout isAlert tone={problem.isTemporary ? 'caution' : 'danger'} message={problem.message}>

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Modal, ScrollView } from 'react-native';
+import { useTranslate } from '@/i18n';
 import { observable, useObserved } from '@/lib';
 import { Button } from './Button';
 import { Box } from './elements';
@@ -29,7 +29,7 @@ export function ask(question: Question): Promise<boolean> {
 }
 
 export function DialogHost(): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const question = useObserved(asked);
   if (!question) return null;
   return (

@@ -1,7 +1,6 @@
 import { formatAudShort, groupDigits, type HomeFacts, type ValueBand } from '@movematch/domain';
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { i18n } from '@/i18n';
+import { i18n, useTranslate } from '@/i18n';
 import { Box } from './elements';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -38,7 +37,7 @@ export function HomeFactsRow({
 }: {
   home: Pick<HomeFacts, 'type' | 'beds' | 'baths' | 'cars' | 'landSqm'>;
 }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <Box className="flex-row flex-wrap gap-x-3 gap-y-1">
       {home.type !== 'land' && (

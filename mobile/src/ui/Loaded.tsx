@@ -1,7 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Problem } from '@/api';
+import { useTranslate } from '@/i18n';
 import { Button } from './Button';
 import { ProblemBanner } from './Callout';
 import { Box } from './elements';
@@ -13,7 +13,7 @@ type ReadState = Pick<UseQueryResult<unknown, Problem>, 'error' | 'isPaused'> & 
 
 /** What to show in place of data that is not here: offline, failed or loading. */
 export function NotLoaded({ query, skeleton }: { query: ReadState; skeleton?: ReactNode }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   if (query.isPaused)
     return (
       <BlankState
@@ -32,7 +32,7 @@ export function NotLoaded({ query, skeleton }: { query: ReadState; skeleton?: Re
 
 /** Above data that could not be checked. Being offline needs no banner of its own: the screen's strip says so. */
 export function StaleBanner({ query }: { query: ReadState }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   if (query.isPaused || !query.error) return null;
   if (!query.error.isTemporary) return <ProblemBanner problem={query.error} />;
   return (

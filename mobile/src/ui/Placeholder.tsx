@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslate } from '@/i18n';
 import { Card } from './Card';
 import { Box } from './elements';
 import { Icon, type IconName } from './Icon';
@@ -40,7 +40,7 @@ export function Bone({ className }: { className: string }): ReactNode {
 
 /** Stands in for content that is loading. Without children it draws three plain cards. */
 export function Skeleton({ children }: { children?: ReactNode }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <Box accessible role="progressbar" aria-label={t('common.loading')}>
       <Pulse>

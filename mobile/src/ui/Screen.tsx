@@ -1,9 +1,9 @@
 import type { Href } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { KeyboardAvoidingView, KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTranslate } from '@/i18n';
 import { goBack, useIsOnline } from '@/lib';
 import { GUTTER } from '@/theme';
 import { IconButton } from './Button';
@@ -99,7 +99,7 @@ export function Screen({
 }
 
 function Header({ title, subtitle, back, actions }: HeaderProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   if (!title && !back) return null;
   return (
     <Box className={`min-h-14 flex-row items-center gap-1 py-2 pr-2 ${back ? 'pl-1' : 'pl-4'}`}>
@@ -134,7 +134,7 @@ function Header({ title, subtitle, back, actions }: HeaderProps): ReactNode {
 }
 
 export function OfflineStrip(): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   if (useIsOnline()) return null;
   return (
     <Box role="status" className="mb-2 flex-row items-center justify-center gap-2 bg-caution-tint px-4 py-1.5">

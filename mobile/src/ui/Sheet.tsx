@@ -6,9 +6,9 @@ import {
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTranslate } from '@/i18n';
 import { IconButton } from './Button';
 import { Box } from './elements';
 import { Text } from './Text';
@@ -66,7 +66,7 @@ export function Sheet({ title, onClose, footer, children }: SheetProps): ReactNo
 }
 
 function Panel({ title, onClose, footer, children }: SheetProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const homeBar = useSafeAreaInsets().bottom;
   const panel = useRef<View>(null);
   // The library sizes the sheet by what scrolls, so the footer lies over room that is left for it there.

@@ -1,7 +1,7 @@
 import { accountRoutes } from '@movematch/domain';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useRead } from '@/api';
+import { useTranslate } from '@/i18n';
 import { openAddress } from './openAddress';
 import { Row } from './Rows';
 
@@ -12,7 +12,7 @@ function linkTo(contact: string): string | undefined {
 
 /** How to reach the operator's staff, for a `RowGroup`. */
 export function SupportRow(): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { data, error, isPaused, isFetching, refetch } = useRead(accountRoutes.service);
   const row = { icon: 'help-buoy-outline', label: t('common.support.contact') } as const;
   if (!data) {

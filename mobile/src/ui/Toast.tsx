@@ -1,8 +1,8 @@
 import { useEffect, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTranslate } from '@/i18n';
 import { observable, useObserved } from '@/lib';
 import { FLOATING_SHADOW } from '@/theme';
 import { useAnnouncement } from './announce';
@@ -40,7 +40,7 @@ export function dismissToast(): void {
 }
 
 export function ToastHost(): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const insets = useSafeAreaInsets();
   const windowHeight = useWindowDimensions().height;
   const floor = useObserved(toastFloor);

@@ -1,9 +1,9 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { clamp, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import { useTranslate } from '@/i18n';
 import { IconButton } from './Button';
 
 const TAP_ZOOM = 2.5;
@@ -19,7 +19,7 @@ interface ZoomableProps {
 
 /** Fills its parent. Zooms by pinch, by double tap, or by a button for those who find gestures hard. */
 export function Zoomable({ isCurrent = true, onZoomChange, children }: ZoomableProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const [isZoomed, setIsZoomed] = useState(false);
   const [frame, setFrame] = useState({ width: 0, height: 0 });
   const scale = useSharedValue(1);

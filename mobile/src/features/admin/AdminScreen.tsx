@@ -1,14 +1,14 @@
 import { staffRoutes, type QueueCounts } from '@movematch/domain';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useRead } from '@/api';
 import { useUser } from '@/auth';
+import { useTranslate } from '@/i18n';
 import { CountDot, Row, RowGroup, Screen, StaleBanner, type IconName } from '@/ui';
 import { useWaitingText } from './useWaitingText';
 
 export function AdminScreen(): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { email } = useUser();
   return (
     <Screen isTab title={t('admin.hub.title')} subtitle={t('admin.hub.signedInAs', { email })}>

@@ -1,12 +1,12 @@
 import { displayName, staffRoutes, type AuditEntry } from '@movematch/domain';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { usePages } from '@/api';
+import { useTranslate } from '@/i18n';
 import { formatInstant, memberName } from '@/lib';
 import { BlankState, Box, Card, PagedList, Screen, Text } from '@/ui';
 
 export function AuditLogScreen(): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <Screen title={t('admin.audit.title')} subtitle={t('admin.audit.subtitle')} scrolls={false}>
       <PagedList
@@ -26,7 +26,7 @@ export function AuditLogScreen(): ReactNode {
 }
 
 function EntryCard({ entry }: { entry: AuditEntry }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const staff = memberName(entry.staff);
   return (
     <Card>

@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslate } from '@/i18n';
 import { Row, RowGroup } from '@/ui';
 
 export function MemberLink({ memberId }: { memberId: string }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <RowGroup>
       <Row

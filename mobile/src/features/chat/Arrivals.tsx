@@ -1,14 +1,14 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, Platform } from 'react-native';
 import { useUser } from '@/auth';
+import { useTranslate } from '@/i18n';
 import { Text } from '@/ui';
 import type { Thread } from './engine';
 import { previewOf } from './wording';
 
 /** Tells a screen reader of each message that arrives while this is mounted. */
 export function Arrivals({ thread, name }: { thread: Thread; name: string }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const myId = useUser().id;
   const [count, setCount] = useState(0);
 

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslate } from '@/i18n';
 import { Box, Button, Icon, Text, useAnnouncement, type IconName, type TextColour } from '@/ui';
 import type { Delivery, Entry } from './entries';
 import { useEngine } from './useThread';
@@ -18,7 +18,7 @@ interface BubbleProps extends Pick<Entry, 'id' | 'kind' | 'text' | 'sentAt' | 'd
 }
 
 export function Bubble({ id, kind, text, sentAt, delivery, refusal, theirName }: BubbleProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const isErased = kind === 'erased';
   const sender = delivery ? t('chat.me') : (theirName ?? t('common.formerMember'));
   const words = isErased ? t('chat.erased') : text;
@@ -63,7 +63,7 @@ export function Bubble({ id, kind, text, sentAt, delivery, refusal, theirName }:
 }
 
 function Refusal({ clientId, reason }: { clientId: string; reason: string }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { outbox } = useEngine();
   useAnnouncement(`${t('chat.delivery.notSent')}. ${reason}`);
   return (

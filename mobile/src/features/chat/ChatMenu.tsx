@@ -1,15 +1,15 @@
 import type { Conversation } from '@movematch/domain';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { openReport, useBlockMember } from '@/features/safety';
+import { useTranslate } from '@/i18n';
 import { Box, homeTitle, IconButton, Row, RowGroup, Sheet } from '@/ui';
 import { openHome } from './PinnedHome';
 import { nameOf, whoseHome } from './wording';
 
 export function ChatMenu({ conversation }: { conversation: Conversation }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const [isOpen, setIsOpen] = useState(false);
   const block = useBlockMember();
   const { id, other, otherProperty, readOnlyReason } = conversation;

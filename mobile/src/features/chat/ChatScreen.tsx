@@ -1,9 +1,9 @@
 import { idSchema } from '@movematch/domain';
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { toProblem } from '@/api';
 import { SwapBanner } from '@/features/offers';
+import { useTranslate } from '@/i18n';
 import { useIsOnline } from '@/lib';
 import { Box, Callout, NotLoaded, Screen, StaleBanner } from '@/ui';
 import { ChatMenu } from './ChatMenu';
@@ -28,7 +28,7 @@ export function ChatScreen(): ReactNode {
 }
 
 function PlainChat({ children }: { children: ReactNode }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <Screen title={t('chat.untitled')} back="/chats">
       {children}
@@ -37,7 +37,7 @@ function PlainChat({ children }: { children: ReactNode }): ReactNode {
 }
 
 function Chat({ id }: { id: string }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const thread = useThread(id);
   const conversation = useThreadField(thread, 'conversation');
   const isGone = useThreadField(thread, 'isGone');

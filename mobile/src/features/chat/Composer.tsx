@@ -1,7 +1,7 @@
 import { groupDigits, MAX_MESSAGE_LENGTH, messageTextSchema } from '@movematch/domain';
 import { memo, useRef, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { TextInput } from 'react-native';
+import { useTranslate } from '@/i18n';
 import { useObserved } from '@/lib';
 import { usePalette } from '@/theme';
 import { Box, IconButton, Text, useAnnouncement } from '@/ui';
@@ -13,7 +13,7 @@ const COUNT_FROM = MAX_MESSAGE_LENGTH - 200;
 
 /** Nothing else follows the draft, so typing never draws the messages again. */
 export const Composer = memo(function Composer({ thread }: { thread: Thread }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const sendText = useSendText(thread.id);
   const input = useRef<TextInput>(null);
   const text = useObserved(thread.draft);

@@ -1,7 +1,7 @@
 import type { Conversation } from '@movematch/domain';
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslate } from '@/i18n';
 import { BlankState, Button, PagedList, Screen } from '@/ui';
 import { InboxEntry, RowSkeletons } from './InboxEntry';
 import { useInbox, useIsVerified } from './useInbox';
@@ -11,7 +11,7 @@ const idOf = ({ id }: Conversation): string => id;
 const renderRow = ({ item }: { item: Conversation }): ReactElement => <InboxEntry conversation={item} />;
 
 export function ConversationsScreen(): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const inbox = useInbox();
   const isVerified = useIsVerified();
   return (

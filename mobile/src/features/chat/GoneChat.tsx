@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslate } from '@/i18n';
 import { useObserved } from '@/lib';
 import { BlankState, Button, useAnnouncement } from '@/ui';
 import { Bubble } from './Bubble';
@@ -8,7 +8,7 @@ import { useEngine } from './useThread';
 
 /** A blocked chat. It never says who blocked whom, and shows only what was typed here and not delivered. */
 export function GoneChat({ conversationId }: { conversationId: string }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const unsent = useObserved(useEngine().outbox.unsent).filter((entry) => entry.conversationId === conversationId);
   useAnnouncement(t('chat.gone.title'));
   return (

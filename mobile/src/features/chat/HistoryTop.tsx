@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslate } from '@/i18n';
 import { useIsOnline, useObserved } from '@/lib';
 import { Bone, Box, Button, Callout, Skeleton } from '@/ui';
 import { hasGap, hasOlder, type Thread } from './engine';
@@ -7,7 +7,7 @@ import { Aside } from './TimelineRow';
 
 /** Above the oldest message held: the start of the chat, or the state of the page before. */
 export function HistoryTop({ thread }: { thread: Thread }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { history, olderPage, conversation } = useObserved(thread.state);
   const isOnline = useIsOnline();
   const retryFailedPage = useEffectEvent(() => olderPage === 'failed' && thread.loadOlder());

@@ -1,8 +1,8 @@
 import type { Conversation } from '@movematch/domain';
 import { router } from 'expo-router';
 import { memo, useSyncExternalStore, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useUser } from '@/auth';
+import { useTranslate } from '@/i18n';
 import { CARD_SHADOW } from '@/theme';
 import { Avatar, Bone, Box, CountDot, homeTitle, Text, Touchable } from '@/ui';
 import { HomeThumb } from './HomeThumb';
@@ -12,7 +12,7 @@ import { nameOf, previewOf, shortAge } from './wording';
 const ROW = 'flex-row items-center gap-3 rounded-lg bg-card p-3';
 
 export const InboxEntry = memo(function InboxEntry({ conversation }: { conversation: Conversation }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const engine = useEngine();
   const me = useUser();
   const { id, other, pinnedProperty, unreadCount } = conversation;

@@ -1,7 +1,7 @@
 import type { Conversation, ConversationHome } from '@movematch/domain';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslate } from '@/i18n';
 import { CARD_SHADOW } from '@/theme';
 import { bandText, Box, Button, homeTitle, Text, Touchable } from '@/ui';
 import { HomeThumb } from './HomeThumb';
@@ -13,7 +13,7 @@ export function openHome(home: ConversationHome, { other, matchId }: Conversatio
 
 /** The home that the chat is about, and the way to make an offer. */
 export function PinnedHome({ conversation }: { conversation: Conversation }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const home = conversation.pinnedProperty;
   if (!home) return null;
   const whose = whoseHome(home, conversation);

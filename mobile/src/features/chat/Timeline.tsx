@@ -1,7 +1,7 @@
 import { memo, useCallback, useEffect, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import { useUser } from '@/auth';
+import { useTranslate } from '@/i18n';
 import { useObserved } from '@/lib';
 import { FLOATING_SHADOW } from '@/theme';
 import { Box, Button } from '@/ui';
@@ -28,7 +28,7 @@ interface TimelineProps {
 }
 
 export const Timeline = memo(function Timeline({ thread, theirName }: TimelineProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const myId = useUser().id;
   const history = useThreadField(thread, 'history');
   const otherReadSeq = useThreadField(thread, 'otherReadSeq');

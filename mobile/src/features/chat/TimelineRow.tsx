@@ -1,6 +1,6 @@
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { OfferCard } from '@/features/offers';
+import { useTranslate } from '@/i18n';
 import { Box, Text } from '@/ui';
 import { Bubble } from './Bubble';
 import type { Entry } from './entries';
@@ -13,7 +13,7 @@ interface TimelineRowProps extends Entry {
 
 /** A day's heading is part of its first row, so that an older page adds rows only above. */
 export const TimelineRow = memo(function TimelineRow({ startsDay, followsGap, ...entry }: TimelineRowProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <Box className="gap-2 px-4 py-1">
       {followsGap && <Aside text={t('chat.gap')} />}

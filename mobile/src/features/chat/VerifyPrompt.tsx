@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useUser } from '@/auth';
+import { useTranslate } from '@/i18n';
 import { BlankState, Button } from '@/ui';
 
 export function VerifyPrompt(): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { verificationStatus } = useUser();
   if (verificationStatus === 'verified') return null;
   return (

@@ -1,5 +1,5 @@
 import { useEffect, useState, useSyncExternalStore, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslate } from '@/i18n';
 import { useIsOnline } from '@/lib';
 import { Text, useAnnouncement } from '@/ui';
 import { useEngine } from './useThread';
@@ -18,7 +18,7 @@ export function WaitingNote({ conversationId }: { conversationId: string }): Rea
 }
 
 function OnceOverdue(): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const [isOverdue, setIsOverdue] = useState(false);
   useEffect(() => {
     const timer = setTimeout(() => setIsOverdue(true), PATIENCE_MS);

@@ -1,13 +1,13 @@
 import type { Match } from '@movematch/domain';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslate } from '@/i18n';
 import { Button } from '@/ui';
 import { connect, openChat, withdraw } from './actions';
 import { stageOf } from './choices';
 
 /** The next step with this member: Connect, then Withdraw while waiting, then Chat. */
 export function ConnectButton({ match, className }: { match: Match; className: string }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const stage = stageOf(match);
   if (stage === 'suggested' || stage === 'incoming')
     return <Button label={t('matches.action.connect')} onPress={() => connect(match)} className={className} />;

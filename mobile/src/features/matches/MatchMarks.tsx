@@ -1,6 +1,6 @@
 import type { Match, MatchCard, MoveDirection } from '@movematch/domain';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslate } from '@/i18n';
 import { Box, Icon, Tag, Text, TONES, type IconName, type Tone } from '@/ui';
 import { stageOf, type Stage } from './choices';
 
@@ -13,18 +13,18 @@ const DIRECTION_ICONS: Record<MoveDirection, IconName> = {
 };
 
 export function TwoWayTag(): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return <Tag tone="good" icon="swap-horizontal" label={t('matches.card.twoWay')} />;
 }
 
 export function DirectionTag({ direction }: { direction: MoveDirection }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return <Tag icon={DIRECTION_ICONS[direction]} label={t(`matches.direction.${direction}`)} />;
 }
 
 /** Lies over the top of a card's picture. */
 export function PictureMarks({ match }: { match: Pick<MatchCard, 'score' | 'twoWay'> }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <Box className="absolute inset-x-3 top-3 flex-row flex-wrap items-start gap-1">
       {match.twoWay && <TwoWayTag />}
@@ -46,7 +46,7 @@ const STAGE_LOOKS: Record<Exclude<Stage, 'suggested'>, { tone: Tone; icon: IconN
 
 /** Who has tapped Connect. Draws nothing until someone has. */
 export function StageNote({ match }: { match: Match }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const stage = stageOf(match);
   if (stage === 'suggested') return null;
   const { tone, icon } = STAGE_LOOKS[stage];

@@ -1,14 +1,14 @@
 import { profileRoutes } from '@movematch/domain';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useAction } from '@/api';
 import { updateUser } from '@/auth';
+import { useTranslate } from '@/i18n';
 import { BlankState, Button, ProblemBanner } from '@/ui';
 
 /** Why a member is shown no homes, and the way back. */
 export function OutOfMatching({ standing }: { standing: 'paused' | 'timeframeLapsed' }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const setPaused = useAction(profileRoutes.setPaused, { refreshes: ['matches'], onSuccess: updateUser });
   const isPaused = standing === 'paused';
   return (

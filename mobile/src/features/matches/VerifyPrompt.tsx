@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useUser } from '@/auth';
+import { useTranslate } from '@/i18n';
 import { Button, Callout } from '@/ui';
 import { counted } from './wording';
 
@@ -13,7 +13,7 @@ const LOOKS = {
 
 /** Draws nothing for a verified member. */
 export function VerifyPrompt({ matchCount }: { matchCount?: number }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const status = useUser().verificationStatus;
   if (status === 'verified') return null;
   return (

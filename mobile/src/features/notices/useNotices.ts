@@ -1,9 +1,9 @@
 import { accountRoutes, type Notice } from '@movematch/domain';
 import { router, usePathname } from 'expo-router';
 import { useEffect, useEffectEvent, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { request } from '@/api';
 import { useUser } from '@/auth';
+import { useTranslate } from '@/i18n';
 import { useIsOnline } from '@/lib';
 import { useServerEvent } from '@/socket';
 import { dismissToast, toast } from '@/ui';
@@ -24,7 +24,7 @@ async function registerDevice(storedToken: string | null): Promise<void> {
 
 /** Shows each notice as a toast that opens its screen. The server has already applied the member's toggles. */
 export function useNotices(): void {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { pushToken, status } = useUser();
   const pathname = usePathname();
   const noticedScreen = useRef<string>(undefined);

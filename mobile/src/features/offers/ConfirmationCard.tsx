@@ -9,8 +9,8 @@ import {
 } from '@movematch/domain';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { TickField, type FieldProps } from '@/forms';
+import { useTranslate } from '@/i18n';
 import { bandText, Box, Callout, Card, Text } from '@/ui';
 import type { OfferValues } from './useOfferForm';
 import { homeInSentence } from './wording';
@@ -22,7 +22,7 @@ interface ConfirmationCardProps extends Pick<FieldProps<OfferValues>, 'control'>
 
 /** Restates the amount as it will be sent, right above the tick that allows sending. */
 export function ConfirmationCard({ control, home, isSelling }: ConfirmationCardProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const amountAud = offerInputSchema.shape.amountAud.safeParse(useWatch({ control, name: 'amountAud' })).data;
   const date = calendarDateSchema.safeParse(useWatch({ control, name: 'settlementDate' })).data;
   return (

@@ -1,14 +1,14 @@
 import { profileRoutes } from '@movematch/domain';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useAction } from '@/api';
 import { updateUser, useUser } from '@/auth';
+import { useTranslate } from '@/i18n';
 import { ask, Row, RowGroup, toast, toastFailure } from '@/ui';
 
 /** Where an accepted offer leads. */
 export function NextSteps({ conversationId }: { conversationId: string }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const isMatching = useUser().status === 'active';
   const pause = useAction(profileRoutes.setPaused, {
     onSuccess: (user) => {

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslate } from '@/i18n';
 import { Bone, Box, Callout, ProblemBanner, Skeleton } from '@/ui';
 import { OfferPanel } from './OfferPanel';
 import { useOffer, type OfferRead } from './useOffers';
@@ -15,7 +15,7 @@ export function OfferCard({ conversationId, offerId }: { conversationId: string;
 }
 
 function MissingOffer({ read }: { read: OfferRead }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   if (read.isPaused) return <Callout tone="neutral" icon="cloud-offline-outline" message={t('offers.card.notSaved')} />;
   if (read.error) return <ProblemBanner problem={read.error} onRetry={() => read.refetch()} />;
   return (

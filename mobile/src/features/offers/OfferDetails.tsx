@@ -1,6 +1,6 @@
 import { formatAud, formatDate, termsOf, type Offer } from '@movematch/domain';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslate } from '@/i18n';
 import { formatInstant } from '@/lib';
 import { Box, Detail, HomeFactsRow, homeTitle, IconLine, Text } from '@/ui';
 import { changeLines, nameOf } from './wording';
@@ -13,7 +13,7 @@ interface OfferDetailsProps {
 }
 
 export function OfferDetails({ offer, myId, title, showsWhenMade }: OfferDetailsProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const terms = termsOf(offer);
   return (
     <>

@@ -1,9 +1,9 @@
 import { formatAud, formatDate, offerStatusAt, termsOf, type Conversation, type Offer } from '@movematch/domain';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { useUser } from '@/auth';
 import { SubmitButton } from '@/forms';
+import { useTranslate } from '@/i18n';
 import { bandText, Card, HomeFactsRow, homeTitle, Screen, Text } from '@/ui';
 import { ConfirmationCard } from './ConfirmationCard';
 import { OpenOfferNotice } from './OpenOfferNotice';
@@ -13,7 +13,7 @@ import { useNow } from './useOffers';
 import { nameOf, senderOf } from './wording';
 
 export function OfferForm({ conversation, parent }: { conversation: Conversation; parent?: Offer }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const myId = useUser().id;
   const now = useNow();
   const { form, submission, isLeaving, myOpenOffer, timeframe } = useOfferForm(conversation.id, parent);

@@ -1,6 +1,6 @@
 import type { Conversation } from '@movematch/domain';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslate } from '@/i18n';
 import { NotLoaded, Screen } from '@/ui';
 import { OfferForm } from './OfferForm';
 import { useOffer } from './useOffers';
@@ -20,7 +20,7 @@ export function OfferFormScreen({ conversation, parentId }: OfferFormScreenProps
 }
 
 function CounterForm({ conversation, parentId }: Required<OfferFormScreenProps>): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const parent = useOffer(conversation.id, parentId);
   // A purge erases the parent's terms, and the form must let go of its copy of them.
   if (parent.data) return <OfferForm key={parent.data.amountAud} conversation={conversation} parent={parent.data} />;

@@ -1,13 +1,13 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslate } from '@/i18n';
 import { BlankState, Button, Card, NotLoaded, PagedList, Screen, Section } from '@/ui';
 import { OfferPanel } from './OfferPanel';
 import { SwapSummary } from './SwapSummary';
 import { useOffers, useSwap } from './useOffers';
 
 export function OfferHistoryScreen(): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { id } = useLocalSearchParams<{ id: string }>();
   const list = useOffers(id);
   const swap = useSwap(id);

@@ -1,8 +1,8 @@
 import { offerActionsFor, offerStatusAt, type Offer } from '@movematch/domain';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useUser } from '@/auth';
+import { useTranslate } from '@/i18n';
 import { Box, Button, Icon, Text, TONES } from '@/ui';
 import { NextSteps } from './NextSteps';
 import { OfferDetails } from './OfferDetails';
@@ -12,7 +12,7 @@ import { offerTitle, STATUS_LOOKS, timeLeft } from './wording';
 
 /** A whole offer, tinted by its status, with whatever this member can do next. */
 export function OfferPanel({ offer, showsWhenMade }: { offer: Offer; showsWhenMade?: boolean }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const myId = useUser().id;
   const now = useNow();
   const [isSheetOpen, setIsSheetOpen] = useState(false);

@@ -9,9 +9,9 @@ import {
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { refreshTopics, request, toProblem } from '@/api';
 import { useUser } from '@/auth';
+import { useTranslate } from '@/i18n';
 import { formatInstant, useIsOnline } from '@/lib';
 import { Box, Button, Callout, ProblemBanner, Sheet, Text, toast } from '@/ui';
 import { storeOffer } from './offerCache';
@@ -33,7 +33,7 @@ async function sendAnswer(offerId: string, answer: Answer): Promise<void> {
 }
 
 export function OfferSheet({ offer, onClose }: { offer: Offer; onClose: () => void }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const myId = useUser().id;
   const now = useNow();
   const isOnline = useIsOnline();

@@ -1,6 +1,6 @@
 import { formatAud } from '@movematch/domain';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslate } from '@/i18n';
 import { CARD_SHADOW } from '@/theme';
 import { Box, Icon, Sheet, Text, Touchable } from '@/ui';
 import { SwapSummary } from './SwapSummary';
@@ -8,7 +8,7 @@ import { useSwap } from './useOffers';
 
 /** Draws nothing until each home has an open or accepted offer. */
 export function SwapBanner({ conversationId }: { conversationId: string }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const swap = useSwap(conversationId);
   const [isOpen, setIsOpen] = useState(false);
   if (!swap) return null;

@@ -1,11 +1,11 @@
 import { formatAud, formatDate, type Swap, type SwapSide } from '@movematch/domain';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslate } from '@/i18n';
 import { Box, Callout, homeTitle, IconLine, Tag, Text } from '@/ui';
 import { STATUS_LOOKS, swapWording } from './wording';
 
 export function SwapSummary({ swap }: { swap: Swap }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { difference, dates, datesHelp } = swapWording(swap);
   return (
     <Box className="gap-3">
@@ -25,7 +25,7 @@ export function SwapSummary({ swap }: { swap: Swap }): ReactNode {
 }
 
 function Side({ label, side: { offer, amountAud, settlementDate } }: { label: string; side: SwapSide }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <Box className="gap-0.5 rounded-md bg-field p-3">
       <Box className="flex-row flex-wrap justify-between gap-x-3">

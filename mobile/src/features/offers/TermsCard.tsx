@@ -9,8 +9,8 @@ import {
 } from '@movematch/domain';
 import type { ReactNode } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { AmountField, DateField, TextField, type FieldProps } from '@/forms';
+import { useTranslate } from '@/i18n';
 import { Callout, Card } from '@/ui';
 import type { OfferValues } from './useOfferForm';
 
@@ -20,7 +20,7 @@ interface TermsCardProps extends Pick<FieldProps<OfferValues>, 'control'> {
 }
 
 export function TermsCard({ control, timeframe }: TermsCardProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const date = calendarDateSchema.safeParse(useWatch({ control, name: 'settlementDate' })).data;
   const isDateRefused = useFormState({ control, name: 'settlementDate' }).errors.settlementDate !== undefined;
   const fit = date && timeframe && !isDateRefused ? settlementFit(date, timeframe) : 'within';

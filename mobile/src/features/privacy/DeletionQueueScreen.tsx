@@ -1,8 +1,8 @@
 import { DELETION_DAYS, DELETION_STATUSES, privacyStaffRoutes, type QueuedDeletion } from '@movematch/domain';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useAction, usePages } from '@/api';
+import { useTranslate } from '@/i18n';
 import { formatInstant, memberName } from '@/lib';
 import {
   ask,
@@ -20,7 +20,7 @@ import {
 } from '@/ui';
 
 function NextStep({ deletion, name }: { deletion: QueuedDeletion; name: string }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const purge = useAction(privacyStaffRoutes.purgeNow, {
     onSuccess: () => toast(t('privacy.queue.purged')),
     onError: (problem) => toastFailure(problem.message),
@@ -56,7 +56,7 @@ function NextStep({ deletion, name }: { deletion: QueuedDeletion; name: string }
 }
 
 function DeletionCard({ deletion }: { deletion: QueuedDeletion }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const name = memberName(deletion.member);
   return (
     <Card>
@@ -76,7 +76,7 @@ function DeletionCard({ deletion }: { deletion: QueuedDeletion }): ReactNode {
 }
 
 export function DeletionQueueScreen(): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const [status, setStatus] = useState<(typeof DELETION_STATUSES)[number]>('waiting');
   const list = usePages(privacyStaffRoutes.deletions, { query: { status } });
   return (

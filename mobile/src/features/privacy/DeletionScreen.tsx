@@ -2,11 +2,11 @@ import { DELETION_DAYS, privacyRoutes, type Deletion } from '@movematch/domain';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { request, type Problem } from '@/api';
 import { SignedIn, useOptionalUser, useUser, wipeSession } from '@/auth';
 import { useSignOut } from '@/features/settings';
 import { SignInForm } from '@/features/welcome';
+import { useTranslate } from '@/i18n';
 import { formatDay } from '@/lib';
 import { ask, BlankState, Box, Button, Callout, ProblemBanner, Screen, Section, Skeleton, Text } from '@/ui';
 import { DownloadCard } from './DownloadCard';
@@ -20,7 +20,7 @@ async function deleteAccount(): Promise<Deletion> {
 }
 
 function Goodbye({ deletion }: { deletion: Deletion }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <Screen back={false}>
       <Box role="alert" className="grow justify-center">
@@ -38,7 +38,7 @@ function Goodbye({ deletion }: { deletion: Deletion }): ReactNode {
 
 /** What a signed-in member can do here: keep a copy, delete, or leave a computer that is not theirs. */
 function Choices({ deleting }: { deleting: UseMutationResult<Deletion, Problem, void> }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { email } = useUser();
   const signOut = useSignOut();
   const confirm = async (): Promise<void> => {
@@ -73,7 +73,7 @@ function Choices({ deleting }: { deleting: UseMutationResult<Deletion, Problem, 
 
 /** Public, so that a store listing can link to it and so that it outlasts the sign-out that it causes. */
 export function DeletionScreen(): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const user = useOptionalUser();
   const deleting = useMutation({ mutationFn: deleteAccount });
   if (deleting.data) return <Goodbye deletion={deleting.data} />;

@@ -1,8 +1,8 @@
 import { APP_NAME, fromLocalDate, privacyRoutes } from '@movematch/domain';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { request, toProblem } from '@/api';
+import { useTranslate } from '@/i18n';
 import { Button, Card, ProblemBanner, Section, Text } from '@/ui';
 import { saveJsonFile } from './saveFile';
 
@@ -15,7 +15,7 @@ async function downloadData(): Promise<void> {
 }
 
 export function DownloadCard(): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   // An action and not a read, so that the export never enters the saved cache.
   const { mutate, isPending, error } = useMutation({ mutationFn: downloadData });
   return (

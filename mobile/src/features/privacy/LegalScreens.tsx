@@ -2,12 +2,12 @@ import { DELETION_DAYS } from '@movematch/domain';
 import { SUBURB_DATA_CREDITS } from '@movematch/domain/suburbs';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslate } from '@/i18n';
 import { openAddress, Row, RowGroup, Screen, SupportRow, Text } from '@/ui';
 import { PointCards } from './PointCards';
 
 export function TermsScreen(): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <Screen title={t('privacy.terms.title')}>
       <Text>{t('privacy.terms.intro')}</Text>
@@ -21,7 +21,7 @@ export function TermsScreen(): ReactNode {
 }
 
 export function PrivacyScreen(): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <Screen title={t('privacy.notice.title')}>
       <Text>{t('privacy.notice.intro')}</Text>
@@ -39,7 +39,7 @@ export function PrivacyScreen(): ReactNode {
 }
 
 export function CreditsScreen(): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <Screen title={t('privacy.credits.title')}>
       <RowGroup title={t('privacy.credits.suburbs')}>

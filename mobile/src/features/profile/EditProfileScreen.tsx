@@ -2,9 +2,9 @@ import type { Profile } from '@movematch/domain';
 import { Redirect, useLocalSearchParams, useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useEffect, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useUser } from '@/auth';
 import { SubmitButton, useSchemaForm, useSubmission } from '@/forms';
+import { useTranslate } from '@/i18n';
 import { goBack, useWhenInFront } from '@/lib';
 import { ask, Button, Card, NotLoaded, Screen, Text, toast } from '@/ui';
 import { PhotoEditor } from './photos/PhotoEditor';
@@ -15,7 +15,7 @@ import { useProfile, useSaveProfile } from './useProfile';
 const MY_PROFILE = '/profile';
 
 export function EditProfileScreen(): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const params = useLocalSearchParams<{ step: string }>();
   const profile = useProfile();
   const step = STEPS.find((name) => name === params.step);
@@ -32,7 +32,7 @@ export function EditProfileScreen(): ReactNode {
 }
 
 function EditPhotos(): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <Screen
       title={t('profile.photos.title')}
@@ -48,7 +48,7 @@ function EditPhotos(): ReactNode {
 }
 
 function EditStep({ step, saved }: { step: Step; saved: Profile }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const navigation = useNavigation();
   const whenInFront = useWhenInFront();
   const { mutateAsync, isSuccess } = useSaveProfile();

@@ -1,8 +1,8 @@
 import { displayName, type VerificationStatus } from '@movematch/domain';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useUser } from '@/auth';
+import { useTranslate } from '@/i18n';
 import { Avatar, Box, Card, Icon, Tag, Text, Touchable, type IconName, type Tone } from '@/ui';
 
 const BADGES: Record<VerificationStatus, { tone: Tone; icon: IconName }> = {
@@ -13,7 +13,7 @@ const BADGES: Record<VerificationStatus, { tone: Tone; icon: IconName }> = {
 };
 
 export function IdentityCard(): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const user = useUser();
   const status = user.verificationStatus;
   return (

@@ -1,11 +1,11 @@
 import type { ProfileInput } from '@movematch/domain';
 import { Redirect, router, useFocusEffect } from 'expo-router';
 import { useCallback, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { BackHandler, Platform } from 'react-native';
 import { toProblem } from '@/api';
 import { updateUser, useUser } from '@/auth';
 import { useSchemaForm, useSubmission } from '@/forms';
+import { useTranslate } from '@/i18n';
 import { useWhenInFront } from '@/lib';
 import { draftStore } from '@/storage';
 import { Box, Button, IconButton, ProblemBanner, Screen, toastFailure, useAnnouncement } from '@/ui';
@@ -29,7 +29,7 @@ export function OnboardingScreen(): ReactNode {
 }
 
 function OnboardingStep({ step, goTo }: { step: Step; goTo: (step: Step) => void }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const user = useUser();
   const whenInFront = useWhenInFront();
   const index = STEPS.indexOf(step);

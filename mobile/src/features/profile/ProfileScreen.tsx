@@ -1,9 +1,9 @@
 import { formatAud, hasLapsed, placeLabel, profileRoutes, type OwnedProperty, type Profile } from '@movematch/domain';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useAction } from '@/api';
 import { updateUser, useUser } from '@/auth';
+import { useTranslate } from '@/i18n';
 import {
   Box,
   Button,
@@ -28,7 +28,7 @@ import { useProfile } from './useProfile';
 const edit = (part: Step | 'photos'): void => router.push(`/edit-profile/${part}`);
 
 export function ProfileScreen(): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <Screen isTab title={t('profile.title')}>
       <IdentityCard />
@@ -59,7 +59,7 @@ export function ProfileScreen(): ReactNode {
 }
 
 function MyHome({ home }: { home: OwnedProperty }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const [cover] = home.photos;
   return (
     <RowGroup title={t('profile.summary.home')}>
@@ -84,7 +84,7 @@ function MyHome({ home }: { home: OwnedProperty }): ReactNode {
 }
 
 function MyPlans({ profile }: { profile: Profile }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <RowGroup title={t('profile.summary.plans')}>
       <Text size="heading" className="p-4">
@@ -113,7 +113,7 @@ function MyPlans({ profile }: { profile: Profile }): ReactNode {
 }
 
 function PauseSwitch(): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { status } = useUser();
   const { mutate, isPending, variables } = useAction(profileRoutes.setPaused, {
     refreshes: ['matches'],

@@ -1,13 +1,13 @@
 import { safetyRoutes, type PastConnection } from '@movematch/domain';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { usePages } from '@/api';
+import { useTranslate } from '@/i18n';
 import { formatDay, memberName } from '@/lib';
 import { Avatar, BlankState, Box, Button, Card, PagedList, Screen, Text } from '@/ui';
 import { openReport } from './openReport';
 
 export function PastConnectionsScreen(): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   // No notice is sent when this list changes, so it is checked on every visit.
   const list = usePages(safetyRoutes.pastConnections, {}, { staleTime: 0 });
   return (
@@ -30,7 +30,7 @@ export function PastConnectionsScreen(): ReactNode {
 }
 
 function ConnectionCard({ connection: { member, memberId, connectedAt } }: { connection: PastConnection }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const name = memberName(member);
   return (
     <Card className="flex-row flex-wrap items-center">

@@ -1,11 +1,10 @@
 import { MAX_REPORT_LENGTH, paragraph, safetyRoutes } from '@movematch/domain';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useAction } from '@/api';
 import { ChoiceField, SubmitButton, TextField, useSchemaForm, useSubmission } from '@/forms';
-import { i18n } from '@/i18n';
+import { i18n, useTranslate } from '@/i18n';
 import { goBack } from '@/lib';
 import { draftStore } from '@/storage';
 import { BlankState, Button, Callout, Card, Screen, Text } from '@/ui';
@@ -27,7 +26,7 @@ const formSchema = z
   });
 
 export function ReportScreen(): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { memberId, name } = useLocalSearchParams<{ memberId: string; name?: string }>();
   const draftKey = `report.${memberId}`;
   const form = useSchemaForm(formSchema, { details: '' }, draftKey);
@@ -57,7 +56,7 @@ export function ReportScreen(): ReactNode {
 }
 
 function ReportSent({ title, member }: { title: string; member: OtherMember }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const block = useBlockMember({ offersReport: false });
   const blockAndLeave = async (): Promise<void> => {
     if (await block(member)) router.dismissTo('/matches');

@@ -1,6 +1,6 @@
 import { safetyRoutes } from '@movematch/domain';
-import { useTranslation } from 'react-i18next';
 import { toProblem, useAction } from '@/api';
+import { useTranslate } from '@/i18n';
 import { useWhenInFront } from '@/lib';
 import { ask, toast, toastFailure } from '@/ui';
 import { openReport, type OtherMember } from './openReport';
@@ -15,7 +15,7 @@ interface BlockOptions {
 export function useBlockMember({ offersReport = true, onBlocked }: BlockOptions = {}): (
   member: OtherMember,
 ) => Promise<boolean> {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const whenInFront = useWhenInFront();
   const block = useAction(safetyRoutes.blockMember, { refreshes: ['matches', 'conversations', 'offers'] });
 

@@ -1,13 +1,13 @@
 import { accountRoutes, changePasswordSchema, MIN_PASSWORD_LENGTH } from '@movematch/domain';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { request } from '@/api';
 import { NEW_PASSWORD_INPUT, PASSWORD_INPUT, SubmitButton, TextField, useSchemaForm, useSubmission } from '@/forms';
+import { useTranslate } from '@/i18n';
 import { goBack, useWhenInFront } from '@/lib';
 import { Box, Screen, Text, toast } from '@/ui';
 
 export function ChangePasswordScreen(): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const whenInFront = useWhenInFront();
   const form = useSchemaForm(changePasswordSchema, { currentPassword: '', newPassword: '' });
   const submission = useSubmission(form, async (body) => {

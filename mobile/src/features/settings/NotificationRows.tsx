@@ -1,13 +1,13 @@
 import { accountRoutes, notificationSettingsSchema, type NotificationSettings } from '@movematch/domain';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useAction } from '@/api';
 import { updateUser, useUser } from '@/auth';
+import { useTranslate } from '@/i18n';
 import { RowGroup, SwitchRow, toastFailure } from '@/ui';
 
 /** Moves at once, and moves back with a reason if the server could not keep the change. */
 function NoticeSwitch({ kind }: { kind: keyof NotificationSettings }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const saved = useUser().notifications[kind];
   const save = useAction(accountRoutes.saveNotifications, {
     // One at a time, so that the last of several quick taps is the one that is kept.
@@ -25,7 +25,7 @@ function NoticeSwitch({ kind }: { kind: keyof NotificationSettings }): ReactNode
 }
 
 export function NotificationRows(): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <RowGroup title={t('settings.notifications.title')} note={t('settings.notifications.note')}>
       {notificationSettingsSchema.keyof().options.map((kind) => (

@@ -1,14 +1,14 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useUser } from '@/auth';
 import { config } from '@/config';
+import { useTranslate } from '@/i18n';
 import { Row, RowGroup, Screen, SupportRow } from '@/ui';
 import { NotificationRows } from './NotificationRows';
 import { useSignOut } from './useSignOut';
 
 export function SettingsScreen(): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const user = useUser();
   const signOut = useSignOut();
   const isSuspended = user.status === 'suspended';

@@ -1,11 +1,11 @@
-import { useTranslation } from 'react-i18next';
 import { signOut } from '@/auth';
 import { useUnsentCount } from '@/features/chat';
+import { useTranslate } from '@/i18n';
 import { ask } from '@/ui';
 
 /** Always asks, since signing out wipes drafts and unsent messages, which exist nowhere else. */
 export function useSignOut(): () => Promise<void> {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const count = useUnsentCount();
   return async () => {
     const hasUnsent = count > 0;

@@ -8,9 +8,8 @@ import {
 } from '@movematch/domain';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { request } from '@/api';
-import { i18n } from '@/i18n';
+import { i18n, useTranslate } from '@/i18n';
 import { ask, Button, Card, Row, RowGroup, Section, Tag, Text, toast } from '@/ui';
 import { ContactDetails } from './ContactDetails';
 import { LatestRequest } from './LatestRequest';
@@ -27,7 +26,7 @@ async function findAgent(): Promise<void> {
 }
 
 export function AgentSection({ team: { agent, move, latest } }: { team: MoveTeam }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const search = latest.settlementFind;
   const choice = search && isOpenRequest(search) ? null : <OwnOrFind move={move} />;
   const hasContactWaiting = search !== null && offersContact(search);
@@ -49,7 +48,7 @@ export function AgentSection({ team: { agent, move, latest } }: { team: MoveTeam
 }
 
 function OwnOrFind({ move }: { move: MoveOutline | null }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const find = useTeamTask(findAgent);
   return (
     <Card>
@@ -65,7 +64,7 @@ function OwnOrFind({ move }: { move: MoveOutline | null }): ReactNode {
 }
 
 function MyAgent({ agent, move }: { agent: SettlementAgent; move: MoveOutline | null }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const find = useTeamTask(findAgent);
   const remove = useTeamTask(async () => {
     const question = t('team.agent.removeQuestion', { returnObjects: true, name: agent.name });

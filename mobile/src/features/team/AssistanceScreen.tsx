@@ -1,8 +1,8 @@
 import { ASSIST_TOPICS, newRequestSchema, teamRoutes } from '@movematch/domain';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { request } from '@/api';
 import { ChoiceField, useSchemaForm, useSubmission } from '@/forms';
+import { useTranslate } from '@/i18n';
 import { Callout, Card } from '@/ui';
 import { FormScreen, useFinishForm } from './FormScreen';
 import { NoteFields } from './NoteFields';
@@ -11,7 +11,7 @@ import { changeTeam } from './useTeamTask';
 const DRAFT_KEY = 'team.assistance';
 
 export function AssistanceScreen(): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const form = useSchemaForm(newRequestSchema, { kind: 'agentAssist', topics: [], note: '', phone: '' }, DRAFT_KEY);
   const finish = useFinishForm(DRAFT_KEY);
   const submission = useSubmission(form, async (body) => {

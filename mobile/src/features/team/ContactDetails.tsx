@@ -1,11 +1,11 @@
 import { dialNumber, type Contact } from '@movematch/domain';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslate } from '@/i18n';
 import { Avatar, Box, Button, Detail, openAddress, Text } from '@/ui';
 
 /** Someone's phone number and email, each written out and with a button that opens it. */
 export function WaysToReach({ name, phone, email }: Pick<Contact, 'name' | 'phone' | 'email'>): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   if (!phone && !email) return null;
   return (
     <>
@@ -38,7 +38,7 @@ export function WaysToReach({ name, phone, email }: Pick<Contact, 'name' | 'phon
 }
 
 export function ContactDetails({ contact }: { contact: Contact }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <Box className="gap-3">
       <Box className="flex-row items-center gap-3">

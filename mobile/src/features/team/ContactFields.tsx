@@ -1,9 +1,9 @@
 import type { Contact, contactInputSchema } from '@movematch/domain';
 import type { ReactNode } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 import { EMAIL_INPUT, TextField } from '@/forms';
+import { useTranslate } from '@/i18n';
 import { Card } from '@/ui';
 
 type ContactValues = z.input<typeof contactInputSchema>;
@@ -23,7 +23,7 @@ interface ContactFieldsProps {
 const SOMEONE_ELSE = { autoComplete: 'off', autoCorrect: false, returnKeyType: 'next' } as const;
 
 export function ContactFields({ form, mustBeReachable = false }: ContactFieldsProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const fieldProps = <Name extends keyof ContactValues>(name: Name, next?: keyof ContactValues) =>
     ({
       ...SOMEONE_ELSE,

@@ -1,7 +1,7 @@
 import { isOpenRequest, teamRoutes, type MoveTeam } from '@movematch/domain';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { request } from '@/api';
+import { useTranslate } from '@/i18n';
 import { ask, Box, Button, Icon, RowGroup, Section, Text, Touchable } from '@/ui';
 import { LatestRequest } from './LatestRequest';
 import { changeTeam, useTeamTask } from './useTeamTask';
@@ -9,7 +9,7 @@ import { changeTeam, useTeamTask } from './useTeamTask';
 const MODES = ['broker', 'cash'] as const;
 
 export function FinanceSection({ team: { financeMode, latest } }: { team: MoveTeam }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const isWaitingForBroker = latest.broker !== null && isOpenRequest(latest.broker);
   const choose = useTeamTask(async (mode: (typeof MODES)[number]) => {
     const closesRequest = mode === 'cash' && isWaitingForBroker;

@@ -1,9 +1,9 @@
 import { isOpenRequest, REQUEST_KINDS, teamRoutes, type MoveTeam, type TeamRequest } from '@movematch/domain';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useRead } from '@/api';
 import { SubmitButton, type Submission } from '@/forms';
+import { useTranslate } from '@/i18n';
 import { goBack, useWhenInFront } from '@/lib';
 import { draftStore } from '@/storage';
 import { BlankState, Button, NotLoaded, Screen, toast } from '@/ui';
@@ -61,7 +61,7 @@ function RequestAsOpened({
   needsContact,
   children,
 }: WithOpenRequestProps & { team: MoveTeam }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const params = useLocalSearchParams();
   const [request] = useState(() => {
     const kind = REQUEST_KINDS.find((each) => each === params.kind);

@@ -1,9 +1,9 @@
 import { isOpenRequest, offersContact, teamRoutes, type TeamRequest } from '@movematch/domain';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { request as call } from '@/api';
+import { useTranslate } from '@/i18n';
 import { ask, Button, Card, Row, RowGroup, Text, toast } from '@/ui';
 import { ContactDetails } from './ContactDetails';
 import { topicList } from './labels';
@@ -19,7 +19,7 @@ interface LatestRequestProps {
 
 /** A request in full while there is something to do about it, and one row once there is not. */
 export function LatestRequest({ request, children }: LatestRequestProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   if (!request) return null;
   if (isOpenRequest(request)) {
     return (
@@ -43,7 +43,7 @@ export function LatestRequest({ request, children }: LatestRequestProps): ReactN
 }
 
 function RequestCard({ request }: { request: TeamRequest }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { id, version, kind, status, contact, topics } = request;
   const choose = useTeamTask(async () => {
     const { name } = await changeTeam(() => call(teamRoutes.chooseAgent, { params: { id }, body: { version } }));
@@ -74,7 +74,7 @@ function RequestCard({ request }: { request: TeamRequest }): ReactNode {
 }
 
 function RequestActions({ request, children }: { request: TeamRequest; children: ReactNode }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { id, kind, note, phone } = request;
   const written = [note, phone].filter(Boolean).join('\n');
   const cancel = useTeamTask(async () => {

@@ -1,8 +1,8 @@
 import { isOpenRequest, teamRoutes, type OfferOutline, type TeamRequest } from '@movematch/domain';
 import { router, useFocusEffect } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { refreshTopics, useRead } from '@/api';
+import { useTranslate } from '@/i18n';
 import { useServerEvent } from '@/socket';
 import { Loaded, Row, RowGroup, Screen, Section } from '@/ui';
 import { AgentSection } from './AgentSection';
@@ -13,7 +13,7 @@ import { LatestRequest } from './LatestRequest';
 const refresh = (): void => void refreshTopics('team');
 
 export function MoveTeamScreen(): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   // The tab stays mounted while the profile and offers that it shows are changed elsewhere.
   useFocusEffect(refresh);
   useServerEvent('offer.updated', (offer) => offer.status === 'accepted' && refresh());
@@ -39,7 +39,7 @@ export function MoveTeamScreen(): ReactNode {
 }
 
 function AcceptedOffers({ offers }: { offers: OfferOutline[] }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <RowGroup title={t('team.offer.accepted')} note={t('team.offer.next')}>
       {offers.map((offer) => (
@@ -55,7 +55,7 @@ function AcceptedOffers({ offers }: { offers: OfferOutline[] }): ReactNode {
 }
 
 function AssistanceSection({ request }: { request: TeamRequest | null }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <Section title={t('team.kind.agentAssist')}>
       {!(request && isOpenRequest(request)) && (

@@ -1,7 +1,7 @@
 import { teamRoutes, type TeamRequest } from '@movematch/domain';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { usePages } from '@/api';
+import { useTranslate } from '@/i18n';
 import { goBack } from '@/lib';
 import { BlankState, Button, Card, PagedList, Screen, Text } from '@/ui';
 import { topicList } from './labels';
@@ -9,7 +9,7 @@ import { TitleAndStatus } from './StatusTag';
 import { Timeline } from './Timeline';
 
 export function MyRequestsScreen(): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <Screen title={t('team.request.all')} back="/team" scrolls={false}>
       <PagedList
@@ -27,7 +27,7 @@ export function MyRequestsScreen(): ReactNode {
 }
 
 function RequestHistory({ request }: { request: TeamRequest }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <Card>
       <TitleAndStatus title={t(`team.kind.${request.kind}`)} status={request.status} />

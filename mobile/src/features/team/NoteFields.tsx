@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import type { Control, FieldValues, Path } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { TextField } from '@/forms';
+import { useTranslate } from '@/i18n';
 
 /** What a member may add to any request. */
 export function NoteFields<Values extends FieldValues>({
@@ -9,7 +9,7 @@ export function NoteFields<Values extends FieldValues>({
 }: {
   control: Control<Values, unknown, FieldValues>;
 }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <>
       <TextField

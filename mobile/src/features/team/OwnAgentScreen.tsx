@@ -1,20 +1,20 @@
 import { contactInputSchema, teamRoutes, type SettlementAgent } from '@movematch/domain';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { request } from '@/api';
 import { useSchemaForm, useSubmission } from '@/forms';
+import { useTranslate } from '@/i18n';
 import { Text } from '@/ui';
 import { ContactFields, contactValues } from './ContactFields';
 import { FormScreen, useFinishForm, WithTeam } from './FormScreen';
 import { confirmingSwitch } from './useTeamTask';
 
 export function OwnAgentScreen(): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return <WithTeam title={t('team.agent.formTitle')}>{({ agent }) => <OwnAgentForm agent={agent} />}</WithTeam>;
 }
 
 function OwnAgentForm({ agent }: { agent: SettlementAgent | null }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   // An unfinished edit of one agent must not reopen over the details of the next.
   const [draftKey] = useState(`team.agent.${agent?.licence ?? ''}`);
   const form = useSchemaForm(contactInputSchema, contactValues(agent), draftKey);

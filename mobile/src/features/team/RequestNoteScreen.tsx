@@ -1,22 +1,22 @@
 import { requestDetailsSchema, teamRoutes, type TeamRequest } from '@movematch/domain';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { request as call } from '@/api';
 import { useSchemaForm, useSubmission } from '@/forms';
+import { useTranslate } from '@/i18n';
 import { Callout, Card } from '@/ui';
 import { FormScreen, useFinishForm, WithOpenRequest } from './FormScreen';
 import { NoteFields } from './NoteFields';
 import { changeTeam } from './useTeamTask';
 
 export function RequestNoteScreen(): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <WithOpenRequest title={t('team.request.noteTitle')}>{(request) => <NoteForm request={request} />}</WithOpenRequest>
   );
 }
 
 function NoteForm({ request: { id, note, phone } }: { request: TeamRequest }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const draftKey = `team.note.${id}`;
   const form = useSchemaForm(requestDetailsSchema, { note: note ?? '', phone: phone ?? '' }, draftKey);
   const finish = useFinishForm(draftKey);

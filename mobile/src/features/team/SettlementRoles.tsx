@@ -1,11 +1,11 @@
 import { settlementNeeds, type MoveOutline } from '@movematch/domain';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslate } from '@/i18n';
 import { Box, Icon, Text } from '@/ui';
 
 /** Who settles a property in each state of this move. */
 export function SettlementRoles({ move }: { move: MoveOutline }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const needs = settlementNeeds(move);
   return (
     <Box className="gap-2 rounded-md bg-field p-3">

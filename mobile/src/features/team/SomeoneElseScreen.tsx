@@ -1,8 +1,8 @@
 import { someoneElseSchema, teamRoutes, type TeamRequest } from '@movematch/domain';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { request as call } from '@/api';
 import { TextField, useSchemaForm, useSubmission } from '@/forms';
+import { useTranslate } from '@/i18n';
 import { Card, Text } from '@/ui';
 import { FormScreen, useFinishForm, WithOpenRequest } from './FormScreen';
 import { changeTeam } from './useTeamTask';
@@ -10,7 +10,7 @@ import { changeTeam } from './useTeamTask';
 const reasonSchema = someoneElseSchema.pick({ reason: true });
 
 export function SomeoneElseScreen(): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <WithOpenRequest title={t('team.request.someoneElse')} needsContact>
       {(request) => <ReasonForm request={request} />}
@@ -19,7 +19,7 @@ export function SomeoneElseScreen(): ReactNode {
 }
 
 function ReasonForm({ request: { id, version, contactName } }: { request: TeamRequest }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const draftKey = `team.reason.${id}`;
   const form = useSchemaForm(reasonSchema, { reason: '' }, draftKey);
   const finish = useFinishForm(draftKey);

@@ -1,6 +1,6 @@
 import type { RequestStatus } from '@movematch/domain';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslate } from '@/i18n';
 import { Box, Tag, Text, type Tone } from '@/ui';
 
 const STATUS_TONES: Record<RequestStatus, Tone> = {
@@ -11,7 +11,7 @@ const STATUS_TONES: Record<RequestStatus, Tone> = {
 };
 
 export function StatusTag({ status }: { status: RequestStatus }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return <Tag label={t(`team.status.${status}`)} tone={STATUS_TONES[status]} />;
 }
 

@@ -1,7 +1,6 @@
 import { REQUEST_STATUSES, type RequestStep, type TeamRequest } from '@movematch/domain';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { i18n } from '@/i18n';
+import { i18n, useTranslate } from '@/i18n';
 import { formatInstant } from '@/lib';
 import { Box, Icon, Text } from '@/ui';
 import { nameAndFirm } from './labels';
@@ -17,7 +16,7 @@ function explain({ status, cause, contact, reason }: RequestStep): string | unde
 
 /** What has happened to a request and when, followed by the steps still to come. */
 export function Timeline({ request }: { request: TeamRequest }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const toCome = REQUEST_STATUSES.slice(REQUEST_STATUSES.indexOf(request.status) + 1, -1);
   const steps = [
     ...request.timeline.map((step) => ({ status: step.status, at: step.at, detail: explain(step) })),

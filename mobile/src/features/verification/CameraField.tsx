@@ -2,9 +2,9 @@ import type { IdentityImage } from '@movematch/domain';
 import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { FieldNote } from '@/forms';
+import { useTranslate } from '@/i18n';
 import { discardPhoto, takePhoto } from '@/photos';
 import { Box, Button, Card, Icon, Text } from '@/ui';
 import type { IdentityControl } from './useIdentityForm';
@@ -16,7 +16,7 @@ const SHOTS = {
 
 /** Shows the photo large enough to spot blur or glare before it costs an attempt. */
 export function CameraField({ control, name }: { control: IdentityControl; name: IdentityImage }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { field, fieldState } = useController({ control, name });
   const uri = field.value;
 

@@ -1,7 +1,7 @@
 import { IDENTITY_IMAGES, MINIMUM_AGE, type MyVerification } from '@movematch/domain';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { DateField, SubmitButton, TextField } from '@/forms';
+import { useTranslate } from '@/i18n';
 import { Box, Button, Callout, Card, Screen, Text } from '@/ui';
 import { CameraField } from './CameraField';
 import { goToMatches, RejectionReason } from './outcomes';
@@ -11,7 +11,7 @@ import { useIdentityForm } from './useIdentityForm';
 const TYPICAL_BIRTH_DATE = '1965-01-01';
 
 export function IdentityForm({ rejection }: { rejection?: MyVerification }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { control, submission } = useIdentityForm(rejection);
   return (
     <Screen

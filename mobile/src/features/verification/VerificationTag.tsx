@@ -1,6 +1,6 @@
 import type { VerificationStatus } from '@movematch/domain';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslate } from '@/i18n';
 import { Tag, type Tone } from '@/ui';
 
 const STATUS_TONES: Record<VerificationStatus, Tone> = {
@@ -11,6 +11,6 @@ const STATUS_TONES: Record<VerificationStatus, Tone> = {
 };
 
 export function VerificationTag({ status }: { status: VerificationStatus }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return <Tag label={t(`verification.status.${status}`)} tone={STATUS_TONES[status]} />;
 }

@@ -1,7 +1,7 @@
 import { formatDate, MAX_REJECTIONS, type MyVerification } from '@movematch/domain';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslate } from '@/i18n';
 import { formatInstant } from '@/lib';
 import { BlankState, Button, Callout, Card, Detail, RowGroup, Screen, SupportRow, useAnnouncement } from '@/ui';
 import { VerificationTag } from './VerificationTag';
@@ -11,7 +11,7 @@ export function goToMatches(): void {
 }
 
 export function StatusPage({ children }: { children: ReactNode }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <Screen
       title={t('verification.title')}
@@ -23,7 +23,7 @@ export function StatusPage({ children }: { children: ReactNode }): ReactNode {
 }
 
 export function Pending({ mine }: { mine: MyVerification | undefined }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   useAnnouncement(t('verification.pending.title'));
   return (
     <StatusPage>
@@ -43,7 +43,7 @@ export function Pending({ mine }: { mine: MyVerification | undefined }): ReactNo
 }
 
 export function Verified(): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   useAnnouncement(t('verification.verified.title'));
   return (
     <StatusPage>
@@ -57,12 +57,12 @@ export function Verified(): ReactNode {
 }
 
 export function RejectionReason({ rejection }: { rejection: MyVerification }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return <Callout isAlert tone="danger" title={t('verification.status.rejected')} message={rejection.reason ?? ''} />;
 }
 
 export function LockedOut({ rejection }: { rejection: MyVerification }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <StatusPage>
       <RejectionReason rejection={rejection} />

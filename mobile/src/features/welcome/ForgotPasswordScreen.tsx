@@ -6,10 +6,10 @@ import {
   resetPasswordSchema,
 } from '@movematch/domain';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { request, useRead } from '@/api';
 import { beginSession } from '@/auth';
 import { EMAIL_INPUT, NEW_PASSWORD_INPUT, SubmitButton, TextField, useSchemaForm, useSubmission } from '@/forms';
+import { useTranslate } from '@/i18n';
 import { Button, Callout, Loaded, RowGroup, SupportRow, Text } from '@/ui';
 import { AccountPage } from './AccountPage';
 
@@ -19,7 +19,7 @@ interface CodeHeld {
 }
 
 export function ForgotPasswordScreen(): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const [held, setHeld] = useState<CodeHeld | null>(null);
   return (
     <AccountPage
@@ -32,7 +32,7 @@ export function ForgotPasswordScreen(): ReactNode {
 }
 
 function GetCode({ onHeld }: { onHeld: (held: CodeHeld) => void }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const service = useRead(accountRoutes.service);
   const form = useSchemaForm(forgotPasswordSchema, { email: '' });
   const submission = useSubmission(form, async (body) => {
@@ -69,7 +69,7 @@ function GetCode({ onHeld }: { onHeld: (held: CodeHeld) => void }): ReactNode {
 }
 
 function EnterCode({ email, wasMailed, onNeedCode }: CodeHeld & { onNeedCode: () => void }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const form = useSchemaForm(resetPasswordSchema, { email, code: '', password: '' });
   const submission = useSubmission(form, async (body) =>
     beginSession(await request(accountRoutes.resetPassword, { body })),

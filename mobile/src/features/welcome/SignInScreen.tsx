@@ -1,17 +1,17 @@
 import { accountRoutes, signInSchema } from '@movematch/domain';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { request } from '@/api';
 import { beginSession } from '@/auth';
 import { EMAIL_INPUT, PASSWORD_INPUT, SubmitButton, TextField, useSchemaForm, useSubmission } from '@/forms';
+import { useTranslate } from '@/i18n';
 import { formatDay } from '@/lib';
 import { Button, Callout } from '@/ui';
 import { AccountPage } from './AccountPage';
 
 /** The fields alone, for any page that needs someone to sign in. */
 export function SignInForm(): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const form = useSchemaForm(signInSchema, { email: '', password: '' });
   const submission = useSubmission(form, async (body) => beginSession(await request(accountRoutes.signIn, { body })));
   const purgeAt = submission.problem?.code === 'deletion_pending' && String(submission.problem.details.purgeAt);
@@ -40,7 +40,7 @@ export function SignInForm(): ReactNode {
 }
 
 export function SignInScreen(): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <AccountPage title={t('welcome.signInTitle')} subtitle={t('welcome.signInSubtitle')}>
       <SignInForm />

@@ -1,7 +1,6 @@
 import { accountRoutes, MIN_PASSWORD_LENGTH, signUpSchema } from '@movematch/domain';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { request } from '@/api';
 import { beginSession } from '@/auth';
 import {
@@ -13,11 +12,12 @@ import {
   useSchemaForm,
   useSubmission,
 } from '@/forms';
+import { useTranslate } from '@/i18n';
 import { Box, Button } from '@/ui';
 import { AccountPage } from './AccountPage';
 
 export function SignUpScreen(): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const form = useSchemaForm(signUpSchema, {
     firstName: '',
     lastInitial: '',

@@ -1,11 +1,11 @@
 import { Redirect, router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useUser } from '@/auth';
+import { useTranslate } from '@/i18n';
 import { BlankState, Row, RowGroup, Screen, SupportRow } from '@/ui';
 
 export function SuspendedScreen(): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   if (useUser().status !== 'suspended') return <Redirect href="/" />;
   return (
     <Screen back={false}>

@@ -2,8 +2,8 @@ import { APP_NAME } from '@movematch/domain';
 import { Image } from 'expo-image';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { wasSignedOutByServer } from '@/auth';
+import { useTranslate } from '@/i18n';
 import { useObserved } from '@/lib';
 import { RADII } from '@/theme';
 import { Box, Button, Callout, Row, RowGroup, Screen, Text } from '@/ui';
@@ -12,7 +12,7 @@ import mark from '../../../assets/splash.png';
 const MARK_STYLE = { width: 48, height: 48, borderRadius: RADII.md };
 
 export function WelcomeScreen(): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const isReturning = useObserved(wasSignedOutByServer);
   const waysIn = (
     <>

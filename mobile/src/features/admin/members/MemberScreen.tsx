@@ -1,15 +1,15 @@
 import { displayName, staffRoutes, verificationStaffRoutes, type MemberRecord } from '@movematch/domain';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useAction, useRead } from '@/api';
+import { useTranslate } from '@/i18n';
 import { formatDay } from '@/lib';
 import { ask, Box, Button, Callout, Card, Detail, Loaded, ProblemBanner, Screen, toast } from '@/ui';
 import { MemberTags } from './MemberTags';
 import { ResetCode } from './ResetCode';
 
 export function MemberScreen(): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useRead(staffRoutes.member, { params: { id } });
   return (
@@ -33,7 +33,7 @@ export function MemberScreen(): ReactNode {
 }
 
 function MemberActions({ member }: { member: MemberRecord }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const name = member.firstName;
   const input = { params: { id: member.id } };
   const reinstatement = useAction(staffRoutes.reinstateMember, {

@@ -1,7 +1,7 @@
 import type { MemberRecord, UserStatus } from '@movematch/domain';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { VerificationTag } from '@/features/verification';
+import { useTranslate } from '@/i18n';
 import { Tag, type Tone } from '@/ui';
 
 const STATUS_TONES: Record<UserStatus, Tone> = {
@@ -12,7 +12,7 @@ const STATUS_TONES: Record<UserStatus, Tone> = {
 };
 
 export function MemberTags({ member }: { member: MemberRecord }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   if (member.role === 'admin') return <Tag label={t('admin.members.staff')} tone="info" />;
   return (
     <>

@@ -1,8 +1,8 @@
 import { displayName, MAX_MEMBER_SEARCH_LENGTH, staffRoutes } from '@movematch/domain';
 import { useEffect, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { usePages } from '@/api';
 import { EMAIL_INPUT, TextBox } from '@/forms';
+import { useTranslate } from '@/i18n';
 import { BlankState, Box, PagedList, Screen } from '@/ui';
 import { RecordCard } from '../RecordCard';
 import { MemberTags } from './MemberTags';
@@ -10,7 +10,7 @@ import { MemberTags } from './MemberTags';
 const TYPING_PAUSE_MS = 250;
 
 export function MembersScreen(): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const [typed, setTyped] = useState('');
   const [search, setSearch] = useState('');
   useEffect(() => {

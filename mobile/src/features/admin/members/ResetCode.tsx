@@ -1,12 +1,12 @@
 import { staffRoutes, type MemberRecord } from '@movematch/domain';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useAction } from '@/api';
+import { useTranslate } from '@/i18n';
 import { formatInstant } from '@/lib';
 import { ask, Button, Card, ProblemBanner, Text } from '@/ui';
 
 export function ResetCode({ member }: { member: MemberRecord }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { data, error, isPending, mutate } = useAction(staffRoutes.issueResetCode);
 
   const issue = async (): Promise<void> => {

@@ -1,12 +1,12 @@
 import { displayName, formatAud, staffRoutes, type Evidence, type ReportReview } from '@movematch/domain';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { usePages } from '@/api';
+import { useTranslate } from '@/i18n';
 import { formatInstant, memberName } from '@/lib';
 import { BlankState, Box, PagedList, Text } from '@/ui';
 
 export function EvidenceList({ report, header }: { report: ReportReview; header: ReactNode }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   // Every read is audited, so none happens unless staff ask for it.
   const list = usePages(staffRoutes.reportEvidence, { params: { id: report.id } }, { staleTime: 'static' });
   return (
@@ -21,7 +21,7 @@ export function EvidenceList({ report, header }: { report: ReportReview; header:
 }
 
 function EvidenceBubble({ report, message }: { report: ReportReview; message: Evidence }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { offer } = message;
   const isReported = message.senderId === report.reportedId;
   const reporter = memberName(report.reporter);

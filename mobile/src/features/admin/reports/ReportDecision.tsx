@@ -1,15 +1,15 @@
 import { staffRoutes, type ReportReview } from '@movematch/domain';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useAction } from '@/api';
 import { useUser } from '@/auth';
+import { useTranslate } from '@/i18n';
 import { ask, Box, Button, ProblemBanner, Text } from '@/ui';
 import { useBackToQueue } from '../useBackToQueue';
 
 const QUEUE = '/admin/reports';
 
 export function ReportDecision({ report }: { report: ReportReview }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const name = report.reported.firstName;
   const actions = {
     dismiss: useAction(staffRoutes.dismissReport, useBackToQueue(QUEUE, t('admin.reports.dismissed'))),

@@ -1,7 +1,7 @@
 import { displayName, REPORT_STATUSES, staffRoutes, type ReportStatus } from '@movematch/domain';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { usePages } from '@/api';
+import { useTranslate } from '@/i18n';
 import { formatAge } from '@/lib';
 import { PagedList, RadioRail, Screen } from '@/ui';
 import { EmptyQueue } from '../EmptyQueue';
@@ -10,7 +10,7 @@ import { useWaitingText } from '../useWaitingText';
 import { ReportTag } from './ReportTag';
 
 export function ReportQueueScreen(): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const [status, setStatus] = useState<ReportStatus>('open');
   const list = usePages(staffRoutes.reports, { query: { status } });
   return (

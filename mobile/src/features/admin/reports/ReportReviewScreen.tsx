@@ -1,8 +1,8 @@
 import { displayName, staffRoutes, type ReportReview } from '@movematch/domain';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useRead } from '@/api';
+import { useTranslate } from '@/i18n';
 import { formatInstant, memberName } from '@/lib';
 import { Box, Callout, Card, Loaded, Screen, Text } from '@/ui';
 import { MemberLink } from '../MemberLink';
@@ -11,7 +11,7 @@ import { ReportDecision } from './ReportDecision';
 import { ReportTag } from './ReportTag';
 
 export function ReportReviewScreen(): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useRead(staffRoutes.report, { params: { id } });
   const report = query.data;
@@ -32,7 +32,7 @@ export function ReportReviewScreen(): ReactNode {
 }
 
 function Summary({ report }: { report: ReportReview }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const reporter = memberName(report.reporter);
   return (
     <Box className="gap-3">

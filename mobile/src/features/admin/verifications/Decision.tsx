@@ -1,9 +1,9 @@
 import { attemptsLeft, rejectionSchema, verificationStaffRoutes, type VerificationReview } from '@movematch/domain';
 import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { useAction } from '@/api';
 import { SubmitButton, TextField, useSchemaForm, useSubmission } from '@/forms';
+import { useTranslate } from '@/i18n';
 import { ask, Box, Button, Callout, Card, Pill, ProblemBanner, Text } from '@/ui';
 import { useBackToQueue } from '../useBackToQueue';
 
@@ -11,7 +11,7 @@ const COMMON_REASONS = ['unreadable', 'expired', 'details', 'face', 'document'] 
 const QUEUE = '/admin/verifications';
 
 export function Decision({ review }: { review: VerificationReview }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const [isRejecting, setIsRejecting] = useState(false);
   const name = review.member.firstName;
   const approval = useAction(
@@ -46,7 +46,7 @@ export function Decision({ review }: { review: VerificationReview }): ReactNode 
 }
 
 function Rejection({ review, onCancel }: { review: VerificationReview; onCancel: () => void }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const form = useSchemaForm(rejectionSchema, { reason: '' });
   const reason = useWatch({ control: form.control, name: 'reason' });
   const rejection = useAction(

@@ -1,14 +1,14 @@
 import { IDENTITY_IMAGES, type IdentityImage } from '@movematch/domain';
 import { Image } from 'expo-image';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useTranslate } from '@/i18n';
 import { Bone, Box, Button, Skeleton, Text, Touchable, Zoomable } from '@/ui';
 import { useIdentityImage, type ImageParams } from './useIdentityImage';
 
 /** Side by side for comparing faces. Either can be opened below at full width, while the other stays in view. */
 export function IdentityImages({ verificationId }: { verificationId: string }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const [enlarged, setEnlarged] = useState<IdentityImage>();
   return (
     <Box className="gap-3">
@@ -38,7 +38,7 @@ export function IdentityImages({ verificationId }: { verificationId: string }): 
 }
 
 function Photo(params: ImageParams): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <Image
       source={{ uri: useIdentityImage(params).data }}
@@ -56,7 +56,7 @@ function Thumbnail({
   onPress,
   ...params
 }: ImageParams & { isEnlarged: boolean; onPress: () => void }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { data: uri, isError, refetch } = useIdentityImage(params);
   const label = t(`verification.${params.image}.label`);
   return (

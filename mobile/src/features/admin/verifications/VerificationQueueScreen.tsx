@@ -1,8 +1,8 @@
 import { REVIEW_STATUSES, verificationStaffRoutes, type ReviewStatus } from '@movematch/domain';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { usePages } from '@/api';
 import { VerificationTag } from '@/features/verification';
+import { useTranslate } from '@/i18n';
 import { formatAge } from '@/lib';
 import { PagedList, RadioRail, Screen } from '@/ui';
 import { EmptyQueue } from '../EmptyQueue';
@@ -10,7 +10,7 @@ import { RecordCard } from '../RecordCard';
 import { useWaitingText } from '../useWaitingText';
 
 export function VerificationQueueScreen(): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const [status, setStatus] = useState<ReviewStatus>('pending');
   const list = usePages(verificationStaffRoutes.verifications, { query: { status } });
   return (

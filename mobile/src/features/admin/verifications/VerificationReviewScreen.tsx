@@ -1,10 +1,10 @@
 import { displayName, formatDate, verificationStaffRoutes, type VerificationReview } from '@movematch/domain';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useRead } from '@/api';
 import { useUser } from '@/auth';
 import { VerificationTag } from '@/features/verification';
+import { useTranslate } from '@/i18n';
 import { formatInstant } from '@/lib';
 import { Callout, Card, Detail, Loaded, Screen } from '@/ui';
 import { MemberLink } from '../MemberLink';
@@ -12,7 +12,7 @@ import { Decision } from './Decision';
 import { IdentityImages } from './IdentityImages';
 
 export function VerificationReviewScreen(): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useRead(verificationStaffRoutes.verification, { params: { id } });
   return (
@@ -23,7 +23,7 @@ export function VerificationReviewScreen(): ReactNode {
 }
 
 function Review({ review }: { review: VerificationReview }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const isOwn = useUser().id === review.userId;
   if (review.status !== 'pending') {
     return (
@@ -44,7 +44,7 @@ function Review({ review }: { review: VerificationReview }): ReactNode {
 }
 
 function Details({ review }: { review: VerificationReview }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <Card>
       <VerificationTag status={review.status} />

@@ -1,7 +1,7 @@
 import { ownDirection } from '@movematch/domain';
 import { memo, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useProfile } from '@/features/profile';
+import { useTranslate } from '@/i18n';
 import { CountDot, Pill, PillRail } from '@/ui';
 import { directionsFrom, narrowingCount, type Filters } from './filters';
 import { AreaAndOrderPills, FiltersSheet } from './FiltersSheet';
@@ -13,7 +13,7 @@ interface FilterBarProps {
 
 /** The filters that are one tap away. Those set in the sheet show their value here, and a tap takes them off. */
 export const FilterBar = memo(function FilterBar({ filters, onChange }: FilterBarProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const profile = useProfile().data;
   const change = (part: Partial<Filters>): void => onChange({ ...filters, ...part });

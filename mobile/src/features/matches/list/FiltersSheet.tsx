@@ -1,6 +1,6 @@
 import { PROPERTY_TYPES, type MoveDirection, type PropertyType } from '@movematch/domain';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslate } from '@/i18n';
 import { Box, Button, Pill, Sheet, Text } from '@/ui';
 import { counted } from '../wording';
 import { NO_FILTERS, type Filters } from './filters';
@@ -17,7 +17,7 @@ interface FiltersSheetProps {
 
 /** Edits a copy, so that closing it changes nothing. */
 export function FiltersSheet({ applied, directions, onApply, onClose }: FiltersSheetProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const [draft, setDraft] = useState(applied);
   const total = useMatchCounts(draft)?.total;
 
@@ -88,7 +88,7 @@ export function AreaAndOrderPills({
   filters: Filters;
   onChange: (part: Partial<Filters>) => void;
 }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <>
       <Pill label={t('matches.filters.near')} selected={near} onPress={() => onChange({ near: !near })} />

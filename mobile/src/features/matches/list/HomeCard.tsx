@@ -1,7 +1,7 @@
 import type { Match, PublicProperty } from '@movematch/domain';
 import { router } from 'expo-router';
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslate } from '@/i18n';
 import {
   bandText,
   Bone,
@@ -23,7 +23,7 @@ import { DirectionTag, PictureMarks, StageNote } from '../MatchMarks';
 import { distanceText, sharedDatesText } from '../wording';
 
 export const HomeCard = memo(function HomeCard({ match }: { match: Match }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const isHidden = match.status === 'hidden';
   return (
     <Card flush testID="match-card">
@@ -89,7 +89,7 @@ const Overview = memo(function Overview({
 });
 
 function CoverPicture({ property: { photos, type } }: { property: PublicProperty }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   if (photos.length === 0) return <HomeSketch type={type} caption={t('matches.card.noPhotos')} className="h-40" />;
   return (
     <Box>

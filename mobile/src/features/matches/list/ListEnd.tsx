@@ -1,7 +1,7 @@
 import type { MatchView } from '@movematch/domain';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslate } from '@/i18n';
 import { BlankState, Box, Button, Text } from '@/ui';
 import { narrowingCount, type Filters } from './filters';
 import { Widenings } from './Widenings';
@@ -21,7 +21,7 @@ interface EmptyListProps {
 const EMPTY_ICONS = { incoming: 'hand-right-outline', waiting: 'time-outline', hidden: 'eye-off-outline' } as const;
 
 export function EmptyList({ view, filters, onClearFilters, onSeeAll }: EmptyListProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   if (view !== 'all')
     return (
       <BlankState
@@ -60,7 +60,7 @@ export function EmptyList({ view, filters, onClearFilters, onSeeAll }: EmptyList
 }
 
 export function ListEnd({ length, filters }: { length: number; filters: Filters }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <Box className="gap-6 pt-3">
       <Text size="detail" colour="second" className="px-4 text-center">

@@ -2,15 +2,15 @@ import type { LockedMatch } from '@movematch/domain';
 import { BlurTargetView, BlurView } from 'expo-blur';
 import { router } from 'expo-router';
 import { useRef, type ReactNode, type RefObject } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useColorScheme, View } from 'react-native';
+import { useTranslate } from '@/i18n';
 import { bandText, Box, Card, HomeFactsRow, Icon, Text, Touchable } from '@/ui';
 import { HomeSketch } from '../HomeSketch';
 import { PictureMarks } from '../MatchMarks';
 
 /** The blur is decoration: the server has already left out who and where. */
 export function LockedCard({ match }: { match: LockedMatch }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   // Android blurs only a named target, and only with a method chosen. Otherwise it draws a tint.
   const target = useRef<View>(null);
   const { property } = match;

@@ -1,8 +1,7 @@
 import { groupDigits, type MatchCard, type MatchCounts, type MatchView } from '@movematch/domain';
 import type { ListRenderItem } from '@shopify/flash-list';
 import { useEffect, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { i18n } from '@/i18n';
+import { i18n, useTranslate } from '@/i18n';
 import { useIsOnline } from '@/lib';
 import { PagedList, Screen } from '@/ui';
 import { OutOfMatching } from '../OutOfMatching';
@@ -31,7 +30,7 @@ function summaryOf({ total, inMyAreas }: MatchCounts): string {
 }
 
 export function MatchesScreen(): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const [view, setView] = useState<MatchView>('all');
   const [filters, setFilters] = useState(NO_FILTERS);
   const { list, standing } = useMatchList(view, filters);

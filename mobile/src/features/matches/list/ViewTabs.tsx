@@ -1,7 +1,7 @@
 import { MATCH_VIEWS, type MatchCounts, type MatchView } from '@movematch/domain';
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
+import { useTranslate } from '@/i18n';
 import { Box, CountDot, Text, Touchable } from '@/ui';
 
 interface ViewTabsProps {
@@ -11,7 +11,7 @@ interface ViewTabsProps {
 }
 
 export const ViewTabs = memo(function ViewTabs({ view, counts, onChange }: ViewTabsProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <Box className="mb-2 border-b border-hairline">
       <ScrollView

@@ -1,9 +1,8 @@
 import { formatAudShort, matchRoutes, widened, type Suggestion, type Widening } from '@movematch/domain';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { toProblem, useRead } from '@/api';
 import { useProfile, useSaveProfile } from '@/features/profile';
-import { i18n } from '@/i18n';
+import { i18n, useTranslate } from '@/i18n';
 import { Button, Card, Section, Text, toast, toastFailure } from '@/ui';
 import { bedroomsText, counted, datesText } from '../wording';
 
@@ -32,7 +31,7 @@ function valueOf(change: Widening): string {
 
 /** Changes to my profile that would bring more homes. Draws nothing when none would. */
 export function Widenings({ onlyInMyAreas = false }: { onlyInMyAreas?: boolean }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const all = useRead(matchRoutes.suggestions).data?.items ?? [];
   const suggestions = all.filter(({ moreInMyAreas }) => !onlyInMyAreas || moreInMyAreas > 0);
   if (suggestions.length === 0) return null;
@@ -46,7 +45,7 @@ export function Widenings({ onlyInMyAreas = false }: { onlyInMyAreas?: boolean }
 }
 
 function WideningCard({ change, moreMatches, moreInMyAreas }: Suggestion): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const profile = useProfile().data;
   const save = useSaveProfile();
   if (!profile) return null;

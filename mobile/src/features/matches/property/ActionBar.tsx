@@ -1,13 +1,13 @@
 import type { Match } from '@movematch/domain';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslate } from '@/i18n';
 import { Box, Button, Text } from '@/ui';
 import { stageOf } from '../choices';
 import { ConnectButton } from '../ConnectButton';
 
 export function ActionBar({ match }: { match: Match }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const stage = stageOf(match);
   const isConnected = stage === 'connected';
   return (

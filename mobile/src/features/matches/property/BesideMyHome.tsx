@@ -1,12 +1,12 @@
 import type { HomeFacts, Match } from '@movematch/domain';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslate } from '@/i18n';
 import { Box, Callout, Card, Icon, Section, Text } from '@/ui';
 import { SIZE_FACTS, sizeFactOf } from './HomeSummary';
 import { moneyGapText } from './reasons';
 
 export function BesideMyHome({ match, myHome }: { match: Match; myHome: HomeFacts | undefined }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { moves, moneyGap } = match;
   return (
     <Section title={t('matches.move.title')}>
@@ -35,7 +35,7 @@ export function BesideMyHome({ match, myHome }: { match: Match; myHome: HomeFact
 const FACTS = ['type', ...SIZE_FACTS] as const;
 
 function Comparison({ mine, theirs }: { mine: HomeFacts; theirs: HomeFacts }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const valueOf = (home: HomeFacts, fact: (typeof FACTS)[number]): string =>
     fact === 'type'
       ? t(`common.home.type.${home.type}`)

@@ -1,6 +1,6 @@
 import { wantsOnlyLand, type Match, type PropertyType } from '@movematch/domain';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslate } from '@/i18n';
 import { Card, IconLine, Section, Tag, Text, type IconName } from '@/ui';
 import { bedroomsText, eitherOf } from '../wording';
 
@@ -10,7 +10,7 @@ const markOf = (isMet: boolean): IconName => (isMet ? 'checkmark-circle-outline'
 
 /** Speaks only of type and bedrooms: their budget and areas are theirs alone. */
 export function FitForThem({ match, myType }: { match: Match; myType: PropertyType | undefined }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { theyWant, fitForThem: fit } = match;
   const wantsRooms = !wantsOnlyLand(theyWant.types);
   const types = eitherOf(theyWant.types.map((type) => t(`matches.widen.types.${type}`)));

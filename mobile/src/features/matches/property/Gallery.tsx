@@ -1,9 +1,9 @@
 import type { Photo } from '@movematch/domain';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Modal } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTranslate } from '@/i18n';
 import { Box, HomePicture, IconButton, Text, Zoomable } from '@/ui';
 import { PhotoPager } from './PhotoPager';
 
@@ -14,7 +14,7 @@ interface GalleryProps {
 }
 
 export function Gallery({ photos, opensAt, onClose }: GalleryProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { top, bottom } = useSafeAreaInsets();
   const [isZoomed, setIsZoomed] = useState(false);
   const [turnedTo, setTurnedTo] = useState(opensAt);

@@ -1,14 +1,14 @@
 import { displayName, placeLabel, type Person, type PublicProperty } from '@movematch/domain';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useTranslate } from '@/i18n';
 import { Avatar, Box, Card, Icon, Section, Tag, Text, Touchable } from '@/ui';
 import { SuburbMap } from './SuburbMap';
 
 const FOLDED_LINES = 6;
 
 export function Description({ text }: { text: string }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const [isOpen, setIsOpen] = useState(false);
   const [shownHeight, setShownHeight] = useState(0);
   const [fullHeight, setFullHeight] = useState(0);
@@ -44,7 +44,7 @@ export function Description({ text }: { text: string }): ReactNode {
 
 /** Without a map, the card still says where the home is. */
 export function Location({ property, distance }: { property: PublicProperty; distance?: string }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <Section title={t('matches.property.location')}>
       <Card flush>
@@ -71,7 +71,7 @@ export function Location({ property, distance }: { property: PublicProperty; dis
 }
 
 export function Owner({ person, isVerified }: { person: Person; isVerified: boolean }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <Section title={t('matches.property.owner')}>
       <Card>

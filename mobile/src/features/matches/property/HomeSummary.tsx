@@ -1,7 +1,6 @@
 import { groupDigits, type HomeFacts, type PublicProperty } from '@movematch/domain';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { i18n } from '@/i18n';
+import { i18n, useTranslate } from '@/i18n';
 import { bandText, Box, Card, homeTitle, Icon, Text, type IconName } from '@/ui';
 
 export const SIZE_FACTS = ['beds', 'baths', 'cars', 'land'] as const;
@@ -28,7 +27,7 @@ interface HomeSummaryProps {
 }
 
 export function HomeSummary({ property, tags, children }: HomeSummaryProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const facts = SIZE_FACTS.filter((fact) => sizeFactOf(property, fact) !== undefined);
   return (
     <Box className="gap-4">

@@ -1,8 +1,8 @@
 import { Redirect, router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useUser } from '@/auth';
 import { useProfile } from '@/features/profile';
+import { useTranslate } from '@/i18n';
 import { Box, Button, Callout, NotLoaded, Screen } from '@/ui';
 import { Description, Location, Owner } from './HomeSections';
 import { HomeSummary } from './HomeSummary';
@@ -10,7 +10,7 @@ import { PropertyBones, PropertyPage } from './PropertyPage';
 
 /** My home as my matches see it. */
 export function MyHomeScreen(): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const user = useUser();
   const profile = useProfile();
   const property = profile.data?.ownedProperty;

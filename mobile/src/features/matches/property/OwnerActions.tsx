@@ -1,15 +1,15 @@
 import type { Match } from '@movematch/domain';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { openReport, useBlockMember } from '@/features/safety';
+import { useTranslate } from '@/i18n';
 import { goBack } from '@/lib';
 import { Row, RowGroup } from '@/ui';
 import { hide } from '../actions';
 import { replaceMatch } from '../savedMatches';
 
 export function OwnerActions({ match }: { match: Match }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const blockMember = useBlockMember({ onBlocked: () => replaceMatch(match.id, null) });
   const { owner } = match;
   const name = owner.firstName;

@@ -1,13 +1,13 @@
 import type { Photo } from '@movematch/domain';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useTranslate } from '@/i18n';
 import { Box, HomePicture, Icon, Text, Touchable } from '@/ui';
 import { Gallery } from './Gallery';
 import { PhotoPager } from './PhotoPager';
 
 export function PhotoHero({ photos }: { photos: Photo[] }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const [turnedTo, setTurnedTo] = useState(0);
   const [isGalleryOpen, setIsGalleryOpen] = useState(false);
   const count = photos.length;

@@ -1,7 +1,7 @@
 import type { Photo } from '@movematch/domain';
 import { useEffectEvent, useLayoutEffect, useRef, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
+import { useTranslate } from '@/i18n';
 import { Box, IconButton } from '@/ui';
 
 interface PhotoPagerProps {
@@ -20,7 +20,7 @@ export function PhotoPager({
   isLocked = false,
   renderPhoto,
 }: PhotoPagerProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const scroller = useRef<ScrollView>(null);
   const swipedTo = useRef<number>(undefined);
   const [frame, setFrame] = useState({ width: 0, height: 0 });

@@ -2,9 +2,9 @@ import type { PublicProperty } from '@movematch/domain';
 import { useIsFocused, type Href } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTranslate } from '@/i18n';
 import { goBack } from '@/lib';
 import { Bone, Box, homeTitle, IconButton, OfflineStrip, Text, useToastFloor } from '@/ui';
 import { HomeSketch } from '../HomeSketch';
@@ -23,7 +23,7 @@ interface PropertyPageProps {
 
 /** Photos to the edges of the screen, a body that overlaps them, and a bar of actions that stays put. */
 export function PropertyPage({ property, back, footer, children }: PropertyPageProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const insets = useSafeAreaInsets();
   const [isPastHero, setIsPastHero] = useState(false);
   const { onScreenLayout, onFooterLayout } = useToastFloor();

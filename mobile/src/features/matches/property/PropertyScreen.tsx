@@ -2,9 +2,9 @@ import type { Match } from '@movematch/domain';
 import { useQuery } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
 import { memo, useDeferredValue, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useUser } from '@/auth';
 import { useProfile } from '@/features/profile';
+import { useTranslate } from '@/i18n';
 import { BlankState, Box, Button, Callout, NotLoaded, Screen, StaleBanner, Tag } from '@/ui';
 import { unhide } from '../actions';
 import { useExpectedChoices, withChoices } from '../choices';
@@ -24,7 +24,7 @@ import { WhyThisMatch } from './WhyThisMatch';
 import { WorthAsking } from './WorthAsking';
 
 export function PropertyScreen(): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { matchId } = useLocalSearchParams<{ matchId: string }>();
   const { status } = useUser();
   const expected = useExpectedChoices();
@@ -57,7 +57,7 @@ export function PropertyScreen(): ReactNode {
 }
 
 function HomeGone(): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <BlankState
       icon="home-outline"
@@ -70,7 +70,7 @@ function HomeGone(): ReactNode {
 }
 
 function MatchedHome({ match, banner }: { match: Match; banner: ReactNode }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { property } = match;
   // What lies below the first screenful is drawn a moment later, so that the tap is answered at once.
   const hasOpened = useDeferredValue(true, false);

@@ -8,7 +8,7 @@ import {
   type Timeframe,
 } from '@movematch/domain';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslate } from '@/i18n';
 import { Box, Card, Icon, Section, Text } from '@/ui';
 import { reasonsFor } from './reasons';
 
@@ -21,7 +21,7 @@ const MARKS = {
 } as const;
 
 export function WhyThisMatch({ match, timeframe }: { match: Match; timeframe: Timeframe | undefined }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const reasons = reasonsFor(match);
   const { shared } = match.why.time;
   return (
@@ -51,7 +51,7 @@ interface ScorePartProps {
 }
 
 function ScorePart({ part, points, reasons, children }: ScorePartProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const most = MAX_POINTS[part];
   return (
     <Box accessible className="flex-row gap-3 border-t border-hairline pt-3">
@@ -75,7 +75,7 @@ function ScorePart({ part, points, reasons, children }: ScorePartProps): ReactNo
 }
 
 function SharedDates({ shared, timeframe }: { shared: { from: string; to: string }; timeframe: Timeframe }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const daysFrom = (first: string, last: string): number => Math.max(0, dayNumber(last) - dayNumber(first));
   return (
     <Box className="mt-2 gap-1">

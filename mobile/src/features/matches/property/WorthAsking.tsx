@@ -1,10 +1,10 @@
 import { questionsToAsk, type Match } from '@movematch/domain';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslate } from '@/i18n';
 import { Card, IconLine, Section, Text, type IconName } from '@/ui';
 
 export function WorthAsking({ match, mustHaves }: { match: Match; mustHaves: string[] }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const questions = questionsToAsk(match.direction, match.property.type).map((topic) =>
     t(`matches.ask.topics.${topic}`),
   );

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslate } from '@/i18n';
 import { useObserved } from '@/lib';
 import { Button, Callout } from '@/ui';
 import { dismissFailedUploads, retryUploads, uploads } from './uploads';
 
 export function FailedUploads(): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const problems = useObserved(uploads).flatMap(({ problem }) => problem ?? []);
   if (problems.length === 0) return null;
   const canRetry = problems.some((problem) => problem.isTemporary);

@@ -1,8 +1,8 @@
 import { MAX_PHOTOS } from '@movematch/domain';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { FieldFrame } from '@/forms';
+import { useTranslate } from '@/i18n';
 import { usePalette } from '@/theme';
 import { Box, HomePicture, Icon, Tag, Text, Touchable } from '@/ui';
 import { FailedUploads } from './FailedUploads';
@@ -12,7 +12,7 @@ import { useMyPhotos } from './useMyPhotos';
 const TILE = 'h-24 w-24 rounded-md';
 
 export function PhotoEditor(): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const spinnerColour = usePalette().second;
   const { photos, sending, room, add, move, remove } = useMyPhotos();
   const [openId, setOpenId] = useState<string>();

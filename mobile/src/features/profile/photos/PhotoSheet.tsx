@@ -1,6 +1,6 @@
 import type { Photo } from '@movematch/domain';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslate } from '@/i18n';
 import { Box, Button, HomePicture, Sheet } from '@/ui';
 
 interface PhotoSheetProps {
@@ -14,7 +14,7 @@ interface PhotoSheetProps {
 
 /** Buttons in place of dragging, which is hard with unsteady hands and impossible with a screen reader. */
 export function PhotoSheet({ photo, index, total, onMove, onRemove, onClose }: PhotoSheetProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <Sheet title={t('profile.photos.numbered', { number: index + 1, total })} onClose={onClose}>
       <HomePicture photo={photo} variant="full" className="h-48 rounded-md" />

@@ -1,9 +1,9 @@
 import { AREA_RADIUS_KM, MAX_WANTED_AREAS, placeLabel, placeSchema, type Place } from '@movematch/domain';
 import { useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { FieldNote, TextBox } from '@/forms';
+import { useTranslate } from '@/i18n';
 import { Box, Card, Icon, IconButton, Text } from '@/ui';
 import { listError } from './listError';
 import { NearbyFinder } from './NearbyFinder';
@@ -11,7 +11,7 @@ import { PlaceChoices, PlaceResults, SUBURB_INPUT } from './PlaceChoices';
 import type { StepProps } from './stepForm';
 
 export function AreasStep({ form: { control, getValues } }: StepProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const [text, setText] = useState('');
   const { field, fieldState } = useController({ control, name: 'wantedAreas' });
   // Areas are only ever picked from a list, so they are never half typed.
@@ -70,7 +70,7 @@ export function AreasStep({ form: { control, getValues } }: StepProps): ReactNod
 }
 
 function ChosenArea({ area, onRemove }: { area: Place; onRemove: () => void }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const place = placeLabel(area);
   return (
     <Box className="flex-row items-center gap-2 rounded-md bg-action-tint py-0.5 pl-3 pr-1">

@@ -1,8 +1,8 @@
 import { groupDigits, MAX_DESCRIPTION_LENGTH } from '@movematch/domain';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { AmountField, ChoiceField, TextField } from '@/forms';
+import { useTranslate } from '@/i18n';
 import { Card, Text } from '@/ui';
 import { PhotoEditor } from '../photos/PhotoEditor';
 import { HomeSuburbFields } from './HomeSuburbFields';
@@ -18,7 +18,7 @@ const DEPEND_ON_TYPE = [
 ] as const;
 
 export function HomeStep({ form, saved }: StepProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { control } = form;
   const isLand = useWatch({ control, name: 'ownedProperty.type' }) === 'land';
   useJointCheck(form, DEPEND_ON_TYPE);
@@ -53,7 +53,7 @@ export function HomeStep({ form, saved }: StepProps): ReactNode {
 }
 
 function DescriptionField({ form: { control } }: StepProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const used = useWatch({ control, name: 'ownedProperty.description' })?.length ?? 0;
   return (
     <TextField

@@ -1,10 +1,10 @@
 import { STATES, type Place } from '@movematch/domain';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { formatWithMask } from 'react-native-mask-input';
 import { ChoiceField, TextField } from '@/forms';
+import { useTranslate } from '@/i18n';
 import { PlaceResults, SUBURB_INPUT } from './PlaceChoices';
 import { isKnownSuburb, useJointCheck, type StepProps } from './stepForm';
 
@@ -15,7 +15,7 @@ const maskPostcode = (text: string): string => formatWithMask({ text, mask: [/\d
 
 /** Choosing a suggestion fills all three fields. They can also be filled in by hand. */
 export function HomeSuburbFields({ form, saved }: StepProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { control, setValue } = form;
   const [suburb, state, postcode] = useWatch({ control, name: PLACE_FIELDS });
   const isSettled = isKnownSuburb({ suburb, state, postcode }, saved);

@@ -1,15 +1,15 @@
 import { tidyMustHaves } from '@movematch/domain';
 import { useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { FieldFrame, TextBox } from '@/forms';
+import { useTranslate } from '@/i18n';
 import { Box, Pill } from '@/ui';
 import { listError } from './listError';
 import type { StepProps } from './stepForm';
 
 /** Common wishes to tick, and a box for the rest. There is no Add button, so nothing typed can be left unadded. */
 export function MustHavesField({ form: { control } }: StepProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const common = Object.values(t('profile.wanted.common', { returnObjects: true }));
   const {
     field: { value, onChange, onBlur },

@@ -1,6 +1,6 @@
 import type { Place } from '@movematch/domain';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslate } from '@/i18n';
 import { openDeviceSettings } from '@/lib';
 import { Button, Callout, Text } from '@/ui';
 import { PlaceChoices } from './PlaceChoices';
@@ -12,7 +12,7 @@ interface NearbyFinderProps {
 }
 
 export function NearbyFinder({ isChosen, onChoose }: NearbyFinderProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const [nearby, setNearby] = useState<NearbyOutcome | 'unasked' | 'locating'>('unasked');
   const locate = async (): Promise<void> => {
     setNearby('locating');

@@ -1,6 +1,6 @@
 import { placeLabel, type Place } from '@movematch/domain';
 import { useDeferredValue, useMemo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslate } from '@/i18n';
 import { Box, Icon, Text, Touchable } from '@/ui';
 import { searchPlaces } from './places';
 
@@ -31,7 +31,7 @@ export function PlaceChoices({ label, places, onChoose }: PlaceChoicesProps): Re
 
 /** Suburbs for what has been typed so far. Typing never waits for the search. */
 export function PlaceResults({ text, onChoose }: { text: string } & Pick<PlaceChoicesProps, 'onChoose'>): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const query = useDeferredValue(text.trim());
   const places = useMemo(() => (query ? searchPlaces(query) : []), [query]);
   if (!query) return null;

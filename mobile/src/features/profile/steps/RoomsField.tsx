@@ -1,14 +1,14 @@
 import { MAX_ROOMS, type ProfileInput } from '@movematch/domain';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { TextInput } from 'react-native';
 import { FieldNote, type FieldProps } from '@/forms';
+import { useTranslate } from '@/i18n';
 import { Box, IconButton, Text } from '@/ui';
 
 /** A count that can be typed or stepped. It starts empty, so that a guess of ours is never saved by mistake. */
 export function RoomsField({ control, name, label }: FieldProps<ProfileInput>): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const {
     field: { ref, value, onChange, onBlur },
     fieldState,

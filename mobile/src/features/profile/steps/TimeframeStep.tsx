@@ -8,8 +8,8 @@ import {
 } from '@movematch/domain';
 import { useEffect, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { ChoiceField, DateField, FieldFrame } from '@/forms';
+import { useTranslate } from '@/i18n';
 import { Box, Card, Pill, Text } from '@/ui';
 import { todayAtHome, type StepProps } from './stepForm';
 
@@ -21,7 +21,7 @@ const PRESET_MONTHS = [
 ];
 
 export function TimeframeStep({ form: { control, getValues, setValue, trigger } }: StepProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const [earliest, latest, mode] = useWatch({
     control,
     name: ['timeframe.earliest', 'timeframe.latest', 'finance.mode'],

@@ -1,8 +1,8 @@
 import { ownedPropertySchema, wantedHomeSchema, wantsOnlyLand, MAX_AMOUNT_AUD } from '@movematch/domain';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { AmountField, ChoiceField } from '@/forms';
+import { useTranslate } from '@/i18n';
 import { Callout, Card, Text } from '@/ui';
 import { describeDirection } from '../describe';
 import { MustHavesField } from './MustHavesField';
@@ -16,7 +16,7 @@ const PRICE_FIELDS = ['wantedHome.priceMinAud', 'wantedHome.priceMaxAud'] as con
 const ANY_PRICE = { priceMinAud: 0, priceMaxAud: MAX_AMOUNT_AUD };
 
 export function WantedStep({ form }: StepProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { control, getValues } = form;
   const [types, bedsMin, bedsMax] = useWatch({ control, name: SIZE_FIELDS });
   useJointCheck(form, SIZE_FIELDS);

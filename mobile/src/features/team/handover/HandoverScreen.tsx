@@ -8,17 +8,17 @@ import {
 } from '@movematch/domain';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useRead } from '@/api';
 import { useUser } from '@/auth';
 import { useChatSummary, useSendText } from '@/features/chat';
+import { useTranslate } from '@/i18n';
 import { Box, Button, Callout, Card, Loaded, Screen, Section, Text, toast, toastFailure } from '@/ui';
 import { shareText } from './shareText';
 import { agentDetailsText, offerSummaryText } from './texts';
 
 /** From a chat: pass my agent's details to the other party, and the accepted offer to my agent. */
 export function HandoverScreen(): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { id } = useLocalSearchParams<{ id: string }>();
   const team = useRead(teamRoutes.overview);
   const conversation = useChatSummary(id);
@@ -48,7 +48,7 @@ function Preview({ text }: { text: string }): ReactNode {
 }
 
 function SendDetails({ team, conversation }: { team: MoveTeam; conversation: Conversation }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const sendText = useSendText(conversation.id);
   const { other, readOnlyReason } = conversation;
   if (!other || readOnlyReason) return <Callout message={t('team.handover.readOnly')} />;
@@ -79,7 +79,7 @@ function SendDetails({ team, conversation }: { team: MoveTeam; conversation: Con
 }
 
 function ShareSummary({ offers }: { offers: Offer[] }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const summary = offerSummaryText(offers, useUser().id);
   if (!summary) return <Callout message={t('team.handover.noOffer')} />;
 

@@ -2,9 +2,9 @@ import { assignedContactInputSchema, displayName, teamStaffRoutes, type RequestF
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { request, toProblem, useRead } from '@/api';
 import { SubmitButton, useSchemaForm, useSubmission } from '@/forms';
+import { useTranslate } from '@/i18n';
 import { goBack, useWhenInFront } from '@/lib';
 import { Callout, NotLoaded, Screen, toast } from '@/ui';
 import { ContactFields, contactValues } from '../ContactFields';
@@ -13,7 +13,7 @@ import { changeTeam } from '../useTeamTask';
 import { Suggestions } from './Suggestions';
 
 export function AssignContactScreen(): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useRead(teamStaffRoutes.teamRequest, { params: { id } });
   if (query.data) return <AssignForm file={query.data} />;
@@ -25,7 +25,7 @@ export function AssignContactScreen(): ReactNode {
 }
 
 function AssignForm({ file }: { file: RequestFile }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { id, member, suggestions } = file;
   // The file is kept live, so its own version would let this form overwrite a colleague's change unannounced.
   const [version, setVersion] = useState(file.version);

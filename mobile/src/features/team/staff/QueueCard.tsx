@@ -1,14 +1,14 @@
 import { displayName, type QueuedRequest } from '@movematch/domain';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslate } from '@/i18n';
 import { formatAge } from '@/lib';
 import { Box, Card, Icon, IconLine, Text, Touchable } from '@/ui';
 import { nameAndFirm, offerLines, timeframeText } from '../labels';
 import { TitleAndStatus } from '../StatusTag';
 
 export function QueueCard({ request }: { request: QueuedRequest }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { id, kind, status, member, move, acceptedOffers, contact, createdAt } = request;
   return (
     <Touchable onPress={() => router.push(`/admin/requests/${id}`)}>

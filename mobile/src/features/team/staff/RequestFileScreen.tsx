@@ -1,8 +1,8 @@
 import { displayName, isOpenRequest, teamStaffRoutes, type RequestFile } from '@movematch/domain';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { request, useRead } from '@/api';
+import { useTranslate } from '@/i18n';
 import { ask, Button, Card, Detail, Loaded, Row, RowGroup, Screen, Section, Tag, Text, toast } from '@/ui';
 import { ContactDetails, WaysToReach } from '../ContactDetails';
 import { offerLines, timeframeText, topicList } from '../labels';
@@ -12,7 +12,7 @@ import { Timeline } from '../Timeline';
 import { changeTeam, useTeamTask } from '../useTeamTask';
 
 export function RequestFileScreen(): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useRead(teamStaffRoutes.teamRequest, { params: { id } });
   const { data } = query;
@@ -50,7 +50,7 @@ export function RequestFileScreen(): ReactNode {
 }
 
 function MemberCard({ file: { member, status, topics, note, phone } }: { file: RequestFile }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <Card>
       <TitleAndStatus title={displayName(member)} status={status} />
@@ -64,7 +64,7 @@ function MemberCard({ file: { member, status, topics, note, phone } }: { file: R
 }
 
 function MoveFacts({ file: { kind, move, acceptedOffers } }: { file: RequestFile }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <Section title={t('team.staff.move')}>
       <Card>
@@ -94,7 +94,7 @@ function MoveFacts({ file: { kind, move, acceptedOffers } }: { file: RequestFile
 const PLAIN_STATUSES = ['inProgress', 'submitted', 'closed'] as const;
 
 function StatusActions({ file: { id, version, status: current, contact } }: { file: RequestFile }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const move = useTeamTask(async (status: (typeof PLAIN_STATUSES)[number]) => {
     const question = status === 'closed' ? 'closeQuestion' : contact && 'unassignQuestion';
     if (question && !(await ask({ ...t(`team.staff.${question}`, { returnObjects: true }), destructive: true })))

@@ -8,13 +8,13 @@ import {
   type RequestStatus,
 } from '@movematch/domain';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { usePages } from '@/api';
+import { useTranslate } from '@/i18n';
 import { BlankState, Box, PagedList, RadioRail, Screen } from '@/ui';
 import { QueueCard } from './QueueCard';
 
 export function RequestsQueueScreen(): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const [status, setStatus] = useState<RequestStatus>('submitted');
   const [kind, setKind] = useState<RequestKind>();
   const list = usePages(teamStaffRoutes.teamRequests, { query: { status, kind } });

@@ -1,7 +1,7 @@
 import { contactKey, teamStaffRoutes, type SuggestedContact } from '@movematch/domain';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { request } from '@/api';
+import { useTranslate } from '@/i18n';
 import { ask, Box, IconButton, RowGroup, Text, Touchable } from '@/ui';
 import { nameAndFirm } from '../labels';
 import { changeTeam, useTeamTask } from '../useTeamTask';
@@ -16,7 +16,7 @@ interface SuggestionsProps {
 }
 
 export function Suggestions({ contacts, typedName, onChoose }: SuggestionsProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const forget = useTeamTask(async ({ id, name }: SuggestedContact) => {
     if (!(await ask({ ...t('team.staff.forgetQuestion', { returnObjects: true, name }), destructive: true }))) return;
     await changeTeam(() => request(teamStaffRoutes.forgetTeamContact, { params: { id } }));
