@@ -57,6 +57,7 @@ export function ChatMenu({ conversation }: { conversation: Conversation }): Reac
               />
               {other && (
                 <Row
+                  isAction
                   destructive
                   icon="ban-outline"
                   label={t('chat.menu.block')}
