@@ -5,3 +5,4 @@ export { observable, useObserved } from './observable';
 export { openDeviceSettings } from './openSettings';
 export { formatAge, formatDay, formatInstant } from './time';
 export { useWhenInFront } from './useWhenInFront';
+export { whenIdle } from './whenIdle';

@@ -5,7 +5,7 @@ import { useIncomingCount } from '@/features/matches';
 import { useTranslate } from '@/i18n';
 import { FLOATING_SHADOW, GUTTER } from '@/theme';
 import { Box, CountDot, Icon, Text, Touchable } from '@/ui';
-import { usePreloadedTab } from './usePreloadedTab';
+import { usePreloadedTabs } from './usePreloadedTabs';
 
 const ICONS = {
   matches: 'home',
@@ -20,7 +20,7 @@ type TabName = keyof typeof ICONS;
 const LARGEST_LABEL_SCALE = 1.3;
 
 export function Dock({ state, navigation, insets }: BottomTabBarProps): ReactNode {
-  usePreloadedTab({ state, navigation }, 'chats');
+  usePreloadedTabs({ state, navigation });
   const counts: Partial<Record<TabName, number>> = { matches: useIncomingCount(), chats: useUnreadTotal() };
   if (state.routes.length < 2) return <Box style={{ height: insets.bottom }} />;
 

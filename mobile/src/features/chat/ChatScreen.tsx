@@ -1,6 +1,6 @@
 import { idSchema } from '@movematch/domain';
 import { Redirect, useLocalSearchParams } from 'expo-router';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { toProblem } from '@/api';
 import { SwapBanner } from '@/features/offers';
 import { useTranslate } from '@/i18n';
@@ -8,6 +8,7 @@ import { useIsOnline } from '@/lib';
 import { Box, Callout, NotLoaded, Screen, StaleBanner } from '@/ui';
 import { ChatMenu } from './ChatMenu';
 import { Composer } from './Composer';
+import type { Thread } from './engine';
 import { GoneChat } from './GoneChat';
 import { PinnedHome } from './PinnedHome';
 import { Timeline } from './Timeline';
@@ -24,7 +25,7 @@ export function ChatScreen(): ReactNode {
         <VerifyPrompt />
       </PlainChat>
     );
-  return id ? <Chat key={id} id={id} /> : <Redirect href="/chats" />;
+  return id ? <OpenChat key={id} id={id} /> : <Redirect href="/chats" />;
 }
 
 function PlainChat({ children }: { children: ReactNode }): ReactNode {
@@ -36,9 +37,14 @@ function PlainChat({ children }: { children: ReactNode }): ReactNode {
   );
 }
 
-function Chat({ id }: { id: string }): ReactNode {
+/** Apart from the chat itself, which need not be drawn again when its screen comes to the front. */
+function OpenChat({ id }: { id: string }): ReactNode {
+  return <Chat thread={useThread(id)} />;
+}
+
+const Chat = memo(function Chat({ thread }: { thread: Thread }): ReactNode {
   const t = useTranslate();
-  const thread = useThread(id);
+  const { id } = thread;
   const conversation = useThreadField(thread, 'conversation');
   const isGone = useThreadField(thread, 'isGone');
   const failure = useThreadField(thread, 'failure');
@@ -70,4 +76,4 @@ function Chat({ id }: { id: string }): ReactNode {
       <Timeline thread={thread} theirName={conversation.other?.firstName ?? null} />
     </Screen>
   );
-}
+});

@@ -44,9 +44,6 @@ export const Timeline = memo(function Timeline({ thread, theirName }: TimelinePr
 
   const list = useRef<FlatList<Entry>>(null);
   const [isAtEnd, setIsAtEnd] = useState(true);
-  const isInFront = useIsInFront();
-  useEffect(() => (isInFront && isAtEnd ? thread.watch() : undefined), [thread, isInFront, isAtEnd]);
-
   const goToEnd = useCallback(() => list.current?.scrollToOffset({ offset: 0, animated: false }), []);
   const newestUnsentId = unsent.at(-1)?.clientId;
   useEffect(() => void (newestUnsentId && goToEnd()), [newestUnsentId, goToEnd]);
@@ -94,7 +91,14 @@ export const Timeline = memo(function Timeline({ thread, theirName }: TimelinePr
           />
         </Box>
       )}
-      {isInFront && theirName && <Arrivals thread={thread} name={theirName} />}
+      <Reader thread={thread} theirName={theirName} isAtEnd={isAtEnd} />
     </Box>
   );
 });
+
+/** While the chat is in front, marks what can be seen as read and announces what arrives. */
+function Reader({ thread, theirName, isAtEnd }: TimelineProps & { isAtEnd: boolean }): ReactNode {
+  const isInFront = useIsInFront();
+  useEffect(() => (isInFront && isAtEnd ? thread.watch() : undefined), [thread, isInFront, isAtEnd]);
+  return isInFront && theirName && <Arrivals thread={thread} name={theirName} />;
+}

@@ -1,5 +1,6 @@
 import type { Conversation } from '@movematch/domain';
-import { useEffect, useMemo, useSyncExternalStore } from 'react';
+import { useFocusEffect } from 'expo-router/react-navigation';
+import { useCallback, useEffect, useMemo, useRef, useSyncExternalStore } from 'react';
 import { useUser } from '@/auth';
 import { useObserved } from '@/lib';
 import type { ChatEngine, Thread, ThreadState } from './engine';
@@ -10,11 +11,19 @@ export function useEngine(): ChatEngine {
   return useMemo(() => engineOf(id), [id]);
 }
 
-/** Holds the conversation open, and so up to date, while the screen is mounted. */
+/** Holds the conversation open, and so up to date, from when its screen is first in front until that screen goes. */
 export function useThread(conversationId: string): Thread {
   const engine = useEngine();
   const thread = useMemo(() => engine.thread(conversationId), [engine, conversationId]);
-  useEffect(() => thread.open(), [thread]);
+  const close = useRef<() => void>(undefined);
+  useFocusEffect(useCallback(() => void (close.current ??= thread.open()), [thread]));
+  useEffect(
+    () => () => {
+      close.current?.();
+      close.current = undefined;
+    },
+    [thread],
+  );
   return thread;
 }
 

@@ -1,0 +1,16 @@
+// Leaves a screen that has just opened to finish drawing.
+const SETTLE_MS = 300;
+
+/** Runs a task once the app has nothing else to do. Returns a function that calls it off. */
+export function whenIdle(task: () => void): () => void {
+  let idleCall: number | undefined;
+  const timer = setTimeout(() => {
+    // Safari has no idle callbacks.
+    if (typeof requestIdleCallback === 'function') idleCall = requestIdleCallback(task);
+    else task();
+  }, SETTLE_MS);
+  return () => {
+    clearTimeout(timer);
+    if (idleCall !== undefined) cancelIdleCallback(idleCall);
+  };
+}
