@@ -1,5 +1,6 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import { memo, type ReactNode } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useUnreadTotal } from '@/features/chat';
 import { useIncomingCount } from '@/features/matches';
 import { useTranslate } from '@/i18n';
@@ -19,7 +20,8 @@ type TabName = keyof typeof ICONS;
 // Four labels have to share the width of a small phone, as in the system's own tab bars.
 const LARGEST_LABEL_SCALE = 1.3;
 
-export function Dock({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+export function Dock({ state, navigation }: Pick<BottomTabBarProps, 'state' | 'navigation'>): ReactNode {
+  const insets = useSafeAreaInsets();
   usePreloadedTabs({ state, navigation });
   const counts: Partial<Record<TabName, number>> = { matches: useIncomingCount(), chats: useUnreadTotal() };
   if (state.routes.length < 2) return <Box style={{ height: insets.bottom }} />;

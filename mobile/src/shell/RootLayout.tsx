@@ -1,18 +1,18 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { QueryClientProvider } from '@tanstack/react-query';
-import { DefaultTheme, Stack, ThemeProvider } from 'expo-router';
+import { DefaultTheme, ThemeProvider } from 'expo-router';
 import { hideAsync, preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useMemo, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { queryClient } from '@/api';
 import { currentUser, resumeSession, SignedIn } from '@/auth';
 import { Translations } from '@/i18n';
 import { followDeviceState, useObserved } from '@/lib';
 import { useAppFonts, usePalette } from '@/theme';
-import { Box, DialogHost, ToastHost } from '@/ui';
+import { Box, DialogHost, KeyboardProvider, ToastHost } from '@/ui';
 import { BackgroundWork } from './BackgroundWork';
+import { Stack } from './navigators';
 import { NO_HEADER } from './stacks';
 
 void preventAutoHideAsync();

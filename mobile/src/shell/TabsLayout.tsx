@@ -1,9 +1,9 @@
 import { Redirect } from 'expo-router';
-import { Tabs } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
 import { useUser } from '@/auth';
 import { Dock } from './Dock';
 import { drawnAhead } from './DrawnAhead';
+import { Tabs } from './navigators';
 import { NO_HEADER } from './stacks';
 
 export function TabsLayout(): ReactNode {

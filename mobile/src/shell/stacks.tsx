@@ -1,7 +1,7 @@
-import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 import { SignedIn } from '@/auth';
 import { drawnAhead } from './DrawnAhead';
+import { Stack } from './navigators';
 
 /** Each screen draws its own header. */
 export const NO_HEADER = { headerShown: false };

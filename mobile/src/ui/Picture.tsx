@@ -1,7 +1,7 @@
 import type { Photo } from '@movematch/domain';
 import { Image } from 'expo-image';
 import { useEffect, useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { config } from '@/config';
 import { Box } from './elements';
 import { Icon } from './Icon';
@@ -52,7 +52,8 @@ export function HomePicture({
       {shown && (
         <Image
           // In a browser, a placeholder that becomes the source reports no failure, so each attempt starts afresh.
-          key={failed.length}
+          // So does each photo there, because handing a new one to the same image makes the page lay itself out.
+          key={Platform.OS === 'web' ? `${photo.id} ${failed.length}` : failed.length}
           source={shown}
           onError={() => addFailure(shown.uri)}
           placeholder={

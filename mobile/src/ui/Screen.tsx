@@ -1,7 +1,6 @@
 import type { Href } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { KeyboardAvoidingView, KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslate } from '@/i18n';
 import { goBack, useIsOnline } from '@/lib';
@@ -9,6 +8,7 @@ import { GUTTER } from '@/theme';
 import { IconButton } from './Button';
 import { Box } from './elements';
 import { Icon } from './Icon';
+import { KeyboardAvoidingView, KeyboardAwareScrollView, KeyboardStickyView } from './keyboard';
 import { Text } from './Text';
 import { useToastFloor } from './toastFloor';
 

@@ -1,6 +1,5 @@
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useSyncExternalStore, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslate } from '@/i18n';
 import { observable, useObserved } from '@/lib';
@@ -9,6 +8,7 @@ import { useAnnouncement } from './announce';
 import { IconButton } from './Button';
 import { Box } from './elements';
 import { Icon } from './Icon';
+import { KeyboardStickyView } from './keyboard';
 import { Text } from './Text';
 import { toastFloor } from './toastFloor';
 import { Touchable } from './Touchable';
@@ -43,8 +43,9 @@ export function ToastHost(): ReactNode {
   const t = useTranslate();
   const insets = useSafeAreaInsets();
   const windowHeight = useWindowDimensions().height;
-  const floor = useObserved(toastFloor);
   const current = useObserved(shown);
+  // The floor moves at every navigation, and matters only under a toast.
+  const floor = useSyncExternalStore(toastFloor.subscribe, () => current && toastFloor.get());
   useAnnouncement(current?.message);
   useEffect(() => {
     if (!current) return undefined;

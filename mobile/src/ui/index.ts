@@ -1,4 +1,5 @@
-export { useAnnouncement } from './announce';
+export { MayAnnounce, useAnnouncement } from './announce';
+export { BelowTheFold } from './BelowTheFold';
 export { Button, IconButton } from './Button';
 export { Callout, ProblemBanner } from './Callout';
 export { Card, Detail, Section } from './Card';
@@ -6,6 +7,7 @@ export { ask, DialogHost } from './Dialog';
 export { Box } from './elements';
 export { bandText, HomeFactsRow, homeTitle, IconLine } from './HomeFacts';
 export { Icon, type IconName } from './Icon';
+export { KeyboardProvider } from './keyboard';
 export { Loaded, NotLoaded, StaleBanner } from './Loaded';
 export { openAddress } from './openAddress';
 export { PagedList } from './PagedList';

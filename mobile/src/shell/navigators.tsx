@@ -1,0 +1,2 @@
+export { Stack } from 'expo-router';
+export { Tabs } from 'expo-router/js-tabs';
