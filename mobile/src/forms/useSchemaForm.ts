@@ -10,15 +10,16 @@ import { draftStore } from '@/storage';
 /**
  * A form checked by the same schema as the server uses. With a `draftKey` it is saved on every change and reopens
  * as it was left, until `draftStore.remove(draftKey)`. Never give one to a form that holds a password or ID details.
+ * A schema that has to be built comes as a function, so that drawing the form does not build it.
  */
 export function useSchemaForm<Input extends FieldValues, Output>(
-  schema: z.ZodType<Output, Input>,
+  schema: z.ZodType<Output, Input> | (() => z.ZodType<Output, Input>),
   defaults: DefaultValues<NoInfer<Input>>,
   draftKey?: string,
 ): UseFormReturn<Input, unknown, Output> {
   const draft = draftKey ? draftStore.read<Input>(draftKey) : undefined;
   const form = useForm<Input, unknown, Output>({
-    resolver: zodResolver(schema),
+    resolver: (...check) => zodResolver(typeof schema === 'function' ? schema() : schema)(...check),
     defaultValues: { ...defaults, ...draft },
     mode: 'onTouched',
   });

@@ -7,7 +7,7 @@ import {
   settlementFit,
   type CalendarDate,
 } from '@movematch/domain';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { AmountField, DateField, TextField, type FieldProps } from '@/forms';
 import { useTranslate } from '@/i18n';
@@ -19,7 +19,7 @@ interface TermsCardProps extends Pick<FieldProps<OfferValues>, 'control'> {
   timeframe: { earliest: CalendarDate; latest: CalendarDate } | undefined;
 }
 
-export function TermsCard({ control, timeframe }: TermsCardProps): ReactNode {
+export const TermsCard = memo(function TermsCard({ control, timeframe }: TermsCardProps): ReactNode {
   const t = useTranslate();
   const date = calendarDateSchema.safeParse(useWatch({ control, name: 'settlementDate' })).data;
   const isDateRefused = useFormState({ control, name: 'settlementDate' }).errors.settlementDate !== undefined;
@@ -62,4 +62,4 @@ export function TermsCard({ control, timeframe }: TermsCardProps): ReactNode {
       />
     </Card>
   );
-}
+});

@@ -52,7 +52,7 @@ function EditStep({ step, saved }: { step: Step; saved: Profile }): ReactNode {
   const navigation = useNavigation();
   const whenInFront = useWhenInFront();
   const { mutateAsync, isSuccess } = useSaveProfile();
-  const form = useSchemaForm(stepSchema(step, saved, saved), saved);
+  const form = useSchemaForm(() => stepSchema(step, saved, saved), saved);
   const submission = useSubmission(form, mutateAsync);
 
   usePreventRemove(form.formState.isDirty && !isSuccess, async ({ data }) => {

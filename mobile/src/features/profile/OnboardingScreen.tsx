@@ -35,7 +35,7 @@ function OnboardingStep({ step, goTo }: { step: Step; goTo: (step: Step) => void
   const index = STEPS.indexOf(step);
   const [previous, next] = [STEPS[index - 1], STEPS[index + 1]];
   const [draft] = useState(() => draftStore.read<ProfileInput>(DRAFT_KEY) ?? BLANK_PROFILE);
-  const form = useSchemaForm(stepSchema(step, draft), draft, DRAFT_KEY);
+  const form = useSchemaForm(() => stepSchema(step, draft), draft, DRAFT_KEY);
 
   const finish = async (): Promise<void> => {
     try {

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { AmountField, ChoiceField, TextField } from '@/forms';
 import { useTranslate } from '@/i18n';
-import { Card, Text } from '@/ui';
+import { BelowTheFold, Card, Text } from '@/ui';
 import { PhotoEditor } from '../photos/PhotoEditor';
 import { HomeSuburbFields } from './HomeSuburbFields';
 import { RoomsField } from './RoomsField';
@@ -39,15 +39,17 @@ export function HomeStep({ form, saved }: StepProps): ReactNode {
         optional={!isLand}
         inputMode="numeric"
       />
-      <AmountField
-        control={control}
-        name="ownedProperty.estValueAud"
-        label={t('profile.home.value')}
-        hint={t('profile.home.valueHint')}
-      />
-      {/* Photos save at once and these fields do not, so editing keeps them on a screen of their own. */}
-      {!saved && <PhotoEditor />}
-      <DescriptionField form={form} />
+      <BelowTheFold>
+        <AmountField
+          control={control}
+          name="ownedProperty.estValueAud"
+          label={t('profile.home.value')}
+          hint={t('profile.home.valueHint')}
+        />
+        {/* Photos save at once and these fields do not, so editing keeps them on a screen of their own. */}
+        {!saved && <PhotoEditor />}
+        <DescriptionField form={form} />
+      </BelowTheFold>
     </Card>
   );
 }

@@ -45,12 +45,12 @@ export const BLANK_PROFILE: ProfileInput = {
   finance: { mode: 'undecided' },
 };
 
-/** The saved suburb counts even if it has since left the bundled file. */
+/** The saved suburb counts even if it has since left the bundled file, and spares a screen from indexing that file. */
 export function isKnownSuburb(typed: unknown, saved?: Profile): boolean {
   const place = placeSchema.safeParse(typed).data;
   if (!place) return false;
   return (
-    findSuburb(place) !== undefined || (saved !== undefined && placeLabel(saved.ownedProperty) === placeLabel(place))
+    (saved !== undefined && placeLabel(saved.ownedProperty) === placeLabel(place)) || findSuburb(place) !== undefined
   );
 }
 
