@@ -203,7 +203,7 @@ test('an open list follows changes, and says why when I am paused or my dates ha
   await expect(page).toHaveURL('/edit-profile/timeframe');
 });
 
-test('the list scrolls through every page to its end, and keeps its place behind a home', async ({
+test('the list scrolls through every page to its end, and keeps its place behind a home or another view', async ({
   server,
   openApp,
 }) => {
@@ -225,6 +225,11 @@ test('the list scrolls through every page to its end, and keeps its place behind
 
   await page.mouse.click(200, 400);
   await button(page, 'Back').click();
+  await expect(shown(page, "That's every home")).toBeInViewport();
+
+  await tab(page, 'Hidden').click();
+  await expect(button(page, 'Connect')).toHaveCount(0);
+  await button(page, 'See all matches').click();
   await expect(shown(page, "That's every home")).toBeInViewport();
 });
 

@@ -3,7 +3,7 @@ import { addHomeowner, connectPair, profileInput } from '@movematch/server/testi
 import type { Locator, Page } from '@playwright/test';
 import { auditScreen } from '../support/audit';
 import { openChatMenu } from '../support/chat';
-import { button, expect, field, goOffline, goOnline, radio, shown, test } from '../support/fixtures';
+import { button, expect, field, goOffline, goOnline, radio, shown, tab, test } from '../support/fixtures';
 
 const PAT = { name: 'Pat Lee', firm: 'Lee Settlements', licence: 'SA 1234', phone: '(08) 9123 4567' };
 const SAM = { name: 'Sam Ng', firm: 'Ng Legal', licence: '77', email: 'sam@example.com' };
@@ -220,7 +220,10 @@ test("an accepted offer leads to a non-binding summary, and to sending the agent
   const body = { amountAud: 1_200_000, settlementDate, conditions: 'Building report', acknowledgedNonBinding: true };
   const offer = await a.call(offerRoutes.make, { params: { id: conversationId }, body });
   await a.call(teamRoutes.saveAgent, { body: PAT });
-  const page = await openApp(a, '/team', { permissions: ['clipboard-read', 'clipboard-write'] });
+  // By way of Chats, which leaves a chat screen waiting out of sight.
+  const page = await openApp(a, '/chats', { permissions: ['clipboard-read', 'clipboard-write'] });
+  await expect(page.getByLabel('Messages', { exact: true })).toBeAttached();
+  await tab(page, 'Move team').click();
   await expect(shown(page, 'Your own agent')).toBeVisible();
   await b.call(offerRoutes.accept, { params: { id: offer.id } });
 
@@ -237,6 +240,14 @@ test("an accepted offer leads to a non-binding summary, and to sending the agent
   await button(page, 'Send to Blair').click();
   await expect(shown(theirs, /My settlement agent is Pat Lee.*SA 1234.*9123 4567/s)).toBeVisible();
   await expect(page).toHaveURL(`/chat/${conversationId}`);
+
+  // From the chat itself, it goes back to that chat and opens no second copy.
+  await openChatMenu(page);
+  await button(page, /My settlement agent$/).click();
+  await button(page, 'Send to Blair').click();
+  await expect(page).toHaveURL(`/chat/${conversationId}`);
+  await button(page, 'Back').click();
+  await expect(page).toHaveURL('/team');
 
   await openChatMenu(theirs);
   await button(theirs, /My settlement agent$/).click();

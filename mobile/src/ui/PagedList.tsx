@@ -1,8 +1,9 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import { useState, type ReactNode } from 'react';
+import { RefreshControl } from 'react-native';
 import type { PagedRead } from '@/api';
 import { useIsOnline } from '@/lib';
-import { GUTTER } from '@/theme';
+import { GUTTER, usePalette } from '@/theme';
 import { ProblemBanner } from './Callout';
 import { Box } from './elements';
 import { NotLoaded, StaleBanner } from './Loaded';
@@ -10,7 +11,7 @@ import { Bone, Skeleton } from './Placeholder';
 
 interface PagedListProps<Item> extends Pick<
   FlashListProps<Item>,
-  'renderItem' | 'keyExtractor' | 'getItemType' | 'drawDistance' | 'onEndReachedThreshold'
+  'renderItem' | 'keyExtractor' | 'onEndReachedThreshold'
 > {
   list: PagedRead<Item, unknown>;
   empty: ReactNode;
@@ -20,9 +21,12 @@ interface PagedListProps<Item> extends Pick<
   footer?: ReactNode;
 }
 
-const PADDING = { paddingHorizontal: GUTTER, paddingTop: 4, paddingBottom: GUTTER };
+const CONTENT = { flexGrow: 1, paddingHorizontal: GUTTER, paddingTop: 4, paddingBottom: GUTTER };
 // Otherwise an item that arrives at the top would be added out of sight.
 const STAY_PUT = { disabled: true };
+
+// FlashList's own figure for a phone. In a browser it would draw twice as far ahead.
+const DRAW_DISTANCE = 250;
 
 // FlashList ignores `gap`.
 const Gap = (): ReactNode => <Box className="h-3" />;
@@ -38,6 +42,7 @@ export function PagedList<Item>({
 }: PagedListProps<Item>): ReactNode {
   const [isPulling, setIsPulling] = useState(false);
   const isOnline = useIsOnline();
+  const { action, card } = usePalette();
 
   const pull = (): void => {
     setIsPulling(true);
@@ -53,12 +58,20 @@ export function PagedList<Item>({
   return (
     <FlashList
       data={items}
-      contentContainerStyle={PADDING}
+      contentContainerStyle={CONTENT}
       maintainVisibleContentPosition={STAY_PUT}
+      drawDistance={DRAW_DISTANCE}
       keyboardShouldPersistTaps="handled"
       ItemSeparatorComponent={Gap}
-      refreshing={isPulling && isOnline}
-      onRefresh={pull}
+      refreshControl={
+        <RefreshControl
+          refreshing={isPulling && isOnline}
+          onRefresh={pull}
+          tintColor={action}
+          colors={[action]}
+          progressBackgroundColor={card}
+        />
+      }
       onEndReached={() => void loadMore()}
       onEndReachedThreshold={3}
       ListHeaderComponent={
@@ -67,7 +80,9 @@ export function PagedList<Item>({
           {header}
         </Box>
       }
-      ListEmptyComponent={<Box>{query.data ? empty : <NotLoaded query={query} skeleton={skeleton} />}</Box>}
+      ListEmptyComponent={
+        <Box className="grow">{query.data ? empty : <NotLoaded query={query} skeleton={skeleton} />}</Box>
+      }
       ListFooterComponent={
         <Box className="pt-3">
           {query.isFetchNextPageError && !query.isPaused && <ProblemBanner problem={query.error} onRetry={loadMore} />}

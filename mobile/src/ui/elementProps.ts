@@ -22,4 +22,5 @@ export interface BareTextProps
 
 export interface BareButtonProps extends ElementProps, Pick<PressableProps, 'disabled'> {
   onPress: () => void;
+  onPressIn?: () => void;
 }

@@ -27,11 +27,12 @@ export function BareText({
   );
 }
 
-export function BareButton({ className = '', onPress, ...rest }: BareButtonProps): ReactNode {
+export function BareButton({ className = '', onPress, onPressIn, ...rest }: BareButtonProps): ReactNode {
   return (
     <button
       type="button"
       className={`box touch-manipulation ${className}`}
+      onPointerDown={onPressIn}
       onClick={() => onPress()}
       {...(rest as ComponentProps<'button'>)}
     />

@@ -11,6 +11,7 @@ import { Composer } from './Composer';
 import type { Thread } from './engine';
 import { GoneChat } from './GoneChat';
 import { PinnedHome } from './PinnedHome';
+import { chatStandIn } from './standIn';
 import { Timeline } from './Timeline';
 import { useIsVerified } from './useInbox';
 import { useThread, useThreadField } from './useThread';
@@ -18,14 +19,15 @@ import { VerifyPrompt } from './VerifyPrompt';
 import { nameOf } from './wording';
 
 export function ChatScreen(): ReactNode {
-  const id = idSchema.safeParse(useLocalSearchParams<{ id: string }>().id).data;
+  const shown = chatStandIn.useShown(useLocalSearchParams<{ id: string }>().id);
+  const id = idSchema.safeParse(shown.id).data;
   if (!useIsVerified())
     return (
       <PlainChat>
         <VerifyPrompt />
       </PlainChat>
     );
-  return id ? <OpenChat key={id} id={id} /> : <Redirect href="/chats" />;
+  return id ? <OpenChat id={id} /> : <Redirect href="/chats" />;
 }
 
 function PlainChat({ children }: { children: ReactNode }): ReactNode {
@@ -64,7 +66,7 @@ const Chat = memo(function Chat({ thread }: { thread: Thread }): ReactNode {
         readOnlyReason ? (
           <Callout tone="neutral" icon="lock-closed-outline" message={t(`chat.readOnly.${readOnlyReason}`)} />
         ) : (
-          <Composer thread={thread} />
+          <Composer key={id} thread={thread} />
         )
       }
     >
@@ -73,7 +75,7 @@ const Chat = memo(function Chat({ thread }: { thread: Thread }): ReactNode {
         <SwapBanner conversationId={id} />
         <StaleBanner query={read} />
       </Box>
-      <Timeline thread={thread} theirName={conversation.other?.firstName ?? null} />
+      <Timeline key={id} thread={thread} theirName={conversation.other?.firstName ?? null} />
     </Screen>
   );
 });

@@ -1,11 +1,12 @@
 import type { Conversation } from '@movematch/domain';
-import { router } from 'expo-router';
 import { memo, useSyncExternalStore, type ReactNode } from 'react';
 import { useUser } from '@/auth';
 import { useTranslate } from '@/i18n';
+import { usePush } from '@/lib';
 import { CARD_SHADOW } from '@/theme';
 import { Avatar, Bone, Box, CountDot, homeTitle, Text, Touchable } from '@/ui';
 import { HomeThumb } from './HomeThumb';
+import { chatStandIn } from './standIn';
 import { useEngine } from './useThread';
 import { nameOf, previewOf, shortAge } from './wording';
 
@@ -14,6 +15,7 @@ const ROW = 'flex-row items-center gap-3 rounded-lg bg-card p-3';
 export const InboxEntry = memo(function InboxEntry({ conversation }: { conversation: Conversation }): ReactNode {
   const t = useTranslate();
   const engine = useEngine();
+  const push = usePush();
   const me = useUser();
   const { id, other, pinnedProperty, unreadCount } = conversation;
   const unsent = useSyncExternalStore(engine.outbox.unsent.subscribe, () => {
@@ -33,11 +35,17 @@ export const InboxEntry = memo(function InboxEntry({ conversation }: { conversat
   const open = (): void => {
     // The row has enough to draw the chat's header without waiting.
     if (!engine.thread(id).state.get().conversation) engine.thread(id).describe(conversation);
-    router.push(`/chat/${id}`);
+    push('chat/[id]/index', { id });
   };
 
   return (
-    <Touchable aria-label={label.filter(Boolean).join(', ')} onPress={open} style={CARD_SHADOW} className={ROW}>
+    <Touchable
+      aria-label={label.filter(Boolean).join(', ')}
+      onPressIn={() => chatStandIn.expect(id)}
+      onPress={open}
+      style={CARD_SHADOW}
+      className={ROW}
+    >
       <Avatar name={other?.firstName} />
       <Box className="flex-1">
         <Box className="flex-row flex-wrap items-baseline justify-between gap-x-2">

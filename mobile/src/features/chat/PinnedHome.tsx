@@ -2,6 +2,7 @@ import type { Conversation, ConversationHome } from '@movematch/domain';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslate } from '@/i18n';
+import { usePush } from '@/lib';
 import { CARD_SHADOW } from '@/theme';
 import { bandText, Box, Button, homeTitle, Text, Touchable } from '@/ui';
 import { HomeThumb } from './HomeThumb';
@@ -14,6 +15,7 @@ export function openHome(home: ConversationHome, { other, matchId }: Conversatio
 /** The home that the chat is about, and the way to make an offer. */
 export function PinnedHome({ conversation }: { conversation: Conversation }): ReactNode {
   const t = useTranslate();
+  const push = usePush();
   const home = conversation.pinnedProperty;
   if (!home) return null;
   const whose = whoseHome(home, conversation);
@@ -38,7 +40,7 @@ export function PinnedHome({ conversation }: { conversation: Conversation }): Re
         <Button
           kind="secondary"
           label={t('chat.makeOffer')}
-          onPress={() => router.push(`/chat/${conversation.id}/offer`)}
+          onPress={() => push('chat/[id]/offer', { id: conversation.id })}
           className="max-w-[42%] !px-3 !py-2"
         />
       )}

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useAction } from '@/api';
 import { updateUser, useUser } from '@/auth';
 import { useTranslate } from '@/i18n';
+import { usePush } from '@/lib';
 import {
   Box,
   Button,
@@ -25,10 +26,14 @@ import { FailedUploads } from './photos/FailedUploads';
 import { todayAtHome, type Step } from './steps/stepForm';
 import { useProfile } from './useProfile';
 
-const edit = (part: Step | 'photos'): void => router.push(`/edit-profile/${part}`);
+function useEdit(): (part: Step | 'photos') => void {
+  const push = usePush();
+  return (step) => push('edit-profile/[step]', { step });
+}
 
 export function ProfileScreen(): ReactNode {
   const t = useTranslate();
+  const edit = useEdit();
   return (
     <Screen isTab title={t('profile.title')}>
       <IdentityCard />
@@ -60,6 +65,7 @@ export function ProfileScreen(): ReactNode {
 
 function MyHome({ home }: { home: OwnedProperty }): ReactNode {
   const t = useTranslate();
+  const edit = useEdit();
   const [cover] = home.photos;
   return (
     <RowGroup title={t('profile.summary.home')}>
@@ -85,6 +91,7 @@ function MyHome({ home }: { home: OwnedProperty }): ReactNode {
 
 function MyPlans({ profile }: { profile: Profile }): ReactNode {
   const t = useTranslate();
+  const edit = useEdit();
   return (
     <RowGroup title={t('profile.summary.plans')}>
       <Text size="heading" className="p-4">

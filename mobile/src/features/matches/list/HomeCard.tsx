@@ -1,7 +1,7 @@
 import type { Match, PublicProperty } from '@movematch/domain';
-import { router } from 'expo-router';
 import { memo, type ReactNode } from 'react';
 import { useTranslate } from '@/i18n';
+import { usePush } from '@/lib';
 import {
   bandText,
   Bone,
@@ -66,8 +66,9 @@ const Overview = memo(function Overview({
   dates,
   ...marks
 }: OverviewProps): ReactNode {
+  const push = usePush();
   return (
-    <Touchable onPress={() => router.push(`/property/${id}`)}>
+    <Touchable onPress={() => push('property/[matchId]', { matchId: id })}>
       <CoverPicture property={property} />
       <Box className="gap-1.5 px-4 pt-4">
         <Box className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">

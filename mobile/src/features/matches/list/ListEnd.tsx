@@ -11,28 +11,23 @@ const FEW_MATCHES = 10;
 /** The counts of a widening are for the whole list and for my areas, so they hold under no other filter. */
 const suitsWidening = (filters: Filters): boolean => narrowingCount({ ...filters, near: false }) === 0;
 
-interface EmptyListProps {
-  view: MatchView;
-  filters: Filters;
-  onClearFilters: () => void;
-  onSeeAll: () => void;
-}
-
 const EMPTY_ICONS = { incoming: 'hand-right-outline', waiting: 'time-outline', hidden: 'eye-off-outline' } as const;
 
-export function EmptyList({ view, filters, onClearFilters, onSeeAll }: EmptyListProps): ReactNode {
+export function EmptyView({ view, onSeeAll }: { view: Exclude<MatchView, 'all'>; onSeeAll: () => void }): ReactNode {
   const t = useTranslate();
-  if (view !== 'all')
-    return (
-      <BlankState
-        icon={EMPTY_ICONS[view]}
-        title={t(`matches.empty.${view}.title`)}
-        message={t(`matches.empty.${view}.message`)}
-      >
-        <Button kind="secondary" label={t('matches.empty.seeAll')} onPress={onSeeAll} />
-      </BlankState>
-    );
+  return (
+    <BlankState
+      icon={EMPTY_ICONS[view]}
+      title={t(`matches.empty.${view}.title`)}
+      message={t(`matches.empty.${view}.message`)}
+    >
+      <Button kind="secondary" label={t('matches.empty.seeAll')} onPress={onSeeAll} />
+    </BlankState>
+  );
+}
 
+export function NoMatches({ filters, onClearFilters }: { filters: Filters; onClearFilters: () => void }): ReactNode {
+  const t = useTranslate();
   if (narrowingCount(filters) > 0)
     return (
       <>

@@ -1,28 +1,20 @@
-import { groupDigits, type MatchCard, type MatchCounts, type MatchView } from '@movematch/domain';
-import type { ListRenderItem } from '@shopify/flash-list';
-import { useEffect, useState, type ReactNode } from 'react';
+import { groupDigits, type MatchCounts, type MatchView } from '@movematch/domain';
+import { memo, useEffect, useState, type ComponentProps, type ReactNode } from 'react';
 import { i18n, useTranslate } from '@/i18n';
 import { useIsOnline } from '@/lib';
-import { PagedList, Screen } from '@/ui';
+import { Box, Screen } from '@/ui';
 import { OutOfMatching } from '../OutOfMatching';
 import { recheckOldMatches } from '../savedMatches';
+import { homeStandIn } from '../standIn';
 import { VerifyPrompt } from '../VerifyPrompt';
 import { counted } from '../wording';
+import { CardList } from './CardList';
 import { FilterBar } from './FilterBar';
-import { NO_FILTERS } from './filters';
-import { EmptyList, ListEnd } from './ListEnd';
-import { LockedCard } from './LockedCard';
-import { HomeCard, HomeCardBones } from './HomeCard';
+import { NO_FILTERS, type Filters } from './filters';
+import { EmptyView, ListEnd, NoMatches } from './ListEnd';
 import { useMatchCounts } from './useMatchCounts';
 import { useMatchList } from './useMatchList';
 import { ViewTabs } from './ViewTabs';
-
-// About half a page, so that the next one has arrived before even a fast fling needs it.
-const SCREENS_AHEAD = 8;
-
-const renderCard: ListRenderItem<MatchCard> = ({ item }) =>
-  item.locked ? <LockedCard match={item} /> : <HomeCard match={item} />;
-const keyOf = (card: MatchCard, index: number): string => (card.locked ? String(index) : card.id);
 
 function summaryOf({ total, inMyAreas }: MatchCounts): string {
   const all = i18n.t('matches.total', counted(total));
@@ -31,10 +23,13 @@ function summaryOf({ total, inMyAreas }: MatchCounts): string {
 
 export function MatchesScreen(): ReactNode {
   const t = useTranslate();
-  const [view, setView] = useState<MatchView>('all');
+  const [chosenView, setView] = useState<MatchView>('all');
   const [filters, setFilters] = useState(NO_FILTERS);
-  const { list, standing } = useMatchList(view, filters);
+  const { list, standing } = useMatchList('all', filters);
+  homeStandIn.useBehindList(list.items.find((card) => !card.locked)?.id);
   const allCounts = useMatchCounts();
+  const isLocked = (standing ?? allCounts?.standing) === 'unverified';
+  const view = isLocked ? 'all' : chosenView;
   const shownCounts = useMatchCounts(view === 'all' ? filters : NO_FILTERS);
 
   const isOnline = useIsOnline();
@@ -49,31 +44,50 @@ export function MatchesScreen(): ReactNode {
       </Screen>
     );
 
-  const isLocked = (standing ?? allCounts?.standing) === 'unverified';
   return (
     // A blank subtitle keeps its line, so that the list does not jump when the count arrives.
     <Screen isTab scrolls={false} title={t('matches.title')} subtitle={shownCounts ? summaryOf(shownCounts) : '\u00A0'}>
       {!isLocked && <ViewTabs view={view} counts={allCounts} onChange={setView} />}
-      {view === 'all' && <FilterBar filters={filters} onChange={setFilters} />}
-      <PagedList
-        // Another list starts from its top.
-        key={JSON.stringify([view, filters])}
-        list={list}
-        renderItem={renderCard}
-        keyExtractor={keyOf}
-        onEndReachedThreshold={SCREENS_AHEAD}
-        skeleton={<HomeCardBones />}
-        header={isLocked && <VerifyPrompt matchCount={allCounts?.total} />}
-        empty={
-          <EmptyList
-            view={view}
-            filters={filters}
-            onClearFilters={() => setFilters(NO_FILTERS)}
-            onSeeAll={() => setView('all')}
-          />
-        }
-        footer={view === 'all' && <ListEnd length={list.items.length} filters={filters} />}
-      />
+      <Box className="flex-1">
+        {/* It stays under the other views, so that it comes back at once and at the same place. */}
+        <Box aria-hidden={view !== 'all'} className={`flex-1 ${view === 'all' ? '' : 'web:covered'}`}>
+          <AllView filters={filters} onFilter={setFilters} isLocked={isLocked} />
+        </Box>
+        {view !== 'all' && <OtherView key={view} view={view} onSeeAll={() => setView('all')} />}
+      </Box>
     </Screen>
+  );
+}
+
+interface AllViewProps {
+  filters: Filters;
+  onFilter: (filters: Filters) => void;
+  isLocked: boolean;
+}
+
+const AllView = memo(function AllView({ filters, onFilter, isLocked }: AllViewProps): ReactNode {
+  const { list } = useMatchList('all', filters);
+  const total = useMatchCounts()?.total;
+  return (
+    <>
+      <FilterBar filters={filters} onChange={onFilter} />
+      <CardList
+        // Another list starts from its top.
+        key={JSON.stringify(filters)}
+        list={list}
+        header={isLocked && <VerifyPrompt matchCount={total} />}
+        empty={<NoMatches filters={filters} onClearFilters={() => onFilter(NO_FILTERS)} />}
+        footer={<ListEnd length={list.items.length} filters={filters} />}
+      />
+    </>
+  );
+});
+
+function OtherView(props: ComponentProps<typeof EmptyView>): ReactNode {
+  const { list } = useMatchList(props.view);
+  return (
+    <Box className="absolute inset-0 bg-page">
+      <CardList list={list} empty={<EmptyView {...props} />} />
+    </Box>
   );
 }

@@ -2,7 +2,7 @@ import { matchRoutes, type MatchCard, type MatchStanding, type MatchView } from 
 import { useMemo } from 'react';
 import { usePages, type PagedRead } from '@/api';
 import { useExpectedChoices, withChoices } from '../choices';
-import { listQuery, type Filters } from './filters';
+import { listQuery, NO_FILTERS } from './filters';
 
 function belongsIn(view: MatchView, card: MatchCard): boolean {
   if (card.locked) return true;
@@ -13,7 +13,7 @@ function belongsIn(view: MatchView, card: MatchCard): boolean {
 /** The filters narrow only the main list, so that they can never hide a member who is waiting for an answer. */
 export function useMatchList(
   view: MatchView,
-  filters: Filters,
+  filters = NO_FILTERS,
 ): { list: PagedRead<MatchCard, unknown>; standing: MatchStanding | undefined } {
   const { items: saved, query } = usePages(matchRoutes.list, { query: view === 'all' ? listQuery(filters) : { view } });
   const expected = useExpectedChoices();

@@ -6,7 +6,7 @@ import { useTranslate } from '@/i18n';
 import { Box, Button, Callout, NotLoaded, Screen } from '@/ui';
 import { Description, Location, Owner } from './HomeSections';
 import { HomeSummary } from './HomeSummary';
-import { PropertyBones, PropertyPage } from './PropertyPage';
+import { LoadingPropertyPage, PropertyPage } from './PropertyPage';
 
 /** My home as my matches see it. */
 export function MyHomeScreen(): ReactNode {
@@ -15,10 +15,11 @@ export function MyHomeScreen(): ReactNode {
   const profile = useProfile();
   const property = profile.data?.ownedProperty;
   if (!user.hasProfile) return <Redirect href="/" />;
+  if (profile.isLoading) return <LoadingPropertyPage back="/profile" />;
   if (!property)
     return (
       <Screen back="/profile" title={t('matches.property.title')}>
-        <NotLoaded query={profile} skeleton={<PropertyBones />} />
+        <NotLoaded query={profile} />
       </Screen>
     );
 

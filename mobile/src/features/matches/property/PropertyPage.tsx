@@ -6,7 +6,7 @@ import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslate } from '@/i18n';
 import { goBack } from '@/lib';
-import { Bone, Box, homeTitle, IconButton, OfflineStrip, Text, useToastFloor } from '@/ui';
+import { Bone, Box, homeTitle, IconButton, OfflineStrip, Skeleton, Text, useToastFloor } from '@/ui';
 import { HomeSketch } from '../HomeSketch';
 import { PhotoHero } from './PhotoHero';
 
@@ -15,7 +15,8 @@ const BAR_HEIGHT = 56;
 const BODY_OVERLAP = 20;
 
 interface PropertyPageProps {
-  property: PublicProperty;
+  /** Without one, a blank takes the place of the photos. */
+  property?: PublicProperty;
   back: Href;
   footer: ReactNode;
   children: ReactNode;
@@ -27,7 +28,7 @@ export function PropertyPage({ property, back, footer, children }: PropertyPageP
   const insets = useSafeAreaInsets();
   const [isPastHero, setIsPastHero] = useState(false);
   const { onScreenLayout, onFooterLayout } = useToastFloor();
-  const hasPhotos = property.photos.length > 0;
+  const hasPhotos = Boolean(property?.photos.length);
   const isOverPhoto = useIsFocused() && hasPhotos && !isPastHero;
 
   return (
@@ -40,7 +41,7 @@ export function PropertyPage({ property, back, footer, children }: PropertyPageP
           className={`min-h-14 flex-row items-center gap-2 border-b px-3 ${isPastHero ? 'border-hairline bg-card' : 'border-transparent'}`}
         >
           <IconButton icon="chevron-back" label={t('common.back')} onPress={() => goBack(back)} className="bg-card" />
-          {isPastHero && (
+          {isPastHero && property && (
             <Text size="heading" numberOfLines={1} className="flex-1">
               {homeTitle(property)}
             </Text>
@@ -56,7 +57,9 @@ export function PropertyPage({ property, back, footer, children }: PropertyPageP
         }
       >
         <Box style={{ height: HERO_HEIGHT + insets.top }}>
-          {hasPhotos ? (
+          {!property ? (
+            <Bone className="flex-1" />
+          ) : hasPhotos ? (
             <PhotoHero photos={property.photos} />
           ) : (
             <HomeSketch type={property.type} size={104} caption={t('matches.card.noPhotos')} className="flex-1" />
@@ -79,13 +82,15 @@ export function PropertyPage({ property, back, footer, children }: PropertyPageP
   );
 }
 
-export function PropertyBones(): ReactNode {
+/** The same layout while the home loads, so that nothing jumps when it arrives. */
+export function LoadingPropertyPage({ back }: Pick<PropertyPageProps, 'back'>): ReactNode {
   return (
-    <>
-      <Bone className="aspect-[3/2] rounded-lg" />
-      <Bone className="h-8 w-3/5 rounded-xs" />
-      <Bone className="h-5 w-4/5 rounded-xs" />
-      <Bone className="h-24 rounded-lg" />
-    </>
+    <PropertyPage back={back} footer={<Bone className="h-12 rounded-md" />}>
+      <Skeleton>
+        <Bone className="h-8 w-3/5 rounded-xs" />
+        <Bone className="h-5 w-4/5 rounded-xs" />
+        <Bone className="h-24 rounded-lg" />
+      </Skeleton>
+    </PropertyPage>
   );
 }

@@ -1,16 +1,17 @@
 import type { Match } from '@movematch/domain';
 import { useQuery } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
-import { memo, useDeferredValue, type ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useUser } from '@/auth';
 import { useProfile } from '@/features/profile';
 import { useTranslate } from '@/i18n';
-import { BlankState, Box, Button, Callout, NotLoaded, Screen, StaleBanner, Tag } from '@/ui';
+import { BelowTheFold, BlankState, Box, Button, Callout, NotLoaded, Screen, StaleBanner, Tag } from '@/ui';
 import { unhide } from '../actions';
 import { useExpectedChoices, withChoices } from '../choices';
 import { DirectionTag, StageNote, TwoWayTag } from '../MatchMarks';
 import { OutOfMatching } from '../OutOfMatching';
 import { fetchMatch, findListedMatch, matchKey } from '../savedMatches';
+import { homeStandIn } from '../standIn';
 import { VerifyPrompt } from '../VerifyPrompt';
 import { distanceText } from '../wording';
 import { ActionBar } from './ActionBar';
@@ -19,13 +20,13 @@ import { FitForThem } from './FitForThem';
 import { Description, Location, Owner } from './HomeSections';
 import { HomeSummary } from './HomeSummary';
 import { OwnerActions } from './OwnerActions';
-import { PropertyBones, PropertyPage } from './PropertyPage';
+import { LoadingPropertyPage, PropertyPage } from './PropertyPage';
 import { WhyThisMatch } from './WhyThisMatch';
 import { WorthAsking } from './WorthAsking';
 
 export function PropertyScreen(): ReactNode {
   const t = useTranslate();
-  const { matchId } = useLocalSearchParams<{ matchId: string }>();
+  const { id: matchId, isWaiting } = homeStandIn.useShown(useLocalSearchParams<{ matchId: string }>().matchId);
   const { status } = useUser();
   const expected = useExpectedChoices();
   // A card holds all that this screen shows, so it opens from the list's copy while that is checked.
@@ -34,12 +35,20 @@ export function PropertyScreen(): ReactNode {
     queryFn: () => fetchMatch(matchId),
     initialData: () => findListedMatch(matchId),
     staleTime: 0,
+    enabled: !isWaiting,
   });
 
   const refusal = query.error?.code;
   const isLockedOut = refusal === 'verification_required' || refusal === 'not_matching';
   if (query.data && !isLockedOut)
-    return <MatchedHome match={withChoices(query.data, expected)} banner={<StaleBanner query={query} />} />;
+    return (
+      <MatchedHome
+        match={withChoices(query.data, expected)}
+        isWaiting={isWaiting}
+        banner={<StaleBanner query={query} />}
+      />
+    );
+  if (query.isLoading) return <LoadingPropertyPage back="/matches" />;
 
   return (
     <Screen back="/matches" title={t('matches.property.title')}>
@@ -50,7 +59,7 @@ export function PropertyScreen(): ReactNode {
       ) : query.data === null ? (
         <HomeGone />
       ) : (
-        <NotLoaded query={query} skeleton={<PropertyBones />} />
+        <NotLoaded query={query} />
       )}
     </Screen>
   );
@@ -69,13 +78,18 @@ function HomeGone(): ReactNode {
   );
 }
 
-function MatchedHome({ match, banner }: { match: Match; banner: ReactNode }): ReactNode {
+interface MatchedHomeProps {
+  match: Match;
+  /** Out of sight, it loads no photo or map. */
+  isWaiting: boolean;
+  banner: ReactNode;
+}
+
+function MatchedHome({ match, isWaiting, banner }: MatchedHomeProps): ReactNode {
   const t = useTranslate();
   const { property } = match;
-  // What lies below the first screenful is drawn a moment later, so that the tap is answered at once.
-  const hasOpened = useDeferredValue(true, false);
   return (
-    <PropertyPage property={property} back="/matches" footer={<ActionBar match={match} />}>
+    <PropertyPage property={isWaiting ? undefined : property} back="/matches" footer={<ActionBar match={match} />}>
       <HomeSummary
         property={property}
         tags={
@@ -94,7 +108,11 @@ function MatchedHome({ match, banner }: { match: Match; banner: ReactNode }): Re
           </Callout>
         )}
       </HomeSummary>
-      {hasOpened && <InDepth match={match} />}
+      {!isWaiting && (
+        <BelowTheFold>
+          <InDepth match={match} />
+        </BelowTheFold>
+      )}
     </PropertyPage>
   );
 }
