@@ -1,8 +1,8 @@
 import type { Conversation, ConversationHome } from '@movematch/domain';
-import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { router, useFocusEffect } from 'expo-router';
+import { useCallback, type ReactNode } from 'react';
 import { useTranslate } from '@/i18n';
-import { usePush } from '@/lib';
+import { usePush, whenIdle } from '@/lib';
 import { CARD_SHADOW } from '@/theme';
 import { bandText, Box, Button, homeTitle, Text, Touchable } from '@/ui';
 import { HomeThumb } from './HomeThumb';
@@ -14,8 +14,6 @@ export function openHome(home: ConversationHome, { other, matchId }: Conversatio
 
 /** The home that the chat is about, and the way to make an offer. */
 export function PinnedHome({ conversation }: { conversation: Conversation }): ReactNode {
-  const t = useTranslate();
-  const push = usePush();
   const home = conversation.pinnedProperty;
   if (!home) return null;
   const whose = whoseHome(home, conversation);
@@ -36,14 +34,22 @@ export function PinnedHome({ conversation }: { conversation: Conversation }): Re
           </Text>
         </Box>
       </Touchable>
-      {!conversation.readOnlyReason && (
-        <Button
-          kind="secondary"
-          label={t('chat.makeOffer')}
-          onPress={() => push('chat/[id]/offer', { id: conversation.id })}
-          className="max-w-[42%] !px-3 !py-2"
-        />
-      )}
+      {!conversation.readOnlyReason && <OfferButton id={conversation.id} />}
     </Box>
+  );
+}
+
+/** Has the form drawn out of sight while the chat is being read. */
+function OfferButton({ id }: { id: string }): ReactNode {
+  const t = useTranslate();
+  const push = usePush();
+  useFocusEffect(useCallback(() => whenIdle(() => router.prefetch(`/chat/${id}/offer`)), [id]));
+  return (
+    <Button
+      kind="secondary"
+      label={t('chat.makeOffer')}
+      onPress={() => push('chat/[id]/offer', { id })}
+      className="max-w-[42%] !px-3 !py-2"
+    />
   );
 }

@@ -4,7 +4,7 @@ import { useWatch } from 'react-hook-form';
 import { useUser } from '@/auth';
 import { SubmitButton } from '@/forms';
 import { useTranslate } from '@/i18n';
-import { bandText, BelowTheFold, Card, HomeFactsRow, homeTitle, Screen, Text } from '@/ui';
+import { bandText, Card, HomeFactsRow, homeTitle, Screen, Text } from '@/ui';
 import { ConfirmationCard } from './ConfirmationCard';
 import { OpenOfferNotice } from './OpenOfferNotice';
 import { TermsCard } from './TermsCard';
@@ -74,9 +74,7 @@ export function OfferForm({ conversation, parent }: { conversation: Conversation
         </Card>
       )}
       <TermsCard control={control} timeframe={timeframe} />
-      <BelowTheFold>
-        <ConfirmationCard control={control} home={home} isSelling={parent?.seller?.id === myId} />
-      </BelowTheFold>
+      <ConfirmationCard control={control} home={home} isSelling={parent?.seller?.id === myId} />
     </Screen>
   );
 }
