@@ -42,7 +42,7 @@
 }
 
 @layer utilities {
-  /* What lies under something else. With `display: none`, its list would measure every row as zero and lose its place. */
+  /* What lies underneath. With `display: none`, its list would measure every row as zero and lose its place. */
   .covered {
     z-index: -1;
     visibility: hidden;

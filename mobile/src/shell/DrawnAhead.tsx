@@ -2,7 +2,7 @@ import { useIsFocused } from 'expo-router';
 import { useDeferredValue, type ReactElement, type ReactNode } from 'react';
 import { MayAnnounce } from '@/ui';
 
-/** Draws a screen that is still out of sight a little at a time, so that it never holds up the one in front, and keeps it quiet. */
+/** A screen that is out of sight stays quiet, and is drawn in slices so that it never holds up the one in front. */
 function DrawnAhead({ children }: { children: ReactNode }): ReactNode {
   const isInFront = useIsFocused();
   const hasHadTime = useDeferredValue(true, isInFront);

@@ -33,20 +33,18 @@ export function PropertyScreen(): ReactNode {
   const query = useQuery({
     queryKey: matchKey(matchId),
     queryFn: () => fetchMatch(matchId),
-    initialData: () => findListedMatch(matchId),
+    // The stand-in saves no copy, which would grow old while it waited.
+    initialData: () => (isWaiting ? undefined : findListedMatch(matchId)),
     staleTime: 0,
     enabled: !isWaiting,
   });
+  const match = query.data === undefined ? findListedMatch(matchId) : query.data;
 
   const refusal = query.error?.code;
   const isLockedOut = refusal === 'verification_required' || refusal === 'not_matching';
-  if (query.data && !isLockedOut)
+  if (match && !isLockedOut)
     return (
-      <MatchedHome
-        match={withChoices(query.data, expected)}
-        isWaiting={isWaiting}
-        banner={<StaleBanner query={query} />}
-      />
+      <MatchedHome match={withChoices(match, expected)} isWaiting={isWaiting} banner={<StaleBanner query={query} />} />
     );
   if (query.isLoading) return <LoadingPropertyPage back="/matches" />;
 
@@ -56,7 +54,7 @@ export function PropertyScreen(): ReactNode {
         <VerifyPrompt />
       ) : refusal === 'not_matching' ? (
         <OutOfMatching standing={status === 'paused' ? 'paused' : 'timeframeLapsed'} />
-      ) : query.data === null ? (
+      ) : match === null ? (
         <HomeGone />
       ) : (
         <NotLoaded query={query} />
