@@ -69,6 +69,7 @@ export function field(page: Page, label: string): Locator {
 }
 
 const APP_FILES = (url: URL): boolean => !/^\/(api|socket\.io)\//.test(url.pathname);
+const API_CALLS = (url: URL): boolean => url.pathname.startsWith('/api/');
 
 /** Airplane mode. The app's own files still load, as they do from a phone's storage, so a reload is a cold start. */
 export async function goOffline(page: Page): Promise<void> {
@@ -81,10 +82,13 @@ export async function goOffline(page: Page): Promise<void> {
       body: Buffer.from(await response.arrayBuffer()),
     });
   });
+  // Chromium's offline mode alone has let messages out around a reload. With no API, a fresh page gets no socket token.
+  await page.context().route(API_CALLS, (route) => route.abort('internetdisconnected'));
   await page.context().setOffline(true);
 }
 
 export async function goOnline(page: Page): Promise<void> {
+  await page.context().unroute(API_CALLS);
   await page.context().setOffline(false);
   await page.context().unroute(APP_FILES);
 }

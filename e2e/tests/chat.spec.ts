@@ -53,6 +53,7 @@ test('acceptance check 10: offline text shows Sending, survives a reload and is 
   await expect(messageRow(page, 'In the air')).toContainText('Sent');
 
   await goOffline(page);
+  await expect(shown(page, /^You're offline/)).toBeVisible();
   await sendMessage(page, 'One');
   await sendMessage(page, '<b>Two</b> 🏡 二');
   await field(page, 'Message').fill('Half a thought');
