@@ -1,5 +1,5 @@
 export { memberName } from './names';
-export { goBack, usePush } from './navigation';
+export { goBack, useDrawAhead, usePush } from './navigation';
 export { followDeviceState, untilDoneOrOffline, useIsOnline } from './network';
 export { observable, useObserved } from './observable';
 export { openDeviceSettings } from './openSettings';

@@ -1,10 +1,17 @@
 import { router, useNavigationContainerRef, type Href } from 'expo-router';
 import { StackActions } from 'expo-router/react-navigation';
+import { useCallback } from 'react';
+import { useIdleInFront } from './whenIdle';
 
 /** A screen opened from a link or a reload has nothing behind it. */
 export function goBack(fallback: Href = '/'): void {
   if (router.canGoBack()) router.back();
   else router.replace(fallback);
+}
+
+/** Has the screen at this address drawn out of sight while this one is being read. */
+export function useDrawAhead(address: string | undefined): void {
+  useIdleInFront(useCallback(() => address && router.prefetch(address), [address]));
 }
 
 interface MemberScreens {

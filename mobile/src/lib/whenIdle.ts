@@ -1,3 +1,6 @@
+import { useFocusEffect } from 'expo-router';
+import { useCallback } from 'react';
+
 // Leaves a screen that has just opened to finish drawing.
 const SETTLE_MS = 300;
 
@@ -13,4 +16,9 @@ export function whenIdle(task: () => void): () => void {
     clearTimeout(timer);
     if (idleCall !== undefined) cancelIdleCallback(idleCall);
   };
+}
+
+/** Runs a task in the first quiet moment each time this screen is in front, and again if the task changes. */
+export function useIdleInFront(task: () => void): void {
+  useFocusEffect(useCallback(() => whenIdle(task), [task]));
 }

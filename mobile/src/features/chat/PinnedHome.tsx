@@ -1,8 +1,8 @@
 import type { Conversation, ConversationHome } from '@movematch/domain';
-import { router, useFocusEffect } from 'expo-router';
-import { useCallback, type ReactNode } from 'react';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
 import { useTranslate } from '@/i18n';
-import { usePush, whenIdle } from '@/lib';
+import { useDrawAhead, usePush } from '@/lib';
 import { CARD_SHADOW } from '@/theme';
 import { bandText, Box, Button, homeTitle, Text, Touchable } from '@/ui';
 import { HomeThumb } from './HomeThumb';
@@ -39,11 +39,10 @@ export function PinnedHome({ conversation }: { conversation: Conversation }): Re
   );
 }
 
-/** Has the form drawn out of sight while the chat is being read. */
 function OfferButton({ id }: { id: string }): ReactNode {
   const t = useTranslate();
   const push = usePush();
-  useFocusEffect(useCallback(() => whenIdle(() => router.prefetch(`/chat/${id}/offer`)), [id]));
+  useDrawAhead(`/chat/${id}/offer`);
   return (
     <Button
       kind="secondary"
