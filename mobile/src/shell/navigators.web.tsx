@@ -1,11 +1,15 @@
-import { TabRouter, withLayoutContext, type StackNavigationState, type TabNavigationState } from 'expo-router';
-// The router of the phone's stack. The one in the package's index ignores `dangerouslySingular` and dynamic routes.
-import { StackRouter } from 'expo-router/build/layouts/StackClient';
+import {
+  StackRouter,
+  TabRouter,
+  withLayoutContext,
+  type StackNavigationState,
+  type TabNavigationState,
+} from 'expo-router';
 import { createNavigatorFactory, useNavigationBuilder, type ParamListBase } from 'expo-router/react-navigation';
 import { useState, type ReactNode } from 'react';
 import { Box } from '@/ui';
 
-// The same routers as on a phone, with plainer views. The library's own would redraw headers, frames and animations
+// The library's routers, with plainer views. Its own views would redraw headers, frames and animations
 // that we never show at each navigation, and hide screens in ways that lose a list's place or leave it focusable.
 
 type NavigatorProps = Parameters<typeof useNavigationBuilder>[1];

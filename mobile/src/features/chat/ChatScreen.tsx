@@ -61,7 +61,7 @@ const Chat = memo(function Chat({ thread }: { thread: Thread }): ReactNode {
       back="/chats"
       scrolls={false}
       readsUpwards
-      actions={<ChatMenu conversation={conversation} />}
+      actions={<ChatMenu key={id} conversation={conversation} />}
       footer={
         readOnlyReason ? (
           <Callout tone="neutral" icon="lock-closed-outline" message={t(`chat.readOnly.${readOnlyReason}`)} />
@@ -72,7 +72,7 @@ const Chat = memo(function Chat({ thread }: { thread: Thread }): ReactNode {
     >
       <Box className="gap-2 px-4 pb-1">
         <PinnedHome conversation={conversation} />
-        <SwapBanner conversationId={id} />
+        <SwapBanner key={id} conversationId={id} />
         <StaleBanner query={read} />
       </Box>
       <Timeline key={id} thread={thread} theirName={conversation.other?.firstName ?? null} />

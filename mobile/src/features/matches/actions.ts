@@ -1,5 +1,4 @@
 import type { Match } from '@movematch/domain';
-import { router } from 'expo-router';
 import { toProblem } from '@/api';
 import { i18n } from '@/i18n';
 import { toast, toastFailure } from '@/ui';
@@ -17,17 +16,12 @@ async function attempt({ id }: Match, choice: Choice): Promise<Match | undefined
   }
 }
 
-export function openChat({ conversationId }: Match): void {
-  // A chat and its pinned home link to each other, which must not pile up copies of both.
-  router.push(`/chat/${conversationId}`, { dangerouslySingular: true });
-}
-
-export async function connect(match: Match): Promise<void> {
-  const saved = await attempt(match, 'connect');
-  if (!saved?.conversationId) return;
-  toast(i18n.t('matches.done.connected', { name: saved.owner.firstName }), {
+export async function connect(match: Match, openChat: (id: string) => void): Promise<void> {
+  const conversationId = (await attempt(match, 'connect'))?.conversationId;
+  if (!conversationId) return;
+  toast(i18n.t('matches.done.connected', { name: match.owner.firstName }), {
     label: i18n.t('matches.action.openChat'),
-    onPress: () => openChat(saved),
+    onPress: () => openChat(conversationId),
   });
 }
 

@@ -3,6 +3,7 @@ import { router, usePathname } from 'expo-router';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { request } from '@/api';
 import { useUser } from '@/auth';
+import { useOpenChat } from '@/features/chat';
 import { useTranslate } from '@/i18n';
 import { useIsOnline } from '@/lib';
 import { useServerEvent } from '@/socket';
@@ -27,6 +28,7 @@ export function useNotices(): void {
   const t = useTranslate();
   const { pushToken, status } = useUser();
   const pathname = usePathname();
+  const openChat = useOpenChat();
   const noticedScreen = useRef<string>(undefined);
 
   useServerEvent('notice', (notice) => localGateway.emit(notice));
@@ -35,9 +37,9 @@ export function useNotices(): void {
     const screen = screenFor(notice);
     if (notice.conversationId && screen === pathname) return;
     const kind = notice.kind === 'connect' && notice.conversationId ? 'connected' : notice.kind;
-    const open = { label: t('notices.open'), onPress: () => router.push(screen) };
+    const onPress = (): void => (notice.conversationId ? openChat(notice.conversationId) : router.push(screen));
     noticedScreen.current = screen;
-    toast(t(`notices.${kind}`, { name: notice.fromName }), open);
+    toast(t(`notices.${kind}`, { name: notice.fromName }), { label: t('notices.open'), onPress });
   });
   useEffect(() => gateway.onReceive((notice) => show(notice)), []);
 

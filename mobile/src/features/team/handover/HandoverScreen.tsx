@@ -10,7 +10,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useRead } from '@/api';
 import { useUser } from '@/auth';
-import { useChatSummary, useLeaveForChat, useSendText } from '@/features/chat';
+import { useChatSummary, useOpenChat, useSendText } from '@/features/chat';
 import { useTranslate } from '@/i18n';
 import { Box, Button, Callout, Card, Loaded, Screen, Section, Text, toast, toastFailure } from '@/ui';
 import { shareText } from './shareText';
@@ -49,7 +49,7 @@ function Preview({ text }: { text: string }): ReactNode {
 
 function SendDetails({ team, conversation }: { team: MoveTeam; conversation: Conversation }): ReactNode {
   const t = useTranslate();
-  const leaveForChat = useLeaveForChat();
+  const openChat = useOpenChat();
   const sendText = useSendText(conversation.id);
   const { other, readOnlyReason } = conversation;
   if (!other || readOnlyReason) return <Callout message={t('team.handover.readOnly')} />;
@@ -68,7 +68,7 @@ function SendDetails({ team, conversation }: { team: MoveTeam; conversation: Con
   const text = agentDetailsText(team.agent);
   const send = (): void => {
     sendText(text);
-    leaveForChat(conversation.id);
+    openChat(conversation.id);
   };
   return (
     <Card>

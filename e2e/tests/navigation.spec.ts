@@ -1,0 +1,41 @@
+import { addHomeowner, connectMembers, connectPair, sendText } from '@movematch/server/testing';
+import { messageRow, openChatMenu, sendMessage } from '../support/chat';
+import { button, expect, shown, test } from '../support/fixtures';
+
+test('going round a chat, its home and its offer form piles up no copies', async ({ server, openApp }) => {
+  const { a, b, conversationId } = await connectPair(server);
+  const page = await openApp(a, '/chats');
+  await button(page, /^Blair/).click();
+  await button(page, /^Blair's home, /).click();
+  await button(page, 'Chat').click();
+  await expect(page).toHaveURL(`/chat/${conversationId}`);
+
+  await button(page, 'Make offer').click();
+  await expect(page).toHaveURL(`/chat/${conversationId}/offer`);
+  await sendText(await b.openSocket(), conversationId, 'One more thing');
+  await button(page, 'Open').click();
+  await expect(messageRow(page, 'One more thing')).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(page).toHaveURL('/chats');
+});
+
+test("a notice opens its own chat, and leaves nothing of the last one's menu", async ({ server, openApp }) => {
+  const { a, conversationId } = await connectPair(server);
+  const casey = await addHomeowner(server, { firstName: 'Casey' });
+  const caseysChat = await connectMembers(server, a.id, casey.id);
+  const page = await openApp(a, '/chats');
+  await button(page, /^Blair/).click();
+  await sendMessage(page, 'Hello Blair');
+  await expect(messageRow(page, 'Hello Blair')).toContainText('Sent');
+  await expect(page).toHaveURL(`/chat/${conversationId}`);
+  await expect(button(await openChatMenu(page), 'Block')).toBeInViewport({ ratio: 1 });
+
+  await sendText(await casey.openSocket(), caseysChat, 'From Casey');
+  await button(page, 'Open').click();
+  await expect(page).toHaveURL(`/chat/${caseysChat}`);
+  await expect(messageRow(page, 'From Casey')).toBeVisible();
+  await expect(shown(page, 'Hello Blair')).toHaveCount(0);
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await button(page, 'Back').click();
+  await expect(page).toHaveURL('/chats');
+});
