@@ -1,8 +1,8 @@
 import { matchRoutes, offerRoutes, teamRoutes, teamStaffRoutes } from '@movematch/domain';
-import { addHomeowner, connectPair, profileInput } from '@movematch/server/testing';
+import { addHomeowner, connectPair, offerInput, profileInput } from '@movematch/server/testing';
 import type { Locator, Page } from '@playwright/test';
 import { auditScreen } from '../support/audit';
-import { openChatMenu } from '../support/chat';
+import { messageRow, openChatMenu, sendMessage } from '../support/chat';
 import { button, expect, field, goOffline, goOnline, radio, shown, tab, test } from '../support/fixtures';
 
 const PAT = { name: 'Pat Lee', firm: 'Lee Settlements', licence: 'SA 1234', phone: '(08) 9123 4567' };
@@ -256,4 +256,17 @@ test("an accepted offer leads to a non-binding summary, and to sending the agent
   await expect(shown(theirs, /I am selling/)).toBeVisible();
   await button(theirs, 'Go to my move team').click();
   await expect(button(theirs, 'Find me one')).toBeVisible();
+});
+
+test('the summary for my agent follows an offer that is accepted while it is open', async ({ server, openApp }) => {
+  const { a, b, conversationId } = await connectPair(server);
+  const offer = await a.call(offerRoutes.make, { params: { id: conversationId }, body: offerInput() });
+  const page = await openApp(a, `/chat/${conversationId}`);
+  await sendMessage(page, 'What do you think?');
+  await expect(messageRow(page, 'What do you think?')).toContainText('Sent');
+  await button(await openChatMenu(page), /My settlement agent$/).click();
+  await expect(shown(page, /^Once an offer in this chat is accepted/)).toBeVisible();
+
+  await b.call(offerRoutes.accept, { params: { id: offer.id } });
+  await expect(button(page, 'Share summary')).toBeVisible();
 });

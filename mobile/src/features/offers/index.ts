@@ -3,4 +3,4 @@ export { OfferCard } from './OfferCard';
 export { OfferFormScreen } from './OfferFormScreen';
 export { OfferHistoryScreen } from './OfferHistoryScreen';
 export { SwapBanner } from './SwapBanner';
-export { useOfferUpdates } from './useOffers';
+export { useOffers, useOfferUpdates } from './useOffers';

@@ -1,16 +1,10 @@
-import {
-  isOpenRequest,
-  offerRoutes,
-  teamRoutes,
-  type Conversation,
-  type MoveTeam,
-  type Offer,
-} from '@movematch/domain';
+import { isOpenRequest, teamRoutes, type Conversation, type MoveTeam, type Offer } from '@movematch/domain';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useRead } from '@/api';
 import { useUser } from '@/auth';
 import { useChatSummary, useOpenChat, useSendText } from '@/features/chat';
+import { useOffers } from '@/features/offers';
 import { useTranslate } from '@/i18n';
 import { Box, Button, Callout, Card, Loaded, Screen, Section, Text, toast, toastFailure } from '@/ui';
 import { shareText } from './shareText';
@@ -22,7 +16,7 @@ export function HandoverScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const team = useRead(teamRoutes.overview);
   const conversation = useChatSummary(id);
-  const offers = useRead(offerRoutes.list, { params: { id } });
+  const offers = useOffers(id);
   return (
     <Screen title={t('team.kind.settlementFind')} back={`/chat/${id}`}>
       {conversation && (
@@ -31,7 +25,7 @@ export function HandoverScreen(): ReactNode {
         </Section>
       )}
       <Section title={t('team.handover.summaryTitle')}>
-        <Loaded query={offers}>{({ standing }) => <ShareSummary offers={standing} />}</Loaded>
+        <Loaded query={offers.query}>{() => <ShareSummary offers={offers.standing} />}</Loaded>
       </Section>
     </Screen>
   );
