@@ -1,4 +1,4 @@
-import { safetyRoutes } from '@movematch/domain';
+import { accountRoutes, safetyRoutes } from '@movematch/domain';
 import { connectPair } from '@movematch/server/testing';
 import type { Page } from '@playwright/test';
 import { messageRow, openChatMenu, sendMessage } from '../support/chat';
@@ -108,4 +108,16 @@ test('onboarding that ends behind Settings leads on to Verify when the member re
   await expect(page).toHaveURL('/settings');
   await button(page, 'Back').click();
   await expect(page).toHaveURL('/verify');
+});
+
+test('a question about another member does not outlast the session', async ({ server, openApp }) => {
+  const { a } = await connectPair(server);
+  const page = await openApp(a, '/chats');
+  await openChat(page);
+  await button(await openChatMenu(page), 'Block').click();
+  await expect(page.getByRole('dialog', { name: /^Block Blair/ })).toBeVisible();
+
+  await a.call(accountRoutes.changePassword, { body: { currentPassword: a.password, newPassword: 'a new password' } });
+  await expect(page).toHaveURL('/welcome');
+  await expect(page.getByText(/Blair/)).toHaveCount(0);
 });

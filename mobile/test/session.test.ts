@@ -92,6 +92,31 @@ describe('renewing', () => {
   });
 });
 
+describe('a request that outlives its member', () => {
+  test.each(['answered', 'refused'])('reaches neither the next member nor their token when %s', async (outcome) => {
+    await signIn();
+    let deliver: (() => void) | undefined;
+    if (outcome === 'refused') await expireAccessToken();
+    network.intercept = (_, forward) => forward().then((reply) => new Promise((give) => (deliver = () => give(reply))));
+    const slow = readMe();
+    await waitUntil(() => deliver !== undefined);
+    await auth.wipeSession();
+    await signIn();
+
+    deliver!();
+    await expect(slow).rejects.toMatchObject({ code: 'session_ended' });
+    expect(network.sent).toEqual([]);
+    expect(auth.currentUser.get()).not.toBeNull();
+  });
+
+  test('leaves nothing for the next member if it is stored between the two sessions', async () => {
+    const { queryKey } = api.routeQuery(verificationRoutes.mine);
+    api.queryClient.setQueryData(queryKey, { legalName: 'Margaret Thompson' });
+    await signIn();
+    expect(api.queryClient.getQueryData(queryKey)).toBeUndefined();
+  });
+});
+
 test('offline, an action fails at once and is not sent later', async () => {
   await signIn();
   onlineManager.setOnline(false);

@@ -1,6 +1,6 @@
 export { routeQuery, storeRead, useAction, usePages, useRead, type PagedRead } from './hooks';
 export { keys } from './keys';
-export { Problem, toProblem } from './problem';
+export { Problem, sessionEnded, toProblem } from './problem';
 export { queryClient, refreshEverything, refreshTopics } from './queryClient';
 export { request, signRequestsWith, type RequestInput } from './request';
 export { restoreSavedCache } from './savedCache';

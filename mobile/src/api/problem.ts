@@ -28,6 +28,10 @@ export function localProblem(code: LocalCode): Problem {
   return new Problem(code, i18n.t(`common.errors.${code}`));
 }
 
+export function sessionEnded(): Problem {
+  return new Problem('session_ended', i18n.t('common.errors.sessionEnded'));
+}
+
 export function toProblem(error: unknown): Problem {
   if (error instanceof Problem) return error;
   if (!isAxiosError(error)) return localProblem('unexpected');

@@ -2,7 +2,7 @@ import { routeUrl, type FileField, type Route, type RouteInput, type RouteOutput
 import { onlineManager } from '@tanstack/react-query';
 import { create, isAxiosError, type AxiosRequestConfig } from 'axios';
 import { config } from '@/config';
-import { localProblem, toProblem } from './problem';
+import { localProblem, sessionEnded, toProblem } from './problem';
 import { noteServerTime } from './serverClock';
 import { uploadPart } from './uploadPart';
 
@@ -45,7 +45,15 @@ const http = create({
   transitional: { clarifyTimeoutError: true },
 });
 
+let tokenSource: TokenSource | undefined;
+
+/** What one member began is neither sent as the next member nor shown to them. */
+function refuseIfOutlived(tokens: TokenSource | undefined): void {
+  if (tokens && tokens !== tokenSource) throw sessionEnded();
+}
+
 http.interceptors.request.use(async (outgoing) => {
+  refuseIfOutlived(outgoing.tokens);
   if (outgoing.tokens)
     outgoing.headers.Authorization = `Bearer ${await outgoing.tokens.accessToken(outgoing.refusedToken)}`;
   return outgoing;
@@ -57,8 +65,7 @@ http.interceptors.response.use(undefined, (error: unknown) => {
   return http.request({ ...sent, refusedToken: String(sent.headers.Authorization).replace('Bearer ', '') });
 });
 
-let tokenSource: TokenSource | undefined;
-
+/** Each session brings a source of its own, which is how a request knows that it has outlived its member. */
 export function signRequestsWith(source: TokenSource): void {
   tokenSource = source;
 }
@@ -77,16 +84,18 @@ export async function request<R extends Route>(
 ): Promise<RouteOutput<R>> {
   if (!onlineManager.isOnline()) throw localProblem('offline');
   const input: AnyInput = given ?? {};
+  const tokens = route.access === 'public' ? undefined : tokenSource;
   try {
-    const response = await http.request<RouteOutput<R>>({
+    const sending = http.request<RouteOutput<R>>({
       ...options,
       method: route.method,
       url: routeUrl(route, input.params),
       params: input.query,
       responseType: route.response === 'image' ? 'arraybuffer' : undefined,
-      tokens: route.access === 'public' ? undefined : tokenSource,
+      tokens,
       ...(route.files ? { data: await multipart(input), timeout: UPLOAD_TIMEOUT_MS } : { data: input.body }),
     });
+    const response = await sending.finally(() => refuseIfOutlived(tokens));
     noteServerTime(response.headers.date);
     return route.response === 'image' ? (new Uint8Array(response.data as Uint8Array) as RouteOutput<R>) : response.data;
   } catch (error) {

@@ -1,7 +1,6 @@
 import { accountRoutes, type AccessClaims, type SignedIn, type User } from '@movematch/domain';
 import { jwtDecode } from 'jwt-decode';
-import { Problem, queryClient, request, restoreSavedCache, signRequestsWith } from '@/api';
-import { i18n } from '@/i18n';
+import { Problem, queryClient, request, restoreSavedCache, sessionEnded, signRequestsWith } from '@/api';
 import { observable } from '@/lib';
 import { accountStore, openStoresFor, refreshTokenStore, sweepPickedPhotos, wipePictures, wipeStores } from '@/storage';
 
@@ -19,6 +18,9 @@ let renewal: Promise<string> | null = null;
 let stopSavingCache: (() => void) | null = null;
 
 async function open(user: User): Promise<void> {
+  signRequestsWith({ accessToken });
+  // A slow reply may have been stored since the last member signed out.
+  queryClient.removeQueries();
   openStoresFor(user.id);
   stopSavingCache = await restoreSavedCache();
   publish(user);
@@ -78,8 +80,6 @@ export async function signOut(): Promise<void> {
   if (refreshToken) await request(accountRoutes.signOut, { body: { refreshToken } }).catch(() => undefined);
 }
 
-const sessionEnded = (): Problem => new Problem('session_ended', i18n.t('common.errors.sessionEnded'));
-
 async function renew(): Promise<string> {
   const memberId = currentUser.get()?.id;
   const isStillSignedIn = (): boolean => memberId !== undefined && currentUser.get()?.id === memberId;
@@ -104,5 +104,3 @@ export async function accessToken(refused?: string): Promise<string> {
   renewal ??= renew().finally(() => (renewal = null));
   return renewal;
 }
-
-signRequestsWith({ accessToken });

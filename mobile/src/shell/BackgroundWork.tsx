@@ -4,7 +4,7 @@ import { useChatSync } from '@/features/chat';
 import { useNotices } from '@/features/notices';
 import { useOfferUpdates } from '@/features/offers';
 import { useLiveConnection } from '@/socket';
-import { dismissToast } from '@/ui';
+import { dismissQuestion, dismissToast } from '@/ui';
 
 /** What runs for as long as someone is signed in, whichever screen is open. */
 export function BackgroundWork(): ReactNode {
@@ -12,7 +12,8 @@ export function BackgroundWork(): ReactNode {
   useChatSync();
   useOfferUpdates();
   useLiveConnection();
-  // A toast can name another member, so it must not outlast the session.
+  // These can name another member, so they must not outlast the session.
+  useEffect(() => dismissQuestion, []);
   useEffect(() => dismissToast, []);
   return <Notices />;
 }

@@ -16,9 +16,14 @@ interface Question {
 
 const asked = observable<(Question & { answer: (isConfirmed: boolean) => void }) | null>(null);
 
+/** Answers an open question with no. */
+export function dismissQuestion(): void {
+  asked.get()?.answer(false);
+}
+
 /** Asks a yes-or-no question. `Alert.alert` would show nothing on the web. */
 export function ask(question: Question): Promise<boolean> {
-  asked.get()?.answer(false);
+  dismissQuestion();
   return new Promise((resolve) => {
     const answer = (isConfirmed: boolean): void => {
       asked.set(null);
