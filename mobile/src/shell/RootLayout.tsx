@@ -1,4 +1,3 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { DefaultTheme, ThemeProvider } from 'expo-router';
 import { hideAsync, preventAutoHideAsync } from 'expo-splash-screen';
@@ -10,7 +9,7 @@ import { currentUser, resumeSession, SignedIn } from '@/auth';
 import { Translations } from '@/i18n';
 import { followDeviceState, useObserved } from '@/lib';
 import { useAppFonts, usePalette } from '@/theme';
-import { Box, DialogHost, KeyboardProvider, ToastHost } from '@/ui';
+import { Box, DialogHost, KeyboardProvider, SheetHost, ToastHost } from '@/ui';
 import { BackgroundWork } from './BackgroundWork';
 import { Stack } from './navigators';
 import { NO_HEADER } from './stacks';
@@ -38,7 +37,7 @@ export function RootLayout(): ReactNode {
           <Translations>
             <ThemeProvider value={theme}>
               <Box className="w-full max-w-[640px] flex-1 self-center">
-                <BottomSheetModalProvider>
+                <SheetHost>
                   <Stack screenOptions={NO_HEADER}>
                     <Stack.Screen name="index" />
                     <Stack.Protected guard={user === null}>
@@ -54,7 +53,7 @@ export function RootLayout(): ReactNode {
                       <Stack.Screen name="(staff)" />
                     </Stack.Protected>
                   </Stack>
-                </BottomSheetModalProvider>
+                </SheetHost>
                 <ToastHost />
               </Box>
               <DialogHost />

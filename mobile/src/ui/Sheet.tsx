@@ -5,12 +5,15 @@ import {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
+import { useNavigation } from 'expo-router/react-navigation';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
-import { Platform, View } from 'react-native';
+import { Keyboard, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslate } from '@/i18n';
+import { useAnnouncement } from './announce';
 import { IconButton } from './Button';
 import { Box } from './elements';
+import { useCoverScreens } from './SheetHost';
 import { Text } from './Text';
 import { useModalKeys } from './useModalKeys';
 
@@ -43,8 +46,15 @@ const Handle = (): ReactNode => (
 export function Sheet({ title, onClose, footer, children }: SheetProps): ReactNode {
   const insets = useSafeAreaInsets();
   const sheet = useRef<BottomSheetModal>(null);
+  const navigation = useNavigation();
 
-  useEffect(() => sheet.current?.present(), []);
+  useEffect(() => {
+    // The sheet would open behind it.
+    Keyboard.dismiss();
+    sheet.current?.present();
+  }, []);
+  // A toast can open another screen, over which this one's actions must not stay.
+  useEffect(() => navigation.addListener('blur', onClose), [navigation, onClose]);
 
   return (
     <BottomSheetModal
@@ -73,6 +83,8 @@ function Panel({ title, onClose, footer, children }: SheetProps): ReactNode {
   const [footerHeight, setFooterHeight] = useState(0);
   const covered = footer ? footerHeight : homeBar;
   useModalKeys(panel, onClose);
+  useCoverScreens();
+  useAnnouncement(title);
   return (
     <View ref={panel} role="dialog" aria-modal aria-label={title} tabIndex={-1} className="flex-1 web:outline-none">
       <BottomSheetScrollView style={keepFocusAbove(covered)}>

@@ -17,6 +17,7 @@ export { BlankState, Bone, Skeleton } from './Placeholder';
 export { Row, RowGroup, SwitchRow } from './Rows';
 export { OfflineStrip, Screen } from './Screen';
 export { Sheet } from './Sheet';
+export { SheetHost } from './SheetHost';
 export { SupportRow } from './SupportRow';
 export { CountDot, Tag } from './Tag';
 export { Text, type TextColour } from './Text';

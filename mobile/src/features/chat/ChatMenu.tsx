@@ -1,7 +1,6 @@
 import type { Conversation } from '@movematch/domain';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { Keyboard } from 'react-native';
 import { openReport, useBlockMember } from '@/features/safety';
 import { useTranslate } from '@/i18n';
 import { Box, homeTitle, IconButton, Row, RowGroup, Sheet } from '@/ui';
@@ -14,10 +13,6 @@ export function ChatMenu({ conversation }: { conversation: Conversation }): Reac
   const block = useBlockMember();
   const { id, other, otherProperty, readOnlyReason } = conversation;
 
-  const open = (): void => {
-    Keyboard.dismiss();
-    setIsOpen(true);
-  };
   const closeThen = (action: () => unknown) => (): void => {
     setIsOpen(false);
     action();
@@ -25,7 +20,7 @@ export function ChatMenu({ conversation }: { conversation: Conversation }): Reac
 
   return (
     <>
-      <IconButton icon="ellipsis-horizontal" label={t('chat.menu.open')} onPress={open} />
+      <IconButton icon="ellipsis-horizontal" label={t('chat.menu.open')} onPress={() => setIsOpen(true)} />
       {isOpen && (
         <Sheet title={nameOf(conversation)} onClose={() => setIsOpen(false)}>
           <Box className="-mx-4">
