@@ -4,19 +4,19 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslate } from '@/i18n';
 import { goBack, useIsOnline } from '@/lib';
-import { GUTTER } from '@/theme';
 import { IconButton } from './Button';
 import { Box } from './elements';
 import { Icon } from './Icon';
-import { KeyboardAvoidingView, KeyboardAwareScrollView, KeyboardStickyView } from './keyboard';
+import { KeyboardAvoidingView } from './keyboard';
+import { ScrollingBody } from './ScrollingBody';
 import { Text } from './Text';
 import { useToastFloor } from './toastFloor';
 
 interface HeaderProps {
   title?: string;
   subtitle?: string;
-  /** Where Back leads when nothing is behind this screen, what it does instead, or false for no Back. */
-  back?: Href | (() => void) | false;
+  /** Where Back leads when nothing is behind this screen, or false for no Back. */
+  back?: Href | false;
   actions?: ReactNode;
 }
 
@@ -35,8 +35,8 @@ interface ScreenProps extends HeaderProps {
 }
 
 const FILL = { flex: 1 };
-// Room for a field's error and the footer between the caret and the keyboard.
-const CARET_CLEARANCE = 120;
+// Room for a field's error between the caret and the footer.
+const CARET_CLEARANCE = 48;
 const TWO_SUGGESTIONS = 110;
 // The header never scrolls away, so at large text sizes it grows less than the content does.
 const LARGEST_TITLE_SCALE = 1.5;
@@ -69,23 +69,14 @@ export function Screen({
       <Header back={back} {...header} />
       <OfflineStrip />
       {scrolls ? (
-        <>
-          <KeyboardAwareScrollView
-            style={FILL}
-            bottomOffset={CARET_CLEARANCE + (hasSuggestions ? TWO_SUGGESTIONS : 0)}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={{
-              flexGrow: 1,
-              gap: 24,
-              padding: GUTTER,
-              paddingTop: 8,
-              paddingBottom: 24 + (footer ? 0 : homeBar),
-            }}
-          >
-            {children}
-          </KeyboardAwareScrollView>
-          <KeyboardStickyView offset={{ opened: homeBar }}>{footerBar}</KeyboardStickyView>
-        </>
+        <ScrollingBody
+          footer={footerBar}
+          homeBar={homeBar}
+          clearance={CARET_CLEARANCE + (hasSuggestions ? TWO_SUGGESTIONS : 0)}
+          paddingBottom={24 + (footer ? 0 : homeBar)}
+        >
+          {children}
+        </ScrollingBody>
       ) : (
         <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-homeBar} style={FILL}>
           <Box className="flex-1" style={{ paddingBottom: footer ? 0 : homeBar }}>
@@ -103,13 +94,7 @@ function Header({ title, subtitle, back, actions }: HeaderProps): ReactNode {
   if (!title && !back) return null;
   return (
     <Box className={`min-h-14 flex-row items-center gap-1 py-2 pr-2 ${back ? 'pl-1' : 'pl-4'}`}>
-      {back && (
-        <IconButton
-          icon="chevron-back"
-          label={t('common.back')}
-          onPress={typeof back === 'function' ? back : () => goBack(back)}
-        />
-      )}
+      {back && <IconButton icon="chevron-back" label={t('common.back')} onPress={() => goBack(back)} />}
       <Box className="flex-1">
         {title && (
           <Text

@@ -1,0 +1,36 @@
+import { useState, type ReactNode } from 'react';
+import { GUTTER } from '@/theme';
+import { KeyboardAwareScrollView, KeyboardStickyView } from './keyboard';
+
+interface ScrollingBodyProps {
+  footer: ReactNode;
+  /** The part of the footer that sinks behind the keyboard. */
+  homeBar: number;
+  /** Kept free between the caret and the footer. */
+  clearance: number;
+  paddingBottom: number;
+  children: ReactNode;
+}
+
+/** Content that scrolls, and a footer that rides on the keyboard. An error or large text makes the footer taller. */
+export function ScrollingBody({ footer, homeBar, clearance, paddingBottom, children }: ScrollingBodyProps): ReactNode {
+  const [footerHeight, setFooterHeight] = useState(0);
+  return (
+    <>
+      <KeyboardAwareScrollView
+        style={{ flex: 1 }}
+        bottomOffset={Math.max(footerHeight - homeBar, 0) + clearance}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{ flexGrow: 1, gap: 24, padding: GUTTER, paddingTop: 8, paddingBottom }}
+      >
+        {children}
+      </KeyboardAwareScrollView>
+      <KeyboardStickyView
+        offset={{ opened: homeBar }}
+        onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+      >
+        {footer}
+      </KeyboardStickyView>
+    </>
+  );
+}
