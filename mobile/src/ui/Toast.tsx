@@ -31,8 +31,8 @@ export function toast(message: string, action?: ToastButton): void {
 }
 
 /** Says that something did not happen, and must never be taken for a confirmation. */
-export function toastFailure(message: string): void {
-  shown.set({ message, isFailure: true });
+export function toastFailure(message: string, action?: ToastButton): void {
+  shown.set({ message, action, isFailure: true });
 }
 
 export function dismissToast(): void {

@@ -23,6 +23,7 @@ export { CountDot, Tag } from './Tag';
 export { Text, type TextColour } from './Text';
 export { dismissToast, toast, toastFailure, ToastHost } from './Toast';
 export { useToastFloor } from './toastFloor';
+export { toastProblem, useToastedAction } from './toastProblem';
 export { TONES, type Tone } from './tones';
 export { Touchable } from './Touchable';
 export { Zoomable } from './Zoomable';

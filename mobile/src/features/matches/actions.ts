@@ -1,42 +1,43 @@
 import type { Match } from '@movematch/domain';
 import { toProblem } from '@/api';
 import { i18n } from '@/i18n';
-import { toast, toastFailure } from '@/ui';
+import { toast, toastFailure, toastProblem } from '@/ui';
 import { choose, type Choice } from './choices';
 import { replaceMatch } from './savedMatches';
 
-async function attempt({ id }: Match, choice: Choice): Promise<Match | undefined> {
-  try {
-    return await choose(id, choice);
-  } catch (error) {
-    const { code, message } = toProblem(error);
-    if (code === 'not_found') replaceMatch(id, null);
-    toastFailure(code === 'not_found' ? i18n.t('matches.done.gone') : message);
-    return undefined;
-  }
+function attempt(id: string, choice: Choice, onSaved?: (match: Match) => void): Promise<void> {
+  return choose(id, choice).then(
+    (match) => onSaved?.(match),
+    (failure: unknown) => {
+      if (toProblem(failure).code !== 'not_found') return toastProblem(failure, () => attempt(id, choice, onSaved));
+      replaceMatch(id, null);
+      toastFailure(i18n.t('matches.done.gone'));
+    },
+  );
 }
 
-export async function connect(match: Match, openChat: (id: string) => void): Promise<void> {
-  const conversationId = (await attempt(match, 'connect'))?.conversationId;
-  if (!conversationId) return;
-  toast(i18n.t('matches.done.connected', { name: match.owner.firstName }), {
-    label: i18n.t('matches.action.openChat'),
-    onPress: () => openChat(conversationId),
+export function connect({ id }: Match, openChat: (id: string) => void): Promise<void> {
+  return attempt(id, 'connect', ({ conversationId, owner }) => {
+    if (!conversationId) return;
+    toast(i18n.t('matches.done.connected', { name: owner.firstName }), {
+      label: i18n.t('matches.action.openChat'),
+      onPress: () => openChat(conversationId),
+    });
   });
 }
 
-export async function withdraw(match: Match): Promise<void> {
-  if (await attempt(match, 'withdraw')) toast(i18n.t('matches.done.withdrawn'));
+export function withdraw({ id }: Match): Promise<void> {
+  return attempt(id, 'withdraw', () => toast(i18n.t('matches.done.withdrawn')));
 }
 
-export async function hide(match: Match): Promise<void> {
+export function hide(match: Match): Promise<void> {
   toast(i18n.t('matches.done.hidden', { name: match.owner.firstName }), {
     label: i18n.t('common.undo'),
     onPress: () => unhide(match),
   });
-  await attempt(match, 'hide');
+  return attempt(match.id, 'hide');
 }
 
-export async function unhide(match: Match): Promise<void> {
-  if (await attempt(match, 'unhide')) toast(i18n.t('matches.done.unhidden'));
+export function unhide({ id }: Match): Promise<void> {
+  return attempt(id, 'unhide', () => toast(i18n.t('matches.done.unhidden')));
 }

@@ -1,22 +1,15 @@
-import { profileRoutes } from '@movematch/domain';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useAction } from '@/api';
-import { updateUser, useUser } from '@/auth';
+import { useUser } from '@/auth';
+import { useSetPaused } from '@/features/profile';
 import { useTranslate } from '@/i18n';
-import { ask, Row, RowGroup, toast, toastFailure } from '@/ui';
+import { ask, Row, RowGroup, toast } from '@/ui';
 
 /** Where an accepted offer leads. */
 export function NextSteps({ conversationId }: { conversationId: string }): ReactNode {
   const t = useTranslate();
   const isMatching = useUser().status === 'active';
-  const pause = useAction(profileRoutes.setPaused, {
-    onSuccess: (user) => {
-      updateUser(user);
-      toast(t('offers.next.paused'));
-    },
-    onError: (problem) => toastFailure(problem.message),
-  });
+  const pause = useSetPaused(() => toast(t('offers.next.paused')));
 
   const askToPause = async (): Promise<void> => {
     const isConfirmed = await ask({

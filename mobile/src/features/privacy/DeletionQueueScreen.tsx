@@ -1,7 +1,7 @@
 import { DELETION_DAYS, DELETION_STATUSES, privacyStaffRoutes, type QueuedDeletion } from '@movematch/domain';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { useAction, usePages } from '@/api';
+import { usePages } from '@/api';
 import { useTranslate } from '@/i18n';
 import { formatInstant, memberName } from '@/lib';
 import {
@@ -16,14 +16,13 @@ import {
   Tag,
   Text,
   toast,
-  toastFailure,
+  useToastedAction,
 } from '@/ui';
 
 function NextStep({ deletion, name }: { deletion: QueuedDeletion; name: string }): ReactNode {
   const t = useTranslate();
-  const purge = useAction(privacyStaffRoutes.purgeNow, {
+  const purge = useToastedAction(privacyStaffRoutes.purgeNow, {
     onSuccess: () => toast(t('privacy.queue.purged')),
-    onError: (problem) => toastFailure(problem.message),
   });
   const confirm = async (): Promise<void> => {
     const isConfirmed = await ask({

@@ -1,8 +1,7 @@
-import { formatAud, hasLapsed, placeLabel, profileRoutes, type OwnedProperty, type Profile } from '@movematch/domain';
+import { formatAud, hasLapsed, placeLabel, type OwnedProperty, type Profile } from '@movematch/domain';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useAction } from '@/api';
-import { updateUser, useUser } from '@/auth';
+import { useUser } from '@/auth';
 import { useTranslate } from '@/i18n';
 import { usePush } from '@/lib';
 import {
@@ -18,13 +17,12 @@ import {
   Screen,
   SwitchRow,
   Text,
-  toastFailure,
 } from '@/ui';
 import { describeDirection, describeTiming, describeWanted } from './describe';
 import { IdentityCard } from './IdentityCard';
 import { FailedUploads } from './photos/FailedUploads';
 import { todayAtHome, type Step } from './steps/stepForm';
-import { useProfile } from './useProfile';
+import { useProfile, useSetPaused } from './useProfile';
 
 function useEdit(): (part: Step | 'photos') => void {
   const push = usePush();
@@ -122,11 +120,7 @@ function MyPlans({ profile }: { profile: Profile }): ReactNode {
 function PauseSwitch(): ReactNode {
   const t = useTranslate();
   const { status } = useUser();
-  const { mutate, isPending, variables } = useAction(profileRoutes.setPaused, {
-    refreshes: ['matches'],
-    onSuccess: updateUser,
-    onError: (problem) => toastFailure(problem.message),
-  });
+  const { mutate, isPending, variables } = useSetPaused();
   const isPaused = isPending ? variables.body.paused : status === 'paused';
   return (
     <SwitchRow

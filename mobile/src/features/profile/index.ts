@@ -1,4 +1,4 @@
 export { EditProfileScreen } from './EditProfileScreen';
 export { OnboardingScreen } from './OnboardingScreen';
 export { ProfileScreen } from './ProfileScreen';
-export { useProfile, useSaveProfile } from './useProfile';
+export { useProfile, useSaveProfile, useSetPaused } from './useProfile';

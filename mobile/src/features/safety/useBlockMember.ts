@@ -1,8 +1,8 @@
 import { safetyRoutes } from '@movematch/domain';
-import { toProblem, useAction } from '@/api';
+import { useAction } from '@/api';
 import { useTranslate } from '@/i18n';
 import { useWhenInFront } from '@/lib';
-import { ask, toast, toastFailure } from '@/ui';
+import { ask, toast, toastProblem } from '@/ui';
 import { openReport, type OtherMember } from './openReport';
 
 interface BlockOptions {
@@ -28,12 +28,14 @@ export function useBlockMember({ offersReport = true, onBlocked }: BlockOptions 
       destructive: true,
     });
     if (!isSure) return false;
-    try {
-      await block.mutateAsync({ params: { id: member.id } });
-    } catch (error) {
-      toastFailure(toProblem(error).message);
-      return false;
-    }
+    // After a failure, this goes on only if the member tries again.
+    await new Promise((resolve) => {
+      const send = (): Promise<void> =>
+        block
+          .mutateAsync({ params: { id: member.id } })
+          .then(resolve, (failure: unknown) => toastProblem(failure, send));
+      void send();
+    });
     const report = { label: t('safety.report.action'), onPress: () => openReport(member) };
     toast(t('safety.block.done', { name }), offersReport ? report : undefined);
     onBlocked?.();

@@ -1,19 +1,17 @@
 import { accountRoutes, notificationSettingsSchema, type NotificationSettings } from '@movematch/domain';
 import type { ReactNode } from 'react';
-import { useAction } from '@/api';
 import { updateUser, useUser } from '@/auth';
 import { useTranslate } from '@/i18n';
-import { RowGroup, SwitchRow, toastFailure } from '@/ui';
+import { RowGroup, SwitchRow, useToastedAction } from '@/ui';
 
 /** Moves at once, and moves back with a reason if the server could not keep the change. */
 function NoticeSwitch({ kind }: { kind: keyof NotificationSettings }): ReactNode {
   const t = useTranslate();
   const saved = useUser().notifications[kind];
-  const save = useAction(accountRoutes.saveNotifications, {
+  const save = useToastedAction(accountRoutes.saveNotifications, {
     // One at a time, so that the last of several quick taps is the one that is kept.
     scope: { id: 'notifications' },
     onSuccess: updateUser,
-    onError: (problem) => toastFailure(problem.message),
   });
   return (
     <SwitchRow

@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { refreshTopics, toProblem } from '@/api';
 import { i18n } from '@/i18n';
 import { untilDoneOrOffline } from '@/lib';
-import { ask, toastFailure } from '@/ui';
+import { ask, toastProblem } from '@/ui';
 
 /** Sends a change, and waits until the screens behind show it. A refusal often means that they were out of date. */
 export async function changeTeam<Result>(send: () => Promise<Result>): Promise<Result> {
@@ -44,7 +44,7 @@ interface TeamTask<Input> {
 export function useTeamTask<Input = void>(task: (input: Input) => Promise<unknown>): TeamTask<Input> {
   const { mutate, isPending } = useMutation({
     mutationFn: task,
-    onError: (failure) => toastFailure(toProblem(failure).message),
+    onError: (failure, input) => toastProblem(failure, () => mutate(input)),
   });
   return { run: (input) => void (isPending || mutate(input)), isBusy: isPending };
 }

@@ -1,9 +1,9 @@
 import { formatAudShort, matchRoutes, widened, type Suggestion, type Widening } from '@movematch/domain';
 import type { ReactNode } from 'react';
-import { toProblem, useRead } from '@/api';
+import { useRead } from '@/api';
 import { useProfile, useSaveProfile } from '@/features/profile';
 import { i18n, useTranslate } from '@/i18n';
-import { Button, Card, Section, Text, toast, toastFailure } from '@/ui';
+import { Button, Card, Section, Text, toast, toastProblem } from '@/ui';
 import { bedroomsText, counted, datesText } from '../wording';
 
 const CHANGED_PARTS = {
@@ -51,12 +51,13 @@ function WideningCard({ change, moreMatches, moreInMyAreas }: Suggestion): React
   if (!profile) return null;
 
   const part = CHANGED_PARTS[change.kind];
-  const showFailure = (error: unknown): void => toastFailure(toProblem(error).message);
-  const undo = (): Promise<unknown> => save.mutateAsync({ [part]: profile[part] }).catch(showFailure);
+  const undo = (): Promise<unknown> =>
+    save.mutateAsync({ [part]: profile[part] }).catch((failure: unknown) => toastProblem(failure, undo));
   const apply = (): Promise<void> =>
-    save
-      .mutateAsync({ [part]: widened(profile, change)[part] })
-      .then(() => toast(t('matches.widen.saved'), { label: t('common.undo'), onPress: undo }), showFailure);
+    save.mutateAsync({ [part]: widened(profile, change)[part] }).then(
+      () => toast(t('matches.widen.saved'), { label: t('common.undo'), onPress: undo }),
+      (failure: unknown) => toastProblem(failure, apply),
+    );
 
   const value = valueOf(change);
   return (

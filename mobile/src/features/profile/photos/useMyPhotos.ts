@@ -1,10 +1,10 @@
 import { MAX_PHOTOS, profileRoutes, type Page, type Photo } from '@movematch/domain';
-import { storeRead, useAction, useRead, type Problem } from '@/api';
+import { storeRead, useRead } from '@/api';
 import { useUser } from '@/auth';
 import { i18n } from '@/i18n';
 import { useObserved } from '@/lib';
 import { choosePhotos, discardPhoto } from '@/photos';
-import { toastFailure } from '@/ui';
+import { toastFailure, useToastedAction } from '@/ui';
 import { useProfile } from '../useProfile';
 import { startUploads, uploads, type Upload } from './uploads';
 
@@ -18,18 +18,15 @@ interface MyPhotos {
   remove: (photo: Photo) => void;
 }
 
-const SHOW_RESULT = {
-  onSuccess: (list: Page<Photo>): void => storeRead(profileRoutes.photos, {}, list),
-  onError: (problem: Problem): void => toastFailure(problem.message),
-};
+const SHOW_RESULT = { onSuccess: (list: Page<Photo>): void => storeRead(profileRoutes.photos, {}, list) };
 
 export function useMyPhotos(): MyPhotos {
   const user = useUser();
   const inProfile = useProfile().data?.ownedProperty.photos;
   const photos = useRead(profileRoutes.photos).data?.items ?? inProfile ?? [];
   const sending = useObserved(uploads).filter(({ problem }) => !problem);
-  const order = useAction(profileRoutes.orderPhotos, SHOW_RESULT);
-  const removal = useAction(profileRoutes.removePhoto, SHOW_RESULT);
+  const order = useToastedAction(profileRoutes.orderPhotos, SHOW_RESULT);
+  const removal = useToastedAction(profileRoutes.removePhoto, SHOW_RESULT);
   const room = MAX_PHOTOS - photos.length - sending.length;
 
   return {

@@ -1,0 +1,36 @@
+import { chatRoutes, matchRoutes, teamRoutes } from '@movematch/domain';
+import { addHomeowner, connectPair } from '@movematch/server/testing';
+import type { Page } from '@playwright/test';
+import { openChatMenu } from '../support/chat';
+import { button, expect, shown, tab, test } from '../support/fixtures';
+
+const failOnce = (page: Page, address: string) =>
+  page.route(address, (route) => route.fulfill({ status: 502, body: '<h1>Bad gateway</h1>' }), { times: 1 });
+
+test('Connect and Find me one can be tried again after a server fault', async ({ server, openApp }) => {
+  const [member] = [await addHomeowner(server), await addHomeowner(server, { firstName: 'Blair' })];
+  const page = await openApp(member, '/matches');
+  await failOnce(page, '**/connect');
+  await button(page, 'Connect').click();
+  await button(page, 'Try again').click();
+  await expect(shown(page, 'Waiting for Blair to connect too')).toBeVisible();
+  await expect.poll(async () => (await member.call(matchRoutes.counts)).waiting).toBe(1);
+
+  await tab(page, 'Move team').click();
+  await failOnce(page, '**/me/team-requests');
+  await button(page, 'Find me one').click();
+  await button(page, 'Try again').click();
+  await expect(button(page, 'Add a note or phone number')).toBeVisible();
+  expect((await member.call(teamRoutes.overview)).latest.settlementFind?.status).toBe('submitted');
+});
+
+test('a block that is tried again still leaves the chat', async ({ server, openApp }) => {
+  const { a, conversationId } = await connectPair(server);
+  const page = await openApp(a, `/chat/${conversationId}`);
+  await failOnce(page, '**/block');
+  await button(await openChatMenu(page), 'Block').click();
+  await button(page.getByRole('dialog', { name: /^Block/ }), 'Block').click();
+  await button(page, 'Try again').click();
+  await expect(page).toHaveURL('/chats');
+  expect((await a.call(chatRoutes.list)).items).toEqual([]);
+});
