@@ -1,4 +1,4 @@
-import { accountRoutes, safetyRoutes } from '@movematch/domain';
+import { accountRoutes, safetyRoutes, teamRoutes } from '@movematch/domain';
 import { connectPair } from '@movematch/server/testing';
 import type { Page } from '@playwright/test';
 import { messageRow, openChatMenu, sendMessage } from '../support/chat';
@@ -120,4 +120,18 @@ test('a question about another member does not outlast the session', async ({ se
   await a.call(accountRoutes.changePassword, { body: { currentPassword: a.password, newPassword: 'a new password' } });
   await expect(page).toHaveURL('/welcome');
   await expect(page.getByText(/Blair/)).toHaveCount(0);
+});
+
+test('a slow question about replacing my agent does not open over a chat', async ({ server, openApp }) => {
+  const { a, conversationId } = await connectPair(server);
+  await a.call(teamRoutes.saveAgent, { body: { name: 'Pat Lee', firm: 'Lee Settlements', licence: 'SA 1234' } });
+  const page = await openApp(a, '/team');
+  const release = await holdChanges(page, '**/me/team-requests');
+  await button(page, 'Find me one instead').click();
+  await openChat(page);
+
+  release();
+  await expect(shown(page, /^Your settlement agent wasn't changed/)).toBeVisible();
+  await expectChatStaysOpen(page, conversationId);
+  expect((await a.call(teamRoutes.overview)).agent?.name).toBe('Pat Lee');
 });

@@ -9,20 +9,24 @@ import {
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { request } from '@/api';
-import { i18n, useTranslate } from '@/i18n';
+import { useTranslate } from '@/i18n';
 import { ask, Button, Card, Row, RowGroup, Section, Tag, Text, toast } from '@/ui';
 import { ContactDetails } from './ContactDetails';
 import { LatestRequest } from './LatestRequest';
 import { SettlementRoles } from './SettlementRoles';
-import { changeTeam, confirmingSwitch, useTeamTask } from './useTeamTask';
+import { changeTeam, useConfirmedSwitch, useTeamTask, type TeamTask } from './useTeamTask';
 
 const enterOwnAgent = (): void => router.push('/team/agent');
 
-async function findAgent(): Promise<void> {
-  const isSent = await confirmingSwitch('toFind', (switchConfirmed) =>
-    request(teamRoutes.submitRequest, { body: { kind: 'settlementFind', switchConfirmed } }),
-  );
-  if (isSent) toast(i18n.t('team.request.sent'));
+function useFindAgent(): TeamTask<void> {
+  const t = useTranslate();
+  const confirmedSwitch = useConfirmedSwitch('toFind');
+  return useTeamTask(async () => {
+    const isSent = await confirmedSwitch((switchConfirmed) =>
+      request(teamRoutes.submitRequest, { body: { kind: 'settlementFind', switchConfirmed } }),
+    );
+    if (isSent) toast(t('team.request.sent'));
+  });
 }
 
 export function AgentSection({ team: { agent, move, latest } }: { team: MoveTeam }): ReactNode {
@@ -49,7 +53,7 @@ export function AgentSection({ team: { agent, move, latest } }: { team: MoveTeam
 
 function OwnOrFind({ move }: { move: MoveOutline | null }): ReactNode {
   const t = useTranslate();
-  const find = useTeamTask(findAgent);
+  const find = useFindAgent();
   return (
     <Card>
       <Text>{t('team.agent.about')}</Text>
@@ -65,7 +69,7 @@ function OwnOrFind({ move }: { move: MoveOutline | null }): ReactNode {
 
 function MyAgent({ agent, move }: { agent: SettlementAgent; move: MoveOutline | null }): ReactNode {
   const t = useTranslate();
-  const find = useTeamTask(findAgent);
+  const find = useFindAgent();
   const remove = useTeamTask(async () => {
     const question = t('team.agent.removeQuestion', { returnObjects: true, name: agent.name });
     if (!(await ask({ ...question, confirmLabel: t('team.agent.remove'), destructive: true }))) return;

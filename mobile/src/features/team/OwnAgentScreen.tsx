@@ -6,7 +6,7 @@ import { useTranslate } from '@/i18n';
 import { Text } from '@/ui';
 import { ContactFields, contactValues } from './ContactFields';
 import { FormScreen, useFinishForm, WithTeam } from './FormScreen';
-import { confirmingSwitch } from './useTeamTask';
+import { useConfirmedSwitch } from './useTeamTask';
 
 export function OwnAgentScreen(): ReactNode {
   const t = useTranslate();
@@ -19,8 +19,9 @@ function OwnAgentForm({ agent }: { agent: SettlementAgent | null }): ReactNode {
   const [draftKey] = useState(`team.agent.${agent?.licence ?? ''}`);
   const form = useSchemaForm(contactInputSchema, contactValues(agent), draftKey);
   const finish = useFinishForm(draftKey);
+  const confirmedSwitch = useConfirmedSwitch('toOwn');
   const submission = useSubmission(form, async (contact) => {
-    const isSaved = await confirmingSwitch('toOwn', (switchConfirmed) =>
+    const isSaved = await confirmedSwitch((switchConfirmed) =>
       request(teamRoutes.saveAgent, { body: { ...contact, switchConfirmed } }),
     );
     if (isSaved) finish(t('team.agent.saved'));

@@ -1,8 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
+import { useNavigation } from 'expo-router/react-navigation';
 import { refreshTopics, toProblem } from '@/api';
-import { i18n } from '@/i18n';
+import { useTranslate } from '@/i18n';
 import { untilDoneOrOffline } from '@/lib';
-import { ask, toastProblem } from '@/ui';
+import { ask, toastFailure, toastProblem } from '@/ui';
 
 /** Sends a change, and waits until the screens behind show it. A refusal often means that they were out of date. */
 export async function changeTeam<Result>(send: () => Promise<Result>): Promise<Result> {
@@ -15,27 +16,36 @@ export async function changeTeam<Result>(send: () => Promise<Result>): Promise<R
   return result;
 }
 
+type SwitchingCall = (switchConfirmed: boolean) => Promise<unknown>;
+
 /**
  * Makes a call that may switch between one's own agent and a search. The server, not the screen, knows whether it
- * does, so the member is asked even when the other choice was made on another device. False means they said no.
+ * does, so the member is asked even when the other choice was made on another device. False means nothing changed.
  */
-export async function confirmingSwitch(
-  question: 'toFind' | 'toOwn',
-  send: (switchConfirmed: boolean) => Promise<unknown>,
-): Promise<boolean> {
-  try {
-    await changeTeam(() => send(false));
-  } catch (failure) {
-    if (toProblem(failure).code !== 'switch_unconfirmed') throw failure;
-    const wording = i18n.t(`team.agent.${question}`, { returnObjects: true });
-    const shared = question === 'toFind' ? `\n\n${i18n.t('team.whatIsShared')}` : '';
-    if (!(await ask({ ...wording, message: wording.message + shared }))) return false;
-    await changeTeam(() => send(true));
-  }
-  return true;
+export function useConfirmedSwitch(question: 'toFind' | 'toOwn'): (send: SwitchingCall) => Promise<boolean> {
+  const t = useTranslate();
+  const navigation = useNavigation();
+  const confirm = async (): Promise<boolean> => {
+    const wording = t(`team.agent.${question}`, { returnObjects: true });
+    const shared = question === 'toFind' ? `\n\n${t('team.whatIsShared')}` : '';
+    if (navigation.isFocused()) return ask({ ...wording, message: wording.message + shared });
+    // Over another screen, the question could take a tap that was meant for something else.
+    toastFailure(t('team.agent.unconfirmed'));
+    return false;
+  };
+  return async (send) => {
+    try {
+      await changeTeam(() => send(false));
+    } catch (failure) {
+      if (toProblem(failure).code !== 'switch_unconfirmed') throw failure;
+      if (!(await confirm())) return false;
+      await changeTeam(() => send(true));
+    }
+    return true;
+  };
 }
 
-interface TeamTask<Input> {
+export interface TeamTask<Input> {
   run: (input: Input) => void;
   isBusy: boolean;
 }

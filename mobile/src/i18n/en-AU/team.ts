@@ -72,6 +72,7 @@ export const team = {
       confirmLabel: 'Close request and save',
       cancelLabel: 'Keep looking',
     },
+    unconfirmed: "Your settlement agent wasn't changed. Go back to Move team to confirm it.",
     formTitle: 'My settlement agent',
     formAbout: 'These details are only for you, unless you choose to send them in a chat.',
     save: 'Save agent',
