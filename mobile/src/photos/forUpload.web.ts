@@ -1,8 +1,8 @@
-import type { ImagePickerAsset } from 'expo-image-picker';
+import type { PickedPhoto } from './pick';
 
 /** Most browsers cannot decode HEIC, so the file goes as it is and the server converts it. */
-export async function prepareForUpload(picked: ImagePickerAsset): Promise<string> {
-  return picked.uri;
+export async function copyForUpload({ uri }: PickedPhoto): Promise<string> {
+  return URL.createObjectURL(await (await fetch(uri)).blob());
 }
 
 export function discardPhoto(uri: string): void {

@@ -1,2 +1,2 @@
-export { discardPhoto } from './forUpload';
-export { choosePhotos, takePhoto } from './pick';
+export { copyForUpload, discardPhoto } from './forUpload';
+export { choosePhotos, takePhoto, type PickedPhoto } from './pick';

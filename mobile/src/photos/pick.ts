@@ -1,27 +1,29 @@
 import * as ImagePicker from 'expo-image-picker';
 import { i18n } from '@/i18n';
 import { toastFailure } from '@/ui';
-import { prepareForUpload } from './forUpload';
+import { copyForUpload, discardPhoto } from './forUpload';
 import { offerDeviceSettings } from './permissionPrompt';
+
+export type PickedPhoto = Pick<ImagePicker.ImagePickerAsset, 'uri' | 'width'>;
+
+const sayUnreadable = (): undefined => void toastFailure(i18n.t('common.photoUnreadable'));
 
 async function pickWith(
   permission: 'photos' | 'camera',
   requestPermission: () => Promise<{ granted: boolean }>,
   launch: () => Promise<ImagePicker.ImagePickerResult>,
-): Promise<string[]> {
-  const uris: string[] = [];
+): Promise<PickedPhoto[]> {
   try {
-    if (!(await requestPermission()).granted) await offerDeviceSettings(permission);
-    // One at a time, because ten decoded camera photos would not fit in an older phone's memory.
-    else for (const picked of (await launch()).assets ?? []) uris.push(await prepareForUpload(picked));
+    if ((await requestPermission()).granted) return (await launch()).assets ?? [];
+    await offerDeviceSettings(permission);
   } catch {
-    toastFailure(i18n.t('common.photoUnreadable'));
+    sayUnreadable();
   }
-  return uris;
+  return [];
 }
 
-/** The local addresses of the chosen photos, ready to upload. A browser ignores `limit`, so it may return more. */
-export function choosePhotos(limit: number): Promise<string[]> {
+/** Each needs `copyForUpload` before it is sent. A browser ignores `limit`, so it may return more. */
+export function choosePhotos(limit: number): Promise<PickedPhoto[]> {
   return pickWith('photos', ImagePicker.requestMediaLibraryPermissionsAsync, () =>
     ImagePicker.launchImageLibraryAsync({
       mediaTypes: 'images',
@@ -32,9 +34,15 @@ export function choosePhotos(limit: number): Promise<string[]> {
   );
 }
 
+/** The local address of the photo, ready to upload. */
 export async function takePhoto(facing: 'front' | 'back'): Promise<string | undefined> {
-  const [uri] = await pickWith('camera', ImagePicker.requestCameraPermissionsAsync, () =>
+  const [taken] = await pickWith('camera', ImagePicker.requestCameraPermissionsAsync, () =>
     ImagePicker.launchCameraAsync({ mediaTypes: 'images', cameraType: ImagePicker.CameraType[facing] }),
   );
-  return uri;
+  return (
+    taken &&
+    copyForUpload(taken)
+      .catch(sayUnreadable)
+      .finally(() => discardPhoto(taken.uri))
+  );
 }

@@ -17,7 +17,7 @@ jest.mock('expo-image-picker', () => ({
   launchCameraAsync: jest.fn(),
 }));
 jest.mock('@/photos/forUpload', () => ({
-  prepareForUpload: async ({ uri }: { uri: string }) => uri,
+  copyForUpload: async () => 'file:///selfie.jpg',
   discardPhoto: jest.fn(),
 }));
 
@@ -49,12 +49,13 @@ test('a denied camera leads to Settings, and what was typed stays', async () => 
 
 test('a selfie uses the front camera, is not cached, and leaves the device with the form', async () => {
   permission.mockResolvedValue({ granted: true });
-  camera.mockResolvedValue({ assets: [{ uri: 'file:///selfie.jpg' }] });
+  camera.mockResolvedValue({ assets: [{ uri: 'file:///selfie.heic' }] });
   await press('Take a selfie');
 
   expect(screen.getByLabelText('Selfie').props.cachePolicy).toBe('none');
   expect(camera).toHaveBeenCalledWith(expect.objectContaining({ cameraType: 'front' }));
-  expect(discardPhoto).not.toHaveBeenCalled();
+  const discarded = () => jest.mocked(discardPhoto).mock.calls.map(([uri]) => uri);
+  expect(discarded()).toEqual(['file:///selfie.heic']);
   screen.unmount();
-  expect(jest.mocked(discardPhoto).mock.calls.map(([uri]) => uri)).toEqual(['file:///selfie.jpg']);
+  expect(discarded()).toEqual(['file:///selfie.heic', 'file:///selfie.jpg']);
 });

@@ -1,11 +1,11 @@
 import { profileRoutes, type Page, type Photo } from '@movematch/domain';
-import { keys, queryClient, refreshTopics, request, toProblem, type Problem } from '@/api';
+import { keys, Problem, queryClient, refreshTopics, request, toProblem } from '@/api';
 import { currentUser } from '@/auth';
+import { i18n } from '@/i18n';
 import { observable } from '@/lib';
-import { discardPhoto } from '@/photos';
+import { copyForUpload, discardPhoto, type PickedPhoto } from '@/photos';
 
-export interface Upload {
-  uri: string;
+export interface Upload extends PickedPhoto {
   memberId: string;
   /** Set once it has failed. */
   problem?: Problem;
@@ -34,16 +34,22 @@ function showAdded(photo: Photo): void {
 }
 
 async function send(upload: Upload): Promise<void> {
+  const isWanted = (): boolean => uploads.get().includes(upload);
+  const copy = await copyForUpload(upload).catch(() => undefined);
   try {
-    const photo = await request(profileRoutes.addPhoto, { files: { photo: upload.uri } });
-    if (uploads.get().includes(upload)) showAdded(photo);
+    if (!copy) throw new Problem('invalid_input', i18n.t('common.photoUnreadable'));
+    if (!isWanted()) return;
+    const photo = await request(profileRoutes.addPhoto, { files: { photo: copy } });
+    if (isWanted()) showAdded(photo);
     drop((other) => other === upload);
   } catch (error) {
     uploads.set(uploads.get().map((other) => (other === upload ? { ...upload, problem: toProblem(error) } : other)));
+  } finally {
+    if (copy) discardPhoto(copy);
   }
 }
 
-/** One at a time, so that photos keep the order they were picked in. */
+/** One at a time, so that photos keep their order. Nor would ten decoded ones fit in an older phone's memory. */
 async function sendWaiting(): Promise<void> {
   if (isSending) return;
   isSending = true;
@@ -52,8 +58,8 @@ async function sendWaiting(): Promise<void> {
   isSending = false;
 }
 
-export function startUploads(memberId: string, uris: string[]): Promise<void> {
-  uploads.set([...uploads.get(), ...uris.map((uri) => ({ uri, memberId }))]);
+export function startUploads(memberId: string, picked: PickedPhoto[]): Promise<void> {
+  uploads.set([...uploads.get(), ...picked.map(({ uri, width }) => ({ uri, width, memberId }))]);
   return sendWaiting();
 }
 

@@ -34,11 +34,11 @@ export function useMyPhotos(): MyPhotos {
     sending,
     room,
     async add() {
-      const uris = await choosePhotos(room);
-      const extra = uris.splice(room);
-      extra.forEach(discardPhoto);
+      const picked = await choosePhotos(room);
+      const extra = picked.splice(room);
+      for (const { uri } of extra) discardPhoto(uri);
       if (extra.length > 0) toastFailure(i18n.t('profile.photos.tooMany', { max: MAX_PHOTOS, count: extra.length }));
-      await startUploads(user.id, uris);
+      await startUploads(user.id, picked);
     },
     move(photo, toIndex) {
       const ids = photos.map(({ id }) => id).filter((id) => id !== photo.id);
