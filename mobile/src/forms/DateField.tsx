@@ -3,12 +3,14 @@ import { useController, type FieldValues } from 'react-hook-form';
 import { DateInput, type DateInputProps } from './DateInput';
 import { FieldFrame, type FieldProps } from './FieldFrame';
 
-type DateFieldProps<Values extends FieldValues> = FieldProps<Values> & Pick<DateInputProps, 'opensAt'>;
+type DateFieldProps<Values extends FieldValues> = FieldProps<Values> &
+  Pick<DateInputProps, 'opensAt' | 'asksYearFirst'>;
 
 export function DateField<Values extends FieldValues>({
   control,
   name,
   opensAt,
+  asksYearFirst,
   ...labelling
 }: DateFieldProps<Values>): ReactNode {
   const {
@@ -24,6 +26,7 @@ export function DateField<Values extends FieldValues>({
         onBlur={onBlur}
         hasError={fieldState.invalid}
         opensAt={opensAt}
+        asksYearFirst={asksYearFirst}
       />
     </FieldFrame>
   );

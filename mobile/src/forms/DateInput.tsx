@@ -18,9 +18,19 @@ export interface DateInputProps {
   hasError: boolean;
   /** Where the picker opens while there is no value. */
   opensAt?: CalendarDate;
+  /** For a date decades away, which Android's calendar would otherwise reach a month at a time. */
+  asksYearFirst?: boolean;
 }
 
-export function DateInput({ label, value, onChange, onBlur, hasError, opensAt }: DateInputProps): ReactNode {
+export function DateInput({
+  label,
+  value,
+  onChange,
+  onBlur,
+  hasError,
+  opensAt,
+  asksYearFirst,
+}: DateInputProps): ReactNode {
   const t = useTranslate();
   const [isOpen, setIsOpen] = useState(false);
   const shown = value || opensAt || fromLocalDate(new Date());
@@ -66,6 +76,7 @@ export function DateInput({ label, value, onChange, onBlur, hasError, opensAt }:
           mode="date"
           display={IS_INLINE ? 'spinner' : 'default'}
           value={toLocalDate(shown)}
+          startOnYearSelection={asksYearFirst}
           onValueChange={pick}
           onDismiss={close}
         />

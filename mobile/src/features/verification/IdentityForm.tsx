@@ -55,6 +55,7 @@ export function IdentityForm({ rejection }: { rejection?: MyVerification }): Rea
             label={t('verification.dob')}
             hint={t('verification.dobHint', { age: MINIMUM_AGE })}
             opensAt={TYPICAL_BIRTH_DATE}
+            asksYearFirst
           />
         </Card>
         {IDENTITY_IMAGES.map((image) => (
