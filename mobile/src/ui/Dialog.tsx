@@ -6,7 +6,7 @@ import { Button } from './Button';
 import { Box } from './elements';
 import { Text } from './Text';
 
-interface Question {
+export interface Question {
   title: string;
   message: string;
   confirmLabel: string;

@@ -3,7 +3,7 @@ export { BelowTheFold } from './BelowTheFold';
 export { Button, IconButton } from './Button';
 export { Callout, ProblemBanner } from './Callout';
 export { Card, Detail, Section } from './Card';
-export { ask, DialogHost, dismissQuestion } from './Dialog';
+export { ask, DialogHost, dismissQuestion, type Question } from './Dialog';
 export { Box } from './elements';
 export { bandText, HomeFactsRow, homeTitle, IconLine } from './HomeFacts';
 export { Icon, type IconName } from './Icon';

@@ -1,15 +1,10 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useUser } from '@/auth';
+import { VERIFICATION_LOOKS } from '@/features/verification';
 import { useTranslate } from '@/i18n';
 import { Button, Callout } from '@/ui';
 import { counted } from './wording';
-
-const LOOKS = {
-  none: { tone: 'info', icon: 'shield-checkmark' },
-  pending: { tone: 'caution', icon: 'time' },
-  rejected: { tone: 'danger', icon: 'alert-circle' },
-} as const;
 
 /** Draws nothing for a verified member. */
 export function VerifyPrompt({ matchCount }: { matchCount?: number }): ReactNode {
@@ -18,7 +13,7 @@ export function VerifyPrompt({ matchCount }: { matchCount?: number }): ReactNode
   if (status === 'verified') return null;
   return (
     <Callout
-      {...LOOKS[status]}
+      {...VERIFICATION_LOOKS[status]}
       title={matchCount ? t('matches.verify.found', counted(matchCount)) : t('matches.verify.title')}
       message={t(`matches.verify.${status}.message`)}
     >

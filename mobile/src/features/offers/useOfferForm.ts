@@ -3,7 +3,6 @@ import {
   offerInputSchema,
   offerRoutes,
   openOfferFrom,
-  profileRoutes,
   settlementDateProblem,
   termsOf,
   todayIn,
@@ -14,8 +13,9 @@ import { randomUUID } from 'expo-crypto';
 import { useEffect, useState } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import type { z } from 'zod';
-import { refreshTopics, request, useRead } from '@/api';
+import { refreshTopics, request } from '@/api';
 import { useUser } from '@/auth';
+import { useProfile } from '@/features/profile';
 import { useSchemaForm, useSubmission, type Submission } from '@/forms';
 import { i18n } from '@/i18n';
 import { goBack, useWhenInFront } from '@/lib';
@@ -62,7 +62,7 @@ function attemptFor(values: CheckedValues, last: Attempt | undefined): Attempt {
 export function useOfferForm(conversationId: string, parent: Offer | undefined): OfferForm {
   const now = useNow();
   const whenInFront = useWhenInFront();
-  const profile = useRead(profileRoutes.read).data;
+  const profile = useProfile().data;
   const { standing } = useOffers(conversationId);
   const myOpenOffer = openOfferFrom(standing, useUser().id, now);
   const [attempt, setAttempt] = useState<Attempt>();

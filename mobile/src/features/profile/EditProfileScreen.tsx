@@ -1,12 +1,11 @@
 import type { Profile } from '@movematch/domain';
-import { Redirect, useLocalSearchParams, useNavigation } from 'expo-router';
-import { usePreventRemove } from 'expo-router/react-navigation';
+import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
 import { useUser } from '@/auth';
-import { SubmitButton, useSchemaForm, useSubmission } from '@/forms';
+import { SubmitButton, useAskBeforeLeaving, useSchemaForm, useSubmission } from '@/forms';
 import { useTranslate } from '@/i18n';
 import { goBack, useWhenInFront } from '@/lib';
-import { ask, Button, Card, NotLoaded, Screen, Text, toast } from '@/ui';
+import { Button, Card, NotLoaded, Screen, Text, toast } from '@/ui';
 import { PhotoEditor } from './photos/PhotoEditor';
 import { StepFields } from './steps/StepFields';
 import { STEPS, stepSchema, type Step } from './steps/stepForm';
@@ -49,23 +48,12 @@ function EditPhotos(): ReactNode {
 
 function EditStep({ step, saved }: { step: Step; saved: Profile }): ReactNode {
   const t = useTranslate();
-  const navigation = useNavigation();
   const whenInFront = useWhenInFront();
   const { mutateAsync, isSuccess } = useSaveProfile();
   const form = useSchemaForm(() => stepSchema(step, saved, saved), saved);
   const submission = useSubmission(form, mutateAsync);
 
-  usePreventRemove(form.formState.isDirty && !isSuccess, async ({ data }) => {
-    const isDiscarded = await ask({
-      title: t('profile.discard.title'),
-      message: t('profile.discard.message'),
-      confirmLabel: t('profile.discard.confirm'),
-      cancelLabel: t('profile.discard.cancel'),
-      destructive: true,
-    });
-    // A save that was under way may have closed the screen behind the question.
-    if (isDiscarded) whenInFront(() => navigation.dispatch(data.action));
-  });
+  useAskBeforeLeaving(form.formState.isDirty && !isSuccess, t('profile.discard', { returnObjects: true }));
 
   // After the render that lifts the guard above, or leaving would ask about changes that are saved.
   useEffect(() => {

@@ -1,16 +1,10 @@
-import { displayName, type VerificationStatus } from '@movematch/domain';
+import { displayName } from '@movematch/domain';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useUser } from '@/auth';
+import { VERIFICATION_LOOKS } from '@/features/verification';
 import { useTranslate } from '@/i18n';
-import { Avatar, Box, Card, Icon, Tag, Text, Touchable, type IconName, type Tone } from '@/ui';
-
-const BADGES: Record<VerificationStatus, { tone: Tone; icon: IconName }> = {
-  none: { tone: 'caution', icon: 'shield-outline' },
-  pending: { tone: 'info', icon: 'time' },
-  verified: { tone: 'good', icon: 'shield-checkmark' },
-  rejected: { tone: 'danger', icon: 'alert-circle' },
-};
+import { Avatar, Box, Card, Icon, Tag, Text, Touchable } from '@/ui';
 
 export function IdentityCard(): ReactNode {
   const t = useTranslate();
@@ -22,7 +16,7 @@ export function IdentityCard(): ReactNode {
         <Avatar name={user.firstName} />
         <Box className="flex-1 gap-1">
           <Text size="heading">{displayName(user)}</Text>
-          <Tag label={t(`profile.summary.verification.${status}`)} {...BADGES[status]} />
+          <Tag label={t(`profile.summary.verification.${status}`)} {...VERIFICATION_LOOKS[status]} />
           {status !== 'verified' && (
             <Text size="detail" colour="second">
               {t(`profile.summary.verificationHelp.${status}`)}

@@ -7,8 +7,12 @@ import { discardPhoto } from '@/photos';
 import { DialogHost } from '@/ui';
 import { IdentityForm } from './IdentityForm';
 
-jest.mock('expo-router', () => ({ useNavigation: jest.fn() }));
-jest.mock('expo-router/react-navigation', () => ({ useFocusEffect: jest.fn(), usePreventRemove: jest.fn() }));
+jest.mock('expo-router', () => ({}));
+jest.mock('expo-router/react-navigation', () => ({
+  useFocusEffect: jest.fn(),
+  useNavigation: jest.fn(),
+  usePreventRemove: jest.fn(),
+}));
 jest.mock('expo-linking', () => ({ openSettings: jest.fn() }));
 jest.mock('expo-image', () => ({ Image: 'Image' }));
 jest.mock('expo-image-picker', () => ({

@@ -1,2 +1,2 @@
-export { VerificationTag } from './VerificationTag';
+export { VERIFICATION_LOOKS, VerificationTag } from './VerificationTag';
 export { VerifyScreen } from './VerifyScreen';

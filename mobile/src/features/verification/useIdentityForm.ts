@@ -6,16 +6,13 @@ import {
   verificationRoutes,
   type MyVerification,
 } from '@movematch/domain';
-import { useNavigation } from 'expo-router';
-import { usePreventRemove } from 'expo-router/react-navigation';
 import { useEffect } from 'react';
 import type { Control } from 'react-hook-form';
 import { z } from 'zod';
 import { storeRead, useAction } from '@/api';
-import { useSchemaForm, useSubmission, type Submission } from '@/forms';
+import { useAskBeforeLeaving, useSchemaForm, useSubmission, type Submission } from '@/forms';
 import { i18n } from '@/i18n';
 import { discardPhoto } from '@/photos';
-import { ask } from '@/ui';
 
 const formSchema = identityDetailsSchema.extend({
   dob: z
@@ -32,20 +29,6 @@ const formSchema = identityDetailsSchema.extend({
 
 export type IdentityControl = Control<z.input<typeof formSchema>, unknown, unknown>;
 
-function useQuestionBeforeLeaving(hasUnsentWork: boolean): void {
-  const navigation = useNavigation();
-  usePreventRemove(hasUnsentWork, async ({ data }) => {
-    const wantsToLeave = await ask({
-      title: i18n.t('verification.leave.title'),
-      message: i18n.t('verification.leave.message'),
-      confirmLabel: i18n.t('verification.leave.confirm'),
-      cancelLabel: i18n.t('verification.leave.cancel'),
-      destructive: true,
-    });
-    if (wantsToLeave) navigation.dispatch(data.action);
-  });
-}
-
 /** ID details are never drafted to the device, so leaving asks first, and the photos go with the form. */
 export function useIdentityForm(previous?: MyVerification): { control: IdentityControl; submission: Submission } {
   const defaults = { legalName: previous?.legalName ?? '', dob: previous?.dob ?? '', idImage: '', selfie: '' };
@@ -58,7 +41,7 @@ export function useIdentityForm(previous?: MyVerification): { control: IdentityC
     send.mutateAsync({ body, files: { idImage, selfie } }),
   );
 
-  useQuestionBeforeLeaving(form.formState.isDirty);
+  useAskBeforeLeaving(form.formState.isDirty, i18n.t('verification.leave', { returnObjects: true }));
   const { getValues } = form;
   useEffect(() => () => getValues(IDENTITY_IMAGES).filter(Boolean).forEach(discardPhoto), [getValues]);
 

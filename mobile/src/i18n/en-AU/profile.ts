@@ -7,8 +7,8 @@ export const profile = {
   discard: {
     title: 'Leave without saving?',
     message: 'Your changes on this screen will be lost.',
-    confirm: 'Discard changes',
-    cancel: 'Keep editing',
+    confirmLabel: 'Discard changes',
+    cancelLabel: 'Keep editing',
   },
   count: { fewer: 'Decrease {{label}}', more: 'Increase {{label}}' },
   suburbs: {

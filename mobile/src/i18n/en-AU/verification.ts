@@ -32,8 +32,8 @@ export const verification = {
   leave: {
     title: 'Leave without sending?',
     message: "To protect you, we don't keep ID details on this device. You would need to enter them again.",
-    confirm: 'Leave',
-    cancel: 'Keep going',
+    confirmLabel: 'Leave',
+    cancelLabel: 'Keep going',
   },
   pending: {
     title: "We're checking your details",

@@ -18,7 +18,7 @@ export const STEPS = ['home', 'wanted', 'areas', 'timeframe'] as const;
 export type Step = (typeof STEPS)[number];
 
 /** A step's form holds the whole profile as typed, and checks and submits only its own parts. */
-export type StepForm = UseFormReturn<ProfileInput, unknown, Partial<ProfileInput>>;
+type StepForm = UseFormReturn<ProfileInput, unknown, Partial<ProfileInput>>;
 
 export interface StepProps {
   form: StepForm;
