@@ -22,10 +22,22 @@ const gridSteps = [
 export default {
   content: ['./{app,src}/**/*.{ts,tsx}'],
   presets: [nativewind],
-  // Otherwise a browser sets some fifty variables on every element.
-  experimental: { optimizeUniversalDefaults: true },
-  // Each weight is its own font family.
-  corePlugins: { fontWeight: false },
+  corePlugins: {
+    // Each weight is its own font family.
+    fontWeight: false,
+    // Used or not, these have a browser set some fifty variables on every element.
+    backdropFilter: false,
+    borderSpacing: false,
+    boxShadow: false,
+    contain: false,
+    filter: false,
+    fontVariantNumeric: false,
+    gradientColorStops: false,
+    ringWidth: false,
+    scrollSnapType: false,
+    touchAction: false,
+    transform: false,
+  },
   theme: {
     colors: {
       transparent: 'transparent',

@@ -31,7 +31,7 @@ export function BareButton({ className = '', onPress, onPressIn, ...rest }: Bare
   return (
     <button
       type="button"
-      className={`box touch-manipulation ${className}`}
+      className={`box [touch-action:manipulation] ${className}`}
       onPointerDown={onPressIn}
       onClick={() => onPress()}
       {...(rest as ComponentProps<'button'>)}
