@@ -15,7 +15,7 @@ export function useToastedAction<R extends Route>(
 ): ReturnType<typeof useAction<R>> {
   const action = useAction(route, {
     ...options,
-    onError: (problem, input) => toastProblem(problem, () => action.mutate(input)),
+    onError: (problem, input): void => toastProblem(problem, () => action.mutate(input)),
   });
   return action;
 }

@@ -54,7 +54,7 @@ export interface TeamTask<Input> {
 export function useTeamTask<Input = void>(task: (input: Input) => Promise<unknown>): TeamTask<Input> {
   const { mutate, isPending } = useMutation({
     mutationFn: task,
-    onError: (failure, input) => toastProblem(failure, () => mutate(input)),
+    onError: (failure, input): void => toastProblem(failure, () => mutate(input)),
   });
   return { run: (input) => void (isPending || mutate(input)), isBusy: isPending };
 }
