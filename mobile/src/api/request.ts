@@ -25,10 +25,8 @@ interface AnyInput {
   files?: Record<string, string>;
 }
 
-interface TokenSource {
-  /** A token believed to be valid, renewed first if it is missing, expired or the one just `refused`. */
-  accessToken(refused?: string): Promise<string>;
-}
+/** Gives a token believed to be valid, renewed first if it is missing, expired or the one just `refused`. */
+type TokenSource = (refused?: string) => Promise<string>;
 
 declare module 'axios' {
   interface AxiosRequestConfig {
@@ -54,8 +52,7 @@ function refuseIfOutlived(tokens: TokenSource | undefined): void {
 
 http.interceptors.request.use(async (outgoing) => {
   refuseIfOutlived(outgoing.tokens);
-  if (outgoing.tokens)
-    outgoing.headers.Authorization = `Bearer ${await outgoing.tokens.accessToken(outgoing.refusedToken)}`;
+  if (outgoing.tokens) outgoing.headers.Authorization = `Bearer ${await outgoing.tokens(outgoing.refusedToken)}`;
   return outgoing;
 });
 

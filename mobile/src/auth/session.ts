@@ -18,7 +18,7 @@ let renewal: Promise<string> | null = null;
 let stopSavingCache: (() => void) | null = null;
 
 async function open(user: User): Promise<void> {
-  signRequestsWith({ accessToken });
+  signRequestsWith((refused) => accessToken(refused));
   // A slow reply may have been stored since the last member signed out.
   queryClient.removeQueries();
   openStoresFor(user.id);
