@@ -34,6 +34,23 @@ describe('one server', () => {
     expect(await sendText(socket, conversationId, 'Hi', refusal.clientId)).toMatchObject({ seq: 32 });
   });
 
+  test.each([{ toString: 1 }, 7, null])('a handshake with the token %j is refused', async (token) => {
+    await expect(RecordingSocket.open(server.url, token as never)).rejects.toMatchObject({
+      data: { code: 'unauthenticated' },
+    });
+  });
+
+  test.each(['error', 7, 'message.send'])(
+    'a malformed %j frame is refused, and the socket carries on',
+    async (event) => {
+      const { a, conversationId } = await connectPair(server);
+      const socket = await a.openSocket();
+      socket.io.emit(event as 'message.send', { toString: 1, clientId: { toString: 1 }, conversationId: [] } as never);
+      expect((await socket.next('message.error')).code).toBe('invalid_input');
+      await sendText(socket, conversationId, 'Still here');
+    },
+  );
+
   test('a socket whose session ends during the handshake is closed', async () => {
     const member = await server.addMember();
     const { connections, db } = server.ctx;

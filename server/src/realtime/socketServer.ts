@@ -39,7 +39,9 @@ export function serveSockets(ctx: AppContext, http: HttpServer, features: Featur
 
   // The token is checked once. After that the socket lives as long as its session, so renewal never drops a chat.
   io.use((socket, next) => {
-    authenticate(ctx, String(socket.handshake.auth.token)).then(
+    // Any JSON can arrive here, and a throw in this function would end the process.
+    const token: unknown = socket.handshake.auth.token;
+    authenticate(ctx, typeof token === 'string' ? token : '').then(
       (caller) => {
         socket.data = { caller };
         next();
