@@ -7,12 +7,12 @@ import { moderationFeature } from './moderation';
 import { offersFeature } from './offers';
 import { privacyFeature } from './privacy';
 import { profileFeature } from './profile';
-import { syncBrokerRequest, teamFeature } from './team';
+import { followProfileFinance, teamFeature } from './team';
 import { verificationFeature } from './verification';
 
 export const FEATURES: Feature[] = [
   accountsFeature,
-  profileFeature(syncBrokerRequest),
+  profileFeature(followProfileFinance),
   verificationFeature,
   matchingFeature,
   chatFeature,

@@ -1,6 +1,6 @@
 import type { Feature } from '../../feature';
 import { endpoints } from './routes';
 
-export { closeOpenRequests, syncBrokerRequest } from './followMember';
+export { closeOpenRequests, followProfileFinance, syncBrokerRequest } from './followMember';
 
 export const teamFeature: Feature = { endpoints };

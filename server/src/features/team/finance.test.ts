@@ -1,0 +1,20 @@
+import { profileRoutes, teamRoutes as routes, type FinanceMode } from '@movematch/domain';
+import { afterAll, beforeAll, expect, test } from 'vitest';
+import { profileInput, startTestServer, type TestServer } from '../../testing';
+
+let server: TestServer;
+// At this scale a member has three changes to their requests.
+beforeAll(async () => void (server = await startTestServer({ env: { RATE_LIMIT_SCALE: '0.05' } })));
+afterAll(() => server.close());
+
+test('changing finance in the profile counts as a change to requests', async () => {
+  const member = await server.addMember();
+  const paying = (mode: FinanceMode) => ({ body: profileInput({ finance: { mode } }, server.clock.now()) });
+  for (const mode of ['broker', 'cash', 'broker'] as const) await member.call(profileRoutes.save, paying(mode));
+
+  expect(await member.refusal(profileRoutes.save, paying('cash'))).toMatchObject({
+    status: 429,
+    message: expect.stringContaining('changes to your requests'),
+  });
+  expect((await member.call(routes.overview)).financeMode).toBe('broker');
+});
