@@ -27,11 +27,11 @@ export function tooMany(what: string, waitMs: number): Refusal {
 const keyOf = (ctx: AppContext, limit: Limit, subject: string): string =>
   ctx.keys.sign('limits', `${limit.what}:${subject}`);
 
-/** Counts one use, in the database so that the limit holds across servers, and refuses past it. */
-export async function spend(ctx: AppContext, limit: Limit, subject: string): Promise<void> {
+/** Counts one use, in the database so that the limit holds across servers. */
+export function countUse(ctx: AppContext, limit: Limit, subject: string): Promise<{ count: number; resetsAt: Date }> {
   const now = ctx.clock.now();
   const lapsed = lte(rateLimits.resetsAt, now);
-  const used = await ctx.db
+  return ctx.db
     .insert(rateLimits)
     .values({ key: keyOf(ctx, limit, subject), count: 1, resetsAt: new Date(now.getTime() + limit.minutes * 60_000) })
     .onConflictDoUpdate({
@@ -43,7 +43,12 @@ export async function spend(ctx: AppContext, limit: Limit, subject: string): Pro
     })
     .returning()
     .then(theRow);
-  if (used.count > scaled(ctx.config, limit.max)) throw tooMany(limit.what, used.resetsAt.getTime() - now.getTime());
+}
+
+/** Counts one use, and refuses past the limit. */
+export async function spend(ctx: AppContext, limit: Limit, subject: string): Promise<void> {
+  const { count, resetsAt } = await countUse(ctx, limit, subject);
+  if (count > scaled(ctx.config, limit.max)) throw tooMany(limit.what, resetsAt.getTime() - ctx.clock.now().getTime());
 }
 
 export async function forgive(ctx: AppContext, limit: Limit, subject: string): Promise<void> {

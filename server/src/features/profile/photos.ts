@@ -4,8 +4,8 @@ import { and, eq, sql } from 'drizzle-orm';
 import type { AppContext } from '../../context';
 import type { Work } from '../../db/transaction';
 import { invalid, notFound, Refusal } from '../../errors';
-import { announceMemberChanged } from '../../realtime/announce';
 import { transactAs } from '../accounts';
+import { announceChange, announceWithdrawal } from './changes';
 import { erasePhotoFiles, erasePhotoFolder, readPhotoFile, writePhotoFiles } from './photoFiles';
 import { linkPhoto, linkSecondsLeft } from './photoLinks';
 import { photos } from './tables';
@@ -41,7 +41,7 @@ export async function storePhoto(ctx: AppContext, userId: string, upload: Buffer
     await transactAs(ctx, { id: userId, access: 'member' }, async (work) => {
       const position = await nextPosition(work, userId);
       await work.db.insert(photos).values({ ...photo, position, createdAt: work.clock.now() });
-      await announceMemberChanged(work, userId);
+      await announceChange(work, userId);
     });
   } catch (error) {
     // Only a refusal proves that no row was saved: a commit can succeed although its reply was lost.
@@ -57,7 +57,6 @@ export async function storePhoto(ctx: AppContext, userId: string, upload: Buffer
 async function saveOrder(work: Work, userId: string, ids: string[]): Promise<Page<Photo>> {
   const position = sql`array_position(${sql.param(ids)}::uuid[], ${photos.id}) - 1`;
   await work.db.update(photos).set({ position }).where(eq(photos.userId, userId));
-  await announceMemberChanged(work, userId);
   return listPhotos(work, userId);
 }
 
@@ -67,7 +66,9 @@ export function orderPhotos(ctx: AppContext, userId: string, firstIds: string[])
     const ids = await photoIdsOf(work, userId);
     const stranger = firstIds.findIndex((id) => !ids.includes(id));
     if (stranger >= 0) throw invalid({ [`ids.${stranger}`]: 'This is not one of your photos.' });
-    return saveOrder(work, userId, [...new Set([...firstIds, ...ids])]);
+    const order = [...new Set([...firstIds, ...ids])];
+    if (order.some((id, position) => id !== ids[position])) await announceChange(work, userId);
+    return saveOrder(work, userId, order);
   });
 }
 
@@ -79,6 +80,7 @@ export function removePhoto(ctx: AppContext, userId: string, id: string): Promis
       .returning();
     if (!photo) throw notFound('photo');
     work.afterCommit((after) => erasePhotoFiles(after, photo));
+    await announceWithdrawal(work, userId);
     return saveOrder(work, userId, await photoIdsOf(work, userId));
   });
 }

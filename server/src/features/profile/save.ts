@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import {
   fieldErrors,
   placeLabel,
@@ -8,15 +9,15 @@ import {
   type User,
   type ValidProfileInput,
 } from '@movematch/domain';
-import { eq } from 'drizzle-orm';
+import { and, eq, ne } from 'drizzle-orm';
 import { z } from 'zod';
 import type { AppContext } from '../../context';
 import type { Work } from '../../db/transaction';
 import { invalid } from '../../errors';
-import { announceMemberChanged } from '../../realtime/announce';
 import { spend } from '../../security/limits';
 import { readUser, transactAs } from '../accounts';
 import { users } from '../accounts/tables';
+import { announceChange, announceWithdrawal } from './changes';
 import { LIMITS } from './limits';
 import { readProfile } from './read';
 import { resolvePlace, storeSuburbs, type SuburbRow } from './suburbs';
@@ -73,28 +74,39 @@ export function saveProfile(
       wantedTypes: types,
       areaSuburbIds: [...new Set(areaIds)],
       financeMode: input.finance?.mode ?? previousMode,
-      updatedAt: work.clock.now(),
     };
+    const [stored] = await work.db.select().from(profiles).where(eq(profiles.userId, userId));
+    if (saved && isDeepStrictEqual({ ...stored, ...row }, stored)) return saved;
+
+    const change = { ...row, updatedAt: work.clock.now() };
     await work.db
       .insert(profiles)
-      .values({ userId, ...row })
-      .onConflictDoUpdate({ target: profiles.userId, set: row });
+      .values({ userId, ...change })
+      .onConflictDoUpdate({ target: profiles.userId, set: change });
     if (row.financeMode !== previousMode) await followFinance(work, userId, row.financeMode);
-    await announceMemberChanged(work, userId);
+    await announceChange(work, userId);
     return (await readProfile(work, userId)) as Profile;
   });
 }
 
 /** For a caller that holds the member's lock and looks after the broker request itself. Needs a saved profile. */
 export async function setFinanceMode(work: Work, userId: string, financeMode: FinanceMode): Promise<void> {
-  await work.db.update(profiles).set({ financeMode }).where(eq(profiles.userId, userId));
-  await announceMemberChanged(work, userId);
+  const [changed] = await work.db
+    .update(profiles)
+    .set({ financeMode })
+    .where(and(eq(profiles.userId, userId), ne(profiles.financeMode, financeMode)))
+    .returning({ userId: profiles.userId });
+  if (changed) await announceChange(work, userId);
 }
 
 export function setPaused(ctx: AppContext, userId: string, paused: boolean): Promise<User> {
   return transactAs(ctx, { id: userId, access: 'member' }, async (work) => {
-    await work.db.update(users).set({ paused }).where(eq(users.id, userId));
-    await announceMemberChanged(work, userId);
+    const [changed] = await work.db
+      .update(users)
+      .set({ paused })
+      .where(and(eq(users.id, userId), ne(users.paused, paused)))
+      .returning({ id: users.id });
+    if (changed) await (paused ? announceWithdrawal(work, userId) : announceChange(work, userId));
     return readUser(work, userId);
   });
 }
