@@ -1,7 +1,9 @@
 import { setImmediate } from 'node:timers/promises';
 import { MAX_SUGGESTIONS, widened, type Suggestion } from '@movematch/domain';
 import type { AppContext } from '../../context';
+import { spend } from '../../security/limits';
 import type { Member } from '../accounts';
+import { LIMITS } from './limits';
 import { countMatches, NO_FILTER, type ListSize } from './search';
 import { readViewer, seesMatches, type Viewer } from './viewer';
 import { LADDERS, type Ladder } from './widenings';
@@ -30,6 +32,7 @@ async function climb(viewer: Viewer, now: ListSize, ladder: Ladder): Promise<Sug
 }
 
 export async function suggestChanges(ctx: AppContext, member: Member): Promise<Suggestion[]> {
+  await spend(ctx, LIMITS.suggestions, member.id);
   const viewer = await readViewer(ctx, member);
   if (!viewer || !seesMatches(viewer)) return [];
   const now = countMatches(viewer, NO_FILTER);
