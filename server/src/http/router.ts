@@ -1,11 +1,12 @@
 import { API_PREFIX, errorBodySchema, type Route } from '@movematch/domain';
-import type { FastifyInstance, FastifySchema } from 'fastify';
+import type { FastifyInstance, FastifyReply, FastifyRequest, FastifySchema } from 'fastify';
 import { z } from 'zod';
 import type { AppContext } from '../context';
 import { parseOrRefuse } from '../errors';
 import { authenticate, requireAccess, type Caller } from '../features/accounts';
 import type { Endpoint } from './endpoint';
 import { readUpload } from './uploads';
+import { inUploadTurn } from './uploadTurns';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -46,6 +47,16 @@ export function serveEndpoint(app: FastifyInstance, ctx: AppContext, { route, ha
   const parse = (schema: z.ZodType | undefined, value: unknown): unknown =>
     schema && parseOrRefuse(schema, value ?? {});
 
+  async function respond(request: FastifyRequest, reply: FastifyReply): Promise<unknown> {
+    const params = parse(route.params, request.params);
+    const query = parse(route.query, withoutBlanks(request.query as object));
+    const upload = route.files && (await readUpload(request, route.files));
+    const body = parse(route.body, upload ? upload.fields : request.body);
+    const input = { ctx, caller: request.caller, params, query, body, files: upload?.files, ip: request.ip, reply };
+    const result = await handler(input as never);
+    return route.response === 'image' ? reply.type(IMAGE_TYPE).send(result) : result;
+  }
+
   app.route({
     method: route.method,
     url: API_PREFIX + route.path,
@@ -58,14 +69,8 @@ export function serveEndpoint(app: FastifyInstance, ctx: AppContext, { route, ha
       request.caller = await authenticate(ctx, request.headers.authorization?.replace(/^Bearer +/i, '') ?? '');
       requireAccess(request.caller, route.access);
     },
-    async handler(request, reply) {
-      const params = parse(route.params, request.params);
-      const query = parse(route.query, withoutBlanks(request.query as object));
-      const upload = route.files && (await readUpload(request, route.files));
-      const body = parse(route.body, upload ? upload.fields : request.body);
-      const input = { ctx, caller: request.caller, params, query, body, files: upload?.files, ip: request.ip, reply };
-      const result = await handler(input as never);
-      return route.response === 'image' ? reply.type(IMAGE_TYPE).send(result) : result;
-    },
+    handler: route.files
+      ? (request, reply) => inUploadTurn(request.caller?.id ?? request.ip, () => respond(request, reply))
+      : respond,
   });
 }

@@ -1,29 +1,78 @@
-import { request } from 'node:http';
-import { MAX_UPLOAD_MEGABYTES, profileRoutes, routeUrl } from '@movematch/domain';
-import { expect, test, vi } from 'vitest';
+import { request, type ClientRequest } from 'node:http';
+import { setTimeout } from 'node:timers/promises';
+import { accountRoutes, MAX_PHOTOS, MAX_UPLOAD_MEGABYTES, profileRoutes, routeUrl } from '@movematch/domain';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { MAX_HELD_BYTES } from '../media/photoQueue';
-import { plainJpeg, startTestServer } from '../testing';
+import { plainJpeg, type TestMember, type TestServer } from '../testing';
+import { serveSuite } from '../testing/suite';
 
-const MEGABYTE = 1024 * 1024;
 const PART_HEAD = '--part\r\nContent-Disposition: form-data; name="photo"; filename="a.jpg"\r\n\r\n';
+/** It is no picture, so a server with room for it answers 400. */
+const LARGE_FILE = Buffer.alloc((MAX_UPLOAD_MEGABYTES - 1) * 1024 * 1024);
+const ENOUGH_TO_FILL = Math.floor(MAX_HELD_BYTES / LARGE_FILE.length);
+
+let server: TestServer;
+serveSuite('embedded', (started) => (server = started));
+
+const address = () => server.url + routeUrl(profileRoutes.addPhoto);
+const postAs = ({ token }: TestMember) => ({
+  method: 'POST',
+  headers: { authorization: `Bearer ${token}`, 'content-type': 'multipart/form-data; boundary=part' },
+});
+const statusFor = async (member: TestMember, photo: Buffer) =>
+  (await member.send(profileRoutes.addPhoto, { files: { photo } })).status;
+
+function stall(member: TestMember, start: Buffer): { upload: ClientRequest; sent: Promise<unknown> } {
+  const upload = request(address(), postAs(member)).on('error', () => {});
+  onTestFinished(() => void upload.destroy());
+  upload.write(PART_HEAD);
+  return { upload, sent: new Promise((resolve) => upload.write(start, resolve)) };
+}
 
 test('uploads that are still arriving share a cap on memory, which abandoned ones give back', async () => {
-  const server = await startTestServer();
-  const member = await server.addMember();
-  const headers = { authorization: `Bearer ${member.token}`, 'content-type': 'multipart/form-data; boundary=part' };
-  const start = Buffer.alloc((MAX_UPLOAD_MEGABYTES - 1) * MEGABYTE);
-  const stalled = Array.from({ length: Math.floor(MAX_HELD_BYTES / start.length) }, () =>
-    request(server.url + routeUrl(profileRoutes.addPhoto), { method: 'POST', headers }).on('error', () => {}),
-  );
-  for (const upload of stalled) {
-    upload.write(PART_HEAD);
-    await new Promise((resolve) => upload.write(start, resolve));
+  const stalled: ClientRequest[] = [];
+  while (stalled.length < ENOUGH_TO_FILL) {
+    const { upload, sent } = stall(await server.addMember(), LARGE_FILE);
+    stalled.push(upload);
+    await sent;
   }
-  const statusFor = async (photo: Buffer) => (await member.send(profileRoutes.addPhoto, { files: { photo } })).status;
+  const member = await server.addMember();
 
-  expect(await statusFor(await plainJpeg())).toBe(200);
-  expect(await statusFor(start)).toBe(503);
+  expect(await statusFor(member, await plainJpeg())).toBe(200);
+  expect(await statusFor(member, LARGE_FILE)).toBe(503);
   for (const upload of stalled) upload.destroy();
-  await vi.waitFor(async () => expect(await statusFor(start)).toBe(400), { timeout: 30_000 });
-  await server.close();
+  await vi.waitFor(async () => expect(await statusFor(member, LARGE_FILE)).toBe(400), { timeout: 30_000 });
+});
+
+test("one member's stalled uploads leave room for everyone else", async () => {
+  const [member, other] = [await server.addMember(), await server.addMember()];
+  const sent = Array.from({ length: ENOUGH_TO_FILL }, () => stall(member, LARGE_FILE).sent);
+  // Those that wait are never read, so only time can show that they are not.
+  await Promise.race([Promise.all(sent), setTimeout(3000)]);
+  expect(await statusFor(other, LARGE_FILE)).toBe(400);
+});
+
+test('a whole album sent at once is stored, also after uploads that were malformed or abandoned', async () => {
+  const member = await server.addMember();
+  const malformed = [
+    '',
+    '--part',
+    '--part\r\nno header\r\n\r\n',
+    PART_HEAD,
+    `${PART_HEAD}a`,
+    `${PART_HEAD}a\r\n${PART_HEAD}b`,
+  ];
+  for (const body of malformed) expect((await fetch(address(), { ...postAs(member), body })).status).toBe(400);
+
+  const abandoned = Array.from({ length: MAX_PHOTOS }, () => stall(member, Buffer.alloc(10)));
+  await Promise.all(abandoned.map(({ sent }) => sent));
+  // Last first, with a round trip between, so that some are gone before their turn comes.
+  for (const { upload } of abandoned.reverse()) {
+    await member.call(accountRoutes.me);
+    upload.destroy();
+  }
+
+  const photo = await plainJpeg();
+  const statuses = await Promise.all(Array.from({ length: MAX_PHOTOS }, () => statusFor(member, photo)));
+  expect(statuses).toEqual(Array(MAX_PHOTOS).fill(200));
 });

@@ -46,6 +46,10 @@ export async function readUpload(request: FastifyRequest, names: readonly string
   if (!request.isMultipart()) {
     throw new Refusal('unsupported_media', `Send multipart/form-data with ${names.join(' and ')}.`);
   }
+  const incomplete = (): Refusal =>
+    invalid({ body: `This upload is incomplete, or holds more than ${names.join(' and ')}.` });
+  // The parser would wait for ever on a request that closed before its turn came.
+  if (request.raw.destroyed) throw incomplete();
   const fields = new Map<string, unknown>();
   const files = new Map<string, Buffer>();
   try {
@@ -55,7 +59,7 @@ export async function readUpload(request: FastifyRequest, names: readonly string
     }
   } catch (error) {
     if (error instanceof Refusal) throw error;
-    throw invalid({ body: `This upload is incomplete, or holds more than ${names.join(' and ')}.` });
+    throw incomplete();
   }
 
   const missing = names.filter((name) => !files.get(name)?.length);
