@@ -12,7 +12,7 @@ import type { AppContext } from '../context';
 import { scaled, tooMany } from '../security/limits';
 import type { Endpoint } from './endpoint';
 import { MAX_JSON_KILOBYTES, replyWithError } from './errorReplies';
-import { serveEndpoint } from './router';
+import { senderOf, serveEndpoint } from './router';
 import { serveWebApp } from './webApp';
 
 const REQUESTS_PER_MINUTE = 1200;
@@ -28,6 +28,7 @@ export async function buildApp(ctx: AppContext, endpoints: Endpoint[]): Promise<
     trustProxy: ctx.config.TRUST_PROXY ?? false,
     frameworkErrors: replyWithError,
   });
+  app.decorateRequest('claims', null);
   app.decorateRequest('caller', null);
   app.setErrorHandler(replyWithError);
   // Parsing drops every field that the contract does not name, so a private column cannot leak by accident.
@@ -54,10 +55,9 @@ export async function buildApp(ctx: AppContext, endpoints: Endpoint[]): Promise<
   });
   await app.register(multipart);
   await app.register(rateLimit, {
-    hook: 'preParsing',
     max: scaled(ctx.config, REQUESTS_PER_MINUTE),
     timeWindow: 60_000,
-    keyGenerator: (request) => request.caller?.id ?? request.ip,
+    keyGenerator: senderOf,
     errorResponseBuilder: (_request, { ttl }) => tooMany('requests', ttl),
   });
   await app.register(swagger, {

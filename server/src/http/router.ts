@@ -1,15 +1,18 @@
-import { API_PREFIX, errorBodySchema, type Route } from '@movematch/domain';
+import { normalizeIP } from '@fastify/rate-limit';
+import { API_PREFIX, errorBodySchema, type AccessClaims, type Route } from '@movematch/domain';
 import type { FastifyInstance, FastifyReply, FastifyRequest, FastifySchema } from 'fastify';
 import { z } from 'zod';
 import type { AppContext } from '../context';
 import { parseOrRefuse } from '../errors';
-import { authenticate, requireAccess, type Caller } from '../features/accounts';
+import { requireAccess, requireCaller, type Caller } from '../features/accounts';
 import type { Endpoint } from './endpoint';
 import { readUpload } from './uploads';
 import { inUploadTurn } from './uploadTurns';
 
 declare module 'fastify' {
   interface FastifyRequest {
+    /** What a valid token says, which is known before the database is asked. */
+    claims: Pick<AccessClaims, 'sub' | 'sid'> | null;
     caller: Caller | null;
   }
 }
@@ -42,6 +45,11 @@ function withoutBlanks(query: object): object {
   return Object.fromEntries(Object.entries(query).filter(([, value]) => value !== ''));
 }
 
+/** Whose limits a request counts towards: the member's, or else those of its address or IPv6 network. */
+export function senderOf(request: FastifyRequest): string {
+  return request.claims?.sub ?? normalizeIP(request.ip);
+}
+
 /** Serves one endpoint: access first, so that a stranger's upload is never read, then input, then the handler. */
 export function serveEndpoint(app: FastifyInstance, ctx: AppContext, { route, handler }: Endpoint): void {
   const parse = (schema: z.ZodType | undefined, value: unknown): unknown =>
@@ -66,11 +74,14 @@ export function serveEndpoint(app: FastifyInstance, ctx: AppContext, { route, ha
     async onRequest(request, reply) {
       reply.header('cache-control', 'no-store');
       if (route.access === 'public') return;
-      request.caller = await authenticate(ctx, request.headers.authorization?.replace(/^Bearer +/i, '') ?? '');
+      request.claims = ctx.accessTokens.read(request.headers.authorization?.replace(/^Bearer +/i, '') ?? '');
+    },
+    // The request limit runs between these two hooks, so it also bounds the look-ups of those who are refused.
+    async preParsing(request) {
+      if (route.access === 'public') return;
+      request.caller = await requireCaller(ctx, request.claims);
       requireAccess(request.caller, route.access);
     },
-    handler: route.files
-      ? (request, reply) => inUploadTurn(request.caller?.id ?? request.ip, () => respond(request, reply))
-      : respond,
+    handler: route.files ? (request, reply) => inUploadTurn(senderOf(request), () => respond(request, reply)) : respond,
   });
 }

@@ -1,4 +1,12 @@
-import type { Access, NotificationSettings, Person, Role, UserStatus, VerificationStatus } from '@movematch/domain';
+import type {
+  Access,
+  AccessClaims,
+  NotificationSettings,
+  Person,
+  Role,
+  UserStatus,
+  VerificationStatus,
+} from '@movematch/domain';
 import { and, eq, inArray, sql } from 'drizzle-orm';
 import type { AppContext } from '../../context';
 import { perDb } from '../../db/database';
@@ -33,11 +41,17 @@ const callerQuery = perDb((db) =>
 const signInAgain = (): Refusal => new Refusal('unauthenticated', 'Please sign in again.');
 
 /** The token only names a session. Role and status are read afresh, so a change applies to the very next request. */
-export async function authenticate(ctx: AppContext, accessToken: string): Promise<Caller> {
-  const claims = ctx.accessTokens.read(accessToken);
+export async function requireCaller(
+  ctx: AppContext,
+  claims: Pick<AccessClaims, 'sub' | 'sid'> | null,
+): Promise<Caller> {
   const [caller] = claims ? await callerQuery(ctx.db).execute(claims) : [];
   if (!caller || caller.status === 'deletionRequested') throw signInAgain();
   return caller;
+}
+
+export async function authenticate(ctx: AppContext, accessToken: string): Promise<Caller> {
+  return requireCaller(ctx, ctx.accessTokens.read(accessToken));
 }
 
 export function requireAccess(member: Pick<Member, 'role' | 'status' | 'verificationStatus'>, access: Access): void {

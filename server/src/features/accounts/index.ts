@@ -7,6 +7,7 @@ export {
   authenticate,
   lockMembers,
   requireAccess,
+  requireCaller,
   transactAs,
   type Caller,
   type Member,

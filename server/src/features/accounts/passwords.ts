@@ -5,6 +5,7 @@ import type { AppContext } from '../../context';
 import { transact, type Work } from '../../db/transaction';
 import { invalid, theRow } from '../../errors';
 import { forgive, spend } from '../../security/limits';
+import { spendAttempt } from './attempts';
 import { transactAs, type Caller } from './caller';
 import { hashPassword, isPassword } from './hashing';
 import { LIMITS } from './limits';
@@ -33,7 +34,7 @@ export async function findResettable(ctx: AppContext, email: string): Promise<st
 
 /** Answers alike whether or not the account exists, and does not wait for the mail server. */
 export async function mailResetCode(ctx: AppContext, email: string, ip: string): Promise<void> {
-  await spend(ctx, LIMITS.authByAddress, ip);
+  await spendAttempt(ctx, ip);
   await spend(ctx, LIMITS.resetMails, email);
   const userId = await findResettable(ctx, email);
   if (!userId || !ctx.sendMail) return;
@@ -60,7 +61,7 @@ export async function resetPassword(
   { email, code, password }: { email: string; code: string; password: string },
   ip: string,
 ): Promise<SignedIn> {
-  await spend(ctx, LIMITS.authByAddress, ip);
+  await spendAttempt(ctx, ip);
   await spend(ctx, LIMITS.resetGuesses, email);
   const passwordHash = await hashPassword(password);
   return transact(ctx, async (work) => {

@@ -6,6 +6,7 @@ import { transact } from '../../db/transaction';
 import { OperatorError, Refusal } from '../../errors';
 import { forgive, spend } from '../../security/limits';
 import { deletions } from '../privacy/tables';
+import { spendAttempt } from './attempts';
 import { hashPassword, isPassword } from './hashing';
 import { LIMITS } from './limits';
 import { startSession } from './sessions';
@@ -34,7 +35,7 @@ export async function createAccount(ctx: AppContext, account: NewAccount, role: 
 }
 
 export async function signUp(ctx: AppContext, account: NewAccount, ip: string): Promise<SignedIn> {
-  await spend(ctx, LIMITS.authByAddress, ip);
+  await spendAttempt(ctx, ip);
   const userId = await createAccount(ctx, account, 'member');
   if (userId) return startSession(ctx, userId);
   const message = 'This email already has an account. Sign in instead.';
@@ -42,7 +43,7 @@ export async function signUp(ctx: AppContext, account: NewAccount, ip: string): 
 }
 
 export async function signIn(ctx: AppContext, { email, password }: Credentials, ip: string): Promise<SignedIn> {
-  await spend(ctx, LIMITS.authByAddress, ip);
+  await spendAttempt(ctx, ip);
   await spend(ctx, LIMITS.passwordGuesses, email);
   const wrong = new Refusal('wrong_credentials', "That email and password don't match. Check them and try again.");
   const [user] = await ctx.db.select().from(users).where(eq(users.email, email));
