@@ -1,5 +1,5 @@
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
-import { eq, lte, sql } from 'drizzle-orm';
+import { inArray, lte, sql } from 'drizzle-orm';
 import type { Config } from '../config';
 import type { AppContext } from '../context';
 import { Refusal, theRow } from '../errors';
@@ -24,11 +24,16 @@ export function tooMany(what: string, waitMs: number): Refusal {
   return new Refusal('rate_limited', `Too many ${what}. Try again in ${wait}.`, { details: { retryAfterSeconds } });
 }
 
-const keyOf = (ctx: AppContext, limit: Limit, subject: string): string =>
-  ctx.keys.sign('limits', `${limit.what}:${subject}`);
+/** With a part, a count of its own within the subject's, such as one address's guesses at an email. */
+type Subject = string | [subject: string, part: string];
+
+function keyOf(ctx: AppContext, limit: Limit, subject: Subject): string {
+  const sign = (text: string): string => ctx.keys.sign('limits', `${limit.what}:${text}`);
+  return typeof subject === 'string' ? sign(subject) : sign(subject[0]) + sign(subject.join(' '));
+}
 
 /** Counts one use, in the database so that the limit holds across servers. */
-export function countUse(ctx: AppContext, limit: Limit, subject: string): Promise<{ count: number; resetsAt: Date }> {
+export function countUse(ctx: AppContext, limit: Limit, subject: Subject): Promise<{ count: number; resetsAt: Date }> {
   const now = ctx.clock.now();
   const lapsed = lte(rateLimits.resetsAt, now);
   return ctx.db
@@ -46,13 +51,19 @@ export function countUse(ctx: AppContext, limit: Limit, subject: string): Promis
 }
 
 /** Counts one use, and refuses past the limit. */
-export async function spend(ctx: AppContext, limit: Limit, subject: string): Promise<void> {
+export async function spend(ctx: AppContext, limit: Limit, subject: Subject): Promise<void> {
   const { count, resetsAt } = await countUse(ctx, limit, subject);
   if (count > scaled(ctx.config, limit.max)) throw tooMany(limit.what, resetsAt.getTime() - ctx.clock.now().getTime());
 }
 
-export async function forgive(ctx: AppContext, limit: Limit, subject: string): Promise<void> {
-  await ctx.db.delete(rateLimits).where(eq(rateLimits.key, keyOf(ctx, limit, subject)));
+export async function forgive(ctx: AppContext, limit: Limit, ...subjects: Subject[]): Promise<void> {
+  const keys = subjects.map((subject) => keyOf(ctx, limit, subject));
+  await ctx.db.delete(rateLimits).where(inArray(rateLimits.key, keys));
+}
+
+/** This scans the table, so it is for rare events. */
+export async function forgiveWithParts(ctx: AppContext, limit: Limit, subject: string): Promise<void> {
+  await ctx.db.delete(rateLimits).where(sql`starts_with(${rateLimits.key}, ${keyOf(ctx, limit, subject)})`);
 }
 
 export async function dropLapsedLimits(ctx: AppContext): Promise<void> {

@@ -4,8 +4,8 @@ import { and, eq, gt, isNull } from 'drizzle-orm';
 import type { AppContext } from '../../context';
 import { transact, type Work } from '../../db/transaction';
 import { invalid, theRow } from '../../errors';
-import { forgive, spend } from '../../security/limits';
-import { spendAttempt } from './attempts';
+import { forgive, forgiveWithParts, spend } from '../../security/limits';
+import { forgivePasswordGuesses, spendAttempt, spendGuess } from './attempts';
 import { transactAs, type Caller } from './caller';
 import { hashPassword, isPassword } from './hashing';
 import { LIMITS } from './limits';
@@ -13,7 +13,7 @@ import { endSessions, startSession } from './sessions';
 import { resetCodes, users } from './tables';
 
 /** Replaces any earlier code. Only a keyed hash of it is stored. */
-export async function issueResetCode(ctx: AppContext, userId: string): Promise<{ code: string; expiresAt: Date }> {
+async function storeResetCode(ctx: AppContext, userId: string): Promise<{ code: string; expiresAt: Date }> {
   const code = String(randomInt(10 ** RESET_CODE_LENGTH)).padStart(RESET_CODE_LENGTH, '0');
   const expiresAt = new Date(ctx.clock.now().getTime() + RESET_CODE_MINUTES * 60_000);
   const stored = { codeHash: ctx.keys.sign('reset-code', code), expiresAt };
@@ -22,6 +22,13 @@ export async function issueResetCode(ctx: AppContext, userId: string): Promise<{
     .values({ userId, ...stored })
     .onConflictDoUpdate({ target: resetCodes.userId, set: stored });
   return { code, expiresAt };
+}
+
+/** For staff and the operator, whose code must work whatever was guessed before. Anyone can ask for a mailed one. */
+export async function issueResetCode(ctx: AppContext, userId: string): Promise<{ code: string; expiresAt: Date }> {
+  const { email } = await ctx.db.select({ email: users.email }).from(users).where(eq(users.id, userId)).then(theRow);
+  await forgiveWithParts(ctx, LIMITS.resetGuesses, email);
+  return storeResetCode(ctx, userId);
 }
 
 export async function findResettable(ctx: AppContext, email: string): Promise<string | undefined> {
@@ -39,7 +46,7 @@ export async function mailResetCode(ctx: AppContext, email: string, ip: string):
   const userId = await findResettable(ctx, email);
   if (!userId || !ctx.sendMail) return;
 
-  const { code } = await issueResetCode(ctx, userId);
+  const { code } = await storeResetCode(ctx, userId);
   const text = [
     `Your ${APP_NAME} reset code is ${code}`,
     `It works once, for the next ${RESET_CODE_MINUTES} minutes.`,
@@ -54,6 +61,7 @@ async function setPassword(work: Work, userId: string, passwordHash: string, kep
   await work.db.update(users).set({ passwordHash }).where(eq(users.id, userId));
   await work.db.delete(resetCodes).where(eq(resetCodes.userId, userId));
   await endSessions(work, userId, { exceptId: keptSessionId });
+  await forgive(work, LIMITS.currentPasswordGuesses, userId);
 }
 
 export async function resetPassword(
@@ -62,7 +70,7 @@ export async function resetPassword(
   ip: string,
 ): Promise<SignedIn> {
   await spendAttempt(ctx, ip);
-  await spend(ctx, LIMITS.resetGuesses, email);
+  await spendGuess(ctx, LIMITS.resetGuesses, email, ip);
   const passwordHash = await hashPassword(password);
   return transact(ctx, async (work) => {
     const userId = await findResettable(work, email);
@@ -78,7 +86,7 @@ export async function resetPassword(
       : [];
     if (!spent) throw invalid({ code: 'This code is wrong or has expired. Check it, or ask for a new one.' });
     await setPassword(work, spent.userId, passwordHash);
-    await forgive(work, LIMITS.passwordGuesses, email);
+    await forgivePasswordGuesses(work, email, ip);
     return startSession(work, spent.userId);
   });
 }
@@ -89,13 +97,12 @@ export async function changePassword(
   { currentPassword, newPassword }: { currentPassword: string; newPassword: string },
 ): Promise<void> {
   const user = await ctx.db.select().from(users).where(eq(users.id, caller.id)).then(theRow);
-  await spend(ctx, LIMITS.passwordGuesses, user.email);
+  await spend(ctx, LIMITS.currentPasswordGuesses, caller.id);
   if (!(await isPassword(user.passwordHash, currentPassword))) {
     throw invalid({ currentPassword: "This isn't your current password." });
   }
   const passwordHash = await hashPassword(newPassword);
-  await transactAs(ctx, { id: caller.id, access: 'account' }, async (work) => {
-    await setPassword(work, caller.id, passwordHash, caller.sessionId);
-    await forgive(work, LIMITS.passwordGuesses, user.email);
-  });
+  await transactAs(ctx, { id: caller.id, access: 'account' }, (work) =>
+    setPassword(work, caller.id, passwordHash, caller.sessionId),
+  );
 }

@@ -4,9 +4,8 @@ import { eq } from 'drizzle-orm';
 import type { AppContext } from '../../context';
 import { transact } from '../../db/transaction';
 import { OperatorError, Refusal } from '../../errors';
-import { forgive, spend } from '../../security/limits';
 import { deletions } from '../privacy/tables';
-import { spendAttempt } from './attempts';
+import { forgivePasswordGuesses, spendAttempt, spendGuess } from './attempts';
 import { hashPassword, isPassword } from './hashing';
 import { LIMITS } from './limits';
 import { startSession } from './sessions';
@@ -44,11 +43,11 @@ export async function signUp(ctx: AppContext, account: NewAccount, ip: string): 
 
 export async function signIn(ctx: AppContext, { email, password }: Credentials, ip: string): Promise<SignedIn> {
   await spendAttempt(ctx, ip);
-  await spend(ctx, LIMITS.passwordGuesses, email);
+  await spendGuess(ctx, LIMITS.passwordGuesses, email, ip);
   const wrong = new Refusal('wrong_credentials', "That email and password don't match. Check them and try again.");
   const [user] = await ctx.db.select().from(users).where(eq(users.email, email));
   if (!(await isPassword(user?.passwordHash, password)) || !user) throw wrong;
-  await forgive(ctx, LIMITS.passwordGuesses, email);
+  await forgivePasswordGuesses(ctx, email, ip);
 
   return transact(ctx, async (work) => {
     // A reset or deletion may have landed while the password was being checked.
