@@ -18,3 +18,13 @@ test('changing finance in the profile counts as a change to requests', async () 
   });
   expect((await member.call(routes.overview)).financeMode).toBe('broker');
 });
+
+test('without a profile, a finance choice is refused but a broker can be asked for', async () => {
+  const member = await server.addMember();
+  expect(await member.refusal(routes.setFinance, { body: { mode: 'broker' } })).toMatchObject({
+    status: 404,
+    message: expect.stringContaining('Save your profile'),
+  });
+  expect((await member.call(routes.requests)).items).toEqual([]);
+  expect((await member.call(routes.submitRequest, { body: { kind: 'broker' } })).status).toBe('submitted');
+});

@@ -6,7 +6,7 @@ import { Refusal } from '../../errors';
 import { pageOf } from '../../http/cursors';
 import { spend } from '../../security/limits';
 import { transactAs, type MemberWork } from '../accounts';
-import { setFinanceMode } from '../profile';
+import { readProfile, setFinanceMode } from '../profile';
 import { dropAgent, readAgent } from './agent';
 import { syncBrokerRequest } from './followMember';
 import { REQUEST_CHANGES } from './limits';
@@ -48,6 +48,9 @@ function changeAs<Result>(ctx: AppContext, id: string, task: (work: MemberWork) 
 
 export function chooseFinance(ctx: AppContext, memberId: string, mode: FinanceMode): Promise<void> {
   return changeAs(ctx, memberId, async (work) => {
+    if (!(await readProfile(work, memberId))) {
+      throw new Refusal('not_found', 'Save your profile before you choose how you will pay.');
+    }
     await setFinanceMode(work, memberId, mode);
     await syncBrokerRequest(work, memberId, mode);
   });
