@@ -25,7 +25,8 @@ export async function readEvidence(
   const rows = await ctx.db
     .select({ seq, senderId, text, sentAt, offer: { id, amountAud, conditions, swapNote } })
     .from(messages)
-    .leftJoin(offers, eq(offers.id, messages.offerId))
+    // An answer to an offer names it too, but its sender may not have written it.
+    .leftJoin(offers, and(eq(offers.id, messages.offerId), eq(messages.kind, 'offer')))
     .where(and(eq(messages.conversationId, conversationId), lt(seq, before)))
     .orderBy(desc(seq))
     .limit(limit + 1);

@@ -42,6 +42,17 @@ describe.each(DATABASE_KINDS)('staff on the %s database', (database) => {
     expect(items.map(({ action }) => action)).toEqual(['report.dismiss', 'report.viewChat', 'report.viewChat']);
   });
 
+  test("an answer to an offer does not put the offer's words under the answerer's name", async () => {
+    const { a, b, conversationId } = await connectPair(server);
+    const { id } = await a.call(offerRoutes.make, { params: { id: conversationId }, body: offer });
+    await b.call(offerRoutes.decline, { params: { id } });
+
+    expect((await admin.call(routes.reportEvidence, { params: await report(a, b) })).items).toMatchObject([
+      { senderId: b.id, text: 'Offer declined', offer: null },
+      { senderId: a.id, offer: { conditions: 'Pay me today' } },
+    ]);
+  });
+
   test('suspension stops messages and offers at once, and reinstating keeps a pause', async () => {
     const { a, b, conversationId } = await connectPair(server);
     const { id } = await b.call(offerRoutes.make, { params: { id: conversationId }, body: offer });
