@@ -35,7 +35,12 @@ export async function closeOffers(work: Work, where: SQL | undefined, status: Cl
   );
 }
 
-/** For a block, a suspension or a deletion request. An offer whose time has already run out stays expired. */
+/** Withdraws offers on their senders' behalf. One whose time has already run out stays expired. */
+export async function withdrawWhere(work: Work, where: SQL | undefined): Promise<void> {
+  await closeOffers(work, and(where, gt(offers.expiresAt, work.clock.now())), 'withdrawn');
+}
+
+/** For a block, a suspension or a deletion request. */
 export async function withdrawOpenOffers(
   work: Work,
   scope: { memberId: string } | { conversationId: string },
@@ -44,7 +49,7 @@ export async function withdrawOpenOffers(
     'memberId' in scope
       ? or(eq(offers.fromUserId, scope.memberId), eq(offers.toUserId, scope.memberId))
       : eq(offers.conversationId, scope.conversationId);
-  await closeOffers(work, and(inScope, gt(offers.expiresAt, work.clock.now())), 'withdrawn');
+  await withdrawWhere(work, inScope);
 }
 
 /** Tells open screens of offers that the clock has expired. No rule waits for this to run. */

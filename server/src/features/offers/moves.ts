@@ -10,7 +10,7 @@ import type { AppContext } from '../../context';
 import { notFound, Refusal, theRow } from '../../errors';
 import { sendNotice } from '../accounts';
 import { actInConversation, appendMessage, type ChatWork } from '../chat';
-import { closeOffers } from './closing';
+import { closeOffers, withdrawWhere } from './closing';
 import { conversationOfOffer } from './queries';
 import { offers, type OfferRow } from './tables';
 
@@ -67,7 +67,10 @@ export async function tellOtherParty(work: ChatWork, content: Parameters<typeof 
 export async function answerOffer(ctx: AppContext, memberId: string, offerId: string, answer: Answer): Promise<Offer> {
   const conversationId = await conversationOfOffer(ctx, memberId, offerId);
   return actInConversation(ctx, memberId, conversationId, async (work) => {
-    const { after } = await moveOffer(work, offerId, answer);
+    const { before, after } = await moveOffer(work, offerId, answer);
+    // A rival price for the same home could otherwise be accepted as well.
+    if (answer === 'accept' && before.sellerId)
+      await withdrawWhere(work, and(eq(offers.conversationId, conversationId), eq(offers.sellerId, before.sellerId)));
     await tellOtherParty(work, { kind: 'system', offerId, text: CHAT_LINES[answer] });
     return after;
   });

@@ -130,6 +130,19 @@ describe('answering', () => {
     expect((await make(a, id)).status).toBe('open');
   });
 
+  test('accepting withdraws the other open offer on that home, and tells both members', async () => {
+    const { a, b, id, offer } = await negotiation({ amountAud: 800_000 });
+    const stale = await counter(b, offer, { amountAud: 850_000 });
+    const fresh = await make(a, id, { amountAud: 820_000 });
+    const sockets = [await a.openSocket(), await b.openSocket()];
+    await b.call(routes.accept, on(fresh));
+
+    expect(await statuses(a, id)).toEqual(['accepted', 'withdrawn', 'countered']);
+    for (const socket of sockets)
+      expect(await socket.next('offer.updated', (each) => each.id === stale.id)).toMatchObject({ status: 'withdrawn' });
+    expect((await a.refusal(routes.accept, on(stale))).code).toBe('offer_closed');
+  });
+
   test('a counter keeps the home, buyer and seller, and needs the tick too', async () => {
     const { a, b, id, offer } = await negotiation();
     const unticked = offerInput({ acknowledgedNonBinding: false });
