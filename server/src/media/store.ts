@@ -29,18 +29,6 @@ class FlushingFolder extends FSDriver {
 export async function openMediaStore(config: Config): Promise<MediaStore> {
   if (!config.S3_URL) return new Disk(new FlushingFolder({ location: config.MEDIA_DIR, visibility: 'private' }));
 
-  const { S3Driver } = await import('flydrive/drivers/s3');
-  const url = new URL(config.S3_URL);
-  return new Disk(
-    new S3Driver({
-      endpoint: url.origin,
-      bucket: url.pathname.slice(1),
-      region: config.S3_REGION,
-      credentials: { accessKeyId: decodeURIComponent(url.username), secretAccessKey: decodeURIComponent(url.password) },
-      forcePathStyle: true,
-      supportsACL: false,
-      visibility: 'private',
-      requestHandler: { connectionTimeout: 2000, requestTimeout: 4000, throwOnRequestTimeout: true },
-    }),
-  );
+  const { bucketDriver } = await import('./bucket');
+  return new Disk(bucketDriver(new URL(config.S3_URL), config.S3_REGION));
 }
