@@ -1,12 +1,12 @@
 import { existsSync, mkdirSync, readdirSync, renameSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
-import { eq } from 'drizzle-orm';
+import { eq, isNotNull } from 'drizzle-orm';
 import { extract } from 'tar';
 import type { Config } from '../config';
 import { makeDataFolder, withContext, type AppContext } from '../context';
 import { DATABASE_FOLDER, openEmbedded } from '../db/embedded';
 import { lockFolder } from '../db/folderLock';
-import { verifications } from '../db/schema';
+import { resetCodes, sessions, users, verifications } from '../db/schema';
 import { transact } from '../db/transaction';
 import { OperatorError } from '../errors';
 import { reapplyDeletions } from '../features/privacy';
@@ -63,6 +63,8 @@ export async function restore(
 
     const mend = async (ctx: AppContext): Promise<void> => {
       if (options.withoutKey) await dropSealedDetails(ctx);
+      progress('Signing everyone out');
+      await signEveryoneOut(ctx);
       progress(`Applying ${receipts.length} deletions`);
       await reapplyDeletions(ctx, receipts);
       await copyMedia(ctx.media, await openMediaStore(config), progress);
@@ -94,6 +96,13 @@ function refuseToOverwrite(config: Config, isRetry: boolean): void {
   const used = holdsDatabase(config.DATA_DIR) ? config.DATA_DIR : hasPhotos && config.MEDIA_DIR;
   if (used)
     throw new OperatorError(`${used} already holds data, and a restore never overwrites. Restore into a new folder.`);
+}
+
+/** Any of these may have been revoked since the backup, and the newer data at hand may itself be too old to say. */
+async function signEveryoneOut({ db }: AppContext): Promise<void> {
+  await db.delete(sessions);
+  await db.delete(resetCodes);
+  await db.update(users).set({ pushToken: null }).where(isNotNull(users.pushToken));
 }
 
 /** Members keep their standing. Those who were waiting for a check are asked for their ID again. */

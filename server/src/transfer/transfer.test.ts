@@ -20,6 +20,7 @@ import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { readConfig } from '../config';
 import { withContext } from '../context';
 import { queryRows } from '../db/database';
+import { issueResetCode } from '../features/accounts';
 import {
   addHomeowner,
   ApiClient,
@@ -104,11 +105,29 @@ async function signIn(url: string, { email, password }: { email: string; passwor
 }
 
 describe('backup and restore', () => {
-  test('a restore holds every row and photo, and a second one refuses to overwrite it', async () => {
+  test('a restore holds every record and photo, and a second one refuses to overwrite it', async () => {
     const { exitCode, output } = await runCommand(['restore', backup], { DATA_DIR: at('restored') });
     expect(exitCode, output).toBe(0);
-    expect(await everything(configOf('restored'))).toEqual(original);
+    expect(await everything(configOf('restored'))).toEqual({ ...original, sessions: [] });
     await expect(restore(configOf('restored'), backup, {}, quiet)).rejects.toThrow('never overwrites');
+  });
+
+  test('a restore revives no session, reset code or push token', async () => {
+    const { id, email, refreshToken } = pair.a;
+    cpSync(at('original'), at('lost-phone'), { recursive: true });
+    const { code } = await withContext(configOf('lost-phone'), async (ctx) => {
+      await ctx.db.update(tables.users).set({ pushToken: 'lost' }).where(eq(tables.users.id, id));
+      return issueResetCode(ctx, id);
+    });
+    await restore(configOf('signed-out'), await backUp(configOf('lost-phone'), at('before-loss'), quiet), {}, quiet);
+
+    const server = await startTestServer({ env: { DATA_DIR: at('signed-out') } });
+    const pushTokens = await server.ctx.db.$count(tables.users, eq(tables.users.pushToken, 'lost'));
+    const refresh = await server.anonymous.send(accountRoutes.refresh, { body: { refreshToken } });
+    const body = { email, code, password: 'a brand new password' };
+    const reset = await server.anonymous.send(accountRoutes.resetPassword, { body });
+    await server.close();
+    expect([pushTokens, refresh.status, reset.status]).toEqual([0, 401, 400]);
   });
 
   test('the archive holds no secret key', async () => {
