@@ -68,12 +68,3 @@ export async function announceExpiredOffers(ctx: AppContext): Promise<void> {
   };
   while ((await transact(ctx, expireBatch)) === EXPIRY_BATCH);
 }
-
-/** Part of a purge: call it before the member's row goes. What the other party wrote stays. */
-export async function eraseOffersOf(work: Work, memberId: string): Promise<void> {
-  await work.db
-    .update(offers)
-    .set({ amountAud: null, settlementDate: null, conditions: null, swapNote: null, clientId: null })
-    .where(eq(offers.fromUserId, memberId));
-  await work.db.update(offers).set({ home: null }).where(eq(offers.sellerId, memberId));
-}

@@ -2,7 +2,8 @@ import type { Feature } from '../../feature';
 import { announceExpiredOffers } from './closing';
 import { endpoints } from './routes';
 
-export { eraseOffersOf, withdrawOpenOffers } from './closing';
+export { withdrawOpenOffers } from './closing';
+export { eraseOffersOf } from './erasing';
 export { acceptedOffersOf } from './reading';
 
 export const offersFeature: Feature = {

@@ -263,6 +263,25 @@ describe.each(DATABASE_KINDS)('on %s', (database) => {
     expect([await readText(), await isOnRecord(a)]).toEqual([null, false]);
   });
 
+  test.each([
+    ['go with the member who wrote them', 'a', null],
+    ['stay when the purged member only carried them over', 'b', 'Subject to sale of 12 Smith St'],
+  ] as const)('conditions that counters carried over %s', async (_, who, kept) => {
+    const { a, b, conversationId } = await connectPair(server);
+    const [leaver, stayer] = who === 'a' ? [a, b] : [b, a];
+    const params = { id: conversationId };
+    const body = offerInput({ conditions: 'Subject to sale of 12 Smith St' });
+    let { id } = await a.call(offerRoutes.make, { params, body });
+    for (const member of [b, a, b]) ({ id } = await member.call(offerRoutes.counter, { params: { id }, body }));
+    await admin.call(privacyStaffRoutes.purgeNow, { params: await leaver.call(privacyRoutes.requestDeletion) });
+
+    const { items } = await stayer.call(offerRoutes.list, { params });
+    const own = { amountAud: body.amountAud, conditions: kept };
+    expect(items.filter((offer) => offer.fromUserId === stayer.id)).toMatchObject([own, own]);
+    expect(JSON.stringify(items).includes('Smith St')).toBe(kept !== null);
+    expect(JSON.stringify(await stayer.call(privacyRoutes.exportData)).includes('Smith St')).toBe(kept !== null);
+  });
+
   test('a restored backup revives nobody', async () => {
     const [waiting, purged, purgedSince] = [
       await addHomeowner(server),
