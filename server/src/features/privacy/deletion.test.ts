@@ -282,6 +282,18 @@ describe.each(DATABASE_KINDS)('on %s', (database) => {
     expect(JSON.stringify(await stayer.call(privacyRoutes.exportData)).includes('Smith St')).toBe(kept !== null);
   });
 
+  test('the job closes an account whose request was loaded into a restored database', async () => {
+    const { a, b, conversationId } = await connectPair(server);
+    const { id } = await a.call(offerRoutes.make, { params: { id: conversationId }, body: offerInput() });
+    const requestedAt = server.clock.now();
+    const purgeAt = new Date(requestedAt.getTime() + 7 * DAY_MS);
+    await server.ctx.db.insert(tables.deletions).values({ memberId: a.id, requestedAt, purgeAt });
+    await server.runJobs();
+
+    expect(await b.call(offerRoutes.read, { params: { id } })).toMatchObject({ status: 'withdrawn', buyer: null });
+    expect((await signInRefusal(a)).details).toEqual({ purgeAt: purgeAt.toISOString() });
+  });
+
   test('a restored backup revives nobody', async () => {
     const [waiting, purged, purgedSince] = [
       await addHomeowner(server),

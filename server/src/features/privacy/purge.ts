@@ -8,6 +8,7 @@ import { recordStaffAction } from '../audit';
 import { cleanUpIfDue } from './cleanUp';
 import { completePurge, eraseFiles, eraseRecords } from './erase';
 import { isHeld, readEntry, selectEntries, type QueueEntry } from './queue';
+import { closeAccount } from './request';
 import { deletions, type DeletionRow } from './tables';
 
 /** Returns false while a report holds it. Reporting takes the member's lock too, so none slips in unseen. */
@@ -27,7 +28,15 @@ function eraseUnlessHeld(ctx: AppContext, { id, memberId, requestedAt }: Deletio
   });
 }
 
-async function advance(ctx: AppContext, { deletion, member }: QueueEntry): Promise<void> {
+function closeRestoredAccount(ctx: AppContext, { memberId, requestedAt }: DeletionRow): Promise<void> {
+  return transact(ctx, async (work) => {
+    await lockMembers(work, [memberId]);
+    await closeAccount(work, memberId, requestedAt);
+  });
+}
+
+async function advance(ctx: AppContext, { deletion, member, isAccountOpen }: QueueEntry): Promise<void> {
+  if (isAccountOpen) await closeRestoredAccount(ctx, deletion);
   const isDue = purgeDate(deletion.requestedAt) <= ctx.clock.now();
   const isErased = !member || (isDue && (await eraseUnlessHeld(ctx, deletion)));
   if (isErased) await completePurge(ctx, deletion);

@@ -20,6 +20,8 @@ export interface QueueEntry {
   deletion: DeletionRow;
   /** Null once their records have been erased. */
   member: Person | null;
+  /** True only where the request was loaded into a database restored from before it. */
+  isAccountOpen: boolean;
   hasOpenReport: boolean;
 }
 
@@ -51,6 +53,7 @@ export function selectEntries(
     .select({
       deletion: deletions,
       member: { id: users.id, firstName: users.firstName, lastInitial: users.lastInitial },
+      isAccountOpen: sql<boolean>`${isNotNull(users.id)} and ${isNull(users.deletionRequestedAt)}`,
       hasOpenReport: sql<boolean>`${openReports} > 0`,
     })
     .from(deletions)
