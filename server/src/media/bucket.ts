@@ -1,7 +1,10 @@
-import { S3Client, type DeleteObjectsOutput } from '@aws-sdk/client-s3';
-import { S3Driver } from 'flydrive/drivers/s3';
+import type { DeleteObjectsOutput } from '@aws-sdk/client-s3';
+import type { DriverContract } from 'flydrive/types';
 
-export function bucketDriver(url: URL, region: string): S3Driver {
+/** The SDK is large, so only a server with a bucket loads it. */
+export async function bucketDriver(url: URL, region: string): Promise<DriverContract> {
+  const { S3Client } = await import('@aws-sdk/client-s3');
+  const { S3Driver } = await import('flydrive/drivers/s3');
   const client = new S3Client({
     endpoint: url.origin,
     region,

@@ -3,6 +3,7 @@ import { dirname, join } from 'node:path';
 import { Disk } from 'flydrive';
 import { FSDriver } from 'flydrive/drivers/fs';
 import type { Config } from '../config';
+import { bucketDriver } from './bucket';
 
 /** Every file of a member's lives under `<area>/<member id>/`, so that deletion can find it without the database. */
 export const MEDIA_AREAS = ['photos', 'identity'] as const;
@@ -28,7 +29,5 @@ class FlushingFolder extends FSDriver {
 
 export async function openMediaStore(config: Config): Promise<MediaStore> {
   if (!config.S3_URL) return new Disk(new FlushingFolder({ location: config.MEDIA_DIR, visibility: 'private' }));
-
-  const { bucketDriver } = await import('./bucket');
-  return new Disk(bucketDriver(new URL(config.S3_URL), config.S3_REGION));
+  return new Disk(await bucketDriver(new URL(config.S3_URL), config.S3_REGION));
 }
