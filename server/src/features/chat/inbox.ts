@@ -8,6 +8,7 @@ import { pageOf } from '../../http/cursors';
 import { users } from '../accounts/tables';
 import { requireParticipant } from './access';
 import { describeConversations, type InboxRow } from './describe';
+import { partnerOf } from './pairs';
 import { conversations, inboxEntries, messages } from './tables';
 
 /** A badge shows "99+" at most, so the total need not visit more conversations than this. */
@@ -30,7 +31,7 @@ function inboxQuery(db: Db, filter?: SQL, cursor?: string): InboxQuery {
     .orderBy(...position.orderBy)
     .limit(sql.placeholder('limit'))
     .as('page');
-  const { memberAId, memberBId, pinnedOwnerId, lastSeq } = conversations;
+  const { pinnedOwnerId, lastSeq } = conversations;
   const { id, firstName, lastInitial, status, verificationStatus } = users;
   const { conversationId, lastMessageAt, unreadCount, readSeq, otherReadSeq } = page;
   return db
@@ -47,7 +48,7 @@ function inboxQuery(db: Db, filter?: SQL, cursor?: string): InboxQuery {
     })
     .from(page)
     .innerJoin(conversations, eq(conversations.id, conversationId))
-    .leftJoin(users, eq(id, sql`case ${memberAId} when ${page.userId} then ${memberBId} else ${memberAId} end`))
+    .leftJoin(users, eq(id, partnerOf(page.userId)))
     .leftJoin(messages, and(eq(messages.conversationId, conversationId), eq(messages.seq, lastSeq)))
     .orderBy(sql`${lastMessageAt} desc, ${conversationId} desc`);
 }

@@ -6,6 +6,7 @@ import { endpoints, socketEvents } from './routes';
 export { actInConversation, requireParticipant, type ChatWork, type JoinedConversation } from './access';
 export { appendMessage } from './append';
 export { markBlocked, openConversation } from './lifecycle';
+export { conversationsOf, isBetween, partnerOf } from './pairs';
 
 export const chatFeature: Feature = {
   endpoints,

@@ -1,17 +1,9 @@
-import { and, eq, sql, type SQL } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { Work } from '../../db/transaction';
 import { theRow } from '../../errors';
 import { emitTo, refreshScreens } from '../../realtime/announce';
+import { inOrder, isBetween, type Pair } from './pairs';
 import { conversations, inboxEntries } from './tables';
-
-type Pair = readonly [string, string];
-
-const inOrder = ([one, other]: Pair): Pair => (one < other ? [one, other] : [other, one]);
-
-function between(pair: Pair): SQL | undefined {
-  const [memberAId, memberBId] = inOrder(pair);
-  return and(eq(conversations.memberAId, memberAId), eq(conversations.memberBId, memberBId));
-}
 
 /** The id of the pair's conversation, which is made if they have none. */
 export async function openConversation(
@@ -25,7 +17,7 @@ export async function openConversation(
     .values({ memberAId, memberBId, pinnedOwnerId, lastMessageAt: now, createdAt: now })
     .onConflictDoNothing()
     .returning({ id: conversations.id });
-  if (!created) return theRow(await work.db.select().from(conversations).where(between(memberIds))).id;
+  if (!created) return theRow(await work.db.select().from(conversations).where(isBetween(memberIds))).id;
 
   await work.db
     .insert(inboxEntries)
@@ -39,7 +31,7 @@ export async function markBlocked(work: Work, oneId: string, otherId: string): P
   const [blocked] = await work.db
     .update(conversations)
     .set({ blockedAt: sql`coalesce(${conversations.blockedAt}, ${work.clock.now().toISOString()})` })
-    .where(between([oneId, otherId]))
+    .where(isBetween([oneId, otherId]))
     .returning({ conversationId: conversations.id });
   if (!blocked) return null;
 

@@ -1,5 +1,6 @@
-import { and, eq, isNull, or } from 'drizzle-orm';
+import { and, isNull } from 'drizzle-orm';
 import type { AppContext } from '../../context';
+import { conversationsOf } from './pairs';
 import { conversations } from './tables';
 
 /** Runs on every server, so each tells only its own sockets that a partner's name, home or standing has changed. */
@@ -8,7 +9,7 @@ export async function refreshPartners(ctx: AppContext, memberId: string): Promis
   const pairs = await ctx.db
     .select({ memberAId, memberBId })
     .from(conversations)
-    .where(and(or(eq(memberAId, memberId), eq(memberBId, memberId)), isNull(blockedAt)));
+    .where(and(conversationsOf(memberId), isNull(blockedAt)));
   if (pairs.length === 0) return;
   const members = new Set(pairs.flatMap((pair) => [pair.memberAId, pair.memberBId]).filter((id) => id !== null));
   ctx.connections.emit([...members], 'changed', { topics: ['conversations', 'matches', 'offers'] });

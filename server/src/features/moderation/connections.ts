@@ -1,34 +1,29 @@
 import type { Page, PastConnection } from '@movematch/domain';
-import { and, eq, or, sql, type SQL } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import type { AppContext } from '../../context';
 import { keyset } from '../../db/keyset';
 import { notFound } from '../../errors';
 import { pageOf } from '../../http/cursors';
 import { users } from '../accounts/tables';
+import { conversationsOf, isBetween, partnerOf } from '../chat';
 import { conversations } from '../chat/tables';
-
-const { memberAId, memberBId } = conversations;
-
-const includes = (memberId: string): SQL | undefined => or(eq(memberAId, memberId), eq(memberBId, memberId));
 
 /** The other member of one of my conversations. Unlike chat's own check, it sees through a block. */
 export async function partnerIn(ctx: AppContext, memberId: string, conversationId: string): Promise<string> {
   const [pair] = await ctx.db
-    .select({ memberAId, memberBId })
+    .select({ partnerId: partnerOf(memberId) })
     .from(conversations)
-    .where(and(eq(conversations.id, conversationId), includes(memberId)));
+    .where(and(eq(conversations.id, conversationId), conversationsOf(memberId)));
   if (!pair) throw notFound('conversation');
-  const partnerId = pair.memberAId === memberId ? pair.memberBId : pair.memberAId;
-  if (!partnerId) throw notFound('member');
-  return partnerId;
+  if (!pair.partnerId) throw notFound('member');
+  return pair.partnerId;
 }
 
 export async function conversationBetween(ctx: AppContext, oneId: string, otherId: string): Promise<string | null> {
-  const [lower, higher] = oneId < otherId ? [oneId, otherId] : [otherId, oneId];
   const [found] = await ctx.db
     .select({ id: conversations.id })
     .from(conversations)
-    .where(and(eq(memberAId, lower), eq(memberBId, higher)));
+    .where(isBetween([oneId, otherId]));
   return found?.id ?? null;
 }
 
@@ -46,8 +41,8 @@ export async function listPastConnections(
       partner: { id, firstName, lastInitial, status },
     })
     .from(conversations)
-    .innerJoin(users, eq(id, sql`case when ${eq(memberAId, memberId)} then ${memberBId} else ${memberAId} end`))
-    .where(and(includes(memberId), page.where))
+    .innerJoin(users, eq(id, partnerOf(memberId)))
+    .where(and(conversationsOf(memberId), page.where))
     .orderBy(...page.orderBy)
     .limit(limit + 1);
   const connections = rows.map(({ conversationId, createdAt, partner }) => ({

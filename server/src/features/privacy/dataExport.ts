@@ -6,6 +6,7 @@ import { spend, type Limit } from '../../security/limits';
 import { readUser } from '../accounts';
 import { resetCodes, sessions, users } from '../accounts/tables';
 import { auditLog } from '../audit/tables';
+import { conversationsOf } from '../chat';
 import { conversations, inboxEntries, messages } from '../chat/tables';
 import { matchChoices } from '../matching/tables';
 import { blocks, reports } from '../moderation/tables';
@@ -13,7 +14,6 @@ import { offers } from '../offers/tables';
 import { readProfile } from '../profile';
 import { settlementAgents, teamRequests } from '../team/tables';
 import { readVerifications } from '../verification';
-import { conversationsOf } from './partners';
 
 const EXPORTS: Limit = { what: 'downloads of your data', max: 20, minutes: 60 };
 
