@@ -11,12 +11,12 @@ import {
   type Person,
   type UserStatus,
 } from '@movematch/domain';
-import { eq, sql } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import type { AppContext } from '../../context';
 import { perDb } from '../../db/database';
 import { users } from '../accounts/tables';
-import { toPublicProperty, type HomeRow } from '../profile';
-import { photos, profiles } from '../profile/tables';
+import { homeDetailColumns, toPublicProperty, type HomeRow } from '../profile';
+import { profiles } from '../profile/tables';
 import { jsonRow } from '../../db/jsonRow';
 import { pairWith, type Pairing } from './pairing';
 import { amongMembers, isVerifiedAndActive, learnPlacesOf, planColumns, toPlan } from './plans';
@@ -35,14 +35,7 @@ const candidatesQuery = perDb((db) =>
     .select(
       jsonRow({
         ...planColumns,
-        propertyId: profiles.propertyId,
-        baths: profiles.baths,
-        cars: profiles.cars,
-        landSqm: profiles.landSqm,
-        description: profiles.description,
-        photoIds: sql<string[]>`array(
-        select ${photos.id} from ${photos} where ${photos.userId} = ${profiles.userId} order by ${photos.position}
-      )`,
+        ...homeDetailColumns,
         firstName: users.firstName,
         lastInitial: users.lastInitial,
         status: users.status,

@@ -16,9 +16,21 @@ export interface HomeRow extends HomeFacts {
   photoIds: string[];
 }
 
+/** What is shown of a home, beyond its suburb and the facts that are scored. */
+export const homeDetailColumns = {
+  propertyId: profiles.propertyId,
+  baths: profiles.baths,
+  cars: profiles.cars,
+  landSqm: profiles.landSqm,
+  description: profiles.description,
+  photoIds: sql<string[]>`array(
+    select ${photos.id}::text from ${photos} where ${photos.userId} = ${profiles.userId} order by ${photos.position}
+  )`,
+};
+
 /** Selects a `HomeRow` from profiles joined to suburbs. */
 export const homeColumns = {
-  propertyId: profiles.propertyId,
+  ...homeDetailColumns,
   type: profiles.type,
   suburb: suburbs.name,
   state: suburbs.state,
@@ -26,14 +38,7 @@ export const homeColumns = {
   lat: suburbs.lat,
   lng: suburbs.lng,
   beds: profiles.beds,
-  baths: profiles.baths,
-  cars: profiles.cars,
-  landSqm: profiles.landSqm,
   estValueAud: profiles.estValueAud,
-  description: profiles.description,
-  photoIds: sql<
-    string[]
-  >`array(select ${photos.id}::text from ${photos} where ${photos.userId} = ${profiles.userId} order by ${photos.position})`,
 };
 
 /** Names each field, so that nothing private rides along from a wider row. */

@@ -3,7 +3,7 @@ import { endpointsWith } from './routes';
 import type { FinanceFollower } from './save';
 import { followSuburbFile } from './suburbs';
 
-export { loadPublicHomes, toPublicProperty, type HomeRow } from './homes';
+export { homeDetailColumns, loadPublicHomes, toPublicProperty, type HomeRow } from './homes';
 export { destroyPhotos, storePhoto } from './photos';
 export { memberToday, readProfile } from './read';
 export { saveProfile, setFinanceMode } from './save';
