@@ -2,10 +2,16 @@ import { setTimeout as pause } from 'node:timers/promises';
 import { sql } from 'drizzle-orm';
 import type { AppContext } from '../context';
 import type { Job } from '../jobs/scheduler';
-import { queryRows } from './database';
+import { queryRows, type Db } from './database';
 
 /** Long enough for the requests that one step held up to be answered before the next. */
 const BREATH_MS = 25;
+
+/** Runs a statement that holds up the embedded database, then lets waiting requests through. */
+export async function runUpkeepStep(db: Db, statement: string): Promise<void> {
+  await db.execute(statement);
+  await pause(BREATH_MS);
+}
 
 /**
  * Thresholds like autovacuum's. A crash resets the counters, so growth on disk counts as well: by more than 10 pages,
@@ -26,8 +32,7 @@ async function tendEmbedded({ database, db }: AppContext): Promise<void> {
   if (database.kind !== 'embedded') return;
   await db.execute('select pg_stat_force_next_flush()');
   for (const { name } of await queryRows<{ name: string }>(db, DUE_TABLES)) {
-    await db.execute(`vacuum analyze ${name}`);
-    await pause(BREATH_MS);
+    await runUpkeepStep(db, `vacuum analyze ${name}`);
   }
   await db.execute('checkpoint');
 }

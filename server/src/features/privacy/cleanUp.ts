@@ -1,8 +1,8 @@
-import { setTimeout as pause } from 'node:timers/promises';
 import { DAY_MS } from '@movematch/domain';
 import { and, getTableName, inArray, isNotNull, isNull, sql } from 'drizzle-orm';
 import type { AppContext } from '../../context';
 import { queryRows } from '../../db/database';
+import { runUpkeepStep } from '../../db/upkeep';
 import { users } from '../accounts/tables';
 import { messages } from '../chat/tables';
 import { reports } from '../moderation/tables';
@@ -28,8 +28,6 @@ export const PERSONAL_TABLES: string[] = [
 const SMALL_BYTES = 16 * 2 ** 20;
 /** 3 or 4 am in the east, and 1 am in Perth. */
 const QUIET_HOUR_UTC = 17;
-/** Long enough for the requests that one step held up to be answered before the next. */
-const BREATH_MS = 25;
 
 const IS_PERSONAL = sql`any(${sql.param(PERSONAL_TABLES)}::text[]::regclass[])`;
 
@@ -38,10 +36,7 @@ const IS_PERSONAL = sql`any(${sql.param(PERSONAL_TABLES)}::text[]::regclass[])`;
  * rewritten. The embedded database runs one statement at a time, so the work is cut into the smallest steps it allows.
  */
 async function rewriteFiles(ctx: AppContext): Promise<void> {
-  const step = async (statement: string): Promise<void> => {
-    await ctx.db.execute(statement);
-    await pause(BREATH_MS);
-  };
+  const step = (statement: string): Promise<void> => runUpkeepStep(ctx.db, statement);
   for (const table of PERSONAL_TABLES) await step(`vacuum full ${table}`);
 
   // Analysing alone is not enough: it keeps the old samples of a table that is now empty.
