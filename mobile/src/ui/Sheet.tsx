@@ -27,7 +27,7 @@ interface SheetProps {
 
 // The library's own parts announce themselves as sliders, so these replace them.
 const Backdrop = (props: BottomSheetBackdropProps): ReactNode => (
-  <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} />
+  <BottomSheetBackdrop {...props} opacity={0.4} appearsOnIndex={0} disappearsOnIndex={-1} />
 );
 const Surface = ({ style }: BottomSheetBackgroundProps): ReactNode => (
   <View style={style} className="rounded-t-xl bg-card" />
@@ -47,6 +47,7 @@ export function Sheet({ title, onClose, footer, children }: SheetProps): ReactNo
   const insets = useSafeAreaInsets();
   const sheet = useRef<BottomSheetModal>(null);
   const navigation = useNavigation();
+  useCoverScreens();
 
   useEffect(() => {
     // The sheet would open behind it.
@@ -83,7 +84,6 @@ function Panel({ title, onClose, footer, children }: SheetProps): ReactNode {
   const [footerHeight, setFooterHeight] = useState(0);
   const covered = footer ? footerHeight : homeBar;
   useModalKeys(panel, onClose);
-  useCoverScreens();
   useAnnouncement(title);
   return (
     <View ref={panel} role="dialog" aria-modal aria-label={title} tabIndex={-1} className="flex-1 web:outline-none">

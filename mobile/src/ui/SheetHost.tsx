@@ -1,13 +1,17 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
-import { useEffect, type ReactNode } from 'react';
+import { useLayoutEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { observable, useObserved } from '@/lib';
+import { Box } from './elements';
 
 const openSheets = observable(0);
 
-/** Keeps a phone's screen reader out of the screens behind a sheet. Only a browser heeds `aria-modal` there. */
+/**
+ * Shades the screens from the tap onwards, because the library takes several frames to show anything, and a second tap
+ * would reach them. It also keeps a phone's screen reader out, which does not heed the sheet's `aria-modal`.
+ */
 export function useCoverScreens(): void {
-  useEffect(() => {
+  useLayoutEffect(() => {
     openSheets.set(openSheets.get() + 1);
     return () => openSheets.set(openSheets.get() - 1);
   }, []);
@@ -32,6 +36,7 @@ function Screens({ children }: { children: ReactNode }): ReactNode {
       className="flex-1"
     >
       {children}
+      {isCovered && <Box testID="sheet-shade" className="absolute inset-0 bg-black/20" />}
     </View>
   );
 }
