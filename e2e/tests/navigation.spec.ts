@@ -1,6 +1,6 @@
 import { addHomeowner, connectMembers, connectPair, sendText } from '@movematch/server/testing';
 import { messageRow, openChatMenu, sendMessage } from '../support/chat';
-import { button, expect, shown, test } from '../support/fixtures';
+import { button, checkbox, expect, shown, test } from '../support/fixtures';
 
 test('going round a chat, its home and its offer form piles up no copies', async ({ server, openApp }) => {
   const { a, b, conversationId } = await connectPair(server);
@@ -38,4 +38,19 @@ test("a notice opens its own chat, and leaves nothing of the last one's menu", a
   await expect(page.getByRole('dialog')).toHaveCount(0);
   await button(page, 'Back').click();
   await expect(page).toHaveURL('/chats');
+});
+
+test('a filter starts the list again from its top', async ({ server, openApp }) => {
+  for (let home = 0; home < 6; home++) await addHomeowner(server);
+  const page = await openApp(await addHomeowner(server), '/matches');
+  const list = page.locator('div:has(> div [data-testid=match-card])');
+  const scrolled = () => list.evaluateAll((boxes) => Math.max(...boxes.map((box) => box.scrollTop)));
+  for (const isOn of [true, false]) {
+    await page.getByTestId('match-card').first().waitFor();
+    await page.mouse.move(195, 500);
+    await page.mouse.wheel(0, 1200);
+    await expect.poll(scrolled).toBe(1200);
+    await checkbox(page, 'In my areas').setChecked(isOn);
+    await expect.poll(scrolled).toBe(0);
+  }
 });

@@ -18,6 +18,7 @@ interface MemberScreens {
   'property/[matchId]': { matchId: string };
   'chat/[id]/index': { id: string };
   'chat/[id]/offer': { id: string };
+  'chat/[id]/offers': { id: string };
   'edit-profile/[step]': { step: string };
 }
 

@@ -1,5 +1,5 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import { useState, type ReactNode } from 'react';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { useLayoutEffect, useRef, useState, type ReactNode } from 'react';
 import { RefreshControl } from 'react-native';
 import type { PagedRead } from '@/api';
 import { useIsOnline } from '@/lib';
@@ -14,6 +14,8 @@ interface PagedListProps<Item> extends Pick<
   'renderItem' | 'keyExtractor' | 'onEndReachedThreshold'
 > {
   list: PagedRead<Item, unknown>;
+  /** When this changes, the list starts again from its top. Unlike a new `key`, it keeps the rows for reuse. */
+  subject?: string;
   empty: ReactNode;
   skeleton?: ReactNode;
   header?: ReactNode;
@@ -34,6 +36,7 @@ const Gap = (): ReactNode => <Box className="h-3" />;
 /** An endless list with pull to refresh, and its loading, empty and failed states. */
 export function PagedList<Item>({
   list: { items, query },
+  subject,
   empty,
   skeleton,
   header,
@@ -43,6 +46,10 @@ export function PagedList<Item>({
   const [isPulling, setIsPulling] = useState(false);
   const isOnline = useIsOnline();
   const { action, card } = usePalette();
+  const rows = useRef<FlashListRef<Item>>(null);
+  useLayoutEffect(() => {
+    if (rows.current?.getAbsoluteLastScrollOffset()) rows.current.scrollToOffset({ offset: 0, animated: false });
+  }, [subject]);
 
   const pull = (): void => {
     setIsPulling(true);
@@ -57,6 +64,7 @@ export function PagedList<Item>({
 
   return (
     <FlashList
+      ref={rows}
       data={items}
       contentContainerStyle={CONTENT}
       maintainVisibleContentPosition={STAY_PUT}

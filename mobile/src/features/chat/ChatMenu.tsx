@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { openReport, useBlockMember } from '@/features/safety';
 import { useTranslate } from '@/i18n';
+import { usePush } from '@/lib';
 import { Box, homeTitle, IconButton, Row, RowGroup, Sheet } from '@/ui';
 import { openHome } from './PinnedHome';
 import { nameOf, whoseHome } from './wording';
@@ -10,6 +11,7 @@ import { nameOf, whoseHome } from './wording';
 export function ChatMenu({ conversation }: { conversation: Conversation }): ReactNode {
   const t = useTranslate();
   const [isOpen, setIsOpen] = useState(false);
+  const push = usePush();
   const block = useBlockMember();
   const { id, other, otherProperty, readOnlyReason } = conversation;
 
@@ -36,7 +38,7 @@ export function ChatMenu({ conversation }: { conversation: Conversation }): Reac
               <Row
                 icon="time-outline"
                 label={t('chat.menu.offers')}
-                onPress={closeThen(() => router.push(`/chat/${id}/offers`))}
+                onPress={closeThen(() => push('chat/[id]/offers', { id }))}
               />
               {!readOnlyReason && (
                 <Row

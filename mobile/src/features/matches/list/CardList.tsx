@@ -12,7 +12,10 @@ const renderCard: ListRenderItem<MatchCard> = ({ item }) =>
   item.locked ? <LockedCard match={item} /> : <HomeCard match={item} />;
 const keyOf = (card: MatchCard, index: number): string => (card.locked ? String(index) : card.id);
 
-type CardListProps = Pick<ComponentProps<typeof PagedList<MatchCard>>, 'list' | 'header' | 'empty' | 'footer'>;
+type CardListProps = Pick<
+  ComponentProps<typeof PagedList<MatchCard>>,
+  'list' | 'subject' | 'header' | 'empty' | 'footer'
+>;
 
 export function CardList(props: CardListProps): ReactNode {
   return (

@@ -72,8 +72,7 @@ const AllView = memo(function AllView({ filters, onFilter, isLocked }: AllViewPr
     <>
       <FilterBar filters={filters} onChange={onFilter} />
       <CardList
-        // Another list starts from its top.
-        key={JSON.stringify(filters)}
+        subject={JSON.stringify(filters)}
         list={list}
         header={isLocked && <VerifyPrompt matchCount={total} />}
         empty={<NoMatches filters={filters} onClearFilters={() => onFilter(NO_FILTERS)} />}

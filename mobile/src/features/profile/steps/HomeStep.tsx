@@ -28,18 +28,18 @@ export function HomeStep({ form, saved }: StepProps): ReactNode {
       <Text colour="second">{t('profile.home.intro')}</Text>
       <ChoiceField control={control} name="ownedProperty.type" label={t('profile.home.type')} options={TYPE_OPTIONS} />
       <HomeSuburbFields form={form} saved={saved} />
-      {!isLand &&
-        ROOMS.map((room) => (
-          <RoomsField key={room} control={control} name={`ownedProperty.${room}`} label={t(`profile.home.${room}`)} />
-        ))}
-      <TextField
-        control={control}
-        name="ownedProperty.landSqm"
-        label={t('profile.home.landSize')}
-        optional={!isLand}
-        inputMode="numeric"
-      />
       <BelowTheFold>
+        {!isLand &&
+          ROOMS.map((room) => (
+            <RoomsField key={room} control={control} name={`ownedProperty.${room}`} label={t(`profile.home.${room}`)} />
+          ))}
+        <TextField
+          control={control}
+          name="ownedProperty.landSqm"
+          label={t('profile.home.landSize')}
+          optional={!isLand}
+          inputMode="numeric"
+        />
         <AmountField
           control={control}
           name="ownedProperty.estValueAud"
