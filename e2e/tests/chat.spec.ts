@@ -35,6 +35,9 @@ test('acceptance check 4: the header shows the pinned property and opens Propert
   const owner = await openApp(b, `/chat/${conversationId}`);
   await button(owner, /^Your home, /).click();
   await expect(owner).toHaveURL('/property/mine');
+  await button(owner, 'Back').click();
+  await button(owner, 'Their home').click();
+  await expect(owner).toHaveURL(`/property/${matchIdOf(a.id, b.id)}`);
 });
 
 test('acceptance check 10: offline text shows Sending, survives a reload and is delivered once', async ({

@@ -24,6 +24,7 @@ interface ButtonProps extends Omit<BareButtonProps, 'children' | 'onPress'> {
   icon?: IconName;
   /** Shows a spinner and ignores taps. */
   busy?: boolean;
+  maxFontSizeMultiplier?: number;
 }
 
 export function Button({
@@ -32,6 +33,7 @@ export function Button({
   kind = 'primary',
   icon,
   busy = false,
+  maxFontSizeMultiplier,
   disabled,
   className = '',
   ...rest
@@ -53,7 +55,12 @@ export function Button({
       ) : (
         icon && <Icon name={icon} size={20} colour={colour} />
       )}
-      <Text weight="semibold" colour={colour} className="shrink text-center">
+      <Text
+        weight="semibold"
+        colour={colour}
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
+        className="shrink text-center"
+      >
         {label}
       </Text>
     </Touchable>

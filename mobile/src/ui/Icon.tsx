@@ -1,8 +1,8 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { memo, type ReactNode } from 'react';
-import { Platform } from 'react-native';
 import { usePalette, type ColourRole } from '@/theme';
 import { BareText } from './elements';
+import { growingUpTo } from './textScale';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 
@@ -18,11 +18,6 @@ const fontFamily = Ionicons.getFontFamily();
 const LARGEST_SCALE = 1.5;
 const LARGEST_GROWING_SIZE = 28;
 
-/** A browser scales text through `rem`, which React Native's types do not know. */
-function growingSize(size: number): number {
-  return Platform.OS === 'web' ? (`min(${size / 16}rem, ${size * LARGEST_SCALE}px)` as unknown as number) : size;
-}
-
 /**
  * Decoration only: the text or control beside it carries the meaning.
  * A bare glyph, since the font is loaded before any screen and the library's component checks for it on each mount.
@@ -36,7 +31,7 @@ export const Icon = memo(function Icon({ name, size = 22, colour = 'second' }: I
       allowFontScaling={grows}
       maxFontSizeMultiplier={LARGEST_SCALE}
       selectable={false}
-      style={{ fontFamily, fontSize: grows ? growingSize(size) : size, color }}
+      style={{ fontFamily, fontSize: grows ? growingUpTo(LARGEST_SCALE, size) : size, color }}
     >
       {String.fromCodePoint(Number(Ionicons.glyphMap[name]))}
     </BareText>

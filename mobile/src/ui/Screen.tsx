@@ -10,6 +10,7 @@ import { Icon } from './Icon';
 import { KeyboardAvoidingView } from './keyboard';
 import { ScrollingBody } from './ScrollingBody';
 import { Text } from './Text';
+import { LARGEST_BAR_SCALE } from './textScale';
 import { useToastFloor } from './toastFloor';
 
 interface HeaderProps {
@@ -38,8 +39,6 @@ const FILL = { flex: 1 };
 // Room for a field's error between the caret and the footer.
 const CARET_CLEARANCE = 48;
 const TWO_SUGGESTIONS = 110;
-// The header never scrolls away, so at large text sizes it grows less than the content does.
-const LARGEST_TITLE_SCALE = 1.5;
 
 export function Screen({
   isTab = false,
@@ -97,13 +96,7 @@ function Header({ title, subtitle, back, actions }: HeaderProps): ReactNode {
       {back && <IconButton icon="chevron-back" label={t('common.back')} onPress={() => goBack(back)} />}
       <Box className="flex-1">
         {title && (
-          <Text
-            size="title"
-            role="heading"
-            aria-level={1}
-            maxFontSizeMultiplier={LARGEST_TITLE_SCALE}
-            className="web:text-[length:min(1.375rem,33px)] web:leading-tight"
-          >
+          <Text size="title" role="heading" aria-level={1} maxFontSizeMultiplier={LARGEST_BAR_SCALE}>
             {title}
           </Text>
         )}

@@ -1,6 +1,8 @@
 import { memo, type ReactNode } from 'react';
+import { TYPE_SCALE } from '@/theme';
 import type { BareTextProps } from './elementProps';
 import { BareText } from './elements';
+import { growingUpTo } from './textScale';
 
 // Class names are spelled out in full, because Tailwind finds them by reading the source.
 const SIZES = {
@@ -48,6 +50,11 @@ interface TextProps extends BareTextProps {
   colour?: TextColour;
 }
 
+function cappedStyle(size: Size, scale: number): BareTextProps['style'] {
+  const [fontSize, lineHeight] = TYPE_SCALE[size];
+  return { fontSize: growingUpTo(scale, fontSize), lineHeight: growingUpTo(scale, lineHeight) };
+}
+
 export const Text = memo(function Text({
   size = 'body',
   weight,
@@ -56,5 +63,6 @@ export const Text = memo(function Text({
   ...rest
 }: TextProps): ReactNode {
   const font = WEIGHTS[weight ?? USUAL_WEIGHTS[size] ?? 'regular'];
-  return <BareText className={`${SIZES[size]} ${font} ${COLOURS[colour]} ${className}`} {...rest} />;
+  const style = rest.maxFontSizeMultiplier ? cappedStyle(size, rest.maxFontSizeMultiplier) : undefined;
+  return <BareText style={style} className={`${SIZES[size]} ${font} ${COLOURS[colour]} ${className}`} {...rest} />;
 });

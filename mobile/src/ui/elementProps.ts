@@ -16,7 +16,7 @@ export interface BareTextProps
   extends
     Omit<ElementProps, 'style'>,
     Pick<TextProps, 'numberOfLines' | 'selectable' | 'allowFontScaling' | 'maxFontSizeMultiplier'> {
-  style?: Pick<TextStyle, 'fontFamily' | 'fontSize' | 'color'>;
+  style?: Pick<TextStyle, 'fontFamily' | 'fontSize' | 'lineHeight' | 'color'>;
   'aria-level'?: number;
 }
 

@@ -21,6 +21,7 @@ export { SheetHost } from './SheetHost';
 export { SupportRow } from './SupportRow';
 export { CountDot, Tag } from './Tag';
 export { Text, type TextColour } from './Text';
+export { LARGEST_BAR_SCALE } from './textScale';
 export { dismissToast, toast, toastFailure, ToastHost } from './Toast';
 export { useToastFloor } from './toastFloor';
 export { toastProblem, useToastedAction } from './toastProblem';

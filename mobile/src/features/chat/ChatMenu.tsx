@@ -4,16 +4,15 @@ import { useState, type ReactNode } from 'react';
 import { openReport, useBlockMember } from '@/features/safety';
 import { useTranslate } from '@/i18n';
 import { usePush } from '@/lib';
-import { Box, homeTitle, IconButton, Row, RowGroup, Sheet } from '@/ui';
-import { openHome } from './PinnedHome';
-import { nameOf, whoseHome } from './wording';
+import { Box, IconButton, Row, RowGroup, Sheet } from '@/ui';
+import { nameOf } from './wording';
 
 export function ChatMenu({ conversation }: { conversation: Conversation }): ReactNode {
   const t = useTranslate();
   const [isOpen, setIsOpen] = useState(false);
   const push = usePush();
   const block = useBlockMember();
-  const { id, other, otherProperty, readOnlyReason } = conversation;
+  const { id, other, readOnlyReason } = conversation;
 
   const closeThen = (action: () => unknown) => (): void => {
     setIsOpen(false);
@@ -27,14 +26,6 @@ export function ChatMenu({ conversation }: { conversation: Conversation }): Reac
         <Sheet title={nameOf(conversation)} onClose={() => setIsOpen(false)}>
           <Box className="-mx-4">
             <RowGroup>
-              {otherProperty && (
-                <Row
-                  icon="home-outline"
-                  label={whoseHome(otherProperty, conversation)}
-                  detail={homeTitle(otherProperty)}
-                  onPress={closeThen(() => openHome(otherProperty, conversation))}
-                />
-              )}
               <Row
                 icon="time-outline"
                 label={t('chat.menu.offers')}

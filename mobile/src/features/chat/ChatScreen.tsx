@@ -10,7 +10,7 @@ import { ChatMenu } from './ChatMenu';
 import { Composer } from './Composer';
 import type { Thread } from './engine';
 import { GoneChat } from './GoneChat';
-import { PinnedHome } from './PinnedHome';
+import { OtherHomeLink, PinnedHome } from './PinnedHome';
 import { chatStandIn } from './standIn';
 import { Timeline } from './Timeline';
 import { useIsVerified } from './useInbox';
@@ -61,7 +61,12 @@ const Chat = memo(function Chat({ thread }: { thread: Thread }): ReactNode {
       back="/chats"
       scrolls={false}
       readsUpwards
-      actions={<ChatMenu key={id} conversation={conversation} />}
+      actions={
+        <>
+          <OtherHomeLink conversation={conversation} />
+          <ChatMenu key={id} conversation={conversation} />
+        </>
+      }
       footer={
         readOnlyReason ? (
           <Callout tone="neutral" icon="lock-closed-outline" message={t(`chat.readOnly.${readOnlyReason}`)} />

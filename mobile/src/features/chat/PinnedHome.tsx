@@ -4,11 +4,13 @@ import type { ReactNode } from 'react';
 import { useTranslate } from '@/i18n';
 import { useDrawAhead, usePush } from '@/lib';
 import { CARD_SHADOW } from '@/theme';
-import { bandText, Box, Button, homeTitle, Text, Touchable } from '@/ui';
+import { bandText, Box, Button, homeTitle, LARGEST_BAR_SCALE, Text, Touchable } from '@/ui';
 import { HomeThumb } from './HomeThumb';
 import { whoseHome } from './wording';
 
-export function openHome(home: ConversationHome, { other, matchId }: Conversation): void {
+const IN_BAR = { maxFontSizeMultiplier: LARGEST_BAR_SCALE };
+
+function openHome(home: ConversationHome, { other, matchId }: Conversation): void {
   router.push(home.ownerId === other?.id ? `/property/${matchId}` : '/property/mine');
 }
 
@@ -26,10 +28,10 @@ export function PinnedHome({ conversation }: { conversation: Conversation }): Re
       >
         <HomeThumb home={home} />
         <Box className="flex-1">
-          <Text size="label" weight="semibold" numberOfLines={2}>
+          <Text size="label" weight="semibold" {...IN_BAR}>
             {homeTitle(home)}
           </Text>
-          <Text size="note" colour="second" numberOfLines={1}>
+          <Text size="note" colour="second" {...IN_BAR}>
             {whose}
           </Text>
         </Box>
@@ -48,7 +50,24 @@ function OfferButton({ id }: { id: string }): ReactNode {
       kind="secondary"
       label={t('chat.makeOffer')}
       onPress={() => push('chat/[id]/offer', { id })}
-      className="max-w-[42%] !px-3 !py-2"
+      className="max-w-28 !px-3 !py-2"
+      {...IN_BAR}
+    />
+  );
+}
+
+/** For the header: the home that is not pinned. */
+export function OtherHomeLink({ conversation }: { conversation: Conversation }): ReactNode {
+  const t = useTranslate();
+  const home = conversation.otherProperty;
+  if (!home) return null;
+  return (
+    <Button
+      kind="plain"
+      label={t(home.ownerId === conversation.other?.id ? 'chat.theirHomeShort' : 'chat.myHome')}
+      onPress={() => openHome(home, conversation)}
+      className="max-w-[100px] !px-1 !py-0"
+      {...IN_BAR}
     />
   );
 }

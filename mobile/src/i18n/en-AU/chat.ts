@@ -3,6 +3,7 @@ export const chat = {
   untitled: 'Chat',
   myHome: 'Your home',
   theirHome: "{{name}}'s home",
+  theirHomeShort: 'Their home',
   today: 'Today',
   yesterday: 'Yesterday',
   erased: 'Message removed',
