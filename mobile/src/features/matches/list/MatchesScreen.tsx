@@ -12,6 +12,7 @@ import { CardList } from './CardList';
 import { FilterBar } from './FilterBar';
 import { NO_FILTERS, type Filters } from './filters';
 import { EmptyView, ListEnd, NoMatches } from './ListEnd';
+import { useLingeringAnswers } from './useLingeringAnswers';
 import { useMatchCounts } from './useMatchCounts';
 import { useMatchList } from './useMatchList';
 import { ViewTabs } from './ViewTabs';
@@ -84,9 +85,10 @@ const AllView = memo(function AllView({ filters, onFilter, isLocked }: AllViewPr
 
 function OtherView(props: ComponentProps<typeof EmptyView>): ReactNode {
   const { list } = useMatchList(props.view);
+  const items = useLingeringAnswers(list.items);
   return (
     <Box className="absolute inset-0 bg-page">
-      <CardList list={list} empty={<EmptyView {...props} />} />
+      <CardList list={{ ...list, items }} empty={<EmptyView {...props} />} />
     </Box>
   );
 }
