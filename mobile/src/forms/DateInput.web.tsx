@@ -9,7 +9,7 @@ export function DateInput({ label, value, onChange, onBlur, hasError }: DateInpu
   const date = calendarDateSchema.safeParse(value).data;
   return (
     <div
-      className={`box-border flex flex-wrap items-center justify-between gap-x-3 border-solid outline-2 outline-ink focus-within:outline ${boxClasses(hasError)}`}
+      className={`box-border flex flex-wrap items-center justify-between gap-x-3 border-solid outline-2 focus-within:outline ${boxClasses(hasError)}`}
     >
       <input
         type="date"

@@ -16,7 +16,7 @@ export interface FieldProps<Values extends FieldValues> extends Labelling {
 }
 
 export function boxClasses(hasError: boolean): string {
-  return `min-h-12 rounded-md border bg-field px-4 ${hasError ? 'border-danger' : 'border-outline focus:border-action'}`;
+  return `min-h-12 rounded-md border bg-field px-4 ${hasError ? 'border-danger' : 'border-outline focus:border-action web:outline-action'}`;
 }
 
 /** Always takes up its line, so that an error appearing moves nothing. */

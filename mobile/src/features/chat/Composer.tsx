@@ -62,7 +62,7 @@ export const Composer = memo(function Composer({ thread }: { thread: Thread }): 
           placeholder={t('chat.composer.placeholder')}
           placeholderTextColor={usePalette().quiet}
           textAlignVertical="center"
-          className="max-h-32 min-h-11 min-w-0 flex-1 rounded-[22px] border border-outline bg-field px-4 py-2.5 font-regular text-input text-ink focus:border-action web:[field-sizing:content]"
+          className="max-h-32 min-h-11 min-w-0 flex-1 rounded-[22px] border border-outline bg-field px-4 py-2.5 font-regular text-input text-ink focus:border-action web:outline-action web:[field-sizing:content]"
         />
         <IconButton
           icon="arrow-up"

@@ -40,7 +40,7 @@ export function RoomsField({ control, name, label }: FieldProps<ProfileInput>): 
             value={text}
             onChangeText={onChange}
             onBlur={onBlur}
-            className={`min-h-12 w-14 rounded-md border bg-field text-center font-medium text-input text-ink ${fieldState.invalid ? 'border-danger' : 'border-outline focus:border-action'}`}
+            className={`min-h-12 w-14 rounded-md border bg-field text-center font-medium text-input text-ink ${fieldState.invalid ? 'border-danger' : 'border-outline focus:border-action web:outline-action'}`}
           />
           <IconButton icon="add" label={t('profile.count.more', { label })} onPress={() => stepBy(1)} {...stepper} />
         </Box>
