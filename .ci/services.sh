@@ -18,7 +18,7 @@ postgres_tool() {
 }
 
 stop_services() {
-  kill -KILL "${weed_pid:-}" 2>/dev/null || true
+  { kill -KILL "${weed_pid:-}" && wait "$weed_pid"; } 2>/dev/null || true
   postgres_tool pg_ctl -D "$services/postgres" -m immediate stop >/dev/null || true
   rm -rf "$services"
 }
