@@ -18,6 +18,21 @@ test('an answered request outstays a double tap, and then leaves', () => {
   expect(result.current).toEqual(next);
 });
 
+test('a second answer shows at once, and is held as long as the first', () => {
+  const both = [request('blair', true), request('casey', true)];
+  const { result, rerender } = renderHook(useLingeringAnswers, { initialProps: [both[0]!, ...next] });
+  rerender(next);
+  act(() => jest.advanceTimersByTime(1000));
+  rerender(both.slice(1));
+  expect(result.current).toEqual(both);
+
+  rerender([]);
+  act(() => jest.advanceTimersByTime(1000));
+  expect(result.current).toEqual(both);
+  act(() => jest.advanceTimersByTime(1000));
+  expect(result.current).toEqual([]);
+});
+
 test('a request that is withdrawn or hidden leaves at once', () => {
   const { result, rerender } = renderHook(useLingeringAnswers, { initialProps: [request('blair'), ...next] });
   rerender(next);

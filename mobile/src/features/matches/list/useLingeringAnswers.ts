@@ -4,19 +4,24 @@ import { useEffect, useState } from 'react';
 // Longer than a slow double tap.
 const LINGER_MS = 1500;
 
+/** The cards in sight, brought up to date, for as long as one of them is a connection that the list has dropped. */
+function heldStill(shown: MatchCard[], cards: MatchCard[]): MatchCard[] {
+  const listed = new Map(cards.flatMap((card) => (card.locked ? [] : [[card.id, card]])));
+  const isHeld = shown.some((card) => !card.locked && card.iConnected && card.theyConnected && !listed.has(card.id));
+  return isHeld ? shown.map((card) => (card.locked ? card : (listed.get(card.id) ?? card))) : cards;
+}
+
 /**
  * Holds a list still for a moment when a new connection leaves it. Otherwise the next member's Connect would slide
  * under the finger, and a connection cannot be undone.
  */
 export function useLingeringAnswers(cards: MatchCard[]): MatchCard[] {
-  const [shown, setShown] = useState(cards);
-  const isListed = (id: string): boolean => cards.some((card) => !card.locked && card.id === id);
-  const isHeld = shown.some((card) => !card.locked && card.iConnected && card.theyConnected && !isListed(card.id));
-  if (!isHeld && shown !== cards) setShown(cards);
+  const [{ latest, shown }, setList] = useState({ latest: cards, shown: cards });
+  if (latest !== cards) setList({ latest: cards, shown: heldStill(shown, cards) });
   useEffect(() => {
-    if (!isHeld) return undefined;
-    const timer = setTimeout(() => setShown([]), LINGER_MS);
+    if (shown === latest) return undefined;
+    const timer = setTimeout(() => setList({ latest, shown: latest }), LINGER_MS);
     return () => clearTimeout(timer);
-  }, [isHeld]);
-  return isHeld ? shown : cards;
+  }, [latest, shown]);
+  return shown;
 }
