@@ -2,7 +2,7 @@ import { memo, type ReactNode } from 'react';
 import { TYPE_SCALE } from '@/theme';
 import type { BareTextProps } from './elementProps';
 import { BareText } from './elements';
-import { growingUpTo } from './textScale';
+import { growingUpTo, lineGrowingUpTo } from './textScale';
 
 // Class names are spelled out in full, because Tailwind finds them by reading the source.
 const SIZES = {
@@ -52,7 +52,7 @@ interface TextProps extends BareTextProps {
 
 function cappedStyle(size: Size, scale: number): BareTextProps['style'] {
   const [fontSize, lineHeight] = TYPE_SCALE[size];
-  return { fontSize: growingUpTo(scale, fontSize), lineHeight: growingUpTo(scale, lineHeight) };
+  return { fontSize: growingUpTo(scale, fontSize), lineHeight: lineGrowingUpTo(scale, lineHeight) };
 }
 
 export const Text = memo(function Text({

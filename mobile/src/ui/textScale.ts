@@ -1,4 +1,4 @@
-import { Platform } from 'react-native';
+import { PixelRatio, Platform } from 'react-native';
 
 /** A bar that never scrolls away grows less with the text size than content does, or it would crowd that out. */
 export const LARGEST_BAR_SCALE = 1.5;
@@ -6,4 +6,11 @@ export const LARGEST_BAR_SCALE = 1.5;
 /** `maxFontSizeMultiplier` for a browser, which scales text through `rem`. React Native's types do not know that unit. */
 export function growingUpTo(scale: number, points: number): number {
   return Platform.OS === 'web' ? (`min(${points / 16}rem, ${points * scale}px)` as unknown as number) : points;
+}
+
+/** Android caps the letters but goes on scaling their lines. */
+export function lineGrowingUpTo(scale: number, points: number): number {
+  return Platform.OS === 'android'
+    ? points * Math.min(1, scale / PixelRatio.getFontScale())
+    : growingUpTo(scale, points);
 }
