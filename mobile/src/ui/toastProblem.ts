@@ -5,13 +5,16 @@ import { toastFailure } from './Toast';
 
 /** A failure outside a form. One that may pass by itself gets a retry button. */
 export function toastProblem(failure: unknown, retry: () => unknown): void {
-  const { message, isTemporary } = toProblem(failure);
+  const { code, message, isTemporary } = toProblem(failure);
+  // The welcome screen says so, and by now the reader may be the next member.
+  if (code === 'session_ended') return;
   toastFailure(message, isTemporary ? { label: i18n.t('common.retry'), onPress: retry } : undefined);
 }
 
 /** An action whose failure is shown that way. */
 export function useToastedAction<R extends Route>(
-  ...[route, options]: Parameters<typeof useAction<R>>
+  route: R,
+  options?: Omit<NonNullable<Parameters<typeof useAction<R>>[1]>, 'onError'>,
 ): ReturnType<typeof useAction<R>> {
   const action = useAction(route, {
     ...options,
