@@ -6,6 +6,7 @@ import { useUser } from '@/auth';
 import { useChatSummary, useOpenChat, useSendText } from '@/features/chat';
 import { useOffers } from '@/features/offers';
 import { useTranslate } from '@/i18n';
+import { goBack } from '@/lib';
 import { Box, Button, Callout, Card, Loaded, Screen, Section, Text, toast, toastFailure } from '@/ui';
 import { shareText } from './shareText';
 import { agentDetailsText, offerSummaryText } from './texts';
@@ -62,6 +63,8 @@ function SendDetails({ team, conversation }: { team: MoveTeam; conversation: Con
   const text = agentDetailsText(team.agent);
   const send = (): void => {
     sendText(text);
+    // Otherwise Back from the chat would offer to send the details again.
+    goBack('/chats');
     openChat(conversation.id);
   };
   return (

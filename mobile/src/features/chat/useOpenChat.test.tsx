@@ -1,0 +1,24 @@
+import { router, Stack } from 'expo-router';
+import { act, renderRouter, screen } from 'expo-router/testing-library';
+import { useOpenChat } from './useOpenChat';
+
+test('a chat opens by its id past the one drawn ahead, and a second takes its place', () => {
+  const useOpen = jest.fn(useOpenChat);
+  function Layout() {
+    useOpen();
+    return <Stack />;
+  }
+  const openChat = (id: string) => act(() => useOpen.mock.results[0]!.value(id));
+  renderRouter({ _layout: Layout, index: () => null, 'chat/[id]/index': () => null, home: () => null });
+
+  act(() => router.prefetch('/chat/next'));
+  openChat('blair');
+  expect(screen).toHavePathname('/chat/blair');
+
+  act(() => router.prefetch('/chat/next'));
+  act(() => router.push('/home'));
+  openChat('casey');
+  expect(screen).toHavePathname('/chat/casey');
+  act(() => router.back());
+  expect(screen).toHavePathname('/');
+});
