@@ -11,7 +11,7 @@ export function ChatMenu({ conversation }: { conversation: Conversation }): Reac
   const t = useTranslate();
   const [isOpen, setIsOpen] = useState(false);
   const push = usePush();
-  const block = useBlockMember();
+  const block = useBlockMember({ leaveFor: '/chats' });
   const { id, other, readOnlyReason } = conversation;
 
   const closeThen = (action: () => unknown) => (): void => {
@@ -49,7 +49,7 @@ export function ChatMenu({ conversation }: { conversation: Conversation }): Reac
                   destructive
                   icon="ban-outline"
                   label={t('chat.menu.block')}
-                  onPress={closeThen(async () => (await block(other)) && router.dismissTo('/chats'))}
+                  onPress={closeThen(() => block(other))}
                 />
               )}
             </RowGroup>

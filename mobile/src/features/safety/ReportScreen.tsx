@@ -57,10 +57,7 @@ export function ReportScreen(): ReactNode {
 
 function ReportSent({ title, member }: { title: string; member: OtherMember }): ReactNode {
   const t = useTranslate();
-  const block = useBlockMember({ offersReport: false });
-  const blockAndLeave = async (): Promise<void> => {
-    if (await block(member)) router.dismissTo('/matches');
-  };
+  const block = useBlockMember({ leaveFor: '/matches', offersReport: false });
   return (
     <Screen title={title}>
       <BlankState icon="checkmark" title={t('safety.report.sent.title')} message={t('safety.report.sent.message')}>
@@ -68,7 +65,7 @@ function ReportSent({ title, member }: { title: string; member: OtherMember }): 
         <Button
           kind="danger"
           label={t('safety.block.action', { name: member.firstName ?? t('safety.thisMember') })}
-          onPress={blockAndLeave}
+          onPress={() => block(member)}
         />
       </BlankState>
     </Screen>

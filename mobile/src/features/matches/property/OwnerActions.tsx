@@ -1,5 +1,4 @@
 import type { Match } from '@movematch/domain';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { openReport, useBlockMember } from '@/features/safety';
 import { useTranslate } from '@/i18n';
@@ -10,18 +9,13 @@ import { replaceMatch } from '../savedMatches';
 
 export function OwnerActions({ match }: { match: Match }): ReactNode {
   const t = useTranslate();
-  const blockMember = useBlockMember({ onBlocked: () => replaceMatch(match.id, null) });
+  const block = useBlockMember({ leaveFor: '/matches', onBlocked: () => replaceMatch(match.id, null) });
   const { owner } = match;
   const name = owner.firstName;
 
   const hideAndLeave = (): void => {
     void hide(match);
     goBack('/matches');
-  };
-  const block = async (): Promise<void> => {
-    if (!(await blockMember(owner))) return;
-    // Not merely back, since the screen behind may be the chat that has just closed.
-    router.dismissTo('/matches');
   };
 
   return (
@@ -33,7 +27,13 @@ export function OwnerActions({ match }: { match: Match }): ReactNode {
         <Row icon="flag-outline" label={t('matches.property.report', { name })} onPress={() => openReport(owner)} />
       </RowGroup>
       <RowGroup>
-        <Row isAction destructive icon="ban-outline" label={t('matches.property.block', { name })} onPress={block} />
+        <Row
+          isAction
+          destructive
+          icon="ban-outline"
+          label={t('matches.property.block', { name })}
+          onPress={() => block(owner)}
+        />
       </RowGroup>
     </>
   );
