@@ -14,6 +14,7 @@ interface ScrollingBodyProps {
 
 /** Content that scrolls, and a footer that rides on the keyboard. An error or large text makes the footer taller. */
 export function ScrollingBody({ footer, homeBar, clearance, paddingBottom, children }: ScrollingBodyProps): ReactNode {
+  // It only grows: a change would scroll the form under the finger each time that typing clears an error.
   const [footerHeight, setFooterHeight] = useState(0);
   return (
     <>
@@ -27,7 +28,7 @@ export function ScrollingBody({ footer, homeBar, clearance, paddingBottom, child
       </KeyboardAwareScrollView>
       <KeyboardStickyView
         offset={{ opened: homeBar }}
-        onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+        onLayout={({ nativeEvent }) => setFooterHeight(Math.max(footerHeight, nativeEvent.layout.height))}
       >
         {footer}
       </KeyboardStickyView>
