@@ -1,7 +1,7 @@
 export { routeQuery, storeRead, useAction, usePages, useRead, type PagedRead } from './hooks';
 export { keys } from './keys';
 export { Problem, sessionEnded, toProblem } from './problem';
-export { queryClient, refreshEverything, refreshTopics } from './queryClient';
+export { isReading, queryClient, refreshEverything, refreshTopics } from './queryClient';
 export { request, signRequestsWith, type RequestInput } from './request';
 export { restoreSavedCache } from './savedCache';
 export { onServerClockChange, serverNow } from './serverClock';

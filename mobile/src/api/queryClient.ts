@@ -27,9 +27,18 @@ async function refresh(filters: QueryFilters): Promise<void> {
   if (wasFetching) await queryClient.invalidateQueries(filters, { cancelRefetch: false });
 }
 
+function about(...topics: Topic[]): QueryFilters {
+  return { predicate: ({ queryKey }) => topics.includes(queryKey[0] as Topic) };
+}
+
 /** Reads these topics again in the background. Screens keep showing what they have. */
 export function refreshTopics(...topics: Topic[]): Promise<void> {
-  return refresh({ predicate: ({ queryKey }) => topics.includes(queryKey[0] as Topic) });
+  return refresh(about(...topics));
+}
+
+/** A read that is under way may have been answered before a change that was just stored, and would overwrite it. */
+export function isReading(topic: Topic): boolean {
+  return queryClient.isFetching(about(topic)) > 0;
 }
 
 export function refreshEverything(): Promise<void> {

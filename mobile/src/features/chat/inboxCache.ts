@@ -1,6 +1,6 @@
 import { chatRoutes, type Conversation, type Message, type Page, type ReadReceipt } from '@movematch/domain';
 import type { InfiniteData } from '@tanstack/react-query';
-import { keys, queryClient, refreshTopics } from '@/api';
+import { isReading, keys, queryClient, refreshTopics } from '@/api';
 
 type Inbox = InfiniteData<Page<Conversation>>;
 
@@ -17,8 +17,7 @@ function changePages(change: (rows: Conversation[], pageIndex: number) => Conver
     (inbox) =>
       inbox && { ...inbox, pages: inbox.pages.map((page, index) => ({ ...page, items: change(page.items, index) })) },
   );
-  // A read that is under way would put back what was there before.
-  if (queryClient.isFetching({ queryKey: [chatRoutes.list.topic] }) > 0) void refreshTopics('conversations');
+  if (isReading('conversations')) void refreshTopics('conversations');
   else void queryClient.invalidateQueries({ queryKey: keys.route(chatRoutes.unread) });
 }
 

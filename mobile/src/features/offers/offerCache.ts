@@ -1,6 +1,6 @@
 import { laterOfferCopy, offerRoutes, type Offer, type RouteOutput } from '@movematch/domain';
 import type { InfiniteData } from '@tanstack/react-query';
-import { keys, queryClient, refreshTopics, type RequestInput } from '@/api';
+import { isReading, keys, queryClient, refreshTopics, type RequestInput } from '@/api';
 
 export type OfferPage = RouteOutput<typeof offerRoutes.list>;
 
@@ -40,6 +40,5 @@ export function storeOffer(offer: Offer): void {
   queryClient.setQueryData<Offer>(keys.single(offerRoutes.read, { params: { id: offer.id } }), (held) =>
     held || !list ? laterOfferCopy(held, offer) : undefined,
   );
-  // A read that is under way may have been answered before this change, and would overwrite it.
-  if (queryClient.isFetching({ queryKey: [offerRoutes.list.topic] }) > 0) void refreshTopics('offers');
+  if (isReading('offers')) void refreshTopics('offers');
 }
