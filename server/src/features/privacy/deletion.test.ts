@@ -294,6 +294,21 @@ describe.each(DATABASE_KINDS)('on %s', (database) => {
     expect((await signInRefusal(a)).details).toEqual({ purgeAt: purgeAt.toISOString() });
   });
 
+  test("a counter that added to a purged member's conditions keeps only what it added", async () => {
+    const { a, b, conversationId } = await connectPair(server);
+    const params = { id: conversationId };
+    const conditions = 'Subject to sale of 12 Smith St.';
+    const { id } = await a.call(offerRoutes.make, { params, body: offerInput({ conditions }) });
+    await b.call(offerRoutes.counter, {
+      params: { id },
+      body: offerInput({ conditions: `${conditions} Shed stays.` }),
+    });
+    await admin.call(privacyStaffRoutes.purgeNow, { params: await a.call(privacyRoutes.requestDeletion) });
+
+    const { items } = await b.call(offerRoutes.list, { params });
+    expect(items.flatMap((offer) => offer.conditions ?? [])).toEqual(['… Shed stays.']);
+  });
+
   test('a restored backup revives nobody', async () => {
     const [waiting, purged, purgedSince] = [
       await addHomeowner(server),
