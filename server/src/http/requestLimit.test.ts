@@ -21,13 +21,20 @@ const getFrom = (address: string, path: string) =>
   fetch(server.url + path, { headers: { 'x-forwarded-for': address } });
 
 test('refused requests count towards the limit', async () => {
-  const [suspended, signedOut] = [await server.addMember(), await server.addMember()];
+  const suspended = await server.addMember();
   await suspended.update({ suspendedAt: server.clock.now() });
-  await signedOut.call(accountRoutes.signOut, { body: { refreshToken: signedOut.refreshToken } });
 
   await expectLimit(REQUESTS, 403, () => suspended.send(matchRoutes.list));
-  await expectLimit(REQUESTS, 401, () => signedOut.send(accountRoutes.me));
   await expectLimit(REQUESTS, 401, () => getFrom('203.0.113.1', routeUrl(accountRoutes.me)));
+});
+
+test("a signed-out session cannot use up its member's limit", async () => {
+  const member = await server.addMember();
+  const elsewhere = await member.signInAgain();
+  await member.call(accountRoutes.signOut, { body: { refreshToken: member.refreshToken } });
+
+  await expectLimit(REQUESTS, 401, () => member.send(accountRoutes.me));
+  expect((await elsewhere.send(accountRoutes.me)).status).toBe(200);
 });
 
 test('the addresses of one IPv6 network share a limit on requests', async () => {

@@ -45,9 +45,12 @@ function withoutBlanks(query: object): object {
   return Object.fromEntries(Object.entries(query).filter(([, value]) => value !== ''));
 }
 
-/** Whose limits a request counts towards: the member's, or else those of its address or IPv6 network. */
+/**
+ * Whose limit a request counts towards: its session's, or else that of its address or IPv6 network.
+ * Not its member's, which a signed-out session could use up for as long as its token lasts.
+ */
 export function senderOf(request: FastifyRequest): string {
-  return request.claims?.sub ?? normalizeIP(request.ip);
+  return request.claims?.sid ?? normalizeIP(request.ip);
 }
 
 /** Serves one endpoint: access first, so that a stranger's upload is never read, then input, then the handler. */
@@ -82,6 +85,8 @@ export function serveEndpoint(app: FastifyInstance, ctx: AppContext, { route, ha
       request.caller = await requireCaller(ctx, request.claims);
       requireAccess(request.caller, route.access);
     },
-    handler: route.files ? (request, reply) => inUploadTurn(senderOf(request), () => respond(request, reply)) : respond,
+    handler: route.files
+      ? (request, reply) => inUploadTurn(request.claims?.sub ?? senderOf(request), () => respond(request, reply))
+      : respond,
   });
 }

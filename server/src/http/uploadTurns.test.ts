@@ -1,0 +1,15 @@
+import { setImmediate } from 'node:timers/promises';
+import { expect, test } from 'vitest';
+import { inUploadTurn } from './uploadTurns';
+
+test("a member's stalled uploads hold up their own further ones, and nobody else's", async () => {
+  const begun: (() => void)[] = [];
+  for (let upload = 0; upload < 5; upload++)
+    void inUploadTurn('slow', () => new Promise<void>((end) => begun.push(end)));
+  expect(await inUploadTurn('other', async () => 'stored')).toBe('stored');
+  expect(begun).toHaveLength(3);
+
+  begun[0]!();
+  await setImmediate();
+  expect(begun).toHaveLength(4);
+});
