@@ -1,5 +1,5 @@
 import { MAX_REPORT_LENGTH, paragraph, safetyRoutes } from '@movematch/domain';
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
 import { useAction } from '@/api';
