@@ -1,6 +1,6 @@
 import { accountRoutes, matchRoutes, routeUrl } from '@movematch/domain';
 import { afterAll, beforeAll, expect, test } from 'vitest';
-import { startTestServer, type TestServer } from '../testing';
+import { signInAs, startTestServer, type TestServer } from '../testing';
 
 const REQUESTS = 12;
 const SIGN_INS = 3;
@@ -30,7 +30,7 @@ test('refused requests count towards the limit', async () => {
 
 test("a signed-out session cannot use up its member's limit", async () => {
   const member = await server.addMember();
-  const elsewhere = await member.signInAgain();
+  const elsewhere = await signInAs(server, member);
   await member.call(accountRoutes.signOut, { body: { refreshToken: member.refreshToken } });
 
   await expectLimit(REQUESTS, 401, () => member.send(accountRoutes.me));
