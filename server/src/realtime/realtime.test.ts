@@ -7,6 +7,7 @@ import {
   createScratchDatabase,
   RecordingSocket,
   sendText,
+  signInAs,
   startTestServer,
   TEST_POSTGRES_URL,
   trySend,
@@ -32,6 +33,16 @@ describe('one server', () => {
 
     server.clock.advance(Number(refusal.details?.retryAfterSeconds) * 1000);
     expect(await sendText(socket, conversationId, 'Hi', refusal.clientId)).toMatchObject({ seq: 32 });
+  });
+
+  test('a session that keeps reconnecting waits out its minute, and holds up no other', async () => {
+    const member = await server.addMember();
+    for (let turn = 0; turn < 30; turn++) (await member.openSocket()).io.disconnect();
+    await expect(member.openSocket()).rejects.toMatchObject({ data: { code: 'rate_limited' } });
+    expect((await (await signInAs(server, member)).openSocket()).io.connected).toBe(true);
+
+    server.clock.advance(60_000);
+    expect((await member.openSocket()).io.connected).toBe(true);
   });
 
   test.each([{ toString: 1 }, 7, null])('a handshake with the token %j is refused', async (token) => {

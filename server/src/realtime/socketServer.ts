@@ -4,14 +4,17 @@ import { Server } from 'socket.io';
 import type { AppContext } from '../context';
 import { describeFailure } from '../failures';
 import type { Feature } from '../feature';
-import { authenticate } from '../features/accounts';
+import { requireCaller, type Caller } from '../features/accounts';
 import { sessions } from '../features/accounts/tables';
+import type { Limit } from '../security/limits';
 import type { MemberSocket } from './connections';
+import { FloodGate } from './floodGate';
 import { createFrameReader } from './frames';
 
 // Far above the longest message, so that a huge paste gets an error and not a closed socket.
 const MAX_FRAME_BYTES = 256 * 1024;
 const MAX_SOCKETS_PER_MEMBER = 20;
+const HANDSHAKE_LIMIT: Limit = { what: 'connections', max: 300, minutes: 1 };
 
 function closeEndedSession(socket: MemberSocket): void {
   socket.emit('session.ended');
@@ -36,12 +39,18 @@ async function recheckSession(ctx: AppContext, socket: MemberSocket): Promise<vo
 export function serveSockets(ctx: AppContext, http: HttpServer, features: Feature[]): Server {
   const io = new Server(http, { transports: ['websocket'], serveClient: false, maxHttpBufferSize: MAX_FRAME_BYTES });
   const readFrames = createFrameReader(ctx, features);
+  const handshakes = new FloodGate(ctx, HANDSHAKE_LIMIT);
+
+  // Any JSON can arrive as the token. One that we did not sign is refused without a query, so it needs no count.
+  const admit = async (token: unknown): Promise<Caller> => {
+    const claims = typeof token === 'string' ? ctx.accessTokens.read(token) : null;
+    if (claims) handshakes.spend(claims.sid);
+    return requireCaller(ctx, claims);
+  };
 
   // The token is checked once. After that the socket lives as long as its session, so renewal never drops a chat.
   io.use((socket, next) => {
-    // Any JSON can arrive here, and a throw in this function would end the process.
-    const token: unknown = socket.handshake.auth.token;
-    authenticate(ctx, typeof token === 'string' ? token : '').then(
+    admit(socket.handshake.auth.token).then(
       (caller) => {
         socket.data = { caller };
         next();

@@ -50,10 +50,6 @@ export async function requireCaller(
   return caller;
 }
 
-export async function authenticate(ctx: AppContext, accessToken: string): Promise<Caller> {
-  return requireCaller(ctx, ctx.accessTokens.read(accessToken));
-}
-
 export function requireAccess(member: Pick<Member, 'role' | 'status' | 'verificationStatus'>, access: Access): void {
   if (access === 'public') return;
   if (member.status === 'deletionRequested') throw signInAgain();

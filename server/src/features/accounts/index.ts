@@ -4,7 +4,6 @@ import { endpoints } from './routes';
 import { dropExpiredCredentials } from './sessions';
 
 export {
-  authenticate,
   lockMembers,
   requireAccess,
   requireCaller,
