@@ -5,6 +5,7 @@ import { databaseUpkeep } from './db/upkeep';
 import { OperatorError } from './errors';
 import { FEATURES } from './features';
 import { buildApp } from './http/app';
+import { prepareToDrain } from './http/draining';
 import { startScheduler } from './jobs/scheduler';
 import { serveSockets } from './realtime/socketServer';
 
@@ -38,10 +39,10 @@ export async function startServer(config: Config, parts: ContextParts = {}): Pro
       FEATURES.flatMap((feature) => feature.endpoints),
     );
     const io = serveSockets(ctx, app.server, FEATURES);
+    const drain = prepareToDrain(app.server);
     app.addHook('preClose', async () => {
       io.engine.close();
-      // A connection with a request under way would otherwise be kept open for over a minute after its reply.
-      app.server.keepAliveTimeout = 1;
+      drain();
     });
     undo.push(() => app.close());
     const url = await app.listen({ host: config.HOST, port: config.PORT }).catch(explainListenFailure(config));
