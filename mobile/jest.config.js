@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 // Ahead of UTC, where a date read through toISOString() comes out a day early.
 process.env.TZ = 'Australia/Sydney';
 
@@ -26,4 +28,8 @@ const onPlatform = (platform) => ({
   transformIgnorePatterns: [`/node_modules/(?!(${UNTRANSPILED.join('|')}))`],
 });
 
-module.exports = { projects: [onPlatform('ios'), onPlatform('android')], testTimeout: 120_000 };
+module.exports = {
+  projects: [onPlatform('ios'), onPlatform('android')],
+  maxWorkers: Math.max(2, availableParallelism() - 1),
+  testTimeout: 120_000,
+};
