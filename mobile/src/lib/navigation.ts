@@ -20,6 +20,7 @@ interface MemberScreens {
   'chat/[id]/offer': { id: string };
   'chat/[id]/offers': { id: string };
   'edit-profile/[step]': { step: string };
+  'team/agent': Record<string, never>;
 }
 
 /**
