@@ -6,7 +6,7 @@ import {
   type FinanceMode,
   type Timeframe,
 } from '@movematch/domain';
-import { useEffect, type ReactNode } from 'react';
+import { useDeferredValue, useEffect, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { ChoiceField, DateField, FieldFrame } from '@/forms';
 import { useTranslate } from '@/i18n';
@@ -30,10 +30,12 @@ export function TimeframeStep({ form: { control, getValues, setValue, trigger } 
   const earliestDate = calendarDateSchema.safeParse(earliest).data;
   const latestDate = calendarDateSchema.safeParse(latest).data;
 
+  // Checking builds the schema, which would hold up the first frame.
+  const isDrawn = useDeferredValue(true, false);
   // A picked date is complete at once, so its error need not wait for the field to be left.
   useEffect(() => {
-    if (earliestDate && latestDate) void trigger(['timeframe.earliest', 'timeframe.latest']);
-  }, [earliestDate, latestDate, trigger]);
+    if (isDrawn && earliestDate && latestDate) void trigger(['timeframe.earliest', 'timeframe.latest']);
+  }, [isDrawn, earliestDate, latestDate, trigger]);
 
   const choose = (preset: Timeframe): void => {
     setValue('timeframe.earliest', preset.earliest, { shouldDirty: true });
