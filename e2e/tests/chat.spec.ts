@@ -48,6 +48,7 @@ test('acceptance check 10: offline text shows Sending, survives a reload and is 
   const page = await openApp(pair.a, `/chat/${pair.conversationId}`);
   await sendMessage(page, 'Before the flight');
   await expect(messageRow(page, 'Before the flight')).toContainText('Sent');
+  await expect(field(page, 'Message')).toBeFocused();
 
   await goOffline(page);
   await sendMessage(page, 'In the air');

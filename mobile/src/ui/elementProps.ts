@@ -23,4 +23,6 @@ export interface BareTextProps
 export interface BareButtonProps extends ElementProps, Pick<PressableProps, 'disabled'> {
   onPress: () => void;
   onPressIn?: () => void;
+  /** Leaves the cursor in the field that has it, as every button does on a phone. */
+  keepsCursor?: boolean;
 }

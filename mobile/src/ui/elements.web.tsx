@@ -27,12 +27,13 @@ export function BareText({
   );
 }
 
-export function BareButton({ className = '', onPress, onPressIn, ...rest }: BareButtonProps): ReactNode {
+export function BareButton({ className = '', onPress, onPressIn, keepsCursor, ...rest }: BareButtonProps): ReactNode {
   return (
     <button
       type="button"
       className={`box [touch-action:manipulation] ${className}`}
       onPointerDown={onPressIn}
+      onMouseDown={keepsCursor ? (event) => event.preventDefault() : undefined}
       onClick={() => onPress()}
       {...(rest as ComponentProps<'button'>)}
     />

@@ -25,7 +25,7 @@ export const Composer = memo(function Composer({ thread }: { thread: Thread }): 
     thread.saveDraft(typed);
   };
   const send = (): void => {
-    input.current?.focus();
+    if (!input.current?.isFocused()) input.current?.focus();
     const checked = messageTextSchema.safeParse(text);
     if (!checked.success) return setError(checked.error.issues[0]?.message);
     try {
@@ -69,6 +69,7 @@ export const Composer = memo(function Composer({ thread }: { thread: Thread }): 
           colour="on-action"
           label={t('chat.composer.send')}
           onPress={send}
+          keepsCursor
           className="bg-action"
         />
       </Box>
