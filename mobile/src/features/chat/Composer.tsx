@@ -25,7 +25,7 @@ export const Composer = memo(function Composer({ thread }: { thread: Thread }): 
     thread.saveDraft(typed);
   };
   const send = (): void => {
-    if (!input.current?.isFocused()) input.current?.focus();
+    input.current?.focus();
     const checked = messageTextSchema.safeParse(text);
     if (!checked.success) return setError(checked.error.issues[0]?.message);
     try {
