@@ -40,6 +40,24 @@ test('acceptance check 4: the header shows the pinned property and opens Propert
   await expect(owner).toHaveURL(`/property/${matchIdOf(a.id, b.id)}`);
 });
 
+test('pressing Send never takes the cursor from the field, and a keyboard is brought back to it', async ({
+  server,
+  openApp,
+}) => {
+  const pair = await connectPair(server);
+  const page = await openApp(pair.a, `/chat/${pair.conversationId}`);
+  await field(page, 'Message').fill('By tap');
+  await button(page, 'Send').hover();
+  await page.mouse.down();
+  await expect(field(page, 'Message')).toBeFocused();
+  await page.mouse.up();
+
+  await field(page, 'Message').fill('By keyboard');
+  await button(page, 'Send').press('Enter');
+  await expect(field(page, 'Message')).toBeFocused();
+  await expect.poll(() => storedTexts(pair)).toEqual(['By tap', 'By keyboard']);
+});
+
 test('acceptance check 10: offline text shows Sending, survives a reload and is delivered once', async ({
   server,
   openApp,
