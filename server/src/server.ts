@@ -1,5 +1,6 @@
 import type { Config } from './config';
-import { closeContext, openContext, type AppContext, type ContextParts } from './context';
+import type { AppContext } from './context';
+import { closeContext, openContext, type ContextParts } from './openContext';
 import { failureCode } from './db/database';
 import { databaseUpkeep } from './db/upkeep';
 import { OperatorError } from './errors';

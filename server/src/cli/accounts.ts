@@ -1,7 +1,7 @@
 import { emailSchema, RESET_CODE_MINUTES } from '@movematch/domain';
 import { Command } from 'commander';
 import { readConfig } from '../config';
-import { withContext } from '../context';
+import { withContext } from '../openContext';
 import { OperatorError } from '../errors';
 import { createAdmin, findResettable, issueResetCode } from '../features/accounts';
 

@@ -1,3 +1,4 @@
+import type { Readable } from 'node:stream';
 import type { FileField, ParsedInput, Route, RouteOutput } from '@movematch/domain';
 import type { FastifyReply } from 'fastify';
 import type { AppContext } from '../context';
@@ -17,10 +18,13 @@ export interface Endpoint {
   handler: (input: never) => unknown;
 }
 
-/** Pairs a route from the shared contract with its handler. Access and input are checked before it runs. */
+/**
+ * Pairs a route from the shared contract with its handler. Access and input are checked before it runs.
+ * A handler that streams must filter what it sends through the route's schema itself.
+ */
 export function handle<R extends Route>(
   route: R,
-  handler: (input: HandlerInput<R>) => Promise<RouteOutput<R>> | RouteOutput<R>,
+  handler: (input: HandlerInput<R>) => Promise<RouteOutput<R> | Readable> | RouteOutput<R>,
 ): Endpoint {
   return { route, handler };
 }

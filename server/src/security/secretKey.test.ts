@@ -2,7 +2,7 @@ import { readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { afterAll, expect, test } from 'vitest';
 import { readConfig } from '../config';
-import { withContext } from '../context';
+import { withContext } from '../openContext';
 import { openInMemory, scratchFolder } from '../testing';
 import { Keys } from './keys';
 

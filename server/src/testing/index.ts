@@ -13,7 +13,7 @@ export * from './pairs';
 export * from './postgres';
 export * from './process';
 export * from './profiles';
-export * from './routeCalls';
+export * from './routes';
 export * from './scenes';
 export * from './server';
 export * from './socket';

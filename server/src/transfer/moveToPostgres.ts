@@ -1,7 +1,7 @@
 import { join } from 'node:path';
 import { sql } from 'drizzle-orm';
 import type { Config } from '../config';
-import { withContext } from '../context';
+import { withContext } from '../openContext';
 import { migrateDatabase } from '../db/migrate';
 import { openPostgres } from '../db/postgres';
 import { deletions, users } from '../db/schema';

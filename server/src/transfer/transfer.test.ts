@@ -18,7 +18,7 @@ import { eq, sql } from 'drizzle-orm';
 import { list } from 'tar';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { readConfig } from '../config';
-import { withContext } from '../context';
+import { withContext } from '../openContext';
 import { queryRows } from '../db/database';
 import { issueResetCode } from '../features/accounts';
 import {

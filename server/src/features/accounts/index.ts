@@ -1,5 +1,6 @@
 import type { Feature } from '../../feature';
 import { dropLapsedLimits } from '../../security/limits';
+import { memberData } from './memberData';
 import { endpoints } from './routes';
 import { dropExpiredCredentials } from './sessions';
 
@@ -12,6 +13,7 @@ export {
   type Member,
   type MemberWork,
 } from './caller';
+export { closeAccount, eraseAccount, requireAnotherAdmin } from './closing';
 export { hashPassword } from './hashing';
 export { sendNotice } from './notices';
 export { findResettable, issueResetCode } from './passwords';
@@ -21,6 +23,7 @@ export { readUser } from './user';
 
 export const accountsFeature: Feature = {
   endpoints,
+  memberData,
   jobs: [
     { name: 'expired-credentials', schedule: '17 * * * *', run: dropExpiredCredentials },
     { name: 'lapsed-limits', schedule: '18 * * * *', run: dropLapsedLimits },

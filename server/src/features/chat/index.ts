@@ -1,15 +1,17 @@
 import type { Feature } from '../../feature';
 import { followBroadcasts } from './broadcasts';
 import { refreshPartners } from './partners';
+import { memberData } from './memberData';
 import { endpoints, socketEvents } from './routes';
 
 export { actInConversation, requireParticipant, type ChatWork, type JoinedConversation } from './access';
 export { appendMessage } from './append';
-export { markBlocked, openConversation } from './lifecycle';
+export { openConversation } from './lifecycle';
 export { conversationsOf, isBetween, partnerOf } from './pairs';
 
 export const chatFeature: Feature = {
   endpoints,
+  memberData,
   socketEvents,
   async start(ctx) {
     ctx.bus.subscribe('memberChanged', ({ memberId }) => refreshPartners(ctx, memberId));

@@ -2,6 +2,7 @@ import type { AppContext } from '../../context';
 import type { Feature } from '../../feature';
 import { liveMarketOf } from './liveMarket';
 import { OpenScreens } from './openScreens';
+import { memberData } from './memberData';
 import { endpoints } from './routes';
 
 export { loadMarket } from './loadMarket';
@@ -21,4 +22,4 @@ async function followMarket(ctx: AppContext): Promise<() => Promise<unknown>> {
   return stop;
 }
 
-export const matchingFeature: Feature = { endpoints, start: followMarket };
+export const matchingFeature: Feature = { endpoints, memberData, start: followMarket };

@@ -1,9 +1,8 @@
 import type { AppContext } from '../../context';
 import { invalid, notFound } from '../../errors';
+import { forEachFeature } from '../../memberData';
 import { refreshScreens } from '../../realtime/announce';
 import { transactAs } from '../accounts';
-import { markBlocked } from '../chat';
-import { withdrawOpenOffers } from '../offers';
 import { blocks } from './tables';
 
 /** Sends, offers and Connects lock the same two members, so each comes wholly before a block or is refused. */
@@ -18,8 +17,7 @@ export async function blockMember(ctx: AppContext, blockerId: string, blockedId:
       .returning();
     if (added.length === 0) return;
 
-    const conversationId = await markBlocked(work, blockerId, blockedId);
-    if (conversationId) await withdrawOpenOffers(work, { conversationId });
+    await forEachFeature(work, ({ onBlock }) => onBlock?.(work, [blockerId, blockedId]));
     refreshScreens(work, [blockerId, blockedId], 'matches');
   });
 }

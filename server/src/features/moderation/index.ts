@@ -1,4 +1,5 @@
 import type { Feature } from '../../feature';
+import { memberData } from './memberData';
 import { endpoints } from './routes';
 
-export const moderationFeature: Feature = { endpoints };
+export const moderationFeature: Feature = { endpoints, memberData };

@@ -3,11 +3,11 @@ import { and, eq, isNotNull, isNull } from 'drizzle-orm';
 import type { AppContext } from '../../context';
 import type { Work } from '../../db/transaction';
 import { notFound, Refusal } from '../../errors';
+import { forEachFeature } from '../../memberData';
 import { announceMemberChanged, refreshScreens, STAFF } from '../../realtime/announce';
 import { issueResetCode, transactAs, type Member } from '../accounts';
 import { users } from '../accounts/tables';
 import { recordStaffAction } from '../audit';
-import { withdrawOpenOffers } from '../offers';
 import { readMemberRecord } from './directory';
 
 /** A transaction that holds the locks of a staff member and of the member they are acting on. */
@@ -30,7 +30,7 @@ export async function suspend(work: Work, member: Member): Promise<void> {
     .update(users)
     .set({ suspendedAt: work.clock.now() })
     .where(and(eq(users.id, member.id), isNull(users.suspendedAt)));
-  await withdrawOpenOffers(work, { memberId: member.id });
+  await forEachFeature(work, ({ onSuspension }) => onSuspension?.(work, member.id));
   await announceMemberChanged(work, member.id);
 }
 

@@ -1,52 +1,38 @@
 import { DAY_MS } from '@movematch/domain';
-import { and, getTableName, inArray, isNotNull, isNull, sql } from 'drizzle-orm';
+import { and, getTableName, inArray, isNotNull, isNull, sql, type SQL } from 'drizzle-orm';
 import type { AppContext } from '../../context';
 import { queryRows } from '../../db/database';
 import { runUpkeepStep } from '../../db/upkeep';
-import { users } from '../accounts/tables';
-import { messages } from '../chat/tables';
-import { reports } from '../moderation/tables';
-import { offers } from '../offers/tables';
-import { profiles } from '../profile/tables';
-import { settlementAgents, teamRequests } from '../team/tables';
-import { verifications } from '../verification/tables';
 import { deletions } from './tables';
 
 /** The tables that hold what members typed. The rest hold only ids, dates and hashes, so they are never rewritten. */
-export const PERSONAL_TABLES: string[] = [
-  users,
-  profiles,
-  verifications,
-  messages,
-  offers,
-  teamRequests,
-  settlementAgents,
-  reports,
-].map(getTableName);
+export const personalTables = (ctx: AppContext): string[] =>
+  ctx.memberData.flatMap(({ textTables = [] }) => textTables.map(getTableName));
 
 /** Up to this size, a rewrite is too short to be worth putting off. */
 const SMALL_BYTES = 16 * 2 ** 20;
 /** 3 or 4 am in the east, and 1 am in Perth. */
 const QUIET_HOUR_UTC = 17;
 
-const IS_PERSONAL = sql`any(${sql.param(PERSONAL_TABLES)}::text[]::regclass[])`;
+const anyOf = (tables: string[]): SQL => sql`any(${sql.param(tables)}::text[]::regclass[])`;
 
 /**
  * Deleted rows stay readable in a table's files, in the planner's samples and in the write-ahead log, until each is
  * rewritten. The embedded database runs one statement at a time, so the work is cut into the smallest steps it allows.
  */
 async function rewriteFiles(ctx: AppContext): Promise<void> {
+  const tables = personalTables(ctx);
   const step = (statement: string): Promise<void> => runUpkeepStep(ctx.db, statement);
-  for (const table of PERSONAL_TABLES) await step(`vacuum full ${table}`);
+  for (const table of tables) await step(`vacuum full ${table}`);
 
   // Analysing alone is not enough: it keeps the old samples of a table that is now empty.
   const sampled = await queryRows<{ name: string }>(
     ctx.db,
     sql`delete from pg_statistic
-      where starelid = ${IS_PERSONAL} or starelid in (select indexrelid from pg_index where indrelid = ${IS_PERSONAL})
+      where starelid = ${anyOf(tables)} or starelid in (select indexrelid from pg_index where indrelid = ${anyOf(tables)})
       returning starelid::regclass::text as name`,
   );
-  for (const table of PERSONAL_TABLES) if (sampled.some(({ name }) => name === table)) await step(`analyze ${table}`);
+  for (const table of tables) if (sampled.some(({ name }) => name === table)) await step(`analyze ${table}`);
   await step('vacuum full pg_statistic');
 
   // A checkpoint keeps the log file in which the one before it began.
@@ -62,7 +48,7 @@ async function isGoodTime(ctx: AppContext, owed: { purgedAt: Date | null }[]): P
   if (isOverdue || now.getUTCHours() === QUIET_HOUR_UTC) return true;
   const [size] = await queryRows<{ bytes: number }>(
     ctx.db,
-    sql`select sum(pg_total_relation_size(oid))::float8 as bytes from pg_class where oid = ${IS_PERSONAL}`,
+    sql`select sum(pg_total_relation_size(oid))::float8 as bytes from pg_class where oid = ${anyOf(personalTables(ctx))}`,
   );
   return Number(size?.bytes) <= SMALL_BYTES;
 }

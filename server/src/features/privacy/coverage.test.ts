@@ -5,7 +5,7 @@ import { afterAll, beforeAll, expect, test } from 'vitest';
 import { queryRows } from '../../db/database';
 import { MEDIA_AREAS } from '../../media/store';
 import { CANARY, liveFullLife, startTestServer, tables, type FullLife, type TestServer } from '../../testing';
-import { PERSONAL_TABLES } from './cleanUp';
+import { personalTables } from './cleanUp';
 
 type Coverage = keyof DataExport | { leftOut: string };
 const THEIRS = { leftOut: 'private to the other member' };
@@ -127,7 +127,7 @@ test('the canaries fill every free-text column, and the clean-up rewrites every 
       /^(text|json)/.test(type) && !isChoice && !TABLES_ABOUT_NOBODY.includes(tableOf(name)),
   );
   expect(freeText.map(({ name }) => name).sort()).toEqual([...filled, ...NO_CANARY].sort());
-  expect([...new Set([...filled].map(tableOf))].sort()).toEqual([...PERSONAL_TABLES].sort());
+  expect([...new Set([...filled].map(tableOf))].sort()).toEqual(personalTables(server.ctx).sort());
 });
 
 test("the export has every section and every word of the member's, and nothing of anyone else's", async () => {

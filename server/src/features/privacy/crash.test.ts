@@ -3,7 +3,8 @@ import { DAY_MS, privacyRoutes } from '@movematch/domain';
 import { eq } from 'drizzle-orm';
 import { expect, onTestFinished, test } from 'vitest';
 import { readConfig } from '../../config';
-import { withContext, type AppContext } from '../../context';
+import type { AppContext } from '../../context';
+import { withContext } from '../../openContext';
 import { MEDIA_AREAS, mediaKey } from '../../media/store';
 import {
   createScratchDatabase,

@@ -1,4 +1,5 @@
 import type { Feature } from '../../feature';
+import { memberData } from './dataExport';
 import { purgeDue } from './purge';
 import { endpoints } from './routes';
 
@@ -6,5 +7,6 @@ export { reapplyDeletions } from './restore';
 
 export const privacyFeature: Feature = {
   endpoints,
+  memberData,
   jobs: [{ name: 'deletions', schedule: '*/5 * * * *', run: purgeDue }],
 };

@@ -8,7 +8,7 @@ import { recordStaffAction } from '../audit';
 import { cleanUpIfDue } from './cleanUp';
 import { completePurge, eraseFiles, eraseRecords } from './erase';
 import { isHeld, readEntry, selectEntries, type QueueEntry } from './queue';
-import { closeAccount } from './request';
+import { beginDeletion } from './request';
 import { deletions, type DeletionRow } from './tables';
 
 /** Returns false while a report holds it. Reporting takes the member's lock too, so none slips in unseen. */
@@ -31,7 +31,7 @@ function eraseUnlessHeld(ctx: AppContext, { id, memberId, requestedAt }: Deletio
 function closeRestoredAccount(ctx: AppContext, { memberId, requestedAt }: DeletionRow): Promise<void> {
   return transact(ctx, async (work) => {
     await lockMembers(work, [memberId]);
-    await closeAccount(work, memberId, requestedAt);
+    await beginDeletion(work, memberId, requestedAt);
   });
 }
 

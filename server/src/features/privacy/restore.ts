@@ -4,7 +4,7 @@ import { transact } from '../../db/transaction';
 import { lockMembers } from '../accounts';
 import { cleanUpIfDue } from './cleanUp';
 import { completePurge, eraseFiles, eraseRecords } from './erase';
-import { closeAccount } from './request';
+import { beginDeletion } from './request';
 import { deletions, type DeletionRow } from './tables';
 
 async function reapply(ctx: AppContext, receipt: DeletionRow): Promise<void> {
@@ -15,7 +15,7 @@ async function reapply(ctx: AppContext, receipt: DeletionRow): Promise<void> {
     await transact(ctx, async (work) => {
       const [member] = await lockMembers(work, [memberId]);
       if (!known) await work.db.insert(deletions).values({ id, memberId, requestedAt, purgeAt });
-      if (member && !known) await closeAccount(work, memberId, requestedAt);
+      if (member && !known) await beginDeletion(work, memberId, requestedAt);
       if (member && receipt.purgedAt) await eraseRecords(work, memberId);
     });
   }

@@ -7,7 +7,11 @@ import { requestDeletion } from './request';
 
 export const endpoints = [
   handle(privacyRoutes.requestDeletion, ({ ctx, caller }) => requestDeletion(ctx, caller.id).then(toDeletion)),
-  handle(privacyRoutes.exportData, ({ ctx, caller }) => exportData(ctx, caller.id)),
+  handle(privacyRoutes.exportData, async ({ ctx, caller, reply }) => {
+    const json = await exportData(ctx, caller.id);
+    reply.type('application/json; charset=utf-8');
+    return json;
+  }),
   handle(privacyStaffRoutes.deletions, ({ ctx, query }) => listDeletions(ctx, query)),
   handle(privacyStaffRoutes.purgeNow, ({ ctx, caller, params }) =>
     purgeNow(ctx, caller.id, params.id).then(toDeletion),

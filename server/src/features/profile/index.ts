@@ -1,10 +1,11 @@
 import type { Feature } from '../../feature';
+import { memberData } from './memberData';
 import { endpointsWith } from './routes';
 import type { FinanceFollower } from './save';
 import { followSuburbFile } from './suburbs';
 
 export { homeDetailColumns, loadPublicHomes, toPublicProperty, type HomeRow } from './homes';
-export { destroyPhotos, storePhoto } from './photos';
+export { storePhoto } from './photos';
 export { memberToday, readProfile } from './read';
 export { saveProfile, setFinanceMode } from './save';
 export { storeSuburbs } from './suburbs';
@@ -13,6 +14,7 @@ export { storeSuburbs } from './suburbs';
 export function profileFeature(followFinance: FinanceFollower): Feature {
   return {
     endpoints: endpointsWith(followFinance),
+    memberData,
     start: (ctx) => followSuburbFile(ctx).then(() => undefined),
   };
 }

@@ -1,6 +1,7 @@
 import type { Feature } from '../../feature';
+import { memberData } from './memberData';
 import { endpoints } from './routes';
 
-export { closeOpenRequests, followProfileFinance, syncBrokerRequest } from './followMember';
+export { followProfileFinance, syncBrokerRequest } from './followMember';
 
-export const teamFeature: Feature = { endpoints };
+export const teamFeature: Feature = { endpoints, memberData };

@@ -1,0 +1,10 @@
+import type { MemberData } from '../../memberData';
+import { readVerifications } from './records';
+import { destroyIdentityImages } from './status';
+import { verifications } from './tables';
+
+export const memberData: MemberData = {
+  textTables: [verifications],
+  exportSections: { verifications: readVerifications },
+  destroyFiles: destroyIdentityImages,
+};

@@ -1,0 +1,34 @@
+import type { DataExport } from '@movematch/domain';
+import type { PgTable } from 'drizzle-orm/pg-core';
+import type { AppContext } from './context';
+import type { Work } from './db/transaction';
+
+/**
+ * One part of a member's export. It may read whole rows: the export's schema lets through only the fields that it names.
+ * A list that can grow large comes as batches, so that it is never all in memory.
+ */
+export type ExportSection = (ctx: AppContext, memberId: string) => PromiseLike<unknown> | AsyncIterable<unknown[]>;
+
+type MemberStep = (work: Work, memberId: string) => PromiseLike<unknown>;
+
+/** What a feature does with the records that it holds about members. Each step runs under those members' locks. */
+export interface MemberData {
+  /** Its tables that hold what members typed. Their files are rewritten after a purge. */
+  textTables?: PgTable[];
+  exportSections?: Partial<Record<keyof DataExport, ExportSection>>;
+  onBlock?: (work: Work, pair: readonly [string, string]) => PromiseLike<unknown>;
+  onSuspension?: MemberStep;
+  onDeletionRequest?: MemberStep;
+  /** Follows every `onDeletionRequest`, so that a slow photo store holds up none of their announcements. */
+  destroyFiles?: MemberStep;
+  /** Blanks what the member wrote in rows that others keep. Foreign keys then delete or unlink the rest. */
+  onPurge?: MemberStep;
+}
+
+/** Features take their turns from the lowest layer up, which is also the order in which locks are taken. */
+export async function forEachFeature(
+  ctx: AppContext,
+  step: (feature: MemberData) => PromiseLike<unknown> | undefined,
+): Promise<void> {
+  for (const feature of ctx.memberData) await step(feature);
+}

@@ -1,0 +1,40 @@
+import { safetyRoutes, staffRoutes } from '@movematch/domain';
+import { about, onChat, onMember, shortPage, type Prepare, type RouteCase } from './examples';
+import { IN_CHAT, MEMBERS, STAFF, VERIFIED } from './outcomes';
+
+const onReport = about((scenes) => scenes.openReport());
+
+const reporting: Prepare = async (scenes) => {
+  const { member, id } = await scenes.conversation();
+  return { client: member, body: { conversationId: id, reason: 'Rude' } };
+};
+
+const blockingMember: Prepare = async (scenes) => {
+  const { member, other } = await scenes.waitingMatch();
+  return { client: member, params: { id: other.id } };
+};
+
+const reinstating: Prepare = async (scenes) => {
+  const member = await scenes.newcomer();
+  await member.update({ suspendedAt: new Date() });
+  return { params: { id: member.id } };
+};
+
+export const moderationCases: RouteCase[] = [
+  // Being blocked stops neither a block nor a report.
+  [safetyRoutes.blockConversation, { ...IN_CHAT, blocked: 'ok' }, onChat('other')],
+  [safetyRoutes.blockMember, VERIFIED, blockingMember],
+  [safetyRoutes.report, { ...IN_CHAT, blocked: 'ok' }, reporting],
+  [safetyRoutes.pastConnections, MEMBERS],
+  [staffRoutes.queueCounts, STAFF],
+  [staffRoutes.reports, STAFF, shortPage],
+  [staffRoutes.report, STAFF, onReport('staff')],
+  [staffRoutes.reportEvidence, STAFF, onReport('staff')],
+  [staffRoutes.dismissReport, STAFF, onReport('staff')],
+  [staffRoutes.suspendReported, STAFF, onReport('staff')],
+  [staffRoutes.members, STAFF, () => ({ query: { search: 'M' } })],
+  [staffRoutes.member, STAFF, onMember('staff')],
+  [staffRoutes.reinstateMember, STAFF, reinstating],
+  [staffRoutes.issueResetCode, STAFF, onMember('staff')],
+  [staffRoutes.auditLog, STAFF],
+];
