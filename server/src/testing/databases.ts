@@ -18,15 +18,20 @@ export const DATABASE_KINDS: DatabaseKind[] = TEST_POSTGRES_URL ? ['embedded', '
 // Loading an empty cluster takes a sixth of the time that creating one does.
 const EMPTY_CLUSTER = fileURLToPath(new URL('../../../node_modules/.cache/empty-cluster.tar', import.meta.url));
 
+export async function emptyCluster(): Promise<Blob> {
+  if (!existsSync(EMPTY_CLUSTER)) {
+    const client = await PGlite.create();
+    const unfinished = `${EMPTY_CLUSTER}.${randomUUID()}`;
+    mkdirSync(dirname(unfinished), { recursive: true });
+    writeFileSync(unfinished, Buffer.from(await (await client.dumpDataDir('none')).arrayBuffer()));
+    renameSync(unfinished, EMPTY_CLUSTER);
+    await client.close();
+  }
+  return openAsBlob(EMPTY_CLUSTER);
+}
+
 export async function openInMemory(): Promise<Database> {
-  if (existsSync(EMPTY_CLUSTER))
-    return embeddedDatabase(await PGlite.create({ loadDataDir: await openAsBlob(EMPTY_CLUSTER) }));
-  const client = await PGlite.create();
-  const unfinished = `${EMPTY_CLUSTER}.${randomUUID()}`;
-  mkdirSync(dirname(unfinished), { recursive: true });
-  writeFileSync(unfinished, Buffer.from(await (await client.dumpDataDir('none')).arrayBuffer()));
-  renameSync(unfinished, EMPTY_CLUSTER);
-  return embeddedDatabase(client);
+  return embeddedDatabase(await PGlite.create({ loadDataDir: await emptyCluster() }));
 }
 
 export interface ScratchDatabase {
