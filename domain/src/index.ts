@@ -7,6 +7,7 @@ export * from './moderation';
 export * from './offers';
 export * from './privacy';
 export * from './profile';
+export * from './sales';
 export * from './team';
 export * from './values';
 export * from './verification';

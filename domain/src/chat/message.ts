@@ -26,7 +26,10 @@ export const messageSchema = z.object({
   clientId: z.string().nullable(),
   kind: z.enum(MESSAGE_KINDS),
   text: z.string().nullable(),
+  /** The offer that a card shows, or that a system line is about. */
   offerId: z.string().nullable(),
+  /** The viewing that a system line is about. */
+  viewingId: z.string().nullish(),
   sentAt: instantSchema,
   /** When the recipient read it. */
   readAt: instantSchema.nullable(),

@@ -6,6 +6,7 @@ export * from '../features/moderation/tables';
 export * from '../features/offers/tables';
 export * from '../features/privacy/tables';
 export * from '../features/profile/tables';
+export * from '../features/sales/tables';
 export * from '../features/team/tables';
 export * from '../features/verification/tables';
 export * from '../security/tables';

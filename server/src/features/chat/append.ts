@@ -8,7 +8,7 @@ import { emitTo } from '../../realtime/announce';
 import { sendNotice } from '../accounts';
 import type { ChatWork } from './access';
 
-type Content = Pick<Message, 'kind'> & Partial<Pick<Message, 'text' | 'offerId' | 'clientId'>>;
+type Content = Pick<Message, 'kind'> & Partial<Pick<Message, 'text' | 'offerId' | 'viewingId' | 'clientId'>>;
 
 export interface Draft extends Content {
   conversationId: string;
@@ -36,7 +36,7 @@ const appendStatement = (drafts: string): SQL => sql`
     select draft.*, chat.last_seq + 1 as seq, chat.recipient_id,
       sender.first_name, sender.last_initial, recipient.notifications
     from json_to_recordset(${drafts}::text::json) as draft("conversationId" uuid, "senderId" uuid, "clientId" text,
-      kind text, text text, "offerId" uuid, "sentAt" timestamptz),
+      kind text, text text, "offerId" uuid, "viewingId" uuid, "sentAt" timestamptz),
     lateral (
       select last_seq, case member_a_id when draft."senderId" then member_b_id else member_a_id end as recipient_id
       from conversations
@@ -49,8 +49,8 @@ const appendStatement = (drafts: string): SQL => sql`
       select notifications from users where id = chat.recipient_id and ${CAN_CHAT}
       for share skip locked) as recipient
   ), stored as (
-    insert into messages (conversation_id, seq, sender_id, client_id, kind, text, offer_id, sent_at)
-    select "conversationId", seq, "senderId", "clientId", kind, text, "offerId", "sentAt" from cleared
+    insert into messages (conversation_id, seq, sender_id, client_id, kind, text, offer_id, viewing_id, sent_at)
+    select "conversationId", seq, "senderId", "clientId", kind, text, "offerId", "viewingId", "sentAt" from cleared
     on conflict (sender_id, client_id) do nothing
     returning id, conversation_id, seq, sender_id, sent_at
   ), advanced as (
@@ -75,7 +75,7 @@ const serialise = (drafts: Draft[], sentAt: string): string =>
   JSON.stringify(drafts.map((draft) => ({ ...draft, sentAt })));
 
 function messageFrom(draft: Draft, { id, seq }: StoredRow, sentAt: string): Message {
-  return { id, seq, clientId: null, text: null, offerId: null, ...draft, sentAt, readAt: null };
+  return { id, seq, clientId: null, text: null, offerId: null, viewingId: null, ...draft, sentAt, readAt: null };
 }
 
 function broadcast(ctx: AppContext, draft: Draft, row: StoredRow, message: Message): void {

@@ -1,9 +1,13 @@
-import { eq, sql } from 'drizzle-orm';
+import { eq, sql, type SQL } from 'drizzle-orm';
 import type { Work } from '../../db/transaction';
 import { theRow } from '../../errors';
 import { emitTo, refreshScreens } from '../../realtime/announce';
+import { profiles } from '../profile/tables';
 import { inOrder, isBetween, type Pair } from './pairs';
 import { conversations, inboxEntries } from './tables';
+
+const currentHomeOf = (memberId: string): SQL =>
+  sql`(select ${profiles.propertyId} from ${profiles} where ${eq(profiles.userId, memberId)})`;
 
 /** The id of the pair's conversation, which is made if they have none. */
 export async function openConversation(
@@ -14,7 +18,15 @@ export async function openConversation(
   const now = work.clock.now();
   const [created] = await work.db
     .insert(conversations)
-    .values({ memberAId, memberBId, pinnedOwnerId, lastMessageAt: now, createdAt: now })
+    .values({
+      memberAId,
+      memberBId,
+      homeAId: currentHomeOf(memberAId),
+      homeBId: currentHomeOf(memberBId),
+      pinnedOwnerId,
+      lastMessageAt: now,
+      createdAt: now,
+    })
     .onConflictDoNothing()
     .returning({ id: conversations.id });
   if (!created) return theRow(await work.db.select().from(conversations).where(isBetween(memberIds))).id;

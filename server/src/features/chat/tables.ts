@@ -3,6 +3,7 @@ import { sql } from 'drizzle-orm';
 import { index, integer, pgTable, primaryKey, text, unique, uuid } from 'drizzle-orm/pg-core';
 import { id, instant } from '../../db/columns';
 import { mentions, ownedBy } from '../accounts/tables';
+import { mentionsHome } from '../profile/tables';
 
 /** Member A is the one with the lower id, so a pair has one conversation. */
 export const conversations = pgTable(
@@ -11,6 +12,9 @@ export const conversations = pgTable(
     id: id(),
     memberAId: mentions(),
     memberBId: mentions(),
+    /** The homes that the two connected over. A member's next home does not take the place of theirs. */
+    homeAId: mentionsHome(),
+    homeBId: mentionsHome(),
     /** Whose home is pinned. */
     pinnedOwnerId: mentions(),
     lastSeq: integer().notNull().default(0),
@@ -21,6 +25,8 @@ export const conversations = pgTable(
   (table) => [
     unique().on(table.memberAId, table.memberBId),
     index().on(table.memberBId),
+    index().on(table.homeAId),
+    index().on(table.homeBId),
     index().on(table.pinnedOwnerId),
   ],
 );
@@ -61,6 +67,7 @@ export const messages = pgTable(
     kind: text({ enum: MESSAGE_KINDS }).notNull(),
     text: text(),
     offerId: uuid(),
+    viewingId: uuid(),
     sentAt: instant().notNull(),
     readAt: instant(),
   },

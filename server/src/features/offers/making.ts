@@ -20,7 +20,7 @@ import { offers, type OfferRow } from './tables';
 
 const OFFERS_MADE: Limit = { what: 'offers', max: 120, minutes: 60 };
 
-type Subject = Pick<OfferRow, 'buyerId' | 'sellerId' | 'home' | 'parentOfferId'>;
+type Subject = Pick<OfferRow, 'buyerId' | 'sellerId' | 'homeId' | 'home' | 'parentOfferId'>;
 type Terms = Pick<OfferRow, 'amountAud' | 'settlementDate' | 'conditions' | 'swapNote'>;
 
 function storedTerms({ amountAud, settlementDate, conditions, swapNote }: MakeOffer): Terms {
@@ -90,7 +90,13 @@ export function makeOffer(ctx: AppContext, memberId: string, conversationId: str
     const sellerId = work.other.id;
     const home = (await loadPublicHomes(work, [sellerId])).get(sellerId);
     if (!home) throw notFound('home');
-    const subject = { buyerId: memberId, sellerId, home: offerHomeSchema.parse(home), parentOfferId: null };
+    const subject = {
+      buyerId: memberId,
+      sellerId,
+      homeId: home.id,
+      home: offerHomeSchema.parse(home),
+      parentOfferId: null,
+    };
     return postOffer(work, subject, input);
   });
 }
@@ -107,8 +113,8 @@ export async function counterOffer(
     const repeat = await findRepeat(work, input, parentOfferId);
     if (repeat) return repeat;
 
-    const { buyerId, sellerId, home } = (await moveOffer(work, parentOfferId, 'counter')).before;
+    const { buyerId, sellerId, homeId, home } = (await moveOffer(work, parentOfferId, 'counter')).before;
     if (input.withdrawOfferId) await moveOffer(work, input.withdrawOfferId, 'withdraw');
-    return postOffer(work, { buyerId, sellerId, home, parentOfferId }, input);
+    return postOffer(work, { buyerId, sellerId, homeId, home, parentOfferId }, input);
   });
 }

@@ -4,6 +4,7 @@ import { date, index, integer, jsonb, pgTable, text, unique, uniqueIndex, uuid }
 import { id, instant } from '../../db/columns';
 import { mentions } from '../accounts/tables';
 import { conversations } from '../chat/tables';
+import { mentionsHome } from '../profile/tables';
 
 /** An offer's terms are null once the member who made it has been purged, and its home once the seller has. */
 export const offers = pgTable(
@@ -17,6 +18,7 @@ export const offers = pgTable(
     toUserId: mentions(),
     buyerId: mentions(),
     sellerId: mentions(),
+    homeId: mentionsHome(),
     clientId: text(),
     /** The home as it was when the offer was made. */
     home: jsonb().$type<OfferHome>(),
@@ -35,7 +37,8 @@ export const offers = pgTable(
     index().on(table.conversationId, table.createdAt, table.id),
     unique().on(table.fromUserId, table.clientId),
     index().on(table.toUserId),
-    index().on(table.buyerId),
+    index().on(table.homeId, table.createdAt),
+    index().on(table.buyerId, table.createdAt),
     index().on(table.sellerId),
     uniqueIndex('offers_one_open_per_sender')
       .on(table.conversationId, table.fromUserId)
@@ -43,9 +46,6 @@ export const offers = pgTable(
     index('offers_open_by_expiry')
       .on(table.expiresAt)
       .where(sql`${table.status} = 'open'`),
-    index('offers_accepted_by_home')
-      .on(table.conversationId, table.sellerId, table.createdAt)
-      .where(sql`${table.status} = 'accepted'`),
   ],
 );
 

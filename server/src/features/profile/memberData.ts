@@ -1,10 +1,11 @@
 import type { DataExport } from '@movematch/domain';
+import { eq } from 'drizzle-orm';
 import type { AppContext } from '../../context';
 import { mediaKey } from '../../media/store';
 import type { MemberData } from '../../memberData';
 import { destroyPhotos } from './photos';
 import { readProfile } from './read';
-import { profiles } from './tables';
+import { homes, profiles } from './tables';
 
 async function* exportPhotos({ media }: AppContext, memberId: string): AsyncGenerator<DataExport['photos']> {
   const { objects } = await media.listAll(mediaKey('photos', memberId), { recursive: true });
@@ -16,4 +17,6 @@ export const memberData: MemberData = {
   textTables: [profiles],
   exportSections: { profile: readProfile, photos: exportPhotos },
   destroyFiles: destroyPhotos,
+  // Left to the account's cascade, a row that refers to both a member and their home would be checked half-way.
+  onPurge: ({ db }, memberId) => db.delete(homes).where(eq(homes.ownerId, memberId)),
 };

@@ -13,7 +13,7 @@ import { and, eq, ne } from 'drizzle-orm';
 import { z } from 'zod';
 import type { AppContext } from '../../context';
 import type { Work } from '../../db/transaction';
-import { invalid } from '../../errors';
+import { invalid, theRow } from '../../errors';
 import { spend } from '../../security/limits';
 import { readUser, transactAs } from '../accounts';
 import { users } from '../accounts/tables';
@@ -21,7 +21,7 @@ import { announceChange, announceWithdrawal } from './changes';
 import { LIMITS } from './limits';
 import { readProfile } from './read';
 import { resolvePlace, storeSuburbs, type SuburbRow } from './suburbs';
-import { profiles } from './tables';
+import { homes, profiles } from './tables';
 
 /** Runs in the transaction that changes a member's finance mode, holding their lock. */
 export type FinanceFollower = (work: Work, memberId: string, mode: FinanceMode) => Promise<void>;
@@ -48,6 +48,10 @@ function changesMoney({ ownedProperty, wantedHome }: ValidProfileInput, saved: P
     wantedHome.priceMinAud !== saved.wantedHome.priceMinAud ||
     wantedHome.priceMaxAud !== saved.wantedHome.priceMaxAud
   );
+}
+
+async function addHome(work: Work, ownerId: string): Promise<string> {
+  return theRow(await work.db.insert(homes).values({ ownerId }).returning({ id: homes.id })).id;
 }
 
 /** Writes one row. Matches are computed when they are read, so this costs the same in a market of any size. */
@@ -79,9 +83,10 @@ export function saveProfile(
     if (saved && isDeepStrictEqual({ ...stored, ...row }, stored)) return saved;
 
     const change = { ...row, updatedAt: work.clock.now() };
+    const propertyId = stored?.propertyId ?? (await addHome(work, userId));
     await work.db
       .insert(profiles)
-      .values({ userId, ...change })
+      .values({ userId, propertyId, ...change })
       .onConflictDoUpdate({ target: profiles.userId, set: change });
     if (row.financeMode !== previousMode) await followFinance(work, userId, row.financeMode);
     await announceChange(work, userId);

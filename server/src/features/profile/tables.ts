@@ -1,5 +1,19 @@
-import { FINANCE_MODES, PROPERTY_TYPES, STATES } from '@movematch/domain';
-import { date, doublePrecision, index, integer, pgTable, smallint, text, unique, uuid } from 'drizzle-orm/pg-core';
+import { FINANCE_MODES, HOME_STATES, PROPERTY_TYPES, STATES, type OfferHome } from '@movematch/domain';
+import { sql } from 'drizzle-orm';
+import {
+  boolean,
+  jsonb,
+  uniqueIndex,
+  date,
+  doublePrecision,
+  index,
+  integer,
+  pgTable,
+  smallint,
+  text,
+  unique,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { id, instant } from '../../db/columns';
 import { ownedBy } from '../accounts/tables';
 
@@ -17,10 +31,38 @@ export const suburbs = pgTable(
   (table) => [unique().on(table.name, table.state, table.postcode)],
 );
 
+/** A home that a member owns or has owned, and with it their move out of it. Chats, offers and sales refer to these. */
+export const homes = pgTable(
+  'homes',
+  {
+    id: id(),
+    ownerId: ownedBy(),
+    soldElsewhereAt: instant(),
+    /** When its owner said that they have found their next home without us. */
+    boughtElsewhereAt: instant(),
+    movedOutAt: instant(),
+    /** Null while the owner's profile describes this home. Afterwards, what its chats go on showing. */
+    lastFacts: jsonb().$type<OfferHome>(),
+  },
+  (table) => [
+    index().on(table.ownerId),
+    uniqueIndex('homes_one_current_per_owner')
+      .on(table.ownerId)
+      .where(sql`${table.lastFacts} is null`),
+  ],
+);
+
+/** A reference to a home, in a row that outlives its owner. */
+// eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- Drizzle's builder types cannot be named.
+export const mentionsHome = () => uuid().references(() => homes.id, { onDelete: 'set null' });
+
 /** A whole profile is one row: it is always saved whole, and the match index loads a million in one scan. */
 export const profiles = pgTable('profiles', {
   userId: ownedBy().primaryKey(),
-  propertyId: uuid().notNull().unique().defaultRandom(),
+  propertyId: uuid()
+    .notNull()
+    .unique()
+    .references(() => homes.id, { onDelete: 'cascade' }),
   type: text({ enum: PROPERTY_TYPES }).notNull(),
   suburbId: integer()
     .notNull()
@@ -42,6 +84,9 @@ export const profiles = pgTable('profiles', {
   mustHaves: text().array().notNull(),
   description: text().notNull(),
   updatedAt: instant().notNull(),
+  // Both follow from the home and its sales. `sales` keeps them true, so that the index needs no join.
+  homeState: text({ enum: HOME_STATES }).notNull().default('forSale'),
+  isLooking: boolean().notNull().default(true),
 });
 
 /** Photos belong to the member, not the profile, because onboarding uploads them before it is saved. */
