@@ -83,6 +83,12 @@ export default defineConfig(
     files: ['mobile/{app,src}/**'],
     rules: restrictImports(workspace('server'), featureInsides('mobile')),
   },
+  {
+    // Features meet only at their indexes, so a cycle between two of them is a cycle of files.
+    files: ['mobile/src/**'],
+    ignores: TESTS,
+    rules: { 'import/no-cycle': ['error', { ignoreExternal: true }] },
+  },
   { files: TESTS, rules: { 'max-lines': 'off', '@typescript-eslint/no-non-null-assertion': 'off' } },
   { files: ['mobile/*.js', 'mobile/test/**'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
 );

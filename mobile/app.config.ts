@@ -34,8 +34,11 @@ const config: ExpoConfig = {
     ),
   },
   web: { output: 'single', favicon: './assets/favicon.png', lang: 'en-AU' },
+  experiments: { typedRoutes: true },
   plugins: [
     'expo-router',
+    // Without scenes, an app that is built with Xcode 27 stops at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     'expo-font',
     'expo-image',
     '@react-native-community/datetimepicker',

@@ -36,7 +36,9 @@ whenChanged([lockfile], 'node_modules/.installed', () =>
 
 if (process.argv.includes('web')) {
   const sources = ['domain/src', 'mobile/app', 'mobile/src', 'mobile/assets'].flatMap((folder) => filesIn(folder));
-  const inputs = [lockfile, ...sources, ...filesIn('mobile', {})].filter((file) => !/\.test\.|tsbuildinfo$/.test(file));
+  const inputs = [lockfile, ...sources, ...filesIn('mobile', {})].filter(
+    (file) => !/\.test\.|\.d\.ts$|tsbuildinfo$/.test(file),
+  );
   whenChanged(inputs, 'mobile/dist/.built', () => {
     process.env.EXPO_OFFLINE = '1';
     run('npx expo export --platform web --output-dir dist', 'mobile');

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
-import { Box, Icon, Pill, Text, Touchable } from '@/ui';
+import { View } from 'react-native';
+import { Icon, Pill, Text, Touchable } from '@/ui';
 import { FieldFrame, FieldNote, type FieldProps } from './FieldFrame';
 
 interface ChoiceFieldProps<Values extends FieldValues> extends FieldProps<Values> {
@@ -22,7 +23,11 @@ export function ChoiceField<Values extends FieldValues>({
     chosen.includes(value) ? chosen.filter((other) => other !== value) : [...chosen, value];
   return (
     <FieldFrame {...labelling} error={fieldState.error?.message}>
-      <Box role={multiple ? 'group' : 'radiogroup'} aria-label={labelling.label} className="flex-row flex-wrap gap-x-2">
+      <View
+        role={multiple ? 'group' : 'radiogroup'}
+        aria-label={labelling.label}
+        className="flex-row flex-wrap gap-x-2"
+      >
         {options.map(({ value, label }) => (
           <Pill
             key={value}
@@ -32,7 +37,7 @@ export function ChoiceField<Values extends FieldValues>({
             onPress={() => field.onChange(multiple ? toggled(value) : value)}
           />
         ))}
-      </Box>
+      </View>
     </FieldFrame>
   );
 }
@@ -41,7 +46,7 @@ export function TickField<Values extends FieldValues>({ control, name, label, hi
   const { field, fieldState } = useController({ control, name });
   const isTicked = field.value === true;
   return (
-    <Box>
+    <View>
       <Touchable
         role="checkbox"
         aria-checked={isTicked}
@@ -52,6 +57,6 @@ export function TickField<Values extends FieldValues>({ control, name, label, hi
         <Text className="flex-1">{label}</Text>
       </Touchable>
       <FieldNote error={fieldState.error?.message} hint={hint} />
-    </Box>
+    </View>
   );
 }

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import type { Control, FieldValues, Path } from 'react-hook-form';
+import { View } from 'react-native';
 import { useTranslate } from '@/i18n';
-import { Box, Text, useAnnouncement } from '@/ui';
+import { Text, useAnnouncement } from '@/ui';
 
 export interface Labelling {
   label: string;
@@ -38,10 +39,10 @@ export function FieldFrame({
 }: Labelling & { error?: string; children: ReactNode }): ReactNode {
   const t = useTranslate();
   return (
-    <Box className="gap-1">
+    <View className="gap-1">
       <Text size="label">{optional ? t('common.optional', { label }) : label}</Text>
       {children}
       <FieldNote error={error} hint={hint} />
-    </Box>
+    </View>
   );
 }

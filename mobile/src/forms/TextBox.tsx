@@ -1,8 +1,8 @@
 import { useState, type ReactNode, type Ref } from 'react';
-import { TextInput, type TextInputProps } from 'react-native';
+import { TextInput, View, type TextInputProps } from 'react-native';
 import { useTranslate } from '@/i18n';
 import { usePalette } from '@/theme';
-import { Box, IconButton } from '@/ui';
+import { IconButton } from '@/ui';
 import { boxClasses, FieldFrame, type Labelling } from './FieldFrame';
 
 interface TextBoxProps extends Labelling, TextInputProps {
@@ -24,7 +24,7 @@ export function TextBox({
   const [isRevealed, setIsRevealed] = useState(false);
   return (
     <FieldFrame label={label} hint={hint} optional={optional} error={error}>
-      <Box className="justify-center">
+      <View className="justify-center">
         <TextInput
           aria-label={label}
           aria-invalid={Boolean(error)}
@@ -44,7 +44,7 @@ export function TextBox({
             className="absolute right-1"
           />
         )}
-      </Box>
+      </View>
     </FieldFrame>
   );
 }

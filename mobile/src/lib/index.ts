@@ -1,9 +1,8 @@
+export { haptics } from './haptics';
 export { memberName } from './names';
-export { goBack, useDrawAhead, usePush } from './navigation';
+export { goBack } from './navigation';
 export { followDeviceState, untilDoneOrOffline, useIsOnline } from './network';
 export { observable, useObserved } from './observable';
 export { openDeviceSettings } from './openSettings';
-export { standInAt } from './standIn';
 export { formatAge, formatDay, formatInstant } from './time';
 export { useWhenInFront } from './useWhenInFront';
-export { whenIdle } from './whenIdle';

@@ -1,12 +1,12 @@
-import type { BottomTabBarProps } from 'expo-router/js-tabs';
-import { memo, type ReactNode } from 'react';
+import { BottomTabBarHeightCallbackContext, type BottomTabBarProps } from 'expo-router/js-tabs';
+import { memo, use, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useUnreadTotal } from '@/features/chat';
 import { useIncomingCount } from '@/features/matches';
 import { useTranslate } from '@/i18n';
 import { FLOATING_SHADOW, GUTTER } from '@/theme';
-import { Box, CountDot, Icon, Text, Touchable } from '@/ui';
-import { usePreloadedTabs } from './usePreloadedTabs';
+import { CountDot, Icon, Text, Touchable } from '@/ui';
 
 const ICONS = {
   matches: 'home',
@@ -20,30 +20,37 @@ type TabName = keyof typeof ICONS;
 // Four labels have to share the width of a small phone, as in the system's own tab bars.
 const LARGEST_LABEL_SCALE = 1.3;
 
+/** Floats over the screens, which leave room for it at their ends through `useDockHeight`. */
 export function Dock({ state, navigation }: Pick<BottomTabBarProps, 'state' | 'navigation'>): ReactNode {
   const insets = useSafeAreaInsets();
-  usePreloadedTabs({ state, navigation });
+  const reportHeight = use(BottomTabBarHeightCallbackContext);
   const counts: Partial<Record<TabName, number>> = { matches: useIncomingCount(), chats: useUnreadTotal() };
-  if (state.routes.length < 2) return <Box style={{ height: insets.bottom }} />;
 
   return (
-    <Box className="px-4 pt-1" style={{ paddingBottom: Math.max(insets.bottom, GUTTER) }}>
-      <Box
-        role="tablist"
-        style={FLOATING_SHADOW}
-        className="min-h-[58px] flex-row rounded-full border border-hairline bg-card p-1"
-      >
-        {state.routes.map(({ key, name }, index) => (
-          <DockTab
-            key={key}
-            name={name as TabName}
-            isActive={index === state.index}
-            count={counts[name as TabName] ?? 0}
-            navigation={navigation}
-          />
-        ))}
-      </Box>
-    </Box>
+    <View
+      pointerEvents="box-none"
+      onLayout={({ nativeEvent }) => reportHeight?.(nativeEvent.layout.height)}
+      className="absolute inset-x-0 bottom-0 px-4"
+      style={{ paddingBottom: Math.max(insets.bottom, GUTTER) }}
+    >
+      {state.routes.length > 1 && (
+        <View
+          role="tablist"
+          style={FLOATING_SHADOW}
+          className="min-h-[58px] flex-row rounded-full border border-hairline bg-card p-1"
+        >
+          {state.routes.map(({ key, name }, index) => (
+            <DockTab
+              key={key}
+              name={name as TabName}
+              isActive={index === state.index}
+              count={counts[name as TabName] ?? 0}
+              navigation={navigation}
+            />
+          ))}
+        </View>
+      )}
+    </View>
   );
 }
 
@@ -65,12 +72,12 @@ const DockTab = memo(function DockTab({ name, isActive, count, navigation }: Doc
       onPress={() => navigation.navigate(name)}
       className={`flex-auto items-center justify-center rounded-full px-1 ${isActive ? 'bg-action-tint' : ''}`}
     >
-      <Box>
+      <View>
         <Icon name={isActive ? ICONS[name] : `${ICONS[name]}-outline`} colour={colour} />
-        <Box className="absolute -top-1 left-4">
+        <View className="absolute -top-1 left-4">
           <CountDot count={count} />
-        </Box>
-      </Box>
+        </View>
+      </View>
       <Text
         size="fine"
         weight="semibold"

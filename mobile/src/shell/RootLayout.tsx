@@ -1,17 +1,18 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import { DefaultTheme, ThemeProvider } from 'expo-router';
+import { DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import { hideAsync, preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useMemo, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { queryClient } from '@/api';
 import { currentUser, resumeSession, SignedIn } from '@/auth';
 import { Translations } from '@/i18n';
 import { followDeviceState, useObserved } from '@/lib';
 import { useAppFonts, usePalette } from '@/theme';
-import { Box, DialogHost, KeyboardProvider, SheetHost, ToastHost } from '@/ui';
+import { DialogHost, SheetHost, ToastHost } from '@/ui';
 import { BackgroundWork } from './BackgroundWork';
-import { Stack } from './navigators';
 import { NO_HEADER } from './stacks';
 
 void preventAutoHideAsync();
@@ -27,7 +28,7 @@ export function RootLayout(): ReactNode {
     if (isReady) void hideAsync();
   }, [isReady]);
 
-  if (!isReady) return <Box className="flex-1 bg-page" />;
+  if (!isReady) return <View className="flex-1 bg-page" />;
   const isMember = user !== null && user.status !== 'suspended';
 
   return (
@@ -36,7 +37,7 @@ export function RootLayout(): ReactNode {
         <KeyboardProvider>
           <Translations>
             <ThemeProvider value={theme}>
-              <Box className="w-full max-w-[640px] flex-1 self-center">
+              <View className="w-full max-w-[640px] flex-1 self-center">
                 <SheetHost>
                   <Stack screenOptions={NO_HEADER}>
                     <Stack.Screen name="index" />
@@ -55,7 +56,7 @@ export function RootLayout(): ReactNode {
                   </Stack>
                 </SheetHost>
                 <ToastHost />
-              </Box>
+              </View>
               <DialogHost />
               <SignedIn>
                 <BackgroundWork />

@@ -1,9 +1,9 @@
 import type { User } from '@movematch/domain';
-import { Redirect } from 'expo-router';
+import { Redirect, type Href } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useOptionalUser } from '@/auth';
 
-function startFor(user: User | null): string {
+function startFor(user: User | null): Href {
   if (!user) return '/welcome';
   if (user.status === 'suspended') return '/suspended';
   if (user.role === 'admin') return '/admin';

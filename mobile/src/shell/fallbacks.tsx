@@ -1,15 +1,16 @@
 import { router, type ErrorBoundaryProps } from 'expo-router';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { useTranslate } from '@/i18n';
-import { BlankState, Box, Button, Screen } from '@/ui';
+import { Button, CentredMessage, Screen } from '@/ui';
 
 export function NotFoundScreen(): ReactNode {
   const t = useTranslate();
   return (
     <Screen>
-      <BlankState icon="compass-outline" title={t('common.notFound.title')}>
+      <CentredMessage icon="compass-outline" title={t('common.notFound.title')}>
         <Button label={t('common.notFound.home')} onPress={() => router.replace('/')} />
-      </BlankState>
+      </CentredMessage>
     </Screen>
   );
 }
@@ -18,14 +19,14 @@ export function NotFoundScreen(): ReactNode {
 export function CrashScreen({ retry }: ErrorBoundaryProps): ReactNode {
   const t = useTranslate();
   return (
-    <Box className="flex-1 justify-center bg-page">
-      <BlankState
+    <View className="flex-1 justify-center bg-page">
+      <CentredMessage
         icon="alert-circle-outline"
         title={t('common.errors.crashed')}
         message={t('common.errors.crashedHelp')}
       >
         <Button label={t('common.retry')} onPress={retry} />
-      </BlankState>
-    </Box>
+      </CentredMessage>
+    </View>
   );
 }

@@ -1,13 +1,13 @@
+import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 import { SignedIn } from '@/auth';
-import { drawnAhead } from './DrawnAhead';
-import { Stack } from './navigators';
+import { inScreenFrame } from './ScreenFrame';
 
 /** Each screen draws its own header. */
 export const NO_HEADER = { headerShown: false };
 
 export function PlainStack(): ReactNode {
-  return <Stack screenOptions={NO_HEADER} screenLayout={drawnAhead} />;
+  return <Stack screenOptions={NO_HEADER} screenLayout={inScreenFrame} />;
 }
 
 export function SignedInStack(): ReactNode {

@@ -1,3 +1,4 @@
+export * from './motion';
 export * from './tokens';
 export { useAppFonts } from './useAppFonts';
 export { usePalette } from './usePalette';

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import type { Problem } from '@/api';
 import { useTranslate } from '@/i18n';
 import { useAnnouncement } from './announce';
 import { Button } from './Button';
-import { Box } from './elements';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { TONES, type Tone } from './tones';
@@ -23,10 +23,10 @@ export function Callout({ message, title, tone = 'info', icon, isAlert = false, 
   const { fill, colour, icon: usualIcon } = TONES[tone];
   useAnnouncement(isAlert ? message : undefined);
   return (
-    <Box className={`gap-3 rounded-md p-3 ${fill}`}>
-      <Box role={isAlert ? 'alert' : undefined} className="flex-row gap-2">
+    <View className={`gap-3 rounded-md p-3 ${fill}`}>
+      <View role={isAlert ? 'alert' : undefined} className="flex-row gap-2">
         <Icon name={icon ?? usualIcon} colour={colour} />
-        <Box className="flex-1">
+        <View className="flex-1">
           {title && (
             <Text weight="semibold" colour={colour}>
               {title}
@@ -35,10 +35,10 @@ export function Callout({ message, title, tone = 'info', icon, isAlert = false, 
           <Text size="label" weight="regular">
             {message}
           </Text>
-        </Box>
-      </Box>
+        </View>
+      </View>
       {children}
-    </Box>
+    </View>
   );
 }
 

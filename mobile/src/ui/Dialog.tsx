@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
-import { Modal, ScrollView } from 'react-native';
+import { Modal, ScrollView, View } from 'react-native';
 import { useTranslate } from '@/i18n';
 import { observable, useObserved } from '@/lib';
 import { Button } from './Button';
-import { Box } from './elements';
 import { Text } from './Text';
 
 export interface Question {
@@ -39,7 +38,7 @@ export function DialogHost(): ReactNode {
   if (!question) return null;
   return (
     <Modal transparent statusBarTranslucent aria-label={question.title} onRequestClose={() => question.answer(false)}>
-      <Box className="flex-1 items-center justify-center bg-black/60 px-6 py-12">
+      <View className="flex-1 items-center justify-center bg-black/60 px-6 py-12">
         <ScrollView className="w-full max-w-[400px] grow-0 rounded-xl bg-card" contentContainerClassName="gap-3 p-6">
           <Text size="title" role="heading" aria-level={2}>
             {question.title}
@@ -58,7 +57,7 @@ export function DialogHost(): ReactNode {
             onPress={() => question.answer(false)}
           />
         </ScrollView>
-      </Box>
+      </View>
     </Modal>
   );
 }

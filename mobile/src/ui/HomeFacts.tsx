@@ -1,7 +1,7 @@
 import { formatAudShort, groupDigits, type HomeFacts, type ValueBand } from '@movematch/domain';
 import { memo, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { i18n, useTranslate } from '@/i18n';
-import { Box } from './elements';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
@@ -21,14 +21,14 @@ export function bandText({ minAud, maxAud }: ValueBand): string {
 /** A short line of text led by an icon. */
 export const IconLine = memo(function IconLine({ icon, text }: { icon: IconName; text: string }): ReactNode {
   return (
-    <Box className="max-w-full flex-row gap-1.5">
-      <Box className="pt-0.5">
+    <View className="max-w-full flex-row gap-1.5">
+      <View className="pt-0.5">
         <Icon name={icon} size={18} />
-      </Box>
+      </View>
       <Text size="label" weight="regular" colour="second" className="min-w-0 shrink">
         {text}
       </Text>
-    </Box>
+    </View>
   );
 });
 
@@ -39,7 +39,7 @@ export function HomeFactsRow({
 }): ReactNode {
   const t = useTranslate();
   return (
-    <Box className="flex-row flex-wrap gap-x-3 gap-y-1">
+    <View className="flex-row flex-wrap gap-x-3 gap-y-1">
       {home.type !== 'land' && (
         <>
           <IconLine icon="bed-outline" text={t('common.home.beds', { count: home.beds })} />
@@ -50,6 +50,6 @@ export function HomeFactsRow({
       {home.landSqm ? (
         <IconLine icon="resize-outline" text={t('common.home.land', { size: groupDigits(home.landSqm) })} />
       ) : null}
-    </Box>
+    </View>
   );
 }

@@ -1,7 +1,7 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { memo, type ReactNode } from 'react';
+import { Text } from 'react-native';
 import { usePalette, type ColourRole } from '@/theme';
-import { BareText } from './elements';
 import { growingUpTo } from './textScale';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
@@ -26,7 +26,7 @@ export const Icon = memo(function Icon({ name, size = 22, colour = 'second' }: I
   const color = usePalette()[colour];
   const grows = size <= LARGEST_GROWING_SIZE;
   return (
-    <BareText
+    <Text
       aria-hidden
       allowFontScaling={grows}
       maxFontSizeMultiplier={LARGEST_SCALE}
@@ -34,6 +34,6 @@ export const Icon = memo(function Icon({ name, size = 22, colour = 'second' }: I
       style={{ fontFamily, fontSize: grows ? growingUpTo(LARGEST_SCALE, size) : size, color }}
     >
       {String.fromCodePoint(Number(Ionicons.glyphMap[name]))}
-    </BareText>
+    </Text>
   );
 });

@@ -1,11 +1,12 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import type { Problem } from '@/api';
 import { useTranslate } from '@/i18n';
 import { Button } from './Button';
 import { ProblemBanner } from './Callout';
-import { Box } from './elements';
-import { BlankState, Skeleton } from './Placeholder';
+import { CentredMessage } from './CentredMessage';
+import { Skeleton } from './Skeleton';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -16,7 +17,7 @@ export function NotLoaded({ query, skeleton }: { query: ReadState; skeleton?: Re
   const t = useTranslate();
   if (query.isPaused)
     return (
-      <BlankState
+      <CentredMessage
         icon="cloud-offline-outline"
         title={t('common.offline.title')}
         message={t('common.offline.notSaved')}
@@ -24,9 +25,9 @@ export function NotLoaded({ query, skeleton }: { query: ReadState; skeleton?: Re
     );
   if (!query.error) return <Skeleton>{skeleton}</Skeleton>;
   return (
-    <BlankState icon="alert-circle-outline" title={t('common.errors.loadFailed')} message={query.error.message}>
+    <CentredMessage icon="alert-circle-outline" title={t('common.errors.loadFailed')} message={query.error.message}>
       <Button kind="secondary" label={t('common.retry')} onPress={() => query.refetch()} />
-    </BlankState>
+    </CentredMessage>
   );
 }
 
@@ -36,7 +37,7 @@ export function StaleBanner({ query }: { query: ReadState }): ReactNode {
   if (query.isPaused || !query.error) return null;
   if (!query.error.isTemporary) return <ProblemBanner problem={query.error} />;
   return (
-    <Box className="flex-row flex-wrap items-center justify-between gap-x-3 rounded-md bg-caution-tint px-3">
+    <View className="flex-row flex-wrap items-center justify-between gap-x-3 rounded-md bg-caution-tint px-3">
       <Text size="label" weight="regular" role="alert" className="shrink py-2">
         {t('common.errors.notUpdated')}
       </Text>
@@ -45,7 +46,7 @@ export function StaleBanner({ query }: { query: ReadState }): ReactNode {
           {t('common.retry')}
         </Text>
       </Touchable>
-    </Box>
+    </View>
   );
 }
 

@@ -1,13 +1,13 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { useLayoutEffect, useRef, useState, type ReactNode } from 'react';
-import { RefreshControl } from 'react-native';
+import { RefreshControl, View } from 'react-native';
 import type { PagedRead } from '@/api';
 import { useIsOnline } from '@/lib';
 import { GUTTER, usePalette } from '@/theme';
 import { ProblemBanner } from './Callout';
-import { Box } from './elements';
 import { NotLoaded, StaleBanner } from './Loaded';
-import { Bone, Skeleton } from './Placeholder';
+import { SkeletonBlock, Skeleton } from './Skeleton';
+import { useDockHeight } from './useDockHeight';
 
 interface PagedListProps<Item> extends Pick<
   FlashListProps<Item>,
@@ -23,15 +23,12 @@ interface PagedListProps<Item> extends Pick<
   footer?: ReactNode;
 }
 
-const CONTENT = { flexGrow: 1, paddingHorizontal: GUTTER, paddingTop: 4, paddingBottom: GUTTER };
+const CONTENT = { flexGrow: 1, paddingHorizontal: GUTTER, paddingTop: 4 };
 // Otherwise an item that arrives at the top would be added out of sight.
-const STAY_PUT = { disabled: true };
-
-// FlashList's own figure for a phone. In a browser it would draw twice as far ahead.
-const DRAW_DISTANCE = 250;
+const NO_ANCHORING = { disabled: true };
 
 // FlashList ignores `gap`.
-const Gap = (): ReactNode => <Box className="h-3" />;
+const Gap = (): ReactNode => <View className="h-3" />;
 
 /** An endless list with pull to refresh, and its loading, empty and failed states. */
 export function PagedList<Item>({
@@ -44,6 +41,7 @@ export function PagedList<Item>({
   ...rest
 }: PagedListProps<Item>): ReactNode {
   const [isPulling, setIsPulling] = useState(false);
+  const dockHeight = useDockHeight();
   const isOnline = useIsOnline();
   const { action, card } = usePalette();
   const rows = useRef<FlashListRef<Item>>(null);
@@ -66,9 +64,8 @@ export function PagedList<Item>({
     <FlashList
       ref={rows}
       data={items}
-      contentContainerStyle={CONTENT}
-      maintainVisibleContentPosition={STAY_PUT}
-      drawDistance={DRAW_DISTANCE}
+      contentContainerStyle={{ ...CONTENT, paddingBottom: GUTTER + dockHeight }}
+      maintainVisibleContentPosition={NO_ANCHORING}
       keyboardShouldPersistTaps="handled"
       ItemSeparatorComponent={Gap}
       refreshControl={
@@ -83,24 +80,24 @@ export function PagedList<Item>({
       onEndReached={() => void loadMore()}
       onEndReachedThreshold={3}
       ListHeaderComponent={
-        <Box className={header || query.error ? 'gap-3 pb-3' : ''}>
+        <View className={header || query.error ? 'gap-3 pb-3' : ''}>
           {query.data && !query.isFetchNextPageError && <StaleBanner query={query} />}
           {header}
-        </Box>
+        </View>
       }
       ListEmptyComponent={
-        <Box className="grow">{query.data ? empty : <NotLoaded query={query} skeleton={skeleton} />}</Box>
+        <View className="grow">{query.data ? empty : <NotLoaded query={query} skeleton={skeleton} />}</View>
       }
       ListFooterComponent={
-        <Box className="pt-3">
+        <View className="pt-3">
           {query.isFetchNextPageError && !query.isPaused && <ProblemBanner problem={query.error} onRetry={loadMore} />}
           {query.isFetchingNextPage && (
             <Skeleton>
-              <Bone className="h-16 rounded-lg" />
+              <SkeletonBlock className="h-16 rounded-lg" />
             </Skeleton>
           )}
           {items.length > 0 && !query.hasNextPage && footer}
-        </Box>
+        </View>
       }
       {...rest}
     />

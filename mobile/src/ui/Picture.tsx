@@ -1,9 +1,9 @@
 import type { Photo } from '@movematch/domain';
 import { Image } from 'expo-image';
 import { useEffect, useState, type ReactNode } from 'react';
-import { Platform, StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { config } from '@/config';
-import { Box } from './elements';
+import { FADE_MS } from '@/theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
@@ -47,13 +47,14 @@ export function HomePicture({
   // The thumbnail is usually cached already, and is all there is offline.
   const shown = photo && [source(photo, variant), source(photo, 'thumb')].find(({ uri }) => !failed.includes(uri));
   return (
-    <Box className={`items-center justify-center overflow-hidden ${fit === 'cover' ? 'bg-hairline' : ''} ${className}`}>
+    <View
+      className={`items-center justify-center overflow-hidden ${fit === 'cover' ? 'bg-hairline' : ''} ${className}`}
+    >
       {fit === 'cover' && <Icon name="home-outline" size={26} colour="quiet" />}
       {shown && (
         <Image
           // In a browser, a placeholder that becomes the source reports no failure, so each attempt starts afresh.
-          // So does each photo there, because handing a new one to the same image makes the page lay itself out.
-          key={Platform.OS === 'web' ? `${photo.id} ${failed.length}` : failed.length}
+          key={failed.length}
           source={shown}
           onError={() => addFailure(shown.uri)}
           placeholder={
@@ -62,19 +63,20 @@ export function HomePicture({
           placeholderContentFit={fit}
           contentFit={fit}
           recyclingKey={photo.id}
+          transition={FADE_MS.short}
           cachePolicy="memory-disk"
           accessibilityLabel={description}
           style={StyleSheet.absoluteFill}
         />
       )}
-    </Box>
+    </View>
   );
 }
 
 /** A member's initial, or an outline for a former member. */
 export function Avatar({ name }: { name: string | undefined }): ReactNode {
   return (
-    <Box aria-hidden className="h-11 w-11 items-center justify-center rounded-full bg-action-tint">
+    <View aria-hidden className="h-11 w-11 items-center justify-center rounded-full bg-action-tint">
       {name ? (
         <Text size="heading" colour="action-ink" allowFontScaling={false}>
           {[...name][0]?.toUpperCase()}
@@ -82,6 +84,6 @@ export function Avatar({ name }: { name: string | undefined }): ReactNode {
       ) : (
         <Icon name="person-outline" colour="action-ink" />
       )}
-    </Box>
+    </View>
   );
 }

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
-import { ScrollView } from 'react-native';
-import { Box } from './elements';
+import { ScrollView, View } from 'react-native';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -35,7 +34,7 @@ export function Pill({
       className="max-w-full justify-center py-1"
       {...rest}
     >
-      <Box
+      <View
         className={`min-h-9 flex-row items-center justify-center gap-1.5 rounded-lg border px-3.5 py-1 ${selected ? 'border-action bg-action-tint' : 'border-outline bg-card'}`}
       >
         {shownIcon && <Icon name={shownIcon} size={16} colour={colour} />}
@@ -43,7 +42,7 @@ export function Pill({
           {label}
         </Text>
         {trailing}
-      </Box>
+      </View>
     </Touchable>
   );
 }
@@ -51,11 +50,11 @@ export function Pill({
 /** A row of pills that scrolls from edge to edge. */
 export function PillRail({ children }: { children: ReactNode }): ReactNode {
   return (
-    <Box>
+    <View>
       <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerClassName="gap-2 px-4 pb-2">
         {children}
       </ScrollView>
-    </Box>
+    </View>
   );
 }
 

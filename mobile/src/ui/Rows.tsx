@@ -1,5 +1,5 @@
 import { Children, type ReactNode } from 'react';
-import { Box } from './elements';
+import { View } from 'react-native';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -12,26 +12,26 @@ interface RowGroupProps {
 
 export function RowGroup({ title, note, children }: RowGroupProps): ReactNode {
   return (
-    <Box className="gap-2">
+    <View className="gap-2">
       {title && (
         <Text size="label" colour="second" role="heading" aria-level={2} className="px-1">
           {title}
         </Text>
       )}
-      <Box className="overflow-hidden rounded-md bg-card">
+      <View className="overflow-hidden rounded-md bg-card">
         {Children.toArray(children).map((row, index) => (
-          <Box key={(row as { key?: string }).key ?? index}>
-            {index > 0 && <Box className="ml-4 h-px bg-hairline" />}
+          <View key={(row as { key?: string }).key ?? index}>
+            {index > 0 && <View className="ml-4 h-px bg-hairline" />}
             {row}
-          </Box>
+          </View>
         ))}
-      </Box>
+      </View>
       {note && (
         <Text size="note" colour="quiet" className="px-1">
           {note}
         </Text>
       )}
-    </Box>
+    </View>
   );
 }
 
@@ -49,15 +49,15 @@ function RowBody({ label, detail, icon, destructive, trailing }: RowContent): Re
   return (
     <>
       {icon && <Icon name={icon} colour={destructive ? 'danger' : 'second'} />}
-      <Box className="flex-1">
+      <View className="flex-1">
         <Text colour={destructive ? 'danger' : 'ink'}>{label}</Text>
         {detail ? (
           <Text size="detail" colour="second">
             {detail}
           </Text>
         ) : null}
-      </Box>
-      {trailing ? <Box className="max-w-[45%]">{trailing}</Box> : null}
+      </View>
+      {trailing ? <View className="max-w-[45%]">{trailing}</View> : null}
     </>
   );
 }
@@ -71,9 +71,9 @@ interface RowProps extends RowContent {
 export function Row({ onPress, isAction = false, ...content }: RowProps): ReactNode {
   if (!onPress) {
     return (
-      <Box className={ROW}>
+      <View className={ROW}>
         <RowBody {...content} />
-      </Box>
+      </View>
     );
   }
   return (
@@ -93,11 +93,11 @@ export function SwitchRow({
   return (
     <Touchable role="switch" aria-checked={value} onPress={() => onChange(!value)} className={ROW}>
       <RowBody {...content} />
-      <Box
+      <View
         className={`h-8 w-14 justify-center rounded-full p-1 ${value ? 'items-end bg-action' : 'items-start bg-outline'}`}
       >
-        <Box className="h-6 w-6 rounded-full bg-card" />
-      </Box>
+        <View className="h-6 w-6 rounded-full bg-card" />
+      </View>
     </Touchable>
   );
 }

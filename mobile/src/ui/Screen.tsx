@@ -1,17 +1,17 @@
 import type { Href } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslate } from '@/i18n';
 import { goBack, useIsOnline } from '@/lib';
 import { IconButton } from './Button';
-import { Box } from './elements';
 import { Icon } from './Icon';
-import { KeyboardAvoidingView } from './keyboard';
 import { ScrollingBody } from './ScrollingBody';
 import { Text } from './Text';
 import { LARGEST_BAR_SCALE } from './textScale';
-import { useToastFloor } from './toastFloor';
+import { useToastPosition } from './toastPosition';
+import { useDockHeight } from './useDockHeight';
 
 interface HeaderProps {
   title?: string;
@@ -22,7 +22,7 @@ interface HeaderProps {
 }
 
 interface ScreenProps extends HeaderProps {
-  /** A tab has no Back, and the dock keeps it clear of the home bar. */
+  /** A tab has no Back, and its content scrolls beneath the dock. */
   isTab?: boolean;
   /** False when the content scrolls itself, as a list does. It then gets no padding. */
   scrolls?: boolean;
@@ -31,7 +31,7 @@ interface ScreenProps extends HeaderProps {
   /** Keeps room above the keyboard for suggestions that open below a field. */
   hasSuggestions?: boolean;
   /** Keeps toasts at the top, where the newest content is at the bottom. */
-  readsUpwards?: boolean;
+  hasToastsAtTop?: boolean;
   children: ReactNode;
 }
 
@@ -45,20 +45,21 @@ export function Screen({
   scrolls = true,
   footer,
   hasSuggestions = false,
-  readsUpwards = false,
+  hasToastsAtTop = false,
   children,
   back = isTab ? false : '/',
   ...header
 }: ScreenProps): ReactNode {
   const insets = useSafeAreaInsets();
   const homeBar = isTab ? 0 : insets.bottom;
-  const { onScreenLayout, onFooterLayout } = useToastFloor(!readsUpwards);
+  const dockHeight = useDockHeight();
+  const { onScreenLayout, onFooterLayout } = useToastPosition(!hasToastsAtTop);
   const footerBar = (
     <View onLayout={onFooterLayout}>
       {footer ? (
-        <Box className="gap-2 border-t border-hairline bg-card px-4 pt-3" style={{ paddingBottom: homeBar + 12 }}>
+        <View className="gap-2 border-t border-hairline bg-card px-4 pt-3" style={{ paddingBottom: homeBar + 12 }}>
           {footer}
-        </Box>
+        </View>
       ) : null}
     </View>
   );
@@ -72,15 +73,15 @@ export function Screen({
           footer={footerBar}
           homeBar={homeBar}
           clearance={CARET_CLEARANCE + (hasSuggestions ? TWO_SUGGESTIONS : 0)}
-          paddingBottom={24 + (footer ? 0 : homeBar)}
+          paddingBottom={24 + (footer ? 0 : homeBar + dockHeight)}
         >
           {children}
         </ScrollingBody>
       ) : (
         <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-homeBar} style={FILL}>
-          <Box className="flex-1" style={{ paddingBottom: footer ? 0 : homeBar }}>
+          <View className="flex-1" style={{ paddingBottom: footer ? 0 : homeBar }}>
             {children}
-          </Box>
+          </View>
           {footerBar}
         </KeyboardAvoidingView>
       )}
@@ -92,9 +93,9 @@ function Header({ title, subtitle, back, actions }: HeaderProps): ReactNode {
   const t = useTranslate();
   if (!title && !back) return null;
   return (
-    <Box className={`min-h-14 flex-row items-center gap-1 py-2 pr-2 ${back ? 'pl-1' : 'pl-4'}`}>
+    <View className={`min-h-14 flex-row items-center gap-1 py-2 pr-2 ${back ? 'pl-1' : 'pl-4'}`}>
       {back && <IconButton icon="chevron-back" label={t('common.back')} onPress={() => goBack(back)} />}
-      <Box className="flex-1">
+      <View className="flex-1">
         {title && (
           <Text size="title" role="heading" aria-level={1} maxFontSizeMultiplier={LARGEST_BAR_SCALE}>
             {title}
@@ -105,9 +106,9 @@ function Header({ title, subtitle, back, actions }: HeaderProps): ReactNode {
             {subtitle}
           </Text>
         )}
-      </Box>
+      </View>
       {actions}
-    </Box>
+    </View>
   );
 }
 
@@ -115,11 +116,11 @@ export function OfflineStrip(): ReactNode {
   const t = useTranslate();
   if (useIsOnline()) return null;
   return (
-    <Box role="status" className="mb-2 flex-row items-center justify-center gap-2 bg-caution-tint px-4 py-1.5">
+    <View role="status" className="mb-2 flex-row items-center justify-center gap-2 bg-caution-tint px-4 py-1.5">
       <Icon name="cloud-offline-outline" size={16} colour="caution" />
       <Text size="detail" weight="medium" colour="caution" className="shrink">
         {t('common.offline.strip')}
       </Text>
-    </Box>
+    </View>
   );
 }

@@ -1,5 +1,5 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
-import { KeyboardAwareScrollView } from './keyboard';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { ScrollingBody } from './ScrollingBody';
 import { Text } from './Text';
 

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { GUTTER } from '@/theme';
-import { KeyboardAwareScrollView, KeyboardStickyView } from './keyboard';
 
 interface ScrollingBodyProps {
   footer: ReactNode;

@@ -10,9 +10,9 @@ import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { Keyboard, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslate } from '@/i18n';
+import { SPRINGS } from '@/theme';
 import { useAnnouncement } from './announce';
 import { IconButton } from './Button';
-import { Box } from './elements';
 import { useCoverScreens } from './SheetHost';
 import { Text } from './Text';
 import { useModalKeys } from './useModalKeys';
@@ -27,16 +27,16 @@ interface SheetProps {
 
 // The library's own parts announce themselves as sliders, so these replace them.
 const Backdrop = (props: BottomSheetBackdropProps): ReactNode => (
-  <BottomSheetBackdrop {...props} opacity={0.4} appearsOnIndex={0} disappearsOnIndex={-1} />
+  <BottomSheetBackdrop {...props} opacity={0.5} appearsOnIndex={0} disappearsOnIndex={-1} />
 );
 const Surface = ({ style }: BottomSheetBackgroundProps): ReactNode => (
   <View style={style} className="rounded-t-xl bg-card" />
 );
 // Padding, because the library leaves a margin out of the sheet's height and then overshoots the bottom edge.
 const Handle = (): ReactNode => (
-  <Box className="items-center py-2">
-    <Box className="h-1 w-10 rounded-full bg-outline" />
-  </Box>
+  <View className="items-center py-2">
+    <View className="h-1 w-10 rounded-full bg-outline" />
+  </View>
 );
 
 /**
@@ -61,6 +61,7 @@ export function Sheet({ title, onClose, footer, children }: SheetProps): ReactNo
     <BottomSheetModal
       ref={sheet}
       onDismiss={onClose}
+      animationConfigs={SPRINGS.large}
       topInset={insets.top + 24}
       backdropComponent={Backdrop}
       backgroundComponent={Surface}
@@ -88,15 +89,15 @@ function Panel({ title, onClose, footer, children }: SheetProps): ReactNode {
   return (
     <View ref={panel} role="dialog" aria-modal aria-label={title} tabIndex={-1} className="flex-1 web:outline-none">
       <BottomSheetScrollView style={keepFocusAbove(covered)}>
-        <Box className="gap-4 px-4" style={{ paddingBottom: covered + 16 }}>
-          <Box className="flex-row items-center">
+        <View className="gap-4 px-4" style={{ paddingBottom: covered + 16 }}>
+          <View className="flex-row items-center">
             <Text size="title" role="heading" aria-level={2} className="flex-1">
               {title}
             </Text>
             <IconButton icon="close" label={t('common.close')} onPress={onClose} />
-          </Box>
+          </View>
           {children}
-        </Box>
+        </View>
       </BottomSheetScrollView>
       {footer ? (
         <View

@@ -2,14 +2,10 @@ import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { useLayoutEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { observable, useObserved } from '@/lib';
-import { Box } from './elements';
 
 const openSheets = observable(0);
 
-/**
- * Shades the screens from the tap onwards, because the library takes several frames to show anything, and a second tap
- * would reach them. It also keeps a phone's screen reader out, which does not heed the sheet's `aria-modal`.
- */
+/** Keeps a phone's screen reader out of the screens behind a sheet, since it does not heed `aria-modal`. */
 export function useCoverScreens(): void {
   useLayoutEffect(() => {
     openSheets.set(openSheets.get() + 1);
@@ -36,7 +32,6 @@ function Screens({ children }: { children: ReactNode }): ReactNode {
       className="flex-1"
     >
       {children}
-      {isCovered && <Box testID="sheet-shade" className="absolute inset-0 bg-black/20" />}
     </View>
   );
 }

@@ -1,5 +1,5 @@
 import { memo, type ReactNode } from 'react';
-import { Box } from './elements';
+import { View } from 'react-native';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { TONES, type Tone } from './tones';
@@ -14,12 +14,12 @@ interface TagProps {
 export const Tag = memo(function Tag({ label, tone = 'neutral', icon }: TagProps): ReactNode {
   const { fill, colour } = TONES[tone];
   return (
-    <Box className={`max-w-full flex-row items-center gap-1 self-start rounded-full px-2 py-1 ${fill}`}>
+    <View className={`max-w-full flex-row items-center gap-1 self-start rounded-full px-2 py-1 ${fill}`}>
       {icon && <Icon name={icon} size={13} colour={colour} />}
       <Text size="tag" colour={colour} className="shrink">
         {label}
       </Text>
-    </Box>
+    </View>
   );
 });
 
@@ -29,10 +29,10 @@ const MOST_SHOWN = 99;
 export function CountDot({ count }: { count: number }): ReactNode {
   if (count <= 0) return null;
   return (
-    <Box aria-hidden className="min-h-5 min-w-5 items-center justify-center rounded-full bg-action px-1.5">
+    <View aria-hidden className="min-h-5 min-w-5 items-center justify-center rounded-full bg-action px-1.5">
       <Text size="tag" colour="on-action">
         {count > MOST_SHOWN ? `${MOST_SHOWN}+` : count}
       </Text>
-    </Box>
+    </View>
   );
 }

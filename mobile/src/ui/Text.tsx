@@ -1,7 +1,6 @@
 import { memo, type ReactNode } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
 import { TYPE_SCALE } from '@/theme';
-import type { BareTextProps } from './elementProps';
-import { BareText } from './elements';
 import { growingUpTo, lineGrowingUpTo } from './textScale';
 
 // Class names are spelled out in full, because Tailwind finds them by reading the source.
@@ -44,13 +43,14 @@ const USUAL_WEIGHTS: Partial<Record<Size, Weight>> = {
   tag: 'semibold',
 };
 
-interface TextProps extends BareTextProps {
+interface TextProps extends Omit<NativeTextProps, 'style'> {
+  'aria-level'?: number;
   size?: Size;
   weight?: Weight;
   colour?: TextColour;
 }
 
-function cappedStyle(size: Size, scale: number): BareTextProps['style'] {
+function cappedStyle(size: Size, scale: number): TextStyle {
   const [fontSize, lineHeight] = TYPE_SCALE[size];
   return { fontSize: growingUpTo(scale, fontSize), lineHeight: lineGrowingUpTo(scale, lineHeight) };
 }
@@ -64,5 +64,5 @@ export const Text = memo(function Text({
 }: TextProps): ReactNode {
   const font = WEIGHTS[weight ?? USUAL_WEIGHTS[size] ?? 'regular'];
   const style = rest.maxFontSizeMultiplier ? cappedStyle(size, rest.maxFontSizeMultiplier) : undefined;
-  return <BareText style={style} className={`${SIZES[size]} ${font} ${COLOURS[colour]} ${className}`} {...rest} />;
+  return <NativeText style={style} className={`${SIZES[size]} ${font} ${COLOURS[colour]} ${className}`} {...rest} />;
 });

@@ -1,16 +1,15 @@
 import { useEffect, useSyncExternalStore, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslate } from '@/i18n';
 import { observable, useObserved } from '@/lib';
 import { FLOATING_SHADOW } from '@/theme';
 import { useAnnouncement } from './announce';
 import { IconButton } from './Button';
-import { Box } from './elements';
 import { Icon } from './Icon';
-import { KeyboardStickyView } from './keyboard';
 import { Text } from './Text';
-import { toastFloor } from './toastFloor';
+import { toastPosition } from './toastPosition';
 import { Touchable } from './Touchable';
 
 interface ToastButton {
@@ -44,8 +43,8 @@ export function ToastHost(): ReactNode {
   const insets = useSafeAreaInsets();
   const windowHeight = useWindowDimensions().height;
   const current = useObserved(shown);
-  // The floor moves at every navigation, and matters only under a toast.
-  const floor = useSyncExternalStore(toastFloor.subscribe, () => current && toastFloor.get());
+  // It changes at every navigation, and matters only under a toast.
+  const lowerEdge = useSyncExternalStore(toastPosition.subscribe, () => current && toastPosition.get());
   useAnnouncement(current?.message);
   useEffect(() => {
     if (!current) return undefined;
@@ -60,24 +59,24 @@ export function ToastHost(): ReactNode {
 
   const colour = current?.isFailure ? 'ink' : 'card';
   const place =
-    floor === null
+    lowerEdge === null
       ? { top: insets.top + HEADER_HEIGHT }
-      : { top: 0, height: Math.min(floor, windowHeight - insets.bottom) - 8 };
+      : { top: 0, height: Math.min(lowerEdge, windowHeight - insets.bottom) - 8 };
   return (
     <View pointerEvents="box-none" className="absolute inset-x-4 justify-end" style={place}>
-      <KeyboardStickyView enabled={floor !== null} offset={{ opened: insets.bottom }}>
-        <Box role="status">
+      <KeyboardStickyView enabled={lowerEdge !== null} offset={{ opened: insets.bottom }}>
+        <View role="status">
           {current && (
-            <Box
+            <View
               style={FLOATING_SHADOW}
               className={`flex-row items-center rounded-md py-1 pl-4 pr-1 ${current.isFailure ? 'border border-danger bg-danger-tint' : 'bg-ink'}`}
             >
               {current.isFailure && (
-                <Box className="pr-2">
+                <View className="pr-2">
                   <Icon name="alert-circle" colour="danger" />
-                </Box>
+                </View>
               )}
-              <Box className="flex-1 flex-row flex-wrap items-center justify-between gap-x-4">
+              <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-4">
                 <Text size="label" colour={colour} className="shrink py-2">
                   {current.message}
                 </Text>
@@ -88,11 +87,11 @@ export function ToastHost(): ReactNode {
                     </Text>
                   </Touchable>
                 )}
-              </Box>
+              </View>
               <IconButton icon="close" colour={colour} label={t('common.close')} onPress={dismissToast} />
-            </Box>
+            </View>
           )}
-        </Box>
+        </View>
       </KeyboardStickyView>
     </View>
   );

@@ -26,7 +26,7 @@ export class Rig {
   readonly stores = memoryStores();
   readonly server = { messages: [] as Message[], details: {}, isBlocked: false, failing: '' };
   readonly calls: { name: string; query?: object }[] = [];
-  readonly parted: string[] = [];
+  readonly otherLeft: string[] = [];
   socket!: FakeSocket;
   engine!: ChatEngine;
   reconnects = 0;
@@ -71,7 +71,7 @@ export class Rig {
       stores: this.stores,
       timers: { now: () => this.#now, after },
       newId: () => `client-${++this.#ids}`,
-      listener: { seen() {}, parted: (_, otherId) => this.parted.push(otherId) },
+      listener: { seen() {}, otherLeft: (_, otherId) => this.otherLeft.push(otherId) },
     } as ChatPorts);
     this.engine.start();
   }

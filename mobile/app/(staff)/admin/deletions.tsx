@@ -1,1 +1,1 @@
-export { DeletionQueueScreen as default } from '@/features/privacy';
+export { DeletionQueueScreen as default } from '@/features/admin';

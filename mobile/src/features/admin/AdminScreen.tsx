@@ -15,7 +15,7 @@ export function AdminScreen(): ReactNode {
       <StaleBanner query={useRead(staffRoutes.queueCounts)} />
       <RowGroup title={t('admin.hub.queues')}>
         <QueueRow queue="verifications" icon="id-card-outline" label={t('admin.verifications.title')} />
-        <QueueRow queue="requests" icon="briefcase-outline" label={t('admin.hub.requests')} />
+        <QueueRow queue="requests" icon="briefcase-outline" label={t('admin.requests.title')} />
         <QueueRow queue="reports" icon="flag-outline" label={t('admin.reports.title')} />
         <QueueRow queue="deletions" icon="trash-outline" label={t('admin.hub.deletions')} />
       </RowGroup>

@@ -3,7 +3,8 @@ import type { ReactNode } from 'react';
 import { usePages } from '@/api';
 import { useTranslate } from '@/i18n';
 import { formatInstant, memberName } from '@/lib';
-import { BlankState, Box, Card, PagedList, Screen, Text } from '@/ui';
+import { CentredMessage, PagedList, Screen } from '@/ui';
+import { RecordCard } from './RecordCard';
 
 export function AuditLogScreen(): ReactNode {
   const t = useTranslate();
@@ -12,9 +13,9 @@ export function AuditLogScreen(): ReactNode {
       <PagedList
         list={usePages(staffRoutes.auditLog)}
         keyExtractor={(entry) => entry.id}
-        renderItem={({ item }) => <EntryCard entry={item} />}
+        renderItem={({ item }) => <AuditRecord entry={item} />}
         empty={
-          <BlankState
+          <CentredMessage
             icon="receipt-outline"
             title={t('admin.audit.empty.title')}
             message={t('admin.audit.empty.message')}
@@ -25,22 +26,18 @@ export function AuditLogScreen(): ReactNode {
   );
 }
 
-function EntryCard({ entry }: { entry: AuditEntry }): ReactNode {
+function AuditRecord({ entry }: { entry: AuditEntry }): ReactNode {
   const t = useTranslate();
   const staff = memberName(entry.staff);
   return (
-    <Card>
-      <Box>
-        <Text weight="semibold">{t(`admin.audit.actions.${entry.action}`, { defaultValue: entry.action })}</Text>
-        <Text size="detail" colour="second">
-          {entry.member
-            ? t('admin.audit.byAbout', { staff, member: displayName(entry.member) })
-            : t('admin.audit.by', { staff })}
-        </Text>
-        <Text size="note" colour="quiet">
-          {formatInstant(entry.at)}
-        </Text>
-      </Box>
-    </Card>
+    <RecordCard
+      title={t(`admin.audit.actions.${entry.action}`, { defaultValue: entry.action })}
+      detail={
+        entry.member
+          ? t('admin.audit.byAbout', { staff, member: displayName(entry.member) })
+          : t('admin.audit.by', { staff })
+      }
+      note={formatInstant(entry.at)}
+    />
   );
 }

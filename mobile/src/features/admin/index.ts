@@ -1,8 +1,12 @@
 export { AdminScreen } from './AdminScreen';
 export { AuditLogScreen } from './AuditLogScreen';
+export { DeletionQueueScreen } from './deletions/DeletionQueueScreen';
 export { MemberScreen } from './members/MemberScreen';
 export { MembersScreen } from './members/MembersScreen';
 export { ReportQueueScreen } from './reports/ReportQueueScreen';
 export { ReportReviewScreen } from './reports/ReportReviewScreen';
+export { AssignContactScreen } from './requests/AssignContactScreen';
+export { RequestFileScreen } from './requests/RequestFileScreen';
+export { RequestsQueueScreen } from './requests/RequestsQueueScreen';
 export { VerificationQueueScreen } from './verifications/VerificationQueueScreen';
 export { VerificationReviewScreen } from './verifications/VerificationReviewScreen';

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { useTranslate } from '@/i18n';
-import { Box, Button, Icon, Text, useAnnouncement, type IconName, type TextColour } from '@/ui';
+import { Button, Icon, Text, useAnnouncement, type IconName, type TextColour } from '@/ui';
 import type { Delivery, Entry } from './entries';
 import { useEngine } from './useThread';
 import { clockTime } from './wording';
@@ -28,20 +29,20 @@ export function Bubble({ id, kind, text, sentAt, delivery, refusal, theirName }:
 
   return (
     <>
-      <Box
+      <View
         accessible
         role="article"
         aria-label={[t('chat.spoken', { name: sender, text: words }), time, status].filter(Boolean).join(', ')}
         className={`gap-0.5 ${delivery ? 'items-end' : 'items-start'}`}
       >
-        <Box
+        <View
           className={`max-w-[80%] rounded-[22px] px-4 py-2.5 ${delivery ? 'rounded-br-xs bg-action' : `rounded-bl-xs ${theirFill}`}`}
         >
           <Text selectable colour={delivery ? 'on-action' : isErased ? 'second' : 'ink'}>
             {words}
           </Text>
-        </Box>
-        <Box className="flex-row flex-wrap items-center gap-x-1 px-1">
+        </View>
+        <View className="flex-row flex-wrap items-center gap-x-1 px-1">
           {time && (
             <Text size="note" colour="quiet">
               {delivery || theirName ? time : `${sender} · ${time}`}
@@ -55,8 +56,8 @@ export function Bubble({ id, kind, text, sentAt, delivery, refusal, theirName }:
               </Text>
             </>
           )}
-        </Box>
-      </Box>
+        </View>
+      </View>
       {refusal && <Refusal clientId={id} reason={refusal} />}
     </>
   );
@@ -67,14 +68,14 @@ function Refusal({ clientId, reason }: { clientId: string; reason: string }): Re
   const { outbox } = useEngine();
   useAnnouncement(`${t('chat.delivery.notSent')}. ${reason}`);
   return (
-    <Box className="items-end">
+    <View className="items-end">
       <Text size="detail" colour="danger" role="alert" className="max-w-[80%] text-right">
         {reason}
       </Text>
-      <Box className="flex-row flex-wrap justify-end">
+      <View className="flex-row flex-wrap justify-end">
         <Button kind="plain" label={t('chat.remove')} onPress={() => outbox.remove(clientId)} />
         <Button kind="plain" label={t('common.retry')} onPress={() => outbox.retry(clientId)} />
-      </Box>
-    </Box>
+      </View>
+    </View>
   );
 }

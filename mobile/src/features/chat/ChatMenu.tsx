@@ -1,16 +1,15 @@
 import type { Conversation } from '@movematch/domain';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { openReport, useBlockMember } from '@/features/safety';
 import { useTranslate } from '@/i18n';
-import { usePush } from '@/lib';
-import { Box, IconButton, Row, RowGroup, Sheet } from '@/ui';
+import { IconButton, Row, RowGroup, Sheet } from '@/ui';
 import { nameOf } from './wording';
 
 export function ChatMenu({ conversation }: { conversation: Conversation }): ReactNode {
   const t = useTranslate();
   const [isOpen, setIsOpen] = useState(false);
-  const push = usePush();
   const block = useBlockMember({ leaveFor: '/chats' });
   const { id, other, readOnlyReason } = conversation;
 
@@ -24,12 +23,12 @@ export function ChatMenu({ conversation }: { conversation: Conversation }): Reac
       <IconButton icon="ellipsis-horizontal" label={t('chat.menu.open')} onPress={() => setIsOpen(true)} />
       {isOpen && (
         <Sheet title={nameOf(conversation)} onClose={() => setIsOpen(false)}>
-          <Box className="-mx-4">
+          <View className="-mx-4">
             <RowGroup>
               <Row
                 icon="time-outline"
                 label={t('chat.menu.offers')}
-                onPress={closeThen(() => push('chat/[id]/offers', { id }))}
+                onPress={closeThen(() => router.push(`/chat/${id}/offers`))}
               />
               {!readOnlyReason && (
                 <Row
@@ -53,7 +52,7 @@ export function ChatMenu({ conversation }: { conversation: Conversation }): Reac
                 />
               )}
             </RowGroup>
-          </Box>
+          </View>
         </Sheet>
       )}
     </>

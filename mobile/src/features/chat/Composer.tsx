@@ -1,10 +1,10 @@
 import { groupDigits, MAX_MESSAGE_LENGTH, messageTextSchema } from '@movematch/domain';
 import { memo, useRef, useState, type ReactNode } from 'react';
-import { TextInput } from 'react-native';
+import { TextInput, View } from 'react-native';
 import { useTranslate } from '@/i18n';
-import { useObserved } from '@/lib';
+import { haptics, useObserved } from '@/lib';
 import { usePalette } from '@/theme';
-import { Box, IconButton, Text, useAnnouncement } from '@/ui';
+import { IconButton, Text, useAnnouncement } from '@/ui';
 import type { Thread } from './engine';
 import { useSendText } from './useThread';
 import { WaitingNote } from './WaitingNote';
@@ -31,6 +31,7 @@ export const Composer = memo(function Composer({ thread }: { thread: Thread }): 
     try {
       sendText(text);
       edit('');
+      haptics.sent();
     } catch {
       setError(t('chat.composer.notStored'));
     }
@@ -51,7 +52,7 @@ export const Composer = memo(function Composer({ thread }: { thread: Thread }): 
           {t('chat.composer.length', length)}
         </Text>
       )}
-      <Box className="flex-row items-end gap-2">
+      <View className="flex-row items-end gap-2">
         <TextInput
           ref={input}
           multiline
@@ -72,7 +73,7 @@ export const Composer = memo(function Composer({ thread }: { thread: Thread }): 
           keepsCursor
           className="bg-action"
         />
-      </Box>
+      </View>
     </>
   );
 });

@@ -2,9 +2,8 @@ import type { Conversation } from '@movematch/domain';
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslate } from '@/i18n';
-import { BlankState, Button, PagedList, Screen } from '@/ui';
+import { Button, CentredMessage, PagedList, Screen } from '@/ui';
 import { InboxEntry, RowSkeletons } from './InboxEntry';
-import { chatStandIn } from './standIn';
 import { useInbox, useIsVerified } from './useInbox';
 import { VerifyPrompt } from './VerifyPrompt';
 
@@ -15,7 +14,6 @@ export function ConversationsScreen(): ReactNode {
   const t = useTranslate();
   const inbox = useInbox();
   const isVerified = useIsVerified();
-  chatStandIn.useBehindList(inbox.items[0]?.id);
   return (
     <Screen isTab scrolls={!isVerified} title={t('chat.title')}>
       {isVerified ? (
@@ -25,9 +23,9 @@ export function ConversationsScreen(): ReactNode {
           renderItem={renderRow}
           skeleton={<RowSkeletons />}
           empty={
-            <BlankState icon="chatbubbles-outline" title={t('chat.empty.title')} message={t('chat.empty.message')}>
+            <CentredMessage icon="chatbubbles-outline" title={t('chat.empty.title')} message={t('chat.empty.message')}>
               <Button label={t('chat.empty.action')} onPress={() => router.navigate('/matches')} />
-            </BlankState>
+            </CentredMessage>
           }
         />
       ) : (

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslate } from '@/i18n';
 import { useObserved } from '@/lib';
-import { BlankState, Button, useAnnouncement } from '@/ui';
+import { Button, CentredMessage, useAnnouncement } from '@/ui';
 import { Bubble } from './Bubble';
 import { useEngine } from './useThread';
 
@@ -13,10 +13,10 @@ export function GoneChat({ conversationId }: { conversationId: string }): ReactN
   useAnnouncement(t('chat.gone.title'));
   return (
     <>
-      <BlankState icon="chatbubbles-outline" title={t('chat.gone.title')}>
+      <CentredMessage icon="chatbubbles-outline" title={t('chat.gone.title')}>
         <Button label={t('chat.gone.back')} onPress={() => router.dismissTo('/chats')} />
         <Button kind="plain" label={t('chat.gone.report')} onPress={() => router.push('/past-connections')} />
-      </BlankState>
+      </CentredMessage>
       {unsent.map(({ clientId, text, queuedAt }) => (
         <Bubble
           key={clientId}

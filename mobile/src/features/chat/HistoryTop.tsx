@@ -1,9 +1,10 @@
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { useTranslate } from '@/i18n';
 import { useIsOnline, useObserved } from '@/lib';
-import { Bone, Box, Button, Callout, Skeleton } from '@/ui';
+import { Button, Callout, Skeleton, SkeletonBlock } from '@/ui';
 import { hasGap, hasOlder, type Thread } from './engine';
-import { Aside } from './TimelineRow';
+import { TimelineNote } from './TimelineRow';
 
 /** Above the oldest message held: the start of the chat, or the state of the page before. */
 export function HistoryTop({ thread }: { thread: Thread }): ReactNode {
@@ -16,21 +17,21 @@ export function HistoryTop({ thread }: { thread: Thread }): ReactNode {
   if (!hasOlder(history)) {
     if (conversation?.readOnlyReason || (history.marker === 0 && hasGap(history))) return null;
     return (
-      <Box className="px-4 pt-4">
+      <View className="px-4 pt-4">
         <Callout icon="people-outline" title={t('chat.beginning.title')} message={t('chat.beginning.message')} />
-      </Box>
+      </View>
     );
   }
-  if (!isOnline) return <Aside text={t('chat.older.offline')} />;
+  if (!isOnline) return <TimelineNote text={t('chat.older.offline')} />;
   return (
-    <Box className="px-4 pt-4">
+    <View className="px-4 pt-4">
       {olderPage === 'loading' ? (
         <Skeleton>
-          <Bone className="h-12 w-3/5 rounded-lg" />
+          <SkeletonBlock className="h-12 w-3/5 rounded-lg" />
         </Skeleton>
       ) : (
         <Button kind="plain" label={t('chat.older.retry')} onPress={() => thread.loadOlder()} />
       )}
-    </Box>
+    </View>
   );
 }

@@ -1,12 +1,12 @@
 import type { Conversation } from '@movematch/domain';
+import { router } from 'expo-router';
 import { memo, useSyncExternalStore, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { useUser } from '@/auth';
 import { useTranslate } from '@/i18n';
-import { usePush } from '@/lib';
 import { CARD_SHADOW } from '@/theme';
-import { Avatar, Bone, Box, CountDot, homeTitle, Text, Touchable } from '@/ui';
+import { Avatar, CountDot, homeTitle, SkeletonBlock, Text, Touchable } from '@/ui';
 import { HomeThumb } from './HomeThumb';
-import { chatStandIn } from './standIn';
 import { useEngine } from './useThread';
 import { nameOf, previewOf, shortAge } from './wording';
 
@@ -15,7 +15,6 @@ const ROW = 'flex-row items-center gap-3 rounded-lg bg-card p-3';
 export const InboxEntry = memo(function InboxEntry({ conversation }: { conversation: Conversation }): ReactNode {
   const t = useTranslate();
   const engine = useEngine();
-  const push = usePush();
   const me = useUser();
   const { id, other, pinnedProperty, unreadCount } = conversation;
   const unsent = useSyncExternalStore(engine.outbox.unsent.subscribe, () => {
@@ -35,33 +34,27 @@ export const InboxEntry = memo(function InboxEntry({ conversation }: { conversat
   const open = (): void => {
     // The row has enough to draw the chat's header without waiting.
     if (!engine.thread(id).state.get().conversation) engine.thread(id).describe(conversation);
-    push('chat/[id]/index', { id });
+    router.push(`/chat/${id}`);
   };
 
   return (
-    <Touchable
-      aria-label={label.filter(Boolean).join(', ')}
-      onPressIn={() => chatStandIn.expect(id)}
-      onPress={open}
-      style={CARD_SHADOW}
-      className={ROW}
-    >
+    <Touchable aria-label={label.filter(Boolean).join(', ')} onPress={open} style={CARD_SHADOW} className={ROW}>
       <Avatar name={other?.firstName} />
-      <Box className="flex-1">
-        <Box className="flex-row flex-wrap items-baseline justify-between gap-x-2">
+      <View className="flex-1">
+        <View className="flex-row flex-wrap items-baseline justify-between gap-x-2">
           <Text weight={isUnread ? 'bold' : 'medium'} numberOfLines={1} className="shrink">
             {name}
           </Text>
           <Text size="note" colour={isUnread ? 'action-ink' : 'quiet'}>
             {age}
           </Text>
-        </Box>
+        </View>
         {home && (
           <Text size="note" colour="quiet" numberOfLines={1}>
             {home}
           </Text>
         )}
-        <Box className="flex-row items-center gap-2">
+        <View className="flex-row items-center gap-2">
           <Text
             size="detail"
             weight={isUnread ? 'medium' : 'regular'}
@@ -72,8 +65,8 @@ export const InboxEntry = memo(function InboxEntry({ conversation }: { conversat
             {preview}
           </Text>
           <CountDot count={unreadCount} />
-        </Box>
-      </Box>
+        </View>
+      </View>
       {pinnedProperty && <HomeThumb home={pinnedProperty} />}
     </Touchable>
   );
@@ -81,13 +74,13 @@ export const InboxEntry = memo(function InboxEntry({ conversation }: { conversat
 
 export function RowSkeletons(): ReactNode {
   return [0, 1, 2].map((row) => (
-    <Box key={row} className={ROW}>
-      <Bone className="h-11 w-11 rounded-full" />
-      <Box className="flex-1 gap-2 py-2">
-        <Bone className="h-5 w-1/2 rounded-xs" />
-        <Bone className="h-4 w-4/5 rounded-xs" />
-      </Box>
-      <Bone className="h-11 w-11 rounded-sm" />
-    </Box>
+    <View key={row} className={ROW}>
+      <SkeletonBlock className="h-11 w-11 rounded-full" />
+      <View className="flex-1 gap-2 py-2">
+        <SkeletonBlock className="h-5 w-1/2 rounded-xs" />
+        <SkeletonBlock className="h-4 w-4/5 rounded-xs" />
+      </View>
+      <SkeletonBlock className="h-11 w-11 rounded-sm" />
+    </View>
   ));
 }

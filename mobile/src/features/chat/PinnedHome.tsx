@@ -1,10 +1,10 @@
 import type { Conversation, ConversationHome } from '@movematch/domain';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { useTranslate } from '@/i18n';
-import { useDrawAhead, usePush } from '@/lib';
 import { CARD_SHADOW } from '@/theme';
-import { bandText, Box, Button, homeTitle, LARGEST_BAR_SCALE, Text, Touchable } from '@/ui';
+import { bandText, Button, homeTitle, LARGEST_BAR_SCALE, Text, Touchable } from '@/ui';
 import { HomeThumb } from './HomeThumb';
 import { whoseHome } from './wording';
 
@@ -20,38 +20,35 @@ export function PinnedHome({ conversation }: { conversation: Conversation }): Re
   if (!home) return null;
   const whose = whoseHome(home, conversation);
   return (
-    <Box style={CARD_SHADOW} className="flex-row items-center gap-2 rounded-lg bg-card p-2">
+    <View style={CARD_SHADOW} className="flex-row items-center gap-2 rounded-lg bg-card p-2">
       <Touchable
         aria-label={[whose, homeTitle(home), bandText(home.valueBand)].join(', ')}
         onPress={() => openHome(home, conversation)}
         className="flex-1 flex-row items-center gap-2"
       >
         <HomeThumb home={home} />
-        <Box className="flex-1">
+        <View className="flex-1">
           <Text size="label" weight="semibold" {...IN_BAR}>
             {homeTitle(home)}
           </Text>
           <Text size="note" colour="second" {...IN_BAR}>
             {whose}
           </Text>
-        </Box>
+        </View>
       </Touchable>
       {!conversation.readOnlyReason && <OfferButton id={conversation.id} />}
-    </Box>
+    </View>
   );
 }
 
 function OfferButton({ id }: { id: string }): ReactNode {
   const t = useTranslate();
-  const push = usePush();
-  useDrawAhead(`/chat/${id}/offer`);
   return (
     <Button
       kind="secondary"
       label={t('chat.makeOffer')}
-      onPress={() => push('chat/[id]/offer', { id })}
-      className="max-w-28 !px-3 !py-2"
-      {...IN_BAR}
+      onPress={() => router.push(`/chat/${id}/offer`)}
+      size="compact"
     />
   );
 }
@@ -66,8 +63,7 @@ export function OtherHomeLink({ conversation }: { conversation: Conversation }):
       kind="plain"
       label={t(home.ownerId === conversation.other?.id ? 'chat.theirHomeShort' : 'chat.myHome')}
       onPress={() => openHome(home, conversation)}
-      className="max-w-[100px] !px-1 !py-0"
-      {...IN_BAR}
+      size="header"
     />
   );
 }

@@ -1,11 +1,11 @@
 import { memo, useCallback, useEffect, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { FlatList } from 'react-native';
+import { FlatList, Platform, View } from 'react-native';
 import { useUser } from '@/auth';
 import { useTranslate } from '@/i18n';
 import { useObserved } from '@/lib';
 import { FLOATING_SHADOW } from '@/theme';
-import { Box, Button } from '@/ui';
-import { Arrivals } from './Arrivals';
+import { Button } from '@/ui';
+import { ArrivalAnnouncer } from './ArrivalAnnouncer';
 import type { Thread } from './engine';
 import { HistoryTop } from './HistoryTop';
 import { toTimeline, type Entry } from './entries';
@@ -18,6 +18,8 @@ const NEAR_END = 120;
 const KEEP_PLACE = { minIndexForVisible: 0, autoscrollToTopThreshold: NEAR_END };
 // The list is upside down, so this leaves a short chat at the top.
 const CONTENT = { flexGrow: 1, justifyContent: 'flex-end', paddingTop: 8 } as const;
+// Only iOS can drag the keyboard down.
+const KEYBOARD_DISMISS_MODE = Platform.OS === 'ios' ? 'interactive' : 'on-drag';
 
 const idOf = ({ id }: Entry): string => id;
 
@@ -59,7 +61,7 @@ export const Timeline = memo(function Timeline({ thread, theirName }: TimelinePr
   const hasUnseen = !isAtEnd && history.messages.some(({ seq, senderId }) => seq > seenSeq && senderId !== myId);
 
   return (
-    <Box className="flex-1">
+    <View className="flex-1">
       <FlatList
         ref={list}
         inverted
@@ -75,30 +77,30 @@ export const Timeline = memo(function Timeline({ thread, theirName }: TimelinePr
         windowSize={7}
         maintainVisibleContentPosition={KEEP_PLACE}
         keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="interactive"
+        keyboardDismissMode={KEYBOARD_DISMISS_MODE}
         scrollEventThrottle={50}
         onScroll={({ nativeEvent }) => setIsAtEnd(nativeEvent.contentOffset.y <= NEAR_END)}
         onEndReached={() => void (thread.state.get().olderPage === 'idle' && thread.loadOlder())}
         onEndReachedThreshold={2}
       />
       {!isAtEnd && (
-        <Box style={FLOATING_SHADOW} className="absolute bottom-3 max-w-[90%] self-center rounded-md">
+        <View style={FLOATING_SHADOW} className="absolute bottom-3 max-w-[90%] self-center rounded-md">
           <Button
             kind={hasUnseen ? 'primary' : 'secondary'}
             icon="arrow-down"
             label={t(hasUnseen ? 'chat.latestUnseen' : 'chat.latest')}
             onPress={goToEnd}
           />
-        </Box>
+        </View>
       )}
-      <Reader thread={thread} theirName={theirName} isAtEnd={isAtEnd} />
-    </Box>
+      <WhileInFront thread={thread} theirName={theirName} isAtEnd={isAtEnd} />
+    </View>
   );
 });
 
 /** While the chat is in front, marks what can be seen as read and announces what arrives. */
-function Reader({ thread, theirName, isAtEnd }: TimelineProps & { isAtEnd: boolean }): ReactNode {
+function WhileInFront({ thread, theirName, isAtEnd }: TimelineProps & { isAtEnd: boolean }): ReactNode {
   const isInFront = useIsInFront();
   useEffect(() => (isInFront && isAtEnd ? thread.watch() : undefined), [thread, isInFront, isAtEnd]);
-  return isInFront && theirName && <Arrivals thread={thread} name={theirName} />;
+  return isInFront && theirName && <ArrivalAnnouncer thread={thread} name={theirName} />;
 }

@@ -1,7 +1,8 @@
 import { memo, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { OfferCard } from '@/features/offers';
 import { useTranslate } from '@/i18n';
-import { Box, Text } from '@/ui';
+import { Text } from '@/ui';
 import { Bubble } from './Bubble';
 import type { Entry } from './entries';
 import { dayHeading } from './wording';
@@ -15,25 +16,25 @@ interface TimelineRowProps extends Entry {
 export const TimelineRow = memo(function TimelineRow({ startsDay, followsGap, ...entry }: TimelineRowProps): ReactNode {
   const t = useTranslate();
   return (
-    <Box className="gap-2 px-4 py-1">
-      {followsGap && <Aside text={t('chat.gap')} />}
+    <View className="gap-2 px-4 py-1">
+      {followsGap && <TimelineNote text={t('chat.gap')} />}
       {startsDay && (
         <Text size="note" weight="semibold" colour="second" role="heading" aria-level={2} className="pt-3 text-center">
           {dayHeading(entry.sentAt)}
         </Text>
       )}
       <Content {...entry} />
-    </Box>
+    </View>
   );
 });
 
 function Content({ conversationId, offerId, ...entry }: Omit<TimelineRowProps, 'startsDay' | 'followsGap'>): ReactNode {
-  if (entry.kind === 'system') return <Aside text={entry.text ?? ''} />;
+  if (entry.kind === 'system') return <TimelineNote text={entry.text ?? ''} />;
   if (entry.kind === 'offer') return offerId && <OfferCard conversationId={conversationId} offerId={offerId} />;
   return <Bubble {...entry} />;
 }
 
-export function Aside({ text }: { text: string }): ReactNode {
+export function TimelineNote({ text }: { text: string }): ReactNode {
   return (
     <Text size="detail" colour="second" className="px-4 py-2 text-center">
       {text}

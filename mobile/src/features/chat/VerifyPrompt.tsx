@@ -2,14 +2,14 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useUser } from '@/auth';
 import { useTranslate } from '@/i18n';
-import { BlankState, Button } from '@/ui';
+import { Button, CentredMessage } from '@/ui';
 
 export function VerifyPrompt(): ReactNode {
   const t = useTranslate();
   const { verificationStatus } = useUser();
   if (verificationStatus === 'verified') return null;
   return (
-    <BlankState
+    <CentredMessage
       icon="lock-closed-outline"
       title={t('chat.locked.title')}
       message={t(`chat.locked.${verificationStatus}`)}
@@ -18,6 +18,6 @@ export function VerifyPrompt(): ReactNode {
         label={t(verificationStatus === 'none' ? 'chat.locked.start' : 'chat.locked.status')}
         onPress={() => router.push('/verify')}
       />
-    </BlankState>
+    </CentredMessage>
   );
 }

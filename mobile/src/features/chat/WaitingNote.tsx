@@ -5,7 +5,7 @@ import { Text, useAnnouncement } from '@/ui';
 import { useEngine } from './useThread';
 
 // Longer than a reconnection takes, so that a brief gap passes without comment.
-const PATIENCE_MS = 5000;
+const OVERDUE_AFTER_MS = 5000;
 
 /** Explains a message that stays "Sending" on a device that is online. Offline, the screen's strip does. */
 export function WaitingNote({ conversationId }: { conversationId: string }): ReactNode {
@@ -21,7 +21,7 @@ function OnceOverdue(): ReactNode {
   const t = useTranslate();
   const [isOverdue, setIsOverdue] = useState(false);
   useEffect(() => {
-    const timer = setTimeout(() => setIsOverdue(true), PATIENCE_MS);
+    const timer = setTimeout(() => setIsOverdue(true), OVERDUE_AFTER_MS);
     return () => clearTimeout(timer);
   }, []);
   const note = isOverdue ? t('chat.composer.waiting') : undefined;

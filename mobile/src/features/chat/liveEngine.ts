@@ -32,7 +32,7 @@ function devicePorts(memberId: string): ChatPorts {
     newId: randomUUID,
     listener: {
       seen: showSeen,
-      parted(conversationId, otherId) {
+      otherLeft(conversationId, otherId) {
         forgetMember(conversationId, otherId);
         dropOfferDrafts(conversationId);
       },

@@ -1,6 +1,5 @@
 import type { Conversation } from '@movematch/domain';
-import { useFocusEffect } from 'expo-router/react-navigation';
-import { useCallback, useEffect, useMemo, useRef, useSyncExternalStore } from 'react';
+import { useEffect, useMemo, useSyncExternalStore } from 'react';
 import { useUser } from '@/auth';
 import { useObserved } from '@/lib';
 import type { ChatEngine, Thread, ThreadState } from './engine';
@@ -11,19 +10,11 @@ export function useEngine(): ChatEngine {
   return useMemo(() => engineOf(id), [id]);
 }
 
-/** Holds the conversation open, and so up to date, from when its screen is first in front until that screen goes. */
+/** Holds the conversation open, and so up to date, for as long as its screen is. */
 export function useThread(conversationId: string): Thread {
   const engine = useEngine();
   const thread = useMemo(() => engine.thread(conversationId), [engine, conversationId]);
-  const close = useRef<() => void>(undefined);
-  useFocusEffect(useCallback(() => void (close.current ??= thread.open()), [thread]));
-  useEffect(
-    () => () => {
-      close.current?.();
-      close.current = undefined;
-    },
-    [thread],
-  );
+  useEffect(() => thread.open(), [thread]);
   return thread;
 }
 

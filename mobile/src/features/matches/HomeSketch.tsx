@@ -1,6 +1,7 @@
 import type { PropertyType } from '@movematch/domain';
 import type { ReactNode } from 'react';
-import { Box, Icon, Text, type IconName } from '@/ui';
+import { View } from 'react-native';
+import { Icon, Text, type IconName } from '@/ui';
 
 const SHAPES: Record<PropertyType, IconName> = {
   house: 'home',
@@ -21,17 +22,17 @@ interface HomeSketchProps {
 /** A plain drawing, for where there is no photo to show. */
 export function HomeSketch({ type, caption, size = 56, className }: HomeSketchProps): ReactNode {
   return (
-    <Box className={`justify-end bg-action-tint ${className}`}>
-      <Box className="z-10 -mb-2 items-center">
+    <View className={`justify-end bg-action-tint ${className}`}>
+      <View className="z-10 -mb-2 items-center">
         <Icon name={SHAPES[type]} size={size} colour="action" />
-      </Box>
-      <Box className="min-h-[30%] items-center bg-good-tint pb-2 pt-3">
+      </View>
+      <View className="min-h-[30%] items-center bg-good-tint pb-2 pt-3">
         {caption && (
           <Text size="note" colour="second">
             {caption}
           </Text>
         )}
-      </Box>
-    </Box>
+      </View>
+    </View>
   );
 }

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useSetPaused } from '@/features/profile';
 import { useTranslate } from '@/i18n';
-import { BlankState, Button } from '@/ui';
+import { Button, CentredMessage } from '@/ui';
 
 /** Why a member is shown no homes, and the way back. */
 export function OutOfMatching({ standing }: { standing: 'paused' | 'timeframeLapsed' }): ReactNode {
@@ -10,7 +10,7 @@ export function OutOfMatching({ standing }: { standing: 'paused' | 'timeframeLap
   const setPaused = useSetPaused();
   const isPaused = standing === 'paused';
   return (
-    <BlankState
+    <CentredMessage
       icon={isPaused ? 'pause' : 'calendar-outline'}
       title={t(`matches.standing.${standing}.title`)}
       message={t(`matches.standing.${standing}.message`)}
@@ -22,6 +22,6 @@ export function OutOfMatching({ standing }: { standing: 'paused' | 'timeframeLap
           isPaused ? setPaused.mutate({ body: { paused: false } }) : router.push('/edit-profile/timeframe')
         }
       />
-    </BlankState>
+    </CentredMessage>
   );
 }

@@ -1,6 +1,7 @@
 import type { Match } from '@movematch/domain';
 import { toProblem } from '@/api';
 import { i18n } from '@/i18n';
+import { haptics } from '@/lib';
 import { toast, toastFailure, toastProblem } from '@/ui';
 import { choose, type Choice } from './choices';
 import { replaceMatch } from './savedMatches';
@@ -17,8 +18,10 @@ function attempt(id: string, choice: Choice, onSaved?: (match: Match) => void): 
 }
 
 export function connect({ id }: Match, openChat: (id: string) => void): Promise<void> {
+  haptics.sent();
   return attempt(id, 'connect', ({ conversationId, owner }) => {
     if (!conversationId) return;
+    haptics.agreed();
     toast(i18n.t('matches.done.connected', { name: owner.firstName }), {
       label: i18n.t('matches.action.openChat'),
       onPress: () => openChat(conversationId),

@@ -1,5 +1,5 @@
 import { accountRoutes, type Notice } from '@movematch/domain';
-import { router, usePathname } from 'expo-router';
+import { router, usePathname, type Href } from 'expo-router';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { request } from '@/api';
 import { useUser } from '@/auth';
@@ -13,7 +13,7 @@ import { LocalPushGateway, type PushGateway } from './pushGateway';
 const localGateway = new LocalPushGateway();
 const gateway: PushGateway = localGateway;
 
-function screenFor({ conversationId, matchId }: Notice): string {
+function screenFor({ conversationId, matchId }: Notice): Extract<Href, string> {
   if (conversationId) return `/chat/${conversationId}`;
   return matchId ? `/property/${matchId}` : '/matches';
 }

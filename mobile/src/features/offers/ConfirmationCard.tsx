@@ -9,9 +9,10 @@ import {
 } from '@movematch/domain';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
+import { View } from 'react-native';
 import { TickField, type FieldProps } from '@/forms';
 import { useTranslate } from '@/i18n';
-import { bandText, Box, Callout, Card, Text } from '@/ui';
+import { bandText, Callout, Card, Text } from '@/ui';
 import type { OfferValues } from './useOfferForm';
 import { homeInSentence } from './wording';
 
@@ -29,7 +30,7 @@ export function ConfirmationCard({ control, home, isSelling }: ConfirmationCardP
     <Card>
       {amountAud !== undefined && home && (
         <>
-          <Box>
+          <View>
             <Text colour="second">{t(isSelling ? 'offers.form.selling' : 'offers.form.buying')}</Text>
             <Text size="display">{formatAud(amountAud)}</Text>
             <Text colour="second">
@@ -39,7 +40,7 @@ export function ConfirmationCard({ control, home, isSelling }: ConfirmationCardP
                 days: OFFER_LIFETIME_DAYS,
               })}
             </Text>
-          </Box>
+          </View>
           {isFarFromBand(amountAud, home.valueBand) && (
             <Callout
               tone="caution"

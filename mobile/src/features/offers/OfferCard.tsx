@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { useTranslate } from '@/i18n';
-import { Bone, Box, Callout, ProblemBanner, Skeleton } from '@/ui';
+import { Callout, ProblemBanner, Skeleton, SkeletonBlock } from '@/ui';
 import { OfferPanel } from './OfferPanel';
 import { useOffer, type OfferRead } from './useOffers';
 
@@ -8,9 +9,9 @@ import { useOffer, type OfferRead } from './useOffers';
 export function OfferCard({ conversationId, offerId }: { conversationId: string; offerId: string }): ReactNode {
   const read = useOffer(conversationId, offerId);
   return (
-    <Box className="w-full max-w-[420px] self-center">
+    <View className="w-full max-w-[420px] self-center">
       {read.data ? <OfferPanel offer={read.data} /> : <MissingOffer read={read} />}
-    </Box>
+    </View>
   );
 }
 
@@ -20,7 +21,7 @@ function MissingOffer({ read }: { read: OfferRead }): ReactNode {
   if (read.error) return <ProblemBanner problem={read.error} onRetry={() => read.refetch()} />;
   return (
     <Skeleton>
-      <Bone className="h-72 rounded-lg" />
+      <SkeletonBlock className="h-72 rounded-lg" />
     </Skeleton>
   );
 }

@@ -1,8 +1,9 @@
 import { formatAud, formatDate, termsOf, type Offer } from '@movematch/domain';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { useTranslate } from '@/i18n';
 import { formatInstant } from '@/lib';
-import { Box, Detail, HomeFactsRow, homeTitle, IconLine, Text } from '@/ui';
+import { Detail, HomeFactsRow, homeTitle, IconLine, Text } from '@/ui';
 import { changeLines, nameOf } from './wording';
 
 interface OfferDetailsProps {
@@ -17,7 +18,7 @@ export function OfferDetails({ offer, myId, title, showsWhenMade }: OfferDetails
   const terms = termsOf(offer);
   return (
     <>
-      <Box className="gap-0.5">
+      <View className="gap-0.5">
         <Text size="label" colour="second">
           {title}
         </Text>
@@ -25,19 +26,19 @@ export function OfferDetails({ offer, myId, title, showsWhenMade }: OfferDetails
         {changeLines(offer).map((line) => (
           <IconLine key={line.icon} {...line} />
         ))}
-      </Box>
+      </View>
 
-      <Box className="gap-0.5">
+      <View className="gap-0.5">
         <Text weight="semibold">{offer.home ? homeTitle(offer.home) : t('offers.card.homeGone')}</Text>
         {offer.home && <HomeFactsRow home={offer.home} />}
-      </Box>
+      </View>
 
-      <Box className="gap-0.5">
+      <View className="gap-0.5">
         <Detail label={t('offers.card.buyer')} value={nameOf(offer.buyer, myId)} />
         <Detail label={t('offers.card.seller')} value={nameOf(offer.seller, myId)} />
         {terms && <Detail label={t('offers.card.settlement')} value={formatDate(terms.settlementDate)} />}
         {showsWhenMade && <Detail label={t('offers.card.made')} value={formatInstant(offer.createdAt)} />}
-      </Box>
+      </View>
 
       <Wording label={t('offers.card.conditions')} text={offer.conditions} />
       <Wording label={t('offers.card.swapNote')} text={offer.swapNote} />
@@ -48,9 +49,9 @@ export function OfferDetails({ offer, myId, title, showsWhenMade }: OfferDetails
 function Wording({ label, text }: { label: string; text: string | null }): ReactNode {
   if (!text) return null;
   return (
-    <Box>
+    <View>
       <Text colour="second">{label}</Text>
       <Text selectable>{text}</Text>
-    </Box>
+    </View>
   );
 }

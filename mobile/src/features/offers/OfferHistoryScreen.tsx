@@ -1,7 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslate } from '@/i18n';
-import { BlankState, Button, Card, NotLoaded, PagedList, Screen, Section } from '@/ui';
+import { Button, Card, CentredMessage, NotLoaded, PagedList, Screen, Section } from '@/ui';
 import { OfferPanel } from './OfferPanel';
 import { SwapSummary } from './SwapSummary';
 import { useOffers, useSwap } from './useOffers';
@@ -20,13 +20,13 @@ export function OfferHistoryScreen(): ReactNode {
     </Card>
   );
   const empty = (
-    <BlankState
+    <CentredMessage
       icon="pricetag-outline"
       title={t('offers.history.emptyTitle')}
       message={t('offers.history.emptyMessage')}
     >
       <Button label={t('offers.form.title')} onPress={() => router.push(`/chat/${id}/offer`)} />
-    </BlankState>
+    </CentredMessage>
   );
 
   return (

@@ -1,9 +1,10 @@
 import { offerActionsFor, offerStatusAt, type Offer } from '@movematch/domain';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { useUser } from '@/auth';
 import { useTranslate } from '@/i18n';
-import { Box, Button, Icon, Text, TONES } from '@/ui';
+import { Button, Icon, Text, TONES } from '@/ui';
 import { NextSteps } from './NextSteps';
 import { OfferDetails } from './OfferDetails';
 import { OfferSheet } from './OfferSheet';
@@ -26,20 +27,20 @@ export function OfferPanel({ offer, showsWhenMade }: { offer: Offer; showsWhenMa
   const areBothMembers = offer.buyer !== null && offer.seller !== null;
 
   return (
-    <Box role="group" aria-label={title} className={`gap-3 rounded-lg p-4 ${tone === 'neutral' ? 'bg-card' : fill}`}>
-      <Box className="flex-row flex-wrap items-center justify-between gap-x-3">
-        <Box className="shrink flex-row items-center gap-1.5">
+    <View role="group" aria-label={title} className={`gap-3 rounded-lg p-4 ${tone === 'neutral' ? 'bg-card' : fill}`}>
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+        <View className="shrink flex-row items-center gap-1.5">
           <Icon name={icon} size={18} colour={colour} />
           <Text size="label" weight="semibold" colour={colour} className="shrink">
             {t(`offers.status.${status}`)}
           </Text>
-        </Box>
+        </View>
         {status === 'open' && (
           <Text size="detail" colour="second">
             {timeLeft(offer, now)}
           </Text>
         )}
-      </Box>
+      </View>
 
       <OfferDetails offer={offer} myId={myId} title={title} showsWhenMade={showsWhenMade} />
       <Text size="detail" weight="medium">
@@ -62,6 +63,6 @@ export function OfferPanel({ offer, showsWhenMade }: { offer: Offer; showsWhenMa
         />
       )}
       {isSheetOpen && <OfferSheet offer={offer} onClose={() => setIsSheetOpen(false)} />}
-    </Box>
+    </View>
   );
 }

@@ -9,11 +9,12 @@ import {
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { refreshTopics, request, toProblem } from '@/api';
 import { useUser } from '@/auth';
 import { useTranslate } from '@/i18n';
-import { formatInstant, useIsOnline } from '@/lib';
-import { Box, Button, Callout, ProblemBanner, Sheet, Text, toast } from '@/ui';
+import { formatInstant, haptics, useIsOnline } from '@/lib';
+import { Button, Callout, ProblemBanner, Sheet, Text, toast } from '@/ui';
 import { storeOffer } from './offerCache';
 import { useNow } from './useOffers';
 import { offerSummary, offerTitle } from './wording';
@@ -40,6 +41,7 @@ export function OfferSheet({ offer, onClose }: { offer: Offer; onClose: () => vo
   const { mutate, isPending, variables, error } = useMutation({
     mutationFn: (answer: Answer) => sendAnswer(offer.id, answer),
     onSuccess: (_, answer) => {
+      if (answer === 'accept') haptics.agreed();
       toast(t(`offers.sheet.done.${answer}`));
       onClose();
     },
@@ -71,7 +73,7 @@ export function OfferSheet({ offer, onClose }: { offer: Offer; onClose: () => vo
           ) : (
             <Callout isAlert tone="caution" title={t('common.offline.title')} message={t('offers.sheet.offline')} />
           )}
-          <Box className="gap-2">
+          <View className="gap-2">
             {offerActionsFor(shown, myId, now).map((action) => (
               <Button
                 key={action}
@@ -82,7 +84,7 @@ export function OfferSheet({ offer, onClose }: { offer: Offer; onClose: () => vo
                 onPress={() => act(action)}
               />
             ))}
-          </Box>
+          </View>
         </>
       ) : (
         <Callout isAlert tone="caution" title={t(`offers.status.${status}`)} message={t('offers.sheet.closed')} />

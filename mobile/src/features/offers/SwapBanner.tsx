@@ -1,8 +1,9 @@
 import { formatAud } from '@movematch/domain';
 import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { useTranslate } from '@/i18n';
 import { CARD_SHADOW } from '@/theme';
-import { Box, Icon, Sheet, Text, Touchable } from '@/ui';
+import { Icon, Sheet, Text, Touchable } from '@/ui';
 import { SwapSummary } from './SwapSummary';
 import { useSwap } from './useOffers';
 
@@ -24,14 +25,14 @@ export function SwapBanner({ conversationId }: { conversationId: string }): Reac
         className={`flex-row items-center gap-3 rounded-lg px-4 py-2 ${swap.isBothAccepted ? 'bg-good-tint' : 'bg-card'}`}
       >
         <Icon name="swap-horizontal" colour={swap.isBothAccepted ? 'good' : 'action-ink'} />
-        <Box className="flex-1">
+        <View className="flex-1">
           <Text size="detail" weight="semibold" numberOfLines={2}>
             {headline}
           </Text>
           <Text size="note" colour="second" numberOfLines={1}>
             {dates}
           </Text>
-        </Box>
+        </View>
         <Icon name="chevron-forward" size={18} colour="quiet" />
       </Touchable>
       {isOpen && (

@@ -1,14 +1,15 @@
 import { formatAud, formatDate, type Swap, type SwapSide } from '@movematch/domain';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { useTranslate } from '@/i18n';
-import { Box, Callout, homeTitle, IconLine, Tag, Text } from '@/ui';
+import { Callout, homeTitle, IconLine, Tag, Text } from '@/ui';
 import { STATUS_LOOKS, swapWording } from './wording';
 
 export function SwapSummary({ swap }: { swap: Swap }): ReactNode {
   const t = useTranslate();
   const { difference, dates, datesHelp } = swapWording(swap);
   return (
-    <Box className="gap-3">
+    <View className="gap-3">
       <Side label={t('offers.swap.selling')} side={swap.selling} />
       <Side label={t('offers.swap.buying')} side={swap.buying} />
       <Text size="heading">{difference}</Text>
@@ -20,23 +21,23 @@ export function SwapSummary({ swap }: { swap: Swap }): ReactNode {
       <Text size="detail" colour="second">
         {t('offers.swap.costs')}
       </Text>
-    </Box>
+    </View>
   );
 }
 
 function Side({ label, side: { offer, amountAud, settlementDate } }: { label: string; side: SwapSide }): ReactNode {
   const t = useTranslate();
   return (
-    <Box className="gap-0.5 rounded-md bg-field p-3">
-      <Box className="flex-row flex-wrap justify-between gap-x-3">
+    <View className="gap-0.5 rounded-md bg-field p-3">
+      <View className="flex-row flex-wrap justify-between gap-x-3">
         <Text size="label" colour="second">
           {label}
         </Text>
         <Tag {...STATUS_LOOKS[offer.status]} label={t(`offers.status.${offer.status}`)} />
-      </Box>
+      </View>
       <Text size="title">{formatAud(amountAud)}</Text>
       {offer.home && <IconLine icon="home-outline" text={homeTitle(offer.home)} />}
       <IconLine icon="calendar-outline" text={t('offers.swap.settles', { date: formatDate(settlementDate) })} />
-    </Box>
+    </View>
   );
 }

@@ -18,7 +18,7 @@ import { useUser } from '@/auth';
 import { useProfile } from '@/features/profile';
 import { useSchemaForm, useSubmission, type Submission } from '@/forms';
 import { i18n } from '@/i18n';
-import { goBack, useWhenInFront } from '@/lib';
+import { goBack, haptics, useWhenInFront } from '@/lib';
 import { draftStore } from '@/storage';
 import { toast } from '@/ui';
 import { offerDraftKey } from './drafts';
@@ -63,8 +63,8 @@ export function useOfferForm(conversationId: string, parent: Offer | undefined):
   const now = useNow();
   const whenInFront = useWhenInFront();
   const profile = useProfile().data;
-  const { standing } = useOffers(conversationId);
-  const myOpenOffer = openOfferFrom(standing, useUser().id, now);
+  const { current } = useOffers(conversationId);
+  const myOpenOffer = openOfferFrom(current, useUser().id, now);
   const [attempt, setAttempt] = useState<Attempt>();
 
   const draftKey = offerDraftKey(conversationId, parent?.id);
@@ -91,10 +91,11 @@ export function useOfferForm(conversationId: string, parent: Offer | undefined):
   });
 
   // When the reply is lost, the socket or the next read still shows that the offer was made.
-  const isSent = attempt?.isAcknowledged || standing.some((offer) => attempt && offer.clientId === attempt.clientId);
+  const isSent = attempt?.isAcknowledged || current.some((offer) => attempt && offer.clientId === attempt.clientId);
   useEffect(() => {
     if (!isSent) return;
     draftStore.remove(draftKey);
+    haptics.sent();
     toast(i18n.t('offers.form.sent'));
     whenInFront(() => goBack(`/chat/${conversationId}`));
   }, [isSent, draftKey, conversationId, whenInFront]);

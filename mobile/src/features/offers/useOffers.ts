@@ -29,9 +29,10 @@ export function useNow(): Date {
   return now;
 }
 
-export function useOffers(conversationId: string): PagedRead<Offer, OfferPage> & { standing: Offer[] } {
+/** `current` holds the open offers and the newest accepted one on each home, however old they are. */
+export function useOffers(conversationId: string): PagedRead<Offer, OfferPage> & { current: Offer[] } {
   const list = usePages(offerRoutes.list, listInput(conversationId));
-  return { ...list, standing: list.query.data?.pages[0]?.standing ?? NONE };
+  return { ...list, current: list.query.data?.pages[0]?.standing ?? NONE };
 }
 
 export type OfferRead = Pick<UseQueryResult<Offer, Problem>, 'data' | 'error' | 'isPaused'> & {
@@ -40,13 +41,13 @@ export type OfferRead = Pick<UseQueryResult<Offer, Problem>, 'data' | 'error' | 
 
 /** All the cards in a chat share its list. Only an offer beyond the loaded pages is read by itself. */
 export function useOffer(conversationId: string, offerId: string): OfferRead {
-  const { items, standing, query } = useOffers(conversationId);
-  const listed = [...standing, ...items].find((offer) => offer.id === offerId);
+  const { items, current, query } = useOffers(conversationId);
+  const listed = [...current, ...items].find((offer) => offer.id === offerId);
   const enabled = !listed && !query.isLoading;
   const { data, error, isPaused, refetch } = useRead(offerRoutes.read, { params: { id: offerId } }, { enabled });
   return listed ? { data: listed, error: null, isPaused: false, refetch } : { data, error, isPaused, refetch };
 }
 
 export function useSwap(conversationId: string): Swap | null {
-  return findSwap(useOffers(conversationId).standing, useUser().id, useNow());
+  return findSwap(useOffers(conversationId).current, useUser().id, useNow());
 }

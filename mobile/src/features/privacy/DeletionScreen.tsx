@@ -2,13 +2,14 @@ import { DELETION_DAYS, privacyRoutes, type Deletion } from '@movematch/domain';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { request, type Problem } from '@/api';
 import { SignedIn, useOptionalUser, useUser, wipeSession } from '@/auth';
 import { useSignOut } from '@/features/settings';
 import { SignInForm } from '@/features/welcome';
 import { useTranslate } from '@/i18n';
 import { formatDay } from '@/lib';
-import { ask, BlankState, Box, Button, Callout, ProblemBanner, Screen, Section, Skeleton, Text } from '@/ui';
+import { ask, Button, Callout, CentredMessage, ProblemBanner, Screen, Section, Skeleton, Text } from '@/ui';
 import { DownloadCard } from './DownloadCard';
 import { PointCards } from './PointCards';
 
@@ -19,19 +20,19 @@ async function deleteAccount(): Promise<Deletion> {
   return deletion;
 }
 
-function Goodbye({ deletion }: { deletion: Deletion }): ReactNode {
+function DeletionConfirmed({ deletion }: { deletion: Deletion }): ReactNode {
   const t = useTranslate();
   return (
     <Screen back={false}>
-      <Box role="alert" className="grow justify-center">
-        <BlankState
+      <View role="alert" className="grow justify-center">
+        <CentredMessage
           icon="checkmark-circle-outline"
           title={t('privacy.deletion.doneTitle')}
           message={t('privacy.deletion.done', { date: formatDay(deletion.purgeAt) })}
         >
           <Button label={t('common.done')} onPress={() => router.dismissTo('/welcome')} />
-        </BlankState>
-      </Box>
+        </CentredMessage>
+      </View>
     </Screen>
   );
 }
@@ -55,7 +56,7 @@ function Choices({ deleting }: { deleting: UseMutationResult<Deletion, Problem, 
   return (
     <>
       <DownloadCard />
-      <Box className="gap-3">
+      <View className="gap-3">
         <Text colour="second">{t('settings.signedInAs', { email })}</Text>
         <ProblemBanner problem={deleting.error} />
         <Button
@@ -66,7 +67,7 @@ function Choices({ deleting }: { deleting: UseMutationResult<Deletion, Problem, 
           onPress={confirm}
         />
         <Button kind="plain" label={t('common.signOut')} onPress={signOut} />
-      </Box>
+      </View>
     </>
   );
 }
@@ -76,7 +77,7 @@ export function DeletionScreen(): ReactNode {
   const t = useTranslate();
   const user = useOptionalUser();
   const deleting = useMutation({ mutationFn: deleteAccount });
-  if (deleting.data) return <Goodbye deletion={deleting.data} />;
+  if (deleting.data) return <DeletionConfirmed deletion={deleting.data} />;
 
   return (
     <Screen title={t('privacy.deletion.title')} back={user ? '/settings' : '/'}>
@@ -90,9 +91,9 @@ export function DeletionScreen(): ReactNode {
       {!user && !deleting.isPending && (
         <Section title={t('privacy.deletion.signInTitle')}>
           <Text colour="second">{t('privacy.deletion.signInWhy')}</Text>
-          <Box className="gap-2">
+          <View className="gap-2">
             <SignInForm />
-          </Box>
+          </View>
         </Section>
       )}
     </Screen>

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { Box, Card, Section, Text } from '@/ui';
+import { View } from 'react-native';
+import { Card, Section, Text } from '@/ui';
 
 interface PointCardsProps {
   sections: readonly { title: string; points: readonly string[] }[];
@@ -8,25 +9,25 @@ interface PointCardsProps {
 /** Reading matter: a card for each heading, with its points as a list. */
 export function PointCards({ sections }: PointCardsProps): ReactNode {
   return (
-    <Box className="gap-3">
+    <View className="gap-3">
       {sections.map(({ title, points }) => (
         <Card key={title}>
           <Section title={title}>
-            <Box role="list" className="gap-2">
+            <View role="list" className="gap-2">
               {points.map((point) => (
-                <Box key={point} role="listitem" className="flex-row gap-2">
+                <View key={point} role="listitem" className="flex-row gap-2">
                   <Text aria-hidden colour="quiet">
                     •
                   </Text>
                   <Text colour="second" className="flex-1">
                     {point}
                   </Text>
-                </Box>
+                </View>
               ))}
-            </Box>
+            </View>
           </Section>
         </Card>
       ))}
-    </Box>
+    </View>
   );
 }

@@ -1,3 +1,2 @@
-export { DeletionQueueScreen } from './DeletionQueueScreen';
 export { DeletionScreen } from './DeletionScreen';
 export { CreditsScreen, PrivacyScreen, TermsScreen } from './LegalScreens';

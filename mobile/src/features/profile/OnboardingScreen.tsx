@@ -1,14 +1,14 @@
 import type { ProfileInput } from '@movematch/domain';
 import { Redirect, router, useFocusEffect } from 'expo-router';
 import { useCallback, useState, type ReactNode } from 'react';
-import { BackHandler, Platform } from 'react-native';
+import { BackHandler, Platform, View } from 'react-native';
 import { toProblem } from '@/api';
 import { updateUser, useUser } from '@/auth';
 import { useSchemaForm, useSubmission } from '@/forms';
 import { useTranslate } from '@/i18n';
 import { useWhenInFront } from '@/lib';
 import { draftStore } from '@/storage';
-import { Box, Button, IconButton, ProblemBanner, Screen, toastFailure, useAnnouncement } from '@/ui';
+import { Button, IconButton, ProblemBanner, Screen, toastFailure, useAnnouncement } from '@/ui';
 import { FailedUploads } from './photos/FailedUploads';
 import { StepFields } from './steps/StepFields';
 import { BLANK_PROFILE, stepHolding, STEPS, stepSchema, type Step } from './steps/stepForm';
@@ -81,7 +81,7 @@ function OnboardingStep({ step, goTo }: { step: Step; goTo: (step: Step) => void
       footer={
         <>
           <ProblemBanner problem={submission.problem} />
-          <Box className="flex-row gap-2">
+          <View className="flex-row gap-2">
             {previous && (
               <Button kind="neutral" label={t('common.back')} onPress={() => goTo(previous)} className="min-w-28" />
             )}
@@ -91,19 +91,22 @@ function OnboardingStep({ step, goTo }: { step: Step; goTo: (step: Step) => void
               busy={submission.isBusy}
               className="flex-1"
             />
-          </Box>
+          </View>
         </>
       }
     >
-      <Box className="gap-4">
-        <Box aria-hidden className="flex-row gap-1">
+      <View className="gap-4">
+        <View aria-hidden className="flex-row gap-1">
           {STEPS.map((other, position) => (
-            <Box key={other} className={`h-1 flex-1 rounded-full ${position <= index ? 'bg-action' : 'bg-hairline'}`} />
+            <View
+              key={other}
+              className={`h-1 flex-1 rounded-full ${position <= index ? 'bg-action' : 'bg-hairline'}`}
+            />
           ))}
-        </Box>
+        </View>
         {step !== 'home' && <FailedUploads />}
         <StepFields step={step} form={form} />
-      </Box>
+      </View>
     </Screen>
   );
 }

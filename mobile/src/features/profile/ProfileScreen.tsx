@@ -1,11 +1,10 @@
 import { formatAud, hasLapsed, placeLabel, type OwnedProperty, type Profile } from '@movematch/domain';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { useUser } from '@/auth';
 import { useTranslate } from '@/i18n';
-import { usePush } from '@/lib';
 import {
-  Box,
   Button,
   Callout,
   HomeFactsRow,
@@ -24,14 +23,10 @@ import { FailedUploads } from './photos/FailedUploads';
 import { todayAtHome, type Step } from './steps/stepForm';
 import { useProfile, useSetPaused } from './useProfile';
 
-function useEdit(): (part: Step | 'photos') => void {
-  const push = usePush();
-  return (step) => push('edit-profile/[step]', { step });
-}
+const edit = (part: Step | 'photos'): void => router.push(`/edit-profile/${part}`);
 
 export function ProfileScreen(): ReactNode {
   const t = useTranslate();
-  const edit = useEdit();
   return (
     <Screen isTab title={t('profile.title')}>
       <IdentityCard />
@@ -63,18 +58,17 @@ export function ProfileScreen(): ReactNode {
 
 function MyHome({ home }: { home: OwnedProperty }): ReactNode {
   const t = useTranslate();
-  const edit = useEdit();
   const [cover] = home.photos;
   return (
     <RowGroup title={t('profile.summary.home')}>
-      <Box>
+      <View>
         {cover && <HomePicture photo={cover} variant="full" className="aspect-[2/1] w-full" />}
-        <Box className="gap-1 p-4">
+        <View className="gap-1 p-4">
           <Text size="heading">{homeTitle(home)}</Text>
           <Text colour="second">{t('profile.summary.estimate', { amount: formatAud(home.estValueAud) })}</Text>
           <HomeFactsRow home={home} />
-        </Box>
-      </Box>
+        </View>
+      </View>
       <Row icon="create-outline" label={t('profile.summary.editHome')} onPress={() => edit('home')} />
       <Row
         icon="images-outline"
@@ -89,7 +83,6 @@ function MyHome({ home }: { home: OwnedProperty }): ReactNode {
 
 function MyPlans({ profile }: { profile: Profile }): ReactNode {
   const t = useTranslate();
-  const edit = useEdit();
   return (
     <RowGroup title={t('profile.summary.plans')}>
       <Text size="heading" className="p-4">

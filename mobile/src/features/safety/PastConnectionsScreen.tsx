@@ -1,9 +1,10 @@
 import { safetyRoutes, type PastConnection } from '@movematch/domain';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { usePages } from '@/api';
 import { useTranslate } from '@/i18n';
 import { formatDay, memberName } from '@/lib';
-import { Avatar, BlankState, Box, Button, Card, PagedList, Screen, Text } from '@/ui';
+import { Avatar, Button, Card, CentredMessage, PagedList, Screen, Text } from '@/ui';
 import { openReport } from './openReport';
 
 export function PastConnectionsScreen(): ReactNode {
@@ -18,7 +19,7 @@ export function PastConnectionsScreen(): ReactNode {
         keyExtractor={(connection) => connection.conversationId}
         renderItem={({ item }) => <ConnectionCard connection={item} />}
         empty={
-          <BlankState
+          <CentredMessage
             icon="people-outline"
             title={t('safety.pastConnections.empty.title')}
             message={t('safety.pastConnections.empty.message')}
@@ -35,12 +36,12 @@ function ConnectionCard({ connection: { member, memberId, connectedAt } }: { con
   return (
     <Card className="flex-row flex-wrap items-center">
       <Avatar name={member?.firstName} />
-      <Box className="min-w-36 flex-1">
+      <View className="min-w-36 flex-1">
         <Text weight="semibold">{name}</Text>
         <Text size="detail" colour="second">
           {t('safety.pastConnections.connected', { date: formatDay(connectedAt) })}
         </Text>
-      </Box>
+      </View>
       <Button
         kind="secondary"
         label={t('safety.report.action')}

@@ -7,7 +7,7 @@ import { ChoiceField, SubmitButton, TextField, useSchemaForm, useSubmission } fr
 import { i18n, useTranslate } from '@/i18n';
 import { goBack } from '@/lib';
 import { draftStore } from '@/storage';
-import { BlankState, Button, Callout, Card, Screen, Text } from '@/ui';
+import { Button, Callout, Card, CentredMessage, Screen, Text } from '@/ui';
 import type { OtherMember } from './openReport';
 import { useBlockMember } from './useBlockMember';
 
@@ -60,14 +60,14 @@ function ReportSent({ title, member }: { title: string; member: OtherMember }): 
   const block = useBlockMember({ leaveFor: '/matches', offersReport: false });
   return (
     <Screen title={title}>
-      <BlankState icon="checkmark" title={t('safety.report.sent.title')} message={t('safety.report.sent.message')}>
+      <CentredMessage icon="checkmark" title={t('safety.report.sent.title')} message={t('safety.report.sent.message')}>
         <Button label={t('common.done')} onPress={() => goBack()} />
         <Button
           kind="danger"
           label={t('safety.block.action', { name: member.firstName ?? t('safety.thisMember') })}
           onPress={() => block(member)}
         />
-      </BlankState>
+      </CentredMessage>
     </Screen>
   );
 }

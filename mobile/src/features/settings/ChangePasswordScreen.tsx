@@ -1,10 +1,11 @@
 import { accountRoutes, changePasswordSchema, MIN_PASSWORD_LENGTH } from '@movematch/domain';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { request } from '@/api';
 import { NEW_PASSWORD_INPUT, PASSWORD_INPUT, SubmitButton, TextField, useSchemaForm, useSubmission } from '@/forms';
 import { useTranslate } from '@/i18n';
 import { goBack, useWhenInFront } from '@/lib';
-import { Box, Screen, Text, toast } from '@/ui';
+import { Screen, Text, toast } from '@/ui';
 
 export function ChangePasswordScreen(): ReactNode {
   const t = useTranslate();
@@ -19,7 +20,7 @@ export function ChangePasswordScreen(): ReactNode {
   return (
     <Screen title={t('settings.password.title')} back="/settings">
       <Text colour="second">{t('settings.password.note')}</Text>
-      <Box className="gap-2">
+      <View className="gap-2">
         <TextField
           control={form.control}
           name="currentPassword"
@@ -36,7 +37,7 @@ export function ChangePasswordScreen(): ReactNode {
           onSubmitEditing={submission.submit}
         />
         <SubmitButton label={t('settings.password.submit')} submission={submission} />
-      </Box>
+      </View>
     </Screen>
   );
 }

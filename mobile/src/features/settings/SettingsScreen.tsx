@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useUser } from '@/auth';
 import { config } from '@/config';
 import { useTranslate } from '@/i18n';
-import { BelowTheFold, Row, RowGroup, Screen, SupportRow } from '@/ui';
+import { Row, RowGroup, Screen, SupportRow } from '@/ui';
 import { NotificationRows } from './NotificationRows';
 import { useSignOut } from './useSignOut';
 
@@ -33,22 +33,20 @@ export function SettingsScreen(): ReactNode {
       <RowGroup note={t('settings.signedInAs', { email: user.email })}>
         <Row isAction icon="log-out-outline" label={t('common.signOut')} onPress={signOut} />
       </RowGroup>
-      <BelowTheFold>
-        <RowGroup title={t('settings.about')}>
-          <SupportRow />
-          <Row icon="lock-closed-outline" label={t('privacy.notice.title')} onPress={() => router.push('/privacy')} />
-          <Row icon="document-text-outline" label={t('privacy.terms.title')} onPress={() => router.push('/terms')} />
-          <Row icon="ribbon-outline" label={t('privacy.credits.title')} onPress={() => router.push('/credits')} />
-        </RowGroup>
-        <RowGroup note={t('settings.version', { version: config.version })}>
-          <Row
-            destructive
-            icon="trash-outline"
-            label={t('privacy.deletion.title')}
-            onPress={() => router.push('/delete-account')}
-          />
-        </RowGroup>
-      </BelowTheFold>
+      <RowGroup title={t('settings.about')}>
+        <SupportRow />
+        <Row icon="lock-closed-outline" label={t('privacy.notice.title')} onPress={() => router.push('/privacy')} />
+        <Row icon="document-text-outline" label={t('privacy.terms.title')} onPress={() => router.push('/terms')} />
+        <Row icon="ribbon-outline" label={t('privacy.credits.title')} onPress={() => router.push('/credits')} />
+      </RowGroup>
+      <RowGroup note={t('settings.version', { version: config.version })}>
+        <Row
+          destructive
+          icon="trash-outline"
+          label={t('privacy.deletion.title')}
+          onPress={() => router.push('/delete-account')}
+        />
+      </RowGroup>
     </Screen>
   );
 }

@@ -6,20 +6,17 @@ import {
   type MoveTeam,
   type SettlementAgent,
 } from '@movematch/domain';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { request } from '@/api';
 import { useTranslate } from '@/i18n';
-import { usePush } from '@/lib';
 import { ask, Button, Card, Row, RowGroup, Section, Tag, Text, toast } from '@/ui';
 import { ContactDetails } from './ContactDetails';
 import { LatestRequest } from './LatestRequest';
 import { SettlementRoles } from './SettlementRoles';
 import { changeTeam, useConfirmedSwitch, useTeamTask, type TeamTask } from './useTeamTask';
 
-function useEnterOwnAgent(): () => void {
-  const push = usePush();
-  return () => push('team/agent', {});
-}
+const enterOwnAgent = (): void => router.push('/team/agent');
 
 function useFindAgent(): TeamTask<void> {
   const t = useTranslate();
@@ -34,7 +31,6 @@ function useFindAgent(): TeamTask<void> {
 
 export function AgentSection({ team: { agent, move, latest } }: { team: MoveTeam }): ReactNode {
   const t = useTranslate();
-  const enterOwnAgent = useEnterOwnAgent();
   const search = latest.settlementFind;
   const choice = search && isOpenRequest(search) ? null : <OwnOrFind move={move} />;
   const hasContactWaiting = search !== null && offersContact(search);
@@ -57,7 +53,6 @@ export function AgentSection({ team: { agent, move, latest } }: { team: MoveTeam
 
 function OwnOrFind({ move }: { move: MoveOutline | null }): ReactNode {
   const t = useTranslate();
-  const enterOwnAgent = useEnterOwnAgent();
   const find = useFindAgent();
   return (
     <Card>
@@ -65,16 +60,12 @@ function OwnOrFind({ move }: { move: MoveOutline | null }): ReactNode {
       {move && <SettlementRoles move={move} />}
       <Button kind="secondary" icon="person-outline" label={t('team.agent.own')} onPress={enterOwnAgent} />
       <Button icon="search-outline" label={t('team.agent.find')} busy={find.isBusy} onPress={find.run} />
-      <Text size="note" colour="second">
-        {t('team.whatIsShared')}
-      </Text>
     </Card>
   );
 }
 
 function MyAgent({ agent, move }: { agent: SettlementAgent; move: MoveOutline | null }): ReactNode {
   const t = useTranslate();
-  const enterOwnAgent = useEnterOwnAgent();
   const find = useFindAgent();
   const remove = useTeamTask(async () => {
     const question = t('team.agent.removeQuestion', { returnObjects: true, name: agent.name });

@@ -1,7 +1,8 @@
 import { dialNumber, type Contact } from '@movematch/domain';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { useTranslate } from '@/i18n';
-import { Avatar, Box, Button, Detail, openAddress, Text } from '@/ui';
+import { Avatar, Button, Detail, openAddress, Text } from '@/ui';
 
 /** Someone's phone number and email, each written out and with a button that opens it. */
 export function WaysToReach({ name, phone, email }: Pick<Contact, 'name' | 'phone' | 'email'>): ReactNode {
@@ -11,7 +12,7 @@ export function WaysToReach({ name, phone, email }: Pick<Contact, 'name' | 'phon
     <>
       {phone && <Detail label={t('team.contact.phone')} value={phone} />}
       {email && <Detail label={t('team.contact.email')} value={email} />}
-      <Box className="flex-row flex-wrap gap-2">
+      <View className="flex-row flex-wrap gap-2">
         {phone && (
           <Button
             kind="secondary"
@@ -32,7 +33,7 @@ export function WaysToReach({ name, phone, email }: Pick<Contact, 'name' | 'phon
             className="grow"
           />
         )}
-      </Box>
+      </View>
     </>
   );
 }
@@ -40,25 +41,25 @@ export function WaysToReach({ name, phone, email }: Pick<Contact, 'name' | 'phon
 export function ContactDetails({ contact }: { contact: Contact }): ReactNode {
   const t = useTranslate();
   return (
-    <Box className="gap-3">
-      <Box className="flex-row items-center gap-3">
+    <View className="gap-3">
+      <View className="flex-row items-center gap-3">
         <Avatar name={contact.name} />
-        <Box className="flex-1">
+        <View className="flex-1">
           <Text size="heading" selectable>
             {contact.name}
           </Text>
           <Text colour="second" selectable>
             {contact.firm}
           </Text>
-        </Box>
-      </Box>
-      <Box className="gap-1">
+        </View>
+      </View>
+      <View className="gap-1">
         <Detail label={t('team.contact.licence')} value={contact.licence} />
         <Text size="note" colour="quiet">
           {t('team.contact.unchecked')}
         </Text>
-      </Box>
+      </View>
       <WaysToReach name={contact.name} phone={contact.phone} email={contact.email} />
-    </Box>
+    </View>
   );
 }

@@ -41,7 +41,7 @@ export function ContactFields({ form, mustBeReachable = false }: ContactFieldsPr
         {...fieldProps('phone', 'email')}
         inputMode="tel"
         optional={!mustBeReachable}
-        hint={mustBeReachable ? t('team.staff.reachHint') : undefined}
+        hint={mustBeReachable ? t('team.contact.reachHint') : undefined}
       />
       <TextField {...EMAIL_INPUT} {...fieldProps('email')} returnKeyType="done" optional={!mustBeReachable} />
     </Card>

@@ -1,8 +1,9 @@
 import { isOpenRequest, teamRoutes, type MoveTeam } from '@movematch/domain';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { request } from '@/api';
 import { useTranslate } from '@/i18n';
-import { ask, Box, Button, Icon, RowGroup, Section, Text, Touchable } from '@/ui';
+import { ask, Button, Icon, RowGroup, Section, Text, Touchable } from '@/ui';
 import { LatestRequest } from './LatestRequest';
 import { changeTeam, useTeamTask } from './useTeamTask';
 
@@ -19,7 +20,7 @@ export function FinanceSection({ team: { financeMode, latest } }: { team: MoveTe
 
   return (
     <Section title={t('team.finance.title')}>
-      <Box role="radiogroup" aria-label={t('team.finance.title')} aria-busy={choose.isBusy}>
+      <View role="radiogroup" aria-label={t('team.finance.title')} aria-busy={choose.isBusy}>
         <RowGroup note={t('team.finance.note')}>
           {MODES.map((mode) => {
             const isChosen = mode === financeMode;
@@ -35,17 +36,17 @@ export function FinanceSection({ team: { financeMode, latest } }: { team: MoveTe
                   name={isChosen ? 'radio-button-on' : 'radio-button-off'}
                   colour={isChosen ? 'action' : 'second'}
                 />
-                <Box className="flex-1">
+                <View className="flex-1">
                   <Text>{t(`team.finance.${mode}`)}</Text>
                   <Text size="detail" colour="second">
                     {t(`team.finance.${mode}Detail`)}
                   </Text>
-                </Box>
+                </View>
               </Touchable>
             );
           })}
         </RowGroup>
-      </Box>
+      </View>
       <LatestRequest request={latest.broker} />
       {financeMode === 'broker' && !isWaitingForBroker && (
         <Button

@@ -6,7 +6,7 @@ import { SubmitButton, type Submission } from '@/forms';
 import { useTranslate } from '@/i18n';
 import { goBack, useWhenInFront } from '@/lib';
 import { draftStore } from '@/storage';
-import { BlankState, Button, NotLoaded, Screen, toast } from '@/ui';
+import { Button, CentredMessage, NotLoaded, Screen, toast } from '@/ui';
 
 interface FormScreenProps {
   title: string;
@@ -70,9 +70,9 @@ function RequestAsOpened({
   if (request && isOpenRequest(request) && (request.contact || !needsContact)) return children(request);
   return (
     <Screen title={title} back="/team">
-      <BlankState icon="time-outline" title={t('team.request.movedOn')} message={t('team.request.movedOnHelp')}>
+      <CentredMessage icon="time-outline" title={t('team.request.movedOn')} message={t('team.request.movedOnHelp')}>
         <Button label={t('team.backToTeam')} onPress={() => goBack('/team')} />
-      </BlankState>
+      </CentredMessage>
     </Screen>
   );
 }

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { refreshTopics, useRead } from '@/api';
 import { useTranslate } from '@/i18n';
 import { useServerEvent } from '@/socket';
-import { Loaded, Row, RowGroup, Screen, Section } from '@/ui';
+import { Loaded, Row, RowGroup, Screen, Section, Text } from '@/ui';
 import { AgentSection } from './AgentSection';
 import { FinanceSection } from './FinanceSection';
 import { offerLines } from './labels';
@@ -27,10 +27,13 @@ export function MoveTeamScreen(): ReactNode {
             <FinanceSection team={team} />
             <AssistanceSection request={team.latest.agentAssist} />
             {Object.values(team.latest).some(Boolean) && (
-              <RowGroup note={t('team.whatIsShared')}>
+              <RowGroup>
                 <Row icon="list-outline" label={t('team.request.all')} onPress={() => router.push('/team/requests')} />
               </RowGroup>
             )}
+            <Text size="note" colour="second" className="px-1">
+              {t('team.whatIsShared')}
+            </Text>
           </>
         )}
       </Loaded>

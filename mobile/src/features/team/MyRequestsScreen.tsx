@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { usePages } from '@/api';
 import { useTranslate } from '@/i18n';
 import { goBack } from '@/lib';
-import { BlankState, Button, Card, PagedList, Screen, Text } from '@/ui';
+import { Button, Card, CentredMessage, PagedList, Screen, Text } from '@/ui';
 import { topicList } from './labels';
 import { TitleAndStatus } from './StatusTag';
 import { Timeline } from './Timeline';
@@ -17,9 +17,9 @@ export function MyRequestsScreen(): ReactNode {
         keyExtractor={(request) => request.id}
         renderItem={({ item }) => <RequestHistory request={item} />}
         empty={
-          <BlankState icon="list-outline" title={t('team.request.none')} message={t('team.request.noneHelp')}>
+          <CentredMessage icon="list-outline" title={t('team.request.none')} message={t('team.request.noneHelp')}>
             <Button label={t('team.backToTeam')} onPress={() => goBack('/team')} />
-          </BlankState>
+          </CentredMessage>
         }
       />
     </Screen>

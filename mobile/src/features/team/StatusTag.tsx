@@ -1,7 +1,8 @@
 import type { RequestStatus } from '@movematch/domain';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { useTranslate } from '@/i18n';
-import { Box, Tag, Text, type Tone } from '@/ui';
+import { Tag, Text, type Tone } from '@/ui';
 
 const STATUS_TONES: Record<RequestStatus, Tone> = {
   submitted: 'info',
@@ -18,11 +19,11 @@ export function StatusTag({ status }: { status: RequestStatus }): ReactNode {
 /** A card's first line. The status drops below a title that is too long to sit beside it. */
 export function TitleAndStatus({ title, status }: { title: string; status: RequestStatus }): ReactNode {
   return (
-    <Box className="flex-row flex-wrap items-center justify-between gap-2">
+    <View className="flex-row flex-wrap items-center justify-between gap-2">
       <Text weight="semibold" className="shrink">
         {title}
       </Text>
       <StatusTag status={status} />
-    </Box>
+    </View>
   );
 }

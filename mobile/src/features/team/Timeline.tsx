@@ -1,15 +1,16 @@
 import { REQUEST_STATUSES, type RequestStep, type TeamRequest } from '@movematch/domain';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { i18n, useTranslate } from '@/i18n';
 import { formatInstant } from '@/lib';
-import { Box, Icon, Text } from '@/ui';
+import { Icon, Text } from '@/ui';
 import { nameAndFirm } from './labels';
 
 function explain({ status, cause, contact, reason }: RequestStep): string | undefined {
   if (cause === 'requested') return undefined;
   if (cause === 'someoneElse') {
-    const passedOver = i18n.t('team.timeline.someoneElse', { name: contact?.name });
-    return reason ? `${passedOver}: ${reason}` : passedOver;
+    const askedAgain = i18n.t('team.timeline.someoneElse', { name: contact?.name });
+    return reason ? `${askedAgain}: ${reason}` : askedAgain;
   }
   return status === 'closed' ? i18n.t(`team.timeline.closed.${cause}`) : contact && nameAndFirm(contact);
 }
@@ -23,16 +24,16 @@ export function Timeline({ request }: { request: TeamRequest }): ReactNode {
     ...toCome.map((status) => ({ status, at: undefined, detail: undefined })),
   ];
   return (
-    <Box role="list" aria-label={t('team.timeline.label')}>
+    <View role="list" aria-label={t('team.timeline.label')}>
       {steps.map(({ status, at, detail }, index) => {
         const isLast = index === steps.length - 1;
         return (
-          <Box key={index} role="listitem" accessible className="flex-row gap-3">
-            <Box className="items-center">
+          <View key={index} role="listitem" accessible className="flex-row gap-3">
+            <View className="items-center">
               <Icon name={at ? 'checkmark-circle' : 'ellipse-outline'} colour={at ? 'action' : 'outline'} />
-              {!isLast && <Box className="w-0.5 flex-1 bg-hairline" />}
-            </Box>
-            <Box className={`flex-1 ${isLast ? '' : 'pb-3'}`}>
+              {!isLast && <View className="w-0.5 flex-1 bg-hairline" />}
+            </View>
+            <View className={`flex-1 ${isLast ? '' : 'pb-3'}`}>
               <Text size="label" colour={at ? 'ink' : 'second'}>
                 {t(`team.status.${status}`)}
               </Text>
@@ -40,10 +41,10 @@ export function Timeline({ request }: { request: TeamRequest }): ReactNode {
               <Text size="note" colour="quiet">
                 {at ? formatInstant(at) : t('team.timeline.toCome')}
               </Text>
-            </Box>
-          </Box>
+            </View>
+          </View>
         );
       })}
-    </Box>
+    </View>
   );
 }

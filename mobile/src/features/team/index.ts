@@ -5,6 +5,12 @@ export { MyRequestsScreen } from './MyRequestsScreen';
 export { OwnAgentScreen } from './OwnAgentScreen';
 export { RequestNoteScreen } from './RequestNoteScreen';
 export { SomeoneElseScreen } from './SomeoneElseScreen';
-export { AssignContactScreen } from './staff/AssignContactScreen';
-export { RequestFileScreen } from './staff/RequestFileScreen';
-export { RequestsQueueScreen } from './staff/RequestsQueueScreen';
+
+// What staff's screens share with the member's.
+export { ContactDetails, WaysToReach } from './ContactDetails';
+export { ContactFields, contactValues } from './ContactFields';
+export { nameAndFirm, offerLines, topicList } from './labels';
+export { SettlementRoles } from './SettlementRoles';
+export { StatusTag, TitleAndStatus } from './StatusTag';
+export { Timeline } from './Timeline';
+export { changeTeam, useTeamTask } from './useTeamTask';

@@ -1,11 +1,4 @@
-import {
-  formatAud,
-  formatDate,
-  type AssistTopic,
-  type Contact,
-  type MoveOutline,
-  type OfferOutline,
-} from '@movematch/domain';
+import { formatAud, formatDate, type AssistTopic, type Contact, type OfferOutline } from '@movematch/domain';
 import { i18n } from '@/i18n';
 import { homeTitle } from '@/ui';
 
@@ -22,8 +15,4 @@ export function offerLines({ side, home, amountAud, settlementDate }: OfferOutli
     label: i18n.t(`team.offer.${side}`, { home: `${homeTitle(home)} ${home.state}` }),
     detail: i18n.t('team.offer.terms', { amount: formatAud(amountAud), date: formatDate(settlementDate) }),
   };
-}
-
-export function timeframeText({ timeframe: { earliest, latest } }: MoveOutline): string {
-  return i18n.t('team.staff.dates', { earliest: formatDate(earliest), latest: formatDate(latest) });
 }

@@ -2,11 +2,11 @@ import type { IdentityImage } from '@movematch/domain';
 import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { FieldNote } from '@/forms';
 import { useTranslate } from '@/i18n';
 import { discardPhoto, takePhoto } from '@/photos';
-import { Box, Button, Card, Icon, Text } from '@/ui';
+import { Button, Card, Icon, Text } from '@/ui';
 import type { IdentityControl } from './useIdentityForm';
 
 const SHOTS = {
@@ -29,17 +29,17 @@ export function CameraField({ control, name }: { control: IdentityControl; name:
 
   return (
     <Card>
-      <Box className="flex-row gap-3">
+      <View className="flex-row gap-3">
         <Icon name={uri ? 'checkmark-circle' : SHOTS[name].icon} size={26} colour={uri ? 'good' : 'second'} />
-        <Box className="flex-1">
+        <View className="flex-1">
           <Text weight="semibold">{t(`verification.${name}.label`)}</Text>
           <Text size="detail" colour="second">
             {t(`verification.${name}.hint`)}
           </Text>
-        </Box>
-      </Box>
+        </View>
+      </View>
       {uri ? (
-        <Box className="h-48 overflow-hidden rounded-md bg-field">
+        <View className="h-48 overflow-hidden rounded-md bg-field">
           <Image
             source={{ uri }}
             cachePolicy="none"
@@ -47,7 +47,7 @@ export function CameraField({ control, name }: { control: IdentityControl; name:
             accessibilityLabel={t(`verification.${name}.label`)}
             style={StyleSheet.absoluteFill}
           />
-        </Box>
+        </View>
       ) : null}
       <Button
         kind={uri ? 'neutral' : 'secondary'}

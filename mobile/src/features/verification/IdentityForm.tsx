@@ -1,8 +1,9 @@
 import { IDENTITY_IMAGES, MINIMUM_AGE, type MyVerification } from '@movematch/domain';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { DateField, SubmitButton, TextField } from '@/forms';
 import { useTranslate } from '@/i18n';
-import { Box, Button, Callout, Card, Screen, Text } from '@/ui';
+import { Button, Callout, Card, Screen, Text } from '@/ui';
 import { CameraField } from './CameraField';
 import { goToMatches, RejectionReason } from './outcomes';
 import { useIdentityForm } from './useIdentityForm';
@@ -26,7 +27,7 @@ export function IdentityForm({ rejection }: { rejection?: MyVerification }): Rea
       }
       footer={<SubmitButton label={t('verification.submit')} submission={submission} />}
     >
-      <Box className="gap-3">
+      <View className="gap-3">
         {rejection ? (
           <>
             <RejectionReason rejection={rejection} />
@@ -61,7 +62,7 @@ export function IdentityForm({ rejection }: { rejection?: MyVerification }): Rea
         {IDENTITY_IMAGES.map((image) => (
           <CameraField key={image} control={control} name={image} />
         ))}
-      </Box>
+      </View>
     </Screen>
   );
 }

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslate } from '@/i18n';
 import { formatInstant } from '@/lib';
-import { BlankState, Button, Callout, Card, Detail, RowGroup, Screen, SupportRow, useAnnouncement } from '@/ui';
+import { Button, Callout, Card, CentredMessage, Detail, RowGroup, Screen, SupportRow, useAnnouncement } from '@/ui';
 import { VerificationTag } from './VerificationTag';
 
 export function goToMatches(): void {
@@ -27,7 +27,7 @@ export function Pending({ mine }: { mine: MyVerification | undefined }): ReactNo
   useAnnouncement(t('verification.pending.title'));
   return (
     <StatusPage>
-      <BlankState
+      <CentredMessage
         icon="hourglass-outline"
         title={t('verification.pending.title')}
         message={t('verification.pending.message')}
@@ -47,7 +47,7 @@ export function Verified(): ReactNode {
   useAnnouncement(t('verification.verified.title'));
   return (
     <StatusPage>
-      <BlankState
+      <CentredMessage
         icon="shield-checkmark"
         title={t('verification.verified.title')}
         message={t('verification.verified.message')}
@@ -66,7 +66,7 @@ export function LockedOut({ rejection }: { rejection: MyVerification }): ReactNo
   return (
     <StatusPage>
       <RejectionReason rejection={rejection} />
-      <BlankState
+      <CentredMessage
         icon="lock-closed-outline"
         title={t('verification.locked.title')}
         message={t('verification.locked.message', { count: MAX_REJECTIONS })}

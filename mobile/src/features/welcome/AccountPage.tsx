@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { Box, Screen, Text } from '@/ui';
+import { View } from 'react-native';
+import { Screen, Text } from '@/ui';
 
 interface AccountPageProps {
   title: string;
@@ -11,13 +12,13 @@ interface AccountPageProps {
 export function AccountPage({ title, subtitle, children }: AccountPageProps): ReactNode {
   return (
     <Screen back="/welcome">
-      <Box className="gap-2">
+      <View className="gap-2">
         <Text size="hero" role="heading" aria-level={1}>
           {title}
         </Text>
         <Text colour="second">{subtitle}</Text>
-      </Box>
-      <Box className="gap-2">{children}</Box>
+      </View>
+      <View className="gap-2">{children}</View>
     </Screen>
   );
 }

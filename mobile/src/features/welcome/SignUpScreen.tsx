@@ -1,6 +1,7 @@
 import { accountRoutes, MIN_PASSWORD_LENGTH, signUpSchema } from '@movematch/domain';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { request } from '@/api';
 import { beginSession } from '@/auth';
 import {
@@ -13,7 +14,7 @@ import {
   useSubmission,
 } from '@/forms';
 import { useTranslate } from '@/i18n';
-import { Box, Button } from '@/ui';
+import { Button } from '@/ui';
 import { AccountPage } from './AccountPage';
 
 export function SignUpScreen(): ReactNode {
@@ -54,7 +55,7 @@ export function SignUpScreen(): ReactNode {
       />
       <TickField control={control} name="acceptedTerms" label={t('welcome.acceptTerms')} />
       <SubmitButton label={t('welcome.join')} submission={submission} />
-      <Box className="flex-row flex-wrap justify-center">
+      <View className="flex-row flex-wrap justify-center">
         <Button kind="plain" label={t('welcome.terms')} onPress={() => router.push('/terms')} className="max-w-full" />
         <Button
           kind="plain"
@@ -62,7 +63,7 @@ export function SignUpScreen(): ReactNode {
           onPress={() => router.push('/privacy')}
           className="max-w-full"
         />
-      </Box>
+      </View>
       <Button kind="plain" label={t('welcome.toSignIn')} onPress={() => router.replace('/sign-in')} />
     </AccountPage>
   );

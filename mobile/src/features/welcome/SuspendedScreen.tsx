@@ -2,14 +2,14 @@ import { Redirect, router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useUser } from '@/auth';
 import { useTranslate } from '@/i18n';
-import { BlankState, Row, RowGroup, Screen, SupportRow } from '@/ui';
+import { CentredMessage, Row, RowGroup, Screen, SupportRow } from '@/ui';
 
 export function SuspendedScreen(): ReactNode {
   const t = useTranslate();
   if (useUser().status !== 'suspended') return <Redirect href="/" />;
   return (
     <Screen back={false}>
-      <BlankState
+      <CentredMessage
         icon="hand-left-outline"
         title={t('welcome.suspended.title')}
         message={t('welcome.suspended.message')}

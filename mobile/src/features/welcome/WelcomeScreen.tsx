@@ -2,11 +2,12 @@ import { APP_NAME } from '@movematch/domain';
 import { Image } from 'expo-image';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { wasSignedOutByServer } from '@/auth';
 import { useTranslate } from '@/i18n';
 import { useObserved } from '@/lib';
 import { RADII } from '@/theme';
-import { Box, Button, Callout, Row, RowGroup, Screen, Text } from '@/ui';
+import { Button, Callout, Row, RowGroup, Screen, Text } from '@/ui';
 import mark from '../../../assets/splash.png';
 
 const MARK_STYLE = { width: 48, height: 48, borderRadius: RADII.md };
@@ -14,7 +15,7 @@ const MARK_STYLE = { width: 48, height: 48, borderRadius: RADII.md };
 export function WelcomeScreen(): ReactNode {
   const t = useTranslate();
   const isReturning = useObserved(wasSignedOutByServer);
-  const waysIn = (
+  const buttons = (
     <>
       <Button
         kind={isReturning ? 'secondary' : 'primary'}
@@ -29,17 +30,17 @@ export function WelcomeScreen(): ReactNode {
     </>
   );
   return (
-    <Screen back={false} footer={waysIn}>
-      <Box className="flex-row items-center gap-3 pt-4">
+    <Screen back={false} footer={buttons}>
+      <View className="flex-row items-center gap-3 pt-4">
         <Image source={mark} accessibilityLabel="" style={MARK_STYLE} />
         <Text size="title" weight="bold">
           {APP_NAME}
         </Text>
-      </Box>
+      </View>
       {isReturning && (
         <Callout isAlert tone="caution" title={t('welcome.signedOut.title')} message={t('welcome.signedOut.message')} />
       )}
-      <Box className="grow justify-center gap-4">
+      <View className="grow justify-center gap-4">
         <Text size="hero" role="heading" aria-level={1}>
           {t('welcome.title')}
         </Text>
@@ -51,7 +52,7 @@ export function WelcomeScreen(): ReactNode {
           <Row icon="eye-off-outline" label={t('welcome.points.private')} />
           <Row icon="chatbubbles-outline" label={t('welcome.points.nonBinding')} />
         </RowGroup>
-      </Box>
+      </View>
     </Screen>
   );
 }

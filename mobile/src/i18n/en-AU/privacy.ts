@@ -41,25 +41,6 @@ const deletion = {
   done: 'You have been signed out, and nothing of yours is left on this device. The rest of your data is due to be erased on {{date}}. After that, you are welcome to join again with the same email.',
 };
 
-const queue = {
-  title: 'Deletions',
-  subtitle: 'Each is purged automatically on its due date.',
-  status: { waiting: 'Waiting', purged: 'Purged' },
-  empty: { waiting: 'No deletions are waiting', purged: 'Nobody has been purged yet' },
-  requested: 'Requested',
-  due: 'Due',
-  held: 'Held by a report',
-  heldWhy: 'Decide the open report first. The purge goes ahead on day {{longestHold}} regardless.',
-  openReports: 'Open reports',
-  filesLeft: 'Their records are erased. Their files go as soon as photo storage answers.',
-  purge: 'Purge now',
-  purgeNamed: 'Purge now: {{name}}',
-  confirmTitle: 'Purge {{name}} now?',
-  confirmMessage: 'Everything still held about them is erased, and nobody can report them afterwards.',
-  confirm: 'Yes, purge',
-  purged: 'Purged. Only the receipt remains.',
-};
-
 const notice = {
   title: 'Privacy notice',
   intro: 'What {{app}} collects, who sees it and how long we keep it. There are no advertisements or trackers.',
@@ -171,4 +152,4 @@ const credits = {
   icons: { name: 'Ionicons', notice: 'By Ionic, under the MIT licence.' },
 };
 
-export const privacy = { deletion, queue, notice, terms, credits };
+export const privacy = { deletion, notice, terms, credits };

@@ -1,1 +1,1 @@
-export { RequestsQueueScreen as default } from '@/features/team';
+export { RequestsQueueScreen as default } from '@/features/admin';

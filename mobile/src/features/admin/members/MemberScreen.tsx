@@ -1,10 +1,11 @@
 import { displayName, staffRoutes, verificationStaffRoutes, type MemberRecord } from '@movematch/domain';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { useAction, useRead } from '@/api';
 import { useTranslate } from '@/i18n';
 import { formatDay } from '@/lib';
-import { ask, Box, Button, Callout, Card, Detail, Loaded, ProblemBanner, Screen, toast } from '@/ui';
+import { ask, Button, Callout, Card, Detail, Loaded, ProblemBanner, Screen, toast } from '@/ui';
 import { MemberTags } from './MemberTags';
 import { ResetCode } from './ResetCode';
 
@@ -18,9 +19,9 @@ export function MemberScreen(): ReactNode {
         {(member) => (
           <>
             <Card>
-              <Box className="flex-row flex-wrap gap-2">
+              <View className="flex-row flex-wrap gap-2">
                 <MemberTags member={member} />
-              </Box>
+              </View>
               <Detail label={t('admin.verifications.email')} value={member.email} />
               <Detail label={t('admin.members.joined')} value={formatDay(member.createdAt)} />
             </Card>
@@ -53,7 +54,7 @@ function MemberActions({ member }: { member: MemberRecord }): ReactNode {
   };
 
   return (
-    <Box className="gap-3">
+    <View className="gap-3">
       <ProblemBanner problem={reinstatement.error ?? unlock.error} />
       {member.status === 'suspended' && (
         <Button label={t('admin.members.reinstate')} onPress={reinstate} busy={reinstatement.isPending} />
@@ -66,6 +67,6 @@ function MemberActions({ member }: { member: MemberRecord }): ReactNode {
       ) : (
         <ResetCode member={member} />
       )}
-    </Box>
+    </View>
   );
 }

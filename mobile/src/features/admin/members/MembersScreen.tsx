@@ -1,9 +1,10 @@
 import { displayName, MAX_MEMBER_SEARCH_LENGTH, staffRoutes } from '@movematch/domain';
 import { useEffect, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { usePages } from '@/api';
 import { EMAIL_INPUT, TextBox } from '@/forms';
 import { useTranslate } from '@/i18n';
-import { BlankState, Box, PagedList, Screen } from '@/ui';
+import { CentredMessage, PagedList, Screen } from '@/ui';
 import { RecordCard } from '../RecordCard';
 import { MemberTags } from './MemberTags';
 
@@ -20,7 +21,7 @@ export function MembersScreen(): ReactNode {
 
   return (
     <Screen title={t('admin.members.title')} scrolls={false}>
-      <Box className="px-4">
+      <View className="px-4">
         <TextBox
           {...EMAIL_INPUT}
           autoComplete="off"
@@ -29,7 +30,7 @@ export function MembersScreen(): ReactNode {
           value={typed}
           onChangeText={setTyped}
         />
-      </Box>
+      </View>
       <PagedList
         list={usePages(staffRoutes.members, { query: { search } })}
         keyExtractor={(member) => member.id}
@@ -42,7 +43,7 @@ export function MembersScreen(): ReactNode {
           />
         )}
         empty={
-          <BlankState
+          <CentredMessage
             icon="search"
             title={t('admin.members.noneFound.title')}
             message={t('admin.members.noneFound.message')}

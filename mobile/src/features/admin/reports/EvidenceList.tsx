@@ -1,9 +1,10 @@
 import { displayName, formatAud, staffRoutes, type Evidence, type ReportReview } from '@movematch/domain';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { usePages } from '@/api';
 import { useTranslate } from '@/i18n';
 import { formatInstant, memberName } from '@/lib';
-import { BlankState, Box, PagedList, Text } from '@/ui';
+import { CentredMessage, PagedList, Text } from '@/ui';
 
 export function EvidenceList({ report, header }: { report: ReportReview; header: ReactNode }): ReactNode {
   const t = useTranslate();
@@ -15,7 +16,7 @@ export function EvidenceList({ report, header }: { report: ReportReview; header:
       header={header}
       keyExtractor={(message) => String(message.seq)}
       renderItem={({ item }) => <EvidenceBubble report={report} message={item} />}
-      empty={<BlankState icon="chatbubbles-outline" title={t('admin.reports.noMessages')} />}
+      empty={<CentredMessage icon="chatbubbles-outline" title={t('admin.reports.noMessages')} />}
     />
   );
 }
@@ -30,16 +31,16 @@ function EvidenceBubble({ report, message }: { report: ReportReview; message: Ev
     : [];
   const words = [message.text, ...offerLines].filter(Boolean).join('\n');
   return (
-    <Box className={`rounded-md p-3 ${isReported ? 'mr-8 bg-caution-tint' : 'ml-8 bg-card'}`}>
-      <Box className="flex-row flex-wrap justify-between gap-x-3">
+    <View className={`rounded-md p-3 ${isReported ? 'mr-8 bg-caution-tint' : 'ml-8 bg-card'}`}>
+      <View className="flex-row flex-wrap justify-between gap-x-3">
         <Text size="note" weight="semibold" className="shrink">
           {isReported ? t('admin.reports.reportedSender', { name: displayName(report.reported) }) : reporter}
         </Text>
         <Text size="note" colour="second" className="shrink">
           {formatInstant(message.sentAt)}
         </Text>
-      </Box>
+      </View>
       <Text selectable>{words || t('admin.reports.erased')}</Text>
-    </Box>
+    </View>
   );
 }

@@ -1,9 +1,10 @@
 import { staffRoutes, type ReportReview } from '@movematch/domain';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { useAction } from '@/api';
 import { useUser } from '@/auth';
 import { useTranslate } from '@/i18n';
-import { ask, Box, Button, ProblemBanner, Text } from '@/ui';
+import { ask, Button, ProblemBanner, Text } from '@/ui';
 import { useBackToQueue } from '../useBackToQueue';
 
 const QUEUE = '/admin/reports';
@@ -39,10 +40,10 @@ export function ReportDecision({ report }: { report: ReportReview }): ReactNode 
   return (
     <>
       <ProblemBanner problem={actions.suspend.error ?? actions.dismiss.error} />
-      <Box className="flex-row flex-wrap gap-3">
+      <View className="flex-row flex-wrap gap-3">
         {buttonFor('dismiss')}
         {report.reported.role !== 'admin' && buttonFor('suspend')}
-      </Box>
+      </View>
     </>
   );
 }

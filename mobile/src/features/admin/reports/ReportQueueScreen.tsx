@@ -30,7 +30,7 @@ export function ReportQueueScreen(): ReactNode {
             title={t('admin.reports.about', { name: displayName(item.reported) })}
             detail={item.reason ?? t('admin.reports.reasonErased')}
             tags={<ReportTag status={item.status} />}
-            aside={formatAge(item.createdAt)}
+            note={formatAge(item.createdAt)}
           />
         )}
         empty={<EmptyQueue isWaitingList={status === 'open'} />}

@@ -1,10 +1,11 @@
 import { displayName, staffRoutes, type ReportReview } from '@movematch/domain';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { useRead } from '@/api';
 import { useTranslate } from '@/i18n';
 import { formatInstant, memberName } from '@/lib';
-import { Box, Callout, Card, Loaded, Screen, Text } from '@/ui';
+import { Callout, Card, Loaded, Screen, Text } from '@/ui';
 import { MemberLink } from '../MemberLink';
 import { EvidenceList } from './EvidenceList';
 import { ReportDecision } from './ReportDecision';
@@ -35,17 +36,17 @@ function Summary({ report }: { report: ReportReview }): ReactNode {
   const t = useTranslate();
   const reporter = memberName(report.reporter);
   return (
-    <Box className="gap-3">
+    <View className="gap-3">
       <Card>
         <ReportTag status={report.status} />
-        <Box>
+        <View>
           <Text size="heading" role="heading" aria-level={2}>
             {t('admin.reports.about', { name: displayName(report.reported) })}
           </Text>
           <Text size="detail" colour="second">
             {t('admin.reports.from', { name: reporter, time: formatInstant(report.createdAt) })}
           </Text>
-        </Box>
+        </View>
         <Text selectable>{report.reason ?? t('admin.reports.reasonErased')}</Text>
       </Card>
       <MemberLink memberId={report.reportedId} />
@@ -59,6 +60,6 @@ function Summary({ report }: { report: ReportReview }): ReactNode {
           message={t(report.conversationId ? 'admin.reports.conversationClosed' : 'admin.reports.noConversation')}
         />
       )}
-    </Box>
+    </View>
   );
 }

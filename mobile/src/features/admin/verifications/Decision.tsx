@@ -1,10 +1,11 @@
 import { attemptsLeft, rejectionSchema, verificationStaffRoutes, type VerificationReview } from '@movematch/domain';
 import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
+import { View } from 'react-native';
 import { useAction } from '@/api';
 import { SubmitButton, TextField, useSchemaForm, useSubmission } from '@/forms';
 import { useTranslate } from '@/i18n';
-import { ask, Box, Button, Callout, Card, Pill, ProblemBanner, Text } from '@/ui';
+import { ask, Button, Callout, Card, Pill, ProblemBanner, Text } from '@/ui';
 import { useBackToQueue } from '../useBackToQueue';
 
 const COMMON_REASONS = ['unreadable', 'expired', 'details', 'face', 'document'] as const;
@@ -30,9 +31,9 @@ export function Decision({ review }: { review: VerificationReview }): ReactNode 
 
   if (isRejecting) return <Rejection review={review} onCancel={() => setIsRejecting(false)} />;
   return (
-    <Box className="gap-3">
+    <View className="gap-3">
       <ProblemBanner problem={approval.error} />
-      <Box className="flex-row flex-wrap gap-3">
+      <View className="flex-row flex-wrap gap-3">
         <Button
           kind="danger"
           label={t('admin.verifications.reject')}
@@ -40,8 +41,8 @@ export function Decision({ review }: { review: VerificationReview }): ReactNode 
           className="grow"
         />
         <Button label={t('admin.verifications.approve')} onPress={approve} busy={approval.isPending} className="grow" />
-      </Box>
-    </Box>
+      </View>
+    </View>
   );
 }
 
@@ -58,7 +59,11 @@ function Rejection({ review, onCancel }: { review: VerificationReview; onCancel:
   return (
     <Card>
       <Text size="label">{t('admin.verifications.commonReasons')}</Text>
-      <Box role="radiogroup" aria-label={t('admin.verifications.commonReasons')} className="flex-row flex-wrap gap-x-2">
+      <View
+        role="radiogroup"
+        aria-label={t('admin.verifications.commonReasons')}
+        className="flex-row flex-wrap gap-x-2"
+      >
         {COMMON_REASONS.map((common) => {
           const text = t(`admin.verifications.reasons.${common}.text`);
           return (
@@ -71,7 +76,7 @@ function Rejection({ review, onCancel }: { review: VerificationReview; onCancel:
             />
           );
         })}
-      </Box>
+      </View>
       <TextField
         control={form.control}
         name="reason"

@@ -1,9 +1,9 @@
 import { IDENTITY_IMAGES, type IdentityImage } from '@movematch/domain';
 import { Image } from 'expo-image';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useTranslate } from '@/i18n';
-import { Bone, Box, Button, Skeleton, Text, Touchable, Zoomable } from '@/ui';
+import { Button, Skeleton, SkeletonBlock, Text, Touchable, Zoomable } from '@/ui';
 import { useIdentityImage, type ImageParams } from './useIdentityImage';
 
 /** Side by side for comparing faces. Either can be opened below at full width, while the other stays in view. */
@@ -11,8 +11,8 @@ export function IdentityImages({ verificationId }: { verificationId: string }): 
   const t = useTranslate();
   const [enlarged, setEnlarged] = useState<IdentityImage>();
   return (
-    <Box className="gap-3">
-      <Box className="flex-row gap-3">
+    <View className="gap-3">
+      <View className="flex-row gap-3">
         {IDENTITY_IMAGES.map((image) => (
           <Thumbnail
             key={image}
@@ -22,18 +22,18 @@ export function IdentityImages({ verificationId }: { verificationId: string }): 
             onPress={() => setEnlarged(image === enlarged ? undefined : image)}
           />
         ))}
-      </Box>
+      </View>
       {enlarged && (
-        <Box className="aspect-square overflow-hidden rounded-md bg-black">
+        <View className="aspect-square overflow-hidden rounded-md bg-black">
           <Zoomable key={enlarged}>
             <Photo id={verificationId} image={enlarged} />
           </Zoomable>
-        </Box>
+        </View>
       )}
       <Text size="detail" colour="second">
         {t('admin.verifications.compare')}
       </Text>
-    </Box>
+    </View>
   );
 }
 
@@ -60,7 +60,7 @@ function Thumbnail({
   const { data: uri, isError, refetch } = useIdentityImage(params);
   const label = t(`verification.${params.image}.label`);
   return (
-    <Box className="flex-1 gap-1">
+    <View className="flex-1 gap-1">
       <Text size="label">{label}</Text>
       {uri ? (
         <Touchable
@@ -75,9 +75,9 @@ function Thumbnail({
         <Button kind="neutral" icon="refresh" label={t('common.retry')} onPress={refetch} className="aspect-square" />
       ) : (
         <Skeleton>
-          <Bone className="aspect-square rounded-md" />
+          <SkeletonBlock className="aspect-square rounded-md" />
         </Skeleton>
       )}
-    </Box>
+    </View>
   );
 }

@@ -30,7 +30,7 @@ export function VerificationQueueScreen(): ReactNode {
             title={item.legalName}
             detail={item.member.email}
             tags={<VerificationTag status={item.status} />}
-            aside={formatAge(item.submittedAt)}
+            note={formatAge(item.submittedAt)}
           />
         )}
         empty={<EmptyQueue isWaitingList={status === 'pending'} />}

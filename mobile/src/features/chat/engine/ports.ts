@@ -35,6 +35,6 @@ export interface ChatPorts {
     /** The member has seen every message up to this seq, whether or not the server knows yet. */
     seen(conversationId: string, upTo: number): void;
     /** The other member has left, has been purged or is blocked. */
-    parted(conversationId: string, otherId: string): void;
+    otherLeft(conversationId: string, otherId: string): void;
   };
 }

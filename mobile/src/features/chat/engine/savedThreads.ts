@@ -7,7 +7,7 @@ const PREFIX = 'chat.v1/';
 
 /** The part of a thread that outlives the app. */
 export interface SavedThread {
-  /** For its people, homes and standing. The fields below are fresher than its own. */
+  /** For its people, its homes and whether it is read-only. The fields below are fresher than its own. */
   conversation: Conversation | null;
   history: History;
   /** The member has had their messages on screen up to this seq. */

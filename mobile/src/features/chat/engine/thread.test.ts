@@ -92,11 +92,11 @@ describe('ticks', () => {
   test('receipts go only while the chat is in front, a burst as one, and never past a gap', async () => {
     const rig = await opened(2);
     expect(receiptsSent(rig)).toEqual([]);
-    const lookAway = rig.thread.watch();
+    const stopWatching = rig.thread.watch();
     rig.server.failing = 'messages';
     await rig.play(arrives(3), arrives(4), arrives(6));
     await rig.wait(RECEIPT_INTERVAL_MS);
-    lookAway();
+    stopWatching();
     await rig.play(arrives(5));
     await rig.wait(RECEIPT_INTERVAL_MS);
     expect(receiptsSent(rig)).toEqual([2, 4]);
@@ -127,7 +127,7 @@ describe('endings', () => {
     rig.server.isBlocked = true;
     await rig.play(...script);
     await rig.play(arrives(4));
-    expect([rig.thread.state.get().isGone, rig.seqs, rig.parted]).toEqual([true, [], [THEM]]);
+    expect([rig.thread.state.get().isGone, rig.seqs, rig.otherLeft]).toEqual([true, [], [THEM]]);
     expect(rig.engine.outbox.unsent.get()).toHaveLength(1);
     rig.close();
     expect(savedText(rig)).toBe('[[],[],[]]');
@@ -149,7 +149,7 @@ describe('endings', () => {
     await rig.play(['connect']);
     expect(savedText(rig)).not.toContain('Theirs');
     expect(savedText(rig)).toContain('Mine');
-    expect(rig.parted).toEqual([THEM, THEM]);
+    expect(rig.otherLeft).toEqual([THEM, THEM]);
   });
 });
 

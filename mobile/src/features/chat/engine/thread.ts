@@ -113,7 +113,7 @@ export class Thread {
     this.saveDraft('');
     this.state.set({ ...EMPTY_THREAD, isGone: true, failure: null, olderPage: 'idle' });
     this.#discardUnsent();
-    if (other) this.ports.listener?.parted(this.id, other.id);
+    if (other) this.ports.listener?.otherLeft(this.id, other.id);
   }
 
   /** An answer that arrives later changes nothing: by then the stores may be another member's. */
@@ -164,7 +164,7 @@ export class Thread {
     const [current] = await this.#fetch({ after: theirs.seq - 1, limit: 1 });
     if (current?.senderId !== null || this.#isStopped) return;
     this.#change({ history: held.eraseTheirs(this.#history, memberId) });
-    this.ports.listener?.parted(this.id, theirs.senderId);
+    this.ports.listener?.otherLeft(this.id, theirs.senderId);
   }
 
   async #fetch(query: { after?: number; before?: number; latest?: true; limit?: number }): Promise<Message[]> {
@@ -181,7 +181,7 @@ export class Thread {
       otherReadSeq: Math.max(otherReadSeq, details.otherReadSeq),
     });
     if (lastMessage) this.#add([lastMessage]);
-    if (before?.other && !details.other) this.ports.listener?.parted(this.id, before.other.id);
+    if (before?.other && !details.other) this.ports.listener?.otherLeft(this.id, before.other.id);
     this.#receipts.resend();
   }
 

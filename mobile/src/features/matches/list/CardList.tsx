@@ -2,7 +2,7 @@ import type { MatchCard } from '@movematch/domain';
 import type { ListRenderItem } from '@shopify/flash-list';
 import type { ComponentProps, ReactNode } from 'react';
 import { PagedList } from '@/ui';
-import { HomeCard, HomeCardBones } from './HomeCard';
+import { HomeCard, HomeCardSkeleton } from './HomeCard';
 import { LockedCard } from './LockedCard';
 
 // About half a page, so that the next one has arrived before even a fast fling needs it.
@@ -23,7 +23,7 @@ export function CardList(props: CardListProps): ReactNode {
       renderItem={renderCard}
       keyExtractor={keyOf}
       onEndReachedThreshold={SCREENS_AHEAD}
-      skeleton={<HomeCardBones />}
+      skeleton={<HomeCardSkeleton />}
       {...props}
     />
   );

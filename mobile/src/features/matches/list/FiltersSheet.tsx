@@ -1,7 +1,8 @@
 import { PROPERTY_TYPES, type MoveDirection, type PropertyType } from '@movematch/domain';
 import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { useTranslate } from '@/i18n';
-import { Box, Button, Pill, Sheet, Text } from '@/ui';
+import { Button, Pill, Sheet, Text } from '@/ui';
 import { counted } from '../wording';
 import { NO_FILTERS, type Filters } from './filters';
 import { useMatchCounts } from './useMatchCounts';
@@ -30,14 +31,14 @@ export function FiltersSheet({ applied, directions, onApply, onClose }: FiltersS
   };
 
   const footer = (
-    <Box className="flex-row flex-wrap gap-2">
+    <View className="flex-row flex-wrap gap-2">
       <Button kind="neutral" label={t('matches.filters.reset')} onPress={() => setDraft(NO_FILTERS)} className="grow" />
       <Button
         label={total === undefined ? t('matches.filters.apply') : t('matches.filters.applyCount', counted(total))}
         onPress={apply}
         className="grow-[3] basis-40"
       />
-    </Box>
+    </View>
   );
 
   return (
@@ -110,16 +111,16 @@ interface PillGroupProps {
 
 function PillGroup({ title, help, role = 'group', children }: PillGroupProps): ReactNode {
   return (
-    <Box className="gap-1">
+    <View className="gap-1">
       <Text weight="semibold">{title}</Text>
-      <Box role={role} aria-label={title} className="flex-row flex-wrap gap-x-2">
+      <View role={role} aria-label={title} className="flex-row flex-wrap gap-x-2">
         {children}
-      </Box>
+      </View>
       {help && (
         <Text size="note" colour="second">
           {help}
         </Text>
       )}
-    </Box>
+    </View>
   );
 }

@@ -1,11 +1,10 @@
 import type { Match, PublicProperty } from '@movematch/domain';
+import { router } from 'expo-router';
 import { memo, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { useTranslate } from '@/i18n';
-import { usePush } from '@/lib';
 import {
   bandText,
-  Bone,
-  Box,
   Button,
   Card,
   HomeFactsRow,
@@ -13,13 +12,14 @@ import {
   homeTitle,
   Icon,
   IconLine,
+  SkeletonBlock,
   Text,
   Touchable,
 } from '@/ui';
 import { hide, unhide } from '../actions';
 import { ConnectButton } from '../ConnectButton';
 import { HomeSketch } from '../HomeSketch';
-import { DirectionTag, PictureMarks, StageNote } from '../MatchMarks';
+import { DirectionTag, PictureTags, StageNote } from '../MatchTags';
 import { distanceText, sharedDatesText } from '../wording';
 
 export const HomeCard = memo(function HomeCard({ match }: { match: Match }): ReactNode {
@@ -36,9 +36,9 @@ export const HomeCard = memo(function HomeCard({ match }: { match: Match }): Rea
         distance={distanceText(match)}
         dates={sharedDatesText(match)}
       />
-      <Box className="gap-3 p-4">
+      <View className="gap-3 p-4">
         <StageNote match={match} />
-        <Box className="flex-row flex-wrap gap-2">
+        <View className="flex-row flex-wrap gap-2">
           <ConnectButton match={match} className="grow-[3]" />
           <Button
             kind="neutral"
@@ -46,8 +46,8 @@ export const HomeCard = memo(function HomeCard({ match }: { match: Match }): Rea
             onPress={() => (isHidden ? unhide(match) : hide(match))}
             className="grow"
           />
-        </Box>
-      </Box>
+        </View>
+      </View>
     </Card>
   );
 });
@@ -66,25 +66,24 @@ const Overview = memo(function Overview({
   dates,
   ...marks
 }: OverviewProps): ReactNode {
-  const push = usePush();
   return (
-    <Touchable onPress={() => push('property/[matchId]', { matchId: id })}>
+    <Touchable onPress={() => router.push(`/property/${id}`)}>
       <CoverPicture property={property} />
-      <Box className="gap-1.5 px-4 pt-4">
-        <Box className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
+      <View className="gap-1.5 px-4 pt-4">
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
           <Text size="title" className="shrink">
             {bandText(property.valueBand)}
           </Text>
-          <Box>
+          <View>
             <DirectionTag direction={direction} />
-          </Box>
-        </Box>
+          </View>
+        </View>
         <Text weight="medium">{`${homeTitle(property)}, ${property.state}`}</Text>
         <HomeFactsRow home={property} />
         <IconLine icon="location-outline" text={distance} />
         <IconLine icon="calendar-outline" text={dates} />
-      </Box>
-      <PictureMarks match={marks} />
+      </View>
+      <PictureTags match={marks} />
     </Touchable>
   );
 });
@@ -93,9 +92,9 @@ function CoverPicture({ property: { photos, type } }: { property: PublicProperty
   const t = useTranslate();
   if (photos.length === 0) return <HomeSketch type={type} caption={t('matches.card.noPhotos')} className="h-40" />;
   return (
-    <Box>
+    <View>
       <HomePicture photo={photos[0]} className="aspect-[3/2]" />
-      <Box
+      <View
         aria-hidden
         className="absolute bottom-3 right-3 flex-row items-center gap-1 rounded-full bg-black/70 px-2 py-1"
       >
@@ -103,22 +102,22 @@ function CoverPicture({ property: { photos, type } }: { property: PublicProperty
         <Text size="fine" weight="semibold" colour="on-photo">
           {photos.length}
         </Text>
-      </Box>
-    </Box>
+      </View>
+    </View>
   );
 }
 
-export function HomeCardBones(): ReactNode {
+export function HomeCardSkeleton(): ReactNode {
   return [0, 1].map((card) => (
     <Card key={card} flush>
-      <Bone className="aspect-[3/2]" />
-      <Box className="gap-3 p-4">
-        <Bone className="h-6 w-1/2 rounded-xs" />
-        <Bone className="h-4 w-3/5 rounded-xs" />
-        <Bone className="h-4 w-4/5 rounded-xs" />
-        <Bone className="h-4 w-4/5 rounded-xs" />
-        <Bone className="mt-2 h-12 rounded-md" />
-      </Box>
+      <SkeletonBlock className="aspect-[3/2]" />
+      <View className="gap-3 p-4">
+        <SkeletonBlock className="h-6 w-1/2 rounded-xs" />
+        <SkeletonBlock className="h-4 w-3/5 rounded-xs" />
+        <SkeletonBlock className="h-4 w-4/5 rounded-xs" />
+        <SkeletonBlock className="h-4 w-4/5 rounded-xs" />
+        <SkeletonBlock className="mt-2 h-12 rounded-md" />
+      </View>
     </Card>
   ));
 }

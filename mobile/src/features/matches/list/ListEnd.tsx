@@ -1,8 +1,9 @@
 import type { MatchView } from '@movematch/domain';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { useTranslate } from '@/i18n';
-import { BlankState, Box, Button, Text } from '@/ui';
+import { Button, CentredMessage, Text } from '@/ui';
 import { narrowingCount, type Filters } from './filters';
 import { Widenings } from './Widenings';
 
@@ -16,13 +17,13 @@ const EMPTY_ICONS = { incoming: 'hand-right-outline', waiting: 'time-outline', h
 export function EmptyView({ view, onSeeAll }: { view: Exclude<MatchView, 'all'>; onSeeAll: () => void }): ReactNode {
   const t = useTranslate();
   return (
-    <BlankState
+    <CentredMessage
       icon={EMPTY_ICONS[view]}
       title={t(`matches.empty.${view}.title`)}
       message={t(`matches.empty.${view}.message`)}
     >
       <Button kind="secondary" label={t('matches.empty.seeAll')} onPress={onSeeAll} />
-    </BlankState>
+    </CentredMessage>
   );
 }
 
@@ -31,25 +32,25 @@ export function NoMatches({ filters, onClearFilters }: { filters: Filters; onCle
   if (narrowingCount(filters) > 0)
     return (
       <>
-        <BlankState icon="options-outline" title={t('matches.empty.filtered')}>
+        <CentredMessage icon="options-outline" title={t('matches.empty.filtered')}>
           <Button kind="secondary" label={t('matches.filters.clear')} onPress={onClearFilters} />
-        </BlankState>
+        </CentredMessage>
         {suitsWidening(filters) && <Widenings onlyInMyAreas />}
       </>
     );
 
   return (
     <>
-      <BlankState icon="home-outline" title={t('matches.empty.all')} />
+      <CentredMessage icon="home-outline" title={t('matches.empty.all')} />
       <Widenings />
-      <Box className="mt-3 flex-row flex-wrap justify-center">
+      <View className="mt-3 flex-row flex-wrap justify-center">
         <Button kind="plain" label={t('matches.empty.editAreas')} onPress={() => router.push('/edit-profile/areas')} />
         <Button
           kind="plain"
           label={t('matches.empty.editTimeframe')}
           onPress={() => router.push('/edit-profile/timeframe')}
         />
-      </Box>
+      </View>
     </>
   );
 }
@@ -57,11 +58,11 @@ export function NoMatches({ filters, onClearFilters }: { filters: Filters; onCle
 export function ListEnd({ length, filters }: { length: number; filters: Filters }): ReactNode {
   const t = useTranslate();
   return (
-    <Box className="gap-6 pt-3">
+    <View className="gap-6 pt-3">
       <Text size="detail" colour="second" className="px-4 text-center">
         {t('matches.end')}
       </Text>
       {length < FEW_MATCHES && suitsWidening(filters) && <Widenings onlyInMyAreas={filters.near} />}
-    </Box>
+    </View>
   );
 }

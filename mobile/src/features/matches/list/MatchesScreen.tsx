@@ -1,11 +1,11 @@
 import { groupDigits, type MatchCounts, type MatchView } from '@movematch/domain';
 import { memo, useEffect, useState, type ComponentProps, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { i18n, useTranslate } from '@/i18n';
 import { useIsOnline } from '@/lib';
-import { Box, Screen } from '@/ui';
+import { Screen } from '@/ui';
 import { OutOfMatching } from '../OutOfMatching';
 import { recheckOldMatches } from '../savedMatches';
-import { homeStandIn } from '../standIn';
 import { VerifyPrompt } from '../VerifyPrompt';
 import { counted } from '../wording';
 import { CardList } from './CardList';
@@ -26,8 +26,7 @@ export function MatchesScreen(): ReactNode {
   const t = useTranslate();
   const [chosenView, setView] = useState<MatchView>('all');
   const [filters, setFilters] = useState(NO_FILTERS);
-  const { list, standing } = useMatchList('all', filters);
-  homeStandIn.useBehindList(list.items.find((card) => !card.locked)?.id);
+  const { standing } = useMatchList('all', filters);
   const allCounts = useMatchCounts();
   const isLocked = (standing ?? allCounts?.standing) === 'unverified';
   const view = isLocked ? 'all' : chosenView;
@@ -49,13 +48,13 @@ export function MatchesScreen(): ReactNode {
     // A blank subtitle keeps its line, so that the list does not jump when the count arrives.
     <Screen isTab scrolls={false} title={t('matches.title')} subtitle={shownCounts ? summaryOf(shownCounts) : '\u00A0'}>
       {!isLocked && <ViewTabs view={view} counts={allCounts} onChange={setView} />}
-      <Box className="flex-1">
+      <View className="flex-1">
         {/* It stays under the other views, so that it comes back at once and at the same place. */}
-        <Box aria-hidden={view !== 'all'} className={`flex-1 ${view === 'all' ? '' : 'web:covered'}`}>
+        <View aria-hidden={view !== 'all'} className={`flex-1 ${view === 'all' ? '' : 'covered'}`}>
           <AllView filters={filters} onFilter={setFilters} isLocked={isLocked} />
-        </Box>
+        </View>
         {view !== 'all' && <OtherView key={view} view={view} onSeeAll={() => setView('all')} />}
-      </Box>
+      </View>
     </Screen>
   );
 }
@@ -87,8 +86,8 @@ function OtherView(props: ComponentProps<typeof EmptyView>): ReactNode {
   const { list } = useMatchList(props.view);
   const items = useLingeringAnswers(list.items);
   return (
-    <Box className="absolute inset-0 bg-page">
+    <View className="absolute inset-0 bg-page">
       <CardList list={{ ...list, items }} empty={<EmptyView {...props} />} />
-    </Box>
+    </View>
   );
 }

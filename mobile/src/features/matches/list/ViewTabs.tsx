@@ -1,8 +1,8 @@
 import { MATCH_VIEWS, type MatchCounts, type MatchView } from '@movematch/domain';
 import { memo, type ReactNode } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useTranslate } from '@/i18n';
-import { Box, CountDot, Text, Touchable } from '@/ui';
+import { CountDot, Text, Touchable } from '@/ui';
 
 interface ViewTabsProps {
   view: MatchView;
@@ -13,7 +13,7 @@ interface ViewTabsProps {
 export const ViewTabs = memo(function ViewTabs({ view, counts, onChange }: ViewTabsProps): ReactNode {
   const t = useTranslate();
   return (
-    <Box className="mb-2 border-b border-hairline">
+    <View className="mb-2 border-b border-hairline">
       <ScrollView
         horizontal
         role="tablist"
@@ -41,6 +41,6 @@ export const ViewTabs = memo(function ViewTabs({ view, counts, onChange }: ViewT
           );
         })}
       </ScrollView>
-    </Box>
+    </View>
   );
 });

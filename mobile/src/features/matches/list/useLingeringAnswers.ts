@@ -5,7 +5,7 @@ import { useEffect, useState } from 'react';
 const LINGER_MS = 1500;
 
 /** The cards in sight, brought up to date, for as long as one of them is a connection that the list has dropped. */
-function heldStill(shown: MatchCard[], cards: MatchCard[]): MatchCard[] {
+function keepingAnswered(shown: MatchCard[], cards: MatchCard[]): MatchCard[] {
   const listed = new Map(cards.flatMap((card) => (card.locked ? [] : [[card.id, card]])));
   const isHeld = shown.some((card) => !card.locked && card.iConnected && card.theyConnected && !listed.has(card.id));
   return isHeld ? shown.map((card) => (card.locked ? card : (listed.get(card.id) ?? card))) : cards;
@@ -17,7 +17,7 @@ function heldStill(shown: MatchCard[], cards: MatchCard[]): MatchCard[] {
  */
 export function useLingeringAnswers(cards: MatchCard[]): MatchCard[] {
   const [{ latest, shown }, setList] = useState({ latest: cards, shown: cards });
-  if (latest !== cards) setList({ latest: cards, shown: heldStill(shown, cards) });
+  if (latest !== cards) setList({ latest: cards, shown: keepingAnswered(shown, cards) });
   useEffect(() => {
     if (shown === latest) return undefined;
     const timer = setTimeout(() => setList({ latest, shown: latest }), LINGER_MS);

@@ -1,8 +1,9 @@
 import type { Match } from '@movematch/domain';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { useTranslate } from '@/i18n';
-import { Box, Button, Text } from '@/ui';
+import { Button, Text } from '@/ui';
 import { stageOf } from '../choices';
 import { ConnectButton } from '../ConnectButton';
 
@@ -19,7 +20,7 @@ export function ActionBar({ match }: { match: Match }): ReactNode {
           })}
         </Text>
       )}
-      <Box className="flex-row flex-wrap gap-2">
+      <View className="flex-row flex-wrap gap-2">
         <ConnectButton match={match} className="grow" />
         <Button
           label={t('matches.action.offer')}
@@ -27,7 +28,7 @@ export function ActionBar({ match }: { match: Match }): ReactNode {
           onPress={() => router.push(`/chat/${match.conversationId}/offer`)}
           className="grow"
         />
-      </Box>
+      </View>
     </>
   );
 }

@@ -1,7 +1,8 @@
 import type { HomeFacts, Match } from '@movematch/domain';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { useTranslate } from '@/i18n';
-import { Box, Callout, Card, Icon, Section, Text } from '@/ui';
+import { Callout, Card, Icon, Section, Text } from '@/ui';
 import { SIZE_FACTS, sizeFactOf } from './HomeSummary';
 import { moneyGapText } from './reasons';
 
@@ -21,12 +22,12 @@ export function BesideMyHome({ match, myHome }: { match: Match; myHome: HomeFact
       {myHome && <Comparison mine={myHome} theirs={match.property} />}
       <Card className="flex-row">
         <Icon name="wallet-outline" colour="action-ink" />
-        <Box className="flex-1">
+        <View className="flex-1">
           <Text weight="semibold">{moneyGapText(moneyGap)}</Text>
           <Text size="detail" colour="second">
             {t('matches.move.gap.caveat')}
           </Text>
-        </Box>
+        </View>
       </Card>
     </Section>
   );
@@ -42,14 +43,14 @@ function Comparison({ mine, theirs }: { mine: HomeFacts; theirs: HomeFacts }): R
       : (sizeFactOf(home, fact) ?? t(fact === 'land' ? 'matches.move.notGiven' : 'matches.move.none'));
   return (
     <Card>
-      <Box aria-hidden className="flex-row gap-2">
-        <Box className="flex-[2]" />
+      <View aria-hidden className="flex-row gap-2">
+        <View className="flex-[2]" />
         {(['yours', 'theirs'] as const).map((side) => (
           <Text key={side} size="detail" weight="semibold" colour="second" className="flex-[3]">
             {t(`matches.move.${side}`)}
           </Text>
         ))}
-      </Box>
+      </View>
       {FACTS.map((fact) => {
         const row = {
           label: t(`matches.property.facts.${fact}`),
@@ -57,7 +58,7 @@ function Comparison({ mine, theirs }: { mine: HomeFacts; theirs: HomeFacts }): R
           theirs: valueOf(theirs, fact),
         };
         return (
-          <Box
+          <View
             key={fact}
             accessible
             role="group"
@@ -73,7 +74,7 @@ function Comparison({ mine, theirs }: { mine: HomeFacts; theirs: HomeFacts }): R
             <Text size="label" weight="semibold" className="flex-[3]">
               {row.theirs}
             </Text>
-          </Box>
+          </View>
         );
       })}
     </Card>

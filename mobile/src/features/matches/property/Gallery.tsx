@@ -1,10 +1,10 @@
 import type { Photo } from '@movematch/domain';
 import { useState, type ReactNode } from 'react';
-import { Modal } from 'react-native';
+import { Modal, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslate } from '@/i18n';
-import { Box, HomePicture, IconButton, Text, Zoomable } from '@/ui';
+import { HomePicture, IconButton, Text, Zoomable } from '@/ui';
 import { PhotoPager } from './PhotoPager';
 
 interface GalleryProps {
@@ -41,13 +41,13 @@ export function Gallery({ photos, opensAt, onClose }: GalleryProps): ReactNode {
     >
       {/* On Android a modal lies outside the app's own gesture root. */}
       <GestureHandlerRootView style={{ flex: 1 }}>
-        <Box className="flex-1 bg-black" style={{ paddingTop: top, paddingBottom: bottom }}>
-          <Box className="min-h-14 flex-row items-center pl-4 pr-2">
+        <View className="flex-1 bg-black" style={{ paddingTop: top, paddingBottom: bottom }}>
+          <View className="min-h-14 flex-row items-center pl-4 pr-2">
             <Text weight="semibold" colour="on-photo" aria-live="polite" className="flex-1">
               {caption(index)}
             </Text>
             <IconButton icon="close" colour="on-photo" label={t('common.close')} onPress={onClose} />
-          </Box>
+          </View>
           <PhotoPager
             photos={photos}
             index={index}
@@ -55,7 +55,7 @@ export function Gallery({ photos, opensAt, onClose }: GalleryProps): ReactNode {
             isLocked={isZoomed}
             renderPhoto={renderPhoto}
           />
-        </Box>
+        </View>
       </GestureHandlerRootView>
     </Modal>
   );

@@ -2,7 +2,7 @@ import { displayName, placeLabel, type Person, type PublicProperty } from '@move
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useTranslate } from '@/i18n';
-import { Avatar, Box, Card, Icon, Section, Tag, Text, Touchable } from '@/ui';
+import { Avatar, Card, Icon, Section, Tag, Text, Touchable } from '@/ui';
 import { SuburbMap } from './SuburbMap';
 
 const FOLDED_LINES = 6;
@@ -15,7 +15,7 @@ export function Description({ text }: { text: string }): ReactNode {
   if (!text) return null;
   return (
     <Section title={t('matches.property.about')}>
-      <Box className="overflow-hidden">
+      <View className="overflow-hidden">
         {/* An unseen whole copy tells whether the fold hides anything, at any width and text size. */}
         <View
           aria-hidden
@@ -37,7 +37,7 @@ export function Description({ text }: { text: string }): ReactNode {
             </Text>
           </Touchable>
         )}
-      </Box>
+      </View>
     </Section>
   );
 }
@@ -49,11 +49,11 @@ export function Location({ property, distance }: { property: PublicProperty; dis
     <Section title={t('matches.property.location')}>
       <Card flush>
         <SuburbMap centre={property} label={t('matches.property.mapOf', { suburb: property.suburb })} />
-        <Box className="flex-row items-center gap-3 p-4">
-          <Box className="h-11 w-11 items-center justify-center rounded-full bg-action-tint">
+        <View className="flex-row items-center gap-3 p-4">
+          <View className="h-11 w-11 items-center justify-center rounded-full bg-action-tint">
             <Icon name="location" colour="action-ink" />
-          </Box>
-          <Box className="flex-1">
+          </View>
+          <View className="flex-1">
             <Text weight="semibold">{placeLabel(property)}</Text>
             {distance && (
               <Text size="detail" colour="second">
@@ -63,8 +63,8 @@ export function Location({ property, distance }: { property: PublicProperty; dis
             <Text size="detail" colour="second">
               {t('matches.property.suburbOnly')}
             </Text>
-          </Box>
-        </Box>
+          </View>
+        </View>
       </Card>
     </Section>
   );
@@ -75,13 +75,13 @@ export function Owner({ person, isVerified }: { person: Person; isVerified: bool
   return (
     <Section title={t('matches.property.owner')}>
       <Card>
-        <Box className="flex-row items-center gap-3">
+        <View className="flex-row items-center gap-3">
           <Avatar name={person.firstName} />
-          <Box className="flex-1 gap-1">
+          <View className="flex-1 gap-1">
             <Text weight="semibold">{displayName(person)}</Text>
             {isVerified && <Tag tone="good" icon="shield-checkmark" label={t('matches.property.verified')} />}
-          </Box>
-        </Box>
+          </View>
+        </View>
         <Text size="detail" colour="second">
           {t('matches.property.verifiedNote')}
         </Text>

@@ -1,7 +1,8 @@
 import { groupDigits, type HomeFacts, type PublicProperty } from '@movematch/domain';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { i18n, useTranslate } from '@/i18n';
-import { bandText, Box, Card, homeTitle, Icon, Text, type IconName } from '@/ui';
+import { bandText, Card, homeTitle, Icon, Text, type IconName } from '@/ui';
 
 export const SIZE_FACTS = ['beds', 'baths', 'cars', 'land'] as const;
 type SizeFact = (typeof SIZE_FACTS)[number];
@@ -30,9 +31,9 @@ export function HomeSummary({ property, tags, children }: HomeSummaryProps): Rea
   const t = useTranslate();
   const facts = SIZE_FACTS.filter((fact) => sizeFactOf(property, fact) !== undefined);
   return (
-    <Box className="gap-4">
-      <Box className="gap-1">
-        {tags && <Box className="mb-1 flex-row flex-wrap gap-2">{tags}</Box>}
+    <View className="gap-4">
+      <View className="gap-1">
+        {tags && <View className="mb-1 flex-row flex-wrap gap-2">{tags}</View>}
         <Text size="display">{bandText(property.valueBand)}</Text>
         <Text size="heading" weight="medium" role="heading" aria-level={1}>
           {`${homeTitle(property)}, ${property.state}`}
@@ -40,10 +41,10 @@ export function HomeSummary({ property, tags, children }: HomeSummaryProps): Rea
         <Text size="note" colour="second">
           {t('matches.property.bandNote')}
         </Text>
-      </Box>
+      </View>
       <Card className="flex-row flex-wrap justify-around">
         {facts.map((fact) => (
-          <Box key={fact} accessible className="items-center px-1">
+          <View key={fact} accessible className="items-center px-1">
             <Icon name={ICONS[fact]} colour="action-ink" />
             <Text size="heading" className="mt-1">
               {sizeFactOf(property, fact)}
@@ -51,10 +52,10 @@ export function HomeSummary({ property, tags, children }: HomeSummaryProps): Rea
             <Text size="note" colour="second">
               {t(`matches.property.facts.${fact}`)}
             </Text>
-          </Box>
+          </View>
         ))}
       </Card>
       {children}
-    </Box>
+    </View>
   );
 }

@@ -1,9 +1,10 @@
 import { Redirect, router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { useUser } from '@/auth';
 import { useProfile } from '@/features/profile';
 import { useTranslate } from '@/i18n';
-import { Box, Button, Callout, NotLoaded, Screen } from '@/ui';
+import { Button, Callout, NotLoaded, Screen } from '@/ui';
 import { Description, Location, Owner } from './HomeSections';
 import { HomeSummary } from './HomeSummary';
 import { LoadingPropertyPage, PropertyPage } from './PropertyPage';
@@ -24,7 +25,7 @@ export function MyHomeScreen(): ReactNode {
     );
 
   const footer = (
-    <Box className="flex-row flex-wrap gap-2">
+    <View className="flex-row flex-wrap gap-2">
       <Button label={t('matches.mine.editHome')} onPress={() => router.push('/edit-profile/home')} className="grow" />
       <Button
         kind="secondary"
@@ -32,7 +33,7 @@ export function MyHomeScreen(): ReactNode {
         onPress={() => router.push('/edit-profile/photos')}
         className="grow"
       />
-    </Box>
+    </View>
   );
   return (
     <PropertyPage property={property} back="/profile" footer={footer}>

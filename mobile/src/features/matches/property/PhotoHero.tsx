@@ -2,7 +2,7 @@ import type { Photo } from '@movematch/domain';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useTranslate } from '@/i18n';
-import { Box, HomePicture, Icon, Text, Touchable } from '@/ui';
+import { HomePicture, Icon, Text, Touchable } from '@/ui';
 import { Gallery } from './Gallery';
 import { PhotoPager } from './PhotoPager';
 
@@ -15,7 +15,7 @@ export function PhotoHero({ photos }: { photos: Photo[] }): ReactNode {
   const index = Math.min(turnedTo, count - 1);
 
   return (
-    <Box className="flex-1 bg-hairline">
+    <View className="flex-1 bg-hairline">
       <PhotoPager
         photos={photos}
         index={index}
@@ -40,6 +40,6 @@ export function PhotoHero({ photos }: { photos: Photo[] }): ReactNode {
         </Text>
       </View>
       {isGalleryOpen && <Gallery photos={photos} opensAt={index} onClose={() => setIsGalleryOpen(false)} />}
-    </Box>
+    </View>
   );
 }

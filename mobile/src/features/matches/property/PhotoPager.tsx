@@ -2,7 +2,7 @@ import type { Photo } from '@movematch/domain';
 import { useEffectEvent, useLayoutEffect, useRef, useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useTranslate } from '@/i18n';
-import { Box, IconButton } from '@/ui';
+import { IconButton } from '@/ui';
 
 interface PhotoPagerProps {
   photos: Photo[];
@@ -63,9 +63,9 @@ export function PhotoPager({
         onScroll={({ nativeEvent }) => follow(nativeEvent.contentOffset.x, nativeEvent.layoutMeasurement.width)}
       >
         {photos.map((photo, position) => (
-          <Box key={photo.id} style={{ width: frame.width, height: frame.height }}>
+          <View key={photo.id} style={{ width: frame.width, height: frame.height }}>
             {frame.width > 0 && Math.abs(position - index) <= 1 && renderPhoto(photo, position)}
-          </Box>
+          </View>
         ))}
       </ScrollView>
       {arrow(-1)}

@@ -6,7 +6,7 @@ import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslate } from '@/i18n';
 import { goBack } from '@/lib';
-import { Bone, Box, homeTitle, IconButton, OfflineStrip, Skeleton, Text, useToastFloor } from '@/ui';
+import { homeTitle, IconButton, OfflineStrip, Skeleton, SkeletonBlock, Text, useToastPosition } from '@/ui';
 import { HomeSketch } from '../HomeSketch';
 import { PhotoHero } from './PhotoHero';
 
@@ -27,7 +27,7 @@ export function PropertyPage({ property, back, footer, children }: PropertyPageP
   const t = useTranslate();
   const insets = useSafeAreaInsets();
   const [isPastHero, setIsPastHero] = useState(false);
-  const { onScreenLayout, onFooterLayout } = useToastFloor();
+  const { onScreenLayout, onFooterLayout } = useToastPosition();
   const hasPhotos = Boolean(property?.photos.length);
   const isOverPhoto = useIsFocused() && hasPhotos && !isPastHero;
 
@@ -35,7 +35,7 @@ export function PropertyPage({ property, back, footer, children }: PropertyPageP
     <View onLayout={onScreenLayout} className="flex-1 bg-page">
       {isOverPhoto && <StatusBar style="light" />}
       <View pointerEvents="box-none" className="absolute inset-x-0 top-0 z-10">
-        <Box className={isPastHero ? 'bg-card' : hasPhotos ? 'bg-black/40' : ''} style={{ height: insets.top }} />
+        <View className={isPastHero ? 'bg-card' : hasPhotos ? 'bg-black/40' : ''} style={{ height: insets.top }} />
         <View
           pointerEvents={isPastHero ? 'auto' : 'box-none'}
           className={`min-h-14 flex-row items-center gap-2 border-b px-3 ${isPastHero ? 'border-hairline bg-card' : 'border-transparent'}`}
@@ -56,18 +56,18 @@ export function PropertyPage({ property, back, footer, children }: PropertyPageP
           setIsPastHero(nativeEvent.contentOffset.y > HERO_HEIGHT - BODY_OVERLAP - BAR_HEIGHT)
         }
       >
-        <Box style={{ height: HERO_HEIGHT + insets.top }}>
+        <View style={{ height: HERO_HEIGHT + insets.top }}>
           {!property ? (
-            <Bone className="flex-1" />
+            <SkeletonBlock className="flex-1" />
           ) : hasPhotos ? (
             <PhotoHero photos={property.photos} />
           ) : (
             <HomeSketch type={property.type} size={104} caption={t('matches.card.noPhotos')} className="flex-1" />
           )}
-        </Box>
-        <Box className="gap-8 rounded-t-xl bg-page px-4 pb-8 pt-6" style={{ marginTop: -BODY_OVERLAP }}>
+        </View>
+        <View className="gap-8 rounded-t-xl bg-page px-4 pb-8 pt-6" style={{ marginTop: -BODY_OVERLAP }}>
           {children}
-        </Box>
+        </View>
       </ScrollView>
 
       <View
@@ -76,7 +76,7 @@ export function PropertyPage({ property, back, footer, children }: PropertyPageP
         style={{ paddingBottom: insets.bottom + 12 }}
       >
         <OfflineStrip />
-        <Box className="gap-2 px-4 pt-3">{footer}</Box>
+        <View className="gap-2 px-4 pt-3">{footer}</View>
       </View>
     </View>
   );
@@ -85,11 +85,11 @@ export function PropertyPage({ property, back, footer, children }: PropertyPageP
 /** The same layout while the home loads, so that nothing jumps when it arrives. */
 export function LoadingPropertyPage({ back }: Pick<PropertyPageProps, 'back'>): ReactNode {
   return (
-    <PropertyPage back={back} footer={<Bone className="h-12 rounded-md" />}>
+    <PropertyPage back={back} footer={<SkeletonBlock className="h-12 rounded-md" />}>
       <Skeleton>
-        <Bone className="h-8 w-3/5 rounded-xs" />
-        <Bone className="h-5 w-4/5 rounded-xs" />
-        <Bone className="h-24 rounded-lg" />
+        <SkeletonBlock className="h-8 w-3/5 rounded-xs" />
+        <SkeletonBlock className="h-5 w-4/5 rounded-xs" />
+        <SkeletonBlock className="h-24 rounded-lg" />
       </Skeleton>
     </PropertyPage>
   );

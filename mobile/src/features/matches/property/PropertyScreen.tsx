@@ -1,17 +1,17 @@
 import type { Match } from '@movematch/domain';
 import { useQuery } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
-import { memo, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
+import { View } from 'react-native';
 import { useUser } from '@/auth';
 import { useProfile } from '@/features/profile';
 import { useTranslate } from '@/i18n';
-import { BelowTheFold, BlankState, Box, Button, Callout, NotLoaded, Screen, StaleBanner, Tag } from '@/ui';
+import { Button, Callout, CentredMessage, NotLoaded, Screen, StaleBanner, Tag } from '@/ui';
 import { unhide } from '../actions';
 import { useExpectedChoices, withChoices } from '../choices';
-import { DirectionTag, StageNote, TwoWayTag } from '../MatchMarks';
+import { DirectionTag, StageNote, TwoWayTag } from '../MatchTags';
 import { OutOfMatching } from '../OutOfMatching';
 import { fetchMatch, findListedMatch, matchKey } from '../savedMatches';
-import { homeStandIn } from '../standIn';
 import { VerifyPrompt } from '../VerifyPrompt';
 import { distanceText } from '../wording';
 import { ActionBar } from './ActionBar';
@@ -26,26 +26,22 @@ import { WorthAsking } from './WorthAsking';
 
 export function PropertyScreen(): ReactNode {
   const t = useTranslate();
-  const { id: matchId, isWaiting } = homeStandIn.useShown(useLocalSearchParams<{ matchId: string }>().matchId);
+  const { matchId } = useLocalSearchParams<{ matchId: string }>();
   const { status } = useUser();
   const expected = useExpectedChoices();
   // A card holds all that this screen shows, so it opens from the list's copy while that is checked.
   const query = useQuery({
     queryKey: matchKey(matchId),
     queryFn: () => fetchMatch(matchId),
-    // The stand-in saves no copy, which would grow old while it waited.
-    initialData: () => (isWaiting ? undefined : findListedMatch(matchId)),
+    initialData: () => findListedMatch(matchId),
     staleTime: 0,
-    enabled: !isWaiting,
   });
   const match = query.data === undefined ? findListedMatch(matchId) : query.data;
 
   const refusal = query.error?.code;
   const isLockedOut = refusal === 'verification_required' || refusal === 'not_matching';
   if (match && !isLockedOut)
-    return (
-      <MatchedHome match={withChoices(match, expected)} isWaiting={isWaiting} banner={<StaleBanner query={query} />} />
-    );
+    return <MatchedHome match={withChoices(match, expected)} banner={<StaleBanner query={query} />} />;
   if (query.isLoading) return <LoadingPropertyPage back="/matches" />;
 
   return (
@@ -66,28 +62,22 @@ export function PropertyScreen(): ReactNode {
 function HomeGone(): ReactNode {
   const t = useTranslate();
   return (
-    <BlankState
+    <CentredMessage
       icon="home-outline"
       title={t('matches.property.gone.title')}
       message={t('matches.property.gone.message')}
     >
       <Button label={t('matches.property.gone.action')} onPress={() => router.dismissTo('/matches')} />
-    </BlankState>
+    </CentredMessage>
   );
 }
 
-interface MatchedHomeProps {
-  match: Match;
-  /** Out of sight, it loads no photo or map. */
-  isWaiting: boolean;
-  banner: ReactNode;
-}
-
-function MatchedHome({ match, isWaiting, banner }: MatchedHomeProps): ReactNode {
+function MatchedHome({ match, banner }: { match: Match; banner: ReactNode }): ReactNode {
   const t = useTranslate();
   const { property } = match;
+  const profile = useProfile().data;
   return (
-    <PropertyPage property={isWaiting ? undefined : property} back="/matches" footer={<ActionBar match={match} />}>
+    <PropertyPage property={property} back="/matches" footer={<ActionBar match={match} />}>
       <HomeSummary
         property={property}
         tags={
@@ -106,29 +96,16 @@ function MatchedHome({ match, isWaiting, banner }: MatchedHomeProps): ReactNode 
           </Callout>
         )}
       </HomeSummary>
-      {!isWaiting && (
-        <BelowTheFold>
-          <InDepth match={match} />
-        </BelowTheFold>
-      )}
-    </PropertyPage>
-  );
-}
-
-const InDepth = memo(function InDepth({ match }: { match: Match }): ReactNode {
-  const profile = useProfile().data;
-  return (
-    <>
       <Description text={match.property.description} />
       <WhyThisMatch match={match} timeframe={profile?.timeframe} />
       <BesideMyHome match={match} myHome={profile?.ownedProperty} />
       <FitForThem match={match} myType={profile?.ownedProperty.type} />
       <WorthAsking match={match} mustHaves={profile?.wantedHome.mustHaves ?? []} />
       <Location property={match.property} distance={distanceText(match)} />
-      <Box className="gap-3">
+      <View className="gap-3">
         <Owner person={match.owner} isVerified />
         <OwnerActions match={match} />
-      </Box>
-    </>
+      </View>
+    </PropertyPage>
   );
-});
+}

@@ -8,8 +8,9 @@ import {
   type Timeframe,
 } from '@movematch/domain';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { useTranslate } from '@/i18n';
-import { Box, Card, Icon, Section, Text } from '@/ui';
+import { Card, Icon, Section, Text } from '@/ui';
 import { reasonsFor } from './reasons';
 
 const PARTS = ['home', 'area', 'time', 'finance'] as const;
@@ -27,12 +28,12 @@ export function WhyThisMatch({ match, timeframe }: { match: Match; timeframe: Ti
   return (
     <Section title={t('matches.why.title')}>
       <Card>
-        <Box>
+        <View>
           <Text size="title">{t('matches.why.total', { score: match.score, most: MAX_SCORE })}</Text>
           <Text size="detail" colour="second">
             {t(match.twoWay ? 'matches.why.twoWay' : 'matches.why.oneWay', { name: match.owner.firstName })}
           </Text>
-        </Box>
+        </View>
         {PARTS.map((part) => (
           <ScorePart key={part} part={part} points={match.why[part].points} reasons={reasons[part]}>
             {part === 'time' && shared && timeframe && <SharedDates shared={shared} timeframe={timeframe} />}
@@ -54,23 +55,23 @@ function ScorePart({ part, points, reasons, children }: ScorePartProps): ReactNo
   const t = useTranslate();
   const most = MAX_POINTS[part];
   return (
-    <Box accessible className="flex-row gap-3 border-t border-hairline pt-3">
+    <View accessible className="flex-row gap-3 border-t border-hairline pt-3">
       <Icon {...MARKS[points === most ? 'all' : points > 0 ? 'some' : 'none']} />
-      <Box className="flex-1">
-        <Box className="flex-row flex-wrap items-baseline justify-between gap-x-3">
+      <View className="flex-1">
+        <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
           <Text weight="semibold">{t(`matches.why.parts.${part}`)}</Text>
           <Text size="label" colour="second">
             {t('matches.why.points', { points, most })}
           </Text>
-        </Box>
+        </View>
         {reasons.map((reason) => (
           <Text key={reason} size="label" weight="regular" colour="second">
             {reason}
           </Text>
         ))}
         {children}
-      </Box>
-    </Box>
+      </View>
+    </View>
   );
 }
 
@@ -78,23 +79,23 @@ function SharedDates({ shared, timeframe }: { shared: { from: string; to: string
   const t = useTranslate();
   const daysFrom = (first: string, last: string): number => Math.max(0, dayNumber(last) - dayNumber(first));
   return (
-    <Box className="mt-2 gap-1">
-      <Box className="h-3 flex-row overflow-hidden rounded-full border border-outline bg-field">
-        <Box style={{ flexGrow: daysFrom(timeframe.earliest, shared.from) }} />
-        <Box className="min-w-1 bg-action" style={{ flexGrow: daysFrom(shared.from, shared.to) + 1 }} />
-        <Box style={{ flexGrow: daysFrom(shared.to, timeframe.latest) }} />
-      </Box>
-      <Box className="flex-row justify-between gap-3">
+    <View className="mt-2 gap-1">
+      <View className="h-3 flex-row overflow-hidden rounded-full border border-outline bg-field">
+        <View style={{ flexGrow: daysFrom(timeframe.earliest, shared.from) }} />
+        <View className="min-w-1 bg-action" style={{ flexGrow: daysFrom(shared.from, shared.to) + 1 }} />
+        <View style={{ flexGrow: daysFrom(shared.to, timeframe.latest) }} />
+      </View>
+      <View className="flex-row justify-between gap-3">
         <Text size="note" weight="medium" className="shrink">
           {formatDate(timeframe.earliest)}
         </Text>
         <Text size="note" weight="medium" className="shrink text-right">
           {formatDate(timeframe.latest)}
         </Text>
-      </Box>
+      </View>
       <Text size="note" colour="quiet">
         {t('matches.why.timeline')}
       </Text>
-    </Box>
+    </View>
   );
 }

@@ -1,10 +1,10 @@
 import { MAX_PHOTOS } from '@movematch/domain';
 import { useState, type ReactNode } from 'react';
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 import { FieldFrame } from '@/forms';
 import { useTranslate } from '@/i18n';
 import { usePalette } from '@/theme';
-import { Box, HomePicture, Icon, Tag, Text, Touchable } from '@/ui';
+import { HomePicture, Icon, Tag, Text, Touchable } from '@/ui';
 import { FailedUploads } from './FailedUploads';
 import { PhotoSheet } from './PhotoSheet';
 import { useMyPhotos } from './useMyPhotos';
@@ -26,7 +26,7 @@ export function PhotoEditor(): ReactNode {
         hint={t(room > 0 ? 'profile.photos.hint' : 'profile.photos.full', { max: MAX_PHOTOS })}
         optional
       >
-        <Box className="flex-row flex-wrap gap-2 py-1">
+        <View className="flex-row flex-wrap gap-2 py-1">
           {photos.map((photo, index) => (
             <Touchable
               key={photo.id}
@@ -35,16 +35,16 @@ export function PhotoEditor(): ReactNode {
             >
               <HomePicture photo={photo} className={TILE} />
               {index === 0 && (
-                <Box className="absolute bottom-1 left-1">
+                <View className="absolute bottom-1 left-1">
                   <Tag tone="info" label={t('profile.photos.cover')} />
-                </Box>
+                </View>
               )}
             </Touchable>
           ))}
           {sending.map(({ uri }) => (
-            <Box key={uri} className={`items-center justify-center bg-hairline ${TILE}`}>
+            <View key={uri} className={`items-center justify-center bg-hairline ${TILE}`}>
               <ActivityIndicator aria-label={t('profile.photos.uploading')} color={spinnerColour} />
-            </Box>
+            </View>
           ))}
           {room > 0 && (
             <Touchable
@@ -57,7 +57,7 @@ export function PhotoEditor(): ReactNode {
               </Text>
             </Touchable>
           )}
-        </Box>
+        </View>
       </FieldFrame>
       <FailedUploads />
       {open && (

@@ -1,7 +1,8 @@
 import type { Photo } from '@movematch/domain';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { useTranslate } from '@/i18n';
-import { Box, Button, HomePicture, Sheet } from '@/ui';
+import { Button, HomePicture, Sheet } from '@/ui';
 
 interface PhotoSheetProps {
   photo: Photo;
@@ -18,7 +19,7 @@ export function PhotoSheet({ photo, index, total, onMove, onRemove, onClose }: P
   return (
     <Sheet title={t('profile.photos.numbered', { number: index + 1, total })} onClose={onClose}>
       <HomePicture photo={photo} variant="full" className="h-48 rounded-md" />
-      <Box className="gap-2">
+      <View className="gap-2">
         {index > 0 && (
           <Button
             kind="secondary"
@@ -44,7 +45,7 @@ export function PhotoSheet({ photo, index, total, onMove, onRemove, onClose }: P
           />
         )}
         <Button kind="danger" icon="trash-outline" label={t('profile.photos.remove')} onPress={onRemove} />
-      </Box>
+      </View>
     </Sheet>
   );
 }

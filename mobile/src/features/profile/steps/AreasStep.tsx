@@ -1,10 +1,10 @@
 import { AREA_RADIUS_KM, MAX_WANTED_AREAS, placeLabel, placeSchema, type Place } from '@movematch/domain';
 import { useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
-import { Keyboard } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { FieldNote, TextBox } from '@/forms';
 import { useTranslate } from '@/i18n';
-import { Box, Card, Icon, IconButton, Text } from '@/ui';
+import { Card, Icon, IconButton, Text } from '@/ui';
 import { listError } from './listError';
 import { NearbyFinder } from './NearbyFinder';
 import { PlaceChoices, PlaceResults, SUBURB_INPUT } from './PlaceChoices';
@@ -31,7 +31,7 @@ export function AreasStep({ form: { control, getValues } }: StepProps): ReactNod
     <Card>
       <Text colour="second">{t('profile.areas.intro', { max, km: AREA_RADIUS_KM })}</Text>
       {areas.length > 0 && (
-        <Box className="gap-2">
+        <View className="gap-2">
           <Text size="label" role="status">
             {t('profile.areas.chosen', { number: areas.length, max })}
           </Text>
@@ -42,7 +42,7 @@ export function AreasStep({ form: { control, getValues } }: StepProps): ReactNod
               onRemove={() => field.onChange(areas.filter((other) => other !== area))}
             />
           ))}
-        </Box>
+        </View>
       )}
       {areas.length >= max ? (
         <FieldNote error={error} hint={t('profile.areas.full', { max })} />
@@ -73,12 +73,12 @@ function ChosenArea({ area, onRemove }: { area: Place; onRemove: () => void }): 
   const t = useTranslate();
   const place = placeLabel(area);
   return (
-    <Box className="flex-row items-center gap-2 rounded-md bg-action-tint py-0.5 pl-3 pr-1">
+    <View className="flex-row items-center gap-2 rounded-md bg-action-tint py-0.5 pl-3 pr-1">
       <Icon name="location" size={20} colour="action-ink" />
       <Text weight="medium" className="flex-1">
         {place}
       </Text>
       <IconButton icon="close" colour="action-ink" label={t('profile.areas.remove', { place })} onPress={onRemove} />
-    </Box>
+    </View>
   );
 }

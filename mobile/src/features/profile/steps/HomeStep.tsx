@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { AmountField, ChoiceField, TextField } from '@/forms';
 import { useTranslate } from '@/i18n';
-import { BelowTheFold, Card, Text } from '@/ui';
+import { Card, Text } from '@/ui';
 import { PhotoEditor } from '../photos/PhotoEditor';
 import { HomeSuburbFields } from './HomeSuburbFields';
 import { RoomsField } from './RoomsField';
@@ -28,28 +28,26 @@ export function HomeStep({ form, saved }: StepProps): ReactNode {
       <Text colour="second">{t('profile.home.intro')}</Text>
       <ChoiceField control={control} name="ownedProperty.type" label={t('profile.home.type')} options={TYPE_OPTIONS} />
       <HomeSuburbFields form={form} saved={saved} />
-      <BelowTheFold>
-        {!isLand &&
-          ROOMS.map((room) => (
-            <RoomsField key={room} control={control} name={`ownedProperty.${room}`} label={t(`profile.home.${room}`)} />
-          ))}
-        <TextField
-          control={control}
-          name="ownedProperty.landSqm"
-          label={t('profile.home.landSize')}
-          optional={!isLand}
-          inputMode="numeric"
-        />
-        <AmountField
-          control={control}
-          name="ownedProperty.estValueAud"
-          label={t('profile.home.value')}
-          hint={t('profile.home.valueHint')}
-        />
-        {/* Photos save at once and these fields do not, so editing keeps them on a screen of their own. */}
-        {!saved && <PhotoEditor />}
-        <DescriptionField form={form} />
-      </BelowTheFold>
+      {!isLand &&
+        ROOMS.map((room) => (
+          <RoomsField key={room} control={control} name={`ownedProperty.${room}`} label={t(`profile.home.${room}`)} />
+        ))}
+      <TextField
+        control={control}
+        name="ownedProperty.landSqm"
+        label={t('profile.home.landSize')}
+        optional={!isLand}
+        inputMode="numeric"
+      />
+      <AmountField
+        control={control}
+        name="ownedProperty.estValueAud"
+        label={t('profile.home.value')}
+        hint={t('profile.home.valueHint')}
+      />
+      {/* Photos save at once and these fields do not, so editing keeps them on a screen of their own. */}
+      {!saved && <PhotoEditor />}
+      <DescriptionField form={form} />
     </Card>
   );
 }

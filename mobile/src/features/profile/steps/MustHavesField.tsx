@@ -1,9 +1,10 @@
 import { tidyMustHaves } from '@movematch/domain';
 import { useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
+import { View } from 'react-native';
 import { FieldFrame, TextBox } from '@/forms';
 import { useTranslate } from '@/i18n';
-import { Box, Pill } from '@/ui';
+import { Pill } from '@/ui';
 import { listError } from './listError';
 import type { StepProps } from './stepForm';
 
@@ -30,11 +31,11 @@ export function MustHavesField({ form: { control } }: StepProps): ReactNode {
   return (
     <>
       <FieldFrame label={t('profile.wanted.mustHaves')} hint={t('profile.wanted.mustHavesHint')} optional>
-        <Box role="group" aria-label={t('profile.wanted.mustHaves')} className="flex-row flex-wrap gap-x-2">
+        <View role="group" aria-label={t('profile.wanted.mustHaves')} className="flex-row flex-wrap gap-x-2">
           {common.map((wish) => (
             <Pill key={wish} label={wish} selected={ticked.includes(wish)} onPress={() => toggle(wish)} />
           ))}
-        </Box>
+        </View>
       </FieldFrame>
       <TextBox
         label={t('profile.wanted.otherMustHaves')}

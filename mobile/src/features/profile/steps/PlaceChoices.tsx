@@ -1,7 +1,8 @@
 import { placeLabel, type Place } from '@movematch/domain';
 import { useDeferredValue, useMemo, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { useTranslate } from '@/i18n';
-import { Box, Icon, Text, Touchable } from '@/ui';
+import { Icon, Text, Touchable } from '@/ui';
 import { searchPlaces } from './places';
 
 export const SUBURB_INPUT = { autoCapitalize: 'words', autoCorrect: false, autoComplete: 'off' } as const;
@@ -14,7 +15,7 @@ interface PlaceChoicesProps {
 
 export function PlaceChoices({ label, places, onChoose }: PlaceChoicesProps): ReactNode {
   return (
-    <Box role="group" aria-label={label} className="overflow-hidden rounded-md border border-hairline">
+    <View role="group" aria-label={label} className="overflow-hidden rounded-md border border-hairline">
       {places.map((place, index) => (
         <Touchable
           key={placeLabel(place)}
@@ -25,7 +26,7 @@ export function PlaceChoices({ label, places, onChoose }: PlaceChoicesProps): Re
           <Text className="flex-1">{placeLabel(place)}</Text>
         </Touchable>
       ))}
-    </Box>
+    </View>
   );
 }
 
@@ -36,7 +37,7 @@ export function PlaceResults({ text, onChoose }: { text: string } & Pick<PlaceCh
   const places = useMemo(() => (query ? searchPlaces(query) : []), [query]);
   if (!query) return null;
   return (
-    <Box className="mb-3">
+    <View className="mb-3">
       {places.length > 0 ? (
         <PlaceChoices label={t('profile.suburbs.results')} places={places} onChoose={onChoose} />
       ) : (
@@ -44,6 +45,6 @@ export function PlaceResults({ text, onChoose }: { text: string } & Pick<PlaceCh
           {t('profile.suburbs.none')}
         </Text>
       )}
-    </Box>
+    </View>
   );
 }

@@ -1,10 +1,10 @@
 import { MAX_ROOMS, type ProfileInput } from '@movematch/domain';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
-import { TextInput } from 'react-native';
+import { TextInput, View } from 'react-native';
 import { FieldNote, type FieldProps } from '@/forms';
 import { useTranslate } from '@/i18n';
-import { Box, IconButton, Text } from '@/ui';
+import { IconButton, Text } from '@/ui';
 
 /** A count that can be typed or stepped. It starts empty, so that a guess of ours is never saved by mistake. */
 export function RoomsField({ control, name, label }: FieldProps<ProfileInput>): ReactNode {
@@ -19,12 +19,12 @@ export function RoomsField({ control, name, label }: FieldProps<ProfileInput>): 
   const stepper = { colour: 'action-ink', className: 'bg-action-tint' } as const;
 
   return (
-    <Box>
-      <Box className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
+    <View>
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
         <Text size="label" className="shrink">
           {label}
         </Text>
-        <Box className="flex-row items-center gap-2">
+        <View className="flex-row items-center gap-2">
           <IconButton
             icon="remove"
             label={t('profile.count.fewer', { label })}
@@ -43,9 +43,9 @@ export function RoomsField({ control, name, label }: FieldProps<ProfileInput>): 
             className={`min-h-12 w-14 rounded-md border bg-field text-center font-medium text-input text-ink ${fieldState.invalid ? 'border-danger' : 'border-outline focus:border-action web:outline-action'}`}
           />
           <IconButton icon="add" label={t('profile.count.more', { label })} onPress={() => stepBy(1)} {...stepper} />
-        </Box>
-      </Box>
+        </View>
+      </View>
       <FieldNote error={fieldState.error?.message} />
-    </Box>
+    </View>
   );
 }

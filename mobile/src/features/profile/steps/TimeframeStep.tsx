@@ -8,9 +8,10 @@ import {
 } from '@movematch/domain';
 import { useDeferredValue, useEffect, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
+import { View } from 'react-native';
 import { ChoiceField, DateField, FieldFrame } from '@/forms';
 import { useTranslate } from '@/i18n';
-import { Box, Card, Pill, Text } from '@/ui';
+import { Card, Pill, Text } from '@/ui';
 import { todayAtHome, type StepProps } from './stepForm';
 
 const PRESET_MONTHS = [
@@ -46,7 +47,7 @@ export function TimeframeStep({ form: { control, getValues, setValue, trigger } 
     <Card>
       <Text colour="second">{t('profile.timeframe.intro')}</Text>
       <FieldFrame label={t('profile.timeframe.presets')}>
-        <Box role="radiogroup" aria-label={t('profile.timeframe.presets')} className="flex-row flex-wrap gap-x-2">
+        <View role="radiogroup" aria-label={t('profile.timeframe.presets')} className="flex-row flex-wrap gap-x-2">
           {PRESET_MONTHS.map(({ from, to }) => {
             const preset = { earliest: plusMonths(today, from), latest: plusMonths(today, to) };
             return (
@@ -59,7 +60,7 @@ export function TimeframeStep({ form: { control, getValues, setValue, trigger } 
               />
             );
           })}
-        </Box>
+        </View>
       </FieldFrame>
       <DateField control={control} name="timeframe.earliest" label={t('profile.timeframe.earliest')} opensAt={today} />
       <DateField

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { AmountField, ChoiceField } from '@/forms';
 import { useTranslate } from '@/i18n';
-import { BelowTheFold, Callout, Card, Text } from '@/ui';
+import { Callout, Card, Text } from '@/ui';
 import { describeDirection } from '../describe';
 import { MustHavesField } from './MustHavesField';
 import { RoomsField } from './RoomsField';
@@ -45,15 +45,13 @@ export function WantedStep({ form }: StepProps): ReactNode {
         <Callout icon="swap-vertical" title={t('profile.direction.title')} message={describeDirection(home, wanted)} />
       )}
       <AmountField control={control} name="wantedHome.priceMinAud" label={t('profile.wanted.priceMin')} />
-      <BelowTheFold>
-        <AmountField
-          control={control}
-          name="wantedHome.priceMaxAud"
-          label={t('profile.wanted.priceMax')}
-          hint={t('profile.wanted.priceHint')}
-        />
-        <MustHavesField form={form} />
-      </BelowTheFold>
+      <AmountField
+        control={control}
+        name="wantedHome.priceMaxAud"
+        label={t('profile.wanted.priceMax')}
+        hint={t('profile.wanted.priceHint')}
+      />
+      <MustHavesField form={form} />
     </Card>
   );
 }

@@ -1,13 +1,14 @@
 import { isOpenRequest, teamRoutes, type Conversation, type MoveTeam, type Offer } from '@movematch/domain';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { useRead } from '@/api';
 import { useUser } from '@/auth';
 import { useChatSummary, useOpenChat, useSendText } from '@/features/chat';
 import { useOffers } from '@/features/offers';
 import { useTranslate } from '@/i18n';
 import { goBack } from '@/lib';
-import { Box, Button, Callout, Card, Loaded, Screen, Section, Text, toast, toastFailure } from '@/ui';
+import { Button, Callout, Card, Loaded, Screen, Section, Text, toast, toastFailure } from '@/ui';
 import { shareText } from './shareText';
 import { agentDetailsText, offerSummaryText } from './texts';
 
@@ -26,7 +27,7 @@ export function HandoverScreen(): ReactNode {
         </Section>
       )}
       <Section title={t('team.handover.summaryTitle')}>
-        <Loaded query={offers.query}>{() => <ShareSummary offers={offers.standing} />}</Loaded>
+        <Loaded query={offers.query}>{() => <ShareSummary offers={offers.current} />}</Loaded>
       </Section>
     </Screen>
   );
@@ -34,11 +35,11 @@ export function HandoverScreen(): ReactNode {
 
 function Preview({ text }: { text: string }): ReactNode {
   return (
-    <Box className="rounded-md bg-field p-3">
+    <View className="rounded-md bg-field p-3">
       <Text size="label" weight="regular" selectable>
         {text}
       </Text>
-    </Box>
+    </View>
   );
 }
 

@@ -1,1 +1,1 @@
-export { AssignContactScreen as default } from '@/features/team';
+export { AssignContactScreen as default } from '@/features/admin';

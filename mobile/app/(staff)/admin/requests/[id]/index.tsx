@@ -1,1 +1,1 @@
-export { RequestFileScreen as default } from '@/features/team';
+export { RequestFileScreen as default } from '@/features/admin';

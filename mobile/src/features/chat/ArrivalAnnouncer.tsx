@@ -7,7 +7,7 @@ import type { Thread } from './engine';
 import { previewOf } from './wording';
 
 /** Tells a screen reader of each message that arrives while this is mounted. */
-export function Arrivals({ thread, name }: { thread: Thread; name: string }): ReactNode {
+export function ArrivalAnnouncer({ thread, name }: { thread: Thread; name: string }): ReactNode {
   const t = useTranslate();
   const myId = useUser().id;
   const [count, setCount] = useState(0);

@@ -8,10 +8,11 @@ import {
   type RequestStatus,
 } from '@movematch/domain';
 import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { usePages } from '@/api';
 import { useTranslate } from '@/i18n';
-import { BlankState, Box, PagedList, RadioRail, Screen } from '@/ui';
-import { QueueCard } from './QueueCard';
+import { CentredMessage, PagedList, RadioRail, Screen } from '@/ui';
+import { RequestRecord } from './RequestRecord';
 
 export function RequestsQueueScreen(): ReactNode {
   const t = useTranslate();
@@ -26,34 +27,40 @@ export function RequestsQueueScreen(): ReactNode {
 
   const countedStatus = (each: RequestStatus): string => {
     const label = t(`team.status.${each}`);
-    return counts ? t('team.staff.withCount', { label, total: formatQueueCount(counts[each]) }) : label;
+    return counts ? t('admin.requests.withCount', { label, total: formatQueueCount(counts[each]) }) : label;
   };
   const subtitle = counts
-    ? t('team.staff.counts', {
+    ? t('admin.requests.counts', {
         submitted: formatQueueCount(counts.submitted),
         inProgress: formatQueueCount(counts.inProgress),
       })
     : t('common.loading');
 
   return (
-    <Screen title={t('team.staff.title')} subtitle={subtitle} back="/admin" scrolls={false}>
-      <Box role="radiogroup" aria-label={t('team.staff.byStatus')}>
+    <Screen title={t('admin.requests.title')} subtitle={subtitle} back="/admin" scrolls={false}>
+      <View role="radiogroup" aria-label={t('admin.requests.byStatus')}>
         <RadioRail options={REQUEST_STATUSES} labelOf={countedStatus} selected={status} onSelect={setStatus} />
-      </Box>
-      <Box role="radiogroup" aria-label={t('team.staff.byKind')} className="-mt-2">
+      </View>
+      <View role="radiogroup" aria-label={t('admin.requests.byKind')} className="-mt-2">
         <RadioRail
           options={[undefined, ...REQUEST_KINDS]}
-          labelOf={(each) => (each ? t(`team.kind.${each}`) : t('team.staff.allKinds'))}
+          labelOf={(each) => (each ? t(`team.kind.${each}`) : t('admin.requests.allKinds'))}
           selected={kind}
           onSelect={setKind}
         />
-      </Box>
+      </View>
       <PagedList
         key={`${status}.${kind}`}
         list={list}
         keyExtractor={(request) => request.id}
-        renderItem={({ item }) => <QueueCard request={item} />}
-        empty={<BlankState icon="checkmark-done" title={t('team.staff.empty')} message={t('team.staff.emptyHelp')} />}
+        renderItem={({ item }) => <RequestRecord request={item} />}
+        empty={
+          <CentredMessage
+            icon="checkmark-done"
+            title={t('admin.requests.empty')}
+            message={t('admin.requests.emptyHelp')}
+          />
+        }
       />
     </Screen>
   );

@@ -1,7 +1,8 @@
 import type { Match, MatchCard, MoveDirection } from '@movematch/domain';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { useTranslate } from '@/i18n';
-import { Box, Icon, Tag, Text, TONES, type IconName, type Tone } from '@/ui';
+import { Icon, Tag, Text, TONES, type IconName, type Tone } from '@/ui';
 import { stageOf, type Stage } from './choices';
 
 const DIRECTION_ICONS: Record<MoveDirection, IconName> = {
@@ -23,17 +24,17 @@ export function DirectionTag({ direction }: { direction: MoveDirection }): React
 }
 
 /** Lies over the top of a card's picture. */
-export function PictureMarks({ match }: { match: Pick<MatchCard, 'score' | 'twoWay'> }): ReactNode {
+export function PictureTags({ match }: { match: Pick<MatchCard, 'score' | 'twoWay'> }): ReactNode {
   const t = useTranslate();
   return (
-    <Box className="absolute inset-x-3 top-3 flex-row flex-wrap items-start gap-1">
+    <View className="absolute inset-x-3 top-3 flex-row flex-wrap items-start gap-1">
       {match.twoWay && <TwoWayTag />}
-      <Box className="ml-auto rounded-full bg-card px-3 py-1">
+      <View className="ml-auto rounded-full bg-card px-3 py-1">
         <Text size="detail" weight="bold">
           {t('matches.card.score', { score: match.score })}
         </Text>
-      </Box>
-    </Box>
+      </View>
+    </View>
   );
 }
 
@@ -52,11 +53,11 @@ export function StageNote({ match }: { match: Match }): ReactNode {
   const { tone, icon } = STAGE_LOOKS[stage];
   const { fill, colour } = TONES[tone];
   return (
-    <Box className={`flex-row items-center gap-2 rounded-sm px-3 py-2 ${fill}`}>
+    <View className={`flex-row items-center gap-2 rounded-sm px-3 py-2 ${fill}`}>
       <Icon name={icon} size={18} colour={colour} />
       <Text size="label" colour={colour} className="flex-1">
         {t(`matches.stage.${stage}`, { name: match.owner.firstName })}
       </Text>
-    </Box>
+    </View>
   );
 }

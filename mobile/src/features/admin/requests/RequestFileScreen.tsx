@@ -2,14 +2,20 @@ import { displayName, isOpenRequest, teamStaffRoutes, type RequestFile } from '@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { request, useRead } from '@/api';
+import {
+  changeTeam,
+  ContactDetails,
+  offerLines,
+  SettlementRoles,
+  Timeline,
+  TitleAndStatus,
+  topicList,
+  useTeamTask,
+  WaysToReach,
+} from '@/features/team';
 import { useTranslate } from '@/i18n';
 import { ask, Button, Card, Detail, Loaded, Row, RowGroup, Screen, Section, Tag, Text, toast } from '@/ui';
-import { ContactDetails, WaysToReach } from '../ContactDetails';
-import { offerLines, timeframeText, topicList } from '../labels';
-import { SettlementRoles } from '../SettlementRoles';
-import { TitleAndStatus } from '../StatusTag';
-import { Timeline } from '../Timeline';
-import { changeTeam, useTeamTask } from '../useTeamTask';
+import { timeframeText } from './timeframeText';
 
 export function RequestFileScreen(): ReactNode {
   const t = useTranslate();
@@ -18,19 +24,23 @@ export function RequestFileScreen(): ReactNode {
   const { data } = query;
   const assign = data && isOpenRequest(data) && (
     <Button
-      label={t(data.contact ? 'team.staff.reassign' : 'team.staff.assign')}
+      label={t(data.contact ? 'admin.requests.reassign' : 'admin.requests.assign')}
       onPress={() => router.push(`/admin/requests/${id}/assign`)}
     />
   );
   return (
-    <Screen title={data ? t(`team.kind.${data.kind}`) : t('team.staff.request')} back="/admin/requests" footer={assign}>
+    <Screen
+      title={data ? t(`team.kind.${data.kind}`) : t('admin.requests.request')}
+      back="/admin/requests"
+      footer={assign}
+    >
       <Loaded query={query}>
         {(file) => (
           <>
             <MemberCard file={file} />
             <MoveFacts file={file} />
             {file.contact && (
-              <Section title={t('team.staff.contact')}>
+              <Section title={t('admin.requests.contact')}>
                 <Card>
                   <ContactDetails contact={file.contact} />
                 </Card>
@@ -54,9 +64,9 @@ function MemberCard({ file: { member, status, topics, note, phone } }: { file: R
   return (
     <Card>
       <TitleAndStatus title={displayName(member)} status={status} />
-      {member.status !== 'active' && <Tag tone="caution" label={t(`team.staff.standing.${member.status}`)} />}
-      {member.verificationStatus !== 'verified' && <Tag tone="caution" label={t('team.staff.unverified')} />}
-      {topics.length > 0 && <Detail label={t('team.staff.topics')} value={topicList(topics)} />}
+      {member.status !== 'active' && <Tag tone="caution" label={t(`admin.members.status.${member.status}`)} />}
+      {member.verificationStatus !== 'verified' && <Tag tone="caution" label={t('admin.requests.unverified')} />}
+      {topics.length > 0 && <Detail label={t('admin.requests.topics')} value={topicList(topics)} />}
       {note && <Detail label={t('team.request.note')} value={note} />}
       <WaysToReach name={member.firstName} phone={phone} email={member.email} />
     </Card>
@@ -66,17 +76,17 @@ function MemberCard({ file: { member, status, topics, note, phone } }: { file: R
 function MoveFacts({ file: { kind, move, acceptedOffers } }: { file: RequestFile }): ReactNode {
   const t = useTranslate();
   return (
-    <Section title={t('team.staff.move')}>
+    <Section title={t('admin.requests.move')}>
       <Card>
         {move ? (
           <>
-            <Detail label={t('team.staff.selling')} value={`${move.sellingSuburb} ${move.sellingState}`} />
-            <Detail label={t('team.staff.buying')} value={move.buyingStates.join(', ')} />
-            <Detail label={t('team.staff.timeframe')} value={timeframeText(move)} />
+            <Detail label={t('admin.requests.selling')} value={`${move.sellingSuburb} ${move.sellingState}`} />
+            <Detail label={t('admin.requests.buying')} value={move.buyingStates.join(', ')} />
+            <Detail label={t('admin.requests.timeframe')} value={timeframeText(move)} />
             {kind === 'settlementFind' && <SettlementRoles move={move} />}
           </>
         ) : (
-          <Text colour="second">{t('team.staff.noProfile')}</Text>
+          <Text colour="second">{t('admin.requests.noProfile')}</Text>
         )}
       </Card>
       {acceptedOffers.length > 0 && (
@@ -95,19 +105,19 @@ const PLAIN_STATUSES = ['inProgress', 'submitted', 'closed'] as const;
 
 function StatusActions({ file: { id, version, status: current, contact } }: { file: RequestFile }): ReactNode {
   const t = useTranslate();
-  const move = useTeamTask(async (status: (typeof PLAIN_STATUSES)[number]) => {
+  const setStatus = useTeamTask(async (status: (typeof PLAIN_STATUSES)[number]) => {
     const question = status === 'closed' ? 'closeQuestion' : contact && 'unassignQuestion';
-    if (question && !(await ask({ ...t(`team.staff.${question}`, { returnObjects: true }), destructive: true })))
+    if (question && !(await ask({ ...t(`admin.requests.${question}`, { returnObjects: true }), destructive: true })))
       return;
     await changeTeam(() => request(teamStaffRoutes.changeTeamRequest, { params: { id }, body: { version, status } }));
-    toast(t('team.staff.moved', { status: t(`team.status.${status}`) }));
+    toast(t('admin.requests.statusChanged', { status: t(`team.status.${status}`) }));
   });
   return PLAIN_STATUSES.filter((status) => status !== current).map((status) => (
     <Button
       key={status}
       kind={status === 'closed' ? 'danger' : 'secondary'}
-      label={t(`team.staff.moveTo.${status}`)}
-      onPress={() => move.run(status)}
+      label={t(`admin.requests.setStatus.${status}`)}
+      onPress={() => setStatus.run(status)}
     />
   ));
 }

@@ -1,10 +1,10 @@
 import { contactKey, teamStaffRoutes, type SuggestedContact } from '@movematch/domain';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { request } from '@/api';
+import { changeTeam, nameAndFirm, useTeamTask } from '@/features/team';
 import { useTranslate } from '@/i18n';
-import { ask, Box, IconButton, RowGroup, Text, Touchable } from '@/ui';
-import { nameAndFirm } from '../labels';
-import { changeTeam, useTeamTask } from '../useTeamTask';
+import { ask, IconButton, RowGroup, Text, Touchable } from '@/ui';
 
 const MOST_SHOWN = 3;
 
@@ -18,7 +18,8 @@ interface SuggestionsProps {
 export function Suggestions({ contacts, typedName, onChoose }: SuggestionsProps): ReactNode {
   const t = useTranslate();
   const forget = useTeamTask(async ({ id, name }: SuggestedContact) => {
-    if (!(await ask({ ...t('team.staff.forgetQuestion', { returnObjects: true, name }), destructive: true }))) return;
+    if (!(await ask({ ...t('admin.requests.forgetQuestion', { returnObjects: true, name }), destructive: true })))
+      return;
     await changeTeam(() => request(teamStaffRoutes.forgetTeamContact, { params: { id } }));
   });
   if (contacts.length === 0) return null;
@@ -28,13 +29,13 @@ export function Suggestions({ contacts, typedName, onChoose }: SuggestionsProps)
   const shown = [...contacts].sort((a, b) => matches(b) - matches(a)).slice(0, MOST_SHOWN);
   return (
     <RowGroup
-      title={t('team.staff.suggestions')}
-      note={contacts.length > MOST_SHOWN ? t('team.staff.moreSuggestions') : undefined}
+      title={t('admin.requests.suggestions')}
+      note={contacts.length > MOST_SHOWN ? t('admin.requests.moreSuggestions') : undefined}
     >
       {shown.map((contact) => (
-        <Box key={contact.id} className="flex-row items-center pr-1">
+        <View key={contact.id} className="flex-row items-center pr-1">
           <Touchable
-            aria-label={t('team.staff.fillIn', { contact: nameAndFirm(contact) })}
+            aria-label={t('admin.requests.fillIn', { contact: nameAndFirm(contact) })}
             onPress={() => onChoose(contact)}
             className="flex-1 px-4 py-3"
           >
@@ -48,10 +49,10 @@ export function Suggestions({ contacts, typedName, onChoose }: SuggestionsProps)
           <IconButton
             icon="close"
             colour="second"
-            label={t('team.staff.forget', { name: contact.name })}
+            label={t('admin.requests.forget', { name: contact.name })}
             onPress={() => forget.run(contact)}
           />
-        </Box>
+        </View>
       ))}
     </RowGroup>
   );

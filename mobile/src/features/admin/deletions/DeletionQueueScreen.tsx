@@ -6,9 +6,8 @@ import { useTranslate } from '@/i18n';
 import { formatInstant, memberName } from '@/lib';
 import {
   ask,
-  BlankState,
   Button,
-  Card,
+  CentredMessage,
   Detail,
   PagedList,
   RadioRail,
@@ -18,59 +17,65 @@ import {
   toast,
   useToastedAction,
 } from '@/ui';
+import { RecordCard } from '../RecordCard';
 
 function NextStep({ deletion, name }: { deletion: QueuedDeletion; name: string }): ReactNode {
   const t = useTranslate();
   const purge = useToastedAction(privacyStaffRoutes.purgeNow, {
-    onSuccess: () => toast(t('privacy.queue.purged')),
+    onSuccess: () => toast(t('admin.deletions.purged')),
   });
   const confirm = async (): Promise<void> => {
     const isConfirmed = await ask({
-      title: t('privacy.queue.confirmTitle', { name }),
-      message: t('privacy.queue.confirmMessage'),
-      confirmLabel: t('privacy.queue.confirm'),
+      title: t('admin.deletions.confirmTitle', { name }),
+      message: t('admin.deletions.confirmMessage'),
+      confirmLabel: t('admin.deletions.confirm'),
       destructive: true,
     });
     if (isConfirmed) purge.mutate({ params: { id: deletion.id } });
   };
 
-  if (!deletion.member) return <Text colour="second">{t('privacy.queue.filesLeft')}</Text>;
+  if (!deletion.member) return <Text colour="second">{t('admin.deletions.filesLeft')}</Text>;
   if (deletion.heldByReport) {
     return (
       <>
-        <Text colour="second">{t('privacy.queue.heldWhy', DELETION_DAYS)}</Text>
-        <Button kind="secondary" label={t('privacy.queue.openReports')} onPress={() => router.push('/admin/reports')} />
+        <Text colour="second">{t('admin.deletions.heldWhy', DELETION_DAYS)}</Text>
+        <Button
+          kind="secondary"
+          label={t('admin.deletions.openReports')}
+          onPress={() => router.push('/admin/reports')}
+        />
       </>
     );
   }
   return (
     <Button
       kind="danger"
-      label={t('privacy.queue.purge')}
-      aria-label={t('privacy.queue.purgeNamed', { name })}
+      label={t('admin.deletions.purge')}
+      aria-label={t('admin.deletions.purgeNamed', { name })}
       busy={purge.isPending}
       onPress={confirm}
     />
   );
 }
 
-function DeletionCard({ deletion }: { deletion: QueuedDeletion }): ReactNode {
+function DeletionRecord({ deletion }: { deletion: QueuedDeletion }): ReactNode {
   const t = useTranslate();
   const name = memberName(deletion.member);
   return (
-    <Card>
-      <Text size="heading">{name}</Text>
-      {deletion.heldByReport && <Tag tone="caution" icon="flag" label={t('privacy.queue.held')} />}
-      <Detail label={t('privacy.queue.requested')} value={formatInstant(deletion.requestedAt)} />
+    <RecordCard
+      title={name}
+      tags={deletion.heldByReport && <Tag tone="caution" icon="flag" label={t('admin.deletions.held')} />}
+    >
+      <Detail label={t('admin.deletions.requested')} value={formatInstant(deletion.requestedAt)} />
       {deletion.purgedAt ? (
-        <Detail label={t('privacy.queue.status.purged')} value={formatInstant(deletion.purgedAt)} />
+        <Detail label={t('admin.deletions.status.purged')} value={formatInstant(deletion.purgedAt)} />
       ) : (
         <>
-          <Detail label={t('privacy.queue.due')} value={formatInstant(deletion.purgeAt)} />
+          <Detail label={t('admin.deletions.due')} value={formatInstant(deletion.purgeAt)} />
           <NextStep key={deletion.id} deletion={deletion} name={name} />
         </>
       )}
-    </Card>
+    </RecordCard>
   );
 }
 
@@ -79,18 +84,18 @@ export function DeletionQueueScreen(): ReactNode {
   const [status, setStatus] = useState<(typeof DELETION_STATUSES)[number]>('waiting');
   const list = usePages(privacyStaffRoutes.deletions, { query: { status } });
   return (
-    <Screen title={t('privacy.queue.title')} subtitle={t('privacy.queue.subtitle')} back="/admin" scrolls={false}>
+    <Screen title={t('admin.deletions.title')} subtitle={t('admin.deletions.subtitle')} back="/admin" scrolls={false}>
       <RadioRail
         options={DELETION_STATUSES}
-        labelOf={(option) => t(`privacy.queue.status.${option}`)}
+        labelOf={(option) => t(`admin.deletions.status.${option}`)}
         selected={status}
         onSelect={setStatus}
       />
       <PagedList
         list={list}
         keyExtractor={(deletion) => deletion.id}
-        renderItem={({ item }) => <DeletionCard deletion={item} />}
-        empty={<BlankState icon="trash-outline" title={t(`privacy.queue.empty.${status}`)} />}
+        renderItem={({ item }) => <DeletionRecord deletion={item} />}
+        empty={<CentredMessage icon="trash-outline" title={t(`admin.deletions.empty.${status}`)} />}
       />
     </Screen>
   );

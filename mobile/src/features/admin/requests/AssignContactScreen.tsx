@@ -3,13 +3,11 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { request, toProblem, useRead } from '@/api';
+import { changeTeam, ContactFields, contactValues, nameAndFirm } from '@/features/team';
 import { SubmitButton, useSchemaForm, useSubmission } from '@/forms';
 import { useTranslate } from '@/i18n';
 import { goBack, useWhenInFront } from '@/lib';
 import { Callout, NotLoaded, Screen, toast } from '@/ui';
-import { ContactFields, contactValues } from '../ContactFields';
-import { nameAndFirm } from '../labels';
-import { changeTeam } from '../useTeamTask';
 import { Suggestions } from './Suggestions';
 
 export function AssignContactScreen(): ReactNode {
@@ -18,7 +16,7 @@ export function AssignContactScreen(): ReactNode {
   const query = useRead(teamStaffRoutes.teamRequest, { params: { id } });
   if (query.data) return <AssignForm file={query.data} />;
   return (
-    <Screen title={t('team.staff.assign')} back="/admin/requests">
+    <Screen title={t('admin.requests.assign')} back="/admin/requests">
       <NotLoaded query={query} />
     </Screen>
   );
@@ -43,18 +41,18 @@ function AssignForm({ file }: { file: RequestFile }): ReactNode {
       if (code === 'request_changed') setVersion(Number(details.version));
       throw failure;
     }
-    toast(t('team.staff.assigned', { name: contact.name }));
+    toast(t('admin.requests.assigned', { name: contact.name }));
     whenInFront(() => goBack(`/admin/requests/${id}`));
   });
 
   const now = file.contact
-    ? t('team.staff.nowAssigned', { contact: nameAndFirm(file.contact) })
+    ? t('admin.requests.nowAssigned', { contact: nameAndFirm(file.contact) })
     : t(`team.status.${file.status}`);
   const wasOvertaken = submission.problem?.code === 'request_changed';
   const isOutOfDate = file.version !== version && !submission.isBusy && !submission.problem;
   return (
     <Screen
-      title={t('team.staff.assign')}
+      title={t('admin.requests.assign')}
       subtitle={`${t(`team.kind.${file.kind}`)}, ${displayName(member)}`}
       back={`/admin/requests/${id}`}
       footer={
@@ -63,11 +61,11 @@ function AssignForm({ file }: { file: RequestFile }): ReactNode {
             <Callout
               isAlert
               tone="caution"
-              message={t(wasOvertaken ? 'team.staff.notSaved' : 'team.staff.changedMeanwhile', { now })}
+              message={t(wasOvertaken ? 'admin.requests.notSaved' : 'admin.requests.changedMeanwhile', { now })}
             />
           )}
           <SubmitButton
-            label={t('team.staff.assignSave')}
+            label={t('admin.requests.assignSave')}
             submission={wasOvertaken ? { ...submission, problem: null } : submission}
           />
         </>

@@ -1,2 +1,0 @@
-export { Stack } from 'expo-router';
-export { Tabs } from 'expo-router/js-tabs';
