@@ -1,0 +1,3 @@
+export * from './brief';
+export * from './details';
+export * from './routes';

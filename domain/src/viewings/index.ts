@@ -1,0 +1,4 @@
+export * from './routes';
+export * from './times';
+export * from './viewing';
+export * from './zones';

@@ -1,0 +1,3 @@
+export * from './dutyCalculators';
+export * from './routes';
+export * from './worksheet';
