@@ -8,6 +8,7 @@ import { privacyErrors } from '../privacy/errors';
 import { profileErrors } from '../profile/errors';
 import { teamErrors } from '../team/errors';
 import { verificationErrors } from '../verification/errors';
+import { viewingErrors } from '../viewings/errors';
 
 /** Every error code, with its HTTP status. */
 export const ERROR_STATUS = {
@@ -28,6 +29,7 @@ export const ERROR_STATUS = {
   ...chatErrors,
   ...offerErrors,
   ...teamErrors,
+  ...viewingErrors,
   ...verificationErrors,
   ...moderationErrors,
   ...privacyErrors,

@@ -29,8 +29,6 @@ export type TypedDetails = z.infer<typeof typedDetailsSchema>;
 
 /** What one member has shared with the other. Null is not shared. */
 export const sharedDetailsSchema = typedDetailsSchema.extend({
-  /** The home that the address is of, since its owner may move on to another. */
-  addressHomeId: z.string().nullable(),
   /** Whoever would act for this member in a sale of their home, and in a purchase of the other's. */
   sellingAgent: contactSchema.nullable(),
   buyingAgent: contactSchema.nullable(),
@@ -48,10 +46,6 @@ export const conversationDetailsSchema = z.object({
   remembered: typedDetailsSchema,
 });
 export type ConversationDetails = z.infer<typeof conversationDetailsSchema>;
-
-export function addressOfHome(details: SharedDetails, homeId: string | null): string | null {
-  return details.addressHomeId === homeId ? details.address : null;
-}
 
 const ENDS_WITH_POSTCODE = /\p{L}[\s,.]+\d{4}[\s,.]*(australia\.?)?$/iu;
 

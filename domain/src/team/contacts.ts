@@ -57,6 +57,10 @@ export type Contact = z.infer<typeof contactSchema>;
 /** `own` was entered by the member; `found` was assigned by staff and then chosen. */
 export const AGENT_SOURCES = ['own', 'found'] as const;
 
+/** The main agent handles the whole move, unless there is also one for buying in another state. */
+export const AGENT_PURPOSES = ['main', 'buying'] as const;
+export type AgentPurpose = (typeof AGENT_PURPOSES)[number];
+
 export const settlementAgentSchema = contactSchema.extend({ userId: z.string(), source: z.enum(AGENT_SOURCES) });
 export type SettlementAgent = z.infer<typeof settlementAgentSchema>;
 

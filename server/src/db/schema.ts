@@ -1,6 +1,7 @@
 export * from '../features/accounts/tables';
 export * from '../features/audit/tables';
 export * from '../features/chat/tables';
+export * from '../features/details/tables';
 export * from '../features/matching/tables';
 export * from '../features/moderation/tables';
 export * from '../features/offers/tables';
@@ -9,5 +10,7 @@ export * from '../features/profile/tables';
 export * from '../features/sales/tables';
 export * from '../features/team/tables';
 export * from '../features/verification/tables';
+export * from '../features/viewings/tables';
+export * from '../features/worksheet/tables';
 export * from '../security/tables';
 export * from './tables';

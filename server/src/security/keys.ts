@@ -1,7 +1,16 @@
 import { createHmac, hkdfSync, timingSafeEqual } from 'node:crypto';
 
 type KeyPurpose =
-  'access' | 'refresh' | 'reset-code' | 'limits' | 'photo-url' | 'identity' | 'key-check' | 'match-cursor';
+  | 'access'
+  | 'refresh'
+  | 'reset-code'
+  | 'limits'
+  | 'photo-url'
+  | 'identity'
+  | 'key-check'
+  | 'match-cursor'
+  | 'shared-details'
+  | 'worksheet';
 
 // 132 bits, which is ample, and keeps a page of signed photo addresses small.
 const SIGNATURE_LENGTH = 22;

@@ -1,4 +1,4 @@
-import { boolean, index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, index, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
 import { instant } from '../../db/columns';
 import { ownedBy } from '../accounts/tables';
 
@@ -10,7 +10,6 @@ export const sharedDetails = pgTable(
     recipientId: ownedBy(),
     /** The legal name, phone and address, encrypted. */
     sealedDetails: text().notNull(),
-    addressHomeId: uuid(),
     /** The address came with a proposed viewing, and the recipient sees it only once they have confirmed. */
     isAddressHeld: boolean().notNull(),
     sharesAgent: boolean().notNull(),

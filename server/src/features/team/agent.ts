@@ -27,7 +27,7 @@ async function putAgent(work: Work, agent: SettlementAgent): Promise<SettlementA
   return work.db
     .insert(settlementAgents)
     .values(agent)
-    .onConflictDoUpdate({ target: settlementAgents.userId, set: agent })
+    .onConflictDoUpdate({ target: [settlementAgents.userId, settlementAgents.purpose], set: agent })
     .returning()
     .then(theRow);
 }

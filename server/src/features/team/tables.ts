@@ -1,4 +1,5 @@
 import {
+  AGENT_PURPOSES,
   AGENT_SOURCES,
   ASSIST_TOPICS,
   REQUEST_KINDS,
@@ -7,7 +8,7 @@ import {
   type RequestStep,
 } from '@movematch/domain';
 import { sql } from 'drizzle-orm';
-import { check, index, integer, jsonb, pgTable, text, unique, uniqueIndex } from 'drizzle-orm/pg-core';
+import { check, index, integer, jsonb, pgTable, primaryKey, text, unique, uniqueIndex } from 'drizzle-orm/pg-core';
 import { id, instant } from '../../db/columns';
 import { ownedBy } from '../accounts/tables';
 
@@ -20,6 +21,8 @@ export const teamRequests = pgTable(
     id: id(),
     userId: ownedBy(),
     kind: text({ enum: REQUEST_KINDS }).notNull(),
+    /** Which of the member's agents a `settlementFind` is to find. */
+    purpose: text({ enum: AGENT_PURPOSES }).notNull().default('main'),
     topics: text({ enum: ASSIST_TOPICS }).array().notNull(),
     note: text(),
     phone: text(),
@@ -41,15 +44,20 @@ export const teamRequests = pgTable(
   ],
 );
 
-export const settlementAgents = pgTable('settlement_agents', {
-  userId: ownedBy().primaryKey(),
-  name: text().notNull(),
-  firm: text().notNull(),
-  licence: text().notNull(),
-  phone: text(),
-  email: text(),
-  source: text({ enum: AGENT_SOURCES }).notNull(),
-});
+export const settlementAgents = pgTable(
+  'settlement_agents',
+  {
+    userId: ownedBy(),
+    purpose: text({ enum: AGENT_PURPOSES }).notNull().default('main'),
+    name: text().notNull(),
+    firm: text().notNull(),
+    licence: text().notNull(),
+    phone: text(),
+    email: text(),
+    source: text({ enum: AGENT_SOURCES }).notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.userId, table.purpose] })],
+);
 
 /** Contacts that staff have assigned, to suggest again. Nothing that a member typed is ever written here. */
 export const teamContacts = pgTable(
