@@ -1,5 +1,6 @@
 import { join, resolve } from 'node:path';
 import { fieldErrors, wholeNumber } from '@movematch/domain';
+import addressparser from 'nodemailer/lib/addressparser';
 import { z } from 'zod';
 import { OperatorError } from './errors';
 
@@ -8,6 +9,13 @@ export const SECRET_KEY_PATTERN = /^[0-9a-f]{64}$/i;
 const POSITIVE = 'Use a number above 0.';
 
 const proxySchema = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
+
+const SENDER = 'With SMTP_URL, give one address that it may send from, such as "MoveMatch <no-reply@example.com>".';
+
+function isOneMailbox(text: string): boolean {
+  const mailboxes = addressparser(text, { flatten: true });
+  return mailboxes.length === 1 && /.@./.test(mailboxes[0]?.address ?? '');
+}
 
 const settingsSchema = z.object({
   PORT: wholeNumber(0, 65_535).default(3000),
@@ -44,7 +52,12 @@ export type Config = z.output<typeof settingsSchema> & { MEDIA_DIR: string };
 /** The only place that reads the environment. A blank setting counts as unset. */
 export function readConfig(env: Record<string, string | undefined> = process.env): Config {
   const given = Object.entries(env).map(([name, value]) => [name, value?.trim() || undefined]);
-  const parsed = settingsSchema.safeParse(Object.fromEntries(given));
+  const parsed = settingsSchema
+    .refine(({ SMTP_URL, MAIL_FROM = '' }) => !SMTP_URL || isOneMailbox(MAIL_FROM), {
+      path: ['MAIL_FROM'],
+      error: SENDER,
+    })
+    .safeParse(Object.fromEntries(given));
   if (!parsed.success) {
     const causes = Object.entries(fieldErrors(parsed.error));
     throw new OperatorError(causes.map(([name, cause]) => `The setting ${name} is not valid. ${cause}`).join('\n'));
@@ -60,7 +73,7 @@ const SETTING_HELP: Record<keyof Config, string> = {
   DATABASE_URL: 'a PostgreSQL database to use in place of the embedded one',
   SECRET_KEY: '64 hex digits (generated in DATA_DIR when unset)',
   SMTP_URL: 'the mail server for password reset codes',
-  MAIL_FROM: 'the sender of that mail',
+  MAIL_FROM: 'the sender of that mail, required with SMTP_URL',
   SUPPORT_CONTACT: 'the email or phone number that members are given for help',
   RATE_LIMIT_SCALE: 'multiplies every rate limit (1)',
   TRUST_PROXY: 'the proxies whose X-Forwarded-For is believed',

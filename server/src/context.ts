@@ -2,7 +2,7 @@ import type { Clock } from './clock';
 import type { Config } from './config';
 import type { Database, Db } from './db/database';
 import type { Logger } from './log';
-import type { SendMail } from './mail';
+import type { Mailer } from './mail';
 import type { MediaStore } from './media/store';
 import type { MemberData } from './memberData';
 import type { Bus } from './realtime/bus';
@@ -22,7 +22,7 @@ export interface AppContext {
   keys: Keys;
   accessTokens: AccessTokens;
   media: MediaStore;
-  sendMail: SendMail | null;
+  mailer: Mailer | null;
   memberData: MemberData[];
 }
 

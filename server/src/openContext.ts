@@ -54,7 +54,7 @@ export async function openContext(config: Config, parts: ContextParts = {}): Pro
       keys,
       accessTokens: createAccessTokens(keys, clock),
       media: await openMediaStore(config),
-      sendMail: createMailer(config),
+      mailer: createMailer(config),
       memberData: FEATURES.flatMap((feature) => feature.memberData ?? []),
     };
   } catch (error) {

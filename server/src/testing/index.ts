@@ -16,6 +16,7 @@ export * from './profiles';
 export * from './routes';
 export * from './scenes';
 export * from './server';
+export * from './smtp';
 export * from './socket';
 export { sealDetails } from '../features/verification';
 export * as tables from '../db/schema';

@@ -43,7 +43,7 @@ test('a code from staff works whatever was guessed before, and a mailed one brin
     for (const route of [routes.signIn, routes.resetPassword])
       await statusFrom(`198.51.100.${guess}`, route, { email, ...WRONG });
 
-  server.ctx.sendMail = async () => {};
+  server.ctx.mailer = { send: async () => {}, check: async () => {} };
   expect(await statusFrom(OWNER, routes.forgotPassword, { email })).toBe(200);
   expect(await statusFrom(OWNER, routes.resetPassword, { email, ...WRONG })).toBe(429);
 

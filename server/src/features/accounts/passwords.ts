@@ -3,7 +3,7 @@ import { APP_NAME, RESET_CODE_LENGTH, RESET_CODE_MINUTES, type SignedIn } from '
 import { and, eq, gt, isNull } from 'drizzle-orm';
 import type { AppContext } from '../../context';
 import { transact, type Work } from '../../db/transaction';
-import { invalid, theRow } from '../../errors';
+import { invalid, Refusal, theRow } from '../../errors';
 import { forgive, forgiveWithParts, spend } from '../../security/limits';
 import { forgivePasswordGuesses, spendAttempt, spendGuess } from './attempts';
 import { transactAs, type Caller } from './caller';
@@ -39,12 +39,16 @@ export async function findResettable(ctx: AppContext, email: string): Promise<st
   return user?.id;
 }
 
-/** Answers alike whether or not the account exists, and does not wait for the mail server. */
+/** Answers alike whether or not the account exists, so it asks whether the mail server is up but waits for no mail. */
 export async function mailResetCode(ctx: AppContext, email: string, ip: string): Promise<void> {
   await spendAttempt(ctx, ip);
+  await ctx.mailer?.check().catch((err: unknown) => {
+    ctx.log.error({ err }, 'mail failed');
+    throw new Refusal('mail_unavailable', "We can't send email just now. Try again shortly, or contact support.");
+  });
   await spend(ctx, LIMITS.resetMails, email);
   const userId = await findResettable(ctx, email);
-  if (!userId || !ctx.sendMail) return;
+  if (!userId || !ctx.mailer) return;
 
   const { code } = await storeResetCode(ctx, userId);
   const text = [
@@ -52,8 +56,8 @@ export async function mailResetCode(ctx: AppContext, email: string, ip: string):
     `It works once, for the next ${RESET_CODE_MINUTES} minutes.`,
     "If you didn't ask for it, ignore this email. Your password has not changed.",
   ].join('\n\n');
-  ctx
-    .sendMail({ to: email, subject: `Your ${APP_NAME} reset code`, text })
+  ctx.mailer
+    .send({ to: email, subject: `Your ${APP_NAME} reset code`, text })
     .catch((err: unknown) => ctx.log.error({ err }, 'mail failed'));
 }
 

@@ -16,7 +16,7 @@ export const endpoints = [
   }),
   handle(routes.service, ({ ctx }) => ({
     supportContact: ctx.config.SUPPORT_CONTACT ?? null,
-    canSendMail: ctx.sendMail !== null,
+    canSendMail: ctx.mailer !== null,
   })),
   handle(routes.signUp, ({ ctx, body, ip }) => signUp(ctx, body, ip)),
   handle(routes.signIn, ({ ctx, body, ip }) => signIn(ctx, body, ip)),
