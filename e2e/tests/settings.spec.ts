@@ -59,7 +59,7 @@ test('support details that could not be loaded can be asked for again', async ({
   await expect(shown(page, "We couldn't load the details")).toBeVisible();
   await page.unrouteAll();
   await button(page, /^Contact support/).click();
-  await expect(shown(page, 'team who invited you')).toBeVisible();
+  await expect(shown(page, 'No contact details have been set up')).toBeVisible();
 });
 
 test('signing out warns of unsent messages, then leaves nothing on the device', async ({ server, openApp }) => {

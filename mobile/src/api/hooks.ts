@@ -53,20 +53,47 @@ export interface PagedRead<Item, PageData = Page<Item>> {
   query: UseInfiniteQueryResult<InfiniteData<PageData>, Problem>;
 }
 
+interface PagesQuery<PageData> {
+  queryKey: QueryKey;
+  queryFn: (context: { pageParam: string | undefined }) => Promise<PageData>;
+  initialPageParam: string | undefined;
+  getNextPageParam: (page: PageData) => string | null;
+}
+
+/** For `queryClient.prefetchInfiniteQuery` and the like. `onPage` is given each page as it arrives. */
+export function pagesQuery<R extends Route>(
+  route: R,
+  input: RequestInput<R> | undefined,
+  onPage?: (page: RouteOutput<R>) => void,
+): PagesQuery<RouteOutput<R>> {
+  return {
+    queryKey: keys.pages(route, input),
+    async queryFn({ pageParam }) {
+      const page = await send(route, {
+        ...input,
+        query: { ...(input as { query?: object })?.query, cursor: pageParam },
+      });
+      onPage?.(page);
+      return page;
+    },
+    initialPageParam: undefined,
+    getNextPageParam: (page) => (page as Page<unknown>).nextCursor,
+  };
+}
+
+interface PagesOptions<PageData> {
+  enabled?: boolean;
+  staleTime?: number | 'static';
+  onPage?: (page: PageData) => void;
+}
+
 /** Reads a list route page by page. */
 export function usePages<R extends Route>(
   route: R,
-  ...[input, options]: RequestArguments<R, { enabled?: boolean; staleTime?: number | 'static' }>
+  ...[input, options]: RequestArguments<R, PagesOptions<RouteOutput<R>>>
 ): PagedRead<ItemOf<R>, RouteOutput<R>> {
-  const asPage = (page: RouteOutput<R>): Page<ItemOf<R>> => page as Page<ItemOf<R>>;
-  const query = useInfiniteQuery({
-    ...options,
-    queryKey: keys.pages(route, input),
-    queryFn: ({ pageParam }) =>
-      send(route, { ...input, query: { ...(input as { query?: object })?.query, cursor: pageParam } }),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page) => asPage(page).nextCursor,
-  });
+  const { onPage, ...when } = options ?? {};
+  const query = useInfiniteQuery({ ...when, ...pagesQuery(route, input, onPage) });
   const pages = query.data?.pages;
   const items = useMemo(() => pages?.flatMap((page) => (page as Page<ItemOf<R>>).items) ?? [], [pages]);
   return { items, query };

@@ -1,7 +1,9 @@
-export { routeQuery, storeRead, useAction, usePages, useRead, type PagedRead } from './hooks';
+export { pagesQuery, routeQuery, storeRead, useAction, usePages, useRead, type PagedRead } from './hooks';
 export { keys } from './keys';
-export { Problem, sessionEnded, toProblem } from './problem';
+export { trueOutcomeOf } from './lostReplies';
+export { NoReply, Problem, sessionEnded, toProblem } from './problem';
 export { isReading, queryClient, refreshEverything, refreshTopics } from './queryClient';
+export { announceReconnection, followReconnections, onReconnect } from './reconnection';
 export { request, signRequestsWith, type RequestInput } from './request';
 export { restoreSavedCache } from './savedCache';
 export { onServerClockChange, serverNow } from './serverClock';

@@ -1,5 +1,5 @@
 import { errorBodySchema, type ErrorBody, type ErrorCode } from '@movematch/domain';
-import { isAxiosError } from 'axios';
+import { isAxiosError, type AxiosError } from 'axios';
 import { i18n } from '@/i18n';
 
 type LocalCode = 'offline' | 'timeout' | 'unexpected';
@@ -24,6 +24,13 @@ export class Problem extends Error {
   }
 }
 
+/** The request left and no answer of our server's came back, so it may or may not have been carried out. */
+export class NoReply extends Problem {
+  constructor(code: LocalCode) {
+    super(code, i18n.t(`common.errors.${code}`));
+  }
+}
+
 export function localProblem(code: LocalCode): Problem {
   return new Problem(code, i18n.t(`common.errors.${code}`));
 }
@@ -32,14 +39,19 @@ export function sessionEnded(): Problem {
   return new Problem('session_ended', i18n.t('common.errors.sessionEnded'));
 }
 
+/** Android reports its timeout as any other network error, so only the time that has passed tells them apart. */
+function hasTimedOut({ code, config }: AxiosError): boolean {
+  return code === 'ETIMEDOUT' || Date.now() >= (config?.timesOutAt ?? Infinity);
+}
+
 export function toProblem(error: unknown): Problem {
   if (error instanceof Problem) return error;
   if (!isAxiosError(error)) return localProblem('unexpected');
-  if (!error.response) return localProblem(error.code === 'ETIMEDOUT' ? 'timeout' : 'offline');
+  if (!error.response) return new NoReply(hasTimedOut(error) ? 'timeout' : 'offline');
 
   // A proxy's error page is not one of our errors.
   const body = errorBodySchema.safeParse(error.response.data).data;
-  if (!body) return localProblem('unexpected');
+  if (!body) return new NoReply('unexpected');
   // The API's own summary names fields by their keys, which mean nothing to a member.
   const message = Object.values(body.fields ?? {})[0] ?? body.message;
   return new Problem(body.code as ErrorCode, message, body.fields, body.details);

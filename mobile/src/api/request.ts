@@ -1,4 +1,11 @@
-import { routeUrl, type FileField, type Route, type RouteInput, type RouteOutput } from '@movematch/domain';
+import {
+  accountRoutes,
+  routeUrl,
+  type FileField,
+  type Route,
+  type RouteInput,
+  type RouteOutput,
+} from '@movematch/domain';
 import { onlineManager } from '@tanstack/react-query';
 import { create, isAxiosError, type AxiosRequestConfig } from 'axios';
 import { config } from '@/config';
@@ -32,6 +39,7 @@ declare module 'axios' {
   interface AxiosRequestConfig {
     tokens?: TokenSource;
     refusedToken?: string;
+    timesOutAt?: number;
   }
 }
 
@@ -53,6 +61,7 @@ function refuseIfOutlived(tokens: TokenSource | undefined): void {
 http.interceptors.request.use(async (outgoing) => {
   refuseIfOutlived(outgoing.tokens);
   if (outgoing.tokens) outgoing.headers.Authorization = `Bearer ${await outgoing.tokens(outgoing.refusedToken)}`;
+  outgoing.timesOutAt = Date.now() + (outgoing.timeout ?? TIMEOUT_MS);
   return outgoing;
 });
 
@@ -74,10 +83,18 @@ async function multipart({ body, files }: AnyInput): Promise<FormData> {
   return form;
 }
 
+/** Asked whatever the device believes about its connection. Even an error shows that there is one. */
+export function isServerReachable(): Promise<boolean> {
+  return http.get(routeUrl(accountRoutes.health), { validateStatus: null }).then(
+    () => true,
+    () => false,
+  );
+}
+
 /** Calls a route of the shared contract. It never queues, and fails only with a `Problem`. */
 export async function request<R extends Route>(
   route: R,
-  ...[given, options]: RequestArguments<R, Pick<AxiosRequestConfig, 'signal' | 'timeout'>>
+  ...[given, options]: RequestArguments<R, Pick<AxiosRequestConfig, 'signal' | 'timeout' | 'onUploadProgress'>>
 ): Promise<RouteOutput<R>> {
   if (!onlineManager.isOnline()) throw localProblem('offline');
   const input: AnyInput = given ?? {};

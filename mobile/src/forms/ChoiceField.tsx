@@ -3,6 +3,7 @@ import { useController, type FieldValues } from 'react-hook-form';
 import { View } from 'react-native';
 import { Icon, Pill, Text, Touchable } from '@/ui';
 import { FieldFrame, FieldNote, type FieldProps } from './FieldFrame';
+import { FocusTarget } from './FocusTarget';
 
 interface ChoiceFieldProps<Values extends FieldValues> extends FieldProps<Values> {
   options: readonly { value: string | number; label: string }[];
@@ -17,12 +18,15 @@ export function ChoiceField<Values extends FieldValues>({
   multiple = false,
   ...labelling
 }: ChoiceFieldProps<Values>): ReactNode {
-  const { field, fieldState } = useController({ control, name });
-  const chosen: unknown[] = multiple ? (field.value ?? []) : [field.value];
+  const {
+    field: { ref, value: held, onChange },
+    fieldState,
+  } = useController({ control, name });
+  const chosen: unknown[] = multiple ? (held ?? []) : [held];
   const toggled = (value: unknown): unknown[] =>
     chosen.includes(value) ? chosen.filter((other) => other !== value) : [...chosen, value];
   return (
-    <FieldFrame {...labelling} error={fieldState.error?.message}>
+    <FieldFrame ref={ref} {...labelling} error={fieldState.error?.message}>
       <View
         role={multiple ? 'group' : 'radiogroup'}
         aria-label={labelling.label}
@@ -34,7 +38,7 @@ export function ChoiceField<Values extends FieldValues>({
             role={multiple ? 'checkbox' : 'radio'}
             label={label}
             selected={chosen.includes(value)}
-            onPress={() => field.onChange(multiple ? toggled(value) : value)}
+            onPress={() => onChange(multiple ? toggled(value) : value)}
           />
         ))}
       </View>
@@ -43,20 +47,23 @@ export function ChoiceField<Values extends FieldValues>({
 }
 
 export function TickField<Values extends FieldValues>({ control, name, label, hint }: FieldProps<Values>): ReactNode {
-  const { field, fieldState } = useController({ control, name });
-  const isTicked = field.value === true;
+  const {
+    field: { ref, value: held, onChange },
+    fieldState,
+  } = useController({ control, name });
+  const isTicked = held === true;
   return (
-    <View>
+    <FocusTarget ref={ref}>
       <Touchable
         role="checkbox"
         aria-checked={isTicked}
-        onPress={() => field.onChange(!isTicked)}
+        onPress={() => onChange(!isTicked)}
         className="flex-row items-center gap-3 py-1"
       >
         <Icon name={isTicked ? 'checkbox' : 'square-outline'} size={28} colour={isTicked ? 'action' : 'second'} />
         <Text className="flex-1">{label}</Text>
       </Touchable>
       <FieldNote error={fieldState.error?.message} hint={hint} />
-    </View>
+    </FocusTarget>
   );
 }

@@ -14,11 +14,11 @@ export function DateField<Values extends FieldValues>({
   ...labelling
 }: DateFieldProps<Values>): ReactNode {
   const {
-    field: { value, onChange, onBlur },
+    field: { ref, value, onChange, onBlur },
     fieldState,
   } = useController({ control, name });
   return (
-    <FieldFrame {...labelling} error={fieldState.error?.message}>
+    <FieldFrame ref={ref} {...labelling} error={fieldState.error?.message}>
       <DateInput
         label={labelling.label}
         value={value ?? ''}

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import type { Control, FieldValues, Path } from 'react-hook-form';
-import { View } from 'react-native';
 import { useTranslate } from '@/i18n';
 import { Text, useAnnouncement } from '@/ui';
+import { FocusTarget, type FocusTargetProps } from './FocusTarget';
 
 export interface Labelling {
   label: string;
@@ -36,13 +36,14 @@ export function FieldFrame({
   optional,
   error,
   children,
-}: Labelling & { error?: string; children: ReactNode }): ReactNode {
+  ...target
+}: Labelling & Omit<FocusTargetProps, 'className'> & { error?: string }): ReactNode {
   const t = useTranslate();
   return (
-    <View className="gap-1">
+    <FocusTarget {...target} className="gap-1">
       <Text size="label">{optional ? t('common.optional', { label }) : label}</Text>
       {children}
       <FieldNote error={error} hint={hint} />
-    </View>
+    </FocusTarget>
   );
 }

@@ -1,6 +1,6 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { Button, ProblemBanner } from '@/ui';
-import type { Submission } from './useSchemaForm';
+import type { Submission } from './useSubmission';
 
 type SubmitButtonProps = Omit<ComponentProps<typeof Button>, 'onPress' | 'busy'> & { submission: Submission };
 

@@ -1,13 +1,13 @@
-import { useState, type ReactNode, type Ref } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { useTranslate } from '@/i18n';
 import { usePalette } from '@/theme';
 import { IconButton } from '@/ui';
 import { boxClasses, FieldFrame, type Labelling } from './FieldFrame';
+import type { FocusTargetProps } from './FocusTarget';
 
-interface TextBoxProps extends Labelling, TextInputProps {
+interface TextBoxProps extends Labelling, TextInputProps, Pick<FocusTargetProps, 'ref'> {
   error?: string;
-  ref?: Ref<TextInput>;
 }
 
 /** A labelled text input outside a form, such as a search box. In a form, use `TextField`. */
@@ -18,14 +18,17 @@ export function TextBox({
   error,
   secureTextEntry,
   multiline,
+  ref,
   ...input
 }: TextBoxProps): ReactNode {
   const t = useTranslate();
   const [isRevealed, setIsRevealed] = useState(false);
+  const box = useRef<TextInput>(null);
   return (
-    <FieldFrame label={label} hint={hint} optional={optional} error={error}>
+    <FieldFrame ref={ref} input={box} label={label} hint={hint} optional={optional} error={error}>
       <View className="justify-center">
         <TextInput
+          ref={box}
           aria-label={label}
           aria-invalid={Boolean(error)}
           secureTextEntry={secureTextEntry && !isRevealed}

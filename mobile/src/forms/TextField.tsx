@@ -1,13 +1,14 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import type { TextInputProps } from 'react-native';
 import { maskAmount, settleAmount } from './amountMask';
 import type { FieldProps } from './FieldFrame';
 import { TextBox } from './TextBox';
+import { useCursor } from './useCursor';
 
 interface TextFieldProps<Values extends FieldValues> extends FieldProps<Values>, TextInputProps {
-  /** Rewrites the text as it is typed, given what was there before. */
-  mask?: (text: string, previous: string) => string;
+  /** Rewrites the text as it is typed. A correction inside it is left as it is, for the schema to judge. */
+  mask?: (text: string) => string;
 }
 
 export function TextField<Values extends FieldValues>({
@@ -21,11 +22,13 @@ export function TextField<Values extends FieldValues>({
     fieldState,
   } = useController({ control, name });
   const text = String(value ?? '');
+  const cursor = useCursor(text);
   return (
     <TextBox
       ref={ref}
       value={text}
-      onChangeText={(typed) => onChange(mask ? mask(typed, text) : typed)}
+      onChangeText={(typed) => onChange(mask && cursor.isAtEndOf(typed) ? mask(typed) : typed)}
+      onSelectionChange={cursor.onSelectionChange}
       onBlur={onBlur}
       error={fieldState.error?.message}
       {...rest}
@@ -39,15 +42,26 @@ export function AmountField<Values extends FieldValues>({ control, name, ...rest
     field: { ref, value, onChange, onBlur },
     fieldState,
   } = useController({ control, name });
-  const text = typeof value === 'number' ? settleAmount(String(value)) : String(value ?? '');
+  const amount = typeof value === 'number' ? settleAmount(String(value)) : String(value ?? '');
+  // During a correction the box keeps its commas where they were, while the form has the digits regrouped.
+  const [correction, setCorrection] = useState<{ typed: string; amount: string }>();
+  const text = correction?.amount === amount ? correction.typed : amount;
+  const cursor = useCursor(text);
+  const edit = (typed: string): void => {
+    const masked = maskAmount(typed, text);
+    setCorrection(cursor.isAtEndOf(typed) ? undefined : { typed, amount: masked });
+    onChange(masked);
+  };
   return (
     <TextBox
       ref={ref}
       inputMode="numeric"
       value={text}
-      onChangeText={(typed) => onChange(maskAmount(typed, text))}
+      onChangeText={edit}
+      onSelectionChange={cursor.onSelectionChange}
       onBlur={() => {
-        if (settleAmount(text) !== text) onChange(settleAmount(text));
+        setCorrection(undefined);
+        if (settleAmount(amount) !== amount) onChange(settleAmount(amount));
         onBlur();
       }}
       error={fieldState.error?.message}

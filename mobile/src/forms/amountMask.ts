@@ -1,18 +1,9 @@
 import { formatAud, parseAud } from '@movematch/domain';
 import { createNumberMask, formatWithMask } from 'react-native-mask-input';
+import { editBetween } from './useCursor';
 
 const DOLLARS = createNumberMask({ prefix: ['$'], delimiter: ',', precision: 0 });
 const ONLY_MASKED_DIGITS = /^\$?[\d,]*$/;
-
-/** How many characters an edit put in, found by trimming what both texts share at each end. */
-function insertedLength(text: string, previous: string): number {
-  const shortest = Math.min(text.length, previous.length);
-  let start = 0;
-  while (start < shortest && text[start] === previous[start]) start++;
-  let end = 0;
-  while (end < shortest - start && text.at(-1 - end) === previous.at(-1 - end)) end++;
-  return text.length - start - end;
-}
 
 /** The amount written out in full, or the text untouched for the schema to explain. */
 export function settleAmount(text: string): string {
@@ -22,7 +13,7 @@ export function settleAmount(text: string): string {
 
 /** A mask keeps only digits, which would turn a pasted "85,000.00" into $8,500,000. So only keystrokes are masked. */
 export function maskAmount(text: string, previous: string): string {
-  if (insertedLength(text, previous) > 1) return settleAmount(text);
+  if (editBetween(previous, text).insertedLength > 1) return settleAmount(text);
   if (!ONLY_MASKED_DIGITS.test(text) || !ONLY_MASKED_DIGITS.test(previous)) return text;
   return /\d/.test(text) ? formatWithMask({ text, mask: DOLLARS }).masked : '';
 }

@@ -1,8 +1,12 @@
 export { ChoiceField, TickField } from './ChoiceField';
 export { DateField } from './DateField';
+export { DraftNotice } from './DraftNotice';
+export { mergeEdits } from './edits';
 export { FieldFrame, FieldNote, type FieldProps } from './FieldFrame';
+export { FocusTarget } from './FocusTarget';
 export { SubmitButton } from './SubmitButton';
 export { TextBox } from './TextBox';
 export { AmountField, EMAIL_INPUT, NEW_PASSWORD_INPUT, PASSWORD_INPUT, TextField } from './TextField';
 export { useAskBeforeLeaving } from './useAskBeforeLeaving';
-export { useSchemaForm, useSubmission, type Submission } from './useSchemaForm';
+export { useSchemaForm, type SchemaForm } from './useSchemaForm';
+export { useSubmission, type Submission } from './useSubmission';

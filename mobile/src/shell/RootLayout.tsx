@@ -6,17 +6,18 @@ import { useEffect, useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
-import { queryClient } from '@/api';
+import { followReconnections, queryClient } from '@/api';
 import { currentUser, resumeSession, SignedIn } from '@/auth';
 import { Translations } from '@/i18n';
 import { followDeviceState, useObserved } from '@/lib';
 import { useAppFonts, usePalette } from '@/theme';
-import { DialogHost, SheetHost, ToastHost } from '@/ui';
+import { DialogHost, SheetHost, TapShield, ToastHost } from '@/ui';
 import { BackgroundWork } from './BackgroundWork';
 import { NO_HEADER } from './stacks';
 
 void preventAutoHideAsync();
 followDeviceState();
+followReconnections();
 void resumeSession();
 
 export function RootLayout(): ReactNode {
@@ -66,6 +67,7 @@ export function RootLayout(): ReactNode {
           </Translations>
         </KeyboardProvider>
       </QueryClientProvider>
+      <TapShield />
     </GestureHandlerRootView>
   );
 }

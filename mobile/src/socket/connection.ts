@@ -1,7 +1,7 @@
 import type { ServerEvents } from '@movematch/domain';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
-import { refreshEverything, refreshTopics } from '@/api';
+import { announceReconnection, refreshEverything, refreshTopics } from '@/api';
 import { accessToken } from '@/auth';
 import { config } from '@/config';
 import { LiveConnection } from './liveConnection';
@@ -11,6 +11,7 @@ export const connection = new LiveConnection(config.serverUrl, accessToken);
 
 // Whatever happened while the socket was closed is caught up by reading again.
 connection.socket.on('connect', () => void refreshEverything());
+connection.socket.on('connect', announceReconnection);
 connection.socket.on('changed', ({ topics }) => void refreshTopics(...topics));
 
 /** Keeps the socket open while this is mounted and the device is online. */

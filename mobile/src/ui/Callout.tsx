@@ -7,6 +7,7 @@ import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { TONES, type Tone } from './tones';
+import { useHasReconnected } from './useHasReconnected';
 
 interface CalloutProps {
   message: string;
@@ -51,9 +52,11 @@ export function ProblemBanner({
   onRetry?: () => unknown;
 }): ReactNode {
   const t = useTranslate();
+  const isBackOnline = useHasReconnected(problem?.code === 'offline' && problem);
   if (!problem) return null;
+  const message = isBackOnline ? t('common.errors.backOnline') : problem.message;
   return (
-    <Callout isAlert tone={problem.isTemporary ? 'caution' : 'danger'} message={problem.message}>
+    <Callout isAlert tone={problem.isTemporary ? 'caution' : 'danger'} message={message}>
       {problem.isTemporary && onRetry && <Button kind="neutral" label={t('common.retry')} onPress={onRetry} />}
     </Callout>
   );

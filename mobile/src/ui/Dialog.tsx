@@ -3,6 +3,7 @@ import { Modal, ScrollView, View } from 'react-native';
 import { useTranslate } from '@/i18n';
 import { observable, useObserved } from '@/lib';
 import { Button } from './Button';
+import { TapShield } from './doubleTap';
 import { Text } from './Text';
 
 export interface Question {
@@ -58,6 +59,7 @@ export function DialogHost(): ReactNode {
           />
         </ScrollView>
       </View>
+      <TapShield />
     </Modal>
   );
 }

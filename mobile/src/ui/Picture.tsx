@@ -2,6 +2,7 @@ import type { Photo } from '@movematch/domain';
 import { Image } from 'expo-image';
 import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { onReconnect } from '@/api';
 import { config } from '@/config';
 import { FADE_MS } from '@/theme';
 import { Icon } from './Icon';
@@ -19,13 +20,18 @@ interface HomePictureProps {
 
 const RETRY_MS = 15_000;
 
-/** Addresses that did not load, forgotten after a while so that they are tried again. */
+/** Addresses that did not load, forgotten after a while or a reconnection so that they are tried again. */
 function useFailures(): [failed: string[], add: (uri: string) => void] {
   const [failed, setFailed] = useState<string[]>([]);
   useEffect(() => {
     if (failed.length === 0) return undefined;
-    const timer = setTimeout(() => setFailed([]), RETRY_MS);
-    return () => clearTimeout(timer);
+    const forget = (): void => setFailed([]);
+    const timer = setTimeout(forget, RETRY_MS);
+    const stopWaiting = onReconnect(forget);
+    return () => {
+      clearTimeout(timer);
+      stopWaiting();
+    };
   }, [failed]);
   return [failed, (uri) => setFailed((uris) => [...uris, uri])];
 }

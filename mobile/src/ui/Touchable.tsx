@@ -1,8 +1,16 @@
 import { cssInterop } from 'nativewind';
 import type { KeyboardEvent, ReactNode, SyntheticEvent } from 'react';
-import { Platform, Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  Platform,
+  Pressable,
+  type GestureResponderEvent,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import Animated, { useAnimatedStyle, useReducedMotion, useSharedValue, withSpring } from 'react-native-reanimated';
 import { PRESSED, SPRINGS } from '@/theme';
+import { acceptPress } from './doubleTap';
 
 export interface TouchableProps extends Omit<PressableProps, 'onPress' | 'onPressIn' | 'onPressOut'> {
   onPress: () => void;
@@ -10,6 +18,8 @@ export interface TouchableProps extends Omit<PressableProps, 'onPress' | 'onPres
   children?: ReactNode;
   /** Leaves the cursor in the field that has it, as every button does on a phone. */
   keepsCursor?: boolean;
+  /** Counts every tap, as a stepper must. Otherwise a double tap is one tap. */
+  repeats?: boolean;
 }
 
 /** Everything that can be tapped: it has a role, is big enough for a thumb and shows the press. */
@@ -18,9 +28,12 @@ export function Touchable({
   className = '',
   onPress,
   keepsCursor = false,
+  repeats = false,
   ...rest
 }: TouchableProps): ReactNode {
-  const press = (): void => onPress();
+  const press = (event?: GestureResponderEvent): void => {
+    if (acceptPress(event, repeats)) onPress();
+  };
   return (
     <SpringPressable
       role={role}

@@ -1,11 +1,13 @@
 import type { Profile } from '@movematch/domain';
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
+import { useFormState } from 'react-hook-form';
 import { useUser } from '@/auth';
 import { SubmitButton, useAskBeforeLeaving, useSchemaForm, useSubmission } from '@/forms';
 import { useTranslate } from '@/i18n';
 import { goBack, useWhenInFront } from '@/lib';
 import { Button, Card, NotLoaded, Screen, Text, toast } from '@/ui';
+import { confirmLeavingBroker } from './confirmLeavingBroker';
 import { PhotoEditor } from './photos/PhotoEditor';
 import { StepFields } from './steps/StepFields';
 import { STEPS, stepSchema, type Step } from './steps/stepForm';
@@ -50,10 +52,14 @@ function EditStep({ step, saved }: { step: Step; saved: Profile }): ReactNode {
   const t = useTranslate();
   const whenInFront = useWhenInFront();
   const { mutateAsync, isSuccess } = useSaveProfile();
-  const form = useSchemaForm(() => stepSchema(step, saved, saved), saved);
-  const submission = useSubmission(form, mutateAsync);
+  const form = useSchemaForm(() => stepSchema(step, saved, saved), { ...saved, areaSearch: '' });
+  const submission = useSubmission(form, async () => {
+    const leavesBroker = saved.finance.mode === 'broker' && form.mergedInto(saved).finance?.mode !== 'broker';
+    if (!leavesBroker || (await confirmLeavingBroker())) await mutateAsync(form.mergedInto);
+  });
 
-  useAskBeforeLeaving(form.formState.isDirty && !isSuccess, t('profile.discard', { returnObjects: true }));
+  const { isDirty } = useFormState({ control: form.control });
+  useAskBeforeLeaving(isDirty && !isSuccess, submission, t('profile.discard', { returnObjects: true }));
 
   // After the render that lifts the guard above, or leaving would ask about changes that are saved.
   useEffect(() => {

@@ -1,4 +1,3 @@
-import type { ProfileInput } from '@movematch/domain';
 import { Redirect, router, useFocusEffect } from 'expo-router';
 import { useCallback, useState, type ReactNode } from 'react';
 import { BackHandler, Platform, View } from 'react-native';
@@ -11,7 +10,7 @@ import { draftStore } from '@/storage';
 import { Button, IconButton, ProblemBanner, Screen, toastFailure, useAnnouncement } from '@/ui';
 import { FailedUploads } from './photos/FailedUploads';
 import { StepFields } from './steps/StepFields';
-import { BLANK_PROFILE, stepHolding, STEPS, stepSchema, type Step } from './steps/stepForm';
+import { BLANK_PROFILE, stepHolding, STEPS, stepSchema, type Step, type StepValues } from './steps/stepForm';
 import { saveWholeProfile } from './useProfile';
 
 const DRAFT_KEY = 'onboarding';
@@ -34,8 +33,7 @@ function OnboardingStep({ step, goTo }: { step: Step; goTo: (step: Step) => void
   const whenInFront = useWhenInFront();
   const index = STEPS.indexOf(step);
   const [previous, next] = [STEPS[index - 1], STEPS[index + 1]];
-  const [draft] = useState(() => draftStore.read<ProfileInput>(DRAFT_KEY) ?? BLANK_PROFILE);
-  const form = useSchemaForm(() => stepSchema(step, draft), draft, DRAFT_KEY);
+  const form = useSchemaForm((values: StepValues) => stepSchema(step, values), BLANK_PROFILE, DRAFT_KEY);
 
   const finish = async (): Promise<void> => {
     try {

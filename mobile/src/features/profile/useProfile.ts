@@ -15,10 +15,12 @@ export async function saveWholeProfile(body: ProfileInput): Promise<Profile> {
   return profile;
 }
 
-/** Replaces only the parts that it is given. The rest are read afresh, so an edit made on another device survives. */
-export function useSaveProfile(): UseMutationResult<Profile, Problem, Partial<ProfileInput>> {
+/** Makes an edit to the profile as it is now, not as it was last seen, so that another device's edits survive. */
+export function useSaveProfile(): UseMutationResult<Profile, Problem, (newest: Profile) => ProfileInput> {
   return useMutation({
-    mutationFn: async (parts) => saveWholeProfile({ ...(await request(profileRoutes.read)), ...parts }),
+    mutationFn: async (edit) => saveWholeProfile(edit(await request(profileRoutes.read))),
+    // The save may have arrived although its reply did not.
+    onError: () => void refreshTopics('profile'),
   });
 }
 

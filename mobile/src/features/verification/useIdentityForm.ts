@@ -7,7 +7,7 @@ import {
   type MyVerification,
 } from '@movematch/domain';
 import { useEffect } from 'react';
-import type { Control } from 'react-hook-form';
+import { useFormState, type Control } from 'react-hook-form';
 import { z } from 'zod';
 import { storeRead, useAction } from '@/api';
 import { useAskBeforeLeaving, useSchemaForm, useSubmission, type Submission } from '@/forms';
@@ -41,7 +41,8 @@ export function useIdentityForm(previous?: MyVerification): { control: IdentityC
     send.mutateAsync({ body, files: { idImage, selfie } }),
   );
 
-  useAskBeforeLeaving(form.formState.isDirty, i18n.t('verification.leave', { returnObjects: true }));
+  const { isDirty } = useFormState({ control: form.control });
+  useAskBeforeLeaving(isDirty, submission, i18n.t('verification.leave', { returnObjects: true }));
   const { getValues } = form;
   useEffect(() => () => getValues(IDENTITY_IMAGES).filter(Boolean).forEach(discardPhoto), [getValues]);
 

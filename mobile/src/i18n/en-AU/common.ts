@@ -30,6 +30,7 @@ export const common = {
   },
   errors: {
     offline: "You're offline. Check your connection and try again.",
+    backOnline: 'The connection dropped and is back now. Please try again.',
     timeout: "We didn't get an answer in time. Check your connection and try again.",
     unexpected: 'Something went wrong. Please try again.',
     sessionEnded: 'Your session has ended. Please sign in again.',
@@ -57,7 +58,7 @@ export const common = {
   zoom: { in: 'Zoom in', out: 'Zoom out' },
   support: {
     contact: 'Contact support',
-    none: 'Ask the {{app}} team who invited you.',
+    none: 'No contact details have been set up for {{app}} yet.',
     offline: 'The details will load when you reconnect.',
     failed: "We couldn't load the details. Tap to try again.",
   },

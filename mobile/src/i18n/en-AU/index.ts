@@ -1,6 +1,7 @@
 export { admin } from './admin';
 export { chat } from './chat';
 export { common } from './common';
+export { forms } from './forms';
 export { matches } from './matches';
 export { notices } from './notices';
 export { offers } from './offers';

@@ -98,6 +98,7 @@ export const profile = {
     remove: 'Remove {{place}}',
     search: 'Suburb or postcode',
     full: 'You have chosen {{max}} suburbs. Remove one to add another.',
+    notAdded: 'Tap a suburb in the list to add it, or clear this box.',
     stayNear: 'Staying close to home?',
     locate: 'Use my location',
     locateNote: 'Your location stays on this device. It is used only to suggest suburbs.',
@@ -116,6 +117,12 @@ export const profile = {
     earliest: 'Earliest move date',
     latest: 'Latest move date',
     finance: 'Finance',
+    leaveBroker: {
+      title: 'Close your broker request?',
+      message: 'This choice closes your request to talk to a broker. Anyone we introduced stays in Move team.',
+      confirmLabel: 'Close it and save',
+      cancelLabel: 'Keep my request',
+    },
     modes: { broker: 'Talk to partner broker', cash: 'Cash buyer', undecided: 'Not decided yet' },
     modeHints: {
       broker: "We'll ask a partner broker to contact you. There is no obligation.",

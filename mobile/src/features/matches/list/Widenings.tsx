@@ -1,18 +1,11 @@
-import { formatAudShort, matchRoutes, widened, type Suggestion, type Widening } from '@movematch/domain';
+import { formatAudShort, matchRoutes, widened, type Profile, type Suggestion, type Widening } from '@movematch/domain';
 import type { ReactNode } from 'react';
 import { useRead } from '@/api';
 import { useProfile, useSaveProfile } from '@/features/profile';
+import { mergeEdits } from '@/forms';
 import { i18n, useTranslate } from '@/i18n';
 import { Button, Card, Section, Text, toast, toastProblem } from '@/ui';
 import { bedroomsText, counted, datesText } from '../wording';
-
-const CHANGED_PARTS = {
-  addArea: 'wantedAreas',
-  addType: 'wantedHome',
-  widenBeds: 'wantedHome',
-  raiseBudget: 'wantedHome',
-  extendTimeframe: 'timeframe',
-} as const;
 
 function valueOf(change: Widening): string {
   switch (change.kind) {
@@ -50,14 +43,17 @@ function WideningCard({ change, moreMatches, moreInMyAreas }: Suggestion): React
   const save = useSaveProfile();
   if (!profile) return null;
 
-  const part = CHANGED_PARTS[change.kind];
-  const undo = (): Promise<unknown> =>
-    save.mutateAsync({ [part]: profile[part] }).catch((failure: unknown) => toastProblem(failure, undo));
+  const undo = (saved: Profile): Promise<unknown> =>
+    save
+      .mutateAsync((newest) => mergeEdits(saved, profile, newest))
+      .catch((failure: unknown) => toastProblem(failure, () => undo(saved)));
   const apply = (): Promise<void> =>
-    save.mutateAsync({ [part]: widened(profile, change)[part] }).then(
-      () => toast(t('matches.widen.saved'), { label: t('common.undo'), onPress: undo }),
-      (failure: unknown) => toastProblem(failure, apply),
-    );
+    save
+      .mutateAsync((newest) => widened(newest, change))
+      .then(
+        (saved) => toast(t('matches.widen.saved'), { label: t('common.undo'), onPress: () => undo(saved) }),
+        (failure: unknown) => toastProblem(failure, apply),
+      );
 
   const value = valueOf(change);
   return (

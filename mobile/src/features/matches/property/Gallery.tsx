@@ -4,7 +4,7 @@ import { Modal, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslate } from '@/i18n';
-import { HomePicture, IconButton, Text, Zoomable } from '@/ui';
+import { HomePicture, IconButton, TapShield, Text, Zoomable } from '@/ui';
 import { PhotoPager } from './PhotoPager';
 
 interface GalleryProps {
@@ -57,6 +57,7 @@ export function Gallery({ photos, opensAt, onClose }: GalleryProps): ReactNode {
           />
         </View>
       </GestureHandlerRootView>
+      <TapShield />
     </Modal>
   );
 }

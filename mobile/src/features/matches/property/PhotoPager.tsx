@@ -46,6 +46,7 @@ export function PhotoPager({
         colour="on-photo"
         label={t(step > 0 ? 'matches.photos.next' : 'matches.photos.previous')}
         onPress={() => onIndexChange(index + step)}
+        repeats
         className={`absolute top-1/2 -mt-5 bg-black/50 ${step > 0 ? 'right-3' : 'left-3'}`}
       />
     );

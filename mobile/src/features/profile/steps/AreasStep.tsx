@@ -1,5 +1,5 @@
 import { AREA_RADIUS_KM, MAX_WANTED_AREAS, placeLabel, placeSchema, type Place } from '@movematch/domain';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { Keyboard, View } from 'react-native';
 import { FieldNote, TextBox } from '@/forms';
@@ -12,12 +12,15 @@ import type { StepProps } from './stepForm';
 
 export function AreasStep({ form: { control, getValues } }: StepProps): ReactNode {
   const t = useTranslate();
-  const [text, setText] = useState('');
+  const {
+    field: { ref: searchRef, value: text, onChange: setText },
+    fieldState: search,
+  } = useController({ control, name: 'areaSearch' });
   const { field, fieldState } = useController({ control, name: 'wantedAreas' });
   // Areas are only ever picked from a list, so they are never half typed.
   const areas = field.value as Place[];
   const homePlace = placeSchema.safeParse(getValues('ownedProperty')).data;
-  const error = listError(fieldState.error);
+  const error = search.error?.message ?? listError(fieldState.error);
   const max = MAX_WANTED_AREAS;
 
   const isChosen = (place: Place): boolean => areas.some((area) => placeLabel(area) === placeLabel(place));
@@ -49,6 +52,10 @@ export function AreasStep({ form: { control, getValues } }: StepProps): ReactNod
       ) : (
         <>
           <TextBox
+            ref={(box) => {
+              searchRef(box);
+              field.ref(box);
+            }}
             label={t('profile.areas.search')}
             value={text}
             onChangeText={setText}

@@ -13,7 +13,7 @@ export function MustHavesField({ form: { control } }: StepProps): ReactNode {
   const t = useTranslate();
   const common = Object.values(t('profile.wanted.common', { returnObjects: true }));
   const {
-    field: { value, onChange, onBlur },
+    field: { ref, value, onChange, onBlur },
     fieldState,
   } = useController({ control, name: 'wantedHome.mustHaves' });
   const [{ ticked, typed }, setEntries] = useState(() => ({
@@ -38,6 +38,7 @@ export function MustHavesField({ form: { control } }: StepProps): ReactNode {
         </View>
       </FieldFrame>
       <TextBox
+        ref={ref}
         label={t('profile.wanted.otherMustHaves')}
         hint={t('profile.wanted.otherMustHavesHint')}
         optional

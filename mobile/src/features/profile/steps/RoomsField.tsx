@@ -1,13 +1,14 @@
-import { MAX_ROOMS, type ProfileInput } from '@movematch/domain';
-import type { ReactNode } from 'react';
+import { MAX_ROOMS } from '@movematch/domain';
+import { useRef, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { TextInput, View } from 'react-native';
-import { FieldNote, type FieldProps } from '@/forms';
+import { FieldNote, FocusTarget, type FieldProps } from '@/forms';
 import { useTranslate } from '@/i18n';
 import { IconButton, Text } from '@/ui';
+import type { StepValues } from './stepForm';
 
 /** A count that can be typed or stepped. It starts empty, so that a guess of ours is never saved by mistake. */
-export function RoomsField({ control, name, label }: FieldProps<ProfileInput>): ReactNode {
+export function RoomsField({ control, name, label }: FieldProps<StepValues>): ReactNode {
   const t = useTranslate();
   const {
     field: { ref, value, onChange, onBlur },
@@ -16,10 +17,11 @@ export function RoomsField({ control, name, label }: FieldProps<ProfileInput>): 
   const text = String(value ?? '');
   const stepBy = (change: number): void =>
     onChange(Math.max(0, Math.min(MAX_ROOMS, (parseInt(text, 10) || 0) + change)));
-  const stepper = { colour: 'action-ink', className: 'bg-action-tint' } as const;
+  const stepper = { colour: 'action-ink', className: 'bg-action-tint', repeats: true } as const;
+  const box = useRef<TextInput>(null);
 
   return (
-    <View>
+    <FocusTarget ref={ref} input={box}>
       <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
         <Text size="label" className="shrink">
           {label}
@@ -32,7 +34,7 @@ export function RoomsField({ control, name, label }: FieldProps<ProfileInput>): 
             {...stepper}
           />
           <TextInput
-            ref={ref}
+            ref={box}
             aria-label={label}
             aria-invalid={fieldState.invalid}
             inputMode="numeric"
@@ -46,6 +48,6 @@ export function RoomsField({ control, name, label }: FieldProps<ProfileInput>): 
         </View>
       </View>
       <FieldNote error={fieldState.error?.message} />
-    </View>
+    </FocusTarget>
   );
 }

@@ -11,14 +11,17 @@ import {
 import { findSuburb } from '@movematch/domain/suburbs';
 import { useEffect } from 'react';
 import { useFormState, useWatch, type FieldPath, type UseFormReturn } from 'react-hook-form';
-import type { z } from 'zod';
+import { z } from 'zod';
 import { i18n } from '@/i18n';
 
 export const STEPS = ['home', 'wanted', 'areas', 'timeframe'] as const;
 export type Step = (typeof STEPS)[number];
 
+/** `areaSearch` is the text in the suburb search, which must not be left behind as if it had been added. */
+export type StepValues = ProfileInput & { areaSearch: string };
+
 /** A step's form holds the whole profile as typed, and checks and submits only its own parts. */
-type StepForm = UseFormReturn<ProfileInput, unknown, Partial<ProfileInput>>;
+type StepForm = UseFormReturn<StepValues, unknown, Partial<ProfileInput>>;
 
 export interface StepProps {
   form: StepForm;
@@ -26,7 +29,7 @@ export interface StepProps {
   saved?: Profile;
 }
 
-export const BLANK_PROFILE: ProfileInput = {
+export const BLANK_PROFILE: StepValues = {
   ownedProperty: {
     type: '',
     suburb: '',
@@ -41,6 +44,7 @@ export const BLANK_PROFILE: ProfileInput = {
   },
   wantedHome: { types: [], bedsMin: '', bedsMax: '', priceMinAud: '', priceMaxAud: '', mustHaves: [] },
   wantedAreas: [],
+  areaSearch: '',
   timeframe: { earliest: '', latest: '' },
   finance: { mode: 'undecided' },
 };
@@ -61,7 +65,7 @@ export function todayAtHome({ ownedProperty }: ProfileInput): CalendarDate {
 const PARTS = {
   home: { ownedProperty: true },
   wanted: { wantedHome: true },
-  areas: { wantedAreas: true },
+  areas: { wantedAreas: true, areaSearch: true },
   timeframe: { timeframe: true, finance: true },
 } as const;
 
@@ -69,7 +73,7 @@ export function stepSchema(
   step: Step,
   values: ProfileInput,
   saved?: Profile,
-): z.ZodType<Partial<ProfileInput>, ProfileInput> {
+): z.ZodType<Partial<ProfileInput>, StepValues> {
   const knownSuburb = placeSchema.refine((place) => isKnownSuburb(place, saved), {
     path: ['suburb'],
     error: i18n.t('profile.home.unknownSuburb'),
@@ -78,9 +82,11 @@ export function stepSchema(
   const schema = profileInputSchema.extend({
     // Checked beside the other fields, not after them, so that every error shows at once.
     ownedProperty: profileInputSchema.shape.ownedProperty.and(knownSuburb),
-    timeframe: timeframeSchemaOn(todayAtHome(values), saved?.timeframe),
+    areaSearch: z.string().refine((text) => text.trim() === '', i18n.t('profile.areas.notAdded')),
+    // The server lets a lapsed date stand, so that it blocks no other edit. On this step it is the thing to put right.
+    timeframe: timeframeSchemaOn(todayAtHome(values), saved && { ...saved.timeframe, latest: '' }),
   });
-  return schema.pick(PARTS[step]) as unknown as z.ZodType<Partial<ProfileInput>, ProfileInput>;
+  return schema.pick(PARTS[step]) as unknown as z.ZodType<Partial<ProfileInput>, StepValues>;
 }
 
 /** The first step that holds one of these fields, named by their dotted paths. */
@@ -91,7 +97,7 @@ export function stepHolding(paths: string[]): Step | undefined {
 /** The form checks only the field that changed, which would leave the fields that it is judged with out of date. */
 export function useJointCheck(
   { control, getFieldState, trigger }: StepForm,
-  names: readonly FieldPath<ProfileInput>[],
+  names: readonly FieldPath<StepValues>[],
 ): void {
   const typed = JSON.stringify(useWatch({ control, name: names }));
   const { isSubmitted } = useFormState({ control });

@@ -1,0 +1,24 @@
+import { NoReply, toProblem } from './problem';
+
+/**
+ * For an action that the server refuses the second time, such as spending a reset code. Once a reply has been lost,
+ * any failure may only mean that the action has been done, so `confirm` looks for its result before that is believed.
+ * `confirm` fails when there is none. Keep the returned function for as long as the member may try again.
+ */
+export function trueOutcomeOf<Input, Result>(
+  send: (input: Input) => Promise<Result>,
+  confirm: (input: Input) => Promise<Result>,
+): (input: Input) => Promise<Result> {
+  let wasReplyLost = false;
+  return async (input) => {
+    try {
+      return await send(input);
+    } catch (failure) {
+      wasReplyLost ||= failure instanceof NoReply;
+      if (!wasReplyLost) throw failure;
+      return confirm(input).catch((doubt: unknown) => {
+        throw toProblem(doubt).isTemporary ? doubt : failure;
+      });
+    }
+  };
+}
