@@ -1,8 +1,10 @@
 import { z } from 'zod';
 import { audAmount } from '../values/money';
 import { wholeNumber } from '../values/numbers';
-import { choice, exactText, paragraph } from '../values/text';
+import { choice, exactText, lenient, paragraph } from '../values/text';
 import { onceValid } from './crossChecks';
+import { HOME_FEATURES, type FeatureAnswers } from './features';
+import { tidyMustHaves } from './mustHaves';
 import { placeSchema } from './places';
 import { PROPERTY_TYPES } from './property';
 
@@ -10,10 +12,34 @@ export const MAX_ROOMS = 20;
 export const MAX_DESCRIPTION_LENGTH = 1000;
 const MAX_MUST_HAVES = 20;
 const MAX_MUST_HAVE_LENGTH = 100;
+const MAX_STRATA_AUD = 100_000;
 const MAX_LAND_SQM = 1_000_000_000;
 
 const typeSchema = choice(PROPERTY_TYPES, `Choose a type of home: ${PROPERTY_TYPES.join(', ')}.`);
 const roomsSchema = wholeNumber(0, MAX_ROOMS);
+
+const NOT_BATHROOMS = `Enter a number from 0 to ${MAX_ROOMS}, in halves, like 2 or 2.5.`;
+const bathroomsSchema = lenient(
+  z.number(NOT_BATHROOMS).min(0, NOT_BATHROOMS).max(MAX_ROOMS, NOT_BATHROOMS).multipleOf(0.5, NOT_BATHROOMS),
+  (text) => (/^\d+(\.\d+)?$/.test(text.trim()) ? Number(text) : text),
+);
+
+/** Null says "not stated", as leaving a feature out does. */
+const featuresSchema = z
+  .partialRecord(
+    z.enum(HOME_FEATURES),
+    z.boolean('Answer true, false or null.').nullish(),
+    `Give answers for any of: ${HOME_FEATURES.join(', ')}.`,
+  )
+  .nullable()
+  .transform((answers): FeatureAnswers =>
+    Object.fromEntries(Object.entries(answers ?? {}).filter(([, answer]) => typeof answer === 'boolean')),
+  );
+
+const strataFeeSchema = z.preprocess(
+  (fee: number | string | null) => (typeof fee === 'string' && fee.trim() === '' ? null : fee),
+  audAmount(0, MAX_STRATA_AUD).nullable(),
+);
 
 const isLand = (type: unknown): boolean => typeSchema.safeParse(type).data === 'land';
 
@@ -50,13 +76,16 @@ export const ownedPropertySchema = withoutRooms(
         type: typeSchema,
         ...placeSchema.shape,
         beds: roomsSchema,
-        baths: roomsSchema,
+        baths: bathroomsSchema,
         cars: roomsSchema,
         landSqm: landSizeSchema,
         estValueAud: audAmount(),
         description: paragraph(MAX_DESCRIPTION_LENGTH)
           .nullish()
           .transform((text) => text ?? ''),
+        // When either is left out, what was saved stands.
+        features: featuresSchema.optional(),
+        strataQuarterlyAud: strataFeeSchema.optional(),
       },
       'Describe the home you own.',
     )
@@ -68,13 +97,6 @@ export const ownedPropertySchema = withoutRooms(
   (home) => isLand(home.type),
   { beds: 0, baths: 0, cars: 0 },
 );
-
-/** Drops blanks and repeats, keeping the first spelling. */
-export function tidyMustHaves(mustHaves: string[]): string[] {
-  const tidied = mustHaves.map((text) => text.replace(/\s+/g, ' ').trim());
-  const keys = tidied.map((text) => text.toLowerCase());
-  return tidied.filter((text, index) => text !== '' && keys.indexOf(text.toLowerCase()) === index);
-}
 
 const NO_TYPES = 'Choose at least one type of home.';
 

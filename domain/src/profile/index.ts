@@ -1,4 +1,6 @@
+export * from './features';
 export * from './homes';
+export * from './mustHaves';
 export * from './places';
 export * from './profile';
 export * from './property';

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { valueBandSchema } from '../values/money';
 import { STATES } from '../values/states';
+import { featureAnswersSchema } from './features';
 
 export const PROPERTY_TYPES = ['house', 'townhouse', 'unit', 'apartment', 'villa', 'land'] as const;
 export type PropertyType = (typeof PROPERTY_TYPES)[number];
@@ -31,6 +32,9 @@ export const publicPropertySchema = homeFactsSchema.extend({
   lng: z.number(),
   valueBand: valueBandSchema,
   description: z.string(),
+  features: featureAnswersSchema,
+  /** Null when it is not stated. 0 says that there is none. */
+  strataQuarterlyAud: z.number().nullable(),
   photos: z.array(photoSchema),
 });
 export type PublicProperty = z.infer<typeof publicPropertySchema>;

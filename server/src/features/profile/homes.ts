@@ -1,4 +1,10 @@
-import { valueBandOf, type HomeFacts, type PublicProperty } from '@movematch/domain';
+import {
+  unpackFeatures,
+  valueBandOf,
+  type HomeFacts,
+  type PackedFeatures,
+  type PublicProperty,
+} from '@movematch/domain';
 import { eq, sql } from 'drizzle-orm';
 import type { AppContext } from '../../context';
 import { perDb } from '../../db/database';
@@ -7,12 +13,13 @@ import { linkPhoto, type Signer } from './photoLinks';
 import { photos, profiles, suburbs } from './tables';
 
 /** A home as it is stored, with its suburb joined and its photos' ids in order. */
-export interface HomeRow extends HomeFacts {
+export interface HomeRow extends HomeFacts, PackedFeatures {
   propertyId: string;
   lat: number;
   lng: number;
   estValueAud: number;
   description: string;
+  strataQuarterlyAud: number | null;
   photoIds: string[];
 }
 
@@ -23,6 +30,9 @@ export const homeDetailColumns = {
   cars: profiles.cars,
   landSqm: profiles.landSqm,
   description: profiles.description,
+  featuresPresent: profiles.featuresPresent,
+  featuresAbsent: profiles.featuresAbsent,
+  strataQuarterlyAud: profiles.strataQuarterlyAud,
   photoIds: sql<string[]>`array(
     select ${photos.id}::text from ${photos} where ${photos.userId} = ${profiles.userId} order by ${photos.position}
   )`,
@@ -57,6 +67,8 @@ export function toPublicProperty(signer: Signer, row: HomeRow): PublicProperty {
     landSqm: row.landSqm,
     valueBand: valueBandOf(row.estValueAud),
     description: row.description,
+    features: unpackFeatures(row),
+    strataQuarterlyAud: row.strataQuarterlyAud,
     photos: row.photoIds.map((id) => linkPhoto(signer, id)),
   };
 }

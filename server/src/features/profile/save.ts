@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import {
   fieldErrors,
+  packFeatures,
   placeLabel,
   timeframeSchemaOn,
   todayIn,
@@ -67,11 +68,13 @@ export function saveProfile(
     if (saved && changesMoney(input, saved)) await spend(work, LIMITS.moneyChanges, userId);
 
     const [suburbId, ...areaIds] = await storeSuburbs(work, places);
-    const { suburb, state, postcode, ...home } = input.ownedProperty;
+    const { suburb, state, postcode, features, strataQuarterlyAud, ...home } = input.ownedProperty;
     const { types, ...wanted } = input.wantedHome;
     const previousMode = saved?.finance.mode ?? 'undecided';
     const row = {
       ...home,
+      ...packFeatures(home.type, features ?? saved?.ownedProperty.features ?? {}),
+      ...(strataQuarterlyAud !== undefined && { strataQuarterlyAud }),
       ...wanted,
       ...input.timeframe,
       suburbId: suburbId as number,

@@ -9,6 +9,8 @@ import {
   index,
   integer,
   pgTable,
+  primaryKey,
+  real,
   smallint,
   text,
   unique,
@@ -68,10 +70,14 @@ export const profiles = pgTable('profiles', {
     .notNull()
     .references(() => suburbs.id),
   beds: smallint().notNull(),
-  baths: smallint().notNull(),
+  baths: real().notNull(),
   cars: smallint().notNull(),
   landSqm: integer(),
   estValueAud: integer().notNull(),
+  /** The owner's yeses and noes, as `featureBits`. A feature in neither is not stated. */
+  featuresPresent: integer().notNull().default(0),
+  featuresAbsent: integer().notNull().default(0),
+  strataQuarterlyAud: integer(),
   wantedTypes: text({ enum: PROPERTY_TYPES }).array().notNull(),
   bedsMin: smallint().notNull(),
   bedsMax: smallint().notNull(),
@@ -88,6 +94,20 @@ export const profiles = pgTable('profiles', {
   homeState: text({ enum: HOME_STATES }).notNull().default('forSale'),
   isLooking: boolean().notNull().default(true),
 });
+
+/** Each estimate and home suburb that a member has held while verified. Going back to one is not a new value. */
+export const heldFigures = pgTable(
+  'held_figures',
+  {
+    userId: ownedBy(),
+    figure: text({ enum: ['estimate', 'suburb'] }).notNull(),
+    /** Dollars, or a suburb's id. */
+    value: integer().notNull(),
+    /** Null for a value that was not a counted change, such as the one that they were verified with. */
+    changedAt: instant(),
+  },
+  (table) => [primaryKey({ columns: [table.userId, table.figure, table.value] })],
+);
 
 /** Photos belong to the member, not the profile, because onboarding uploads them before it is saved. */
 export const photos = pgTable(
