@@ -20,7 +20,7 @@ async function storeResetCode(ctx: AppContext, userId: string): Promise<{ code: 
   await ctx.db
     .insert(resetCodes)
     .values({ userId, ...stored })
-    .onConflictDoUpdate({ target: resetCodes.userId, set: stored });
+    .onConflictDoUpdate({ target: [resetCodes.userId, resetCodes.codeHash], set: stored });
   return { code, expiresAt };
 }
 

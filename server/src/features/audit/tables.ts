@@ -8,6 +8,8 @@ export const auditLog = pgTable(
   {
     id: id(),
     staffId: mentions(),
+    /** The start of the staff member's id, which tells staff apart once they have been purged. */
+    staffRef: text(),
     action: text().notNull(),
     memberId: mentions(),
     recordId: uuid(),

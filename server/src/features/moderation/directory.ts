@@ -13,7 +13,7 @@ import { z } from 'zod';
 import type { AppContext } from '../../context';
 import { notFound } from '../../errors';
 import { decodeCursor, pageOf } from '../../http/cursors';
-import { EMAIL_KEY, NAME_KEY, users } from '../accounts/tables';
+import { EMAIL_KEY, NAME_KEY, searchForm, users } from '../accounts/tables';
 import { rejectionCount } from '../verification';
 
 const KEYS = { name: NAME_KEY, email: EMAIL_KEY };
@@ -62,7 +62,7 @@ export async function searchMembers(
   const position = cursor === undefined ? undefined : decodeCursor(positionSchema, cursor);
   const pageBy = async (by: SearchBy): Promise<Page<MemberRecord>> => {
     const key = KEYS[by];
-    const prefix = sql`lower(${by === 'name' ? namePrefix(search) : search}::text)`;
+    const prefix = searchForm(sql`${by === 'name' ? namePrefix(search) : search}::text`);
     const startsWith = sql`${key} >= ${prefix} and ${key} < (${prefix} || ${HIGHEST_CHARACTER}::text)`;
     const beyond = position && sql`(${key}, ${users.id}) > (${position[1]}::text, ${position[2]}::uuid)`;
     const members = await selectMembers(ctx, and(startsWith, beyond), key, limit + 1);

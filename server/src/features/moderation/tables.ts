@@ -1,5 +1,5 @@
 import { REPORT_STATUSES } from '@movematch/domain';
-import { index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { id, instant } from '../../db/columns';
 import { mentions, ownedBy } from '../accounts/tables';
 import { conversations } from '../chat/tables';
@@ -22,6 +22,8 @@ export const reports = pgTable(
     reason: text(),
     status: text({ enum: REPORT_STATUSES }).notNull(),
     createdAt: instant().notNull(),
+    /** Set when the suspension that closed it is lifted, so that a later one cannot reopen its conversation. */
+    isSuspensionLifted: boolean().notNull().default(false),
   },
   (table) => [
     index().on(table.status, table.createdAt, table.id),
@@ -29,4 +31,18 @@ export const reports = pgTable(
     index().on(table.reportedId),
     index().on(table.conversationId),
   ],
+);
+
+/** What a member is told of each photo that staff removed. */
+export const photoRemovals = pgTable(
+  'photo_removals',
+  {
+    /** The id that the photo had. */
+    id: uuid().primaryKey(),
+    userId: ownedBy(),
+    reason: text().notNull(),
+    removedAt: instant().notNull(),
+    readAt: instant(),
+  },
+  (table) => [index().on(table.userId)],
 );
