@@ -34,7 +34,7 @@ const config: ExpoConfig = {
     ),
   },
   web: { output: 'single', favicon: './assets/favicon.png', lang: 'en-AU' },
-  experiments: { typedRoutes: true },
+  experiments: { typedRoutes: true, reactCompiler: true },
   plugins: [
     'expo-router',
     // Without scenes, an app that is built with Xcode 27 stops at launch.

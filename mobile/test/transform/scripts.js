@@ -37,7 +37,12 @@ function sharedBetweenPlatforms(file, transform) {
 }
 
 exports.createTransformer = ({ platform }) => {
-  const babel = babelJest.createTransformer({ caller: { name: 'metro', bundler: 'jest', platform } });
+  // As in a build, React Compiler rewrites our code and no library's.
+  const [ours, libraries] = [false, true].map((isNodeModule) =>
+    babelJest.createTransformer({
+      caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true, isNodeModule },
+    }),
+  );
   // The platform changes the output only where it is inlined.
   const getCacheKey = (source, path) => hash(toolchain, path, source, source.includes('EXPO_OS') && platform);
   return {
@@ -45,6 +50,7 @@ exports.createTransformer = ({ platform }) => {
     process(source, path, options) {
       if (!needsBabel(source, path)) return withEsbuild(source, path, platform);
       const file = join(options.config.cacheDirectory, 'babel-output', getCacheKey(source, path));
+      const babel = /node_modules/.test(path) ? libraries : ours;
       return sharedBetweenPlatforms(file, () => babel.process(source, path, options));
     },
   };

@@ -57,7 +57,7 @@ export const Timeline = memo(function Timeline({ thread, theirName }: TimelinePr
     [thread, theirName],
   );
   const top = useMemo(() => <HistoryTop thread={thread} />, [thread]);
-  const { seenSeq } = thread.state.get();
+  const seenSeq = useThreadField(thread, 'seenSeq');
   const hasUnseen = !isAtEnd && history.messages.some(({ seq, senderId }) => seq > seenSeq && senderId !== myId);
 
   return (
