@@ -12,6 +12,11 @@ Intl.NumberFormat = function (locale, options) {
 delete Array.prototype.toSorted;
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
+// The router's testing library puts this mock in Reanimated's place, and it lacks a hook.
+jest.mock('react-native-reanimated/mock', () => ({
+  ...jest.requireActual('react-native-reanimated/mock'),
+  useReducedMotion: () => false,
+}));
 jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
 jest.mock('@react-native-community/netinfo', () => require('@react-native-community/netinfo/jest/netinfo-mock'));
