@@ -21,3 +21,6 @@ void i18n.use(initReactI18next).init({
   // React Native draws text as text, so escaping would only mangle names like O'Brien.
   interpolation: { escapeValue: false, defaultVariables: { app: APP_NAME } },
 });
+
+// For a value that ends a sentence and may have a stop of its own, as "Pty Ltd." does.
+i18n.services.formatter?.add('fullStop', (text: string) => (text.endsWith('.') ? text : `${text}.`));

@@ -24,9 +24,10 @@ export function NotLoaded({ query, skeleton }: { query: ReadState; skeleton?: Re
       />
     );
   if (!query.error) return <Skeleton>{skeleton}</Skeleton>;
+  const mayWorkAgain = query.error.isTemporary || query.error.code === 'rate_limited';
   return (
     <CentredMessage icon="alert-circle-outline" title={t('common.errors.loadFailed')} message={query.error.message}>
-      <Button kind="secondary" label={t('common.retry')} onPress={() => query.refetch()} />
+      {mayWorkAgain && <Button kind="secondary" label={t('common.retry')} onPress={() => query.refetch()} />}
     </CentredMessage>
   );
 }

@@ -4,7 +4,7 @@ export { Callout, ProblemBanner } from './Callout';
 export { Card, Detail, Section } from './Card';
 export { CentredMessage } from './CentredMessage';
 export { ask, DialogHost, dismissQuestion, type Question } from './Dialog';
-export { TapShield } from './doubleTap';
+export { acceptPress, TapShield } from './doubleTap';
 export { bandText, HomeFactsRow, homeTitle, IconLine } from './HomeFacts';
 export { Icon, type IconName } from './Icon';
 export { Loaded, NotLoaded, StaleBanner } from './Loaded';

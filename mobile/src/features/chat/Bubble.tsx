@@ -3,6 +3,8 @@ import { View } from 'react-native';
 import { useTranslate } from '@/i18n';
 import { Button, Icon, Text, useAnnouncement, type IconName, type TextColour } from '@/ui';
 import type { Delivery, Entry } from './entries';
+import { splitLinks } from './links';
+import { MessageLink } from './MessageLink';
 import { useEngine } from './useThread';
 import { clockTime } from './wording';
 
@@ -23,6 +25,7 @@ export function Bubble({ id, kind, text, sentAt, delivery, refusal, theirName }:
   const isErased = kind === 'erased';
   const sender = delivery ? t('chat.me') : (theirName ?? t('common.formerMember'));
   const words = isErased ? t('chat.erased') : text;
+  const parts = splitLinks(words ?? '');
   const time = delivery === 'sending' || delivery === 'notSent' ? null : clockTime(sentAt);
   const status = delivery && t(`chat.delivery.${delivery}`);
   const theirFill = isErased ? 'border border-outline' : 'bg-card';
@@ -30,7 +33,8 @@ export function Bubble({ id, kind, text, sentAt, delivery, refusal, theirName }:
   return (
     <>
       <View
-        accessible
+        // A screen reader cannot reach a link inside something that is read as a whole.
+        accessible={!parts.some(({ url }) => url)}
         role="article"
         aria-label={[t('chat.spoken', { name: sender, text: words }), time, status].filter(Boolean).join(', ')}
         className={`gap-0.5 ${delivery ? 'items-end' : 'items-start'}`}
@@ -39,7 +43,13 @@ export function Bubble({ id, kind, text, sentAt, delivery, refusal, theirName }:
           className={`max-w-[80%] rounded-[22px] px-4 py-2.5 ${delivery ? 'rounded-br-xs bg-action' : `rounded-bl-xs ${theirFill}`}`}
         >
           <Text selectable colour={delivery ? 'on-action' : isErased ? 'second' : 'ink'}>
-            {words}
+            {parts.map(({ text: part, url }, index) =>
+              url ? (
+                <MessageLink key={index} text={part} url={url} colour={delivery ? 'on-action' : 'action-ink'} />
+              ) : (
+                part
+              ),
+            )}
           </Text>
         </View>
         <View className="flex-row flex-wrap items-center gap-x-1 px-1">

@@ -37,8 +37,10 @@ export const Composer = memo(function Composer({ thread }: { thread: Thread }): 
     }
   };
 
+  // By code point, as the limit is, so that an emoji is one.
+  const used = [...text].length;
   // There is no maxLength, which would silently cut a long paste short.
-  const length = { length: groupDigits(text.length), limit: groupDigits(MAX_MESSAGE_LENGTH) };
+  const length = { length: groupDigits(used), limit: groupDigits(MAX_MESSAGE_LENGTH) };
   return (
     <>
       <WaitingNote conversationId={thread.id} />
@@ -47,8 +49,8 @@ export const Composer = memo(function Composer({ thread }: { thread: Thread }): 
           {error}
         </Text>
       )}
-      {text.length > COUNT_FROM && (
-        <Text size="note" colour={text.length > MAX_MESSAGE_LENGTH ? 'danger' : 'second'}>
+      {used > COUNT_FROM && (
+        <Text size="note" colour={used > MAX_MESSAGE_LENGTH ? 'danger' : 'second'}>
           {t('chat.composer.length', length)}
         </Text>
       )}

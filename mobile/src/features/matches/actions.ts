@@ -3,7 +3,7 @@ import { toProblem } from '@/api';
 import { i18n } from '@/i18n';
 import { haptics } from '@/lib';
 import { toast, toastFailure, toastProblem } from '@/ui';
-import { choose, type Choice } from './choices';
+import { choose, stageOf, type Choice } from './choices';
 import { replaceMatch } from './savedMatches';
 
 function attempt(id: string, choice: Choice, onSaved?: (match: Match) => void): Promise<void> {
@@ -34,10 +34,13 @@ export function withdraw({ id }: Match): Promise<void> {
 }
 
 export function hide(match: Match): Promise<void> {
-  toast(i18n.t('matches.done.hidden', { name: match.owner.firstName }), {
-    label: i18n.t('common.undo'),
-    onPress: () => unhide(match),
-  });
+  const name = match.owner.firstName;
+  if (stageOf(match) === 'waiting')
+    toast(i18n.t('matches.done.hiddenWhileWaiting', { name }), {
+      label: i18n.t('matches.action.withdraw'),
+      onPress: () => withdraw(match),
+    });
+  else toast(i18n.t('matches.done.hidden', { name }), { label: i18n.t('common.undo'), onPress: () => unhide(match) });
   return attempt(match.id, 'hide');
 }
 

@@ -1,7 +1,7 @@
 import { matchRoutes, type Match } from '@movematch/domain';
 import { refreshTopics, request } from '@/api';
 import { observable, useObserved } from '@/lib';
-import { replaceMatch } from './savedMatches';
+import { addToView, replaceMatch } from './savedMatches';
 
 interface Outcome {
   iConnected?: boolean;
@@ -28,6 +28,8 @@ const afterDrawing = (): Promise<void> => new Promise((resolve) => setTimeout(re
 export async function choose(id: string, choice: Choice): Promise<Match> {
   const outcome = { ...expected.get()[id], ...OUTCOMES[choice] };
   expected.set({ ...expected.get(), [id]: outcome });
+  // A view shows only the cards that belong in it, so a refusal takes this back too.
+  if (choice === 'connect' || choice === 'hide') addToView(choice === 'hide' ? 'hidden' : 'waiting', id);
   const stopExpecting = (): void => {
     const { [id]: latest, ...others } = expected.get();
     if (latest === outcome) expected.set(others);

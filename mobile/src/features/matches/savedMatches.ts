@@ -1,57 +1,86 @@
-import { DAY_MS, matchRoutes, type Match, type MatchCard, type Page } from '@movematch/domain';
-import type { InfiniteData, QueryKey } from '@tanstack/react-query';
-import { keys, queryClient, request, toProblem } from '@/api';
+import { DAY_MS, matchRoutes, type Match, type MatchCard, type MatchView, type Page } from '@movematch/domain';
+import { replaceEqualDeep, type InfiniteData, type Query, type QueryKey } from '@tanstack/react-query';
+import { keys, pagesQuery, queryClient, request, toProblem, type RequestInput } from '@/api';
 
 // One match can sit in several lists and in its own read. This module keeps those copies in step.
 
 type SavedList = InfiniteData<Page<MatchCard>>;
 
-const LISTS = { queryKey: keys.route(matchRoutes.list) };
+const cache = queryClient.getQueryCache();
+const savedLists = (): Query[] => cache.findAll({ queryKey: keys.route(matchRoutes.list) });
 
 export const matchKey = (id: string): QueryKey => keys.single(matchRoutes.detail, { params: { id } });
 
-const cardIn = (list: SavedList | undefined, id: string): Match | undefined =>
-  list?.pages.flatMap((page) => page.items).find((card): card is Match => !card.locked && card.id === id);
+const cardIn = (list: unknown, id: string): Match | undefined =>
+  (list as SavedList | undefined)?.pages
+    .flatMap((page) => page.items)
+    .find((card): card is Match => !card.locked && card.id === id);
 
-/** The newest copy in any list. */
 export function findListedMatch(id: string): Match | undefined {
-  const lists = queryClient.getQueryCache().findAll(LISTS);
-  lists.sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt);
-  return lists.map(({ state }) => cardIn(state.data as SavedList | undefined, id)).find(Boolean);
+  return savedLists()
+    .map(({ state }) => cardIn(state.data, id))
+    .find(Boolean);
+}
+
+/** Unlike `setQueryData`, this does not pass the rest of the read off as just checked. */
+function amend<Data>(query: Query | undefined, change: (data: Data) => Data): void {
+  const data = query?.state.data;
+  if (data === undefined) return;
+  const changed = replaceEqualDeep(data, change(data as Data));
+  if (changed !== data) query?.setState({ data: changed });
+}
+
+function replaceMatches(newest: Map<string, Match | null>): void {
+  const replaceIn = (page: Page<MatchCard>): Page<MatchCard> => ({
+    ...page,
+    items: page.items.flatMap((card) => (!card.locked && newest.has(card.id) ? (newest.get(card.id) ?? []) : card)),
+  });
+  for (const list of savedLists()) amend<SavedList>(list, (saved) => ({ ...saved, pages: saved.pages.map(replaceIn) }));
+  for (const [id, match] of newest) amend(cache.find({ queryKey: matchKey(id) }), () => match);
 }
 
 /** Replaces every saved copy of a match or, given null, drops them all. */
 export function replaceMatch(id: string, match: Match | null): void {
-  const replaceIn = (page: Page<MatchCard>): Page<MatchCard> => ({
-    ...page,
-    items: page.items.flatMap((card) => (!card.locked && card.id === id ? (match ?? []) : card)),
+  replaceMatches(new Map([[id, match]]));
+}
+
+/** The `onPage` of every list of matches: a card that has just been read is the newest copy anywhere. */
+export function shareCards({ items }: Page<MatchCard>): void {
+  replaceMatches(new Map(items.flatMap((card) => (card.locked ? [] : [[card.id, card]]))));
+}
+
+/** Puts a match at the top of a saved view, which could otherwise say "empty" until it is next read. */
+export function addToView(view: MatchView, id: string): void {
+  const match = findListedMatch(id) ?? queryClient.getQueryData<Match | null>(matchKey(id));
+  amend<SavedList>(cache.find({ queryKey: keys.pages(matchRoutes.list, { query: { view } }) }), (saved) => {
+    if (!match || cardIn(saved, id)) return saved;
+    return { ...saved, pages: saved.pages.map((page, at) => (at ? page : { ...page, items: [match, ...page.items] })) };
   });
-  queryClient.setQueriesData<SavedList>(LISTS, (list) =>
-    list && cardIn(list, id) ? { ...list, pages: list.pages.map(replaceIn) } : undefined,
-  );
-  queryClient.setQueryData<Match | null>(matchKey(id), (opened) => (opened === undefined ? undefined : match));
 }
 
 /** Null for a home that has gone. */
 export async function fetchMatch(id: string): Promise<Match | null> {
-  try {
-    return await request(matchRoutes.detail, { params: { id } });
-  } catch (error) {
+  const match = await request(matchRoutes.detail, { params: { id } }).catch((error: unknown) => {
     const { code } = toProblem(error);
     if (code !== 'not_found' && code !== 'invalid_input') throw error;
-    replaceMatch(id, null);
     return null;
-  }
+  });
+  replaceMatch(id, match);
+  return match;
 }
 
-/** A home that is never opened again would otherwise stay on this device after its owner had left. */
+/**
+ * A home that is never looked at again would otherwise stay on this device after its owner had left.
+ * Nothing is dropped unread: a signal does not mean that the server can be reached.
+ */
 export async function recheckOldMatches(): Promise<void> {
-  const cache = queryClient.getQueryCache();
-  const old = cache.findAll({ type: 'inactive', predicate: ({ state }) => state.dataUpdatedAt < Date.now() - DAY_MS });
-  for (const list of cache.findAll(LISTS)) if (old.includes(list)) cache.remove(list);
-  for (const opened of cache.findAll({ queryKey: keys.route(matchRoutes.detail) })) {
-    const match = opened.state.data as Match | null | undefined;
-    if (match && old.includes(opened))
-      await queryClient.prefetchQuery({ queryKey: opened.queryKey, queryFn: () => fetchMatch(match.id) });
+  const isOld = (query: Query): boolean => !query.isActive() && query.state.dataUpdatedAt < Date.now() - DAY_MS;
+  for (const { queryKey } of savedLists().filter(isOld)) {
+    const input = queryKey.at(-1) as RequestInput<typeof matchRoutes.list>;
+    await queryClient.prefetchInfiniteQuery({ ...pagesQuery(matchRoutes.list, input, shareCards), pages: 1 });
+  }
+  for (const { queryKey, state } of cache.findAll({ queryKey: keys.route(matchRoutes.detail) }).filter(isOld)) {
+    const match = state.data as Match | null | undefined;
+    if (match) await queryClient.prefetchQuery({ queryKey, queryFn: () => fetchMatch(match.id) });
   }
 }

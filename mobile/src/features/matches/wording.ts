@@ -1,4 +1,5 @@
-import { formatDate, groupDigits, type Match } from '@movematch/domain';
+import { dayNumber, formatDate, groupDigits, todayIn, type Match } from '@movematch/domain';
+import { serverNow } from '@/api';
 import { i18n } from '@/i18n';
 
 const EXACT_BELOW_KM = 11;
@@ -33,8 +34,18 @@ export function distanceText({ inMyAreas, why: { area } }: Match): string {
   return i18n.t(inMyAreas ? 'matches.card.nearArea' : 'matches.card.outsideAreas', { km, suburb });
 }
 
-export function sharedDatesText({ why: { time } }: Match): string {
-  return time.shared
-    ? i18n.t('matches.card.sharedDates', { dates: datesText(time.shared.from, time.shared.to) })
+/** The score counts both timeframes whole, but nobody can move on a day that has gone. */
+export function sharedDatesAhead({ why, property }: Match): Match['why']['time']['shared'] {
+  const { shared } = why.time;
+  const today = todayIn(property.state, serverNow());
+  if (!shared || shared.to < today) return null;
+  const from = shared.from < today ? today : shared.from;
+  return { from, to: shared.to, days: dayNumber(shared.to) - dayNumber(from) + 1 };
+}
+
+export function sharedDatesText(match: Match): string {
+  const shared = sharedDatesAhead(match);
+  return shared
+    ? i18n.t('matches.card.sharedDates', { dates: datesText(shared.from, shared.to) })
     : i18n.t('matches.card.noSharedDates');
 }

@@ -2,7 +2,7 @@ import { formatAud, formatDate, offerStatusAt, termsOf, type Conversation, type 
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useUser } from '@/auth';
-import { SubmitButton } from '@/forms';
+import { DraftNotice, SubmitButton } from '@/forms';
 import { useTranslate } from '@/i18n';
 import { bandText, Card, HomeFactsRow, homeTitle, Screen, Text } from '@/ui';
 import { ConfirmationCard } from './ConfirmationCard';
@@ -56,6 +56,7 @@ export function OfferForm({ conversation, parent }: { conversation: Conversation
       back={`/chat/${conversation.id}`}
       footer={footer}
     >
+      <DraftNotice form={form} />
       {isReplacingMine && !isLeaving && <OpenOfferNotice offer={myOpenOffer} isCountering={parent !== undefined} />}
       {home && (
         <Card>

@@ -1,7 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslate } from '@/i18n';
-import { Button, Card, CentredMessage, NotLoaded, PagedList, Screen, Section } from '@/ui';
+import { Button, Card, CentredMessage, PagedList, Screen, Section } from '@/ui';
 import { OfferPanel } from './OfferPanel';
 import { SwapSummary } from './SwapSummary';
 import { useOffers, useSwap } from './useOffers';
@@ -37,7 +37,9 @@ export function OfferHistoryScreen(): ReactNode {
       scrolls={false}
     >
       {list.query.error?.code === 'conversation_blocked' ? (
-        <NotLoaded query={list.query} />
+        <CentredMessage icon="chatbubbles-outline" title={t('chat.gone.title')}>
+          <Button label={t('chat.gone.back')} onPress={() => router.dismissTo('/chats')} />
+        </CentredMessage>
       ) : (
         <PagedList
           list={list}

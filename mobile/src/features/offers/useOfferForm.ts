@@ -11,12 +11,11 @@ import {
 } from '@movematch/domain';
 import { randomUUID } from 'expo-crypto';
 import { useEffect, useState } from 'react';
-import type { UseFormReturn } from 'react-hook-form';
 import type { z } from 'zod';
 import { refreshTopics, request } from '@/api';
 import { useUser } from '@/auth';
 import { useProfile } from '@/features/profile';
-import { useSchemaForm, useSubmission, type Submission } from '@/forms';
+import { useSchemaForm, useSubmission, type SchemaForm, type Submission } from '@/forms';
 import { i18n } from '@/i18n';
 import { goBack, haptics, useWhenInFront } from '@/lib';
 import { draftStore } from '@/storage';
@@ -29,7 +28,7 @@ export type OfferValues = z.input<typeof offerInputSchema>;
 type CheckedValues = z.output<typeof offerInputSchema>;
 
 interface OfferForm {
-  form: UseFormReturn<OfferValues, unknown, CheckedValues>;
+  form: SchemaForm<OfferValues, CheckedValues>;
   submission: Submission;
   /** True from the tap onwards, when the socket may already be reporting the new offer. */
   isLeaving: boolean;

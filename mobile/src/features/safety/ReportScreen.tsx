@@ -3,7 +3,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
 import { useAction } from '@/api';
-import { ChoiceField, SubmitButton, TextField, useSchemaForm, useSubmission } from '@/forms';
+import { ChoiceField, DraftNotice, SubmitButton, TextField, useSchemaForm, useSubmission } from '@/forms';
 import { i18n, useTranslate } from '@/i18n';
 import { goBack } from '@/lib';
 import { draftStore } from '@/storage';
@@ -40,6 +40,7 @@ export function ReportScreen(): ReactNode {
   if (report.isSuccess) return <ReportSent title={title} member={{ id: memberId, firstName: name }} />;
   return (
     <Screen title={title} footer={<SubmitButton label={t('safety.report.submit')} submission={submission} />}>
+      <DraftNotice form={form} />
       <Text colour="second">{t('safety.report.privacy')}</Text>
       <Card>
         <ChoiceField

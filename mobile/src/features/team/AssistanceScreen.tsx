@@ -1,7 +1,7 @@
 import { ASSIST_TOPICS, newRequestSchema, teamRoutes } from '@movematch/domain';
 import type { ReactNode } from 'react';
 import { request } from '@/api';
-import { ChoiceField, useSchemaForm, useSubmission } from '@/forms';
+import { ChoiceField, DraftNotice, useSchemaForm, useSubmission } from '@/forms';
 import { useTranslate } from '@/i18n';
 import { Callout, Card } from '@/ui';
 import { FormScreen, useFinishForm } from './FormScreen';
@@ -20,6 +20,7 @@ export function AssistanceScreen(): ReactNode {
   });
   return (
     <FormScreen title={t('team.kind.agentAssist')} submitLabel={t('team.assist.send')} submission={submission}>
+      <DraftNotice form={form} />
       <Card>
         <ChoiceField
           control={form.control}

@@ -6,6 +6,7 @@ import { useTranslate } from '@/i18n';
 import { useServerEvent } from '@/socket';
 import { Loaded, Row, RowGroup, Screen, Section, Text } from '@/ui';
 import { AgentSection } from './AgentSection';
+import { EarlierContacts } from './EarlierContacts';
 import { FinanceSection } from './FinanceSection';
 import { offerLines } from './labels';
 import { LatestRequest } from './LatestRequest';
@@ -26,6 +27,7 @@ export function MoveTeamScreen(): ReactNode {
             <AgentSection team={team} />
             <FinanceSection team={team} />
             <AssistanceSection request={team.latest.agentAssist} />
+            <EarlierContacts team={team} />
             {Object.values(team.latest).some(Boolean) && (
               <RowGroup>
                 <Row icon="list-outline" label={t('team.request.all')} onPress={() => router.push('/team/requests')} />

@@ -4,6 +4,7 @@ import { usePages } from '@/api';
 import { useTranslate } from '@/i18n';
 import { goBack } from '@/lib';
 import { Button, Card, CentredMessage, PagedList, Screen, Text } from '@/ui';
+import { WaysToReach } from './ContactDetails';
 import { topicList } from './labels';
 import { TitleAndStatus } from './StatusTag';
 import { Timeline } from './Timeline';
@@ -33,6 +34,7 @@ function RequestHistory({ request }: { request: TeamRequest }): ReactNode {
       <TitleAndStatus title={t(`team.kind.${request.kind}`)} status={request.status} />
       {request.topics.length > 0 && <Text>{topicList(request.topics)}</Text>}
       {request.note && <Text colour="second">{request.note}</Text>}
+      {request.contact && <WaysToReach {...request.contact} />}
       <Timeline request={request} />
     </Card>
   );

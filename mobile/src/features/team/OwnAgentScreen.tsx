@@ -1,7 +1,7 @@
 import { contactInputSchema, teamRoutes, type SettlementAgent } from '@movematch/domain';
 import { useState, type ReactNode } from 'react';
 import { request } from '@/api';
-import { useSchemaForm, useSubmission } from '@/forms';
+import { DraftNotice, useSchemaForm, useSubmission } from '@/forms';
 import { useTranslate } from '@/i18n';
 import { Text } from '@/ui';
 import { ContactFields, contactValues } from './ContactFields';
@@ -16,11 +16,16 @@ export function OwnAgentScreen(): ReactNode {
 function OwnAgentForm({ agent }: { agent: SettlementAgent | null }): ReactNode {
   const t = useTranslate();
   // An unfinished edit of one agent must not reopen over the details of the next.
-  const [draftKey] = useState(`team.agent.${agent?.licence ?? ''}`);
+  const [licence = ''] = useState(agent?.licence);
+  const draftKey = `team.agent.${licence}`;
   const form = useSchemaForm(contactInputSchema, contactValues(agent), draftKey);
   const finish = useFinishForm(draftKey);
   const confirmedSwitch = useConfirmedSwitch('toOwn');
-  const submission = useSubmission(form, async (contact) => {
+  const submission = useSubmission(form, async (typed) => {
+    // Edits made on two devices are both kept, as long as they are about the same person.
+    const newest = await request(teamRoutes.agent);
+    const isSameAgent = newest?.licence === licence && typed.licence === licence;
+    const contact = isSameAgent ? form.mergedInto(contactValues(newest)) : typed;
     const isSaved = await confirmedSwitch((switchConfirmed) =>
       request(teamRoutes.saveAgent, { body: { ...contact, switchConfirmed } }),
     );
@@ -28,6 +33,7 @@ function OwnAgentForm({ agent }: { agent: SettlementAgent | null }): ReactNode {
   });
   return (
     <FormScreen title={t('team.agent.formTitle')} submitLabel={t('team.agent.save')} submission={submission}>
+      <DraftNotice form={form} />
       <Text colour="second">{t('team.agent.formAbout')}</Text>
       <ContactFields form={form} />
     </FormScreen>

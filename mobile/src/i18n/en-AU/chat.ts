@@ -53,6 +53,20 @@ export const chat = {
     waiting: 'Your message is saved. It will be sent when the connection returns.',
     notStored: "Your device couldn't save this message, so it wasn't sent. Free up some space and try again.",
   },
+  leaveFor: {
+    phone: { title: 'Call {{address}}?', message: 'This opens your phone app.', confirmLabel: 'Call' },
+    email: {
+      title: 'Write an email?',
+      message: 'This opens your email app, to write to {{address}}',
+      confirmLabel: 'Write email',
+    },
+    web: {
+      title: 'Leave {{app}}?',
+      message:
+        "This opens {{address}} in your browser. We haven't checked it, so never enter a password or bank details there.",
+      confirmLabel: 'Open link',
+    },
+  },
   makeOffer: 'Make offer',
   menu: {
     open: 'More options',

@@ -26,6 +26,7 @@ export const team = {
     callName: 'Call {{name}}',
     emailName: 'Email {{name}}',
     reachHint: 'A phone number or an email address is needed.',
+    earlier: 'People we introduced earlier',
     nameAndFirm: '{{name}}, {{firm}}',
   },
   offer: {
@@ -89,7 +90,7 @@ export const team = {
     askAgain: 'Ask for a broker again',
     toCash: {
       title: 'Switch to cash buyer?',
-      message: 'This closes your request to talk to a broker.',
+      message: 'This closes your request to talk to a broker. Anyone we introduced stays in your move team.',
       confirmLabel: 'Switch to cash buyer',
       cancelLabel: 'Keep my request',
     },
@@ -153,7 +154,8 @@ export const team = {
   handover: {
     detailsTitle: "Send your agent's details",
     detailsAbout: 'Each agent needs to know who acts for the other side. {{name}} will get this message:',
-    details: 'My settlement agent is {{name}}, of {{firm}}.\nLicence number: {{licence}} (not checked by {{app}})',
+    details:
+      'My settlement agent is {{name}}, of {{firm, fullStop}}\nLicence number: {{licence}} (not checked by {{app}})',
     send: 'Send to {{name}}',
     noAgent: "You haven't chosen a settlement agent",
     noAgentHelp: 'Add your own, or we can find you one.',

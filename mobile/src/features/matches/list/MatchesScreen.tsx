@@ -17,7 +17,9 @@ import { useMatchCounts } from './useMatchCounts';
 import { useMatchList } from './useMatchList';
 import { ViewTabs } from './ViewTabs';
 
-function summaryOf({ total, inMyAreas }: MatchCounts): string {
+function summaryOf(view: MatchView, counts: MatchCounts): string {
+  if (view !== 'all') return i18n.t(`matches.totalIn.${view}`, counted(counts[view]));
+  const { total, inMyAreas } = counts;
   const all = i18n.t('matches.total', counted(total));
   return total > 0 ? i18n.t('matches.totalWithNear', { total: all, near: groupDigits(inMyAreas) }) : all;
 }
@@ -46,7 +48,12 @@ export function MatchesScreen(): ReactNode {
 
   return (
     // A blank subtitle keeps its line, so that the list does not jump when the count arrives.
-    <Screen isTab scrolls={false} title={t('matches.title')} subtitle={shownCounts ? summaryOf(shownCounts) : '\u00A0'}>
+    <Screen
+      isTab
+      scrolls={false}
+      title={t('matches.title')}
+      subtitle={shownCounts ? summaryOf(view, shownCounts) : '\u00A0'}
+    >
       {!isLocked && <ViewTabs view={view} counts={allCounts} onChange={setView} />}
       <View className="flex-1">
         {/* It stays under the other views, so that it comes back at once and at the same place. */}

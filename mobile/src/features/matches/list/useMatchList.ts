@@ -2,6 +2,7 @@ import { matchRoutes, type MatchCard, type MatchStanding, type MatchView } from 
 import { useMemo } from 'react';
 import { usePages, type PagedRead } from '@/api';
 import { useExpectedChoices, withChoices } from '../choices';
+import { shareCards } from '../savedMatches';
 import { listQuery, NO_FILTERS } from './filters';
 
 function belongsIn(view: MatchView, card: MatchCard): boolean {
@@ -15,7 +16,11 @@ export function useMatchList(
   view: MatchView,
   filters = NO_FILTERS,
 ): { list: PagedRead<MatchCard, unknown>; standing: MatchStanding | undefined } {
-  const { items: saved, query } = usePages(matchRoutes.list, { query: view === 'all' ? listQuery(filters) : { view } });
+  const { items: saved, query } = usePages(
+    matchRoutes.list,
+    { query: view === 'all' ? listQuery(filters) : { view } },
+    { onPage: shareCards },
+  );
   const expected = useExpectedChoices();
   const items = useMemo(() => {
     // A home whose score changed between two pages can be in both.

@@ -50,7 +50,7 @@ export function HomeSummary({ property, tags, children }: HomeSummaryProps): Rea
               {sizeFactOf(property, fact)}
             </Text>
             <Text size="note" colour="second">
-              {t(`matches.property.facts.${fact}`)}
+              {t(`matches.property.facts.${fact}`, { count: fact === 'land' ? 0 : property[fact] })}
             </Text>
           </View>
         ))}

@@ -7,7 +7,7 @@ import {
   type ScoreParts,
 } from '@movematch/domain';
 import { i18n } from '@/i18n';
-import { datesText, distanceText, sharedDatesText } from '../wording';
+import { datesText, distanceText, sharedDatesAhead, sharedDatesText } from '../wording';
 
 const present = (lines: (string | false)[]): string[] => lines.filter((line) => line !== false);
 
@@ -23,7 +23,7 @@ function homeReasons({ why: { home }, property }: Match): string[] {
 }
 
 function timeReason(match: Match): string {
-  const { shared } = match.why.time;
+  const shared = sharedDatesAhead(match);
   if (!shared) return sharedDatesText(match);
   return i18n.t('matches.why.sharedDays', { count: shared.days, dates: datesText(shared.from, shared.to) });
 }

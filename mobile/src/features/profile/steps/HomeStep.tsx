@@ -54,7 +54,7 @@ export function HomeStep({ form, saved }: StepProps): ReactNode {
 
 function DescriptionField({ form: { control } }: StepProps): ReactNode {
   const t = useTranslate();
-  const used = useWatch({ control, name: 'ownedProperty.description' })?.length ?? 0;
+  const used = [...(useWatch({ control, name: 'ownedProperty.description' }) ?? '')].length;
   return (
     <TextField
       control={control}
