@@ -6,3 +6,4 @@ export * from './routes';
 export * from './score';
 export * from './suitability';
 export * from './widening';
+export * from './unverifiedPlan';

@@ -1,4 +1,5 @@
 export * from './features';
+export * from './figures';
 export * from './homes';
 export * from './mustHaves';
 export * from './places';

@@ -76,7 +76,11 @@ export const profileRoutes = defineRoutes('profile', {
     access: 'public',
     summary: 'A photo, at the signed address given with it',
     params: idParams.extend({ size: choice(PHOTO_SIZES) }),
-    query: z.object({ expires: z.string().default(''), signature: z.string().default('') }),
+    query: z.object({
+      viewer: z.string().default(''),
+      expires: z.string().default(''),
+      signature: z.string().default(''),
+    }),
     response: 'image',
   },
 });

@@ -33,7 +33,7 @@ export async function describeConversations(
   rows: InboxRow[],
 ): Promise<Conversation[]> {
   if (rows.length === 0) return [];
-  const homes = await loadPublicHomes(ctx, [memberId, ...rows.flatMap((row) => visibleOther(row)?.id ?? [])]);
+  const homes = await loadPublicHomes(ctx, [memberId, ...rows.flatMap((row) => visibleOther(row)?.id ?? [])], memberId);
   const myHome = homeOf(homes, memberId);
 
   return rows.map((row) => {

@@ -71,7 +71,7 @@ export async function readCandidates(ctx: AppContext, viewer: Viewer, ids: strin
 
 export function toMatch(ctx: AppContext, { id, plan: me }: Viewer, candidate: Candidate): Match {
   const { them, tie, myParts, theirParts, myScore, theirScore } = candidate;
-  const property = toPublicProperty(ctx, candidate.home);
+  const property = toPublicProperty(ctx, candidate.home, id);
   const mine = ownDirection(me.ownedProperty, me.wantedHome);
   const theirs = ownDirection(them.ownedProperty, them.wantedHome);
   const { types, bedsMin, bedsMax } = them.wantedHome;

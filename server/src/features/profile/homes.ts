@@ -51,8 +51,8 @@ export const homeColumns = {
   estValueAud: profiles.estValueAud,
 };
 
-/** Names each field, so that nothing private rides along from a wider row. */
-export function toPublicProperty(signer: Signer, row: HomeRow): PublicProperty {
+/** Names each field, so that nothing private rides along from a wider row. Photos need a viewer to address them to. */
+export function toPublicProperty(signer: Signer, row: HomeRow, viewerId: string | undefined): PublicProperty {
   return {
     id: row.propertyId,
     type: row.type,
@@ -69,7 +69,7 @@ export function toPublicProperty(signer: Signer, row: HomeRow): PublicProperty {
     description: row.description,
     features: unpackFeatures(row),
     strataQuarterlyAud: row.strataQuarterlyAud,
-    photos: row.photoIds.map((id) => linkPhoto(signer, id)),
+    photos: viewerId ? row.photoIds.map((id) => linkPhoto(signer, id, viewerId)) : [],
   };
 }
 
@@ -83,8 +83,12 @@ const homesQuery = perDb((db) =>
 );
 
 /** By member id, leaving out members with no profile. Whether the caller may see them is for the caller to check. */
-export async function loadPublicHomes(ctx: AppContext, memberIds: string[]): Promise<Map<string, PublicProperty>> {
+export async function loadPublicHomes(
+  ctx: AppContext,
+  memberIds: string[],
+  viewerId?: string,
+): Promise<Map<string, PublicProperty>> {
   if (memberIds.length === 0) return new Map();
   const rows = await homesQuery(ctx.db).execute({ memberIds });
-  return new Map(rows.map(({ row }) => [row.userId, toPublicProperty(ctx, row)]));
+  return new Map(rows.map(({ row }) => [row.userId, toPublicProperty(ctx, row, viewerId)]));
 }

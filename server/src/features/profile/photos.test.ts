@@ -1,10 +1,20 @@
 import { readdirSync } from 'node:fs';
-import { DAY_MS, MAX_PHOTOS, profileRoutes as routes } from '@movematch/domain';
+import {
+  chatRoutes,
+  DAY_MS,
+  matchIdOf,
+  matchRoutes,
+  MAX_PHOTOS,
+  profileRoutes as routes,
+  safetyRoutes,
+} from '@movematch/domain';
 import { eq } from 'drizzle-orm';
 import sharp from 'sharp';
 import { afterAll, afterEach, beforeAll, describe, expect, it, vi } from 'vitest';
 import { transact } from '../../db/transaction';
 import {
+  addHomeowner,
+  connectPair,
   DATABASE_KINDS,
   plainJpeg,
   profileInput,
@@ -125,6 +135,30 @@ describe.each(DATABASE_KINDS)('photos on %s', (database) => {
     expect((await member.refusal(routes.addPhoto, { files: { photo: small } })).status).toBe(503);
     expect(filesOf(member)).toEqual([]);
     expect(await listed(member)).toEqual([]);
+  });
+
+  it("stops the addresses that two members have for each other at a block, and nobody else's", async () => {
+    const { a, b, conversationId } = await connectPair(server);
+    const bystander = await addHomeowner(server);
+    const own = [await upload(a), await upload(b)].map(({ url }) => url);
+    const seenBy = async (viewer: TestMember, owner: TestMember) =>
+      (await viewer.call(matchRoutes.detail, { params: { id: matchIdOf(viewer.id, owner.id) } })).property.photos[0]!
+        .url;
+    const statuses = (urls: string[]) => Promise.all(urls.map(async (url) => (await open(url)).status));
+    const chat = await a.call(chatRoutes.read, { params: { id: conversationId } });
+    const between = [await seenBy(a, b), await seenBy(b, a), chat.pinnedProperty!.thumbUrl!];
+    const others = [...own, await seenBy(bystander, a), await seenBy(bystander, b)];
+    expect(await statuses(between)).toEqual([200, 200, 200]);
+
+    await a.call(safetyRoutes.blockMember, { params: { id: b.id } });
+    expect(await statuses([...between, between[1]!.replace(b.id, bystander.id)])).toEqual([404, 404, 404, 403]);
+    expect(await statuses(others)).toEqual([200, 200, 200, 200]);
+
+    await a.update({ suspended: true });
+    expect(await statuses(others)).toEqual([200, 200, 404, 200]);
+    await a.update({ suspended: false });
+    await bystander.update({ suspended: true });
+    expect(await statuses(others)).toEqual([200, 200, 404, 404]);
   });
 
   it('keeps an address for days, honours it for a week more, and refuses one that is altered or old', async () => {

@@ -1,13 +1,13 @@
 import { randomUUID } from 'node:crypto';
-import { MAX_PHOTOS, type Page, type Photo, type PhotoSize } from '@movematch/domain';
+import { MAX_PHOTOS, type Page, type Photo } from '@movematch/domain';
 import { and, eq, sql } from 'drizzle-orm';
 import type { AppContext } from '../../context';
 import type { Work } from '../../db/transaction';
 import { invalid, notFound, Refusal } from '../../errors';
 import { transactAs } from '../accounts';
 import { announceChange, announceWithdrawal } from './changes';
-import { erasePhotoFiles, erasePhotoFolder, readPhotoFile, writePhotoFiles } from './photoFiles';
-import { linkPhoto, linkSecondsLeft } from './photoLinks';
+import { erasePhotoFiles, erasePhotoFolder, writePhotoFiles } from './photoFiles';
+import { linkPhoto } from './photoLinks';
 import { photos } from './tables';
 
 async function photoIdsOf(ctx: AppContext, userId: string): Promise<string[]> {
@@ -21,7 +21,7 @@ async function photoIdsOf(ctx: AppContext, userId: string): Promise<string[]> {
 
 export async function listPhotos(ctx: AppContext, userId: string): Promise<Page<Photo>> {
   const ids = await photoIdsOf(ctx, userId);
-  return { items: ids.map((id) => linkPhoto(ctx, id)), nextCursor: null };
+  return { items: ids.map((id) => linkPhoto(ctx, id, userId)), nextCursor: null };
 }
 
 async function nextPosition(ctx: AppContext, userId: string): Promise<number> {
@@ -51,7 +51,7 @@ export async function storePhoto(ctx: AppContext, userId: string, upload: Buffer
     await (isMemberGone ? erasePhotoFolder(ctx, userId) : erasePhotoFiles(ctx, photo));
     throw error;
   }
-  return linkPhoto(ctx, photo.id);
+  return linkPhoto(ctx, photo.id, userId);
 }
 
 async function saveOrder(work: Work, userId: string, ids: string[]): Promise<Page<Photo>> {
@@ -89,17 +89,4 @@ export function removePhoto(ctx: AppContext, userId: string, id: string): Promis
 export async function destroyPhotos(work: Work, userId: string): Promise<void> {
   await work.db.delete(photos).where(eq(photos.userId, userId));
   work.afterCommit((after) => erasePhotoFolder(after, userId));
-}
-
-export async function openPhoto(
-  ctx: AppContext,
-  { id, size }: { id: string; size: PhotoSize },
-  link: { expires: string; signature: string },
-): Promise<{ bytes: Uint8Array; secondsLeft: number }> {
-  const secondsLeft = linkSecondsLeft(ctx, id, link);
-  if (secondsLeft === 0) throw new Refusal('forbidden', "This photo's address has expired or is incomplete.");
-  const [photo] = await ctx.db.select().from(photos).where(eq(photos.id, id));
-  const bytes = photo && (await readPhotoFile(ctx, photo, size));
-  if (!bytes) throw notFound('photo');
-  return { bytes, secondsLeft };
 }

@@ -36,7 +36,7 @@ export async function readProfile(ctx: AppContext, userId: string): Promise<Prof
 
   const { home, updatedAt, ...plans } = row;
   const ownOnly = { userId, estValueAud: home.estValueAud, updatedAt: updatedAt.toISOString() };
-  return { ownedProperty: { ...toPublicProperty(ctx, home), ...ownOnly }, ...plans };
+  return { ownedProperty: { ...toPublicProperty(ctx, home, userId), ...ownOnly }, ...plans };
 }
 
 /** Today in the state of the member's home, or in Sydney until they have said where that is. */

@@ -3,7 +3,8 @@ import { Refusal } from '../../errors';
 import { handle, type Endpoint } from '../../http/endpoint';
 import { spend } from '../../security/limits';
 import { LIMITS } from './limits';
-import { listPhotos, openPhoto, orderPhotos, removePhoto, storePhoto } from './photos';
+import { openPhoto } from './openPhoto';
+import { listPhotos, orderPhotos, removePhoto, storePhoto } from './photos';
 import { readProfile } from './read';
 import { saveProfile, setPaused, type FinanceFollower } from './save';
 

@@ -83,6 +83,8 @@ export const profiles = pgTable('profiles', {
   bedsMax: smallint().notNull(),
   priceMinAud: integer().notNull(),
   priceMaxAud: integer().notNull(),
+  /** How many saves changed the estimate or the price range before the member was verified. */
+  unverifiedEdits: integer().notNull().default(0),
   areaSuburbIds: integer().array().notNull(),
   earliest: date().notNull(),
   latest: date().notNull(),

@@ -8,8 +8,7 @@ import { LockedCard } from './LockedCard';
 // About half a page, so that the next one has arrived before even a fast fling needs it.
 const SCREENS_AHEAD = 8;
 
-const renderCard: ListRenderItem<MatchCard> = ({ item }) =>
-  item.locked ? <LockedCard match={item} /> : <HomeCard match={item} />;
+const renderCard: ListRenderItem<MatchCard> = ({ item }) => (item.locked ? <LockedCard /> : <HomeCard match={item} />);
 const keyOf = (card: MatchCard, index: number): string => (card.locked ? String(index) : card.id);
 
 type CardListProps = Pick<

@@ -1,29 +1,25 @@
-import type { LockedMatch } from '@movematch/domain';
 import { BlurTargetView, BlurView } from 'expo-blur';
 import { router } from 'expo-router';
 import { useRef, type ReactNode, type RefObject } from 'react';
 import { StyleSheet, useColorScheme, View } from 'react-native';
 import { useTranslate } from '@/i18n';
-import { bandText, Card, HomeFactsRow, Icon, Text, Touchable } from '@/ui';
+import { Card, Icon, Text, Touchable } from '@/ui';
 import { HomeSketch } from '../HomeSketch';
-import { PictureTags } from '../MatchTags';
 
-/** The blur is decoration: the server has already left out who and where. */
-export function LockedCard({ match }: { match: LockedMatch }): ReactNode {
+/** The blur is decoration: the server sends nothing about the home, so every card is the same drawing. */
+export function LockedCard(): ReactNode {
   const t = useTranslate();
   // Android blurs only a named target, and only with a method chosen. Otherwise it draws a tint.
   const target = useRef<View>(null);
-  const { property } = match;
   return (
     <Card flush testID="locked-card">
       <Touchable onPress={() => router.push('/verify')}>
         <BlurTargetView ref={target}>
           <View aria-hidden className="bg-card">
-            <HomeSketch type={property.type} size={104} className="h-48" />
-            <View className="gap-1.5 p-4">
-              <Text size="title">{bandText(property.valueBand)}</Text>
-              <Text weight="medium">{t(`common.home.type.${property.type}`)}</Text>
-              <HomeFactsRow home={{ ...property, landSqm: null }} />
+            <HomeSketch type="house" size={104} className="h-40" />
+            <View className="gap-3 p-4">
+              <View className="h-6 w-1/2 rounded bg-second" />
+              <View className="h-3 w-3/4 rounded bg-second" />
             </View>
           </View>
         </BlurTargetView>
@@ -36,7 +32,6 @@ export function LockedCard({ match }: { match: LockedMatch }): ReactNode {
             </Text>
           </View>
         </View>
-        <PictureTags match={match} />
       </Touchable>
     </Card>
   );

@@ -1,0 +1,1 @@
+ALTER TABLE "profiles" ADD COLUMN "unverified_edits" integer DEFAULT 0 NOT NULL;
