@@ -44,6 +44,7 @@ const settingsSchema = z.object({
     .refine((url) => /^https?:\/\/[^:/]+:[^@]+@[^/]+\/[^/]+$/.test(url), 'Use https://ACCESS_KEY:SECRET@host/bucket.')
     .optional(),
   S3_REGION: z.string().default('us-east-1'),
+  CLEAN_UP: z.enum(['auto', 'manual'], 'Use auto or manual.').default('auto'),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info'], 'Use silent, error, warn or info.').default('info'),
 });
 
@@ -81,6 +82,7 @@ const SETTING_HELP: Record<keyof Config, string> = {
   MEDIA_DIR: 'the folder for photos (DATA_DIR/media)',
   S3_URL: 'an S3-compatible bucket for photos: https://ACCESS_KEY:SECRET@host/bucket',
   S3_REGION: "that bucket's region (us-east-1)",
+  CLEAN_UP: 'manual leaves the rewrite after a purge to the clean-up command (auto)',
   LOG_LEVEL: 'silent, error, warn or info (info)',
 };
 

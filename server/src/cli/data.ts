@@ -2,7 +2,10 @@ import { join, resolve } from 'node:path';
 import { DELETION_DAYS } from '@movematch/domain';
 import { Command } from 'commander';
 import { readConfig } from '../config';
-import { DATABASE_FOLDER } from '../db/embedded';
+import { DATABASE_FOLDER } from '../db/dataFolder';
+import { OperatorError } from '../errors';
+import { cleanUp } from '../features/privacy';
+import { withContext } from '../openContext';
 import { backUp } from '../transfer/backup';
 import { moveToPostgres } from '../transfer/moveToPostgres';
 import { restore, type RestoreOptions } from '../transfer/restore';
@@ -25,6 +28,15 @@ export const restoreCommand = new Command('restore')
     const config = readConfig();
     await restore(config, resolve(file), options, console.error);
     console.log(`Restored into ${config.DATA_DIR}`);
+  });
+
+export const cleanUpCommand = new Command('clean-up')
+  .description("rewrite the database's files now, so that they hold no bytes of purged members")
+  .action(async () => {
+    const left = await withContext(readConfig(), cleanUp);
+    if (left.length > 0)
+      throw new OperatorError(`This role may not rewrite ${left.join(' or ')}. Run this again as a superuser.`);
+    console.log("The database's files have been rewritten.");
   });
 
 export const moveCommand = new Command('move-to-postgres')

@@ -2,7 +2,7 @@ import { APP_NAME } from '@movematch/domain';
 import { Command } from 'commander';
 import { describeSettings } from '../config';
 import { OperatorError } from '../errors';
-import { backupCommand, moveCommand, restoreCommand } from './data';
+import { backupCommand, cleanUpCommand, moveCommand, restoreCommand } from './data';
 import { createAdminCommand, resetCodeCommand } from './accounts';
 import { demoCommand } from './demo';
 import { serveCommand } from './serve';
@@ -18,6 +18,7 @@ for (const command of [
   resetCodeCommand,
   backupCommand,
   restoreCommand,
+  cleanUpCommand,
   moveCommand,
 ])
   program.addCommand(command);

@@ -18,10 +18,12 @@ export interface Database {
   db: Db;
   /** Runs SQL as a named statement, planned once where the driver can. For hot paths only. */
   run<Row>(name: string, text: string, values: unknown[]): Promise<Row[]>;
-  /** Runs `task` while no other server runs one of the same name. */
-  exclusively<Result>(name: string, task: () => Promise<Result>): Promise<Result>;
+  /** Runs `task` while no other server runs one of the same name. `session` is the connection that holds the lock. */
+  exclusively<Result>(name: string, task: (session: Db) => Promise<Result>): Promise<Result>;
   listen(channel: string, listener: Listener): Promise<void>;
   applyMigrations(migrationsFolder: string): Promise<void>;
+  /** Room left on the database's disk, or Infinity where that is not the server's to see. */
+  freeBytes(): number;
   close(): Promise<void>;
 }
 

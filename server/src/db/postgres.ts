@@ -8,6 +8,8 @@ import { DRIZZLE_OPTIONS, failureCode, type Database, type Listener } from './da
 const POOL_SIZE = 20;
 const CONNECT_TIMEOUT_MS = 10_000;
 const RELISTEN_DELAY_MS = 250;
+/** Left to the system, an idle connection is first probed after two hours. */
+const KEEP_ALIVE_MS = 10_000;
 
 /** Drizzle never gives back a connection on which `begin` fails, so each outage would shrink the pool for good. */
 function drizzleOn(pool: pg.Pool): NodePgDatabase {
@@ -26,8 +28,24 @@ function drizzleOn(pool: pg.Pool): NodePgDatabase {
   return db;
 }
 
+/** A proxy answers TCP's probes even when its far side has gone, so a listener also has to hear from PostgreSQL. */
+function dropWhenSilent(client: pg.Client): void {
+  let isUnanswered = false;
+  const timer = setInterval(() => {
+    if (isUnanswered) return void client.connection.stream.destroy();
+    isUnanswered = true;
+    client.query('select 1', () => (isUnanswered = false));
+  }, KEEP_ALIVE_MS);
+  client.once('end', () => clearInterval(timer));
+}
+
 export async function openPostgres(connectionString: string, log: Logger): Promise<Database> {
-  const connection = { connectionString, keepAlive: true, connectionTimeoutMillis: CONNECT_TIMEOUT_MS };
+  const connection = {
+    connectionString,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_MS,
+    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+  };
   const pool = new pg.Pool({ ...connection, max: POOL_SIZE });
   // Without listeners, a connection that PostgreSQL drops would crash the process.
   const noteLoss = (err: Error): void => log.warn({ err }, 'database connection lost');
@@ -50,6 +68,7 @@ export async function openPostgres(connectionString: string, log: Logger): Promi
 
   async function listen(channel: string, listener: Listener): Promise<void> {
     const client = await connectAlone();
+    dropWhenSilent(client);
     client.on('notification', ({ payload = '' }) => listener.onPayload(payload));
     await client.query(`listen ${pg.escapeIdentifier(channel)}`);
     if (isClosed) return client.end();
@@ -76,13 +95,14 @@ export async function openPostgres(connectionString: string, log: Logger): Promi
       const client = await connectAlone();
       try {
         await client.query('select pg_advisory_lock(hashtext($1))', [name]);
-        return await task();
+        return await task(drizzle(client, DRIZZLE_OPTIONS));
       } finally {
         await client.end();
       }
     },
     listen,
     applyMigrations: (migrationsFolder) => migrate(db, { migrationsFolder }),
+    freeBytes: () => Infinity,
     async close() {
       isClosed = true;
       await Promise.all([pool.end(), ...[...listening].map((client) => client.end())]);

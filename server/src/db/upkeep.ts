@@ -3,14 +3,15 @@ import { sql } from 'drizzle-orm';
 import type { AppContext } from '../context';
 import type { Job } from '../jobs/scheduler';
 import { queryRows, type Db } from './database';
+import { hasRoom } from './diskSpace';
 
 /** Long enough for the requests that one step held up to be answered before the next. */
-const BREATH_MS = 25;
+const PAUSE_BETWEEN_STEPS_MS = 25;
 
 /** Runs a statement that holds up the embedded database, then lets waiting requests through. */
 export async function runUpkeepStep(db: Db, statement: string): Promise<void> {
   await db.execute(statement);
-  await pause(BREATH_MS);
+  await pause(PAUSE_BETWEEN_STEPS_MS);
 }
 
 /**
@@ -28,13 +29,19 @@ const DUE_TABLES = sql`
  * The embedded database has none of PostgreSQL's background processes. Left alone, it would plan queries without
  * statistics, never reuse the room of a dead row, and keep its write-ahead log until it was closed.
  */
-async function tendEmbedded({ database, db }: AppContext): Promise<void> {
+async function tendEmbedded(ctx: AppContext): Promise<void> {
+  const { database, db } = ctx;
   if (database.kind !== 'embedded') return;
   await db.execute('select pg_stat_force_next_flush()');
   for (const { name } of await queryRows<{ name: string }>(db, DUE_TABLES)) {
-    await runUpkeepStep(db, `vacuum analyze ${name}`);
+    if (hasRoom(ctx)) await runUpkeepStep(db, `vacuum analyze ${name}`);
   }
   await db.execute('checkpoint');
 }
 
-export const databaseUpkeep: Job = { name: 'database-upkeep', schedule: '2-59/5 * * * *', run: tendEmbedded };
+export const databaseUpkeep: Job = {
+  name: 'database-upkeep',
+  schedule: '2-59/5 * * * *',
+  run: tendEmbedded,
+  freesSpace: true,
+};

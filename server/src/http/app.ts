@@ -12,6 +12,7 @@ import type { AppContext } from '../context';
 import { scaled, tooMany } from '../security/limits';
 import type { Endpoint } from './endpoint';
 import { MAX_JSON_KILOBYTES, replyWithError } from './errorReplies';
+import { refuseWritesOnFullDisk } from './fullDisk';
 import { senderOf, serveEndpoint } from './router';
 import { serveWebApp } from './webApp';
 
@@ -38,6 +39,7 @@ export async function buildApp(ctx: AppContext, endpoints: Endpoint[]): Promise<
   });
   acceptEmptyJson(app);
   logRequests(app);
+  refuseWritesOnFullDisk(app, ctx);
 
   await app.register(helmet, {
     contentSecurityPolicy: {

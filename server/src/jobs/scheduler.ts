@@ -1,6 +1,7 @@
 import { Cron } from 'croner';
 import { eq } from 'drizzle-orm';
 import type { AppContext } from '../context';
+import { hasRoom } from '../db/diskSpace';
 import { serverState } from '../db/tables';
 
 /** A job does whatever is due, so it is safe to repeat and catches up after downtime. */
@@ -9,10 +10,13 @@ export interface Job {
   /** A cron pattern. Every job also runs at start-up. */
   schedule: string;
   run: (ctx: AppContext) => Promise<void>;
+  /** Other jobs wait while the disk is nearly full. */
+  freesSpace?: boolean;
 }
 
 /** Servers fire together. The first to take the lock runs the job, and the rest see that it has just been run. */
 async function runOnce(ctx: AppContext, job: Job, isScheduled: boolean): Promise<void> {
+  if (!job.freesSpace && !hasRoom(ctx)) return;
   const key = `job:${job.name}`;
   const minute = ctx.clock.now().toISOString().slice(0, 16);
   await ctx.database.exclusively(key, async () => {

@@ -1,8 +1,8 @@
-import { open } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { Disk } from 'flydrive';
 import { FSDriver } from 'flydrive/drivers/fs';
 import type { Config } from '../config';
+import { flushFile, flushFolder } from '../flush';
 import { bucketDriver } from './bucket';
 
 /** Every file of a member's lives under `<area>/<member id>/`, so that deletion can find it without the database. */
@@ -19,11 +19,10 @@ export type MediaStore = Pick<Disk, 'put' | 'getBytes' | 'exists' | 'delete' | '
 class FlushingFolder extends FSDriver {
   override async put(key: string, contents: string | Uint8Array): Promise<void> {
     await super.put(key, contents);
-    const file = join(String(this.options.location), key);
-    for (const path of [file, dirname(file)]) {
-      const handle = await open(path);
-      await handle.sync().finally(() => handle.close());
-    }
+    const root = String(this.options.location);
+    await flushFile(join(root, key));
+    // Any of the folders above it may be new too.
+    for (let path = key; path !== '.'; path = dirname(path)) await flushFolder(join(root, dirname(path)));
   }
 }
 

@@ -1,5 +1,6 @@
 import { clientIdSchema, idSchema, type FrameRefusal } from '@movematch/domain';
 import type { AppContext } from '../context';
+import { requireRoom } from '../db/diskSpace';
 import { invalid } from '../errors';
 import { describeFailure } from '../failures';
 import type { Feature } from '../feature';
@@ -42,6 +43,7 @@ export function createFrameReader(ctx: AppContext, features: Feature[]): FrameRe
         // Counting on arrival also bounds the queue.
         gate.spend(`${socket.data.caller.id} ${handler ? event : ''}`);
         if (!handler) throw unknownEvent;
+        requireRoom(ctx);
         turn = turn.then(() => (isShutOut ? undefined : handler(ctx, socket, frame))).catch(refuse);
       } catch (error) {
         refuse(error);

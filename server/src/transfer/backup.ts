@@ -16,7 +16,7 @@ import { systemClock } from '../clock';
 import type { Config } from '../config';
 import type { AppContext } from '../context';
 import { makeDataFolder, withContext } from '../openContext';
-import { DATABASE_FOLDER } from '../db/embedded';
+import { DATABASE_FOLDER } from '../db/dataFolder';
 import { lockFolder } from '../db/folderLock';
 import { deletions } from '../db/schema';
 import { OperatorError } from '../errors';
@@ -24,7 +24,7 @@ import { reapplyDeletions } from '../features/privacy';
 import { MEDIA_AREAS } from '../media/store';
 import { archiveName, archivesIn, MANIFEST_FILE, MEDIA_FOLDER, type Manifest } from './archive';
 import { counter, type Progress } from './progress';
-import { requireDatabase } from './sourceFolder';
+import { requireDatabase } from '../db/dataFolder';
 
 const STAGING = '.movematch-unfinished';
 

@@ -11,7 +11,7 @@ import { MEDIA_FOLDER } from './archive';
 import { copyMedia } from './copyMedia';
 import { copyTable, fingerprint, tablesInOrder } from './copyRows';
 import type { Progress } from './progress';
-import { requireDatabase } from './sourceFolder';
+import { requireDatabase } from '../db/dataFolder';
 
 /**
  * Copies DATA_DIR into the empty database in DATABASE_URL, and its photos to S3_URL or MEDIA_DIR if one is set.

@@ -7,7 +7,7 @@ import { OperatorError } from '../errors';
 import { createLog } from '../log';
 import { archivesIn, readManifest, type Manifest } from './archive';
 import type { Progress } from './progress';
-import { requireDatabase } from './sourceFolder';
+import { requireDatabase } from '../db/dataFolder';
 
 type Receipt = Manifest['deletions'][number];
 

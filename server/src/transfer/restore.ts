@@ -5,7 +5,8 @@ import { extract } from 'tar';
 import type { Config } from '../config';
 import type { AppContext } from '../context';
 import { makeDataFolder, withContext } from '../openContext';
-import { DATABASE_FOLDER, openEmbedded } from '../db/embedded';
+import { DATABASE_FOLDER } from '../db/dataFolder';
+import { openEmbedded } from '../db/embedded';
 import { lockFolder } from '../db/folderLock';
 import { resetCodes, sessions, users, verifications } from '../db/schema';
 import { transact } from '../db/transaction';
@@ -18,7 +19,7 @@ import { MEDIA_FOLDER, readManifest } from './archive';
 import { copyMedia } from './copyMedia';
 import { findNewerDeletions, isDatabaseUrl } from './newerDeletions';
 import type { Progress } from './progress';
-import { holdsDatabase } from './sourceFolder';
+import { holdsDatabase } from '../db/dataFolder';
 
 export interface RestoreOptions {
   /** A data folder or PostgreSQL URL with newer data. By default, the folder that was backed up, if it is still there. */

@@ -3,6 +3,7 @@ import { memberData } from './dataExport';
 import { purgeDue } from './purge';
 import { endpoints } from './routes';
 
+export { cleanUp } from './cleanUp';
 export { reapplyDeletions } from './restore';
 
 export const privacyFeature: Feature = {

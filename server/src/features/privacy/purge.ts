@@ -66,6 +66,8 @@ export async function purgeNow(ctx: AppContext, staffId: string, id: string): Pr
     ctx.log.error({ err }, 'a deletion will be tried again');
     throw new Refusal('unavailable', "Their records are erased, but we can't reach photo storage. We'll keep trying.");
   });
-  await cleanUpIfDue(ctx).catch((err: unknown) => ctx.log.warn({ err }, 'the clean-up will be tried again'));
+  // On PostgreSQL it may have to wait for others, so it is left to the job.
+  if (ctx.database.kind === 'embedded')
+    await cleanUpIfDue(ctx).catch((err: unknown) => ctx.log.warn({ err }, 'the clean-up will be tried again'));
   return receipt;
 }

@@ -2,7 +2,7 @@ import { eq } from 'drizzle-orm';
 import type { AppContext } from '../../context';
 import { transact } from '../../db/transaction';
 import { lockMembers } from '../accounts';
-import { cleanUpIfDue } from './cleanUp';
+import { cleanUp, findOwedCleanUps } from './cleanUp';
 import { completePurge, eraseFiles, eraseRecords } from './erase';
 import { beginDeletion } from './request';
 import { deletions, type DeletionRow } from './tables';
@@ -25,5 +25,5 @@ async function reapply(ctx: AppContext, receipt: DeletionRow): Promise<void> {
 /** Brings a restored backup in line with the `deletions` rows of newer data, so that it revives nobody. Safe to repeat. */
 export async function reapplyDeletions(ctx: AppContext, receipts: DeletionRow[]): Promise<void> {
   for (const receipt of receipts) await reapply(ctx, receipt);
-  await cleanUpIfDue(ctx, { atOnce: true });
+  if ((await findOwedCleanUps(ctx)).length > 0) await cleanUp(ctx);
 }
