@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { defineRoutes } from '../api/route';
-import { idParams, queueQueryFields, pageSchema } from '../api/shapes';
+import { idParams, idSchema, queueQueryFields, pageSchema } from '../api/shapes';
 import { choice } from '../values/text';
 import { dataExportSchema } from './dataExport';
 import { DELETION_STATUSES, deletionSchema, queuedDeletionSchema } from './deletion';
@@ -11,6 +11,15 @@ export const privacyRoutes = defineRoutes('privacy', {
     path: '/me/deletion',
     access: 'account',
     summary: 'Close the account now and schedule the purge. It cannot be undone',
+    query: z.object({ id: idSchema.optional() }),
+    response: deletionSchema,
+  },
+  deletionReceipt: {
+    method: 'GET',
+    path: '/deletions/:id',
+    access: 'public',
+    summary: 'The dates of a deletion, by the random id that was sent with it. It names nobody',
+    params: idParams,
     response: deletionSchema,
   },
   exportData: {

@@ -2,7 +2,7 @@ import { accountRoutes, type AccessClaims, type SignedIn, type User } from '@mov
 import { jwtDecode } from 'jwt-decode';
 import { Problem, queryClient, request, restoreSavedCache, sessionEnded, signRequestsWith } from '@/api';
 import { observable } from '@/lib';
-import { accountStore, openStoresFor, refreshTokenStore, sweepPickedPhotos, wipePictures, wipeStores } from '@/storage';
+import { accountStore, openStoresFor, refreshTokenStore, waitingPhotos, wipePictures, wipeStores } from '@/storage';
 
 const USER_KEY = 'user';
 const RENEW_EARLY_MS = 30_000;
@@ -40,7 +40,6 @@ export function updateUser(user: User): void {
 
 /** Opens on the saved member without waiting for the network. */
 export async function resumeSession(): Promise<void> {
-  sweepPickedPhotos();
   const saved = accountStore.getString(USER_KEY);
   if (saved) return open(JSON.parse(saved) as User);
   currentUser.set(null);
@@ -70,7 +69,7 @@ export async function wipeSession({ isByServer = false } = {}): Promise<void> {
   wasSignedOutByServer.set(isByServer);
   currentUser.set(null);
   queryClient.clear();
-  await Promise.all([refreshTokenStore.clear(), wipePictures()]);
+  await Promise.all([refreshTokenStore.clear(), wipePictures(), waitingPhotos.clear().catch(() => undefined)]);
 }
 
 /** Works offline too: with its only token destroyed, the session on the server can never be used again. */

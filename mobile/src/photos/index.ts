@@ -1,2 +1,3 @@
 export { copyForUpload, discardPhoto } from './forUpload';
-export { choosePhotos, takePhoto, type PickedPhoto } from './pick';
+export { isPicking, recoverInterruptedPick } from './interruptedPick';
+export { choosePhotos, readyToUpload, takePhoto, type PickedPhoto } from './pick';

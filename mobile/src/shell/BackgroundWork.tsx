@@ -5,6 +5,7 @@ import { useNotices } from '@/features/notices';
 import { useOfferUpdates } from '@/features/offers';
 import { useLiveConnection } from '@/socket';
 import { dismissQuestion, dismissToast } from '@/ui';
+import { usePhotoWork } from './usePhotoWork';
 
 /** What runs for as long as someone is signed in, whichever screen is open. */
 export function BackgroundWork(): ReactNode {
@@ -12,6 +13,7 @@ export function BackgroundWork(): ReactNode {
   useChatSync();
   useOfferUpdates();
   useLiveConnection();
+  usePhotoWork();
   // These can name another member, so they must not outlast the session.
   useEffect(() => dismissQuestion, []);
   useEffect(() => dismissToast, []);

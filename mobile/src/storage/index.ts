@@ -6,6 +6,8 @@ export {
   draftStore,
   openStoresFor,
   outboxStore,
+  photoQueueStore,
   SHARED_FILES_FOLDER,
   wipeStores,
 } from './stores';
+export { waitingPhotos } from './waitingPhotos';

@@ -40,9 +40,10 @@ class MemberStore {
 const disks = {
   account: createMMKV({ id: 'account' }),
   cache: createMMKV({ id: 'cache', path: cacheFolder }),
-  // These two hold what exists nowhere else. A new format needs a new id and a migration from this one.
+  // These hold what exists nowhere else. A new format needs a new id and a migration from this one.
   outbox: createMMKV({ id: 'outbox.v1' }),
   drafts: createMMKV({ id: 'drafts.v1' }),
+  photoQueue: createMMKV({ id: 'photoQueue.v1' }),
 };
 
 /** Who is signed in, so that a start with no network is still signed in. */
@@ -53,6 +54,8 @@ export const cacheStore = new MemberStore(disks.cache);
 export const outboxStore = new MemberStore(disks.outbox);
 /** What has been typed and not yet sent. */
 export const draftStore = new MemberStore(disks.drafts);
+/** Additions and removals of photos that the server has not yet acknowledged. */
+export const photoQueueStore = new MemberStore(disks.photoQueue);
 
 export function openStoresFor(memberId: string): void {
   ownerId = memberId;

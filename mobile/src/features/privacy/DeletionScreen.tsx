@@ -1,10 +1,8 @@
-import { DELETION_DAYS, privacyRoutes, type Deletion } from '@movematch/domain';
-import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { DELETION_DAYS, type Deletion } from '@movematch/domain';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { request, type Problem } from '@/api';
-import { SignedIn, useOptionalUser, useUser, wipeSession } from '@/auth';
+import { SignedIn, useOptionalUser, useUser } from '@/auth';
 import { useSignOut } from '@/features/settings';
 import { SignInForm } from '@/features/welcome';
 import { useTranslate } from '@/i18n';
@@ -12,13 +10,7 @@ import { formatDay } from '@/lib';
 import { ask, Button, Callout, CentredMessage, ProblemBanner, Screen, Section, Skeleton, Text } from '@/ui';
 import { DownloadCard } from './DownloadCard';
 import { PointCards } from './PointCards';
-
-async function deleteAccount(): Promise<Deletion> {
-  const deletion = await request(privacyRoutes.requestDeletion);
-  // The account has gone whatever happens here, and the stores are emptied before anything that can fail.
-  await wipeSession().catch(() => undefined);
-  return deletion;
-}
+import { useDeletion, type DeletionRequest } from './useDeletion';
 
 function DeletionConfirmed({ deletion }: { deletion: Deletion }): ReactNode {
   const t = useTranslate();
@@ -37,8 +29,22 @@ function DeletionConfirmed({ deletion }: { deletion: Deletion }): ReactNode {
   );
 }
 
+function DeletionUnconfirmed(): ReactNode {
+  const t = useTranslate();
+  return (
+    <Screen title={t('privacy.deletion.title')}>
+      <Callout
+        isAlert
+        tone="caution"
+        title={t('privacy.deletion.unconfirmedTitle')}
+        message={t('privacy.deletion.unconfirmed')}
+      />
+    </Screen>
+  );
+}
+
 /** What a signed-in member can do here: keep a copy, delete, or leave a computer that is not theirs. */
-function Choices({ deleting }: { deleting: UseMutationResult<Deletion, Problem, void> }): ReactNode {
+function Choices({ deleting }: { deleting: DeletionRequest }): ReactNode {
   const t = useTranslate();
   const { email } = useUser();
   const signOut = useSignOut();
@@ -50,7 +56,7 @@ function Choices({ deleting }: { deleting: UseMutationResult<Deletion, Problem, 
       cancelLabel: t('privacy.deletion.keep'),
       destructive: true,
     });
-    if (isConfirmed) deleting.mutate();
+    if (isConfirmed) deleting.send();
   };
 
   return (
@@ -58,12 +64,12 @@ function Choices({ deleting }: { deleting: UseMutationResult<Deletion, Problem, 
       <DownloadCard />
       <View className="gap-3">
         <Text colour="second">{t('settings.signedInAs', { email })}</Text>
-        <ProblemBanner problem={deleting.error} />
+        <ProblemBanner problem={deleting.problem} />
         <Button
           kind="danger"
           icon="trash-outline"
           label={t('privacy.deletion.submit')}
-          busy={deleting.isPending}
+          busy={deleting.isSending}
           onPress={confirm}
         />
         <Button kind="plain" label={t('common.signOut')} onPress={signOut} />
@@ -76,8 +82,9 @@ function Choices({ deleting }: { deleting: UseMutationResult<Deletion, Problem, 
 export function DeletionScreen(): ReactNode {
   const t = useTranslate();
   const user = useOptionalUser();
-  const deleting = useMutation({ mutationFn: deleteAccount });
-  if (deleting.data) return <DeletionConfirmed deletion={deleting.data} />;
+  const deleting = useDeletion();
+  if (deleting.receipt) return <DeletionConfirmed deletion={deleting.receipt} />;
+  if (deleting.isUnconfirmed) return <DeletionUnconfirmed />;
 
   return (
     <Screen title={t('privacy.deletion.title')} back={user ? '/settings' : '/'}>
@@ -87,8 +94,8 @@ export function DeletionScreen(): ReactNode {
         <Choices deleting={deleting} />
       </SignedIn>
       {/* The socket can sign this device out a moment before the reply arrives. */}
-      {!user && deleting.isPending && <Skeleton />}
-      {!user && !deleting.isPending && (
+      {!user && deleting.isSending && <Skeleton />}
+      {!user && !deleting.isSending && (
         <Section title={t('privacy.deletion.signInTitle')}>
           <Text colour="second">{t('privacy.deletion.signInWhy')}</Text>
           <View className="gap-2">

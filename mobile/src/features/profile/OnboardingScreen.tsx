@@ -8,7 +8,7 @@ import { useTranslate } from '@/i18n';
 import { useWhenInFront } from '@/lib';
 import { draftStore } from '@/storage';
 import { Button, IconButton, ProblemBanner, Screen, toastFailure, useAnnouncement } from '@/ui';
-import { FailedUploads } from './photos/FailedUploads';
+import { PhotoQueueNotice } from './photos/PhotoQueueNotice';
 import { StepFields } from './steps/StepFields';
 import { BLANK_PROFILE, stepHolding, STEPS, stepSchema, type Step, type StepValues } from './steps/stepForm';
 import { saveWholeProfile } from './useProfile';
@@ -102,7 +102,7 @@ function OnboardingStep({ step, goTo }: { step: Step; goTo: (step: Step) => void
             />
           ))}
         </View>
-        {step !== 'home' && <FailedUploads />}
+        {step !== 'home' && <PhotoQueueNotice />}
         <StepFields step={step} form={form} />
       </View>
     </Screen>

@@ -19,7 +19,8 @@ import {
 } from '@/ui';
 import { describeDirection, describeTiming, describeWanted } from './describe';
 import { IdentityCard } from './IdentityCard';
-import { FailedUploads } from './photos/FailedUploads';
+import { PhotoQueueNotice } from './photos/PhotoQueueNotice';
+import { useWithoutRemoved } from './photos/useMyPhotos';
 import { todayAtHome, type Step } from './steps/stepForm';
 import { useProfile, useSetPaused } from './useProfile';
 
@@ -30,7 +31,7 @@ export function ProfileScreen(): ReactNode {
   return (
     <Screen isTab title={t('profile.title')}>
       <IdentityCard />
-      <FailedUploads />
+      <PhotoQueueNotice />
       <Loaded query={useProfile()}>
         {(profile) => (
           <>
@@ -58,7 +59,8 @@ export function ProfileScreen(): ReactNode {
 
 function MyHome({ home }: { home: OwnedProperty }): ReactNode {
   const t = useTranslate();
-  const [cover] = home.photos;
+  const photos = useWithoutRemoved(home.photos);
+  const [cover] = photos;
   return (
     <RowGroup title={t('profile.summary.home')}>
       <View>
@@ -73,7 +75,7 @@ function MyHome({ home }: { home: OwnedProperty }): ReactNode {
       <Row
         icon="images-outline"
         label={t('profile.photos.label')}
-        detail={t('profile.summary.photos', { count: home.photos.length })}
+        detail={t('profile.summary.photos', { count: photos.length })}
         onPress={() => edit('photos')}
       />
       <Row icon="eye-outline" label={t('profile.summary.preview')} onPress={() => router.push('/property/mine')} />

@@ -1,4 +1,6 @@
 export { EditProfileScreen } from './EditProfileScreen';
 export { OnboardingScreen } from './OnboardingScreen';
+export { queueAdditions, startPhotoQueue } from './photos/queue';
+export { useUnsentPhotoCount } from './photos/useMyPhotos';
 export { ProfileScreen } from './ProfileScreen';
 export { useProfile, useSaveProfile, useSetPaused } from './useProfile';

@@ -1,18 +1,25 @@
 import { accountRoutes, changePasswordSchema, MIN_PASSWORD_LENGTH } from '@movematch/domain';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { request } from '@/api';
+import { request, trueOutcomeOf } from '@/api';
 import { NEW_PASSWORD_INPUT, PASSWORD_INPUT, SubmitButton, TextField, useSchemaForm, useSubmission } from '@/forms';
 import { useTranslate } from '@/i18n';
 import { goBack, useWhenInFront } from '@/lib';
 import { Screen, Text, toast } from '@/ui';
 
+const changePassword = (body: { currentPassword: string; newPassword: string }): Promise<unknown> =>
+  request(accountRoutes.changePassword, { body });
+
 export function ChangePasswordScreen(): ReactNode {
   const t = useTranslate();
   const whenInFront = useWhenInFront();
   const form = useSchemaForm(changePasswordSchema, { currentPassword: '', newPassword: '' });
+  // Changing the new password to itself works only if it has been set.
+  const [attempt] = useState(() =>
+    trueOutcomeOf(changePassword, ({ newPassword }) => changePassword({ currentPassword: newPassword, newPassword })),
+  );
   const submission = useSubmission(form, async (body) => {
-    await request(accountRoutes.changePassword, { body });
+    await attempt(body);
     toast(t('settings.password.changed'));
     whenInFront(() => goBack('/settings'));
   });

@@ -1,7 +1,7 @@
 import type { IdentityImage } from '@movematch/domain';
 import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
-import { useController } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { FieldNote, FocusTarget } from '@/forms';
 import { useTranslate } from '@/i18n';
@@ -21,9 +21,10 @@ export function CameraField({ control, name }: { control: IdentityControl; name:
     field: { ref, value: uri, onChange },
     fieldState,
   } = useController({ control, name });
+  const [idImage, selfie] = useWatch({ control, name: ['idImage', 'selfie'] });
 
   const capture = async (): Promise<void> => {
-    const taken = await takePhoto(SHOTS[name].facing);
+    const taken = await takePhoto(SHOTS[name].facing, { for: name, taken: { idImage, selfie } });
     if (!taken) return;
     if (uri) discardPhoto(uri);
     onChange(taken);

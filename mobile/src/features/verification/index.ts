@@ -1,2 +1,3 @@
+export { resumeIdentityForm } from './recoveredPhotos';
 export { VERIFICATION_LOOKS, VerificationTag } from './VerificationTag';
 export { VerifyScreen } from './VerifyScreen';

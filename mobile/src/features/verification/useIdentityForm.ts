@@ -12,7 +12,9 @@ import { z } from 'zod';
 import { storeRead, useAction } from '@/api';
 import { useAskBeforeLeaving, useSchemaForm, useSubmission, type Submission } from '@/forms';
 import { i18n } from '@/i18n';
-import { discardPhoto } from '@/photos';
+import { useObserved } from '@/lib';
+import { discardPhoto, isPicking } from '@/photos';
+import { recoveredPhotos } from './recoveredPhotos';
 
 const formSchema = identityDetailsSchema.extend({
   dob: z
@@ -43,8 +45,20 @@ export function useIdentityForm(previous?: MyVerification): { control: IdentityC
 
   const { isDirty } = useFormState({ control: form.control });
   useAskBeforeLeaving(isDirty, submission, i18n.t('verification.leave', { returnObjects: true }));
-  const { getValues } = form;
-  useEffect(() => () => getValues(IDENTITY_IMAGES).filter(Boolean).forEach(discardPhoto), [getValues]);
+  const { getValues, setValue } = form;
+  useEffect(
+    () => () => {
+      // A form that Android closes behind the camera will be back for them.
+      if (!isPicking()) getValues(IDENTITY_IMAGES).filter(Boolean).forEach(discardPhoto);
+    },
+    [getValues],
+  );
+  const recovered = useObserved(recoveredPhotos);
+  useEffect(() => {
+    if (!recovered) return;
+    for (const image of IDENTITY_IMAGES) setValue(image, recovered[image] ?? '', { shouldDirty: true });
+    recoveredPhotos.set(null);
+  }, [recovered, setValue]);
 
   return { control: form.control, submission };
 }

@@ -7,11 +7,11 @@ import {
 } from '@movematch/domain';
 import { useState, type ReactNode } from 'react';
 import { request, useRead } from '@/api';
-import { beginSession } from '@/auth';
 import { EMAIL_INPUT, NEW_PASSWORD_INPUT, SubmitButton, TextField, useSchemaForm, useSubmission } from '@/forms';
 import { useTranslate } from '@/i18n';
 import { Button, Callout, Loaded, RowGroup, SupportRow, Text } from '@/ui';
 import { AccountPage } from './AccountPage';
+import { useNewSession } from './useNewSession';
 
 interface CodeHeld {
   email: string;
@@ -71,8 +71,9 @@ function GetCode({ onHeld }: { onHeld: (held: CodeHeld) => void }): ReactNode {
 function EnterCode({ email, wasMailed, onNeedCode }: CodeHeld & { onNeedCode: () => void }): ReactNode {
   const t = useTranslate();
   const form = useSchemaForm(resetPasswordSchema, { email, code: '', password: '' });
-  const submission = useSubmission(form, async (body) =>
-    beginSession(await request(accountRoutes.resetPassword, { body })),
+  const submission = useSubmission(
+    form,
+    useNewSession((body) => request(accountRoutes.resetPassword, { body })),
   );
   const { control } = form;
 

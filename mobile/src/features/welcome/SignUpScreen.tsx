@@ -3,7 +3,6 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { request } from '@/api';
-import { beginSession } from '@/auth';
 import {
   EMAIL_INPUT,
   NEW_PASSWORD_INPUT,
@@ -16,6 +15,7 @@ import {
 import { useTranslate } from '@/i18n';
 import { Button } from '@/ui';
 import { AccountPage } from './AccountPage';
+import { useNewSession } from './useNewSession';
 
 export function SignUpScreen(): ReactNode {
   const t = useTranslate();
@@ -26,7 +26,10 @@ export function SignUpScreen(): ReactNode {
     password: '',
     acceptedTerms: false,
   });
-  const submission = useSubmission(form, async (body) => beginSession(await request(accountRoutes.signUp, { body })));
+  const submission = useSubmission(
+    form,
+    useNewSession((body) => request(accountRoutes.signUp, { body })),
+  );
   const { control } = form;
 
   return (

@@ -37,6 +37,9 @@ const deletion = {
   keep: 'Keep my account',
   signInTitle: 'Sign in to continue',
   signInWhy: "So that we know it's you. You don't need the app, and nothing is deleted until you confirm.",
+  unconfirmedTitle: 'Checking whether your request arrived',
+  unconfirmed:
+    "We didn't hear back, so your account may already be deleted. This page will say as soon as the connection returns.",
   doneTitle: 'Your account is closed',
   done: 'You have been signed out, and nothing of yours is left on this device. The rest of your data is due to be erased on {{date}}. After that, you are welcome to join again with the same email.',
 };

@@ -23,7 +23,9 @@ export const settings = {
   unsent: {
     title_one: 'A message has not been sent',
     title_other: '{{count}} messages have not been sent',
-    message: 'Signing out removes unsent messages and unfinished forms from this device. Stay signed in to keep them.',
+    photos: 'Changes to your photos have not been sent',
+    message:
+      'Signing out removes unsent messages, unsent photos and unfinished forms from this device. Stay signed in to keep them.',
     confirm: 'Sign out anyway',
   },
   password: {

@@ -1,7 +1,8 @@
 import { purgeDate } from '@movematch/domain';
+import { eq } from 'drizzle-orm';
 import type { AppContext } from '../../context';
 import type { Work } from '../../db/transaction';
-import { theRow } from '../../errors';
+import { invalid, notFound, theRow } from '../../errors';
 import { forEachFeature } from '../../memberData';
 import { refreshScreens, STAFF } from '../../realtime/announce';
 import { closeAccount, requireAnotherAdmin, transactAs } from '../accounts';
@@ -15,15 +16,28 @@ export async function beginDeletion(work: Work, memberId: string, requestedAt: D
   await forEachFeature(work, ({ destroyFiles }) => destroyFiles?.(work, memberId));
 }
 
+async function findDeletion(ctx: AppContext, id: string): Promise<DeletionRow | undefined> {
+  const [deletion] = await ctx.db.select().from(deletions).where(eq(deletions.id, id));
+  return deletion;
+}
+
+/** For a member who never got the reply to their request, and has no session left to ask with. */
+export async function readReceipt(ctx: AppContext, id: string): Promise<DeletionRow> {
+  const deletion = await findDeletion(ctx, id);
+  if (!deletion) throw notFound('deletion');
+  return deletion;
+}
+
 /** Every write of a member's takes the same lock, so each comes wholly before this or is refused. */
-export function requestDeletion(ctx: AppContext, memberId: string): Promise<DeletionRow> {
+export function requestDeletion(ctx: AppContext, memberId: string, id?: string): Promise<DeletionRow> {
   return transactAs(ctx, { id: memberId, access: 'account' }, async (work) => {
     if (work.me.role === 'admin') await requireAnotherAdmin(work, memberId);
+    if (id && (await findDeletion(work, id))) throw invalid({ id: 'This id is in use. Make a new one.' });
     const requestedAt = work.clock.now();
     await beginDeletion(work, memberId, requestedAt);
     return work.db
       .insert(deletions)
-      .values({ memberId, requestedAt, purgeAt: purgeDate(requestedAt) })
+      .values({ id, memberId, requestedAt, purgeAt: purgeDate(requestedAt) })
       .returning()
       .then(theRow);
   });

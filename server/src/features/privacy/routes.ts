@@ -3,10 +3,13 @@ import { handle } from '../../http/endpoint';
 import { exportData } from './dataExport';
 import { purgeNow } from './purge';
 import { listDeletions, toDeletion } from './queue';
-import { requestDeletion } from './request';
+import { readReceipt, requestDeletion } from './request';
 
 export const endpoints = [
-  handle(privacyRoutes.requestDeletion, ({ ctx, caller }) => requestDeletion(ctx, caller.id).then(toDeletion)),
+  handle(privacyRoutes.requestDeletion, ({ ctx, caller, query }) =>
+    requestDeletion(ctx, caller.id, query.id).then(toDeletion),
+  ),
+  handle(privacyRoutes.deletionReceipt, ({ ctx, params }) => readReceipt(ctx, params.id).then(toDeletion)),
   handle(privacyRoutes.exportData, async ({ ctx, caller, reply }) => {
     const json = await exportData(ctx, caller.id);
     reply.type('application/json; charset=utf-8');

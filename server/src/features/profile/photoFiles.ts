@@ -27,7 +27,6 @@ export async function writePhotoFiles(ctx: AppContext, photo: StoredPhoto, uploa
     for (const [index, size] of PHOTO_SIZES.entries())
       await ctx.media.put(fileKey(photo, size), copies[index] as Buffer);
   } catch (error) {
-    await erasePhotoFiles(ctx, photo);
     throw storeIsDown(ctx, error);
   }
 }

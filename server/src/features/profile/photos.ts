@@ -31,14 +31,33 @@ async function nextPosition(ctx: AppContext, userId: string): Promise<number> {
   throw new Refusal('too_many_photos', message, { fields: { photo: message } });
 }
 
+async function ownerOf(ctx: AppContext, id: string): Promise<string | undefined> {
+  const [row] = await ctx.db.select({ userId: photos.userId }).from(photos).where(eq(photos.id, id));
+  return row?.userId;
+}
+
+/** Whether this is a repeat of an upload that was stored. */
+async function isStored(ctx: AppContext, { id, userId }: { id: string; userId: string }): Promise<boolean> {
+  const ownerId = await ownerOf(ctx, id);
+  if (ownerId && ownerId !== userId) throw invalid({ id: 'This id is in use. Make a new one for each photo.' });
+  return ownerId === userId;
+}
+
 /** Files first and the row last, so that a listed photo always opens and no lock is held while the store works. */
-export async function storePhoto(ctx: AppContext, userId: string, upload: Buffer): Promise<Photo> {
+export async function storePhoto(
+  ctx: AppContext,
+  userId: string,
+  upload: Buffer,
+  id: string = randomUUID(),
+): Promise<Photo> {
+  const photo = { id, userId };
+  if (await isStored(ctx, photo)) return linkPhoto(ctx, id, userId);
   // Refuses before the work of decoding. The count that binds is the one under the member's lock.
   await nextPosition(ctx, userId);
-  const photo = { id: randomUUID(), userId };
-  await writePhotoFiles(ctx, photo, upload);
   try {
+    await writePhotoFiles(ctx, photo, upload);
     await transactAs(ctx, { id: userId, access: 'member' }, async (work) => {
+      if (await isStored(work, photo)) return;
       const position = await nextPosition(work, userId);
       await work.db.insert(photos).values({ ...photo, position, createdAt: work.clock.now() });
       await announceChange(work, userId);
@@ -48,10 +67,12 @@ export async function storePhoto(ctx: AppContext, userId: string, upload: Buffer
     if (!(error instanceof Refusal)) throw error;
     // A deletion that overtook this upload has already removed the member's folder, which the write made again.
     const isMemberGone = error.body.code === 'unauthenticated';
-    await (isMemberGone ? erasePhotoFolder(ctx, userId) : erasePhotoFiles(ctx, photo));
+    if (isMemberGone) await erasePhotoFolder(ctx, userId);
+    // A repeat shares its files with the upload that it repeats.
+    else if ((await ownerOf(ctx, id)) !== userId) await erasePhotoFiles(ctx, photo);
     throw error;
   }
-  return linkPhoto(ctx, photo.id, userId);
+  return linkPhoto(ctx, id, userId);
 }
 
 async function saveOrder(work: Work, userId: string, ids: string[]): Promise<Page<Photo>> {

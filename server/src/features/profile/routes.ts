@@ -17,9 +17,9 @@ export const endpointsWith = (followFinance: FinanceFollower): Endpoint[] => [
   handle(routes.save, ({ ctx, caller, body }) => saveProfile(ctx, caller.id, body, followFinance)),
   handle(routes.setPaused, ({ ctx, caller, body }) => setPaused(ctx, caller.id, body.paused)),
   handle(routes.photos, ({ ctx, caller }) => listPhotos(ctx, caller.id)),
-  handle(routes.addPhoto, async ({ ctx, caller, files }) => {
+  handle(routes.addPhoto, async ({ ctx, caller, query, files }) => {
     await spend(ctx, LIMITS.photoUploads, caller.id);
-    return storePhoto(ctx, caller.id, files.photo);
+    return storePhoto(ctx, caller.id, files.photo, query.id);
   }),
   handle(routes.orderPhotos, ({ ctx, caller, body }) => orderPhotos(ctx, caller.id, body.ids)),
   handle(routes.removePhoto, ({ ctx, caller, params }) => removePhoto(ctx, caller.id, params.id)),

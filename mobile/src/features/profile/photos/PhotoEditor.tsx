@@ -1,20 +1,19 @@
 import { MAX_PHOTOS } from '@movematch/domain';
 import { useState, type ReactNode } from 'react';
-import { ActivityIndicator, View } from 'react-native';
+import { View } from 'react-native';
 import { FieldFrame } from '@/forms';
 import { useTranslate } from '@/i18n';
-import { usePalette } from '@/theme';
 import { HomePicture, Icon, Tag, Text, Touchable } from '@/ui';
-import { FailedUploads } from './FailedUploads';
+import { PhotoQueueNotice } from './PhotoQueueNotice';
 import { PhotoSheet } from './PhotoSheet';
 import { useMyPhotos } from './useMyPhotos';
+import { WaitingTile } from './WaitingTile';
 
 const TILE = 'h-24 w-24 rounded-md';
 
 export function PhotoEditor(): ReactNode {
   const t = useTranslate();
-  const spinnerColour = usePalette().second;
-  const { photos, sending, room, add, move, remove } = useMyPhotos();
+  const { photos, waitingIds, room, add, reorder, remove } = useMyPhotos();
   const [openId, setOpenId] = useState<string>();
   const open = photos.find(({ id }) => id === openId);
   const close = (): void => setOpenId(undefined);
@@ -41,10 +40,8 @@ export function PhotoEditor(): ReactNode {
               )}
             </Touchable>
           ))}
-          {sending.map(({ uri }) => (
-            <View key={uri} className={`items-center justify-center bg-hairline ${TILE}`}>
-              <ActivityIndicator aria-label={t('profile.photos.uploading')} color={spinnerColour} />
-            </View>
+          {waitingIds.map((id) => (
+            <WaitingTile key={id} id={id} className={TILE} />
           ))}
           {room > 0 && (
             <Touchable
@@ -59,14 +56,14 @@ export function PhotoEditor(): ReactNode {
           )}
         </View>
       </FieldFrame>
-      <FailedUploads />
+      <PhotoQueueNotice />
       {open && (
         <PhotoSheet
           photo={open}
           index={photos.indexOf(open)}
           total={photos.length}
           onMove={(toIndex) => {
-            move(open, toIndex);
+            reorder(open, toIndex);
             close();
           }}
           onRemove={() => {
