@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { instantSchema } from '../api/shapes';
 import { choice, paragraph } from '../values/text';
-import { assignedContactInputSchema, blankable, contactSchema, phoneSchema } from './contacts';
+import { AGENT_PURPOSES, assignedContactInputSchema, blankable, contactSchema, phoneSchema } from './contacts';
 
 export const REQUEST_KINDS = ['broker', 'settlementFind', 'agentAssist'] as const;
 export type RequestKind = (typeof REQUEST_KINDS)[number];
@@ -49,6 +49,8 @@ export const teamRequestSchema = z.object({
   id: z.string(),
   userId: z.string(),
   kind: z.enum(REQUEST_KINDS),
+  /** Which of the member's agents a `settlementFind` is to find. */
+  purpose: z.enum(AGENT_PURPOSES),
   topics: z.array(z.enum(ASSIST_TOPICS)),
   note: z.string().nullable(),
   /** Where the member would like to be rung. */
@@ -79,7 +81,12 @@ const topicsSchema = z
   .transform((chosen) => ASSIST_TOPICS.filter((topic) => chosen?.includes(topic)));
 
 export const newRequestSchema = requestDetailsSchema
-  .extend({ kind: choice(REQUEST_KINDS), topics: topicsSchema, switchConfirmed: switchConfirmedSchema })
+  .extend({
+    kind: choice(REQUEST_KINDS),
+    purpose: choice(AGENT_PURPOSES).default('main'),
+    topics: topicsSchema,
+    switchConfirmed: switchConfirmedSchema,
+  })
   .refine(({ kind, topics }) => kind !== 'agentAssist' || topics.length > 0, {
     path: ['topics'],
     error: 'Choose at least one topic.',
@@ -87,6 +94,10 @@ export const newRequestSchema = requestDetailsSchema
   .refine(({ kind, topics }) => kind === 'agentAssist' || topics.length === 0, {
     path: ['topics'],
     error: 'Topics are only for agent assistance.',
+  })
+  .refine(({ kind, purpose }) => kind === 'settlementFind' || purpose === 'main', {
+    path: ['purpose'],
+    error: 'A purpose is only for finding a settlement agent.',
   });
 export type NewRequest = z.output<typeof newRequestSchema>;
 

@@ -16,6 +16,8 @@ import {
 
 const moveTeamSchema = z.object({
   agent: settlementAgentSchema.nullable(),
+  /** For buying in another state. Without one, `agent` handles both. */
+  buyingAgent: settlementAgentSchema.nullable(),
   financeMode: z.enum(FINANCE_MODES),
   /** Null until onboarding has been saved. */
   move: moveOutlineSchema.nullable(),
@@ -24,10 +26,13 @@ const moveTeamSchema = z.object({
   latest: z.object({
     broker: teamRequestSchema.nullable(),
     settlementFind: teamRequestSchema.nullable(),
+    buyingAgentFind: teamRequestSchema.nullable(),
     agentAssist: teamRequestSchema.nullable(),
   }),
 });
 export type MoveTeam = z.infer<typeof moveTeamSchema>;
+
+const ownAgentSchema = contactInputSchema.extend({ switchConfirmed: switchConfirmedSchema });
 
 export const teamRoutes = defineRoutes('team', {
   overview: {
@@ -108,7 +113,7 @@ export const teamRoutes = defineRoutes('team', {
     path: '/me/settlement-agent',
     access: 'member',
     summary: 'Save my own settlement agent, which closes an open request to find one',
-    body: contactInputSchema.extend({ switchConfirmed: switchConfirmedSchema }),
+    body: ownAgentSchema,
     response: settlementAgentSchema,
   },
   removeAgent: {
@@ -116,6 +121,21 @@ export const teamRoutes = defineRoutes('team', {
     path: '/me/settlement-agent',
     access: 'member',
     summary: 'Remove my settlement agent. Safe to repeat',
+    response: doneSchema,
+  },
+  saveBuyingAgent: {
+    method: 'PUT',
+    path: '/me/settlement-agent/buying',
+    access: 'member',
+    summary: 'Save my own agent for buying in another state, which closes an open request to find one',
+    body: ownAgentSchema,
+    response: settlementAgentSchema,
+  },
+  removeBuyingAgent: {
+    method: 'DELETE',
+    path: '/me/settlement-agent/buying',
+    access: 'member',
+    summary: 'Remove my agent for buying in another state. Safe to repeat',
     response: doneSchema,
   },
 });

@@ -5,6 +5,7 @@ export const viewingErrors = {
   viewing_changed: 409,
   /** It was cancelled, or its time has passed. `details.status` says which. */
   viewing_closed: 409,
+  viewing_not_confirmed: 409,
   /** Only the member who did not propose a time can accept it. */
   viewing_wrong_party: 403,
 } as const;

@@ -1,5 +1,6 @@
 import { eq } from 'drizzle-orm';
 import type { MemberData } from '../../memberData';
+import { readAgent } from './agent';
 import { closeOpenRequests } from './followMember';
 import { settlementAgents, teamRequests } from './tables';
 
@@ -8,8 +9,8 @@ export const memberData: MemberData = {
   exportSections: {
     teamRequests: ({ db }, id) =>
       db.select().from(teamRequests).where(eq(teamRequests.userId, id)).orderBy(teamRequests.createdAt),
-    settlementAgent: async ({ db }, id) =>
-      (await db.select().from(settlementAgents).where(eq(settlementAgents.userId, id)))[0] ?? null,
+    settlementAgent: (ctx, id) => readAgent(ctx, id),
+    buyingAgent: (ctx, id) => readAgent(ctx, id, 'buying'),
   },
   onDeletionRequest: closeOpenRequests,
 };

@@ -58,9 +58,9 @@ export function chooseFinance(ctx: AppContext, memberId: string, mode: FinanceMo
 
 export function submitRequest(ctx: AppContext, memberId: string, request: NewRequest): Promise<TeamRequest> {
   return changeAs(ctx, memberId, async (work) => {
-    if (request.kind === 'settlementFind' && (await readAgent(work, memberId))) {
+    if (request.kind === 'settlementFind' && (await readAgent(work, memberId, request.purpose))) {
       if (!request.switchConfirmed) throw new Refusal('switch_unconfirmed', 'You already have a settlement agent.');
-      await dropAgent(work, memberId);
+      await dropAgent(work, memberId, request.purpose);
     }
     const [open] = await openRequestsOf(work, memberId, request.kind);
     const row = await (open
@@ -73,6 +73,10 @@ export function submitRequest(ctx: AppContext, memberId: string, request: NewReq
 
 /** A double tap or a retry gets the open request. It may fill in a blank, but never overwrites what was sent. */
 async function repeatRequest(work: MemberWork, open: RequestRow, again: NewRequest): Promise<RequestRow> {
+  if (open.purpose !== again.purpose) {
+    const message = 'We are still finding your other agent. You can ask for this one when that is done.';
+    throw new Refusal('request_already_open', message, { details: { requestId: open.id } });
+  }
   const [note, phone] = [open.note ?? again.note, open.phone ?? again.phone];
   const isRepeat =
     note === (again.note ?? note) &&

@@ -10,7 +10,7 @@ import { IS_OPEN, teamRequests } from './tables';
 // requests and agent change as one.
 
 export type RequestRow = typeof teamRequests.$inferSelect;
-type Details = Partial<Pick<RequestRow, 'topics' | 'note' | 'phone'>>;
+type Details = Partial<Pick<RequestRow, 'purpose' | 'topics' | 'note' | 'phone'>>;
 
 const MAX_TIMELINE_STEPS = 50;
 
@@ -53,11 +53,11 @@ export async function insertRequest(
   work: Work,
   userId: string,
   kind: RequestKind,
-  { topics = [], note, phone }: Details = {},
+  { purpose, topics = [], note, phone }: Details = {},
 ): Promise<RequestRow> {
   const createdAt = work.clock.now();
   const timeline: RequestStep[] = [{ status: 'submitted', cause: 'requested', at: createdAt.toISOString() }];
-  const values = { userId, kind, topics, note, phone, timeline, createdAt, status: 'submitted' as const };
+  const values = { userId, kind, purpose, topics, note, phone, timeline, createdAt, status: 'submitted' as const };
   return announce(work, await work.db.insert(teamRequests).values(values).returning().then(theRow));
 }
 

@@ -30,8 +30,10 @@ export const endpoints = [
     chooseAssignedAgent(ctx, caller.id, params.id, body.version),
   ),
   handle(routes.agent, ({ ctx, caller }) => readAgent(ctx, caller.id)),
-  handle(routes.saveAgent, ({ ctx, caller, body }) => saveOwnAgent(ctx, caller.id, body)),
-  handle(routes.removeAgent, ({ ctx, caller }) => removeAgent(ctx, caller.id).then(() => DONE)),
+  handle(routes.saveAgent, ({ ctx, caller, body }) => saveOwnAgent(ctx, caller.id, 'main', body)),
+  handle(routes.removeAgent, ({ ctx, caller }) => removeAgent(ctx, caller.id, 'main').then(() => DONE)),
+  handle(routes.saveBuyingAgent, ({ ctx, caller, body }) => saveOwnAgent(ctx, caller.id, 'buying', body)),
+  handle(routes.removeBuyingAgent, ({ ctx, caller }) => removeAgent(ctx, caller.id, 'buying').then(() => DONE)),
 
   handle(staffRoutes.teamRequests, ({ ctx, query }) => readQueue(ctx, query)),
   handle(staffRoutes.teamRequest, ({ ctx, params }) => readRequestFile(ctx, params.id)),

@@ -24,6 +24,8 @@ export const teamCases: RouteCase[] = [
   [teamRoutes.saveAgent, MEMBERS, sending(ASSIGNED_CONTACT)],
   [teamRoutes.agent, MEMBERS],
   [teamRoutes.removeAgent, MEMBERS],
+  [teamRoutes.saveBuyingAgent, MEMBERS, sending(ASSIGNED_CONTACT)],
+  [teamRoutes.removeBuyingAgent, MEMBERS],
   [teamStaffRoutes.teamRequests, STAFF, shortPage],
   [teamStaffRoutes.teamRequest, STAFF, onRequest('staff')],
   [

@@ -1,0 +1,7 @@
+import type { Feature } from '../../feature';
+import { memberData } from './memberData';
+import { endpoints } from './routes';
+
+export { holdAddress, readSharedAddress, releaseAddress } from './sharing';
+
+export const detailsFeature: Feature = { endpoints, memberData };
