@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import type { HomeFacts } from '../profile/property';
 import { blankable, contactSchema, phoneSchema } from '../team/contacts';
+import { STATES } from '../values/states';
 import { line } from '../values/text';
 
 const NOT_AN_ADDRESS = 'Enter the number and street, like 12 Wattle Street.';
@@ -47,18 +48,20 @@ export const conversationDetailsSchema = z.object({
 });
 export type ConversationDetails = z.infer<typeof conversationDetailsSchema>;
 
-const ENDS_WITH_POSTCODE = /\p{L}[\s,.]+\d{4}[\s,.]*(australia\.?)?$/iu;
+const LAST_NUMBER = /\b([a-z]+)[ ,.]+(\d{4})[ ,.]*(?:australia\.?)?$/i;
 
 /** Adds the home's suburb, state and postcode to a street address, as far as it does not end with them already. */
 export function fullAddress(typed: string, home: Pick<HomeFacts, 'suburb' | 'state' | 'postcode'>): string {
-  if (ENDS_WITH_POSTCODE.test(typed)) return typed;
+  const [, word = '', digits] = LAST_NUMBER.exec(typed) ?? [];
+  const hasPostcode = digits === home.postcode || STATES.some((state) => state === word.toUpperCase());
+  if (hasPostcode) return typed;
   const without = (text: string, ending: string): string => {
     const trimmed = text.replace(/[\s,.]+$/, '');
     const start = trimmed.slice(0, -ending.length);
     return trimmed.toLowerCase().endsWith(ending.toLowerCase()) && /[ ,]$/.test(start) ? start : trimmed;
   };
   const street = ['Australia', home.state, home.suburb].reduce(without, typed).replace(/[\s,]+$/, '');
-  // In "12 South Perth" or "3 The Esplanade", the ending was part of the street's own name.
+  // If only a number and one word are left, the ending was part of the street's own name.
   const kept = /\p{L}.*[ ,].*\p{L}/u.test(street) ? street : typed;
   return `${kept}, ${home.suburb} ${home.state} ${home.postcode}`;
 }
