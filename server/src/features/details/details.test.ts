@@ -131,7 +131,7 @@ test("staff, the other's export and the logs get neither shared details nor the 
 
   const secrets = /Secret|0491 570|7654321/g;
   const seen = [
-    await admin.call(staffRoutes.evidence, { params: report }),
+    await admin.call(staffRoutes.reportEvidence, { params: report }),
     await admin.call(staffRoutes.member, { params: { id: b.id } }),
     await admin.call(teamStaffRoutes.teamRequest, { params: request }),
     await a.call(privacyRoutes.exportData),
