@@ -2,12 +2,15 @@ import { z } from 'zod';
 import { userSchema } from '../accounts/user';
 import { instantSchema } from '../api/shapes';
 import { messageSchema } from '../chat/message';
+import { typedDetailsSchema } from '../details/details';
 import { reportSchema } from '../moderation/reports';
 import { offerSchema } from '../offers/offer';
 import { profileSchema } from '../profile/profile';
 import { settlementAgentSchema } from '../team/contacts';
 import { teamRequestSchema } from '../team/requests';
 import { verificationSchema } from '../verification/schemas';
+import { viewingSchema } from '../viewings/viewing';
+import { worksheetSchema } from '../worksheet/worksheet';
 
 const offerRecordSchema = offerSchema.pick({
   id: true,
@@ -50,6 +53,12 @@ export const dataExportSchema = z.object({
   offersReceived: z.array(offerRecordSchema),
   teamRequests: z.array(teamRequestSchema.omit({ contactName: true })),
   settlementAgent: settlementAgentSchema.nullable(),
+  buyingAgent: settlementAgentSchema.nullable(),
+  viewings: z.array(viewingSchema.omit({ other: true })),
+  sharedDetails: z.array(
+    typedDetailsSchema.extend({ recipientId: z.string(), isAddressHeld: z.boolean(), sharesAgent: z.boolean() }),
+  ),
+  worksheet: worksheetSchema,
   blocks: z.array(z.object({ blockedId: z.string(), createdAt: instantSchema })),
   reports: z.array(reportSchema),
   staffActions: z.array(z.object({ action: z.string(), byMe: z.boolean(), at: instantSchema })),

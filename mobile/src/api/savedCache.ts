@@ -12,7 +12,7 @@ const MAX_PAGES = 3;
 const SAVE_EVERY_MS = 500;
 
 // Other people's details, and the member's legal name and birth date.
-const NEVER_SAVED: Topic[] = ['admin', 'verification'];
+const NEVER_SAVED: Topic[] = ['admin', 'verification', 'details'];
 
 type SavedQuery = DehydratedState['queries'][number];
 

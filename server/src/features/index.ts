@@ -2,6 +2,7 @@ import type { Feature } from '../feature';
 import { accountsFeature } from './accounts';
 import { auditFeature } from './audit';
 import { chatFeature } from './chat';
+import { detailsFeature } from './details';
 import { matchingFeature } from './matching';
 import { moderationFeature } from './moderation';
 import { offersFeature } from './offers';
@@ -9,6 +10,8 @@ import { privacyFeature } from './privacy';
 import { profileFeature } from './profile';
 import { followProfileFinance, teamFeature } from './team';
 import { verificationFeature } from './verification';
+import { viewingsFeature } from './viewings';
+import { worksheetFeature } from './worksheet';
 
 export const FEATURES: Feature[] = [
   accountsFeature,
@@ -18,6 +21,9 @@ export const FEATURES: Feature[] = [
   chatFeature,
   offersFeature,
   teamFeature,
+  detailsFeature,
+  viewingsFeature,
+  worksheetFeature,
   moderationFeature,
   privacyFeature,
   auditFeature,

@@ -21,6 +21,7 @@ import { offerInput } from './offers';
 import { connectMembers, sendText } from './pairs';
 import { addHomeowner, profileInput } from './profiles';
 import type { TestServer } from './server';
+import { viewAndShare } from './viewings';
 
 export const CANARY = 'canary';
 
@@ -128,6 +129,7 @@ export async function liveFullLife(server: TestServer, admin: TestMember): Promi
   const life = { member, partner, conversationId: await connectMembers(server, partner.id, member.id), canaries };
   await gatherTeam(member, admin, canary);
   await negotiate(life, canary);
+  await viewAndShare(life, canary);
   await fallOut(server, member, admin, canary);
   return life;
 }

@@ -18,5 +18,6 @@ export * from './scenes';
 export * from './server';
 export * from './smtp';
 export * from './socket';
+export * from './viewings';
 export { sealDetails } from '../features/verification';
 export * as tables from '../db/schema';

@@ -31,6 +31,11 @@ const COLUMNS: Record<string, Coverage> = {
   'offers.seller_id': 'offersReceived',
   'team_requests.user_id': 'teamRequests',
   'settlement_agents.user_id': 'settlementAgent',
+  'viewings.owner_id': 'viewings',
+  'viewings.visitor_id': 'viewings',
+  'shared_details.user_id': 'sharedDetails',
+  'shared_details.recipient_id': THEIRS,
+  'worksheets.user_id': 'worksheet',
   'blocks.blocker_id': 'blocks',
   'blocks.blocked_id': THEIRS,
   'reports.reporter_id': 'reports',
@@ -50,6 +55,7 @@ const LOOSE_IDS = [
   'messages.offer_id',
   'offers.parent_offer_id',
   'profiles.property_id',
+  'viewings.home_id',
 ];
 
 /** Free text in which a canary cannot be typed. */
@@ -61,8 +67,12 @@ const NO_CANARY = [
   'users.last_initial',
   'users.notifications',
   'users.password_hash',
-  'verifications.sealed_details',
+  'viewings.home',
+  'viewings.time_zone',
 ];
+
+/** What members typed, encrypted. The byte search looks for these as they are stored. */
+const SEALED = ['shared_details.sealed_details', 'verifications.sealed_details', 'worksheets.sealed_figures'];
 
 const ALL_TABLES: PgTable[] = Object.values(tables).filter((table) => is(table, PgTable));
 const snakeCase = (name: string) => name.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
@@ -120,7 +130,7 @@ test('every table, id and file area is accounted for', async () => {
 });
 
 test('the canaries fill every free-text column, and the clean-up rewrites every table that has one', async () => {
-  const filled = new Set<string>();
+  const filled = new Set(SEALED);
   for (const canary of Object.values(life.canaries)) for (const name of await columnsHolding(canary)) filled.add(name);
   const freeText = ALL_COLUMNS.filter(
     ({ name, type, isChoice }) =>

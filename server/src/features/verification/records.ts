@@ -3,20 +3,19 @@ import { and, desc, eq, isNull, sql, type SQL } from 'drizzle-orm';
 import { alias, QueryBuilder } from 'drizzle-orm/pg-core';
 import type { AppContext } from '../../context';
 import { theRow } from '../../errors';
-import { seal, unseal } from '../../security/sealing';
+import { sealJson, unsealJson } from '../../security/sealedJson';
 import { users } from '../accounts/tables';
 import { verifications } from './tables';
 
 type VerificationRow = typeof verifications.$inferSelect;
 
 export function sealDetails(ctx: AppContext, id: string, details: IdentityDetails): string {
-  return seal(ctx.keys.for('identity'), id, Buffer.from(JSON.stringify(details))).toString('base64');
+  return sealJson(ctx.keys.for('identity'), id, details);
 }
 
 export function toVerification(ctx: AppContext, row: VerificationRow): Verification {
-  const details = unseal(ctx.keys.for('identity'), row.id, Buffer.from(row.sealedDetails, 'base64')).toString();
   return {
-    ...(JSON.parse(details) as IdentityDetails),
+    ...unsealJson<IdentityDetails>(ctx.keys.for('identity'), row.id, row.sealedDetails),
     id: row.id,
     userId: row.userId,
     status: row.status,

@@ -12,5 +12,4 @@ export const memberData: MemberData = {
   onBlock: (work, [one, other]) => cancelUpcoming(work, and(viewingsOf(one), viewingsOf(other))),
   onSuspension: cancelAllOf,
   onDeletionRequest: cancelAllOf,
-  onNewMove: cancelAllOf,
 };

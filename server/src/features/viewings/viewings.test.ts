@@ -69,7 +69,7 @@ describe('arranging a viewing', () => {
     });
 
     expect((await visitor.refusal(routes.accept, on(asked))).code).toBe('viewing_wrong_party');
-    expect((await visitor.refusal(routes.calendar, on(asked))).code).toBe('viewing_not_confirmed');
+    expect((await visitor.refusal(routes.calendar, { params: asked })).code).toBe('viewing_not_confirmed');
     expect((await owner.refusal(routes.accept, on(asked))).fields).toHaveProperty('address');
     await owner.call(routes.accept, on(asked, { address: '1; Oxide St\nEND:VEVENT' }));
     expect(await addressSeenBy(visitor, id)).toBe('1; Oxide St END:VEVENT, Broken Hill NSW 2880');

@@ -12,6 +12,7 @@ import { privacyCases } from './privacy';
 import { profileCases } from './profile';
 import { teamCases } from './team';
 import { verificationCases } from './verification';
+import { viewingsCases } from './viewings';
 
 export type { ReadyCall };
 
@@ -23,6 +24,7 @@ export const ROUTE_CASES: RouteCase[] = [
   ...chatCases,
   ...offersCases,
   ...teamCases,
+  ...viewingsCases,
   ...moderationCases,
   ...privacyCases,
 ];
