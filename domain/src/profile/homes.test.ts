@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import type { z } from 'zod';
 import { fieldErrors } from '../api/errors';
+import { homeSchemasAfter } from './bedrooms';
 import { ownedPropertySchema, wantedHomeSchema } from './homes';
 import { wantedAreasSchema } from './places';
 import { profileInputSchema } from './profile';
@@ -38,6 +39,44 @@ describe('the home I own', () => {
     const land = { type: 'land', ...place, estValueAud: 300_000 };
     expect(ownedPropertySchema.parse({ ...land, beds: 3, landSqm: 600 })).toMatchObject({ beds: 0, baths: 0, cars: 0 });
     expect(badFields(ownedPropertySchema, { ...land, estValueAud: '' })).toEqual(['estValueAud', 'landSqm']);
+  });
+
+  it.each([2.5, '2.5', '2½', '2 1/2'])('can have %j bathrooms', (baths) => {
+    expect(ownedPropertySchema.parse({ ...house, baths }).baths).toBe(2.5);
+  });
+
+  it.each([
+    ['$1,234.56', 1235],
+    ['1,500 a quarter', 1500],
+    ['$950 p/q', 950],
+    ['1.2k', 1200],
+    [812.4, 812],
+    ['0', 0],
+    [' ', null],
+  ])('reads a strata fee of %j as %j', (strataQuarterlyAud, fee) => {
+    expect(ownedPropertySchema.parse({ ...house, strataQuarterlyAud }).strataQuarterlyAud).toBe(fee);
+  });
+
+  it("takes no year's strata fee for a quarter's, and no feature that is not listed", () => {
+    const bad = { ...house, strataQuarterlyAud: '$4,000 a year', features: { moat: true } };
+    expect(badFields(ownedPropertySchema, bad).map((path) => path.split('.')[0])).toEqual([
+      'features',
+      'strataQuarterlyAud',
+    ]);
+  });
+
+  it('has a bedroom unless it is a studio, or was saved without one', () => {
+    const none = { ...house, beds: 0 };
+    const { ownedProperty, wantedHome } = homeSchemasAfter();
+    expect(badFields(ownedProperty, { ...none, estValueAud: '' })).toEqual(['beds', 'estValueAud']);
+    expect(ownedProperty.safeParse({ ...none, type: 'apartment' }).success).toBe(true);
+    const noBedrooms = { ...wanted, bedsMin: 0, bedsMax: 0 };
+    expect(badFields(wantedHome, { ...noBedrooms, types: ['house', 'villa'] })).toEqual(['bedsMax']);
+    expect(wantedHome.safeParse(noBedrooms).success).toBe(true);
+
+    const after = homeSchemasAfter({ ownedProperty: none, wantedHome: wanted } as never).ownedProperty;
+    expect(after.safeParse({ ...none, cars: 1 }).success).toBe(true);
+    expect(badFields(after, { ...none, type: 'villa' })).toEqual(['beds']);
   });
 
   it('names every bad field at once', () => {

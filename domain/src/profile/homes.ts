@@ -1,6 +1,7 @@
 import { z } from 'zod';
-import { audAmount } from '../values/money';
-import { wholeNumber } from '../values/numbers';
+import { landSizeSchema } from '../values/area';
+import { audAmount, formatAud, parseAud } from '../values/money';
+import { readQuantity, wholeNumber } from '../values/numbers';
 import { choice, exactText, lenient, paragraph } from '../values/text';
 import { onceValid } from './crossChecks';
 import { HOME_FEATURES, type FeatureAnswers } from './features';
@@ -13,7 +14,6 @@ export const MAX_DESCRIPTION_LENGTH = 1000;
 const MAX_MUST_HAVES = 20;
 const MAX_MUST_HAVE_LENGTH = 100;
 const MAX_STRATA_AUD = 100_000;
-const MAX_LAND_SQM = 1_000_000_000;
 
 const typeSchema = choice(PROPERTY_TYPES, `Choose a type of home: ${PROPERTY_TYPES.join(', ')}.`);
 const roomsSchema = wholeNumber(0, MAX_ROOMS);
@@ -21,7 +21,7 @@ const roomsSchema = wholeNumber(0, MAX_ROOMS);
 const NOT_BATHROOMS = `Enter a number from 0 to ${MAX_ROOMS}, in halves, like 2 or 2.5.`;
 const bathroomsSchema = lenient(
   z.number(NOT_BATHROOMS).min(0, NOT_BATHROOMS).max(MAX_ROOMS, NOT_BATHROOMS).multipleOf(0.5, NOT_BATHROOMS),
-  (text) => (/^\d+(\.\d+)?$/.test(text.trim()) ? Number(text) : text),
+  (text) => readQuantity(text) ?? text,
 );
 
 /** Null says "not stated", as leaving a feature out does. */
@@ -36,9 +36,17 @@ const featuresSchema = z
     Object.fromEntries(Object.entries(answers ?? {}).filter(([, answer]) => typeof answer === 'boolean')),
   );
 
-const strataFeeSchema = z.preprocess(
-  (fee: number | string | null) => (typeof fee === 'string' && fee.trim() === '' ? null : fee),
-  audAmount(0, MAX_STRATA_AUD).nullable(),
+const NOT_A_FEE = `Enter the fee for a quarter, up to ${formatAud(MAX_STRATA_AUD)}.`;
+const FEE = /^\$? ?([\d, ]+(?:\.\d\d?)?) ?(?:dollars ?)?(?:(?:a|per|\/) ?(?:quarter|qtr)|p\.?\/?q\.?)?$/i;
+
+/** Levy notices have cents, so unlike a price this is rounded to the dollar. */
+const strataFeeSchema = lenient(
+  z.number(NOT_A_FEE).min(0, NOT_A_FEE).max(MAX_STRATA_AUD, NOT_A_FEE).overwrite(Math.round).nullable(),
+  (text) => {
+    if (text === '') return null;
+    const parsed = parseAud(text);
+    return parsed.ok ? parsed.amountAud : (readQuantity(FEE.exec(text)?.[1] ?? '') ?? text);
+  },
 );
 
 const isLand = (type: unknown): boolean => typeSchema.safeParse(type).data === 'land';
@@ -58,16 +66,6 @@ function withoutRooms<Schema extends z.ZodType>(
     home instanceof Object && applies(home as Record<string, unknown>) ? { ...home, ...counts } : home;
   return z.preprocess(clear, schema) as unknown as z.ZodType<z.output<Schema>, z.input<Schema>>;
 }
-
-/** Blank and 0 both mean that no size was given. "650 m2" and "650sqm" are 650. */
-const landSizeSchema = z
-  .preprocess(
-    (size?: number | string | null) =>
-      typeof size === 'string' ? size.trim().replace(/(?<=[\d ])(m2|m²|sq ?m)$/i, '') || null : size,
-    wholeNumber(0, MAX_LAND_SQM).nullish(),
-  )
-  .optional()
-  .transform((size) => size || null);
 
 export const ownedPropertySchema = withoutRooms(
   z

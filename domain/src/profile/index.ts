@@ -1,3 +1,4 @@
+export * from './bedrooms';
 export * from './features';
 export * from './figures';
 export * from './homes';

@@ -1,3 +1,4 @@
+import { tidyLine } from '../values/text';
 import { HOME_FEATURES, type FeatureAnswers, type HomeFeature } from './features';
 
 /** The text that is stored when a feature is chosen as a must-have. */
@@ -66,7 +67,7 @@ export function answerTo(feature: HomeFeature, answers: FeatureAnswers): Feature
 
 /** Drops blanks and repeats, keeping the first spelling. */
 export function tidyMustHaves(mustHaves: string[]): string[] {
-  const tidied = mustHaves.map((text) => text.replace(/\s+/g, ' ').trim());
+  const tidied = mustHaves.map(tidyLine);
   const keys = tidied.map((text) => text.toLowerCase());
   return tidied.filter((text, index) => text !== '' && keys.indexOf(text.toLowerCase()) === index);
 }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { STATES, type State } from '../values/states';
-import { choice, line } from '../values/text';
+import { choice, line, plainText } from '../values/text';
 
 export const MAX_WANTED_AREAS = 5;
 
@@ -9,7 +9,7 @@ const NOT_A_POSTCODE = 'Enter a 4-digit postcode.';
 /** Spreadsheets and JSON numbers drop the leading zero of the Northern Territory's postcodes. */
 const postcodeSchema = z
   .union([z.string().meta({ pattern: '^\\d{4}$' }), z.number()], NOT_A_POSTCODE)
-  .transform((postcode) => String(postcode).replace(/\s/g, ''))
+  .transform((postcode) => plainText(String(postcode)).replace(/\s/g, ''))
   .pipe(z.string().regex(/^0?[289]\d{2}$|^\d{4}$/, NOT_A_POSTCODE))
   .transform((postcode) => postcode.padStart(4, '0'));
 

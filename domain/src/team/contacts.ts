@@ -1,9 +1,9 @@
 import { z } from 'zod';
-import { emailSchema, line } from '../values/text';
+import { emailSchema, line, plainText } from '../values/text';
 
 /** A field that may be left out, null or blank. All three are stored as null. */
 export function blankable<Output>(schema: z.ZodType<Output>): z.ZodDefault<z.ZodType<Output | null, string | null>> {
-  const blankToNull = (value: unknown): unknown => (typeof value === 'string' && !value.trim() ? null : value);
+  const blankToNull = (value: unknown): unknown => (typeof value === 'string' && !plainText(value) ? null : value);
   return (z.preprocess(blankToNull, schema.nullable()) as z.ZodType<Output | null, string | null>).default(null);
 }
 
@@ -13,14 +13,12 @@ export function dialNumber(phone: string): string {
 }
 
 const NOT_A_PHONE = 'Enter a phone number like 0412 345 678 or (08) 9123 4567.';
-// Invisible direction marks come along when a number is copied from a phone's contacts.
-const DIRECTION_MARKS = /[\u200e\u200f\u202a-\u202e]/g;
-const PHONE_CHARACTERS = /^[\d ()+.\u2010-\u2015-]+$/;
+const PHONE_CHARACTERS = /^[\d ()+.-]+$/;
 const DIALLABLE = /^(13\d{4}|\+?\d{8,15})$/;
 
 /** Kept as typed, because people recognise a number by its spacing. */
 export const phoneSchema = line(30, NOT_A_PHONE)
-  .overwrite((text) => text.replace(DIRECTION_MARKS, '').trim())
+  .overwrite(plainText)
   .refine((text) => PHONE_CHARACTERS.test(text) && DIALLABLE.test(dialNumber(text)), NOT_A_PHONE);
 
 /** Every state has its own style of licence number, so any line of text is accepted. */

@@ -15,6 +15,7 @@ describe('contacts', () => {
     ['9123.4567', '91234567'],
     ['13 12 34', '131234'],
     ['1300 123 456', '1300123456'],
+    ['0412\u200b 345\u200d 678\u200b', '0412345678'],
   ])('the phone number %s dials %s', (typed, dialled) => {
     expect(dialNumber(phoneSchema.parse(typed))).toBe(dialled);
   });

@@ -1,17 +1,18 @@
 import { z } from 'zod';
 import { groupDigits } from './numbers';
-import { lenient } from './text';
+import { lenient, plainText } from './text';
 
 type ParsedAud = { ok: true; amountAud: number } | { ok: false; message: string };
 
 const NOT_AN_AMOUNT = 'Enter an amount in dollars, like $850,000.';
 const NOT_WHOLE = 'Enter whole dollars, without cents.';
 const MAX_TYPED_LENGTH = 40;
-const AMOUNT = /^(?:aud|au?)? ?\$? ?(\d+|\d{1,3}(?:[, ]\d{3})+)(?:\.(\d*))? ?(k|m|mil|million)? ?(?:aud)?$/;
+const AMOUNT =
+  /^(?:aud|au?)? ?\$? ?(\d+|\d{1,3}(?:[, ]\d{3})+)(?:\.(\d*))? ?(k|thousand|grand|m|mn|mill?|millions?)? ?(?:aud|dollars?|\$)?\.?$/;
 
-/** Reads an amount as people type or paste it: "$850,000.00", "850 000", "850k" or "1.2m". */
+/** Reads an amount as people type or paste it: "$850,000.00", "850 000", "850k", "1.2 mill" or "850,000 dollars". */
 export function parseAud(text: string): ParsedAud {
-  const tidied = text.replace(/\s+/g, ' ').trim().toLowerCase();
+  const tidied = plainText(text).toLowerCase();
   const parts = tidied.length <= MAX_TYPED_LENGTH ? AMOUNT.exec(tidied) : null;
   if (!parts) return { ok: false, message: NOT_AN_AMOUNT };
 
@@ -20,7 +21,7 @@ export function parseAud(text: string): ParsedAud {
     return { ok: false, message: `"${text.trim()}" could be read two ways. Use commas, like $850,000.` };
   }
   // Shifting the digits keeps 1.1m exact, which multiplying would not.
-  const places = suffix === undefined ? 0 : suffix === 'k' ? 3 : 6;
+  const places = suffix === undefined ? 0 : suffix.startsWith('m') ? 6 : 3;
   if (/[1-9]/.test(fraction.slice(places))) return { ok: false, message: NOT_WHOLE };
   const digits = dollars.replace(/\D/g, '') + fraction.slice(0, places).padEnd(places, '0');
   return { ok: true, amountAud: Number(digits) };

@@ -37,6 +37,22 @@ test('a choice ignores case and spacing, and lists the options when it fails', (
   expect(topic.safeParse('market').error?.issues[0]?.message).toBe('Choose one of: marketAdvice, contracts.');
 });
 
+test.each([
+  '\u200bpat.o’neil@example.com\u200b',
+  "\u202apat.o'neil＠example.com\u202c",
+  "Pat O'Neil <Pat.O'Neil@example.com>",
+  "mailto:pat.o'neil@example.com",
+])('a pasted email address is the clean one: %j', (pasted) => {
+  expect(emailSchema.parse(pasted)).toBe("pat.o'neil@example.com");
+});
+
+test('a line loses invisible marks, but not the joiners and punctuation of a name', () => {
+  const name = line(50, 'Enter a name.');
+  expect(name.parse('\ufeffO’Ne\u00adil \u200b')).toBe('O’Neil');
+  expect(name.parse('علی\u200cرضا')).toBe('علی\u200cرضا');
+  expect(name.safeParse('\u200b').success).toBe(false);
+});
+
 test('an email address ignores case and surrounding spaces', () => {
   expect(emailSchema.parse(" Pat.O'Neil+Home@Example.com.au ")).toBe("pat.o'neil+home@example.com.au");
   expect(emailSchema.safeParse('pat@example').success).toBe(false);

@@ -1,13 +1,29 @@
 import { z } from 'zod';
 
-/** A schema that also takes its value as people type it. `read` returns the text itself when it can't. */
+/** Pasted text brings these along unseen. The joiners that some scripts and emoji need are not among them. */
+const STRAY_MARKS = /[\u00ad\u180e\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
+
+/** One line, without stray spaces or invisible marks. */
+export function tidyLine(text: string): string {
+  return text.replace(STRAY_MARKS, '').replace(/\s+/g, ' ').trim();
+}
+
+/** For a value that a program reads: undoes smart punctuation and full-width keyboards too. */
+export function plainText(text: string): string {
+  return tidyLine(text.replace(/[\u200c\u200d\ufe0f]/g, ''))
+    .replace(/[\uff01-\uff5e]/g, (wide) => wide.normalize('NFKC'))
+    .replace(/[‘’ʼ′]/g, "'")
+    .replace(/[\u2010-\u2015\u2212]/g, '-');
+}
+
+/** A schema that also takes its value as people type it. `read` is given `plainText`, and returns the text itself when it can't. */
 export function lenient<Output>(
   schema: z.ZodType<Output>,
   read: (text: string, refuse: (message: string) => never) => unknown,
 ): z.ZodType<Output, Output | string> {
   const tidy = (value: unknown, context: z.RefinementCtx): unknown => {
     if (typeof value !== 'string') return value;
-    return read(value, (message) => {
+    return read(plainText(value), (message) => {
       context.addIssue({ code: 'custom', message });
       return z.NEVER;
     });
@@ -34,9 +50,7 @@ export function paragraph(max: number): z.ZodString {
 
 /** One required line, such as a name, with stray spaces removed. */
 export function line(max: number, missing: string): z.ZodString {
-  return exactText(max, missing)
-    .overwrite((text) => text.replace(/\s+/g, ' ').trim())
-    .min(1, missing);
+  return exactText(max, missing).overwrite(tidyLine).min(1, missing);
 }
 
 const squash = (text: string): string => text.replace(/[\s_-]+/g, '').toLowerCase();
@@ -52,5 +66,6 @@ export function choice<const Option extends string>(
 
 export const emailSchema = lenient(
   z.email('Enter an email address like name@example.com.').max(254, 'This email address is too long.'),
-  (text) => text.trim().toLowerCase(),
+  // Mail programs copy an address as "Pat <pat@example.com>", or as a link.
+  (text) => text.replace(/^[^<>@]*<([^<>]+)>$|^mailto:/i, '$1').toLowerCase(),
 );

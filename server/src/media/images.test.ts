@@ -92,8 +92,20 @@ describe('cleaning a photo', () => {
     await expectColour(copy, [32, 80], [40, 40, 208]);
   });
 
-  it('takes a 50-megapixel photo', async () => {
-    const copy = await clean(await plainJpeg('teal', 8160, 6144));
+  it.each([false, true])(
+    'takes a JPEG without its end marker, but not one cut short (progressive: %s)',
+    async (progressive) => {
+      const noise = { type: 'gaussian', mean: 128, sigma: 30 } as const;
+      const whole = await sharp({ create: { width: 600, height: 200, channels: 3, background: 'grey', noise } })
+        .jpeg({ progressive })
+        .toBuffer();
+      expect((await clean(whole.subarray(0, -2))).equals(await clean(whole))).toBe(true);
+      await expectRefusal(whole.subarray(0, -2000), 'invalid_input', /incomplete/);
+    },
+  );
+
+  it('takes a 108-megapixel JPEG', async () => {
+    const copy = await clean(await plainJpeg('teal', 12_000, 9000));
     expect((await sharp(copy).metadata()).width).toBe(400);
   });
 });
@@ -122,6 +134,9 @@ describe('refusing an upload', () => {
 
   it('states the limit that a huge picture is over', async () => {
     await expectRefusal(await pngClaiming(9000, 9000), 'too_large', /65 megapixels/);
+    const jpeg = await plainJpeg('teal', 60, 40);
+    const sizeAt = jpeg.indexOf(Buffer.from([0xff, 0xc0])) + 5;
+    await expectRefusal(jpeg.fill(0x40, sizeAt, sizeAt + 4), 'too_large', /210 megapixels/);
     await expectRefusal(await pngClaiming(1_000_000, 2), 'too_large', /20,000 pixels/);
   });
 });

@@ -15,10 +15,24 @@ const fitted = (image: Sharp, edge: number): Sharp =>
 
 const isHeic = (header: Metadata): boolean => header.compression === 'hevc';
 
+const START_OF_SCAN = Buffer.from([0xff, 0xda]);
+const END_OF_IMAGE = Buffer.from([0xff, 0xd9]);
+/** As much as the decoder reads ahead of the last pixel. */
+const READ_AHEAD = Buffer.alloc(8);
+
+/** Some cameras leave the end marker off a whole picture. One that really is cut short must still fail. */
+function read(upload: Buffer, { format, isProgressive }: Metadata): Sharp {
+  const lacksEnd = format === 'jpeg' && upload.lastIndexOf(END_OF_IMAGE) < upload.lastIndexOf(START_OF_SCAN);
+  // Some phones write JPEGs that raise harmless warnings, so only errors count.
+  if (!lacksEnd) return sharp(upload, { autoOrient: true, failOn: 'error' });
+  // A progressive one is read up to its marker, and once it has one, missing data is only a warning.
+  const [ending, failOn] = isProgressive ? [END_OF_IMAGE, 'warning' as const] : [READ_AHEAD, 'error' as const];
+  return sharp(Buffer.concat([upload, ending]), { autoOrient: true, failOn });
+}
+
 /** The photo, upright and no longer than `edge`. */
 async function open(upload: Buffer, header: Metadata, field: string, edge: number): Promise<Sharp> {
-  // Some phones write JPEGs that raise harmless warnings, so only errors count.
-  if (!isHeic(header)) return fitted(sharp(upload, { autoOrient: true, failOn: 'error' }), edge);
+  if (!isHeic(header)) return fitted(read(upload, header), edge);
   const pixels = await decodeHeic(upload, header);
   if (!pixels) throw damagedPhoto(field);
   const { data, width, height } = pixels;

@@ -3,6 +3,10 @@ import { invalid, Refusal } from '../errors';
 
 /** Above the 48, 50 and 64 megapixel modes of phone cameras, and their panoramas. */
 const MAX_MEGAPIXELS = 65;
+/** A progressive JPEG is held whole while it decodes. With its colours subsampled, a pixel takes less room. */
+const MAX_SUBSAMPLED_MEGAPIXELS = 110;
+/** The JPEG that a camera writes is shrunk as it is read, so even the 200 megapixel modes take little memory. */
+const MAX_STREAMED_MEGAPIXELS = 210;
 const MAX_SIDE_PIXELS = 20_000;
 const LONG_BOX_HEAD_BYTES = 16;
 const MAX_BOXES = 32;
@@ -32,6 +36,12 @@ function tooLarge(field: string, message: string): Refusal {
   return new Refusal('too_large', message, { fields: { [field]: message } });
 }
 
+function maxMegapixels({ format, isProgressive, chromaSubsampling }: Metadata): number {
+  if (format !== 'jpeg') return MAX_MEGAPIXELS;
+  if (!isProgressive) return MAX_STREAMED_MEGAPIXELS;
+  return chromaSubsampling === '4:2:0' ? MAX_SUBSAMPLED_MEGAPIXELS : MAX_MEGAPIXELS;
+}
+
 /** Refuses what isn't a photo, or is too large to decode, from its header alone. */
 export async function readPhotoHeader(upload: Buffer, field: string): Promise<Metadata> {
   if (!isPhotoFormat(upload)) {
@@ -41,8 +51,8 @@ export async function readPhotoHeader(upload: Buffer, field: string): Promise<Me
     .metadata()
     .catch(() => Promise.reject(damagedPhoto(field)));
   if (header.format === 'heif' && isCutShort(upload)) throw damagedPhoto(field);
-  if (header.width * header.height > MAX_MEGAPIXELS * 1e6) {
-    throw tooLarge(field, `This photo is over ${MAX_MEGAPIXELS} megapixels. Choose a smaller one.`);
+  if (header.width * header.height > maxMegapixels(header) * 1e6) {
+    throw tooLarge(field, `This photo is over ${maxMegapixels(header)} megapixels. Choose a smaller one.`);
   }
   if (Math.max(header.width, header.height) > MAX_SIDE_PIXELS) {
     const limit = MAX_SIDE_PIXELS.toLocaleString('en-AU');

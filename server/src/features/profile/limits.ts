@@ -3,7 +3,5 @@ import { DAY_MINUTES, type Limit } from '../../security/limits';
 export const LIMITS = {
   // Each makes a chat partner's app read several routes again, and all of them at once must fit that partner's own limit.
   changes: { what: 'changes to your profile', max: 120, minutes: 60 },
-  // Scores answer each change, so unlimited changes would let a member home in on another's value or budget.
-  moneyChanges: { what: 'changes to your estimated value or price range', max: 30, minutes: DAY_MINUTES },
   photoUploads: { what: 'photo uploads', max: 200, minutes: DAY_MINUTES },
 } satisfies Record<string, Limit>;

@@ -23,7 +23,7 @@ import {
   type TestMember,
   type TestServer,
 } from '../../testing';
-import { destroyPhotos } from '.';
+import { destroyPhotos } from './photos';
 
 const small = await plainJpeg('teal', 60, 40);
 
@@ -145,7 +145,7 @@ describe.each(DATABASE_KINDS)('photos on %s', (database) => {
       (await viewer.call(matchRoutes.detail, { params: { id: matchIdOf(viewer.id, owner.id) } })).property.photos[0]!
         .url;
     const statuses = (urls: string[]) => Promise.all(urls.map(async (url) => (await open(url)).status));
-    const chat = await a.call(chatRoutes.read, { params: { id: conversationId } });
+    const chat = await a.call(chatRoutes.conversation, { params: { id: conversationId } });
     const between = [await seenBy(a, b), await seenBy(b, a), chat.pinnedProperty!.thumbUrl!];
     const others = [...own, await seenBy(bystander, a), await seenBy(bystander, b)];
     expect(await statuses(between)).toEqual([200, 200, 200]);
@@ -154,10 +154,10 @@ describe.each(DATABASE_KINDS)('photos on %s', (database) => {
     expect(await statuses([...between, between[1]!.replace(b.id, bystander.id)])).toEqual([404, 404, 404, 403]);
     expect(await statuses(others)).toEqual([200, 200, 200, 200]);
 
-    await a.update({ suspended: true });
+    await a.update({ suspendedAt: server.clock.now() });
     expect(await statuses(others)).toEqual([200, 200, 404, 200]);
-    await a.update({ suspended: false });
-    await bystander.update({ suspended: true });
+    await a.update({ suspendedAt: null });
+    await bystander.update({ suspendedAt: server.clock.now() });
     expect(await statuses(others)).toEqual([200, 200, 404, 404]);
   });
 

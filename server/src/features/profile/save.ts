@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import {
   fieldErrors,
+  homeSchemasAfter,
   packFeatures,
   placeLabel,
   timeframeSchemaOn,
@@ -15,11 +16,10 @@ import { z } from 'zod';
 import type { AppContext } from '../../context';
 import type { Work } from '../../db/transaction';
 import { invalid, theRow } from '../../errors';
-import { spend } from '../../security/limits';
 import { readUser, transactAs } from '../accounts';
 import { users } from '../accounts/tables';
 import { announceChange, announceWithdrawal } from './changes';
-import { LIMITS } from './limits';
+import { guardFigures } from './figures';
 import { readProfile } from './read';
 import { resolvePlace, storeSuburbs, type SuburbRow } from './suburbs';
 import { homes, profiles } from './tables';
@@ -27,11 +27,12 @@ import { homes, profiles } from './tables';
 /** Runs in the transaction that changes a member's finance mode, holding their lock. */
 export type FinanceFollower = (work: Work, memberId: string, mode: FinanceMode) => Promise<void>;
 
-/** Applies the rules that need the clock or the suburb file. Returns the home's suburb, then the wanted ones. */
-function checkDatesAndPlaces(ctx: AppContext, input: ValidProfileInput, saved: Profile | null): SuburbRow[] {
+/** Applies the rules that need the clock, the saved profile or the suburb file. Returns the home's suburb, then the wanted ones. */
+function checkInContext(ctx: AppContext, input: ValidProfileInput, saved: Profile | null): SuburbRow[] {
   const today = todayIn(input.ownedProperty.state, ctx.clock.now());
-  const dates = z.object({ timeframe: timeframeSchemaOn(today, saved?.timeframe) }).safeParse(input);
-  const causes = dates.success ? {} : fieldErrors(dates.error);
+  const rules = { ...homeSchemasAfter(saved ?? undefined), timeframe: timeframeSchemaOn(today, saved?.timeframe) };
+  const { error } = z.object(rules).safeParse(input);
+  const causes = error ? fieldErrors(error) : {};
 
   const found = [input.ownedProperty, ...input.wantedAreas].flatMap((place, index) => {
     const suburb = resolvePlace(place, saved);
@@ -41,14 +42,6 @@ function checkDatesAndPlaces(ctx: AppContext, input: ValidProfileInput, saved: P
   });
   if (Object.keys(causes).length > 0) throw invalid(causes);
   return found;
-}
-
-function changesMoney({ ownedProperty, wantedHome }: ValidProfileInput, saved: Profile): boolean {
-  return (
-    ownedProperty.estValueAud !== saved.ownedProperty.estValueAud ||
-    wantedHome.priceMinAud !== saved.wantedHome.priceMinAud ||
-    wantedHome.priceMaxAud !== saved.wantedHome.priceMaxAud
-  );
 }
 
 async function addHome(work: Work, ownerId: string): Promise<string> {
@@ -64,14 +57,13 @@ export function saveProfile(
 ): Promise<Profile> {
   return transactAs(ctx, { id: userId, access: 'member' }, async (work) => {
     const saved = await readProfile(work, userId);
-    const places = checkDatesAndPlaces(work, input, saved);
-    if (saved && changesMoney(input, saved)) await spend(work, LIMITS.moneyChanges, userId);
+    const places = checkInContext(work, input, saved);
 
     const [suburbId, ...areaIds] = await storeSuburbs(work, places);
     const { suburb, state, postcode, features, strataQuarterlyAud, ...home } = input.ownedProperty;
     const { types, ...wanted } = input.wantedHome;
     const previousMode = saved?.finance.mode ?? 'undecided';
-    const row = {
+    const entered = {
       ...home,
       ...packFeatures(home.type, features ?? saved?.ownedProperty.features ?? {}),
       ...(strataQuarterlyAud !== undefined && { strataQuarterlyAud }),
@@ -83,6 +75,7 @@ export function saveProfile(
       financeMode: input.finance?.mode ?? previousMode,
     };
     const [stored] = await work.db.select().from(profiles).where(eq(profiles.userId, userId));
+    const row = { ...entered, ...(await guardFigures(work, entered, stored)) };
     if (saved && isDeepStrictEqual({ ...stored, ...row }, stored)) return saved;
 
     const change = { ...row, updatedAt: work.clock.now() };
