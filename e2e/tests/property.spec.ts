@@ -31,8 +31,13 @@ test('Property detail explains the score and the move, and unlocks offers once c
   // The card alone must be enough to draw the screen.
   await page.route(/\/api\/matches\/\w{8}-/, () => undefined);
   await shown(page, 'Villa in Cottesloe').click();
+  await expect(shown(page, '1 bedroom fewer than you want')).toBeVisible();
+  await expect(shown(page, '20 of 40')).toBeHidden();
+  await auditScreen(page, 'property');
+  await button(page, 'How the score adds up').click();
   for (const text of [
     '70 out of 100',
+    '20 of 40',
     '1 bedroom fewer than you want',
     'In Cottesloe, one of your areas',
     '91 shared days',
@@ -52,7 +57,6 @@ test('Property detail explains the score and the move, and unlocks offers once c
   await page.unrouteAll({ behavior: 'ignoreErrors' });
   await expect(page.getByRole('group', { name: 'Beds: yours 4, theirs 2' })).toBeVisible();
   await expect(button(page, 'Make offer')).toBeDisabled();
-  await auditScreen(page, 'property');
 
   await button(page, 'Next photo').click();
   await button(page, 'Open photo 2 of 3').click();

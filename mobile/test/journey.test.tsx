@@ -11,12 +11,6 @@ import './device/network';
 import { onServer, startServer, stopServer } from './server';
 import { control, eventually, fill, pickDate, see, tap } from './user';
 
-jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
-  const phone = () => ({ x: 0, y: 0, width: 390, height: 844 });
-  const actual = jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout');
-  return { ...actual, measureParentSize: phone, measureFirstChildLayout: phone, measureItemLayout: phone };
-});
-
 beforeAll(async () => {
   expect(Platform.OS).toBe(process.env.EXPO_OS);
   await startServer();

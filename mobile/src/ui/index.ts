@@ -5,6 +5,7 @@ export { Card, Detail, Section } from './Card';
 export { CentredMessage } from './CentredMessage';
 export { ask, DialogHost, dismissQuestion, type Question } from './Dialog';
 export { acceptPress, TapShield } from './doubleTap';
+export { FoldToggle } from './FoldToggle';
 export { bandText, HomeFactsRow, homeTitle, IconLine } from './HomeFacts';
 export { Icon, type IconName } from './Icon';
 export { Loaded, NotLoaded, StaleBanner } from './Loaded';

@@ -23,6 +23,16 @@ jest.mock('@react-native-community/netinfo', () => require('@react-native-commun
 jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 jest.mock('react-native-nitro-modules', () => ({}));
 jest.mock('@gorhom/bottom-sheet', () => ({ __esModule: true, ...require('@gorhom/bottom-sheet/mock') }));
+// Nothing is laid out, so a list is told that it has a phone's screen and that four rows fill it.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const ofHeight = (height) => () => ({ x: 0, y: 0, width: 390, height });
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: ofHeight(844),
+    measureFirstChildLayout: ofHeight(844),
+    measureItemLayout: ofHeight(211),
+  };
+});
 jest.mock('react-native-maps', () => ({
   __esModule: true,
   default: 'MapView',

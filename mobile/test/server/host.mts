@@ -7,7 +7,7 @@ import {
   verificationStaffRoutes,
   type Role,
 } from '@movematch/domain';
-import { addHomeowner, plainJpeg, sendText, startTestServer } from '@movematch/server/testing';
+import { addHomeowner, connectMembers, plainJpeg, sendText, startTestServer } from '@movematch/server/testing';
 
 const server = await startTestServer();
 const staff = await server.addAdmin();
@@ -21,6 +21,13 @@ const commands = {
   async addAccount(role: Role) {
     const { email, password } = await server.addMember({ role });
     return { email, password };
+  },
+  /** A member with homes to choose from, and a chat with the neighbour above one with someone else. */
+  async addEstablishedMember() {
+    const [{ id, email, password }, other] = [await addHomeowner(server), await addHomeowner(server)];
+    for (let stranger = 0; stranger < 2; stranger++) await addHomeowner(server);
+    await connectMembers(server, id, other.id);
+    return { email, password, conversationId: await connectMembers(server, id, neighbour.id) };
   },
   async addApplicant(legalName: string) {
     const applicant = await server.addMember({ verified: false });

@@ -2,19 +2,24 @@ import { APP_NAME } from '@movematch/domain';
 import { Image } from 'expo-image';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useColorScheme, View } from 'react-native';
 import { wasSignedOutByServer } from '@/auth';
 import { useTranslate } from '@/i18n';
 import { useObserved } from '@/lib';
-import { RADII } from '@/theme';
-import { Button, Callout, Row, RowGroup, Screen, Text } from '@/ui';
+import { FADE_MS, RADII } from '@/theme';
+import { Button, Callout, LARGEST_BAR_SCALE, Screen, Text } from '@/ui';
 import mark from '../../../assets/splash.png';
+import streetAtDusk from '../../../assets/welcome-dark.png';
+import streetByDay from '../../../assets/welcome-light.png';
 
-const MARK_STYLE = { width: 48, height: 48, borderRadius: RADII.md };
+const MARK_STYLE = { width: 36, height: 36, borderRadius: RADII.sm };
+const PICTURE_STYLE = { aspectRatio: 9 / 4, borderRadius: RADII.lg };
+const STEPS = ['describe', 'meet', 'offer'] as const;
 
 export function WelcomeScreen(): ReactNode {
   const t = useTranslate();
   const isReturning = useObserved(wasSignedOutByServer);
+  const picture = useColorScheme() === 'dark' ? streetAtDusk : streetByDay;
   const buttons = (
     <>
       <Button
@@ -31,7 +36,7 @@ export function WelcomeScreen(): ReactNode {
   );
   return (
     <Screen back={false} footer={buttons}>
-      <View className="flex-row items-center gap-3 pt-4">
+      <View className="flex-row items-center gap-3 pt-2">
         <Image source={mark} accessibilityLabel="" style={MARK_STYLE} />
         <Text size="title" weight="bold">
           {APP_NAME}
@@ -40,19 +45,39 @@ export function WelcomeScreen(): ReactNode {
       {isReturning && (
         <Callout isAlert tone="caution" title={t('welcome.signedOut.title')} message={t('welcome.signedOut.message')} />
       )}
-      <View className="grow justify-center gap-4">
-        <Text size="hero" role="heading" aria-level={1}>
+      <View className="gap-2">
+        <Image source={picture} accessibilityLabel="" transition={FADE_MS.long} style={PICTURE_STYLE} />
+        <Text size="display" role="heading" aria-level={1} className="mt-3">
           {t('welcome.title')}
         </Text>
-        <Text size="heading" weight="regular" colour="second" className="mb-2">
-          {t('welcome.statement')}
+        <Text colour="second">{t('welcome.statement')}</Text>
+      </View>
+      <View className="gap-3">
+        <Text size="label" colour="second" role="heading" aria-level={2}>
+          {t('welcome.howItWorks')}
         </Text>
-        <RowGroup>
-          <Row icon="shield-checkmark-outline" label={t('welcome.points.verified')} />
-          <Row icon="eye-off-outline" label={t('welcome.points.private')} />
-          <Row icon="chatbubbles-outline" label={t('welcome.points.nonBinding')} />
-        </RowGroup>
+        {STEPS.map((step, index) => (
+          <NumberedStep key={step} number={index + 1} {...t(`welcome.steps.${step}`, { returnObjects: true })} />
+        ))}
       </View>
     </Screen>
+  );
+}
+
+function NumberedStep({ number, title, detail }: { number: number; title: string; detail: string }): ReactNode {
+  return (
+    <View accessible className="flex-row items-center gap-3">
+      <View className="h-9 w-9 items-center justify-center rounded-full bg-action-tint">
+        <Text weight="bold" colour="action-ink" maxFontSizeMultiplier={LARGEST_BAR_SCALE}>
+          {number}
+        </Text>
+      </View>
+      <View className="flex-1">
+        <Text weight="semibold">{title}</Text>
+        <Text size="detail" colour="second">
+          {detail}
+        </Text>
+      </View>
+    </View>
   );
 }

@@ -190,6 +190,8 @@ export const matches = {
     total: '{{score}} out of {{most}}',
     twoWay: "Two-way: your home is among {{name}}'s matches too.",
     oneWay: 'How well this home fits your plans.',
+    showParts: 'How the score adds up',
+    hideParts: 'Hide the points',
     points: '{{points}} of {{most}}',
     parts: { home: 'The home', area: 'The area', time: 'The timing', finance: 'Finance' },
     homeFits: 'The type, bedrooms and price you want',

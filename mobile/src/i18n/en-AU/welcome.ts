@@ -1,11 +1,11 @@
 export const welcome = {
   title: 'Find your next home before you sell',
-  statement:
-    '{{app}} introduces you to verified homeowners whose plans fit yours, before their homes reach the market.',
-  points: {
-    verified: 'Every match has had their ID checked',
-    private: 'Your street address is never shown',
-    nonBinding: 'Chat and make offers with no obligation',
+  statement: 'Meet homeowners whose plans fit yours, before their homes reach the market.',
+  howItWorks: 'How it works',
+  steps: {
+    describe: { title: 'Describe your move', detail: 'Others see your suburb, not your street.' },
+    meet: { title: 'See who matches', detail: 'Every match has had their ID checked.' },
+    offer: { title: 'Chat and make an offer', detail: 'Offers here are never binding.' },
   },
   signIn: 'Sign in',
   signUp: 'Create an account',

@@ -2,7 +2,7 @@ import { displayName, placeLabel, type Person, type PublicProperty } from '@move
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useTranslate } from '@/i18n';
-import { Avatar, Card, Icon, Section, Tag, Text, Touchable } from '@/ui';
+import { Avatar, Card, FoldToggle, Icon, Section, Tag, Text } from '@/ui';
 import { SuburbMap } from './SuburbMap';
 
 const FOLDED_LINES = 6;
@@ -31,11 +31,11 @@ export function Description({ text }: { text: string }): ReactNode {
           </Text>
         </View>
         {(isOpen || fullHeight > shownHeight + 1) && (
-          <Touchable aria-expanded={isOpen} onPress={() => setIsOpen(!isOpen)} className="justify-center self-start">
-            <Text weight="semibold" colour="action-ink">
-              {t(isOpen ? 'matches.property.readLess' : 'matches.property.readMore')}
-            </Text>
-          </Touchable>
+          <FoldToggle
+            label={t(isOpen ? 'matches.property.readLess' : 'matches.property.readMore')}
+            isOpen={isOpen}
+            onChange={setIsOpen}
+          />
         )}
       </View>
     </Section>

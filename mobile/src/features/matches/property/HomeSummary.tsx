@@ -42,10 +42,10 @@ export function HomeSummary({ property, tags, children }: HomeSummaryProps): Rea
           {t('matches.property.bandNote')}
         </Text>
       </View>
-      <Card className="flex-row flex-wrap justify-around">
+      <Card flush className="flex-row flex-wrap gap-y-3 py-4">
         {facts.map((fact) => (
-          <View key={fact} accessible className="items-center px-1">
-            <Icon name={ICONS[fact]} colour="action-ink" />
+          <View key={fact} accessible className="-ml-px grow items-center border-l border-hairline px-2">
+            <Icon name={ICONS[fact]} size={20} />
             <Text size="heading" className="mt-1">
               {sizeFactOf(property, fact)}
             </Text>

@@ -1,10 +1,17 @@
 import type { Photo } from '@movematch/domain';
+import { LinearGradient } from 'expo-linear-gradient';
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useTranslate } from '@/i18n';
-import { HomePicture, Icon, Text, Touchable } from '@/ui';
+import { HomePicture, Icon, LARGEST_BAR_SCALE, Text, Touchable } from '@/ui';
 import { Gallery } from './Gallery';
 import { PhotoPager } from './PhotoPager';
+
+// Dark enough at each end for the status bar and the dots to show over a pale photo.
+const SCRIM = {
+  colors: ['rgba(0, 0, 0, 0.45)', 'transparent', 'transparent', 'rgba(0, 0, 0, 0.5)'],
+  locations: [0, 0.3, 0.7, 1],
+} as const;
 
 export function PhotoHero({ photos }: { photos: Photo[] }): ReactNode {
   const t = useTranslate();
@@ -30,16 +37,32 @@ export function PhotoHero({ photos }: { photos: Photo[] }): ReactNode {
           </Touchable>
         )}
       />
-      <View
-        pointerEvents="none"
-        className="absolute bottom-8 right-3 flex-row items-center gap-1.5 rounded-full bg-black/70 px-2.5 py-1"
-      >
-        <Icon name="expand-outline" size={14} colour="on-photo" />
-        <Text size="fine" weight="semibold" colour="on-photo">
-          {t('matches.photos.position', { position: index + 1, count })}
-        </Text>
+      <View pointerEvents="none" className="absolute inset-0 justify-end">
+        <LinearGradient {...SCRIM} style={StyleSheet.absoluteFill} />
+        <View className="mb-8 flex-row items-center justify-end px-4">
+          {count > 1 && <Dots count={count} index={index} />}
+          <View className="flex-row items-center gap-1.5 rounded-full bg-black/70 px-2.5 py-1">
+            <Icon name="expand-outline" size={14} colour="on-photo" />
+            <Text size="fine" weight="semibold" colour="on-photo" maxFontSizeMultiplier={LARGEST_BAR_SCALE}>
+              {t('matches.photos.position', { position: index + 1, count })}
+            </Text>
+          </View>
+        </View>
       </View>
       {isGalleryOpen && <Gallery photos={photos} opensAt={index} onClose={() => setIsGalleryOpen(false)} />}
+    </View>
+  );
+}
+
+function Dots({ count, index }: { count: number; index: number }): ReactNode {
+  return (
+    <View aria-hidden className="absolute inset-x-0 flex-row justify-center gap-1">
+      {Array.from({ length: count }, (_, position) => (
+        <View
+          key={position}
+          className={`h-1.5 rounded-full bg-on-photo ${position === index ? 'w-4' : 'w-1.5 opacity-50'}`}
+        />
+      ))}
     </View>
   );
 }

@@ -1,18 +1,25 @@
 import type { PublicProperty } from '@movematch/domain';
-import { useIsFocused, type Href } from 'expo-router';
-import { StatusBar } from 'expo-status-bar';
-import { useState, type ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import type { Href } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import Animated, {
+  clamp,
+  useAnimatedScrollHandler,
+  useAnimatedStyle,
+  useReducedMotion,
+  useSharedValue,
+} from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslate } from '@/i18n';
-import { goBack } from '@/lib';
-import { homeTitle, IconButton, OfflineStrip, Skeleton, SkeletonBlock, Text, useToastPosition } from '@/ui';
+import { homeTitle, OfflineStrip, Skeleton, SkeletonBlock, useToastPosition } from '@/ui';
 import { HomeSketch } from '../HomeSketch';
 import { PhotoHero } from './PhotoHero';
+import { PropertyHeader } from './PropertyHeader';
 
-const HERO_HEIGHT = 300;
-const BAR_HEIGHT = 56;
+const HERO = { heightPerWidth: 0.86, shortest: 280, tallest: 420 };
 const BODY_OVERLAP = 20;
+/** The share of the scroll by which the photos lag behind the body. */
+const PARALLAX = 0.4;
 
 interface PropertyPageProps {
   /** Without one, a blank takes the place of the photos. */
@@ -26,37 +33,31 @@ interface PropertyPageProps {
 export function PropertyPage({ property, back, footer, children }: PropertyPageProps): ReactNode {
   const t = useTranslate();
   const insets = useSafeAreaInsets();
-  const [isPastHero, setIsPastHero] = useState(false);
   const { onScreenLayout, onFooterLayout } = useToastPosition();
   const hasPhotos = Boolean(property?.photos.length);
-  const isOverPhoto = useIsFocused() && hasPhotos && !isPastHero;
+  const heroHeight = Math.round(clamp(useWindowDimensions().width * HERO.heightPerWidth, HERO.shortest, HERO.tallest));
+
+  const isMotionReduced = useReducedMotion();
+  const scrolled = useSharedValue(0);
+  const onScroll = useAnimatedScrollHandler(({ contentOffset }) => scrolled.set(contentOffset.y));
+  const heroStyle = useAnimatedStyle(() => {
+    const offset = isMotionReduced ? 0 : Math.min(scrolled.get(), heroHeight);
+    // Pulled past the top, as iOS allows, the photos grow to fill the gap.
+    const scale = 1 - Math.min(offset, 0) / heroHeight;
+    return { transform: [{ translateY: offset * (offset < 0 ? 0.5 : PARALLAX) }, { scale }] };
+  });
 
   return (
     <View onLayout={onScreenLayout} className="flex-1 bg-page">
-      {isOverPhoto && <StatusBar style="light" />}
-      <View pointerEvents="box-none" className="absolute inset-x-0 top-0 z-10">
-        <View className={isPastHero ? 'bg-card' : hasPhotos ? 'bg-black/40' : ''} style={{ height: insets.top }} />
-        <View
-          pointerEvents={isPastHero ? 'auto' : 'box-none'}
-          className={`min-h-14 flex-row items-center gap-2 border-b px-3 ${isPastHero ? 'border-hairline bg-card' : 'border-transparent'}`}
-        >
-          <IconButton icon="chevron-back" label={t('common.back')} onPress={() => goBack(back)} className="bg-card" />
-          {isPastHero && property && (
-            <Text size="heading" numberOfLines={1} className="flex-1">
-              {homeTitle(property)}
-            </Text>
-          )}
-        </View>
-      </View>
-
-      <ScrollView
-        tabIndex={0}
-        scrollEventThrottle={32}
-        onScroll={({ nativeEvent }) =>
-          setIsPastHero(nativeEvent.contentOffset.y > HERO_HEIGHT - BODY_OVERLAP - BAR_HEIGHT)
-        }
-      >
-        <View style={{ height: HERO_HEIGHT + insets.top }}>
+      <PropertyHeader
+        title={property && homeTitle(property)}
+        back={back}
+        hasPhotos={hasPhotos}
+        scrolled={scrolled}
+        bodyTop={heroHeight - BODY_OVERLAP}
+      />
+      <Animated.ScrollView tabIndex={0} scrollEventThrottle={16} onScroll={onScroll}>
+        <Animated.View style={[{ height: heroHeight }, heroStyle]}>
           {!property ? (
             <SkeletonBlock className="flex-1" />
           ) : hasPhotos ? (
@@ -64,11 +65,11 @@ export function PropertyPage({ property, back, footer, children }: PropertyPageP
           ) : (
             <HomeSketch type={property.type} size={104} caption={t('matches.card.noPhotos')} className="flex-1" />
           )}
-        </View>
+        </Animated.View>
         <View className="gap-8 rounded-t-xl bg-page px-4 pb-8 pt-6" style={{ marginTop: -BODY_OVERLAP }}>
           {children}
         </View>
-      </ScrollView>
+      </Animated.ScrollView>
 
       <View
         onLayout={onFooterLayout}

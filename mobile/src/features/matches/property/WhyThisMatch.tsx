@@ -7,10 +7,10 @@ import {
   type ScoreParts,
   type Timeframe,
 } from '@movematch/domain';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useTranslate } from '@/i18n';
-import { Card, Icon, Section, Text } from '@/ui';
+import { Card, FoldToggle, Icon, IconLine, Section, Text } from '@/ui';
 import { reasonsFor } from './reasons';
 
 const PARTS = ['home', 'area', 'time', 'finance'] as const;
@@ -21,8 +21,14 @@ const MARKS = {
   none: { name: 'close-circle-outline', colour: 'quiet' },
 } as const;
 
+function markOf(part: keyof ScoreParts, points: number): (typeof MARKS)[keyof typeof MARKS] {
+  return MARKS[points === MAX_POINTS[part] ? 'all' : points > 0 ? 'some' : 'none'];
+}
+
+/** Folded, it says only where the home falls short. */
 export function WhyThisMatch({ match, timeframe }: { match: Match; timeframe: Timeframe | undefined }): ReactNode {
   const t = useTranslate();
+  const [isOpen, setIsOpen] = useState(false);
   const reasons = reasonsFor(match);
   const { shared } = match.why.time;
   return (
@@ -34,11 +40,25 @@ export function WhyThisMatch({ match, timeframe }: { match: Match; timeframe: Ti
             {t(match.twoWay ? 'matches.why.twoWay' : 'matches.why.oneWay', { name: match.owner.firstName })}
           </Text>
         </View>
-        {PARTS.map((part) => (
-          <ScorePart key={part} part={part} points={match.why[part].points} reasons={reasons[part]}>
-            {part === 'time' && shared && timeframe && <SharedDates shared={shared} timeframe={timeframe} />}
-          </ScorePart>
-        ))}
+        {PARTS.map((part) => {
+          const { points } = match.why[part];
+          if (isOpen)
+            return (
+              <ScorePart key={part} part={part} points={points} reasons={reasons[part]}>
+                {part === 'time' && shared && timeframe && <SharedDates shared={shared} timeframe={timeframe} />}
+              </ScorePart>
+            );
+          return (
+            points < MAX_POINTS[part] && (
+              <IconLine key={part} icon={markOf(part, points).name} text={reasons[part].join('. ')} />
+            )
+          );
+        })}
+        <FoldToggle
+          label={t(isOpen ? 'matches.why.hideParts' : 'matches.why.showParts')}
+          isOpen={isOpen}
+          onChange={setIsOpen}
+        />
       </Card>
     </Section>
   );
@@ -56,7 +76,7 @@ function ScorePart({ part, points, reasons, children }: ScorePartProps): ReactNo
   const most = MAX_POINTS[part];
   return (
     <View accessible className="flex-row gap-3 border-t border-hairline pt-3">
-      <Icon {...MARKS[points === most ? 'all' : points > 0 ? 'some' : 'none']} />
+      <Icon {...markOf(part, points)} />
       <View className="flex-1">
         <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
           <Text weight="semibold">{t(`matches.why.parts.${part}`)}</Text>
