@@ -18,6 +18,10 @@ export interface MemberData {
   exportSections?: Partial<Record<keyof DataExport, ExportSection>>;
   onBlock?: (work: Work, pair: readonly [string, string]) => PromiseLike<unknown>;
   onSuspension?: MemberStep;
+  /** The member has tapped "We've moved". Their profile stays, out of matching. */
+  onMoveEnded?: MemberStep;
+  /** The member starts again with a new home, which must inherit nothing from the last. */
+  onNewMove?: MemberStep;
   onDeletionRequest?: MemberStep;
   /** Follows every `onDeletionRequest`, so that a slow photo store holds up none of their announcements. */
   destroyFiles?: MemberStep;

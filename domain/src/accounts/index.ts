@@ -1,2 +1,3 @@
+export * from './formerMember';
 export * from './routes';
 export * from './user';

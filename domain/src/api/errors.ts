@@ -6,6 +6,7 @@ import { moderationErrors } from '../moderation/errors';
 import { offerErrors } from '../offers/errors';
 import { privacyErrors } from '../privacy/errors';
 import { profileErrors } from '../profile/errors';
+import { saleErrors } from '../sales/errors';
 import { teamErrors } from '../team/errors';
 import { verificationErrors } from '../verification/errors';
 import { viewingErrors } from '../viewings/errors';
@@ -28,6 +29,7 @@ export const ERROR_STATUS = {
   ...matchingErrors,
   ...chatErrors,
   ...offerErrors,
+  ...saleErrors,
   ...teamErrors,
   ...viewingErrors,
   ...verificationErrors,

@@ -1,4 +1,5 @@
 import type { ChatClientEvents, ChatServerEvents } from '../chat/events';
+import type { OfferServerEvents } from '../offers/events';
 import type { Topic } from './route';
 
 /** Something worth telling a member about while the app is open. */
@@ -9,7 +10,7 @@ export interface Notice {
   matchId?: string;
 }
 
-export interface ServerEvents extends ChatServerEvents {
+export interface ServerEvents extends ChatServerEvents, OfferServerEvents {
   /** What the member has cached under these topics is out of date. */
   changed: (change: { topics: Topic[] }) => void;
   notice: (notice: Notice) => void;

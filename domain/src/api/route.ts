@@ -15,6 +15,7 @@ export type Topic =
   | 'matches'
   | 'conversations'
   | 'offers'
+  | 'sales'
   | 'team'
   | 'viewings'
   | 'details'
@@ -52,10 +53,13 @@ export function defineRoutes<const Specs extends Record<string, RouteSpec>>(
 
 type Part = 'params' | 'query' | 'body';
 
+/** A body with no required field may be left out. */
+type OptionalPart<R extends RouteSpec> = 'query' | (object extends z.input<R['body']> ? 'body' : never);
+
 /** What a client sends. */
 export type RouteInput<R extends RouteSpec> = {
-  [P in Exclude<Part, 'query'> & keyof R]: z.input<R[P]>;
-} & { [P in 'query' & keyof R]?: z.input<R[P]> };
+  [P in Exclude<Part, OptionalPart<R>> & keyof R]: z.input<R[P]>;
+} & { [P in OptionalPart<R> & keyof R]?: z.input<R[P]> };
 
 /** What a handler receives, once validated and tidied. */
 export type ParsedInput<R extends RouteSpec> = { [P in Part & keyof R]: z.output<R[P]> };

@@ -1,8 +1,8 @@
 import { z } from 'zod';
+import { unlessFormer } from '../accounts/formerMember';
 import { personSchema, type User, type UserStatus } from '../accounts/user';
 import { instantSchema } from '../api/shapes';
-import { homeFactsSchema } from '../profile/property';
-import { valueBandSchema } from '../values/money';
+import { homeSummarySchema } from '../profile/homeSummary';
 import { messageSchema } from './message';
 
 /** `memberUnavailable` keeps a suspension private, and ends when it is lifted. */
@@ -16,19 +16,20 @@ export const CHATTING_STATUSES: readonly UserStatus[] = ['active', 'paused'];
 export function readOnlyReasonFor(
   other: Pick<User, 'status' | 'verificationStatus'> | null | undefined,
 ): ReadOnlyReason | null {
-  if (!other || other.status === 'deletionRequested') return 'formerMember';
-  const canChat = CHATTING_STATUSES.includes(other.status) && other.verificationStatus === 'verified';
+  const member = unlessFormer(other);
+  if (!member) return 'formerMember';
+  const canChat = CHATTING_STATUSES.includes(member.status) && member.verificationStatus === 'verified';
   return canChat ? null : 'memberUnavailable';
 }
 
-/** Enough of a home for a row or a header. Property detail has the rest. */
-export const conversationHomeSchema = homeFactsSchema.extend({
+const waitingOfferSchema = z.object({
   id: z.string(),
-  ownerId: z.string(),
-  valueBand: valueBandSchema,
-  thumbUrl: z.string().nullable(),
+  /** Whether it waits for my answer, or for theirs. */
+  isForMe: z.boolean(),
+  amountAud: z.number(),
+  expiresAt: instantSchema,
 });
-export type ConversationHome = z.infer<typeof conversationHomeSchema>;
+export type WaitingOffer = z.infer<typeof waitingOfferSchema>;
 
 /** A conversation as one of its two members sees it. A former member's name, home and ids are null or left out. */
 export const conversationSchema = z.object({
@@ -39,12 +40,14 @@ export const conversationSchema = z.object({
   other: personSchema.nullable(),
   pinnedPropertyId: z.string().nullable(),
   /** It may be either member's home. */
-  pinnedProperty: conversationHomeSchema.nullable(),
+  pinnedProperty: homeSummarySchema.nullable(),
   /** The home that is not pinned. */
-  otherProperty: conversationHomeSchema.nullable(),
+  otherProperty: homeSummarySchema.nullable(),
   lastMessage: messageSchema.nullable(),
   /** When the two connected, until there is a message. */
   lastMessageAt: instantSchema,
+  /** The open offer that waits for me, or else mine that waits for them. */
+  waitingOffer: waitingOfferSchema.nullable(),
   lastSeq: z.number(),
   unreadCount: z.number(),
   /** I have read every message up to this seq. */

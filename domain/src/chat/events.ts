@@ -1,7 +1,6 @@
 import { z } from 'zod';
 import type { ErrorBody, ErrorCode } from '../api/errors';
 import { idSchema } from '../api/shapes';
-import type { Offer } from '../offers';
 import { exactText } from '../values/text';
 import { messageTextSchema, seqSchema, type Message } from './message';
 
@@ -63,6 +62,5 @@ export interface ChatServerEvents {
   'message.ack': (ack: MessageAck) => void;
   'message.read': (receipt: ReadReceipt) => void;
   'message.error': (refusal: FrameRefusal) => void;
-  'offer.updated': (offer: Offer) => void;
   'conversation.blocked': (block: { conversationId: string }) => void;
 }

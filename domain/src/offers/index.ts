@@ -1,3 +1,4 @@
+export * from './events';
 export * from './lifecycle';
 export * from './offer';
 export * from './routes';

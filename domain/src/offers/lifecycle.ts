@@ -3,15 +3,15 @@ import type { Offer, OfferStatus } from './offer';
 
 export const OFFER_LIFETIME_DAYS = 7;
 
-/** Every move there is. Each starts from `open`, and no status leads anywhere else. */
-export const OFFER_MOVES = {
+/** Every action there is. Each starts from `open`, and no status leads anywhere else. */
+export const OFFER_ACTIONS = {
   accept: { by: 'toUserId', leadsTo: 'accepted' },
   counter: { by: 'toUserId', leadsTo: 'countered' },
   decline: { by: 'toUserId', leadsTo: 'declined' },
   withdraw: { by: 'fromUserId', leadsTo: 'withdrawn' },
 } as const satisfies Record<string, { by: keyof Offer; leadsTo: OfferStatus }>;
 
-export type OfferAction = keyof typeof OFFER_MOVES;
+export type OfferAction = keyof typeof OFFER_ACTIONS;
 export type ClosedOfferStatus = Exclude<OfferStatus, 'open'>;
 
 interface Timed {
@@ -30,20 +30,25 @@ export function offerStatusAt(offer: Timed, now: Date): OfferStatus {
   return offer.status === 'open' && now >= new Date(offer.expiresAt) ? 'expired' : offer.status;
 }
 
+/** Whether the offer holds the current terms of a sale that is active or settled. */
+export function isAgreed({ sale }: Pick<Offer, 'sale'>): boolean {
+  return sale?.status === 'active' || sale?.status === 'settled';
+}
+
 type OfferRuling =
   | { ok: true; status: ClosedOfferStatus }
   | { ok: false; reason: 'wrongParty' }
   | { ok: false; reason: 'closed'; status: ClosedOfferStatus };
 
 export function ruleOnOfferAction(offer: Addressed, action: OfferAction, actorId: string, now: Date): OfferRuling {
-  const move = OFFER_MOVES[action];
-  if (offer[move.by] !== actorId) return { ok: false, reason: 'wrongParty' };
+  const rule = OFFER_ACTIONS[action];
+  if (offer[rule.by] !== actorId) return { ok: false, reason: 'wrongParty' };
   const status = offerStatusAt(offer, now);
-  return status === 'open' ? { ok: true, status: move.leadsTo } : { ok: false, reason: 'closed', status };
+  return status === 'open' ? { ok: true, status: rule.leadsTo } : { ok: false, reason: 'closed', status };
 }
 
 export function offerActionsFor(offer: Addressed, memberId: string, now: Date): OfferAction[] {
-  const actions = Object.keys(OFFER_MOVES) as OfferAction[];
+  const actions = Object.keys(OFFER_ACTIONS) as OfferAction[];
   return actions.filter((action) => ruleOnOfferAction(offer, action, memberId, now).ok);
 }
 

@@ -7,11 +7,14 @@ import { valueBandSchema } from '../values/money';
 export const OFFER_STATUSES = ['open', 'accepted', 'declined', 'countered', 'withdrawn', 'expired'] as const;
 export type OfferStatus = (typeof OFFER_STATUSES)[number];
 
+export const SALE_STATUSES = ['active', 'calledOff', 'settled'] as const;
+export type SaleStatus = (typeof SALE_STATUSES)[number];
+
 /** The home as it was when the offer was made, with a band in place of its value. */
 export const offerHomeSchema = homeFactsSchema.extend({ id: z.string(), valueBand: valueBandSchema });
 export type OfferHome = z.infer<typeof offerHomeSchema>;
 
-const termsSchema = z.object({ amountAud: z.number(), settlementDate: z.string(), conditions: z.string() });
+export const termsSchema = z.object({ amountAud: z.number(), settlementDate: z.string(), conditions: z.string() });
 export type OfferTerms = z.infer<typeof termsSchema>;
 
 /**
@@ -33,6 +36,10 @@ export const offerSchema = z.object({
   conditions: z.string().nullable(),
   swapNote: z.string().nullable(),
   status: z.enum(OFFER_STATUSES),
+  /** The sale that accepting it began or changed. Null again once newer terms have replaced these. */
+  sale: z.object({ id: z.string(), status: z.enum(SALE_STATUSES) }).nullable(),
+  /** It is open, and the home is under offer to another buyer. */
+  isBackUp: z.boolean(),
   parentOfferId: z.string().nullable(),
   /** What the offer that this one counters had proposed. */
   parentTerms: termsSchema.nullable(),

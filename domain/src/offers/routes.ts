@@ -28,7 +28,7 @@ export const offerRoutes = defineRoutes('offers', {
     params: idParams,
     query: z.object(pageQueryFields),
     response: pageSchema(offerSchema).extend({
-      /** Whatever the page: the open offers and the newest accepted one on each home. Four at most. */
+      /** Whatever the page: the open offers, and the agreed one on each home. Four at most. */
       standing: z.array(offerSchema),
     }),
   },
@@ -49,10 +49,18 @@ export const offerRoutes = defineRoutes('offers', {
   counter: {
     ...actionRoute,
     path: '/offers/:id/counter',
-    summary: 'Answer an offer with a new one for the same home',
+    summary: 'Answer an offer with a new one for the same home. A swap note that is left out is carried over',
     body: counterOfferSchema,
   },
-  accept: { ...actionRoute, path: '/offers/:id/accept', summary: 'Accept an offer, which creates no contract' },
+  accept: {
+    ...actionRoute,
+    path: '/offers/:id/accept',
+    summary: 'Accept an offer, which starts a sale and creates no contract',
+    body: z.object({
+      /** Another buyer's active sale of my home, to be called off in the same step. */
+      replaceSaleId: idSchema.nullish(),
+    }),
+  },
   decline: { ...actionRoute, path: '/offers/:id/decline', summary: 'Decline an offer' },
   withdraw: { ...actionRoute, path: '/offers/:id/withdraw', summary: 'Withdraw your own offer' },
 });

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { calendarDateSchema, dayNumber, type CalendarDate } from '../values/dates';
 import { audAmount, type ValueBand } from '../values/money';
 import { paragraph } from '../values/text';
-import type { OfferTerms } from './offer';
+import type { Offer, OfferTerms } from './offer';
 
 const MAX_OFFER_TEXT_LENGTH = 500;
 
@@ -22,6 +22,14 @@ export const offerInputSchema = z.object({
 /** Why a settlement date is refused, if it is. `today` is today in the sender's state. */
 export function settlementDateProblem(date: CalendarDate, today: CalendarDate): string | undefined {
   return date < today ? 'This date has passed. Choose today or a later date.' : undefined;
+}
+
+/** Such an offer needs new terms before it can be accepted. `today` is today in the recipient's state. */
+export function hasSettlementDatePassed(
+  { settlementDate }: Pick<Offer, 'settlementDate'>,
+  today: CalendarDate,
+): boolean {
+  return settlementDate !== null && settlementDate < today;
 }
 
 /** Where a settlement date falls in the sender's timeframe. Outside it only warns. */

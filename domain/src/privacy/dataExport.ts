@@ -4,8 +4,9 @@ import { instantSchema } from '../api/shapes';
 import { messageSchema } from '../chat/message';
 import { typedDetailsSchema } from '../details/details';
 import { reportSchema } from '../moderation/reports';
-import { offerSchema } from '../offers/offer';
+import { offerHomeSchema, offerSchema } from '../offers/offer';
 import { profileSchema } from '../profile/profile';
+import { saleSchema } from '../sales/sale';
 import { settlementAgentSchema } from '../team/contacts';
 import { teamRequestSchema } from '../team/requests';
 import { verificationSchema } from '../verification/schemas';
@@ -34,6 +35,16 @@ export const dataExportSchema = z.object({
   sessions: z.array(z.object({ expiresAt: instantSchema })),
   resetCodes: z.array(z.object({ expiresAt: instantSchema })),
   profile: profileSchema.nullable(),
+  homes: z.array(
+    z.object({
+      id: z.string(),
+      soldElsewhereAt: instantSchema.nullable(),
+      boughtElsewhereAt: instantSchema.nullable(),
+      movedOutAt: instantSchema.nullable(),
+      /** Null for the home in `profile`. */
+      lastFacts: offerHomeSchema.nullable(),
+    }),
+  ),
   verifications: z.array(verificationSchema),
   matchChoices: z.array(
     z.object({ otherId: z.string(), connectedAt: instantSchema.nullable(), hiddenAt: instantSchema.nullable() }),
@@ -51,6 +62,8 @@ export const dataExportSchema = z.object({
   messages: z.array(messageSchema),
   offersMade: z.array(offerRecordSchema.extend(offerSchema.pick({ conditions: true, swapNote: true }).shape)),
   offersReceived: z.array(offerRecordSchema),
+  /** `reason` is given only where it is the member's own. */
+  sales: z.array(saleSchema.omit({ other: true, home: true, terms: true })),
   teamRequests: z.array(teamRequestSchema.omit({ contactName: true })),
   settlementAgent: settlementAgentSchema.nullable(),
   buyingAgent: settlementAgentSchema.nullable(),

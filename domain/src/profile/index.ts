@@ -2,6 +2,7 @@ export * from './bedrooms';
 export * from './features';
 export * from './figures';
 export * from './homes';
+export * from './homeSummary';
 export * from './mustHaves';
 export * from './places';
 export * from './profile';

@@ -1,1 +1,3 @@
-export * from './states';
+export * from './move';
+export * from './routes';
+export * from './sale';

@@ -8,6 +8,7 @@ import { moderationFeature } from './moderation';
 import { offersFeature } from './offers';
 import { privacyFeature } from './privacy';
 import { profileFeature } from './profile';
+import { salesFeature } from './sales';
 import { followProfileFinance, teamFeature } from './team';
 import { verificationFeature } from './verification';
 import { viewingsFeature } from './viewings';
@@ -20,6 +21,7 @@ export const FEATURES: Feature[] = [
   matchingFeature,
   chatFeature,
   offersFeature,
+  salesFeature,
   teamFeature,
   detailsFeature,
   viewingsFeature,

@@ -1,4 +1,4 @@
-import type { Conversation, ConversationHome } from '@movematch/domain';
+import type { Conversation, HomeSummary } from '@movematch/domain';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -10,7 +10,7 @@ import { whoseHome } from './wording';
 
 const IN_BAR = { maxFontSizeMultiplier: LARGEST_BAR_SCALE };
 
-function openHome(home: ConversationHome, { other, matchId }: Conversation): void {
+function openHome(home: HomeSummary, { other, matchId }: Conversation): void {
   router.push(home.ownerId === other?.id ? `/property/${matchId}` : '/property/mine');
 }
 

@@ -1,4 +1,4 @@
-import type { Conversation, ConversationHome, Message } from '@movematch/domain';
+import type { Conversation, HomeSummary, Message } from '@movematch/domain';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import { isThisYear } from 'date-fns/isThisYear';
@@ -9,7 +9,7 @@ export function nameOf({ other }: Pick<Conversation, 'other'>): string {
   return memberName(other);
 }
 
-export function whoseHome(home: ConversationHome, { other }: Conversation): string {
+export function whoseHome(home: HomeSummary, { other }: Conversation): string {
   return home.ownerId === other?.id ? i18n.t('chat.theirHome', { name: other.firstName }) : i18n.t('chat.myHome');
 }
 

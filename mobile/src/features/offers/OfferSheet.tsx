@@ -1,5 +1,5 @@
 import {
-  OFFER_MOVES,
+  OFFER_ACTIONS,
   offerActionsFor,
   offerRoutes,
   offerStatusAt,
@@ -29,7 +29,7 @@ async function sendAnswer(offerId: string, answer: Answer): Promise<void> {
   } catch (failure) {
     void refreshTopics('offers');
     // A retry after a lost reply finds its own work already done.
-    if (toProblem(failure).details.status !== OFFER_MOVES[answer].leadsTo) throw failure;
+    if (toProblem(failure).details.status !== OFFER_ACTIONS[answer].leadsTo) throw failure;
   }
 }
 

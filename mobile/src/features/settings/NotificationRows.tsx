@@ -16,7 +16,7 @@ function NoticeSwitch({ kind }: { kind: keyof NotificationSettings }): ReactNode
   return (
     <SwitchRow
       label={t(`settings.notifications.${kind}`)}
-      value={(save.isPending ? save.variables.body[kind] : undefined) ?? saved}
+      value={(save.isPending ? save.variables.body?.[kind] : undefined) ?? saved}
       onChange={(isOn) => save.mutate({ body: { [kind]: isOn } })}
     />
   );

@@ -1,12 +1,14 @@
 import { CHATTING_STATUSES, type Message, type NotificationSettings } from '@movematch/domain';
-import { sql, type SQL } from 'drizzle-orm';
+import { eq, sql, type SQL } from 'drizzle-orm';
 import { PgDialect } from 'drizzle-orm/pg-core';
 import type { AppContext } from '../../context';
 import { queryRows } from '../../db/database';
+import type { Work } from '../../db/transaction';
 import { theRow } from '../../errors';
 import { emitTo } from '../../realtime/announce';
 import { sendNotice } from '../accounts';
 import type { ChatWork } from './access';
+import { conversations } from './tables';
 
 type Content = Pick<Message, 'kind'> & Partial<Pick<Message, 'text' | 'offerId' | 'viewingId' | 'clientId'>>;
 
@@ -31,7 +33,7 @@ export const CAN_CHAT = sql.raw(`status in ('${CHATTING_STATUSES.join("', '")}')
  * The only statement that writes messages. It takes at most one draft for each conversation, and passes over any
  * that is not allowed, is a repeat or would have to wait for a lock, so one draft never fails or holds up the rest.
  */
-const appendStatement = (drafts: string): SQL => sql`
+const appendStatement = (drafts: string, memberCheck = sql`and ${CAN_CHAT} for share skip locked`): SQL => sql`
   with cleared as (
     select draft.*, chat.last_seq + 1 as seq, chat.recipient_id,
       sender.first_name, sender.last_initial, recipient.notifications
@@ -43,11 +45,9 @@ const appendStatement = (drafts: string): SQL => sql`
       where id = draft."conversationId" and draft."senderId" in (member_a_id, member_b_id) and blocked_at is null
       for no key update skip locked) as chat,
     lateral (
-      select first_name, last_initial from users where id = draft."senderId" and ${CAN_CHAT}
-      for share skip locked) as sender,
+      select first_name, last_initial from users where id = draft."senderId" ${memberCheck}) as sender,
     lateral (
-      select notifications from users where id = chat.recipient_id and ${CAN_CHAT}
-      for share skip locked) as recipient
+      select notifications from users where id = chat.recipient_id ${memberCheck}) as recipient
   ), stored as (
     insert into messages (conversation_id, seq, sender_id, client_id, kind, text, offer_id, viewing_id, sent_at)
     select "conversationId", seq, "senderId", "clientId", kind, text, "offerId", "viewingId", "sentAt" from cleared
@@ -93,6 +93,23 @@ export async function appendMessage(work: ChatWork, conversation: { id: string }
   const message = messageFrom(draft, row, sentAt);
   work.afterCommit((ctx) => broadcast(ctx, draft, row, message));
   return message;
+}
+
+/**
+ * Adds a system line whatever the two members' standing, unless the conversation is blocked or one of them is purged.
+ * It is unread for the member who is not `senderId`. Its text must name nobody, and hold nothing that a purge erases.
+ */
+export async function appendLine(
+  work: Work,
+  conversationId: string,
+  line: Pick<Draft, 'senderId' | 'offerId' | 'viewingId'> & { text: string },
+): Promise<void> {
+  const { id } = conversations;
+  await work.db.select({ id }).from(conversations).where(eq(id, conversationId)).for('no key update');
+  const draft: Draft = { ...line, conversationId, kind: 'system' };
+  const sentAt = work.clock.now().toISOString();
+  const [row] = await queryRows<StoredRow>(work.db, appendStatement(serialise([draft], sentAt), sql.empty()));
+  if (row) work.afterCommit((ctx) => broadcast(ctx, draft, row, messageFrom(draft, row, sentAt)));
 }
 
 /** Commits and broadcasts drafts for different conversations at once. A draft that was passed over gives null. */

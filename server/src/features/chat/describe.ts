@@ -1,30 +1,24 @@
-import {
-  matchIdOf,
-  readOnlyReasonFor,
-  type Conversation,
-  type ConversationHome,
-  type PublicProperty,
-} from '@movematch/domain';
+import { matchIdOf, readOnlyReasonFor, unlessFormer, type Conversation, type WaitingOffer } from '@movematch/domain';
 import type { AppContext } from '../../context';
 import type { Member } from '../accounts';
-import { loadPublicHomes } from '../profile';
+import { loadHomeSummaries } from '../profile';
 import { toMessage } from './messages';
 import type { messages } from './tables';
 
 export interface InboxRow extends Pick<Conversation, 'id' | 'lastSeq' | 'unreadCount' | 'readSeq' | 'otherReadSeq'> {
   lastMessageAt: Date;
   pinnedOwnerId: string | null;
+  myHomeId: string | null;
+  theirHomeId: string | null;
   other: Omit<Member, 'role' | 'notifications'> | null;
   lastMessage: typeof messages.$inferSelect | null;
+  /** Stored as open, so the clock may have expired them. The other member's comes first. */
+  openOffers: WaitingOffer[] | null;
 }
 
-/** From the moment a member asks for deletion, nothing of theirs is shown. */
-const visibleOther = ({ other }: InboxRow): InboxRow['other'] =>
-  readOnlyReasonFor(other) === 'formerMember' ? null : other;
-
-function homeOf(homes: Map<string, PublicProperty>, ownerId: string | undefined): ConversationHome | null {
-  const home = ownerId && homes.get(ownerId);
-  return home ? { ...home, ownerId, thumbUrl: home.photos[0]?.thumbUrl ?? null } : null;
+function waitingOffer({ openOffers }: InboxRow, now: Date): WaitingOffer | null {
+  const offer = openOffers?.find(({ expiresAt }) => new Date(expiresAt) > now);
+  return offer ? { ...offer, expiresAt: new Date(offer.expiresAt).toISOString() } : null;
 }
 
 export async function describeConversations(
@@ -32,13 +26,17 @@ export async function describeConversations(
   memberId: string,
   rows: InboxRow[],
 ): Promise<Conversation[]> {
-  if (rows.length === 0) return [];
-  const homes = await loadPublicHomes(ctx, [memberId, ...rows.flatMap((row) => visibleOther(row)?.id ?? [])], memberId);
-  const myHome = homeOf(homes, memberId);
+  const homes = await loadHomeSummaries(
+    ctx,
+    rows.flatMap((row) => [row.myHomeId, row.theirHomeId]),
+    memberId,
+  );
+  const now = ctx.clock.now();
 
   return rows.map((row) => {
-    const other = visibleOther(row);
-    const theirHome = homeOf(homes, other?.id);
+    const other = unlessFormer(row.other);
+    const myHome = homes.get(row.myHomeId) ?? null;
+    const theirHome = (other && homes.get(row.theirHomeId)) ?? null;
     const [pinnedProperty, otherProperty] = row.pinnedOwnerId === memberId ? [myHome, theirHome] : [theirHome, myHome];
     return {
       ...row,
@@ -50,6 +48,7 @@ export async function describeConversations(
       otherProperty,
       lastMessage: row.lastMessage && toMessage(row.lastMessage),
       lastMessageAt: row.lastMessageAt.toISOString(),
+      waitingOffer: waitingOffer(row, now),
       readOnlyReason: readOnlyReasonFor(row.other),
     };
   });

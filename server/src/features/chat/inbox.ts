@@ -6,6 +6,7 @@ import { keyset } from '../../db/keyset';
 import { notFound } from '../../errors';
 import { pageOf } from '../../http/cursors';
 import { users } from '../accounts/tables';
+import { offers } from '../offers/tables';
 import { requireParticipant } from './access';
 import { describeConversations, type InboxRow } from './describe';
 import { partnerOf } from './pairs';
@@ -31,7 +32,7 @@ function inboxQuery(db: Db, filter?: SQL, cursor?: string): InboxQuery {
     .orderBy(...position.orderBy)
     .limit(sql.placeholder('limit'))
     .as('page');
-  const { pinnedOwnerId, lastSeq } = conversations;
+  const { memberAId, homeAId, homeBId, pinnedOwnerId, lastSeq } = conversations;
   const { id, firstName, lastInitial, status, verificationStatus } = users;
   const { conversationId, lastMessageAt, unreadCount, readSeq, otherReadSeq } = page;
   return db
@@ -43,6 +44,14 @@ function inboxQuery(db: Db, filter?: SQL, cursor?: string): InboxQuery {
       otherReadSeq,
       lastSeq,
       pinnedOwnerId,
+      myHomeId: sql<string | null>`case ${memberAId} when ${page.userId} then ${homeAId} else ${homeBId} end`,
+      theirHomeId: sql<string | null>`case ${memberAId} when ${page.userId} then ${homeBId} else ${homeAId} end`,
+      openOffers: sql<InboxRow['openOffers']>`(
+        select json_agg(json_build_object(
+          'id', id, 'isForMe', to_user_id = ${page.userId}, 'amountAud', amount_aud, 'expiresAt', expires_at
+        ) order by from_user_id = ${page.userId})
+        from ${offers} where ${offers.conversationId} = ${conversations.id} and ${offers.status} = 'open'
+      )`,
       other: { id, firstName, lastInitial, status, verificationStatus },
       lastMessage: messages,
     })

@@ -5,9 +5,9 @@ import { memberData } from './memberData';
 import { endpoints, socketEvents } from './routes';
 
 export { actInConversation, requireParticipant, type ChatWork, type JoinedConversation } from './access';
-export { appendMessage } from './append';
+export { appendLine, appendMessage } from './append';
 export { openConversation } from './lifecycle';
-export { conversationsOf, isBetween, partnerOf } from './pairs';
+export { conversationsOf, homeIdOf, isBetween, partnerOf } from './pairs';
 
 export const chatFeature: Feature = {
   endpoints,

@@ -1,4 +1,4 @@
-import { eq, sql, type SQL } from 'drizzle-orm';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
 import type { Work } from '../../db/transaction';
 import { theRow } from '../../errors';
 import { emitTo, refreshScreens } from '../../realtime/announce';
@@ -16,20 +16,22 @@ export async function openConversation(
 ): Promise<string> {
   const [memberAId, memberBId] = inOrder(memberIds);
   const now = work.clock.now();
+  const subject = { homeAId: currentHomeOf(memberAId), homeBId: currentHomeOf(memberBId), pinnedOwnerId };
   const [created] = await work.db
     .insert(conversations)
-    .values({
-      memberAId,
-      memberBId,
-      homeAId: currentHomeOf(memberAId),
-      homeBId: currentHomeOf(memberBId),
-      pinnedOwnerId,
-      lastMessageAt: now,
-      createdAt: now,
-    })
+    .values({ memberAId, memberBId, ...subject, lastMessageAt: now, createdAt: now })
     .onConflictDoNothing()
     .returning({ id: conversations.id });
-  if (!created) return theRow(await work.db.select().from(conversations).where(isBetween(memberIds))).id;
+  if (!created) {
+    // A pair who connect again after one has moved keep their chat, which is now about their current homes.
+    const hasNewHome = sql`(${conversations.homeAId}, ${conversations.homeBId}) is distinct from (${subject.homeAId}, ${subject.homeBId})`;
+    await work.db
+      .update(conversations)
+      .set(subject)
+      .where(and(isBetween(memberIds), hasNewHome));
+    refreshScreens(work, [...memberIds], 'conversations');
+    return theRow(await work.db.select().from(conversations).where(isBetween(memberIds))).id;
+  }
 
   await work.db
     .insert(inboxEntries)

@@ -45,7 +45,7 @@ async function alertPartners(work: Work, memberId: string): Promise<void> {
     .orderBy(conversations.id)
     .for('no key update');
   const partnerIds = chats.flatMap((chat) => chat.partnerId ?? []);
-  refreshScreens(work, partnerIds, 'conversations', 'offers', 'matches', 'team', 'safety');
+  refreshScreens(work, partnerIds, 'conversations', 'offers', 'sales', 'matches', 'team', 'safety');
 }
 
 async function eraseMessages(work: Work, memberId: string): Promise<void> {

@@ -16,6 +16,11 @@ export function isBetween(pair: Pair): SQL | undefined {
 export const conversationsOf = (memberId: string): SQL | undefined =>
   or(eq(memberAId, memberId), eq(memberBId, memberId));
 
+/** The home that this member brought to the conversation. */
+export function homeIdOf(conversation: typeof conversations.$inferSelect, memberId: string): string | null {
+  return conversation.memberAId === memberId ? conversation.homeAId : conversation.homeBId;
+}
+
 /** The other member's id, in a conversation of this member's. Null once they have been purged. */
 export const partnerOf = (memberId: string | SQLWrapper): SQL<string | null> =>
   sql`case ${memberAId} when ${memberId} then ${memberBId} else ${memberAId} end`;

@@ -12,5 +12,5 @@ export async function refreshPartners(ctx: AppContext, memberId: string): Promis
     .where(and(conversationsOf(memberId), isNull(blockedAt)));
   if (pairs.length === 0) return;
   const members = new Set(pairs.flatMap((pair) => [pair.memberAId, pair.memberBId]).filter((id) => id !== null));
-  ctx.connections.emit([...members], 'changed', { topics: ['conversations', 'matches', 'offers'] });
+  ctx.connections.emit([...members], 'changed', { topics: ['conversations', 'matches', 'offers', 'sales'] });
 }

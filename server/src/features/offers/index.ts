@@ -3,7 +3,11 @@ import { announceExpiredOffers } from './closing';
 import { memberData } from './memberData';
 import { endpoints } from './routes';
 
-export { acceptedOffersOf } from './reading';
+export { announceAnswer, setOfferStatus } from './answering';
+export { announceOffers, isOpenNow, lockOpenOffers, withdrawWhere } from './closing';
+export { conversationOfOffer } from './queries';
+export { acceptedOffersOf, isAgreedOffer, loadOffers } from './reading';
+export { requireHomeOnOffer } from './subject';
 
 export const offersFeature: Feature = {
   endpoints,

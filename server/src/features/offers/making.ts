@@ -6,16 +6,17 @@ import {
   type MakeOffer,
   type Offer,
 } from '@movematch/domain';
-import { and, eq, lte } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import type { AppContext } from '../../context';
-import { invalid, notFound, Refusal, theRow } from '../../errors';
+import { invalid, Refusal, theRow } from '../../errors';
 import { spend, type Limit } from '../../security/limits';
 import { actInConversation, type ChatWork } from '../chat';
-import { loadPublicHomes, memberToday } from '../profile';
-import { announceOffers, closeOffers } from './closing';
-import { moveOffer, tellOtherParty } from './moves';
+import { memberToday } from '../profile';
+import { setOfferStatus, tellOtherParty } from './answering';
+import { announceOffers, expireWhere } from './closing';
 import { conversationOfOffer } from './queries';
 import { loadOffers } from './reading';
+import { requireHomeOnOffer } from './subject';
 import { offers, type OfferRow } from './tables';
 
 const OFFERS_MADE: Limit = { what: 'offers', max: 120, minutes: 60 };
@@ -44,7 +45,7 @@ async function findRepeat(work: ChatWork, input: MakeOffer, parentOfferId: strin
 async function requireNoOpenOffer(work: ChatWork): Promise<void> {
   const isMine = and(eq(offers.conversationId, work.conversation.id), eq(offers.fromUserId, work.me.id));
   // The unique index cannot read the clock, so an offer that has run out must be stored as expired first.
-  await closeOffers(work, and(isMine, lte(offers.expiresAt, work.clock.now())), 'expired');
+  await expireWhere(work, isMine);
   const [open] = await work.db
     .select({ offerId: offers.id })
     .from(offers)
@@ -88,8 +89,7 @@ export function makeOffer(ctx: AppContext, memberId: string, conversationId: str
     if (repeat) return repeat;
 
     const sellerId = work.other.id;
-    const home = (await loadPublicHomes(work, [sellerId])).get(sellerId);
-    if (!home) throw notFound('home');
+    const home = await requireHomeOnOffer(work, sellerId);
     const subject = {
       buyerId: memberId,
       sellerId,
@@ -110,11 +110,17 @@ export async function counterOffer(
 ): Promise<Offer> {
   const conversationId = await conversationOfOffer(ctx, memberId, parentOfferId);
   return actInConversation(ctx, memberId, conversationId, async (work) => {
-    const repeat = await findRepeat(work, input, parentOfferId);
+    const parent = theRow(await work.db.select().from(offers).where(eq(offers.id, parentOfferId)));
+    const terms = input.swapNote === undefined ? { ...input, swapNote: parent.swapNote } : input;
+    const repeat = await findRepeat(work, terms, parentOfferId);
     if (repeat) return repeat;
 
-    const { buyerId, sellerId, homeId, home } = (await moveOffer(work, parentOfferId, 'counter')).before;
-    if (input.withdrawOfferId) await moveOffer(work, input.withdrawOfferId, 'withdraw');
-    return postOffer(work, { buyerId, sellerId, homeId, home, parentOfferId }, input);
+    const { buyerId, sellerId, homeId, home } = await setOfferStatus(work, parentOfferId, 'counter');
+    await announceOffers(work, [parentOfferId]);
+    if (input.withdrawOfferId) {
+      await setOfferStatus(work, input.withdrawOfferId, 'withdraw');
+      await announceOffers(work, [input.withdrawOfferId]);
+    }
+    return postOffer(work, { buyerId, sellerId, homeId, home, parentOfferId }, terms);
   });
 }

@@ -1,11 +1,9 @@
-import { offerStatusAt } from '@movematch/domain';
-import { eq } from 'drizzle-orm';
+import { offerStatusAt, unlessFormer } from '@movematch/domain';
+import { and, eq } from 'drizzle-orm';
 import type { Work } from '../../db/transaction';
 import type { ExportSection, MemberData } from '../../memberData';
 import { users } from '../accounts/tables';
-import { isBetween } from '../chat';
-import { conversations } from '../chat/tables';
-import { withdrawOpenOffers } from './closing';
+import { offersOf, withdrawWhere } from './closing';
 import { eraseOffersOf } from './erasing';
 import { offers } from './tables';
 
@@ -13,29 +11,32 @@ const offersWhere =
   (party: typeof offers.fromUserId | typeof offers.toUserId): ExportSection =>
   async ({ db, clock }, id) => {
     const rows = await db
-      .select({ row: offers, sellerLeftAt: users.deletionRequestedAt })
+      .select({ row: offers, seller: { status: users.status } })
       .from(offers)
       .leftJoin(users, eq(users.id, offers.sellerId))
       .where(eq(party, id))
       .orderBy(offers.createdAt);
-    return rows.map(({ row, sellerLeftAt }) => ({
+    return rows.map(({ row, seller }) => ({
       ...row,
-      home: sellerLeftAt ? null : row.home,
+      home: unlessFormer(seller) && row.home,
       status: offerStatusAt(row, clock.now()),
     }));
   };
 
-async function withdrawBetween(work: Work, pair: readonly [string, string]): Promise<void> {
-  const [chat] = await work.db.select({ conversationId: conversations.id }).from(conversations).where(isBetween(pair));
-  if (chat) await withdrawOpenOffers(work, chat);
-}
+/** It gives no cause, since a suspension is private. A blocked conversation takes no line. */
+const lineFrom = (senderId: string): { senderId: string; text: string } => ({
+  senderId,
+  text: 'Offer withdrawn automatically',
+});
 
-const withdrawAllOf = (work: Work, memberId: string): Promise<void> => withdrawOpenOffers(work, { memberId });
+const withdrawAllOf = (work: Work, memberId: string): Promise<void> =>
+  withdrawWhere(work, offersOf(memberId), lineFrom(memberId));
 
 export const memberData: MemberData = {
   textTables: [offers],
   exportSections: { offersMade: offersWhere(offers.fromUserId), offersReceived: offersWhere(offers.toUserId) },
-  onBlock: withdrawBetween,
+  onBlock: (work, [oneId, otherId]) => withdrawWhere(work, and(offersOf(oneId), offersOf(otherId)), lineFrom(oneId)),
+  onMoveEnded: withdrawAllOf,
   onSuspension: withdrawAllOf,
   onDeletionRequest: withdrawAllOf,
   onPurge: eraseOffersOf,

@@ -1,10 +1,18 @@
-import { chatRoutes, DAY_MS, offerRoutes as routes, plusDays, todayIn, type Offer } from '@movematch/domain';
+import {
+  chatRoutes,
+  DAY_MS,
+  offerRoutes as routes,
+  privacyRoutes,
+  privacyStaffRoutes,
+  plusDays,
+  todayIn,
+  type Offer,
+} from '@movematch/domain';
 import { eq } from 'drizzle-orm';
 import { afterAll, afterEach, beforeAll, describe, expect, test } from 'vitest';
-import { transact } from '../../db/transaction';
 import { connectPair, offerInput, startTestServer, tables, type TestMember, type TestServer } from '../../testing';
 import { announceExpiredOffers } from './closing';
-import { acceptedOffersOf, eraseOffersOf, withdrawOpenOffers } from './index';
+import { acceptedOffersOf } from './index';
 
 let server: TestServer;
 beforeAll(async () => (server = await startTestServer()));
@@ -209,13 +217,39 @@ describe('expiry', () => {
     expect(await statuses(a, id)).toEqual(['open', 'expired']);
   });
 
-  test('the job tells open screens', async () => {
-    const { b, offer } = await negotiation();
-    await passDays(8, b);
+  test('the job tells open screens, and leaves one unread line for the sender', async () => {
+    const { a, b, id, offer } = await negotiation();
+    await passDays(8, a, b);
+    expect((await b.call(chatRoutes.conversation, on({ id }))).waitingOffer).toBeNull();
     const socket = await b.openSocket();
     await announceExpiredOffers(server.ctx);
     expect(await socket.next('offer.updated')).toMatchObject({ id: offer.id, status: 'expired' });
+
+    await announceExpiredOffers(server.ctx);
+    expect(await a.call(chatRoutes.conversation, on({ id }))).toMatchObject({
+      lastMessage: { kind: 'system', text: 'Offer expired', offerId: offer.id, seq: 2 },
+      unreadCount: 1,
+    });
   });
+});
+
+test('a chat row shows the offer that waits for me, before my own', async () => {
+  const { a, b, id, offer } = await negotiation({ amountAud: 810_000 });
+  const waitingFor = async (member: TestMember) => (await member.call(chatRoutes.list)).items[0]!.waitingOffer;
+  expect(await waitingFor(a)).toEqual({ id: offer.id, isForMe: false, amountAud: 810_000, expiresAt: offer.expiresAt });
+  await make(b, id, { amountAud: 640_000 });
+  expect([await waitingFor(a), await waitingFor(b)]).toMatchObject([
+    { isForMe: true, amountAud: 640_000 },
+    { isForMe: true, amountAud: 810_000 },
+  ]);
+});
+
+test('a counter carries the swap note, unless its sender changes or clears it', async () => {
+  const { a, b, offer } = await negotiation({ swapNote: 'Same day?' });
+  const carried = await counter(b, offer, { clientId: 'once' });
+  expect(carried.swapNote).toBe('Same day?');
+  expect(await counter(b, offer, { clientId: 'once' })).toEqual(carried);
+  expect((await counter(a, carried, { swapNote: '' })).swapNote).toBeNull();
 });
 
 test('pages cover every offer once, and standing offers come with each page', async () => {
@@ -238,8 +272,10 @@ describe('when a member leaves', () => {
     await passDays(4, b);
     await make(b, id);
     await passDays(4, a);
-    await transact(server.ctx, (work) => withdrawOpenOffers(work, { memberId: a.id }));
-    expect(await statuses(a, id)).toEqual(['withdrawn', 'expired']);
+    await b.signInAgain();
+    await a.call(privacyRoutes.requestDeletion);
+    expect(await statuses(b, id)).toEqual(['withdrawn', 'expired']);
+    expect((await b.call(chatRoutes.conversation, on({ id }))).lastMessage?.text).toBe('Offer withdrawn automatically');
   });
 
   test('their name and home go at once, their words at the purge, and the rest still reads', async () => {
@@ -248,14 +284,11 @@ describe('when a member leaves', () => {
     await counter(a, reply, { amountAud: 860_000 });
     const read = async () => (await a.call(routes.list, on({ id }))).items;
 
-    await b.update({ deletionRequestedAt: server.clock.now() });
+    const params = await b.call(privacyRoutes.requestDeletion);
     expect((await read())[1]).toMatchObject({ fromUserId: null, seller: null, home: null, amountAud: 850_000 });
     expect(JSON.stringify(await read())).not.toContain(b.id);
 
-    await transact(server.ctx, async (work) => {
-      await eraseOffersOf(work, b.id);
-      await work.db.delete(tables.users).where(eq(tables.users.id, b.id));
-    });
+    await (await server.addAdmin()).call(privacyStaffRoutes.purgeNow, { params });
     expect(await read()).toMatchObject([
       { amountAud: 860_000, parentTerms: null, buyer: { id: a.id }, seller: null },
       { amountAud: null, settlementDate: null, conditions: null, swapNote: null, status: 'countered' },

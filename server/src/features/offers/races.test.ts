@@ -1,16 +1,17 @@
-import { setTimeout as sleep } from 'node:timers/promises';
 import { DAY_MS, safetyRoutes, offerRoutes as routes, type ErrorBody } from '@movematch/domain';
 import { eq } from 'drizzle-orm';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
-import { connectPair, DATABASE_KINDS, offerInput, startTestServer, tables, type TestServer } from '../../testing';
+import {
+  connectPair,
+  DATABASE_KINDS,
+  HEAD_STARTS,
+  offerInput,
+  race,
+  startTestServer,
+  tables,
+  type TestServer,
+} from '../../testing';
 import { announceExpiredOffers } from './closing';
-
-/** How long the second action waits, in milliseconds. A negative one makes the first wait. */
-const HEAD_STARTS = [-20, -3, 0, 0, 3, 8, 20, 60];
-
-function race<First, Second>(headStart: number, first: () => Promise<First>, second: () => Promise<Second>) {
-  return Promise.all([sleep(Math.max(0, -headStart)).then(first), sleep(Math.max(0, headStart)).then(second)]);
-}
 
 const errorOf = async (response: Response) => (await response.json()) as ErrorBody;
 

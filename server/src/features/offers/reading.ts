@@ -1,35 +1,55 @@
-import { offerStatusAt, termsOf, type Offer, type Person } from '@movematch/domain';
-import { and, desc, eq, inArray, isNull, or, type SQL } from 'drizzle-orm';
+import { offerStatusAt, termsOf, unlessFormer, type Offer, type Person, type UserStatus } from '@movematch/domain';
+import { and, desc, eq, inArray, ne, or, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { AppContext } from '../../context';
 import { users } from '../accounts/tables';
+import { sales } from '../sales/tables';
 import { offers, type OfferRow } from './tables';
 
 const buyers = alias(users, 'buyers');
 const sellers = alias(users, 'sellers');
 const parents = alias(offers, 'parents');
+const rivals = alias(sales, 'rivals');
 
 const NEWEST_FIRST = [desc(offers.createdAt), desc(offers.id)];
 const MAX_ACCEPTED_OFFERS = 200;
 
-interface JoinedOffer {
+/** In a query by `loadOffers`: the offer holds the terms of a sale that is active or settled. */
+export const isAgreedOffer = ne(sales.status, 'calledOff');
+
+const isBehindAnotherBuyer = sql<boolean>`case when ${offers.status} = 'open' then (
+  select count(*) > 0 from ${sales} rivals
+  where ${rivals.homeId} = ${offers.homeId} and ${rivals.status} = 'active'
+    and ${rivals.conversationId} <> ${offers.conversationId}
+) else false end`;
+
+type Party = (Person & { status: UserStatus }) | null;
+
+interface JoinedOffer extends Pick<Offer, 'sale' | 'isBackUp'> {
   row: OfferRow;
-  buyer: Person | null;
-  seller: Person | null;
+  buyer: Party;
+  seller: Party;
   parent: Pick<OfferRow, 'id' | 'amountAud' | 'settlementDate' | 'conditions'> | null;
 }
 
-function present({ row, buyer, seller, parent }: JoinedOffer, now: Date): Offer {
+/** Offers also go out over sockets, where no schema filters them. */
+function shown(party: Party): Person | null {
+  const member = unlessFormer(party);
+  return member && { id: member.id, firstName: member.firstName, lastInitial: member.lastInitial };
+}
+
+function present({ row, parent, sale, ...joined }: JoinedOffer, now: Date): Offer {
+  const [buyer, seller] = [shown(joined.buyer), shown(joined.seller)];
   const status = offerStatusAt(row, now);
   const home = seller && row.home;
-  const unlessFormer = (id: string | null): string | null => (id === buyer?.id || id === seller?.id ? id : null);
+  const ifShown = (id: string | null): string | null => (id === buyer?.id || id === seller?.id ? id : null);
   return {
     id: row.id,
     conversationId: row.conversationId,
     clientId: row.clientId,
     propertyId: home?.id ?? null,
-    fromUserId: unlessFormer(row.fromUserId),
-    toUserId: unlessFormer(row.toUserId),
+    fromUserId: ifShown(row.fromUserId),
+    toUserId: ifShown(row.toUserId),
     buyer,
     seller,
     home,
@@ -38,6 +58,8 @@ function present({ row, buyer, seller, parent }: JoinedOffer, now: Date): Offer 
     conditions: row.conditions,
     swapNote: row.swapNote,
     status,
+    sale,
+    isBackUp: status === 'open' && joined.isBackUp,
     parentOfferId: row.parentOfferId,
     parentTerms: parent && termsOf(parent),
     createdAt: row.createdAt.toISOString(),
@@ -52,14 +74,22 @@ export async function loadOffers(ctx: AppContext, where: SQL | undefined, limit:
   const rows = await ctx.db
     .select({
       row: offers,
-      buyer: { id: buyers.id, firstName: buyers.firstName, lastInitial: buyers.lastInitial },
-      seller: { id: sellers.id, firstName: sellers.firstName, lastInitial: sellers.lastInitial },
+      buyer: { id: buyers.id, firstName: buyers.firstName, lastInitial: buyers.lastInitial, status: buyers.status },
+      seller: {
+        id: sellers.id,
+        firstName: sellers.firstName,
+        lastInitial: sellers.lastInitial,
+        status: sellers.status,
+      },
       parent: { id, amountAud, settlementDate, conditions },
+      sale: { id: sales.id, status: sales.status },
+      isBackUp: isBehindAnotherBuyer,
     })
     .from(offers)
-    .leftJoin(buyers, and(eq(buyers.id, offers.buyerId), isNull(buyers.deletionRequestedAt)))
-    .leftJoin(sellers, and(eq(sellers.id, offers.sellerId), isNull(sellers.deletionRequestedAt)))
+    .leftJoin(buyers, eq(buyers.id, offers.buyerId))
+    .leftJoin(sellers, eq(sellers.id, offers.sellerId))
     .leftJoin(parents, eq(parents.id, offers.parentOfferId))
+    .leftJoin(sales, eq(sales.offerId, offers.id))
     .where(where)
     .orderBy(...NEWEST_FIRST)
     .limit(limit);
@@ -67,8 +97,8 @@ export async function loadOffers(ctx: AppContext, where: SQL | undefined, limit:
   return rows.map((row) => present(row, now));
 }
 
-/** The accepted offers that any of these members is a party to, newest first. */
+/** The current terms of the active sales that any of these members is a party to, newest first. */
 export function acceptedOffersOf(ctx: AppContext, memberIds: string[]): Promise<Offer[]> {
-  const isParty = or(inArray(offers.buyerId, memberIds), inArray(offers.sellerId, memberIds));
-  return loadOffers(ctx, and(eq(offers.status, 'accepted'), isParty), MAX_ACCEPTED_OFFERS * memberIds.length);
+  const isParty = or(inArray(sales.buyerId, memberIds), inArray(sales.sellerId, memberIds));
+  return loadOffers(ctx, and(eq(sales.status, 'active'), isParty), MAX_ACCEPTED_OFFERS * memberIds.length);
 }

@@ -5,6 +5,7 @@ import type { FinanceFollower } from './save';
 import { followSuburbFile } from './suburbs';
 
 export { homeDetailColumns, loadPublicHomes, toPublicProperty, type HomeRow } from './homes';
+export { loadHomeSummaries } from './homeSummaries';
 export { storePhoto } from './photos';
 export { memberToday, readProfile } from './read';
 export { saveProfile, setFinanceMode } from './save';

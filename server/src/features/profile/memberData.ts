@@ -3,6 +3,7 @@ import { eq } from 'drizzle-orm';
 import type { AppContext } from '../../context';
 import { mediaKey } from '../../media/store';
 import type { MemberData } from '../../memberData';
+import { retireHome } from './homeSummaries';
 import { destroyPhotos } from './photos';
 import { readProfile } from './read';
 import { homes, profiles } from './tables';
@@ -14,8 +15,13 @@ async function* exportPhotos({ media }: AppContext, memberId: string): AsyncGene
 }
 
 export const memberData: MemberData = {
-  textTables: [profiles],
-  exportSections: { profile: readProfile, photos: exportPhotos },
+  textTables: [homes, profiles],
+  exportSections: {
+    profile: readProfile,
+    homes: ({ db }, id) => db.select().from(homes).where(eq(homes.ownerId, id)),
+    photos: exportPhotos,
+  },
+  onNewMove: retireHome,
   destroyFiles: destroyPhotos,
   // Left to the account's cascade, a row that refers to both a member and their home would be checked half-way.
   onPurge: ({ db }, memberId) => db.delete(homes).where(eq(homes.ownerId, memberId)),

@@ -10,6 +10,7 @@ import { moderationCases } from './moderation';
 import { offersCases } from './offers';
 import { privacyCases } from './privacy';
 import { profileCases } from './profile';
+import { salesCases } from './sales';
 import { teamCases } from './team';
 import { verificationCases } from './verification';
 import { viewingsCases } from './viewings';
@@ -23,6 +24,7 @@ export const ROUTE_CASES: RouteCase[] = [
   ...matchingCases,
   ...chatCases,
   ...offersCases,
+  ...salesCases,
   ...teamCases,
   ...viewingsCases,
   ...moderationCases,

@@ -1,5 +1,5 @@
 import {
-  OFFER_MOVES,
+  OFFER_ACTIONS,
   ruleOnOfferAction,
   type ClosedOfferStatus,
   type Offer,
@@ -10,7 +10,7 @@ import type { AppContext } from '../../context';
 import { notFound, Refusal, theRow } from '../../errors';
 import { sendNotice } from '../accounts';
 import { actInConversation, appendMessage, type ChatWork } from '../chat';
-import { closeOffers, withdrawWhere } from './closing';
+import { announceOffers, closeOffers } from './closing';
 import { conversationOfOffer } from './queries';
 import { offers, type OfferRow } from './tables';
 
@@ -24,19 +24,18 @@ const ALREADY: Record<ClosedOfferStatus, string> = {
 
 type Answer = Exclude<OfferAction, 'counter'>;
 
-/** These name nobody, so they need no rewriting when a member leaves. */
+/** These hold no name or amount, so a purge need not rewrite them. The app names the offer from `offerId`. */
 const CHAT_LINES: Record<Answer, string> = {
   accept: 'Offer accepted (non-binding)',
   decline: 'Offer declined',
   withdraw: 'Offer withdrawn',
 };
 
-/** Applies one move of the state machine. The clock is read after the lock is held, so waiting cannot beat an expiry. */
-export async function moveOffer(
-  work: ChatWork,
-  offerId: string,
-  action: OfferAction,
-): Promise<{ before: OfferRow; after: Offer }> {
+/**
+ * Applies one action of the state machine, and returns the offer as it was. The caller announces it.
+ * The clock is read after the lock is held, so waiting cannot beat an expiry.
+ */
+export async function setOfferStatus(work: ChatWork, offerId: string, action: OfferAction): Promise<OfferRow> {
   const [before] = await work.db
     .select()
     .from(offers)
@@ -45,10 +44,13 @@ export async function moveOffer(
   if (!before) throw notFound('offer');
 
   const ruling = ruleOnOfferAction(before, action, work.me.id, work.clock.now());
-  if (ruling.ok) return { before, after: theRow(await closeOffers(work, eq(offers.id, offerId), ruling.status)) };
+  if (ruling.ok) {
+    await closeOffers(work, eq(offers.id, offerId), ruling.status);
+    return before;
+  }
 
   if (ruling.reason === 'wrongParty') {
-    const party = OFFER_MOVES[action].by === 'fromUserId' ? 'made' : 'received';
+    const party = OFFER_ACTIONS[action].by === 'fromUserId' ? 'made' : 'received';
     throw new Refusal('offer_wrong_party', `Only the member who ${party} an offer can ${action} it.`);
   }
   const whose = before.fromUserId === work.me.id ? 'Your' : 'This';
@@ -64,14 +66,23 @@ export async function tellOtherParty(work: ChatWork, content: Parameters<typeof 
   work.afterCommit((ctx) => sendNotice(ctx, other, me, { kind: 'offer', conversationId: conversation.id }));
 }
 
-export async function answerOffer(ctx: AppContext, memberId: string, offerId: string, answer: Answer): Promise<Offer> {
+/** Sends an answered offer to both parties, and puts its outcome in their chat. */
+export async function announceAnswer(work: ChatWork, offerId: string, answer: Answer): Promise<Offer> {
+  const offer = theRow(await announceOffers(work, [offerId]));
+  await tellOtherParty(work, { kind: 'system', offerId, text: CHAT_LINES[answer] });
+  return offer;
+}
+
+/** Accepting starts a sale, so `sales` does that. */
+export async function answerOffer(
+  ctx: AppContext,
+  memberId: string,
+  offerId: string,
+  answer: Exclude<Answer, 'accept'>,
+): Promise<Offer> {
   const conversationId = await conversationOfOffer(ctx, memberId, offerId);
   return actInConversation(ctx, memberId, conversationId, async (work) => {
-    const { before, after } = await moveOffer(work, offerId, answer);
-    // A rival price for the same home could otherwise be accepted as well.
-    if (answer === 'accept' && before.sellerId)
-      await withdrawWhere(work, and(eq(offers.conversationId, conversationId), eq(offers.sellerId, before.sellerId)));
-    await tellOtherParty(work, { kind: 'system', offerId, text: CHAT_LINES[answer] });
-    return after;
+    await setOfferStatus(work, offerId, answer);
+    return announceAnswer(work, offerId, answer);
   });
 }

@@ -1,0 +1,74 @@
+import type { HomeState } from '@movematch/domain';
+import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
+import type { Work } from '../../db/transaction';
+import { announceMemberChanged, refreshScreens } from '../../realtime/announce';
+import { appendLine } from '../chat';
+import { announceOffers, lockOpenOffers, withdrawWhere } from '../offers';
+import { offers } from '../offers/tables';
+import { homes, profiles } from '../profile/tables';
+import { sales, type SaleRow } from './tables';
+
+const hasSale = (where: SQL): SQL => sql`exists (select from ${sales} where ${where})`;
+const isSoldAs = (status: SaleRow['status']): SQL =>
+  hasSale(sql`${sales.homeId} = ${homes.id} and ${sales.status} = ${status}`);
+
+const trueState = {
+  homeState: sql<HomeState>`case
+    when coalesce(${homes.soldElsewhereAt}, ${homes.movedOutAt}) is not null or ${isSoldAs('settled')} then 'sold'
+    when ${isSoldAs('active')} then 'underOffer' else 'forSale' end`,
+  isLooking: sql<boolean>`coalesce(${homes.boughtElsewhereAt}, ${homes.movedOutAt}) is null
+    and not ${hasSale(sql`${sales.buyerHomeId} = ${homes.id} and ${sales.status} <> 'calledOff'`)}`,
+};
+
+/** They say that the home is under offer, and never to whom or for how much. */
+const BACK_UP_LINES = {
+  underOffer: 'This home is now under offer. This offer stays open as a back-up',
+  forSale: 'This home is for sale again. This offer is still open',
+};
+
+async function tellBackUpBuyers(work: Work, homeId: string, sellerId: string, state: HomeState): Promise<void> {
+  const onHome = eq(offers.homeId, homeId);
+  if (state === 'sold')
+    return withdrawWhere(work, onHome, { senderId: sellerId, text: 'Offer withdrawn: the home is sold' });
+
+  const isFromAnotherBuyer = sql`not ${hasSale(
+    sql`${sales.homeId} = ${homeId} and ${sales.conversationId} = ${offers.conversationId} and ${sales.status} = 'active'`,
+  )}`;
+  const open = await lockOpenOffers(work, and(onHome, isFromAnotherBuyer));
+  await announceOffers(
+    work,
+    open.map(({ id }) => id),
+  );
+  for (const { id, conversationId } of open)
+    await appendLine(work, conversationId, { senderId: sellerId, text: BACK_UP_LINES[state], offerId: id });
+}
+
+/**
+ * Makes these members' profiles say what their homes and sales now do. It ends every change to either.
+ * A deletion or a replaced sale changes a member whose own lock is not held, so the profiles are locked before the
+ * sales are read: of two such changes at once, the later then sees both.
+ */
+export async function refreshHomeStates(work: Work, memberIds: string[]): Promise<void> {
+  const present = [...new Set(memberIds)];
+  if (present.length === 0) return;
+  refreshScreens(work, present, 'sales', 'offers', 'team');
+  const { userId, propertyId, homeState, isLooking } = profiles;
+  const stored = await work.db
+    .select({ userId, propertyId, homeState, isLooking })
+    .from(profiles)
+    .where(inArray(userId, present))
+    .orderBy(userId)
+    .for('no key update');
+
+  for (const before of stored) {
+    const [after] = await work.db.select(trueState).from(homes).where(eq(homes.id, before.propertyId));
+    if (!after || (after.homeState === before.homeState && after.isLooking === before.isLooking)) continue;
+    await work.db.update(profiles).set(after).where(eq(userId, before.userId));
+    await announceMemberChanged(work, before.userId);
+    if (after.homeState !== before.homeState)
+      await tellBackUpBuyers(work, before.propertyId, before.userId, after.homeState);
+  }
+}
+
+export const partiesTo = (changed: SaleRow[]): string[] =>
+  changed.flatMap((sale) => [sale.buyerId, sale.sellerId]).filter((id) => id !== null);
