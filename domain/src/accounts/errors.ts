@@ -5,5 +5,6 @@ export const accountErrors = {
   /** `details.purgeAt` holds the purge date. */
   deletion_pending: 403,
   email_taken: 409,
+  name_verified: 409,
   mail_unavailable: 503,
 } as const;

@@ -25,6 +25,8 @@ export const userSchema = z.object({
   firstName: z.string(),
   lastInitial: z.string(),
   email: z.string(),
+  /** An unconfirmed address is sent codes and nothing else. */
+  emailConfirmed: z.boolean(),
   createdAt: instantSchema,
   status: z.enum(USER_STATUSES),
   verificationStatus: z.enum(VERIFICATION_STATUSES),
@@ -39,9 +41,9 @@ export type User = z.infer<typeof userSchema>;
 export const personSchema = z.object({ id: z.string(), firstName: z.string(), lastInitial: z.string() });
 export type Person = z.infer<typeof personSchema>;
 
-/** "Margaret T." */
+/** "Margaret T.", or "Sukarno" for someone with one name. */
 export function displayName(person: Pick<Person, 'firstName' | 'lastInitial'>): string {
-  return `${person.firstName} ${person.lastInitial}.`;
+  return person.lastInitial ? `${person.firstName} ${person.lastInitial}.` : person.firstName;
 }
 
 /** The app reads `role` to hide staff screens. The server trusts only `sub` and `sid`. */

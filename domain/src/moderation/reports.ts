@@ -3,6 +3,7 @@ import { personSchema } from '../accounts/user';
 import { idSchema, instantSchema } from '../api/shapes';
 import { messageSchema } from '../chat/message';
 import { exactText } from '../values/text';
+import { listingSchema } from './listing';
 import { memberRecordSchema } from './staff';
 
 export const REPORT_STATUSES = ['open', 'actioned', 'dismissed'] as const;
@@ -35,11 +36,21 @@ export type Report = z.infer<typeof reportSchema>;
 
 export const reportReviewSchema = reportSchema.extend({
   reporter: personSchema.nullable(),
-  reported: memberRecordSchema.pick({ id: true, firstName: true, lastInitial: true, role: true, status: true }),
-  /** Staff may read the conversation only while the report is open or its suspension lasts. */
+  reported: memberRecordSchema.pick({
+    id: true,
+    firstName: true,
+    lastInitial: true,
+    role: true,
+    status: true,
+    suspendedAt: true,
+  }),
+  /** Staff may read the conversation only while the report is open or the suspension that closed it lasts. */
   hasEvidence: z.boolean(),
 });
 export type ReportReview = z.infer<typeof reportReviewSchema>;
+
+export const reportFileSchema = reportReviewSchema.extend(listingSchema.shape);
+export type ReportFile = z.infer<typeof reportFileSchema>;
 
 export const evidenceSchema = messageSchema.pick({ seq: true, senderId: true, text: true, sentAt: true }).extend({
   /** What the sender wrote in an offer, for a message that is one. */

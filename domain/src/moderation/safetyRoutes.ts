@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { defineRoutes } from '../api/route';
 import { doneSchema, idParams, pageQueryFields, pageSchema } from '../api/shapes';
+import { photoRemovalSchema } from './listing';
 import { newReportSchema, pastConnectionSchema, reportSchema } from './reports';
 
 export const safetyRoutes = defineRoutes('safety', {
@@ -35,5 +36,20 @@ export const safetyRoutes = defineRoutes('safety', {
     summary: 'Everyone I have connected with who can still be reported, newest first',
     query: z.object(pageQueryFields),
     response: pageSchema(pastConnectionSchema),
+  },
+  photoRemovals: {
+    method: 'GET',
+    path: '/me/photo-removals',
+    access: 'account',
+    summary: 'Why staff removed photos of mine, until I have read it',
+    response: pageSchema(photoRemovalSchema),
+  },
+  readPhotoRemoval: {
+    method: 'POST',
+    path: '/me/photo-removals/:id/read',
+    access: 'account',
+    summary: 'Mark one as read, and list the rest. Safe to repeat',
+    params: idParams,
+    response: pageSchema(photoRemovalSchema),
   },
 });

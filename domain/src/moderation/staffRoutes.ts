@@ -1,9 +1,26 @@
 import { z } from 'zod';
+import { nameSchema } from '../accounts/routes';
 import { defineRoutes } from '../api/route';
-import { idParams, instantSchema, pageQueryFields, pageSchema, queueQueryFields } from '../api/shapes';
+import {
+  doneSchema,
+  idParams,
+  idSchema,
+  instantSchema,
+  pageQueryFields,
+  pageSchema,
+  queueQueryFields,
+} from '../api/shapes';
 import { choice, paragraph } from '../values/text';
-import { evidenceSchema, REPORT_STATUSES, reportReviewSchema } from './reports';
-import { auditEntrySchema, MAX_MEMBER_SEARCH_LENGTH, memberRecordSchema, queueCountsSchema } from './staff';
+import { removalReasonSchema } from './listing';
+import { evidenceSchema, REPORT_STATUSES, reportFileSchema, reportReviewSchema } from './reports';
+import {
+  auditEntrySchema,
+  MAX_MEMBER_SEARCH_LENGTH,
+  memberFileSchema,
+  memberRecordSchema,
+  queueCountsSchema,
+  totalsSchema,
+} from './staff';
 
 export const staffRoutes = defineRoutes('admin', {
   queueCounts: {
@@ -12,6 +29,13 @@ export const staffRoutes = defineRoutes('admin', {
     access: 'admin',
     summary: 'How much is waiting in each queue, counted up to 100',
     response: queueCountsSchema,
+  },
+  totals: {
+    method: 'GET',
+    path: '/admin/totals',
+    access: 'admin',
+    summary: 'Totals from members to completed moves, as they were at `countedAt`',
+    response: totalsSchema,
   },
   reports: {
     method: 'GET',
@@ -25,9 +49,9 @@ export const staffRoutes = defineRoutes('admin', {
     method: 'GET',
     path: '/admin/reports/:id',
     access: 'admin',
-    summary: 'One report',
+    summary: "One report, with the reported member's home and photos",
     params: idParams,
-    response: reportReviewSchema,
+    response: reportFileSchema,
   },
   reportEvidence: {
     method: 'GET',
@@ -58,7 +82,7 @@ export const staffRoutes = defineRoutes('admin', {
     method: 'GET',
     path: '/admin/members',
     access: 'admin',
-    summary: 'Members whose name or email starts with `search`',
+    summary: 'Members whose name or email starts with `search`, whatever its accents',
     query: z.object({ ...pageQueryFields, search: paragraph(MAX_MEMBER_SEARCH_LENGTH).default('') }),
     response: pageSchema(memberRecordSchema),
   },
@@ -66,9 +90,27 @@ export const staffRoutes = defineRoutes('admin', {
     method: 'GET',
     path: '/admin/members/:id',
     access: 'admin',
-    summary: 'One member',
+    summary: 'One member, with their home and photos',
     params: idParams,
+    response: memberFileSchema,
+  },
+  correctMemberName: {
+    method: 'PUT',
+    path: '/admin/members/:id/name',
+    access: 'admin',
+    summary: "Correct a member's name",
+    params: idParams,
+    body: nameSchema,
     response: memberRecordSchema,
+  },
+  removeMemberPhoto: {
+    method: 'POST',
+    path: '/admin/members/:id/photos/:photoId/remove',
+    access: 'admin',
+    summary: 'Remove a photo, with a reason that the member reads. Safe to repeat',
+    params: idParams.extend({ photoId: idSchema }),
+    body: removalReasonSchema,
+    response: doneSchema,
   },
   reinstateMember: {
     method: 'POST',

@@ -3,6 +3,7 @@ import { userSchema } from '../accounts/user';
 import { instantSchema } from '../api/shapes';
 import { messageSchema } from '../chat/message';
 import { typedDetailsSchema } from '../details/details';
+import { photoRemovalSchema } from '../moderation/listing';
 import { reportSchema } from '../moderation/reports';
 import { offerHomeSchema, offerSchema } from '../offers/offer';
 import { profileSchema } from '../profile/profile';
@@ -33,6 +34,7 @@ export const dataExportSchema = z.object({
   notIncluded: z.array(z.string()),
   account: userSchema,
   sessions: z.array(z.object({ expiresAt: instantSchema })),
+  knownSources: z.array(z.object({ kind: z.string(), lastUsedAt: instantSchema })),
   resetCodes: z.array(z.object({ expiresAt: instantSchema })),
   profile: profileSchema.nullable(),
   homes: z.array(
@@ -74,6 +76,7 @@ export const dataExportSchema = z.object({
   worksheet: worksheetSchema,
   blocks: z.array(z.object({ blockedId: z.string(), createdAt: instantSchema })),
   reports: z.array(reportSchema),
+  photoRemovals: z.array(photoRemovalSchema),
   staffActions: z.array(z.object({ action: z.string(), byMe: z.boolean(), at: instantSchema })),
   /** The files themselves, because their addresses stop working with the deletion. */
   photos: z.array(z.object({ name: z.string(), jpegBase64: z.string() })),

@@ -3,4 +3,5 @@ export const verificationErrors = {
   verification_locked: 403,
   verification_pending: 409,
   already_verified: 409,
+  images_unreadable: 409,
 } as const;

@@ -51,3 +51,7 @@ export const verificationReviewSchema = verificationSchema.extend({
   selfieRef: z.string().nullable(),
 });
 export type VerificationReview = z.infer<typeof verificationReviewSchema>;
+
+/** A check in a list. Its legal name and birth date are read one check at a time, and each read is audited. */
+export const queuedCheckSchema = verificationReviewSchema.omit({ legalName: true, dob: true });
+export type QueuedCheck = z.infer<typeof queuedCheckSchema>;

@@ -10,12 +10,12 @@ import { privacyFeature } from './privacy';
 import { profileFeature } from './profile';
 import { salesFeature } from './sales';
 import { followProfileFinance, teamFeature } from './team';
-import { verificationFeature } from './verification';
+import { readBirthDates, verificationFeature } from './verification';
 import { viewingsFeature } from './viewings';
 import { worksheetFeature } from './worksheet';
 
 export const FEATURES: Feature[] = [
-  accountsFeature,
+  accountsFeature(readBirthDates),
   profileFeature(followProfileFinance),
   verificationFeature,
   matchingFeature,

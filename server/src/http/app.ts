@@ -1,22 +1,22 @@
 import { randomUUID } from 'node:crypto';
+import cookie from '@fastify/cookie';
 import cors from '@fastify/cors';
 import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
-import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
 import { API_PREFIX, APP_NAME } from '@movematch/domain';
 import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import type { AppContext } from '../context';
-import { scaled, tooMany } from '../security/limits';
+import { spendLocally, type Limit } from '../security/limits';
 import type { Endpoint } from './endpoint';
 import { MAX_JSON_KILOBYTES, replyWithError } from './errorReplies';
 import { refuseWritesOnFullDisk } from './fullDisk';
 import { senderOf, serveEndpoint } from './router';
 import { serveWebApp } from './webApp';
 
-const REQUESTS_PER_MINUTE = 1200;
+const REQUESTS: Limit = { what: 'requests', max: 1200, minutes: 1 };
 const SLOWEST_UPLOAD_MS = 120_000;
 
 export async function buildApp(ctx: AppContext, endpoints: Endpoint[]): Promise<FastifyInstance> {
@@ -55,13 +55,9 @@ export async function buildApp(ctx: AppContext, endpoints: Endpoint[]): Promise<
     origin: ctx.config.CORS_ORIGINS?.split(/\s*,\s*/) ?? false,
     methods: 'GET,POST,PUT,DELETE',
   });
+  await app.register(cookie);
   await app.register(multipart);
-  await app.register(rateLimit, {
-    max: scaled(ctx.config, REQUESTS_PER_MINUTE),
-    timeWindow: 60_000,
-    keyGenerator: senderOf,
-    errorResponseBuilder: (_request, { ttl }) => tooMany('requests', ttl),
-  });
+  app.addHook('preParsing', async (request) => spendLocally(ctx, REQUESTS, senderOf(request)));
   await app.register(swagger, {
     openapi: {
       openapi: '3.1.0',

@@ -8,7 +8,6 @@ type HandlerInput<R extends Route> = ParsedInput<R> & {
   ctx: AppContext;
   caller: R['access'] extends 'public' ? null : Caller;
   files: Record<FileField<R>, Buffer>;
-  ip: string;
   /** For headers only. Responses are `no-store` unless a handler says otherwise. */
   reply: FastifyReply;
 };

@@ -1,10 +1,10 @@
-import { normalizeIP } from '@fastify/rate-limit';
 import { API_PREFIX, errorBodySchema, type AccessClaims, type Route } from '@movematch/domain';
 import type { FastifyInstance, FastifyReply, FastifyRequest, FastifySchema } from 'fastify';
 import { z } from 'zod';
 import type { AppContext } from '../context';
 import { parseOrRefuse } from '../errors';
 import { requireAccess, requireCaller, type Caller } from '../features/accounts';
+import { networkOf } from '../security/limits';
 import type { Endpoint } from './endpoint';
 import { readUpload } from './uploads';
 import { inUploadTurn } from './uploadTurns';
@@ -50,7 +50,7 @@ function withoutBlanks(query: object): object {
  * Not its member's, which a signed-out session could use up for as long as its token lasts.
  */
 export function senderOf(request: FastifyRequest): string {
-  return request.claims?.sid ?? normalizeIP(request.ip);
+  return request.claims?.sid ?? networkOf(request.ip);
 }
 
 /** Serves one endpoint: access first, so that a stranger's upload is never read, then input, then the handler. */
@@ -61,9 +61,9 @@ export function serveEndpoint(app: FastifyInstance, ctx: AppContext, { route, ha
   async function respond(request: FastifyRequest, reply: FastifyReply): Promise<unknown> {
     const params = parse(route.params, request.params);
     const query = parse(route.query, withoutBlanks(request.query as object));
-    const upload = route.files && (await readUpload(request, route.files));
+    const upload = route.files && (await readUpload(ctx, request, route.files));
     const body = parse(route.body, upload ? upload.fields : request.body);
-    const input = { ctx, caller: request.caller, params, query, body, files: upload?.files, ip: request.ip, reply };
+    const input = { ctx, caller: request.caller, params, query, body, files: upload?.files, reply };
     const result = await handler(input as never);
     return route.response === 'image' ? reply.type(IMAGE_TYPE).send(result) : result;
   }
@@ -86,7 +86,7 @@ export function serveEndpoint(app: FastifyInstance, ctx: AppContext, { route, ha
       requireAccess(request.caller, route.access);
     },
     handler: route.files
-      ? (request, reply) => inUploadTurn(request.claims?.sub ?? senderOf(request), () => respond(request, reply))
+      ? (request, reply) => inUploadTurn(ctx, request.claims?.sub ?? senderOf(request), () => respond(request, reply))
       : respond,
   });
 }

@@ -4,9 +4,8 @@ import { requireRoom } from '../db/diskSpace';
 import { invalid } from '../errors';
 import { describeFailure } from '../failures';
 import type { Feature } from '../feature';
-import type { Limit } from '../security/limits';
+import { spendLocally, type Limit } from '../security/limits';
 import type { MemberSocket } from './connections';
-import { FloodGate } from './floodGate';
 
 /** For each member and kind of frame, so that read receipts never use up the room for messages. */
 const FRAME_LIMIT: Limit = { what: 'messages', max: 300, minutes: 1 };
@@ -29,7 +28,6 @@ type FrameReader = (socket: MemberSocket, ready: Promise<void>) => void;
 export function createFrameReader(ctx: AppContext, features: Feature[]): FrameReader {
   const handlers = new Map(features.flatMap((feature) => Object.entries(feature.socketEvents ?? {})));
   const unknownEvent = invalid({ event: `Use one of: ${[...handlers.keys()].join(', ')}.` });
-  const gate = new FloodGate(ctx, FRAME_LIMIT);
 
   return (socket, ready) => {
     let turn = ready;
@@ -41,7 +39,7 @@ export function createFrameReader(ctx: AppContext, features: Feature[]): FrameRe
       const handler = handlers.get(event);
       try {
         // Counting on arrival also bounds the queue.
-        gate.spend(`${socket.data.caller.id} ${handler ? event : ''}`);
+        spendLocally(ctx, FRAME_LIMIT, `${socket.data.caller.id} ${handler ? event : ''}`);
         if (!handler) throw unknownEvent;
         requireRoom(ctx);
         turn = turn.then(() => (isShutOut ? undefined : handler(ctx, socket, frame))).catch(refuse);

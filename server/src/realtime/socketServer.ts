@@ -6,9 +6,8 @@ import { describeFailure } from '../failures';
 import type { Feature } from '../feature';
 import { requireCaller, type Caller } from '../features/accounts';
 import { sessions } from '../features/accounts/tables';
-import type { Limit } from '../security/limits';
+import { spendLocally, type Limit } from '../security/limits';
 import type { MemberSocket } from './connections';
-import { FloodGate } from './floodGate';
 import { createFrameReader } from './frames';
 
 // Far above the longest message, so that a huge paste gets an error and not a closed socket.
@@ -39,12 +38,11 @@ async function recheckSession(ctx: AppContext, socket: MemberSocket): Promise<vo
 export function serveSockets(ctx: AppContext, http: HttpServer, features: Feature[]): Server {
   const io = new Server(http, { transports: ['websocket'], serveClient: false, maxHttpBufferSize: MAX_FRAME_BYTES });
   const readFrames = createFrameReader(ctx, features);
-  const handshakes = new FloodGate(ctx, HANDSHAKE_LIMIT);
 
   // Any JSON can arrive as the token. One that we did not sign is refused without a query, so it needs no count.
   const admit = async (token: unknown): Promise<Caller> => {
     const claims = typeof token === 'string' ? ctx.accessTokens.read(token) : null;
-    if (claims) handshakes.spend(claims.sid);
+    if (claims) spendLocally(ctx, HANDSHAKE_LIMIT, claims.sid);
     return requireCaller(ctx, claims);
   };
 

@@ -4,6 +4,8 @@ type KeyPurpose =
   | 'access'
   | 'refresh'
   | 'reset-code'
+  | 'email-code'
+  | 'known-source'
   | 'limits'
   | 'photo-url'
   | 'identity'

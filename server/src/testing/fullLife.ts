@@ -71,7 +71,10 @@ async function join(server: TestServer, admin: TestMember, canary: Canary): Prom
     const wantedHome = { mustHaves: [canary(`${draft} mustHave`)] };
     await member.call(profileRoutes.save, { body: profileInput({ ownedProperty, wantedHome }, server.clock.now()) });
   }
-  await member.call(profileRoutes.addPhoto, { files: { photo: await plainJpeg() } });
+  const files = { photo: await plainJpeg() };
+  await member.call(profileRoutes.addPhoto, { files });
+  const params = { id: member.id, photoId: (await member.call(profileRoutes.addPhoto, { files })).id };
+  await admin.call(staffRoutes.removeMemberPhoto, { params, body: { reason: canary('photo reason') } });
 
   const rejected = { id: await submitIdentity(member, canary('first legalName')) };
   await admin.call(verificationStaffRoutes.rejectVerification, {

@@ -1,4 +1,5 @@
-import { accountRoutes as routes, DAY_MS } from '@movematch/domain';
+import { randomUUID } from 'node:crypto';
+import { accountRoutes as routes, DAY_MS, displayName } from '@movematch/domain';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import {
   acceptFixedTokens,
@@ -52,6 +53,16 @@ describe.each(DATABASE_KINDS)('accounts on %s', (database) => {
     const { status, fields } = await server.anonymous.refusal(routes.signUp, { body });
     expect(status).toBe(400);
     expect(Object.keys(fields!).sort()).toEqual(Object.keys(body).sort());
+  });
+
+  test.each([undefined, '', ' '])('someone with one name joins with the initial %j', async (lastInitial) => {
+    const body = { ...joining, email: `${randomUUID()}@example.com`, firstName: 'Sukarno', lastInitial };
+    expect(displayName((await server.anonymous.call(routes.signUp, { body })).user)).toBe('Sukarno');
+  });
+
+  test.each([' '.repeat(8), '\t\u00a0\u200b'.repeat(3), 'a       '])('%j is not a password', async (password) => {
+    const { fields } = await server.anonymous.refusal(routes.signUp, { body: { ...joining, password } });
+    expect(fields).toEqual({ password: expect.stringContaining('not counting spaces') });
   });
 
   test('a wrong password and an unknown email get the same answer', async () => {

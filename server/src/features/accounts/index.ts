@@ -1,7 +1,8 @@
 import type { Feature } from '../../feature';
 import { dropLapsedLimits } from '../../security/limits';
 import { memberData } from './memberData';
-import { endpoints } from './routes';
+import type { BirthDateReader } from './passwords';
+import { endpointsWith } from './routes';
 import { dropExpiredCredentials } from './sessions';
 
 export {
@@ -16,16 +17,19 @@ export {
 export { closeAccount, eraseAccount, requireAnotherAdmin } from './closing';
 export { hashPassword } from './hashing';
 export { sendNotice } from './notices';
-export { findResettable, issueResetCode } from './passwords';
+export { confirmationCode } from './email';
+export { hasName, setName } from './names';
+export { findResettable, issueResetCode } from './resetCodes';
 export { endSessions, startSession } from './sessions';
 export { createAccount, createAdmin } from './signIn';
 export { readUser } from './user';
 
-export const accountsFeature: Feature = {
-  endpoints,
+/** Verification builds on accounts, so its part in a reset is handed in. */
+export const accountsFeature = (readBirthDates: BirthDateReader): Feature => ({
+  endpoints: endpointsWith(readBirthDates),
   memberData,
   jobs: [
     { name: 'expired-credentials', schedule: '17 * * * *', run: dropExpiredCredentials },
     { name: 'lapsed-limits', schedule: '18 * * * *', run: dropLapsedLimits },
   ],
-};
+});

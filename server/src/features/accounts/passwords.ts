@@ -1,97 +1,99 @@
-import { randomInt } from 'node:crypto';
-import { APP_NAME, RESET_CODE_LENGTH, RESET_CODE_MINUTES, type SignedIn } from '@movematch/domain';
-import { and, eq, gt, isNull } from 'drizzle-orm';
+import type { accountRoutes, CalendarDate, ParsedInput, SignedIn } from '@movematch/domain';
+import { eq } from 'drizzle-orm';
 import type { AppContext } from '../../context';
 import { transact, type Work } from '../../db/transaction';
 import { invalid, Refusal, theRow } from '../../errors';
-import { forgive, forgiveWithParts, spend } from '../../security/limits';
-import { forgivePasswordGuesses, spendAttempt, spendGuess } from './attempts';
+import { resetCounts, spend } from '../../security/limits';
+import { resetAttempts, spendAttempt } from './attempts';
 import { transactAs, type Caller } from './caller';
 import { hashPassword, isPassword } from './hashing';
 import { LIMITS } from './limits';
+import { dropResetCodes, findResettable, hashCode, liveCodesOf, lockResettable } from './resetCodes';
 import { endSessions, startSession } from './sessions';
-import { resetCodes, users } from './tables';
+import { rememberSource, type Source } from './sources';
+import { users } from './tables';
 
-/** Replaces any earlier code. Only a keyed hash of it is stored. */
-async function storeResetCode(ctx: AppContext, userId: string): Promise<{ code: string; expiresAt: Date }> {
-  const code = String(randomInt(10 ** RESET_CODE_LENGTH)).padStart(RESET_CODE_LENGTH, '0');
-  const expiresAt = new Date(ctx.clock.now().getTime() + RESET_CODE_MINUTES * 60_000);
-  const stored = { codeHash: ctx.keys.sign('reset-code', code), expiresAt };
-  await ctx.db
-    .insert(resetCodes)
-    .values({ userId, ...stored })
-    .onConflictDoUpdate({ target: [resetCodes.userId, resetCodes.codeHash], set: stored });
-  return { code, expiresAt };
-}
+/** The birth dates that a member has given in identity checks. */
+export type BirthDateReader = (ctx: AppContext, userId: string) => Promise<CalendarDate[]>;
 
-/** For staff and the operator, whose code must work whatever was guessed before. Anyone can ask for a mailed one. */
-export async function issueResetCode(ctx: AppContext, userId: string): Promise<{ code: string; expiresAt: Date }> {
-  const { email } = await ctx.db.select({ email: users.email }).from(users).where(eq(users.id, userId)).then(theRow);
-  await forgiveWithParts(ctx, LIMITS.resetGuesses, email);
-  return storeResetCode(ctx, userId);
-}
-
-export async function findResettable(ctx: AppContext, email: string): Promise<string | undefined> {
-  const [user] = await ctx.db
-    .select({ id: users.id })
-    .from(users)
-    .where(and(eq(users.email, email), isNull(users.deletionRequestedAt)));
-  return user?.id;
-}
-
-/** Answers alike whether or not the account exists, so it asks whether the mail server is up but waits for no mail. */
-export async function mailResetCode(ctx: AppContext, email: string, ip: string): Promise<void> {
-  await spendAttempt(ctx, ip);
-  await ctx.mailer?.check().catch((err: unknown) => {
-    ctx.log.error({ err }, 'mail failed');
-    throw new Refusal('mail_unavailable', "We can't send email just now. Try again shortly, or contact support.");
-  });
-  await spend(ctx, LIMITS.resetMails, email);
-  const userId = await findResettable(ctx, email);
-  if (!userId || !ctx.mailer) return;
-
-  const { code } = await storeResetCode(ctx, userId);
-  const text = [
-    `Your ${APP_NAME} reset code is ${code}`,
-    `It works once, for the next ${RESET_CODE_MINUTES} minutes.`,
-    "If you didn't ask for it, ignore this email. Your password has not changed.",
-  ].join('\n\n');
-  ctx.mailer
-    .send({ to: email, subject: `Your ${APP_NAME} reset code`, text })
-    .catch((err: unknown) => ctx.log.error({ err }, 'mail failed'));
-}
+type Reset = ParsedInput<typeof accountRoutes.resetPassword>['body'];
 
 async function setPassword(work: Work, userId: string, passwordHash: string, keptSessionId?: string): Promise<void> {
   await work.db.update(users).set({ passwordHash }).where(eq(users.id, userId));
-  await work.db.delete(resetCodes).where(eq(resetCodes.userId, userId));
+  await dropResetCodes(work, userId);
   await endSessions(work, userId, { exceptId: keptSessionId });
-  await forgive(work, LIMITS.currentPasswordGuesses, userId);
+  await resetCounts(work, LIMITS.currentPasswordGuesses, userId);
+}
+
+/** A code from staff starts fresh counts, so that it works whatever was guessed before. Anyone can ask for a mailed one. */
+async function spendCodeGuess(ctx: AppContext, email: string, source: Source): Promise<void> {
+  const userId = await findResettable(ctx, email);
+  const fromStaff = userId ? (await liveCodesOf(ctx, userId)).find(({ isMailed }) => !isMailed) : undefined;
+  await spendAttempt(ctx, LIMITS.resetGuesses, { subject: `${email} ${fromStaff?.codeHash ?? ''}`, userId }, source);
+}
+
+/** An unconfirmed address may be mistyped, so a code mailed to it is not enough to take over someone's identity. */
+async function birthDateRefusal(
+  work: Work,
+  userId: string,
+  dob: Reset['dob'],
+  readBirthDates: BirthDateReader,
+): Promise<Refusal | undefined> {
+  const { emailConfirmedAt } = await work.db.select().from(users).where(eq(users.id, userId)).then(theRow);
+  const birthDates = emailConfirmedAt ? [] : await readBirthDates(work, userId);
+  if (birthDates.length === 0) return undefined;
+  if (!dob) return invalid({ dob: 'Enter the date of birth that you gave with your ID.' });
+  await spend(work, LIMITS.birthDateGuesses, userId);
+  if (!birthDates.includes(dob)) return invalid({ dob: "This isn't the date of birth that you gave with your ID." });
+  await resetCounts(work, LIMITS.birthDateGuesses, userId);
+  return undefined;
 }
 
 export async function resetPassword(
   ctx: AppContext,
-  { email, code, password }: { email: string; code: string; password: string },
-  ip: string,
+  { email, code, password, dob }: Reset,
+  source: Source,
+  readBirthDates: BirthDateReader,
 ): Promise<SignedIn> {
-  await spendAttempt(ctx, ip);
-  await spendGuess(ctx, LIMITS.resetGuesses, email, ip);
+  await spendCodeGuess(ctx, email, source);
   const passwordHash = await hashPassword(password);
-  return transact(ctx, async (work) => {
-    const userId = await findResettable(work, email);
-    const isLive = and(
-      eq(resetCodes.codeHash, work.keys.sign('reset-code', code)),
-      gt(resetCodes.expiresAt, work.clock.now()),
+  // A refusal is returned, not thrown, so that the count of wrong birth dates is committed.
+  const outcome = await transact(ctx, async (work) => {
+    const userId = await lockResettable(work, email);
+    const stored = (userId ? await liveCodesOf(work, userId) : []).find(
+      (live) => live.codeHash === hashCode(work, code),
     );
-    const [spent] = userId
-      ? await work.db
-          .delete(resetCodes)
-          .where(and(eq(resetCodes.userId, userId), isLive))
-          .returning()
-      : [];
-    if (!spent) throw invalid({ code: 'This code is wrong or has expired. Check it, or ask for a new one.' });
-    await setPassword(work, spent.userId, passwordHash);
-    await forgivePasswordGuesses(work, email, ip);
-    return startSession(work, spent.userId);
+    if (!stored) return invalid({ code: 'This code is wrong or has expired. Check it, or ask for a new one.' });
+    const refusal = stored.isMailed && (await birthDateRefusal(work, stored.userId, dob, readBirthDates));
+    if (refusal) return refusal;
+
+    await setPassword(work, stored.userId, passwordHash);
+    await resetAttempts(work, LIMITS.passwordGuesses, email, source);
+    await rememberSource(work, stored.userId, source);
+    return startSession(work, stored.userId);
+  });
+  if (outcome instanceof Refusal) throw outcome;
+  return outcome;
+}
+
+/** A transaction for a change that takes the member's password, which was typed in `field`. */
+export async function transactWithPassword<Result>(
+  ctx: AppContext,
+  userId: string,
+  { field, password }: { field: string; password: string },
+  task: (work: Work) => Promise<Result>,
+): Promise<Result> {
+  const storedHash = async ({ db }: AppContext): Promise<string | undefined> =>
+    (await db.select().from(users).where(eq(users.id, userId)))[0]?.passwordHash;
+  const wrong = invalid({ [field]: "This isn't your current password." });
+  await spend(ctx, LIMITS.currentPasswordGuesses, userId);
+  const checkedHash = await storedHash(ctx);
+  if (!(await isPassword(checkedHash, password))) throw wrong;
+  await resetCounts(ctx, LIMITS.currentPasswordGuesses, userId);
+  return transactAs(ctx, { id: userId, access: 'account' }, async (work) => {
+    // A reset may have landed while the password was being checked.
+    if ((await storedHash(work)) !== checkedHash) throw wrong;
+    return task(work);
   });
 }
 
@@ -100,13 +102,8 @@ export async function changePassword(
   caller: Caller,
   { currentPassword, newPassword }: { currentPassword: string; newPassword: string },
 ): Promise<void> {
-  const user = await ctx.db.select().from(users).where(eq(users.id, caller.id)).then(theRow);
-  await spend(ctx, LIMITS.currentPasswordGuesses, caller.id);
-  if (!(await isPassword(user.passwordHash, currentPassword))) {
-    throw invalid({ currentPassword: "This isn't your current password." });
-  }
   const passwordHash = await hashPassword(newPassword);
-  await transactAs(ctx, { id: caller.id, access: 'account' }, (work) =>
+  await transactWithPassword(ctx, caller.id, { field: 'currentPassword', password: currentPassword }, (work) =>
     setPassword(work, caller.id, passwordHash, caller.sessionId),
   );
 }

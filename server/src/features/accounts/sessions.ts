@@ -3,6 +3,7 @@ import { and, eq, gt, lte, ne } from 'drizzle-orm';
 import type { AppContext } from '../../context';
 import { transact, type Work } from '../../db/transaction';
 import { Refusal, theRow } from '../../errors';
+import { remember, type Source } from './sources';
 import { resetCodes, sessions, users } from './tables';
 import { readUser } from './user';
 
@@ -43,7 +44,7 @@ export async function startSession(ctx: AppContext, userId: string): Promise<Sig
   return tokensFor(ctx, session);
 }
 
-export async function refreshSession(ctx: AppContext, refreshToken: string): Promise<SignedIn> {
+export async function refreshSession(ctx: AppContext, refreshToken: string, source: Source): Promise<SignedIn> {
   const signedIn = await transact(ctx, async (work) => {
     const found = await lockSession(work, refreshToken);
     if (!found) return undefined;
@@ -58,6 +59,8 @@ export async function refreshSession(ctx: AppContext, refreshToken: string): Pro
     return tokensFor(work, { ...session, ...renewed });
   });
   if (!signedIn) throw new Refusal('session_ended', 'Your session has ended. Please sign in again.');
+  // A client that drops cookies would be a new device at every refresh, and push out the real ones.
+  if (source.keepsCookies) await remember(ctx, signedIn.user.id, 'device', source.deviceId);
   return signedIn;
 }
 

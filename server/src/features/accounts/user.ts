@@ -14,9 +14,15 @@ export async function readUser(ctx: AppContext, userId: string): Promise<User> {
     .leftJoin(profiles, eq(profiles.userId, users.id))
     .where(eq(users.id, userId))
     .then(theRow);
-  const { passwordHash, paused, suspendedAt, deletionRequestedAt, createdAt, ...shown } = user;
+  const { passwordHash, emailConfirmedAt, paused, suspendedAt, deletionRequestedAt, createdAt, ...shown } = user;
   // Accounts are the server's own, so the subject of a member's tokens is their id.
-  return { ...shown, authSubject: user.id, createdAt: createdAt.toISOString(), hasProfile: profileId !== null };
+  return {
+    ...shown,
+    authSubject: user.id,
+    emailConfirmed: emailConfirmedAt !== null,
+    createdAt: createdAt.toISOString(),
+    hasProfile: profileId !== null,
+  };
 }
 
 export function saveNotifications(ctx: AppContext, id: string, change: Partial<NotificationSettings>): Promise<User> {

@@ -4,7 +4,7 @@ import { handle } from '../../http/endpoint';
 import { memberData } from './memberData';
 import { listStaffActions } from './service';
 
-export { recordStaffAction } from './service';
+export { recordStaffAction, recordStaffRead } from './service';
 
 export const auditFeature: Feature = {
   endpoints: [handle(staffRoutes.auditLog, ({ ctx, query }) => listStaffActions(ctx, query.limit, query.cursor))],

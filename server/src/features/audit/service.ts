@@ -1,5 +1,5 @@
 import type { AuditEntry, Page } from '@movematch/domain';
-import { eq } from 'drizzle-orm';
+import { and, eq, gt } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { AppContext } from '../../context';
 import { keyset } from '../../db/keyset';
@@ -15,8 +15,28 @@ interface StaffAction {
   recordId?: string;
 }
 
+const STAFF_REF_LENGTH = 6;
+
 export async function recordStaffAction(ctx: AppContext, action: StaffAction): Promise<void> {
-  await ctx.db.insert(auditLog).values({ ...action, at: ctx.clock.now() });
+  const staffRef = action.staffId.slice(0, STAFF_REF_LENGTH).toUpperCase();
+  await ctx.db.insert(auditLog).values({ ...action, staffRef, at: ctx.clock.now() });
+}
+
+const ONE_READING_MS = 15 * 60_000;
+
+/** An open screen reads its record again whenever any queue changes, so repeats within a sitting make one entry. */
+export async function recordStaffRead(
+  ctx: AppContext,
+  read: Required<StaffAction> & { memberId: string },
+): Promise<void> {
+  const isRepeat = and(
+    eq(auditLog.memberId, read.memberId),
+    eq(auditLog.recordId, read.recordId),
+    eq(auditLog.staffId, read.staffId),
+    eq(auditLog.action, read.action),
+    gt(auditLog.at, new Date(ctx.clock.now().getTime() - ONE_READING_MS)),
+  );
+  if ((await ctx.db.$count(auditLog, isRepeat)) === 0) await recordStaffAction(ctx, read);
 }
 
 const staff = alias(users, 'staff');
@@ -26,7 +46,7 @@ export async function listStaffActions(ctx: AppContext, limit: number, cursor?: 
   const rows = await ctx.db
     .select({
       entry: auditLog,
-      staff: { id: staff.id, firstName: staff.firstName, lastInitial: staff.lastInitial },
+      staff: { id: staff.id, firstName: staff.firstName, lastInitial: staff.lastInitial, email: staff.email },
       member: { id: users.id, firstName: users.firstName, lastInitial: users.lastInitial },
     })
     .from(auditLog)

@@ -28,17 +28,25 @@ async function selectMembers(
   sortKey: SQL<string> = NAME_KEY,
   limit = 1,
 ): Promise<(MemberRecord & { sortKey: string })[]> {
-  const { id, firstName, lastInitial, email, role, status, verificationStatus, createdAt } = users;
-  const shown = { id, firstName, lastInitial, email, role, status, verificationStatus, createdAt };
+  const { id, firstName, lastInitial, email, emailConfirmedAt, role, status, verificationStatus } = users;
+  const shown = { id, firstName, lastInitial, email, emailConfirmedAt, role, status, verificationStatus };
   const rows = await ctx.db
-    .select({ ...shown, sortKey, rejections: rejectionCount })
+    .select({
+      ...shown,
+      createdAt: users.createdAt,
+      suspendedAt: users.suspendedAt,
+      sortKey,
+      rejections: rejectionCount,
+    })
     .from(users)
     .where(where)
     .orderBy(sortKey, id)
     .limit(limit);
-  return rows.map(({ rejections, ...row }) => ({
+  return rows.map(({ rejections, emailConfirmedAt, ...row }) => ({
     ...row,
     createdAt: row.createdAt.toISOString(),
+    suspendedAt: row.suspendedAt?.toISOString() ?? null,
+    emailConfirmed: emailConfirmedAt !== null,
     verificationLocked: attemptsLeft(rejections) === 0,
   }));
 }

@@ -20,11 +20,11 @@ async function selectReviews(
   orderBy: SQL[] = [],
   limit = 1,
 ): Promise<ReportReview[]> {
-  const { id, firstName, lastInitial, role, status } = users;
+  const { id, firstName, lastInitial, role, status, suspendedAt } = users;
   const rows = await ctx.db
     .select({
       row: reports,
-      reported: { id, firstName, lastInitial, role, status },
+      reported: { id, firstName, lastInitial, role, status, suspendedAt },
       reporter: { id: reporter.id, firstName: reporter.firstName, lastInitial: reporter.lastInitial },
     })
     .from(reports)
@@ -33,9 +33,14 @@ async function selectReviews(
     .where(where)
     .orderBy(...orderBy)
     .limit(limit);
-  return rows.map(({ row, ...people }) => {
-    const isLive = row.status === 'open' || (row.status === 'actioned' && people.reported.status === 'suspended');
-    return { ...toReport(row), ...people, hasEvidence: isLive && row.conversationId !== null };
+  return rows.map(({ row, reported, reporter: complainant }) => {
+    const isInForce = row.status === 'actioned' && !row.isSuspensionLifted && reported.status === 'suspended';
+    return {
+      ...toReport(row),
+      reporter: complainant,
+      reported: { ...reported, suspendedAt: reported.suspendedAt?.toISOString() ?? null },
+      hasEvidence: (row.status === 'open' || isInForce) && row.conversationId !== null,
+    };
   });
 }
 

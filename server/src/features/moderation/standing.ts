@@ -9,6 +9,7 @@ import { issueResetCode, transactAs, type Member } from '../accounts';
 import { users } from '../accounts/tables';
 import { recordStaffAction } from '../audit';
 import { readMemberRecord } from './directory';
+import { reports } from './tables';
 
 /** A transaction that holds the locks of a staff member and of the member they are acting on. */
 export function actOnMember<Result>(
@@ -42,6 +43,10 @@ export function reinstate(ctx: AppContext, staffId: string, memberId: string): P
       .where(and(eq(users.id, memberId), isNotNull(users.suspendedAt)))
       .returning({ id: users.id });
     if (lifted.length > 0) {
+      await work.db
+        .update(reports)
+        .set({ isSuspensionLifted: true })
+        .where(and(eq(reports.reportedId, memberId), eq(reports.status, 'actioned')));
       await announceMemberChanged(work, memberId);
       await recordStaffAction(work, { staffId, action: 'member.reinstate', memberId });
       // Their screens were refused while they were suspended.

@@ -13,6 +13,8 @@ const THEIRS = { leftOut: 'private to the other member' };
 /** Every column that refers to a member, and the section of the export that gives it to them. */
 const COLUMNS: Record<string, Coverage> = {
   'sessions.user_id': 'sessions',
+  'known_sources.user_id': 'knownSources',
+  'photo_removals.user_id': 'photoRemovals',
   'reset_codes.user_id': 'resetCodes',
   'profiles.user_id': 'profile',
   'photos.user_id': 'photos',
@@ -61,6 +63,8 @@ const LOOSE_IDS = [
 /** Free text in which a canary cannot be typed. */
 const NO_CANARY = [
   'audit_log.action',
+  'audit_log.staff_ref',
+  'known_sources.fingerprint',
   'offers.home',
   'reset_codes.code_hash',
   'team_requests.contact',

@@ -6,7 +6,7 @@ import { followSuburbFile } from './suburbs';
 
 export { homeDetailColumns, loadPublicHomes, toPublicProperty, type HomeRow } from './homes';
 export { loadHomeSummaries } from './homeSummaries';
-export { storePhoto } from './photos';
+export { dropPhoto, listPhotos, storePhoto } from './photos';
 export { memberToday, readProfile } from './read';
 export { saveProfile, setFinanceMode } from './save';
 export { storeSuburbs } from './suburbs';

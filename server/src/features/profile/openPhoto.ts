@@ -28,12 +28,14 @@ const visiblePhotoQuery = perDb((db) => {
     inArray(viewer.status, UNRESTRICTED),
     notExists(blockBetween),
   );
+  // Staff judge reports, so neither a suspension nor a block hides a photo from them.
+  const isStaff = and(eq(viewer.role, 'admin'), inArray(viewer.status, UNRESTRICTED));
   return db
     .select({ id: photos.id, userId: photos.userId })
     .from(photos)
     .innerJoin(owner, eq(owner.id, photos.userId))
     .innerJoin(viewer, eq(viewer.id, sql.placeholder('viewerId')))
-    .where(and(eq(photos.id, sql.placeholder('id')), or(eq(owner.id, viewer.id), maySee)))
+    .where(and(eq(photos.id, sql.placeholder('id')), or(eq(owner.id, viewer.id), maySee, isStaff)))
     .prepare('visible-photo');
 });
 

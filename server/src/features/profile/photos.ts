@@ -19,9 +19,9 @@ async function photoIdsOf(ctx: AppContext, userId: string): Promise<string[]> {
   return rows.map((row) => row.id);
 }
 
-export async function listPhotos(ctx: AppContext, userId: string): Promise<Page<Photo>> {
+export async function listPhotos(ctx: AppContext, userId: string, viewerId = userId): Promise<Page<Photo>> {
   const ids = await photoIdsOf(ctx, userId);
-  return { items: ids.map((id) => linkPhoto(ctx, id, userId)), nextCursor: null };
+  return { items: ids.map((id) => linkPhoto(ctx, id, viewerId)), nextCursor: null };
 }
 
 async function nextPosition(ctx: AppContext, userId: string): Promise<number> {
@@ -93,17 +93,20 @@ export function orderPhotos(ctx: AppContext, userId: string, firstIds: string[])
   });
 }
 
+/** The member's row must already be locked. */
+export async function dropPhoto(work: Work, userId: string, id: string): Promise<Page<Photo>> {
+  const [photo] = await work.db
+    .delete(photos)
+    .where(and(eq(photos.id, id), eq(photos.userId, userId)))
+    .returning();
+  if (!photo) throw notFound('photo');
+  work.afterCommit((after) => erasePhotoFiles(after, photo));
+  await announceWithdrawal(work, userId);
+  return saveOrder(work, userId, await photoIdsOf(work, userId));
+}
+
 export function removePhoto(ctx: AppContext, userId: string, id: string): Promise<Page<Photo>> {
-  return transactAs(ctx, { id: userId, access: 'account' }, async (work) => {
-    const [photo] = await work.db
-      .delete(photos)
-      .where(and(eq(photos.id, id), eq(photos.userId, userId)))
-      .returning();
-    if (!photo) throw notFound('photo');
-    work.afterCommit((after) => erasePhotoFiles(after, photo));
-    await announceWithdrawal(work, userId);
-    return saveOrder(work, userId, await photoIdsOf(work, userId));
-  });
+  return transactAs(ctx, { id: userId, access: 'account' }, (work) => dropPhoto(work, userId, id));
 }
 
 /** Every address stops working with the commit, and the files go straight after it. */

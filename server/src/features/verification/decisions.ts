@@ -5,7 +5,7 @@ import { notFound, Refusal } from '../../errors';
 import { refreshScreens, STAFF } from '../../realtime/announce';
 import { transactAs } from '../accounts';
 import { recordStaffAction } from '../audit';
-import { destroyImages } from './images';
+import { canReadImages, destroyImages } from './images';
 import { readReview } from './queue';
 import { setVerificationStatus } from './status';
 import { verifications } from './tables';
@@ -25,10 +25,15 @@ export async function decideVerification(
 ): Promise<VerificationReview> {
   const { userId } = await readReview(ctx, id);
   refuseSelfReview(staffId, userId);
+  const isApprovalUnseen = decision.status === 'verified' && !(await canReadImages(ctx, { id, userId }));
   return transactAs(ctx, { id: staffId, access: 'admin', withMember: userId }, async (work) => {
     const { status } = await readReview(work, id);
     if (status !== 'pending') {
       throw new Refusal('already_decided', `This check has already been ${status}.`, { details: { status } });
+    }
+    if (isApprovalUnseen) {
+      const message = "This check's photos can't be opened. Try again, or reject it so that the member sends new ones.";
+      throw new Refusal('images_unreadable', message);
     }
     await work.db
       .update(verifications)

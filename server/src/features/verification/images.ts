@@ -58,6 +58,13 @@ export async function readImage(ctx: AppContext, submission: Submission, image: 
   return unseal(ctx.keys.for('identity'), key, await ctx.media.getBytes(key));
 }
 
+export function canReadImages(ctx: AppContext, submission: Submission): Promise<boolean> {
+  return Promise.all(IDENTITY_IMAGES.map((image) => readImage(ctx, submission, image))).then(
+    () => true,
+    () => false,
+  );
+}
+
 /** Tries as soon as the transaction commits. If that fails, `destroyDueImages` keeps trying. */
 export async function destroyImages(work: Work, submission: Submission): Promise<void> {
   const folder = folderOf(submission);

@@ -3,7 +3,7 @@ import { destroyDueImages } from './images';
 import { memberData } from './memberData';
 import { endpoints } from './routes';
 
-export { readMyVerification, rejectionCount, sealDetails } from './records';
+export { readBirthDates, readMyVerification, rejectionCount, sealDetails } from './records';
 export { destroyIdentityImages } from './status';
 
 export const verificationFeature: Feature = {

@@ -4,6 +4,7 @@ import {
   type IdentityImage,
   type Page,
   type ParsedInput,
+  type QueuedCheck,
   type VerificationReview,
 } from '@movematch/domain';
 import { and, eq, type SQL } from 'drizzle-orm';
@@ -12,17 +13,19 @@ import { keyset } from '../../db/keyset';
 import { notFound } from '../../errors';
 import { pageOf } from '../../http/cursors';
 import { users } from '../accounts/tables';
-import { recordStaffAction } from '../audit';
+import { recordStaffAction, recordStaffRead } from '../audit';
 import { readImage } from './images';
-import { rejectionCount, toVerification } from './records';
+import { rejectionCount, unsealDetails, withoutDetails } from './records';
 import { verifications } from './tables';
+
+type SealedCheck = QueuedCheck & { sealedDetails: string };
 
 async function selectReviews(
   ctx: AppContext,
   where: SQL | undefined,
   orderBy: SQL[] = [],
   limit = 1,
-): Promise<VerificationReview[]> {
+): Promise<SealedCheck[]> {
   const { id, firstName, lastInitial, email } = users;
   const rows = await ctx.db
     .select({ row: verifications, member: { id, firstName, lastInitial, email }, rejections: rejectionCount })
@@ -35,14 +38,21 @@ async function selectReviews(
     const refTo = (image: IdentityImage): string | null =>
       row.status === 'pending' ? routeUrl(verificationStaffRoutes.identityImage, { id: row.id, image }) : null;
     const refs = { idImageRef: refTo('idImage'), selfieRef: refTo('selfie') };
-    return { ...toVerification(ctx, row), ...refs, reviewedBy: row.reviewedBy, member, rejections };
+    return {
+      ...withoutDetails(row),
+      ...refs,
+      sealedDetails: row.sealedDetails,
+      reviewedBy: row.reviewedBy,
+      member,
+      rejections,
+    };
   });
 }
 
 export async function listReviews(
   ctx: AppContext,
   { status, limit, cursor }: ParsedInput<typeof verificationStaffRoutes.verifications>['query'],
-): Promise<Page<VerificationReview>> {
+): Promise<Page<QueuedCheck>> {
   const page = keyset(status === 'pending' ? 'oldest' : 'newest', verifications.submittedAt, verifications.id, cursor);
   const reviews = await selectReviews(ctx, and(eq(verifications.status, status), page.where), page.orderBy, limit + 1);
   return pageOf(reviews, limit, (review) => [review.submittedAt, review.id]);
@@ -51,6 +61,13 @@ export async function listReviews(
 export async function readReview(ctx: AppContext, id: string): Promise<VerificationReview> {
   const [review] = await selectReviews(ctx, eq(verifications.id, id));
   if (!review) throw notFound('identity check');
+  return { ...review, ...unsealDetails(ctx, review) };
+}
+
+/** No details leave the server unless their reading has been logged. */
+export async function viewReview(ctx: AppContext, staffId: string, id: string): Promise<VerificationReview> {
+  const review = await readReview(ctx, id);
+  await recordStaffRead(ctx, { staffId, action: 'verification.viewDetails', memberId: review.userId, recordId: id });
   return review;
 }
 

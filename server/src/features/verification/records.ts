@@ -1,4 +1,10 @@
-import { attemptsLeft, type IdentityDetails, type MyVerification, type Verification } from '@movematch/domain';
+import {
+  attemptsLeft,
+  type CalendarDate,
+  type IdentityDetails,
+  type MyVerification,
+  type Verification,
+} from '@movematch/domain';
 import { and, desc, eq, isNull, sql, type SQL } from 'drizzle-orm';
 import { alias, QueryBuilder } from 'drizzle-orm/pg-core';
 import type { AppContext } from '../../context';
@@ -13,9 +19,12 @@ export function sealDetails(ctx: AppContext, id: string, details: IdentityDetail
   return sealJson(ctx.keys.for('identity'), id, details);
 }
 
-export function toVerification(ctx: AppContext, row: VerificationRow): Verification {
+export function unsealDetails(ctx: AppContext, row: Pick<VerificationRow, 'id' | 'sealedDetails'>): IdentityDetails {
+  return unsealJson(ctx.keys.for('identity'), row.id, row.sealedDetails);
+}
+
+export function withoutDetails(row: VerificationRow): Omit<Verification, keyof IdentityDetails> {
   return {
-    ...unsealJson<IdentityDetails>(ctx.keys.for('identity'), row.id, row.sealedDetails),
     id: row.id,
     userId: row.userId,
     status: row.status,
@@ -23,6 +32,10 @@ export function toVerification(ctx: AppContext, row: VerificationRow): Verificat
     submittedAt: row.submittedAt.toISOString(),
     reviewedAt: row.reviewedAt?.toISOString() ?? null,
   };
+}
+
+function toVerification(ctx: AppContext, row: VerificationRow): Verification {
+  return { ...unsealDetails(ctx, row), ...withoutDetails(row) };
 }
 
 const earlier = alias(verifications, 'earlier');
@@ -56,4 +69,8 @@ export async function readVerifications(ctx: AppContext, memberId: string): Prom
     .where(eq(verifications.userId, memberId))
     .orderBy(verifications.submittedAt);
   return rows.map((row) => toVerification(ctx, row));
+}
+
+export async function readBirthDates(ctx: AppContext, memberId: string): Promise<CalendarDate[]> {
+  return (await readVerifications(ctx, memberId)).map(({ dob }) => dob);
 }

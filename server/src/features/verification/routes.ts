@@ -1,7 +1,7 @@
 import { DONE, verificationRoutes as routes, verificationStaffRoutes as staff } from '@movematch/domain';
 import { handle } from '../../http/endpoint';
 import { decideVerification, unlockVerification } from './decisions';
-import { listReviews, readReview, viewImage } from './queue';
+import { listReviews, viewImage, viewReview } from './queue';
 import { readMyVerification } from './records';
 import { submitVerification } from './submission';
 
@@ -9,7 +9,7 @@ export const endpoints = [
   handle(routes.mine, ({ ctx, caller }) => readMyVerification(ctx, caller.id)),
   handle(routes.submit, ({ ctx, caller, body, files }) => submitVerification(ctx, caller.id, body, files)),
   handle(staff.verifications, ({ ctx, query }) => listReviews(ctx, query)),
-  handle(staff.verification, ({ ctx, params }) => readReview(ctx, params.id)),
+  handle(staff.verification, ({ ctx, caller, params }) => viewReview(ctx, caller.id, params.id)),
   handle(staff.identityImage, ({ ctx, caller, params }) => viewImage(ctx, caller.id, params.id, params.image)),
   handle(staff.approveVerification, ({ ctx, caller, params }) =>
     decideVerification(ctx, caller.id, params.id, { status: 'verified' }),

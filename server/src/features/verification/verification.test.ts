@@ -124,6 +124,28 @@ describe.each(DATABASE_KINDS)('verification on the %s database', (database) => {
     expect(entries[0]).toMatchObject({ staff: { id: admin.id }, member: { id: member.id } });
   });
 
+  test('a list holds no legal name or birth date, and reading them is logged once a sitting', async () => {
+    const params = await submit(await newcomer());
+    expect(JSON.stringify(await admin.call(staff.verifications))).not.toMatch(/Thompson|1953/);
+    const reads = async () =>
+      (await admin.call(staffRoutes.auditLog)).items.filter(({ recordId }) => recordId === params.id);
+    expect(await reads()).toEqual([]);
+
+    const colleague = await server.addAdmin();
+    for (const reader of [admin, admin, colleague])
+      expect(await reader.call(staff.verification, { params })).toMatchObject(body);
+    const action = 'verification.viewDetails';
+    expect(await reads()).toMatchObject([colleague, admin].map(({ id }) => ({ action, staff: { id } })));
+  });
+
+  test('a check whose images are lost cannot be approved, only rejected', async () => {
+    const member = await newcomer();
+    const params = await submit(member);
+    await server.ctx.media.delete(`identity/${member.id}/${params.id}/selfie`);
+    expect(await admin.refusal(staff.approveVerification, { params })).toMatchObject({ code: 'images_unreadable' });
+    expect(await reject(params)).toMatchObject({ status: 'rejected' });
+  });
+
   test('staff cannot review or unlock themselves', async () => {
     const colleague = await server.addAdmin();
     const params = await submit(colleague);

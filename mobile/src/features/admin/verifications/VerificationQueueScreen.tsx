@@ -1,4 +1,4 @@
-import { REVIEW_STATUSES, verificationStaffRoutes, type ReviewStatus } from '@movematch/domain';
+import { displayName, REVIEW_STATUSES, verificationStaffRoutes, type ReviewStatus } from '@movematch/domain';
 import { useState, type ReactNode } from 'react';
 import { usePages } from '@/api';
 import { VerificationTag } from '@/features/verification';
@@ -27,7 +27,7 @@ export function VerificationQueueScreen(): ReactNode {
         renderItem={({ item }) => (
           <RecordCard
             href={`/admin/verifications/${item.id}`}
-            title={item.legalName}
+            title={displayName(item.member)}
             detail={item.member.email}
             tags={<VerificationTag status={item.status} />}
             note={formatAge(item.submittedAt)}
