@@ -87,7 +87,13 @@ export default defineConfig(
     // Features meet only at their indexes, so a cycle between two of them is a cycle of files.
     files: ['mobile/src/**'],
     ignores: TESTS,
-    rules: { 'import/no-cycle': ['error', { ignoreExternal: true }] },
+    rules: {
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+      'no-restricted-properties': [
+        'error',
+        { object: 'router', property: 'prefetch', message: "Prefetched screens reorder Android's native stack." },
+      ],
+    },
   },
   { files: TESTS, rules: { 'max-lines': 'off', '@typescript-eslint/no-non-null-assertion': 'off' } },
   { files: ['mobile/*.js', 'mobile/test/**'], rules: { '@typescript-eslint/no-require-imports': 'off' } },

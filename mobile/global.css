@@ -12,3 +12,8 @@
   z-index: -1;
   content-visibility: hidden;
 }
+
+/* A control that takes the keyboard's focus scrolls out from under the dock. */
+.screen :focus-visible {
+  scroll-margin-bottom: 96px;
+}

@@ -1,6 +1,7 @@
 import { join } from 'node:path';
 import { ExpoRoot, router } from 'expo-router';
 import { act, fireEvent, getMockContext, render, screen } from 'expo-router/testing-library';
+import { Platform } from 'react-native';
 import type { ReactTestInstance } from 'react-test-renderer';
 import './device/network';
 import { onServer, startServer, stopServer } from './server';
@@ -81,6 +82,8 @@ test('in Chats, a new message draws only its own row', async () => {
 test('in a chat, a keystroke draws only the composer, and a new message only its own row', async () => {
   act(() => router.push(`/chat/${member.conversationId}`));
   await neighbourSays('Hello')();
+  const keyboardDismissMode = Platform.OS === 'ios' ? 'interactive' : 'on-drag';
+  expect(screen.getByLabelText('Messages').props).toMatchObject({ keyboardDismissMode });
 
   const typed = await drawnDuring('RootLayout', () => fill({ Message: 'H' }));
   expect(typed.map(nameOf)).toContain('TextInput');

@@ -1,5 +1,5 @@
 import { BottomTabBarHeightCallbackContext, type BottomTabBarProps } from 'expo-router/js-tabs';
-import { memo, use, type ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useUnreadTotal } from '@/features/chat';
@@ -60,7 +60,7 @@ interface DockTabProps extends Pick<BottomTabBarProps, 'navigation'> {
   count: number;
 }
 
-const DockTab = memo(function DockTab({ name, isActive, count, navigation }: DockTabProps): ReactNode {
+function DockTab({ name, isActive, count, navigation }: DockTabProps): ReactNode {
   const t = useTranslate();
   const colour = isActive ? 'action-ink' : 'second';
   const label = t(`common.tabs.${name}`);
@@ -89,4 +89,4 @@ const DockTab = memo(function DockTab({ name, isActive, count, navigation }: Doc
       </Text>
     </Touchable>
   );
-});
+}

@@ -2,7 +2,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import { hideAsync, preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, useMemo, type ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
@@ -24,7 +24,7 @@ export function RootLayout(): ReactNode {
   const user = useObserved(currentUser);
   const isReady = useAppFonts() && user !== undefined;
   const { page } = usePalette();
-  const theme = useMemo(() => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: page } }), [page]);
+  const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: page } };
   useEffect(() => {
     if (isReady) void hideAsync();
   }, [isReady]);

@@ -1,5 +1,5 @@
 import { formatAudShort, groupDigits, type HomeFacts, type ValueBand } from '@movematch/domain';
-import { memo, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { View } from 'react-native';
 import { i18n, useTranslate } from '@/i18n';
 import { Icon, type IconName } from './Icon';
@@ -19,7 +19,7 @@ export function bandText({ minAud, maxAud }: ValueBand): string {
 }
 
 /** A short line of text led by an icon. */
-export const IconLine = memo(function IconLine({ icon, text }: { icon: IconName; text: string }): ReactNode {
+export function IconLine({ icon, text }: { icon: IconName; text: string }): ReactNode {
   return (
     <View className="max-w-full flex-row gap-1.5">
       <View className="pt-0.5">
@@ -30,7 +30,7 @@ export const IconLine = memo(function IconLine({ icon, text }: { icon: IconName;
       </Text>
     </View>
   );
-});
+}
 
 export function HomeFactsRow({
   home,

@@ -1,5 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import { memo, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { Text } from 'react-native';
 import { usePalette, type ColourRole } from '@/theme';
 import { growingUpTo } from './textScale';
@@ -22,7 +22,7 @@ const LARGEST_GROWING_SIZE = 28;
  * Decoration only: the text or control beside it carries the meaning.
  * A bare glyph, since the font is loaded before any screen and the library's component checks for it on each mount.
  */
-export const Icon = memo(function Icon({ name, size = 22, colour = 'second' }: IconProps): ReactNode {
+export function Icon({ name, size = 22, colour = 'second' }: IconProps): ReactNode {
   const color = usePalette()[colour];
   const grows = size <= LARGEST_GROWING_SIZE;
   return (
@@ -36,4 +36,4 @@ export const Icon = memo(function Icon({ name, size = 22, colour = 'second' }: I
       {String.fromCodePoint(Number(Ionicons.glyphMap[name]))}
     </Text>
   );
-});
+}

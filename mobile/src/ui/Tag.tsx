@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -11,7 +11,7 @@ interface TagProps {
 }
 
 /** A status in small capitals. */
-export const Tag = memo(function Tag({ label, tone = 'neutral', icon }: TagProps): ReactNode {
+export function Tag({ label, tone = 'neutral', icon }: TagProps): ReactNode {
   const { fill, colour } = TONES[tone];
   return (
     <View className={`max-w-full flex-row items-center gap-1 self-start rounded-full px-2 py-1 ${fill}`}>
@@ -21,7 +21,7 @@ export const Tag = memo(function Tag({ label, tone = 'neutral', icon }: TagProps
       </Text>
     </View>
   );
-});
+}
 
 const MOST_SHOWN = 99;
 

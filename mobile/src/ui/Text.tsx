@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
 import { TYPE_SCALE } from '@/theme';
 import { growingUpTo, lineGrowingUpTo } from './textScale';
@@ -55,14 +55,8 @@ function cappedStyle(size: Size, scale: number): TextStyle {
   return { fontSize: growingUpTo(scale, fontSize), lineHeight: lineGrowingUpTo(scale, lineHeight) };
 }
 
-export const Text = memo(function Text({
-  size = 'body',
-  weight,
-  colour = 'ink',
-  className = '',
-  ...rest
-}: TextProps): ReactNode {
+export function Text({ size = 'body', weight, colour = 'ink', className = '', ...rest }: TextProps): ReactNode {
   const font = WEIGHTS[weight ?? USUAL_WEIGHTS[size] ?? 'regular'];
   const style = rest.maxFontSizeMultiplier ? cappedStyle(size, rest.maxFontSizeMultiplier) : undefined;
   return <NativeText style={style} className={`${SIZES[size]} ${font} ${COLOURS[colour]} ${className}`} {...rest} />;
-});
+}

@@ -1,5 +1,5 @@
 import { groupDigits, MAX_MESSAGE_LENGTH, messageTextSchema } from '@movematch/domain';
-import { memo, useRef, useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { TextInput, View } from 'react-native';
 import { useTranslate } from '@/i18n';
 import { haptics, useObserved } from '@/lib';
@@ -12,7 +12,7 @@ import { WaitingNote } from './WaitingNote';
 const COUNT_FROM = MAX_MESSAGE_LENGTH - 200;
 
 /** Nothing else follows the draft, so typing never draws the messages again. */
-export const Composer = memo(function Composer({ thread }: { thread: Thread }): ReactNode {
+export function Composer({ thread }: { thread: Thread }): ReactNode {
   const t = useTranslate();
   const sendText = useSendText(thread.id);
   const input = useRef<TextInput>(null);
@@ -78,4 +78,4 @@ export const Composer = memo(function Composer({ thread }: { thread: Thread }): 
       </View>
     </>
   );
-});
+}

@@ -1,9 +1,9 @@
 import type { HomeSummary } from '@movematch/domain';
-import { memo, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { HomePicture } from '@/ui';
 
-export const HomeThumb = memo(function HomeThumb({ home: { thumbUrl } }: { home: HomeSummary }): ReactNode {
+export function HomeThumb({ home: { thumbUrl } }: { home: HomeSummary }): ReactNode {
   // The path names the photo. Only the signature after it changes.
   const photo = thumbUrl ? { id: thumbUrl.replace(/\?.*/, ''), url: thumbUrl, thumbUrl } : null;
   return <HomePicture photo={photo} className="h-11 w-11 rounded-sm" />;
-});
+}

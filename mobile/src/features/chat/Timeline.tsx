@@ -1,4 +1,4 @@
-import { memo, useCallback, useEffect, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { FlatList, Platform, View } from 'react-native';
 import { useUser } from '@/auth';
 import { useTranslate } from '@/i18n';
@@ -29,20 +29,14 @@ interface TimelineProps {
   theirName: string | null;
 }
 
-export const Timeline = memo(function Timeline({ thread, theirName }: TimelineProps): ReactNode {
+export function Timeline({ thread, theirName }: TimelineProps): ReactNode {
   const t = useTranslate();
   const myId = useUser().id;
   const history = useThreadField(thread, 'history');
   const otherReadSeq = useThreadField(thread, 'otherReadSeq');
   const allUnsent = useObserved(useEngine().outbox.unsent);
-  const unsent = useMemo(
-    () => allUnsent.filter(({ conversationId }) => conversationId === thread.id),
-    [allUnsent, thread],
-  );
-  const entries = useMemo(
-    () => toTimeline({ history, otherReadSeq }, unsent, myId),
-    [history, otherReadSeq, unsent, myId],
-  );
+  const unsent = allUnsent.filter(({ conversationId }) => conversationId === thread.id);
+  const entries = toTimeline({ history, otherReadSeq }, unsent, myId);
 
   const list = useRef<FlatList<Entry>>(null);
   const [isAtEnd, setIsAtEnd] = useState(true);
@@ -50,13 +44,9 @@ export const Timeline = memo(function Timeline({ thread, theirName }: TimelinePr
   const newestUnsentId = unsent.at(-1)?.clientId;
   useEffect(() => void (newestUnsentId && goToEnd()), [newestUnsentId, goToEnd]);
 
-  const renderRow = useCallback(
-    ({ item }: { item: Entry }): ReactElement => (
-      <TimelineRow {...item} conversationId={thread.id} theirName={theirName} />
-    ),
-    [thread, theirName],
+  const renderRow = ({ item }: { item: Entry }): ReactElement => (
+    <TimelineRow {...item} conversationId={thread.id} theirName={theirName} />
   );
-  const top = useMemo(() => <HistoryTop thread={thread} />, [thread]);
   const seenSeq = useThreadField(thread, 'seenSeq');
   const hasUnseen = !isAtEnd && history.messages.some(({ seq, senderId }) => seq > seenSeq && senderId !== myId);
 
@@ -71,7 +61,7 @@ export const Timeline = memo(function Timeline({ thread, theirName }: TimelinePr
         data={entries}
         keyExtractor={idOf}
         renderItem={renderRow}
-        ListFooterComponent={top}
+        ListFooterComponent={<HistoryTop thread={thread} />}
         contentContainerStyle={CONTENT}
         initialNumToRender={8}
         windowSize={7}
@@ -96,7 +86,7 @@ export const Timeline = memo(function Timeline({ thread, theirName }: TimelinePr
       <WhileInFront thread={thread} theirName={theirName} isAtEnd={isAtEnd} />
     </View>
   );
-});
+}
 
 /** While the chat is in front, marks what can be seen as read and announces what arrives. */
 function WhileInFront({ thread, theirName, isAtEnd }: TimelineProps & { isAtEnd: boolean }): ReactNode {
