@@ -5,6 +5,7 @@ export * from './chat';
 export * from './details';
 export * from './matching';
 export * from './moderation';
+export * from './notices';
 export * from './offers';
 export * from './privacy';
 export * from './profile';

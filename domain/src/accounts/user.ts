@@ -10,12 +10,20 @@ export type UserStatus = (typeof USER_STATUSES)[number];
 export const VERIFICATION_STATUSES = ['none', 'pending', 'verified', 'rejected'] as const;
 export type VerificationStatus = (typeof VERIFICATION_STATUSES)[number];
 
-/** One toggle for each kind of notice. */
+/** One switch for each kind of notice. The optional kinds come only by mail, and are on unless false. */
 export const notificationSettingsSchema = z.object({
   message: z.boolean(),
   offer: z.boolean(),
   connect: z.boolean(),
+  viewing: z.boolean().optional(),
+  circle: z.boolean().optional(),
+  identity: z.boolean().optional(),
+  team: z.boolean().optional(),
+  dates: z.boolean().optional(),
+  digest: z.boolean().optional(),
 });
+export type NoticeSwitch = keyof NotificationSettings;
+export const NOTICE_SWITCHES: NoticeSwitch[] = notificationSettingsSchema.keyof().options;
 export type NotificationSettings = z.infer<typeof notificationSettingsSchema>;
 
 export const userSchema = z.object({

@@ -22,6 +22,7 @@ export type Topic =
   | 'worksheet'
   | 'verification'
   | 'safety'
+  | 'notices'
   | 'privacy'
   | 'admin';
 

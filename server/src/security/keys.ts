@@ -7,6 +7,8 @@ type KeyPurpose =
   | 'email-code'
   | 'known-source'
   | 'limits'
+  | 'mail-refusal'
+  | 'unsubscribe'
   | 'photo-url'
   | 'identity'
   | 'key-check'

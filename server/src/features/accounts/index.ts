@@ -22,7 +22,7 @@ export { hasName, setName } from './names';
 export { findResettable, issueResetCode } from './resetCodes';
 export { endSessions, startSession } from './sessions';
 export { createAccount, createAdmin } from './signIn';
-export { readUser } from './user';
+export { readUser, setNotifications } from './user';
 
 /** Verification builds on accounts, so its part in a reset is handed in. */
 export const accountsFeature = (readBirthDates: BirthDateReader): Feature => ({

@@ -1,6 +1,7 @@
 import type { NotificationSettings, User } from '@movematch/domain';
 import { eq, sql } from 'drizzle-orm';
 import type { AppContext } from '../../context';
+import type { Work } from '../../db/transaction';
 import { theRow } from '../../errors';
 import { refreshScreens } from '../../realtime/announce';
 import { profiles } from '../profile/tables';
@@ -25,11 +26,15 @@ export async function readUser(ctx: AppContext, userId: string): Promise<User> {
   };
 }
 
+export async function setNotifications(work: Work, id: string, change: Partial<NotificationSettings>): Promise<void> {
+  const notifications = sql`${users.notifications} || ${JSON.stringify(change)}::text::jsonb`;
+  await work.db.update(users).set({ notifications }).where(eq(users.id, id));
+  refreshScreens(work, [id], 'account');
+}
+
 export function saveNotifications(ctx: AppContext, id: string, change: Partial<NotificationSettings>): Promise<User> {
   return transactAs(ctx, { id, access: 'member' }, async (work) => {
-    const notifications = sql`${users.notifications} || ${JSON.stringify(change)}::text::jsonb`;
-    await work.db.update(users).set({ notifications }).where(eq(users.id, id));
-    refreshScreens(work, [id], 'account');
+    await setNotifications(work, id, change);
     return readUser(work, id);
   });
 }

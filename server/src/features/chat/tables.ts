@@ -1,6 +1,6 @@
 import { MESSAGE_KINDS } from '@movematch/domain';
 import { sql } from 'drizzle-orm';
-import { index, integer, pgTable, primaryKey, text, unique, uuid } from 'drizzle-orm/pg-core';
+import { boolean, index, integer, pgTable, primaryKey, text, unique, uuid } from 'drizzle-orm/pg-core';
 import { id, instant } from '../../db/columns';
 import { mentions, ownedBy } from '../accounts/tables';
 import { mentionsHome } from '../profile/tables';
@@ -44,6 +44,9 @@ export const inboxEntries = pgTable(
     readSeq: integer().notNull().default(0),
     /** A copy of the other member's marker, so that ticks outlive their purge. */
     otherReadSeq: integer().notNull().default(0),
+    /** While anything is unread: when the first text among it came, and whether a notice of that has been recorded. */
+    textUnreadSince: instant(),
+    isUnreadNoticed: boolean().notNull().default(false),
   },
   (table) => [
     primaryKey({ columns: [table.conversationId, table.userId] }),

@@ -30,6 +30,7 @@ export const viewings = pgTable(
     index().on(table.conversationId, table.startsAt),
     index().on(table.ownerId, table.startsAt),
     index().on(table.visitorId, table.startsAt),
+    index().on(table.startsAt),
   ],
 );
 

@@ -1,0 +1,4 @@
+export * from './kinds';
+export * from './routes';
+export * from './screens';
+export * from './waiting';

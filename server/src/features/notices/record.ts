@@ -1,0 +1,35 @@
+import { DAY_MS, MINUTE_MS, NOTICE_DAYS, NOTICE_RULES, type NoticeKind, type NoticeTiming } from '@movematch/domain';
+import { isNull, lt } from 'drizzle-orm';
+import type { AppContext } from '../../context';
+import type { Work } from '../../db/transaction';
+import { refreshScreens } from '../../realtime/announce';
+import { notices, type NoticeRow } from './tables';
+
+/** The mail job runs each minute, so `soon` arrives within five. */
+export const MAIL_WAIT_MINUTES = { always: 0, soon: 3, unanswered: 15 } satisfies Partial<Record<NoticeTiming, number>>;
+
+type Details = Partial<Pick<NoticeRow, 'otherId' | 'conversationId' | 'seq' | 'recordId' | 'onceKey' | 'formerEmail'>>;
+
+function mailDueAt({ mailer, clock }: AppContext, kind: NoticeKind): Date | null {
+  const minutes = (MAIL_WAIT_MINUTES as Partial<Record<NoticeTiming, number>>)[NOTICE_RULES[kind].timing];
+  return mailer && minutes !== undefined ? new Date(clock.now().getTime() + minutes * MINUTE_MS) : null;
+}
+
+/** Call this in the transaction that causes it. A repeat of a `onceKey` starts afresh, unless the first was mailed. */
+export async function recordNotice(work: Work, userId: string, kind: NoticeKind, details: Details = {}): Promise<void> {
+  const fresh = { createdAt: work.clock.now(), seenAt: null, mailDueAt: mailDueAt(work, kind) };
+  const formerEmail = fresh.mailDueAt && details.formerEmail;
+  await work.db
+    .insert(notices)
+    .values({ userId, kind, ...details, formerEmail, ...fresh })
+    .onConflictDoUpdate({
+      target: [notices.userId, notices.kind, notices.onceKey],
+      set: fresh,
+      setWhere: isNull(notices.mailedAt),
+    });
+  refreshScreens(work, [userId], 'notices');
+}
+
+export async function dropOldNotices({ db, clock }: AppContext): Promise<void> {
+  await db.delete(notices).where(lt(notices.createdAt, new Date(clock.now().getTime() - NOTICE_DAYS * DAY_MS)));
+}
