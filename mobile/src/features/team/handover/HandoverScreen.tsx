@@ -1,97 +1,85 @@
-import { isOpenRequest, teamRoutes, type Conversation, type MoveTeam, type Offer } from '@movematch/domain';
+import { detailsRoutes, type Brief } from '@movematch/domain';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useRead } from '@/api';
-import { useUser } from '@/auth';
-import { useChatSummary, useOpenChat, useSendText } from '@/features/chat';
-import { useOffers } from '@/features/offers';
+import { useChatSummary } from '@/features/chat';
+import { useSharedDetails, withoutRefused } from '@/features/details';
 import { useTranslate } from '@/i18n';
-import { goBack } from '@/lib';
+import { useServerEvent } from '@/socket';
 import { Button, Callout, Card, Loaded, Screen, Section, Text, toast, toastFailure } from '@/ui';
+import { MyDetails, TheirDetails } from './SharedDetails';
 import { shareText } from './shareText';
-import { agentDetailsText, offerSummaryText } from './texts';
+import { briefText, missingLines } from './texts';
 
-/** From a chat: pass my agent's details to the other party, and the accepted offer to my agent. */
+/** From a chat or a sale: what the two members have shared, and the brief that it makes for their agents. */
 export function HandoverScreen(): ReactNode {
   const t = useTranslate();
   const { id } = useLocalSearchParams<{ id: string }>();
-  const team = useRead(teamRoutes.overview);
   const conversation = useChatSummary(id);
-  const offers = useOffers(id);
+  const details = useSharedDetails(id);
+  // The brief also follows the sales, so an earlier copy may hold terms that have been replaced.
+  const brief = withoutRefused(useRead(detailsRoutes.brief, { params: { id } }, { gcTime: 0 }));
+  useServerEvent('changed', ({ topics }) => topics.includes('sales') && brief.refetch());
+
+  const name = conversation?.other?.firstName ?? '';
+  const readOnlyReason = conversation?.readOnlyReason;
   return (
-    <Screen title={t('team.kind.settlementFind')} back={`/chat/${id}`}>
-      {conversation && (
-        <Section title={t('team.handover.detailsTitle')}>
-          <Loaded query={team}>{(myTeam) => <SendDetails team={myTeam} conversation={conversation} />}</Loaded>
-        </Section>
+    <Screen title={t('details.title')} back={`/chat/${id}`}>
+      {readOnlyReason ? (
+        <Callout tone="neutral" icon="lock-closed-outline" message={t(`chat.readOnly.${readOnlyReason}`)} />
+      ) : (
+        <Loaded query={details}>
+          {({ mine, theirs }) => (
+            <>
+              <MyDetails conversationId={id} name={name} mine={mine} />
+              <TheirDetails name={name} theirs={theirs} />
+              <Callout tone="caution" {...t('details.bankWarning', { returnObjects: true })} />
+              <Section title={t('details.brief.title')}>
+                <Loaded query={brief}>
+                  {(current) => <BriefCard brief={current} name={name} sharesAgent={mine.sharesAgent} />}
+                </Loaded>
+              </Section>
+            </>
+          )}
+        </Loaded>
       )}
-      <Section title={t('team.handover.summaryTitle')}>
-        <Loaded query={offers.query}>{() => <ShareSummary offers={offers.current} />}</Loaded>
-      </Section>
     </Screen>
   );
 }
 
-function Preview({ text }: { text: string }): ReactNode {
-  return (
-    <View className="rounded-md bg-field p-3">
-      <Text size="label" weight="regular" selectable>
-        {text}
-      </Text>
-    </View>
-  );
-}
-
-function SendDetails({ team, conversation }: { team: MoveTeam; conversation: Conversation }): ReactNode {
+function BriefCard({ brief, name, sharesAgent }: { brief: Brief; name: string; sharesAgent: boolean }): ReactNode {
   const t = useTranslate();
-  const openChat = useOpenChat();
-  const sendText = useSendText(conversation.id);
-  const { other, readOnlyReason } = conversation;
-  if (!other || readOnlyReason) return <Callout message={t('team.handover.readOnly')} />;
-  if (!team.agent) {
-    const search = team.latest.settlementFind;
-    const state = search && isOpenRequest(search) ? 'searching' : 'noAgent';
-    return (
-      <Card>
-        <Text weight="semibold">{t(`team.handover.${state}`)}</Text>
-        <Text colour="second">{t(`team.handover.${state}Help`)}</Text>
-        <Button label={t('team.backToTeam')} onPress={() => router.dismissTo('/team')} />
-      </Card>
-    );
-  }
+  if (brief.sales.length === 0) return <Callout message={t('details.brief.noSale')} />;
 
-  const text = agentDetailsText(team.agent);
-  const send = (): void => {
-    sendText(text);
-    // Otherwise Back from the chat would offer to send the details again.
-    goBack('/chats');
-    openChat(conversation.id);
-  };
-  return (
-    <Card>
-      <Text colour="second">{t('team.handover.detailsAbout', { name: other.firstName })}</Text>
-      <Preview text={text} />
-      <Button icon="send-outline" label={t('team.handover.send', { name: other.firstName })} onPress={send} />
-    </Card>
-  );
-}
-
-function ShareSummary({ offers }: { offers: Offer[] }): ReactNode {
-  const t = useTranslate();
-  const summary = offerSummaryText(offers, useUser().id);
-  if (!summary) return <Callout message={t('team.handover.noOffer')} />;
-
+  const text = briefText(brief, name);
+  const missing = missingLines(brief, name, 'brief');
   const share = (): Promise<void> =>
-    shareText(t('team.handover.summary.heading'), summary).then(
-      (outcome) => (outcome === 'copied' ? toast(t('team.handover.copied')) : undefined),
-      () => toastFailure(t('team.handover.shareFailed')),
+    shareText(t('details.text.heading'), text).then(
+      (outcome) => (outcome === 'copied' ? toast(t('details.brief.copied')) : undefined),
+      () => toastFailure(t('details.brief.shareFailed')),
     );
   return (
     <Card>
-      <Text colour="second">{t('team.handover.summaryAbout')}</Text>
-      <Button kind="secondary" icon="share-outline" label={t('team.handover.share')} onPress={share} />
-      <Preview text={summary} />
+      <Text colour="second">{t('details.brief.about')}</Text>
+      {missing.length > 0 && (
+        <Callout title={t('details.brief.missing')} message={missing.join('\n')}>
+          {sharesAgent && brief.missing.mine.includes('agent') && (
+            <Button kind="neutral" label={t('details.brief.chooseAgent')} onPress={() => router.dismissTo('/team')} />
+          )}
+        </Callout>
+      )}
+      <Button
+        kind={brief.missing.mine.length > 0 ? 'secondary' : 'primary'}
+        icon="share-outline"
+        label={t('details.brief.share')}
+        onPress={share}
+      />
+      <View className="rounded-md bg-field p-3">
+        <Text size="label" weight="regular" selectable>
+          {text}
+        </Text>
+      </View>
     </Card>
   );
 }

@@ -1,0 +1,1 @@
+export { ShareDetailsScreen as default } from '@/features/team';

@@ -1,0 +1,1 @@
+export { ChatViewingScreen as default } from '@/features/chat';

@@ -1,0 +1,1 @@
+export { ConfirmViewingScreen as default } from '@/features/viewings';

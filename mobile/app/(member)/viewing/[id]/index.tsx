@@ -1,0 +1,1 @@
+export { ViewingScreen as default } from '@/features/viewings';

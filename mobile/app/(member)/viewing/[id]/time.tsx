@@ -1,0 +1,1 @@
+export { SuggestTimeScreen as default } from '@/features/viewings';

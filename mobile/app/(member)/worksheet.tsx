@@ -1,0 +1,1 @@
+export { WorksheetScreen as default } from '@/features/worksheet';

@@ -1,0 +1,1 @@
+export { useForgetOldDetails, useSharedDetails, withoutRefused } from './useSharedDetails';

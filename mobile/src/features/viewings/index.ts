@@ -1,0 +1,4 @@
+export { ConfirmViewingScreen, SuggestTimeScreen, ViewingScreen } from './ViewingScreens';
+export { ProposeViewingScreen } from './ProposeViewingScreen';
+export { UpcomingViewings } from './UpcomingViewings';
+export { ViewingInChat } from './ViewingInChat';

@@ -1,0 +1,3 @@
+export { openWorksheet } from './subject';
+export { WorksheetButton } from './WorksheetButton';
+export { WorksheetScreen } from './WorksheetScreen';
