@@ -1,8 +1,9 @@
 import {
   isOpenRequest,
   offersContact,
+  settlementNeeds,
   teamRoutes,
-  type MoveOutline,
+  type AgentPurpose,
   type MoveTeam,
   type SettlementAgent,
 } from '@movematch/domain';
@@ -10,39 +11,80 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { request } from '@/api';
 import { useTranslate } from '@/i18n';
-import { ask, Button, Card, Row, RowGroup, Section, Tag, Text, toast } from '@/ui';
+import { ask, Button, Card, Row, RowGroup, Section, Tag, Text, toast, useToastedTask, type Task } from '@/ui';
 import { ContactDetails } from './ContactDetails';
 import { LatestRequest } from './LatestRequest';
 import { SettlementRoles } from './SettlementRoles';
-import { changeTeam, useConfirmedSwitch, useTeamTask, type TeamTask } from './useTeamTask';
+import { changeTeam, useConfirmedSwitch } from './useTeamTask';
 
-const enterOwnAgent = (): void => router.push('/team/agent');
+const enterOwnAgent = (purpose: AgentPurpose): void =>
+  router.push(purpose === 'main' ? '/team/agent' : { pathname: '/team/agent', params: { purpose } });
 
-function useFindAgent(): TeamTask<void> {
+function useFindAgent(purpose: AgentPurpose): Task<void> {
   const t = useTranslate();
   const confirmedSwitch = useConfirmedSwitch('toFind');
-  return useTeamTask(async () => {
+  return useToastedTask(async () => {
     const isSent = await confirmedSwitch((switchConfirmed) =>
-      request(teamRoutes.submitRequest, { body: { kind: 'settlementFind', switchConfirmed } }),
+      request(teamRoutes.submitRequest, { body: { kind: 'settlementFind', purpose, switchConfirmed } }),
     );
     if (isSent) toast(t('team.request.sent'));
   });
 }
 
-export function AgentSection({ team: { agent, move, latest } }: { team: MoveTeam }): ReactNode {
+/** The main agent, and a second one when the move may cross a border or there is one already. */
+export function AgentSections({ team }: { team: MoveTeam }): ReactNode {
   const t = useTranslate();
-  const search = latest.settlementFind;
-  const choice = search && isOpenRequest(search) ? null : <OwnOrFind move={move} />;
+  const { agent, buyingAgent, move, latest } = team;
+  const search = latest.buyingAgentFind;
+  const states = move
+    ? settlementNeeds(move)
+        .slice(1)
+        .map(({ state }) => state)
+    : [];
+  const showsSecond = states.length > 0 || buyingAgent || (search && (isOpenRequest(search) || offersContact(search)));
+  return (
+    <>
+      <AgentSection purpose="main" title={t('team.kind.settlementFind')} agent={agent} search={latest.settlementFind}>
+        {move && <SettlementRoles move={move} />}
+      </AgentSection>
+      {showsSecond && (
+        <AgentSection
+          purpose="buying"
+          title={
+            states.length > 0 ? t('team.agent.buyingIn', { states: states.join(' or ') }) : t('team.agent.buyingTitle')
+          }
+          agent={buyingAgent}
+          search={search}
+        />
+      )}
+    </>
+  );
+}
+
+interface AgentSectionProps {
+  purpose: AgentPurpose;
+  title: string;
+  agent: SettlementAgent | null;
+  search: MoveTeam['latest']['settlementFind'];
+  /** Shown on the agent's card, or on the choice that stands in for it. */
+  children?: ReactNode;
+}
+
+function AgentSection({ purpose, title, agent, search, children }: AgentSectionProps): ReactNode {
+  const t = useTranslate();
+  const choice = search && isOpenRequest(search) ? null : <OwnOrFind purpose={purpose}>{children}</OwnOrFind>;
   const hasContactWaiting = search !== null && offersContact(search);
   return (
-    <Section title={t('team.kind.settlementFind')}>
+    <Section title={title}>
       {agent ? (
-        <MyAgent agent={agent} move={move} />
+        <MyAgent purpose={purpose} agent={agent}>
+          {children}
+        </MyAgent>
       ) : (
         <>
           {!hasContactWaiting && choice}
           <LatestRequest request={search}>
-            <Row icon="person-outline" label={t('team.agent.ownInstead')} onPress={enterOwnAgent} />
+            <Row icon="person-outline" label={t('team.agent.ownInstead')} onPress={() => enterOwnAgent(purpose)} />
           </LatestRequest>
           {hasContactWaiting && choice}
         </>
@@ -51,26 +93,37 @@ export function AgentSection({ team: { agent, move, latest } }: { team: MoveTeam
   );
 }
 
-function OwnOrFind({ move }: { move: MoveOutline | null }): ReactNode {
+function OwnOrFind({ purpose, children }: Pick<AgentSectionProps, 'purpose' | 'children'>): ReactNode {
   const t = useTranslate();
-  const find = useFindAgent();
+  const find = useFindAgent(purpose);
+  const words = t(`team.agent.${purpose}`, { returnObjects: true });
   return (
     <Card>
-      <Text>{t('team.agent.about')}</Text>
-      {move && <SettlementRoles move={move} />}
-      <Button kind="secondary" icon="person-outline" label={t('team.agent.own')} onPress={enterOwnAgent} />
-      <Button icon="search-outline" label={t('team.agent.find')} busy={find.isBusy} onPress={find.run} />
+      <Text>{words.about}</Text>
+      {children}
+      <Button kind="secondary" icon="person-outline" label={words.own} onPress={() => enterOwnAgent(purpose)} />
+      <Button
+        kind={purpose === 'main' ? 'primary' : 'secondary'}
+        icon="search-outline"
+        label={words.find}
+        busy={find.isBusy}
+        onPress={find.run}
+      />
     </Card>
   );
 }
 
-function MyAgent({ agent, move }: { agent: SettlementAgent; move: MoveOutline | null }): ReactNode {
+function MyAgent({
+  purpose,
+  agent,
+  children,
+}: Pick<AgentSectionProps, 'purpose' | 'children'> & { agent: SettlementAgent }): ReactNode {
   const t = useTranslate();
-  const find = useFindAgent();
-  const remove = useTeamTask(async () => {
+  const find = useFindAgent(purpose);
+  const remove = useToastedTask(async () => {
     const question = t('team.agent.removeQuestion', { returnObjects: true, name: agent.name });
     if (!(await ask({ ...question, confirmLabel: t('team.agent.remove'), destructive: true }))) return;
-    await changeTeam(() => request(teamRoutes.removeAgent));
+    await changeTeam(() => request(purpose === 'main' ? teamRoutes.removeAgent : teamRoutes.removeBuyingAgent));
     toast(t('team.agent.removed'));
   });
   return (
@@ -78,10 +131,10 @@ function MyAgent({ agent, move }: { agent: SettlementAgent; move: MoveOutline | 
       <Card>
         <Tag tone="good" icon="checkmark" label={t(`team.agent.source.${agent.source}`)} />
         <ContactDetails contact={agent} />
-        {move && <SettlementRoles move={move} />}
+        {children}
       </Card>
       <RowGroup>
-        <Row icon="create-outline" label={t('team.agent.edit')} onPress={enterOwnAgent} />
+        <Row icon="create-outline" label={t('team.agent.edit')} onPress={() => enterOwnAgent(purpose)} />
         <Row isAction icon="search-outline" label={t('team.agent.findInstead')} onPress={find.run} />
       </RowGroup>
       <RowGroup>
