@@ -5,9 +5,9 @@ import { useTranslate } from '@/i18n';
 import { Card, Section, Text } from '@/ui';
 import { WaysToReach } from './ContactDetails';
 
-function contactsInSight({ agent, latest }: MoveTeam): Contact[] {
+function contactsInSight({ agent, buyingAgent, latest }: MoveTeam): Contact[] {
   const offered = Object.values(latest).map((request) => request && offersContact(request) && request.contact);
-  return [agent, ...offered].flatMap((contact) => contact || []);
+  return [agent, buyingAgent, ...offered].flatMap((contact) => contact || []);
 }
 
 /** A request that closes, or gives way to a newer one, does not end the acquaintance. */

@@ -1,4 +1,4 @@
-import { isOpenRequest, REQUEST_KINDS, teamRoutes, type MoveTeam, type TeamRequest } from '@movematch/domain';
+import { isOpenRequest, teamRoutes, type MoveTeam, type TeamRequest } from '@movematch/domain';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useRead } from '@/api';
@@ -63,11 +63,10 @@ function RequestAsOpened({
 }: WithOpenRequestProps & { team: MoveTeam }): ReactNode {
   const t = useTranslate();
   const params = useLocalSearchParams();
-  const [request] = useState(() => {
-    const kind = REQUEST_KINDS.find((each) => each === params.kind);
-    return kind && team.latest[kind];
-  });
-  if (request && isOpenRequest(request) && (request.contact || !needsContact)) return children(request);
+  const [request] = useState(() =>
+    Object.values(team.latest).find((each) => each && each.kind === params.kind && isOpenRequest(each)),
+  );
+  if (request && (request.contact || !needsContact)) return children(request);
   return (
     <Screen title={title} back="/team">
       <CentredMessage icon="time-outline" title={t('team.request.movedOn')} message={t('team.request.movedOnHelp')}>

@@ -5,7 +5,7 @@ import { refreshTopics, useRead } from '@/api';
 import { useTranslate } from '@/i18n';
 import { useServerEvent } from '@/socket';
 import { Loaded, Row, RowGroup, Screen, Section, Text } from '@/ui';
-import { AgentSection } from './AgentSection';
+import { AgentSections } from './AgentSection';
 import { EarlierContacts } from './EarlierContacts';
 import { FinanceSection } from './FinanceSection';
 import { offerLines } from './labels';
@@ -24,7 +24,7 @@ export function MoveTeamScreen(): ReactNode {
         {(team) => (
           <>
             {team.acceptedOffers.length > 0 && <AcceptedOffers offers={team.acceptedOffers} />}
-            <AgentSection team={team} />
+            <AgentSections team={team} />
             <FinanceSection team={team} />
             <AssistanceSection request={team.latest.agentAssist} />
             <EarlierContacts team={team} />

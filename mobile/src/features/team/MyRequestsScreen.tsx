@@ -5,7 +5,7 @@ import { useTranslate } from '@/i18n';
 import { goBack } from '@/lib';
 import { Button, Card, CentredMessage, PagedList, Screen, Text } from '@/ui';
 import { WaysToReach } from './ContactDetails';
-import { topicList } from './labels';
+import { requestTitle, topicList } from './labels';
 import { TitleAndStatus } from './StatusTag';
 import { Timeline } from './Timeline';
 
@@ -31,7 +31,7 @@ function RequestHistory({ request }: { request: TeamRequest }): ReactNode {
   const t = useTranslate();
   return (
     <Card>
-      <TitleAndStatus title={t(`team.kind.${request.kind}`)} status={request.status} />
+      <TitleAndStatus title={requestTitle(request)} status={request.status} />
       {request.topics.length > 0 && <Text>{topicList(request.topics)}</Text>}
       {request.note && <Text colour="second">{request.note}</Text>}
       {request.contact && <WaysToReach {...request.contact} />}

@@ -1,5 +1,6 @@
 export { AssistanceScreen } from './AssistanceScreen';
 export { HandoverScreen } from './handover/HandoverScreen';
+export { ShareDetailsScreen } from './handover/ShareDetailsScreen';
 export { MoveTeamScreen } from './MoveTeamScreen';
 export { MyRequestsScreen } from './MyRequestsScreen';
 export { OwnAgentScreen } from './OwnAgentScreen';
@@ -9,8 +10,8 @@ export { SomeoneElseScreen } from './SomeoneElseScreen';
 // What staff's screens share with the member's.
 export { ContactDetails, WaysToReach } from './ContactDetails';
 export { ContactFields, contactValues } from './ContactFields';
-export { nameAndFirm, offerLines, topicList } from './labels';
+export { nameAndFirm, offerLines, requestTitle, topicList } from './labels';
 export { SettlementRoles } from './SettlementRoles';
 export { StatusTag, TitleAndStatus } from './StatusTag';
 export { Timeline } from './Timeline';
-export { changeTeam, useTeamTask } from './useTeamTask';
+export { changeTeam } from './useTeamTask';

@@ -1,9 +1,20 @@
-import { formatAud, formatDate, type AssistTopic, type Contact, type OfferOutline } from '@movematch/domain';
+import {
+  formatAud,
+  formatDate,
+  type AssistTopic,
+  type Contact,
+  type OfferOutline,
+  type TeamRequest,
+} from '@movematch/domain';
 import { i18n } from '@/i18n';
 import { homeTitle } from '@/ui';
 
 export function nameAndFirm({ name, firm }: Pick<Contact, 'name' | 'firm'>): string {
   return i18n.t('team.contact.nameAndFirm', { name, firm });
+}
+
+export function requestTitle({ kind, purpose }: Pick<TeamRequest, 'kind' | 'purpose'>): string {
+  return purpose === 'buying' ? i18n.t('team.agent.buyingTitle') : i18n.t(`team.kind.${kind}`);
 }
 
 export function topicList(topics: AssistTopic[]): string {

@@ -1,12 +1,12 @@
 import { isUpcoming, viewingRoutes, wallTimeIn, type Viewing } from '@movematch/domain';
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { z } from 'zod';
 import { request, serverNow, toProblem, useRead } from '@/api';
 import { withoutRefused } from '@/features/details';
 import { SubmitButton, useSchemaForm, useSubmission } from '@/forms';
 import { useTranslate } from '@/i18n';
-import { goBack, haptics, useWhenInFront } from '@/lib';
+import { goBack, haptics, useOpenChat, useWhenInFront } from '@/lib';
 import { draftStore } from '@/storage';
 import { Button, Card, Loaded, Screen, Text } from '@/ui';
 import { ClashWarning } from './ClashWarning';
@@ -19,6 +19,7 @@ import { otherName, whenText } from './wording';
 function WithViewing({ form }: { form?: (viewing: Viewing) => ReactNode }): ReactNode {
   const t = useTranslate();
   const { id } = useLocalSearchParams<{ id: string }>();
+  const openChat = useOpenChat();
   const read = withoutRefused(useRead(viewingRoutes.read, { params: { id } }));
   if (form && read.data && isUpcoming(read.data, serverNow())) return form(read.data);
   return (
@@ -27,11 +28,7 @@ function WithViewing({ form }: { form?: (viewing: Viewing) => ReactNode }): Reac
         {(viewing) => (
           <>
             <ViewingCard viewing={viewing} />
-            <Button
-              kind="neutral"
-              label={t('viewings.openChat')}
-              onPress={() => router.dismissTo(`/chat/${viewing.conversationId}`)}
-            />
+            <Button kind="neutral" label={t('viewings.openChat')} onPress={() => openChat(viewing.conversationId)} />
           </>
         )}
       </Loaded>

@@ -100,7 +100,7 @@ export function WorksheetForm({ start, states, draftKey }: WorksheetFormProps): 
               role="link"
               icon="open-outline"
               label={t('worksheet.calculator', { state })}
-              onPress={() => openAddress(DUTY_CALCULATORS[state], DUTY_CALCULATORS[state])}
+              onPress={() => openAddress(DUTY_CALCULATORS[state])}
             />
           ))}
           {cost('feesAud')}

@@ -31,6 +31,12 @@ export const details = {
     addressHint: 'Number and street. We add your suburb.',
     noAgent: "You haven't chosen one yet. They will be shared when you do.",
     save: 'Save what I share',
+    discard: {
+      title: 'Leave without saving?',
+      message: 'What you share stays as it was.',
+      confirmLabel: 'Leave',
+      cancelLabel: 'Keep editing',
+    },
   },
   brief: {
     title: 'Brief your agent',

@@ -8,8 +8,8 @@ import {
   type DetailsChange,
 } from '@movematch/domain';
 import { useLocalSearchParams } from 'expo-router';
-import { useState, type ReactNode } from 'react';
-import { useWatch } from 'react-hook-form';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { useFormState, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { refreshTopics, request, storeRead, useRead } from '@/api';
 import { useChatSummary } from '@/features/chat';
@@ -65,6 +65,7 @@ function ShareForm({ id, details }: { id: string; details: ConversationDetails }
   const name = useChatSummary(id)?.other?.firstName ?? '';
   const team = useRead(teamRoutes.overview).data;
   const [{ mine, remembered }] = useState(details);
+  const [isSaved, setIsSaved] = useState(false);
   const startOf = (field: keyof typeof remembered): { isShared: boolean; text: string } => ({
     isShared: mine[field] !== null,
     text: mine[field] ?? remembered[field] ?? '',
@@ -82,11 +83,16 @@ function ShareForm({ id, details }: { id: string; details: ConversationDetails }
     const body: DetailsChange = Object.fromEntries(changed);
     storeRead(detailsRoutes.read, { params: { id } }, await request(detailsRoutes.change, { params: { id }, body }));
     void refreshTopics('details');
-    whenInFront(() => leave(() => goBack(`/chat/${id}/agent`)));
+    setIsSaved(true);
   });
-  const leave = useAskBeforeLeaving(form);
 
   const { control } = form;
+  const { isDirty } = useFormState({ control });
+  useAskBeforeLeaving(isDirty && !isSaved, submission, t('details.form.discard', { returnObjects: true }));
+  // After the render that lifts the guard above.
+  const leave = useEffectEvent(() => whenInFront(() => goBack(`/chat/${id}/agent`)));
+  useEffect(() => void (isSaved && leave()), [isSaved]);
+
   const values = useWatch({ control });
   const agents = [team?.agent, team?.buyingAgent].flatMap((agent) => (agent ? nameAndFirm(agent) : []));
   return (

@@ -1,0 +1,12 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { ProposeViewingScreen } from '@/features/viewings';
+import { ChatScreen } from './ChatScreen';
+import { useChatSummary } from './useThread';
+
+/** Gives the viewing form the chat's saved conversation. Until there is one, the chat's own screen says why. */
+export function ChatViewingScreen(): ReactNode {
+  const { id, homeId } = useLocalSearchParams<{ id: string; homeId?: string }>();
+  const conversation = useChatSummary(id);
+  return conversation ? <ProposeViewingScreen conversation={conversation} homeId={homeId} /> : <ChatScreen />;
+}
