@@ -11,6 +11,9 @@ import {
 } from '@movematch/domain';
 import type { ApiClient } from './client';
 
+export { toShareRow } from '../features/details';
+export { toWorksheetRow } from '../features/worksheet';
+
 export const TEST_ADDRESS = '12 Invented Street';
 
 export function viewingTime(daysAhead = 7, time = '10:30'): WallTime {

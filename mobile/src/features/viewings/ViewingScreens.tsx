@@ -1,12 +1,12 @@
 import { isUpcoming, viewingRoutes, wallTimeIn, type Viewing } from '@movematch/domain';
 import { useLocalSearchParams } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { z } from 'zod';
 import { request, serverNow, toProblem, useRead } from '@/api';
 import { withoutRefused } from '@/features/details';
 import { SubmitButton, useSchemaForm, useSubmission } from '@/forms';
 import { useTranslate } from '@/i18n';
-import { goBack, haptics, useOpenChat, useWhenInFront } from '@/lib';
+import { goBack, haptics, useWhenInFront } from '@/lib';
 import { draftStore } from '@/storage';
 import { Button, Card, Loaded, Screen, Text } from '@/ui';
 import { ClashWarning } from './ClashWarning';
@@ -15,11 +15,15 @@ import { changeViewing } from './useViewings';
 import { ViewingCard, ViewingTime } from './ViewingCard';
 import { otherName, whenText } from './wording';
 
+interface ViewingScreenProps {
+  openChat?: (conversationId: string) => void;
+  form?: (viewing: Viewing) => ReactNode;
+}
+
 /** Shows the viewing's card, or in its place a form about it for as long as there is something to answer. */
-function WithViewing({ form }: { form?: (viewing: Viewing) => ReactNode }): ReactNode {
+export function ViewingScreen({ openChat, form }: ViewingScreenProps): ReactNode {
   const t = useTranslate();
   const { id } = useLocalSearchParams<{ id: string }>();
-  const openChat = useOpenChat();
   const read = withoutRefused(useRead(viewingRoutes.read, { params: { id } }));
   if (form && read.data && isUpcoming(read.data, serverNow())) return form(read.data);
   return (
@@ -28,7 +32,9 @@ function WithViewing({ form }: { form?: (viewing: Viewing) => ReactNode }): Reac
         {(viewing) => (
           <>
             <ViewingCard viewing={viewing} />
-            <Button kind="neutral" label={t('viewings.openChat')} onPress={() => openChat(viewing.conversationId)} />
+            {openChat && (
+              <Button kind="neutral" label={t('viewings.openChat')} onPress={() => openChat(viewing.conversationId)} />
+            )}
           </>
         )}
       </Loaded>
@@ -36,25 +42,37 @@ function WithViewing({ form }: { form?: (viewing: Viewing) => ReactNode }): Reac
   );
 }
 
-export const ViewingScreen = (): ReactNode => <WithViewing />;
-export const SuggestTimeScreen = (): ReactNode => <WithViewing form={(viewing) => <TimeForm viewing={viewing} />} />;
+export const SuggestTimeScreen = (): ReactNode => <ViewingScreen form={(viewing) => <TimeForm viewing={viewing} />} />;
 export const ConfirmViewingScreen = (): ReactNode => (
-  <WithViewing form={(viewing) => <ConfirmForm viewing={viewing} />} />
+  <ViewingScreen form={(viewing) => <ConfirmForm viewing={viewing} />} />
 );
 
-/** Answers the viewing as it was when the form opened, so that a change behind it is pointed out once, not missed. */
-function useAnswer(viewing: Viewing, draftKey: string): (send: (version: number) => Promise<Viewing>) => Promise<void> {
+type Send = (version: number) => Promise<Viewing>;
+
+/**
+ * Answers the viewing as it was when the form opened, so that a change behind it is pointed out once, not missed.
+ * The form closes when the viewing shows the answer, even if the reply itself was lost.
+ */
+function useAnswer(viewing: Viewing, draftKey: string, showsMyAnswer: boolean): (send: Send) => Promise<void> {
   const [seenVersion, setSeenVersion] = useState(viewing.version);
+  const [wasReplied, setWasReplied] = useState(false);
   const whenInFront = useWhenInFront();
-  return async (send) => {
-    await changeViewing(send(seenVersion)).catch((failure: unknown) => {
-      const { code, details } = toProblem(failure);
-      if (code === 'viewing_changed') setSeenVersion(Number(details.version));
-      throw failure;
-    });
+  const isDone = wasReplied || (viewing.version > seenVersion && showsMyAnswer);
+  const close = useEffectEvent(() => {
     draftStore.remove(draftKey);
     whenInFront(() => goBack(`/chat/${viewing.conversationId}`));
-  };
+  });
+  useEffect(() => void (isDone && close()), [isDone]);
+
+  return (send) =>
+    changeViewing(send(seenVersion)).then(
+      () => setWasReplied(true),
+      (failure: unknown) => {
+        const { code, details } = toProblem(failure);
+        if (code === 'viewing_changed') setSeenVersion(Number(details.version));
+        throw failure;
+      },
+    );
 }
 
 function TimeForm({ viewing }: { viewing: Viewing }): ReactNode {
@@ -67,7 +85,7 @@ function TimeForm({ viewing }: { viewing: Viewing }): ReactNode {
     { ...wallTimeIn(timeZone, new Date(viewing.startsAt)), address: '' },
     draftKey,
   );
-  const answer = useAnswer(viewing, draftKey);
+  const answer = useAnswer(viewing, draftKey, viewing.status === 'proposed' && viewing.proposedBy === role);
   const submission = useSubmission(form, (body) =>
     answer((version) => request(viewingRoutes.suggest, { params: { id }, body: { ...body, version } })).then(
       haptics.sent,
@@ -94,7 +112,7 @@ function ConfirmForm({ viewing }: { viewing: Viewing }): ReactNode {
   const draftKey = `viewing.confirm.${id}`;
   const schema = z.object({ address: addressSchema(useAsksAddress(conversationId)) });
   const form = useSchemaForm(schema, { address: '' }, draftKey);
-  const answer = useAnswer(viewing, draftKey);
+  const answer = useAnswer(viewing, draftKey, viewing.status === 'confirmed');
   const submission = useSubmission(form, ({ address }) =>
     answer((version) => request(viewingRoutes.accept, { params: { id }, body: { address, version } })).then(
       haptics.agreed,

@@ -46,16 +46,23 @@ export async function dropShares(work: Work, where: SQL | undefined): Promise<vo
   if (members.size > 0) refreshScreens(work, [...members], 'details');
 }
 
+export function toShareRow(
+  ctx: AppContext,
+  { legalName, phone, address, ...plain }: Share,
+): typeof sharedDetails.$inferSelect {
+  const sealedDetails = sealJson(ctx.keys.for('shared-details'), placeOf(plain), { legalName, phone, address });
+  return { ...plain, sealedDetails, changedAt: ctx.clock.now() };
+}
+
 export async function writeShare(work: Work, share: Share): Promise<void> {
-  const { userId, recipientId, legalName, phone, address, isAddressHeld, sharesAgent } = share;
+  const { userId, recipientId, legalName, phone, address, sharesAgent } = share;
   if (!(legalName || phone || address || sharesAgent)) return dropShares(work, goes(share));
 
-  const sealedDetails = sealJson(work.keys.for('shared-details'), placeOf(share), { legalName, phone, address });
-  const set = { sealedDetails, isAddressHeld, sharesAgent, changedAt: work.clock.now() };
+  const row = toShareRow(work, share);
   await work.db
     .insert(sharedDetails)
-    .values({ userId, recipientId, ...set })
-    .onConflictDoUpdate({ target: [sharedDetails.userId, sharedDetails.recipientId], set });
+    .values(row)
+    .onConflictDoUpdate({ target: [sharedDetails.userId, sharedDetails.recipientId], set: row });
   refreshScreens(work, [userId, recipientId], 'details');
 }
 

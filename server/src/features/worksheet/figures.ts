@@ -15,15 +15,16 @@ export async function readWorksheet(ctx: AppContext, memberId: string): Promise<
   return row ? unsealJson(ctx.keys.for('worksheet'), memberId, row.sealedFigures) : BLANK_WORKSHEET;
 }
 
+export function toWorksheetRow(ctx: AppContext, userId: string, sheet: Worksheet): typeof worksheets.$inferSelect {
+  return { userId, sealedFigures: sealJson(ctx.keys.for('worksheet'), userId, sheet) };
+}
+
 export function saveWorksheet(ctx: AppContext, memberId: string, change: WorksheetChange): Promise<Worksheet> {
   return transactAs(ctx, { id: memberId, access: 'member' }, async (work) => {
     await spend(work, WORKSHEET_SAVES, memberId);
     const sheet = changeWorksheet(await readWorksheet(work, memberId), change);
-    const sealedFigures = sealJson(work.keys.for('worksheet'), memberId, sheet);
-    await work.db
-      .insert(worksheets)
-      .values({ userId: memberId, sealedFigures })
-      .onConflictDoUpdate({ target: worksheets.userId, set: { sealedFigures } });
+    const row = toWorksheetRow(work, memberId, sheet);
+    await work.db.insert(worksheets).values(row).onConflictDoUpdate({ target: worksheets.userId, set: row });
     refreshScreens(work, [memberId], 'worksheet');
     return sheet;
   });

@@ -4,6 +4,8 @@ import { handle } from '../../http/endpoint';
 import { readWorksheet, saveWorksheet } from './figures';
 import { worksheets } from './tables';
 
+export { toWorksheetRow } from './figures';
+
 export const worksheetFeature: Feature = {
   endpoints: [
     handle(routes.read, ({ ctx, caller }) => readWorksheet(ctx, caller.id)),

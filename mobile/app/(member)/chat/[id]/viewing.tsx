@@ -1,1 +1,1 @@
-export { ChatViewingScreen as default } from '@/features/chat';
+export { ChatProposalScreen as default } from '@/features/chat';

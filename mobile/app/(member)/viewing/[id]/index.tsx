@@ -1,1 +1,1 @@
-export { ViewingScreen as default } from '@/features/viewings';
+export { ChatViewingScreen as default } from '@/features/chat';
