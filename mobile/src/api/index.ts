@@ -7,3 +7,4 @@ export { announceReconnection, followReconnections, onReconnect } from './reconn
 export { request, signRequestsWith, type RequestInput } from './request';
 export { restoreSavedCache } from './savedCache';
 export { onServerClockChange, serverNow } from './serverClock';
+export { useServerNow } from './useServerNow';

@@ -4,11 +4,12 @@ import { DateInput, type DateInputProps } from './DateInput';
 import { FieldFrame, type FieldProps } from './FieldFrame';
 
 type DateFieldProps<Values extends FieldValues> = FieldProps<Values> &
-  Pick<DateInputProps, 'opensAt' | 'asksYearFirst'>;
+  Pick<DateInputProps, 'mode' | 'opensAt' | 'asksYearFirst'>;
 
 export function DateField<Values extends FieldValues>({
   control,
   name,
+  mode,
   opensAt,
   asksYearFirst,
   ...labelling
@@ -25,6 +26,7 @@ export function DateField<Values extends FieldValues>({
         onChange={onChange}
         onBlur={onBlur}
         hasError={fieldState.invalid}
+        mode={mode}
         opensAt={opensAt}
         asksYearFirst={asksYearFirst}
       />

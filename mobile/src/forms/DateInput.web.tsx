@@ -5,15 +5,15 @@ import type { DateInputProps } from './DateInput';
 import { boxClasses } from './FieldFrame';
 
 /** A browser orders day and month by its own language, so the chosen date is also spelled out. */
-export function DateInput({ label, value, onChange, onBlur, hasError }: DateInputProps): ReactNode {
+export function DateInput({ mode = 'date', label, value, onChange, onBlur, hasError }: DateInputProps): ReactNode {
   const date = calendarDateSchema.safeParse(value).data;
   return (
     <div
       className={`box-border flex flex-wrap items-center justify-between gap-x-3 border-solid outline-2 focus-within:outline ${boxClasses(hasError)}`}
     >
       <input
-        type="date"
-        max="9999-12-31"
+        type={mode}
+        max={mode === 'date' ? '9999-12-31' : undefined}
         aria-label={label}
         aria-invalid={hasError}
         value={value}

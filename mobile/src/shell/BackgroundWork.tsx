@@ -1,6 +1,7 @@
 import { useEffect, type ReactNode } from 'react';
 import { useFreshUser } from '@/auth';
 import { useChatSync } from '@/features/chat';
+import { useForgetOldDetails } from '@/features/details';
 import { useNotices } from '@/features/notices';
 import { useOfferUpdates } from '@/features/offers';
 import { useLiveConnection } from '@/socket';
@@ -12,6 +13,7 @@ export function BackgroundWork(): ReactNode {
   useFreshUser();
   useChatSync();
   useOfferUpdates();
+  useForgetOldDetails();
   useLiveConnection();
   usePhotoWork();
   // These can name another member, so they must not outlast the session.

@@ -1,5 +1,6 @@
 export { sweepPickedPhotos, wipePictures } from './pictures';
 export { refreshTokenStore } from './refreshToken';
+export { saveFile } from './saveFile';
 export {
   accountStore,
   cacheStore,

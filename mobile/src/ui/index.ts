@@ -25,7 +25,7 @@ export { Text, type TextColour } from './Text';
 export { LARGEST_BAR_SCALE } from './textScale';
 export { dismissToast, toast, toastFailure, ToastHost } from './Toast';
 export { useToastPosition } from './toastPosition';
-export { toastProblem, useToastedAction } from './toastProblem';
+export { toastProblem, useToastedAction, useToastedTask, type Task } from './toastProblem';
 export { TONES, type Tone } from './tones';
 export { Touchable } from './Touchable';
 export { Zoomable } from './Zoomable';

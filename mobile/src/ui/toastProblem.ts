@@ -1,4 +1,5 @@
 import type { Route } from '@movematch/domain';
+import { useMutation } from '@tanstack/react-query';
 import { toProblem, useAction } from '@/api';
 import { i18n } from '@/i18n';
 import { toastFailure } from './Toast';
@@ -21,4 +22,18 @@ export function useToastedAction<R extends Route>(
     onError: (problem, input): void => toastProblem(problem, () => action.mutate(input)),
   });
   return action;
+}
+
+export interface Task<Input> {
+  run: (input: Input) => void;
+  isBusy: boolean;
+}
+
+/** The same for a task of several steps. It ignores taps while it runs, and a failure becomes a toast. */
+export function useToastedTask<Input = void>(task: (input: Input) => Promise<unknown>): Task<Input> {
+  const { mutate, isPending } = useMutation({
+    mutationFn: task,
+    onError: (failure, input): void => toastProblem(failure, () => mutate(input)),
+  });
+  return { run: (input) => void (isPending || mutate(input)), isBusy: isPending };
 }

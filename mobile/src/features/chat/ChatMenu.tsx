@@ -25,6 +25,13 @@ export function ChatMenu({ conversation }: { conversation: Conversation }): Reac
         <Sheet title={nameOf(conversation)} onClose={() => setIsOpen(false)}>
           <View className="-mx-4">
             <RowGroup>
+              {!readOnlyReason && (
+                <Row
+                  icon="calendar-outline"
+                  label={t('viewings.arrange')}
+                  onPress={closeThen(() => router.push(`/chat/${id}/viewing`))}
+                />
+              )}
               <Row
                 icon="time-outline"
                 label={t('chat.menu.offers')}
@@ -33,7 +40,7 @@ export function ChatMenu({ conversation }: { conversation: Conversation }): Reac
               {!readOnlyReason && (
                 <Row
                   icon="briefcase-outline"
-                  label={t('chat.menu.agent')}
+                  label={t('details.title')}
                   onPress={closeThen(() => router.push(`/chat/${id}/agent`))}
                 />
               )}

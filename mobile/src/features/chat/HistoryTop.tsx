@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useTranslate } from '@/i18n';
@@ -18,7 +19,14 @@ export function HistoryTop({ thread }: { thread: Thread }): ReactNode {
     if (conversation?.readOnlyReason || (history.marker === 0 && hasGap(history))) return null;
     return (
       <View className="px-4 pt-4">
-        <Callout icon="people-outline" title={t('chat.beginning.title')} message={t('chat.beginning.message')} />
+        <Callout icon="people-outline" title={t('chat.beginning.title')} message={t('chat.beginning.message')}>
+          <Button
+            kind="neutral"
+            icon="calendar-outline"
+            label={t('viewings.arrange')}
+            onPress={() => router.push(`/chat/${thread.id}/viewing`)}
+          />
+        </Callout>
       </View>
     );
   }

@@ -1,6 +1,7 @@
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { OfferCard } from '@/features/offers';
+import { ViewingInChat } from '@/features/viewings';
 import { useTranslate } from '@/i18n';
 import { Text } from '@/ui';
 import { Bubble } from './Bubble';
@@ -28,7 +29,13 @@ export const TimelineRow = memo(function TimelineRow({ startsDay, followsGap, ..
   );
 });
 
-function Content({ conversationId, offerId, ...entry }: Omit<TimelineRowProps, 'startsDay' | 'followsGap'>): ReactNode {
+function Content({
+  conversationId,
+  offerId,
+  viewingId,
+  ...entry
+}: Omit<TimelineRowProps, 'startsDay' | 'followsGap'>): ReactNode {
+  if (viewingId) return <ViewingInChat id={viewingId} line={<TimelineNote text={entry.text ?? ''} />} />;
   if (entry.kind === 'system') return <TimelineNote text={entry.text ?? ''} />;
   if (entry.kind === 'offer') return offerId && <OfferCard conversationId={conversationId} offerId={offerId} />;
   return <Bubble {...entry} />;

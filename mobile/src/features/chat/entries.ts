@@ -12,6 +12,8 @@ export interface Entry extends Pick<Message, 'text' | 'offerId' | 'sentAt'> {
   /** Null for the other member's messages. */
   delivery: Delivery | null;
   refusal?: string;
+  /** Set on the newest line about a viewing, which is drawn as its card. */
+  viewingId?: string;
   startsDay: boolean;
   /** Messages just before this one have not been fetched yet. */
   followsGap: boolean;
@@ -25,14 +27,16 @@ export function toTimeline(
   unsent: Unsent[],
   myId: string,
 ): Entry[] {
+  const newestAbout = new Map(history.messages.map(({ viewingId, id }) => [viewingId, id]));
   const stored = history.messages.map(
-    ({ id, seq, senderId, clientId, kind, text, offerId, sentAt }, index): Undated => {
+    ({ id, seq, senderId, clientId, kind, text, offerId, viewingId, sentAt }, index): Undated => {
       const isMine = senderId === myId;
       return {
         id: (isMine && clientId) || id,
         kind: senderId === null ? 'erased' : kind,
         delivery: isMine ? (seq <= otherReadSeq ? 'read' : 'sent') : null,
         followsGap: seq > (history.messages[index - 1]?.seq ?? history.marker) + 1,
+        viewingId: viewingId && senderId && newestAbout.get(viewingId) === id ? viewingId : undefined,
         text,
         offerId,
         sentAt,

@@ -3,4 +3,5 @@ export { ChatScreen } from './ChatScreen';
 export { ConversationsScreen } from './ConversationsScreen';
 export { useChatSync, useUnreadTotal } from './useInbox';
 export { useOpenChat } from './useOpenChat';
-export { useChatSummary, useSendText, useUnsentCount } from './useThread';
+export { useChatSummary, useUnsentCount } from './useThread';
+export { ChatProposalScreen, ChatViewingScreen } from './viewingScreens';

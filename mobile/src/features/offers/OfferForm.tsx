@@ -1,7 +1,9 @@
 import { formatAud, formatDate, offerStatusAt, termsOf, type Conversation, type Offer } from '@movematch/domain';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
+import { useServerNow } from '@/api';
 import { useUser } from '@/auth';
+import { WorksheetButton } from '@/features/worksheet';
 import { DraftNotice, SubmitButton } from '@/forms';
 import { useTranslate } from '@/i18n';
 import { bandText, Card, HomeFactsRow, homeTitle, Screen, Text } from '@/ui';
@@ -9,16 +11,16 @@ import { ConfirmationCard } from './ConfirmationCard';
 import { OpenOfferNotice } from './OpenOfferNotice';
 import { TermsCard } from './TermsCard';
 import { useOfferForm } from './useOfferForm';
-import { useNow } from './useOffers';
 import { nameOf, senderOf } from './wording';
 
 export function OfferForm({ conversation, parent }: { conversation: Conversation; parent?: Offer }): ReactNode {
   const t = useTranslate();
   const myId = useUser().id;
-  const now = useNow();
+  const now = useServerNow();
   const { form, submission, isLeaving, myOpenOffer, timeframe } = useOfferForm(conversation.id, parent);
   const { control } = form;
   const isTicked = useWatch({ control, name: 'acknowledgedNonBinding' });
+  const amountAud = useWatch({ control, name: 'amountAud' });
 
   const theirHome = [conversation.pinnedProperty, conversation.otherProperty].find(
     (each) => each && each.ownerId !== myId,
@@ -75,6 +77,9 @@ export function OfferForm({ conversation, parent }: { conversation: Conversation
         </Card>
       )}
       <TermsCard control={control} timeframe={timeframe} />
+      <WorksheetButton
+        {...(parent?.seller?.id === myId ? { sellForAud: amountAud } : { home, buyForAud: amountAud })}
+      />
       <ConfirmationCard control={control} home={home} isSelling={parent?.seller?.id === myId} />
     </Screen>
   );

@@ -2,20 +2,20 @@ import { offerActionsFor, offerStatusAt, type Offer } from '@movematch/domain';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { useServerNow } from '@/api';
 import { useUser } from '@/auth';
 import { useTranslate } from '@/i18n';
 import { Button, Icon, Text, TONES } from '@/ui';
 import { NextSteps } from './NextSteps';
 import { OfferDetails } from './OfferDetails';
 import { OfferSheet } from './OfferSheet';
-import { useNow } from './useOffers';
 import { offerTitle, STATUS_LOOKS, timeLeft } from './wording';
 
 /** A whole offer, tinted by its status, with whatever this member can do next. */
 export function OfferPanel({ offer, showsWhenMade }: { offer: Offer; showsWhenMade?: boolean }): ReactNode {
   const t = useTranslate();
   const myId = useUser().id;
-  const now = useNow();
+  const now = useServerNow();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   const status = offerStatusAt(offer, now);

@@ -10,13 +10,12 @@ import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { refreshTopics, request, toProblem } from '@/api';
+import { refreshTopics, request, toProblem, useServerNow } from '@/api';
 import { useUser } from '@/auth';
 import { useTranslate } from '@/i18n';
 import { formatInstant, haptics, useIsOnline } from '@/lib';
 import { Button, Callout, ProblemBanner, Sheet, Text, toast } from '@/ui';
 import { storeOffer } from './offerCache';
-import { useNow } from './useOffers';
 import { offerSummary, offerTitle } from './wording';
 
 type Answer = Exclude<OfferAction, 'counter'>;
@@ -36,7 +35,7 @@ async function sendAnswer(offerId: string, answer: Answer): Promise<void> {
 export function OfferSheet({ offer, onClose }: { offer: Offer; onClose: () => void }): ReactNode {
   const t = useTranslate();
   const myId = useUser().id;
-  const now = useNow();
+  const now = useServerNow();
   const isOnline = useIsOnline();
   const { mutate, isPending, variables, error } = useMutation({
     mutationFn: (answer: Answer) => sendAnswer(offer.id, answer),

@@ -29,6 +29,9 @@ export function SwapBanner({ conversationId }: { conversationId: string }): Reac
           <Text size="detail" weight="semibold" numberOfLines={2}>
             {headline}
           </Text>
+          <Text size="note" colour="second">
+            {t('offers.swap.brief.costs')}
+          </Text>
           <Text size="note" colour="second" numberOfLines={1}>
             {dates}
           </Text>

@@ -12,7 +12,7 @@ import {
 import { randomUUID } from 'expo-crypto';
 import { useEffect, useState } from 'react';
 import type { z } from 'zod';
-import { refreshTopics, request } from '@/api';
+import { refreshTopics, request, useServerNow } from '@/api';
 import { useUser } from '@/auth';
 import { useProfile } from '@/features/profile';
 import { useSchemaForm, useSubmission, type SchemaForm, type Submission } from '@/forms';
@@ -22,7 +22,7 @@ import { draftStore } from '@/storage';
 import { toast } from '@/ui';
 import { offerDraftKey } from './drafts';
 import { storeOffer } from './offerCache';
-import { useNow, useOffers } from './useOffers';
+import { useOffers } from './useOffers';
 
 export type OfferValues = z.input<typeof offerInputSchema>;
 type CheckedValues = z.output<typeof offerInputSchema>;
@@ -59,7 +59,7 @@ function attemptFor(values: CheckedValues, last: Attempt | undefined): Attempt {
 
 /** A new offer, or a counter that starts from its parent's terms. */
 export function useOfferForm(conversationId: string, parent: Offer | undefined): OfferForm {
-  const now = useNow();
+  const now = useServerNow();
   const whenInFront = useWhenInFront();
   const profile = useProfile().data;
   const { current } = useOffers(conversationId);

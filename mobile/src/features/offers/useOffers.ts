@@ -1,32 +1,15 @@
 import { findSwap, offerRoutes, type Offer, type Swap } from '@movematch/domain';
 import type { UseQueryResult } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
-import { onServerClockChange, refreshTopics, serverNow, usePages, useRead, type PagedRead, type Problem } from '@/api';
+import { refreshTopics, usePages, useRead, type PagedRead, type Problem, useServerNow } from '@/api';
 import { useUser } from '@/auth';
 import { useServerEvent } from '@/socket';
 import { listInput, storeOffer, type OfferPage } from './offerCache';
 
-const TICK_MS = 30_000;
 const NONE: Offer[] = [];
 
 export function useOfferUpdates(): void {
   useServerEvent('offer.updated', storeOffer);
   useServerEvent('conversation.blocked', () => void refreshTopics('offers'));
-}
-
-/** The server's time. It keeps time left current, and expires an offer on screen even with no connection. */
-export function useNow(): Date {
-  const [now, setNow] = useState(serverNow);
-  useEffect(() => {
-    const tick = (): void => setNow(serverNow());
-    const timer = setInterval(tick, TICK_MS);
-    const stopFollowing = onServerClockChange(tick);
-    return () => {
-      clearInterval(timer);
-      stopFollowing();
-    };
-  }, []);
-  return now;
 }
 
 /** `current` holds the open offers and the newest accepted one on each home, however old they are. */
@@ -49,5 +32,5 @@ export function useOffer(conversationId: string, offerId: string): OfferRead {
 }
 
 export function useSwap(conversationId: string): Swap | null {
-  return findSwap(useOffers(conversationId).current, useUser().id, useNow());
+  return findSwap(useOffers(conversationId).current, useUser().id, useServerNow());
 }

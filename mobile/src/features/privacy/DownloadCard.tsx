@@ -3,15 +3,15 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { request, toProblem } from '@/api';
 import { useTranslate } from '@/i18n';
+import { saveFile } from '@/storage';
 import { Button, Card, ProblemBanner, Section, Text } from '@/ui';
-import { saveJsonFile } from './saveFile';
 
 // The file holds the member's photos, so on a weak signal it takes as long as an upload.
 const TIMEOUT_MS = 120_000;
 
 async function downloadData(): Promise<void> {
   const data = await request(privacyRoutes.exportData, {}, { timeout: TIMEOUT_MS });
-  await saveJsonFile(`${APP_NAME}-data-${fromLocalDate(new Date())}.json`, JSON.stringify(data, null, 2));
+  await saveFile(`${APP_NAME}-data-${fromLocalDate(new Date())}.json`, JSON.stringify(data, null, 2), 'json');
 }
 
 export function DownloadCard(): ReactNode {

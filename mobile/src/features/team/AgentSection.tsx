@@ -15,7 +15,7 @@ import { ask, Button, Card, Row, RowGroup, Section, Tag, Text, toast, useToasted
 import { ContactDetails } from './ContactDetails';
 import { LatestRequest } from './LatestRequest';
 import { SettlementRoles } from './SettlementRoles';
-import { changeTeam, useConfirmedSwitch } from './useTeamTask';
+import { changeTeam, useConfirmedSwitch } from './changeTeam';
 
 const enterOwnAgent = (purpose: AgentPurpose): void =>
   router.push(purpose === 'main' ? '/team/agent' : { pathname: '/team/agent', params: { purpose } });

@@ -6,7 +6,7 @@ import { useTranslate } from '@/i18n';
 import { Callout, Card } from '@/ui';
 import { FormScreen, useFinishForm } from './FormScreen';
 import { NoteFields } from './NoteFields';
-import { changeTeam } from './useTeamTask';
+import { changeTeam } from './changeTeam';
 
 const DRAFT_KEY = 'team.assistance';
 

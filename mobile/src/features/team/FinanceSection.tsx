@@ -3,16 +3,16 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { request } from '@/api';
 import { useTranslate } from '@/i18n';
-import { ask, Button, Icon, RowGroup, Section, Text, Touchable } from '@/ui';
+import { ask, Button, Icon, RowGroup, Section, Text, Touchable, useToastedTask } from '@/ui';
 import { LatestRequest } from './LatestRequest';
-import { changeTeam, useTeamTask } from './useTeamTask';
+import { changeTeam } from './changeTeam';
 
 const MODES = ['broker', 'cash'] as const;
 
 export function FinanceSection({ team: { financeMode, latest } }: { team: MoveTeam }): ReactNode {
   const t = useTranslate();
   const isWaitingForBroker = latest.broker !== null && isOpenRequest(latest.broker);
-  const choose = useTeamTask(async (mode: (typeof MODES)[number]) => {
+  const choose = useToastedTask(async (mode: (typeof MODES)[number]) => {
     const closesRequest = mode === 'cash' && isWaitingForBroker;
     if (closesRequest && !(await ask(t('team.finance.toCash', { returnObjects: true })))) return;
     await changeTeam(() => request(teamRoutes.setFinance, { body: { mode } }));

@@ -4,12 +4,12 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { request as call } from '@/api';
 import { useTranslate } from '@/i18n';
-import { ask, Button, Card, Row, RowGroup, Text, toast } from '@/ui';
+import { ask, Button, Card, Row, RowGroup, Text, toast, useToastedTask } from '@/ui';
 import { ContactDetails } from './ContactDetails';
 import { topicList } from './labels';
 import { StatusTag, TitleAndStatus } from './StatusTag';
 import { Timeline } from './Timeline';
-import { changeTeam, useTeamTask } from './useTeamTask';
+import { changeTeam } from './changeTeam';
 
 interface LatestRequestProps {
   request: TeamRequest | null;
@@ -45,7 +45,7 @@ export function LatestRequest({ request, children }: LatestRequestProps): ReactN
 function RequestCard({ request }: { request: TeamRequest }): ReactNode {
   const t = useTranslate();
   const { id, version, kind, status, contact, topics } = request;
-  const choose = useTeamTask(async () => {
+  const choose = useToastedTask(async () => {
     const { name } = await changeTeam(() => call(teamRoutes.chooseAgent, { params: { id }, body: { version } }));
     toast(t('team.agent.chosen', { name }));
   });
@@ -77,7 +77,7 @@ function RequestActions({ request, children }: { request: TeamRequest; children:
   const t = useTranslate();
   const { id, kind, note, phone } = request;
   const written = [note, phone].filter(Boolean).join('\n');
-  const cancel = useTeamTask(async () => {
+  const cancel = useToastedTask(async () => {
     if (!(await ask({ ...t('team.request.cancelQuestion', { returnObjects: true }), destructive: true }))) return;
     await changeTeam(() => call(teamRoutes.cancelRequest, { params: { id } }));
     toast(t('team.request.cancelled'));

@@ -13,7 +13,7 @@ import { useTranslate } from '@/i18n';
 import { Text } from '@/ui';
 import { ContactFields, contactValues } from './ContactFields';
 import { FormScreen, useFinishForm, WithTeam } from './FormScreen';
-import { useConfirmedSwitch } from './useTeamTask';
+import { useConfirmedSwitch } from './changeTeam';
 
 const agentOf = (team: MoveTeam, purpose: AgentPurpose): SettlementAgent | null =>
   purpose === 'main' ? team.agent : team.buyingAgent;

@@ -6,7 +6,7 @@ import { useTranslate } from '@/i18n';
 import { Callout, Card } from '@/ui';
 import { FormScreen, useFinishForm, WithOpenRequest } from './FormScreen';
 import { NoteFields } from './NoteFields';
-import { changeTeam } from './useTeamTask';
+import { changeTeam } from './changeTeam';
 
 export function RequestNoteScreen(): ReactNode {
   const t = useTranslate();

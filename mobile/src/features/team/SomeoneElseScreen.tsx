@@ -5,7 +5,7 @@ import { DraftNotice, TextField, useSchemaForm, useSubmission } from '@/forms';
 import { useTranslate } from '@/i18n';
 import { Card, Text } from '@/ui';
 import { FormScreen, useFinishForm, WithOpenRequest } from './FormScreen';
-import { changeTeam } from './useTeamTask';
+import { changeTeam } from './changeTeam';
 
 const reasonSchema = someoneElseSchema.pick({ reason: true });
 

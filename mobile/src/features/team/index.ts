@@ -14,4 +14,4 @@ export { nameAndFirm, offerLines, requestTitle, topicList } from './labels';
 export { SettlementRoles } from './SettlementRoles';
 export { StatusTag, TitleAndStatus } from './StatusTag';
 export { Timeline } from './Timeline';
-export { changeTeam } from './useTeamTask';
+export { changeTeam } from './changeTeam';

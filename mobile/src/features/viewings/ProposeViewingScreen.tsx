@@ -1,4 +1,4 @@
-import { isUpcoming, timeZoneOf, viewingRoutes, type Conversation, type ConversationHome } from '@movematch/domain';
+import { isUpcoming, timeZoneOf, viewingRoutes, type Conversation, type HomeSummary } from '@movematch/domain';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
@@ -24,7 +24,8 @@ export function ProposeViewingScreen({ conversation, homeId }: ProposalProps): R
   const homes = [conversation.pinnedProperty, conversation.otherProperty].filter((home) => home !== null);
   const first = homes.find((home) => home.id === homeId) ?? homes[0];
   const { readOnlyReason } = conversation;
-  if (first && !readOnlyReason) return <ProposalForm conversation={conversation} homes={homes} first={first} />;
+  if (first && !readOnlyReason && !homes.some((home) => home.hasMovedOut))
+    return <ProposalForm conversation={conversation} homes={homes} first={first} />;
   return (
     <Screen title={t('viewings.arrange')} back={`/chat/${conversation.id}`}>
       <Callout message={t(readOnlyReason ? `chat.readOnly.${readOnlyReason}` : 'viewings.form.noHome')} />
@@ -34,8 +35,8 @@ export function ProposeViewingScreen({ conversation, homeId }: ProposalProps): R
 
 interface FormProps {
   conversation: Conversation;
-  homes: ConversationHome[];
-  first: ConversationHome;
+  homes: HomeSummary[];
+  first: HomeSummary;
 }
 
 function ProposalForm({ conversation: { id, other }, homes, first }: FormProps): ReactNode {
@@ -44,7 +45,7 @@ function ProposalForm({ conversation: { id, other }, homes, first }: FormProps):
   const now = useServerNow();
   const whenInFront = useWhenInFront();
   const name = other?.firstName ?? '';
-  const homeOf = (homeId: string): ConversationHome => homes.find((each) => each.id === homeId) ?? first;
+  const homeOf = (homeId: string): HomeSummary => homes.find((each) => each.id === homeId) ?? first;
   const asksAddress = useAsksAddress(id);
 
   const draftKey = `viewing.${id}.${first.id}`;

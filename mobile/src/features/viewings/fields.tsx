@@ -41,6 +41,7 @@ export function WhenFields<Values extends FieldValues>({
           control={control}
           name={'time' as Path<Values>}
           mode="time"
+          opensAt="10:00"
           label={yourTime ? t('viewings.form.timeAtHome', { zone: zoneLabel(timeZone) }) : t('viewings.form.time')}
           hint={(startsAt && yourTime) ?? undefined}
         />

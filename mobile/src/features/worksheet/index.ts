@@ -1,3 +1,2 @@
-export { openWorksheet } from './subject';
 export { WorksheetButton } from './WorksheetButton';
 export { WorksheetScreen } from './WorksheetScreen';

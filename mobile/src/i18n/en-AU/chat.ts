@@ -71,7 +71,6 @@ export const chat = {
   menu: {
     open: 'More options',
     offers: 'Offer history',
-    agent: 'My settlement agent',
     report: 'Report',
     block: 'Block',
   },

@@ -11,6 +11,7 @@ export const common = {
   loading: 'Loading',
   optional: '{{label}} (optional)',
   chooseDate: 'Choose a date',
+  chooseTime: 'Choose a time',
   showPassword: 'Show password',
   hidePassword: 'Hide password',
   formerMember: 'Former member',

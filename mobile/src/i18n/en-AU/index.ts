@@ -1,6 +1,7 @@
 export { admin } from './admin';
 export { chat } from './chat';
 export { common } from './common';
+export { details } from './details';
 export { forms } from './forms';
 export { matches } from './matches';
 export { notices } from './notices';
@@ -11,4 +12,6 @@ export { safety } from './safety';
 export { settings } from './settings';
 export { team } from './team';
 export { verification } from './verification';
+export { viewings } from './viewings';
 export { welcome } from './welcome';
+export { worksheet } from './worksheet';

@@ -110,6 +110,7 @@ export const offers = {
       me: 'Swap: you would pay {{amount}}',
       them: 'Swap: you would get {{amount}}',
       nobody: 'Swap: no difference to pay',
+      costs: 'Before loans, duty and selling costs',
       apart_one: 'Settlements are 1 day apart',
       apart_other: 'Settlements are {{count}} days apart',
     },

@@ -61,7 +61,7 @@ export const viewings = {
     confirmTitle: 'Confirm the viewing',
     confirm: 'Confirm and share address',
     now: 'Now {{when}}',
-    noHome: 'There is no home to view in this chat.',
+    noHome: 'This chat is from a move that has ended, so there is no home to view.',
     safety: 'Have someone with you if you can, and tell a friend where you will be.',
   },
 };

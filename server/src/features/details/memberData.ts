@@ -17,4 +17,5 @@ export const memberData: MemberData = {
     dropShares(work, or(goes({ userId: one, recipientId: other }), goes({ userId: other, recipientId: one }))),
   onSuspension: dropAllOf,
   onDeletionRequest: dropAllOf,
+  onNewMove: (work, memberId) => dropShares(work, eq(userId, memberId)),
 };

@@ -3,8 +3,8 @@ import type { AppContext } from '../../context';
 import type { Work } from '../../db/transaction';
 import { invalid, notFound } from '../../errors';
 import { spend, type Limit } from '../../security/limits';
-import { actInConversation, appendMessage } from '../chat';
-import { loadPublicHomes } from '../profile';
+import { actInConversation, appendMessage, homeIdOf, type ChatWork } from '../chat';
+import { loadHomeSummaries } from '../profile';
 import { readShare, visibleAddress, writeShare, type Direction, type Share } from './shares';
 
 const DETAILS_SHARED: Limit = { what: 'changes to your shared details', max: 60, minutes: 60 };
@@ -16,8 +16,8 @@ const DETAIL_NAMES: Record<ShareableDetail, string> = {
   agent: 'settlement agent',
 };
 
-async function withSuburb(work: Work, ownerId: string, typed: string): Promise<string> {
-  const home = (await loadPublicHomes(work, [ownerId])).get(ownerId);
+async function withSuburb(work: ChatWork, typed: string): Promise<string> {
+  const [home] = (await loadHomeSummaries(work, [homeIdOf(work.conversation, work.me.id)])).values();
   if (!home) throw notFound('home');
   return fullAddress(typed, home);
 }
@@ -46,7 +46,7 @@ export function changeDetails(
     const before = await readShare(work, { userId: memberId, recipientId: work.other.id });
     const after = { ...before, ...typed, sharesAgent: agent ?? before.sharesAgent };
     if (address !== undefined) {
-      after.address = address && (await withSuburb(work, memberId, address));
+      after.address = address && (await withSuburb(work, address));
       after.isAddressHeld = false;
     }
     await writeShare(work, after);
@@ -59,11 +59,11 @@ export function changeDetails(
 }
 
 /** For an owner who agrees to a time. An address that the visitor cannot see yet is held until `releaseAddress`. */
-export async function holdAddress(work: Work, direction: Direction, typed: string | null): Promise<void> {
-  const share = await readShare(work, direction);
+export async function holdAddress(work: ChatWork, typed: string | null): Promise<void> {
+  const share = await readShare(work, { userId: work.me.id, recipientId: work.other.id });
   if (!typed && !share.address) throw invalid({ address: 'Enter the address, so that they can find your home.' });
   if (!typed) return;
-  const address = await withSuburb(work, direction.userId, typed);
+  const address = await withSuburb(work, typed);
   await writeShare(work, { ...share, address, isAddressHeld: !visibleAddress(share) });
 }
 

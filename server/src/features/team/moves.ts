@@ -1,7 +1,6 @@
 import type { MoveOutline, Offer, OfferOutline, State } from '@movematch/domain';
-import { and, eq, inArray, isNull, sql } from 'drizzle-orm';
+import { eq, inArray, sql } from 'drizzle-orm';
 import type { AppContext } from '../../context';
-import { conversations } from '../chat/tables';
 import { acceptedOffersOf } from '../offers';
 import { profiles, suburbs } from '../profile/tables';
 
@@ -10,26 +9,12 @@ interface MoveFacts {
   acceptedOffers: OfferOutline[];
 }
 
-/** An offer stays accepted after a block, but there is then nobody to settle with. */
-async function liveAcceptedOffers(ctx: AppContext, memberIds: string[]): Promise<Offer[]> {
-  const offers = await acceptedOffersOf(ctx, memberIds);
-  if (offers.length === 0) return [];
-  const conversationIds = offers.map((offer) => offer.conversationId);
-  const unblocked = await ctx.db
-    .select({ id: conversations.id })
-    .from(conversations)
-    .where(and(inArray(conversations.id, conversationIds), isNull(conversations.blockedAt)));
-  return offers.filter((offer) => unblocked.some(({ id }) => id === offer.conversationId));
-}
-
-/** Keeps the newest on each home in each conversation. `offers` is newest first. */
 function outlineOffers(offers: Offer[], memberId: string): OfferOutline[] {
   const outlines: OfferOutline[] = [];
   for (const { id, conversationId, buyer, seller, home, amountAud, settlementDate } of offers) {
     if (!buyer || !seller || !home || amountAud === null || settlementDate === null) continue;
     if (buyer.id !== memberId && seller.id !== memberId) continue;
     const side = buyer.id === memberId ? 'buying' : 'selling';
-    if (outlines.some((newer) => newer.conversationId === conversationId && newer.side === side)) continue;
     outlines.push({ id, conversationId, side, home, amountAud, settlementDate });
   }
   return outlines;
@@ -50,10 +35,14 @@ export async function loadMoves(ctx: AppContext, memberIds: string[]): Promise<(
     .from(profiles)
     .innerJoin(suburbs, eq(suburbs.id, profiles.suburbId))
     .where(inArray(profiles.userId, memberIds));
-  const offers = await liveAcceptedOffers(ctx, memberIds);
+  const offers = await acceptedOffersOf(ctx, memberIds);
 
-  return (memberId) => ({
-    move: outlines.find((outline) => outline.memberId === memberId) ?? null,
-    acceptedOffers: outlineOffers(offers, memberId),
-  });
+  return (memberId) => {
+    const outline = outlines.find((each) => each.memberId === memberId);
+    const acceptedOffers = outlineOffers(offers, memberId);
+    // A home that they have agreed to buy may lie outside the areas that they asked for.
+    const agreedStates = acceptedOffers.filter(({ side }) => side === 'buying').map(({ home }) => home.state);
+    const move = outline && { ...outline, buyingStates: [...new Set([...outline.buyingStates, ...agreedStates])] };
+    return { move: move ?? null, acceptedOffers };
+  };
 }

@@ -5,6 +5,7 @@ import {
   viewedHomeSchema,
   viewingStart,
   viewingStatusAt,
+  type HomeSummary,
   type Viewing,
   type ViewingAcceptance,
   type ViewingProposal,
@@ -15,9 +16,9 @@ import { and, eq } from 'drizzle-orm';
 import type { AppContext } from '../../context';
 import { invalid, notFound, Refusal, theRow } from '../../errors';
 import { spend, type Limit } from '../../security/limits';
-import { actInConversation, type ChatWork } from '../chat';
+import { actInConversation, homeIdOf, type ChatWork } from '../chat';
 import { holdAddress, releaseAddress } from '../details';
-import { loadPublicHomes } from '../profile';
+import { loadHomeSummaries } from '../profile';
 import { announceViewing, asIRead, updateViewing } from './changes';
 import { readViewing, roleOf, stillToCome } from './reading';
 import { viewings, type ViewingRow } from './tables';
@@ -30,9 +31,22 @@ function requireStart(work: ChatWork, wall: WallTime, timeZone: string): Date {
   return start.startsAt;
 }
 
+/** A home that is sold can still be viewed, as its buyer may want to before moving in. */
+async function requireHomeToView(work: ChatWork, homeId: string): Promise<HomeSummary> {
+  const homes = await loadHomeSummaries(
+    work,
+    [work.me, work.other].map(({ id }) => homeIdOf(work.conversation, id)),
+  );
+  const home = homes.get(homeId);
+  if (!home) throw notFound('home');
+  if ([...homes.values()].some((each) => each.hasMovedOut))
+    throw new Refusal('move_ended', 'This chat is from a move that has ended.');
+  return home;
+}
+
 /** An owner agrees to a time only together with the address. */
 async function takeAddress(work: ChatWork, ownerId: string, address: string | null): Promise<void> {
-  if (ownerId === work.me.id) await holdAddress(work, { userId: ownerId, recipientId: work.other.id }, address);
+  if (ownerId === work.me.id) await holdAddress(work, address);
   else if (address) throw invalid({ address: 'Only the owner of the home gives its address.' });
 }
 
@@ -46,9 +60,8 @@ export function proposeViewing(
   { homeId, address, ...wall }: ViewingProposal,
 ): Promise<Viewing> {
   return actInConversation(ctx, memberId, conversationId, async (work) => {
-    const homes = await loadPublicHomes(work, [memberId, work.other.id]);
-    const [ownerId, home] = [...homes].find(([, each]) => each.id === homeId) ?? [];
-    if (!ownerId || !home) throw notFound('home');
+    const home = await requireHomeToView(work, homeId);
+    const { ownerId } = home;
     const timeZone = timeZoneOf(home);
     const startsAt = requireStart(work, wall, timeZone);
 

@@ -3,7 +3,7 @@ import { and, eq, type SQL } from 'drizzle-orm';
 import type { Work } from '../../db/transaction';
 import { theRow } from '../../errors';
 import { refreshScreens } from '../../realtime/announce';
-import { appendMessage, type ChatWork } from '../chat';
+import { appendLine, appendMessage, type ChatWork } from '../chat';
 import { stillToCome, toViewing } from './reading';
 import { viewings, type ViewingRow } from './tables';
 
@@ -50,6 +50,6 @@ export async function cancelUpcoming(work: Work, where: SQL | undefined, senderI
   for (const row of upcoming) {
     await updateViewing(work, row, { status: 'cancelled' });
     refreshScreens(work, [row.ownerId, row.visitorId], 'viewings');
-    void senderId;
+    if (senderId) await appendLine(work, row.conversationId, { senderId, ...lineOf('cancelled', row) });
   }
 }

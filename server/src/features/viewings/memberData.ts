@@ -12,4 +12,5 @@ export const memberData: MemberData = {
   onBlock: (work, [one, other]) => cancelUpcoming(work, and(viewingsOf(one), viewingsOf(other))),
   onSuspension: cancelAllOf,
   onDeletionRequest: cancelAllOf,
+  onMoveEnded: cancelAllOf,
 };

@@ -1,7 +1,7 @@
 import { worksheetRoutes as routes } from '@movematch/domain';
 import type { Feature } from '../../feature';
 import { handle } from '../../http/endpoint';
-import { readWorksheet, saveWorksheet } from './figures';
+import { dropWorksheet, readWorksheet, saveWorksheet } from './figures';
 import { worksheets } from './tables';
 
 export { toWorksheetRow } from './figures';
@@ -11,5 +11,5 @@ export const worksheetFeature: Feature = {
     handle(routes.read, ({ ctx, caller }) => readWorksheet(ctx, caller.id)),
     handle(routes.save, ({ ctx, caller, body }) => saveWorksheet(ctx, caller.id, body)),
   ],
-  memberData: { textTables: [worksheets], exportSections: { worksheet: readWorksheet } },
+  memberData: { textTables: [worksheets], exportSections: { worksheet: readWorksheet }, onNewMove: dropWorksheet },
 };

@@ -10,11 +10,25 @@ import {
   Timeline,
   TitleAndStatus,
   topicList,
-  useTeamTask,
   WaysToReach,
+  requestTitle,
 } from '@/features/team';
 import { useTranslate } from '@/i18n';
-import { ask, Button, Card, Detail, Loaded, Row, RowGroup, Screen, Section, Tag, Text, toast } from '@/ui';
+import {
+  ask,
+  Button,
+  Card,
+  Detail,
+  Loaded,
+  Row,
+  RowGroup,
+  Screen,
+  Section,
+  Tag,
+  Text,
+  toast,
+  useToastedTask,
+} from '@/ui';
 import { timeframeText } from './timeframeText';
 
 export function RequestFileScreen(): ReactNode {
@@ -29,11 +43,7 @@ export function RequestFileScreen(): ReactNode {
     />
   );
   return (
-    <Screen
-      title={data ? t(`team.kind.${data.kind}`) : t('admin.requests.request')}
-      back="/admin/requests"
-      footer={assign}
-    >
+    <Screen title={data ? requestTitle(data) : t('admin.requests.request')} back="/admin/requests" footer={assign}>
       <Loaded query={query}>
         {(file) => (
           <>
@@ -105,7 +115,7 @@ const PLAIN_STATUSES = ['inProgress', 'submitted', 'closed'] as const;
 
 function StatusActions({ file: { id, version, status: current, contact } }: { file: RequestFile }): ReactNode {
   const t = useTranslate();
-  const setStatus = useTeamTask(async (status: (typeof PLAIN_STATUSES)[number]) => {
+  const setStatus = useToastedTask(async (status: (typeof PLAIN_STATUSES)[number]) => {
     const question = status === 'closed' ? 'closeQuestion' : contact && 'unassignQuestion';
     if (question && !(await ask({ ...t(`admin.requests.${question}`, { returnObjects: true }), destructive: true })))
       return;

@@ -1,6 +1,6 @@
 import { displayName, type QueuedRequest } from '@movematch/domain';
 import type { ReactNode } from 'react';
-import { nameAndFirm, offerLines, StatusTag } from '@/features/team';
+import { nameAndFirm, offerLines, StatusTag, requestTitle } from '@/features/team';
 import { useTranslate } from '@/i18n';
 import { formatAge } from '@/lib';
 import { IconLine } from '@/ui';
@@ -9,12 +9,12 @@ import { timeframeText } from './timeframeText';
 
 export function RequestRecord({ request }: { request: QueuedRequest }): ReactNode {
   const t = useTranslate();
-  const { id, kind, status, member, move, acceptedOffers, contact, createdAt } = request;
+  const { id, status, member, move, acceptedOffers, contact, createdAt } = request;
   return (
     <RecordCard
       href={`/admin/requests/${id}`}
       title={displayName(member)}
-      detail={t(`team.kind.${kind}`)}
+      detail={requestTitle(request)}
       tags={<StatusTag status={status} />}
       note={t('admin.requests.asked', { age: formatAge(createdAt) })}
     >

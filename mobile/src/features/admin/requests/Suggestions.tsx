@@ -2,9 +2,9 @@ import { contactKey, teamStaffRoutes, type SuggestedContact } from '@movematch/d
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { request } from '@/api';
-import { changeTeam, nameAndFirm, useTeamTask } from '@/features/team';
+import { changeTeam, nameAndFirm } from '@/features/team';
 import { useTranslate } from '@/i18n';
-import { ask, IconButton, RowGroup, Text, Touchable } from '@/ui';
+import { ask, IconButton, RowGroup, Text, Touchable, useToastedTask } from '@/ui';
 
 const MOST_SHOWN = 3;
 
@@ -17,7 +17,7 @@ interface SuggestionsProps {
 
 export function Suggestions({ contacts, typedName, onChoose }: SuggestionsProps): ReactNode {
   const t = useTranslate();
-  const forget = useTeamTask(async ({ id, name }: SuggestedContact) => {
+  const forget = useToastedTask(async ({ id, name }: SuggestedContact) => {
     if (!(await ask({ ...t('admin.requests.forgetQuestion', { returnObjects: true, name }), destructive: true })))
       return;
     await changeTeam(() => request(teamStaffRoutes.forgetTeamContact, { params: { id } }));

@@ -1,6 +1,7 @@
 import type { HomeFacts, Match } from '@movematch/domain';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { WorksheetButton } from '@/features/worksheet';
 import { useTranslate } from '@/i18n';
 import { Callout, Card, Icon, Section, Text } from '@/ui';
 import { SIZE_FACTS, sizeFactOf } from './HomeSummary';
@@ -29,6 +30,7 @@ export function BesideMyHome({ match, myHome }: { match: Match; myHome: HomeFact
           </Text>
         </View>
       </Card>
+      <WorksheetButton home={match.property} />
     </Section>
   );
 }

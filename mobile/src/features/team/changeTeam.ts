@@ -1,9 +1,8 @@
-import { useMutation } from '@tanstack/react-query';
 import { useNavigation } from 'expo-router/react-navigation';
 import { refreshTopics, toProblem } from '@/api';
 import { useTranslate } from '@/i18n';
 import { untilDoneOrOffline } from '@/lib';
-import { ask, toastFailure, toastProblem } from '@/ui';
+import { ask, toastFailure } from '@/ui';
 
 /** Sends a change, and waits until the screens behind show it. A refusal often means that they were out of date. */
 export async function changeTeam<Result>(send: () => Promise<Result>): Promise<Result> {
@@ -43,18 +42,4 @@ export function useConfirmedSwitch(question: 'toFind' | 'toOwn'): (send: Switchi
     }
     return true;
   };
-}
-
-export interface TeamTask<Input> {
-  run: (input: Input) => void;
-  isBusy: boolean;
-}
-
-/** An action outside a form. It ignores taps while it runs, and a failure becomes a toast. */
-export function useTeamTask<Input = void>(task: (input: Input) => Promise<unknown>): TeamTask<Input> {
-  const { mutate, isPending } = useMutation({
-    mutationFn: task,
-    onError: (failure, input): void => toastProblem(failure, () => mutate(input)),
-  });
-  return { run: (input) => void (isPending || mutate(input)), isBusy: isPending };
 }

@@ -1,11 +1,12 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import { SHARED_FILES_FOLDER } from '@/storage';
+import { FILE_KINDS, type FileKind } from './fileKinds';
+import { SHARED_FILES_FOLDER } from './stores';
 
 /** Offers the file through the share sheet. It stays until sign-out, because Android's receiver may read it later. */
-export async function saveJsonFile(name: string, json: string): Promise<void> {
+export async function saveFile(name: string, text: string, kind: FileKind): Promise<void> {
   const file = new File(new Directory(Paths.cache, SHARED_FILES_FOLDER), name);
   file.create({ intermediates: true, overwrite: true });
-  file.write(json);
-  await shareAsync(file.uri, { mimeType: 'application/json', UTI: 'public.json' });
+  file.write(text);
+  await shareAsync(file.uri, FILE_KINDS[kind]);
 }
