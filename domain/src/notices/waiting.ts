@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { instantSchema } from '../api/shapes';
-import { SALE_ROLES, SALE_STEPS } from '../sales/states';
+import { SALE_ROLES, SALE_STEPS } from '../sales/sale';
 
 /** In the order in which those with no deadline are listed. */
 export const WAITING_KINDS = [

@@ -7,7 +7,7 @@ import { RowGroup, SwitchRow, useToastedAction } from '@/ui';
 /** Moves at once, and moves back with a reason if the server could not keep the change. */
 function NoticeSwitch({ kind }: { kind: keyof NotificationSettings }): ReactNode {
   const t = useTranslate();
-  const saved = useUser().notifications[kind];
+  const saved = useUser().notifications[kind] ?? true;
   const save = useToastedAction(accountRoutes.saveNotifications, {
     // One at a time, so that the last of several quick taps is the one that is kept.
     scope: { id: 'notifications' },
