@@ -1,8 +1,10 @@
 import { join } from 'node:path';
 import { addDays, format } from 'date-fns';
+import { File } from 'expo-file-system';
 import { Image } from 'expo-image';
 import { ExpoRoot, router } from 'expo-router';
 import { act, fireEvent, getMockContext, render, screen } from 'expo-router/testing-library';
+import { shareAsync } from 'expo-sharing';
 import { colorScheme } from 'nativewind';
 import { Platform, StyleSheet } from 'react-native';
 import { PALETTES, TYPE_SCALE } from '@/theme/tokens';
@@ -10,6 +12,8 @@ import { camera } from './device/camera';
 import './device/network';
 import { onServer, startServer, stopServer } from './server';
 import { control, eventually, fill, pickDate, see, tap } from './user';
+
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
 beforeAll(async () => {
   expect(Platform.OS).toBe(process.env.EXPO_OS);
@@ -121,6 +125,23 @@ async function chat(conversationId: string) {
   await see('Saturday suits us.');
 }
 
+async function view() {
+  const day = addDays(new Date(), 5);
+  await tap('Arrange a viewing');
+  await pickDate('Day', day);
+  await pickDate('Time (Perth time)', new Date(2027, 0, 15, 14, 30));
+  await tap('Propose this time');
+  await see(/^Waiting for Blair/);
+  await onServer('neighbourConfirms', '12 Invented Street');
+  await see('12 Invented Street, Cottesloe WA 6011');
+
+  await tap('Add to calendar');
+  await eventually(() => expect(shareAsync).toHaveBeenCalled());
+  const [uri, options] = jest.mocked(shareAsync).mock.lastCall!;
+  expect(options).toMatchObject({ mimeType: 'text/calendar' });
+  expect(await new File(uri).text()).toContain(`DTSTART:${format(day, 'yyyyMMdd')}T063000Z`);
+}
+
 async function offer(conversationId: string) {
   const settles = addDays(new Date(), 120);
   await tap('Make offer');
@@ -174,6 +195,7 @@ test('a new member goes from sign-up to an accepted offer', async () => {
   await verify();
   const conversationId = await connect();
   await chat(conversationId);
+  await view();
   await offer(conversationId);
   await lookAround();
   await signOut();

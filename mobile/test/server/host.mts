@@ -5,6 +5,7 @@ import {
   offerRoutes,
   verificationRoutes,
   verificationStaffRoutes,
+  viewingRoutes,
   type Role,
 } from '@movematch/domain';
 import { addHomeowner, connectMembers, plainJpeg, sendText, startTestServer } from '@movematch/server/testing';
@@ -46,6 +47,10 @@ const commands = {
   neighbourSays: (conversationId: string, text: string) => sendText(neighbourSocket, conversationId, text),
   neighbourHears: () =>
     neighbourSocket.next('message.new', ({ kind, senderId }) => kind === 'text' && senderId !== neighbour.id),
+  async neighbourConfirms(address: string) {
+    const { id, version } = (await neighbour.call(viewingRoutes.upcoming)).items[0]!;
+    return neighbour.call(viewingRoutes.accept, { params: { id }, body: { version, address } });
+  },
   async neighbourAccepts(conversationId: string) {
     const [offer] = (await neighbour.call(offerRoutes.list, { params: { id: conversationId } })).items;
     return neighbour.call(offerRoutes.accept, { params: { id: offer!.id } });

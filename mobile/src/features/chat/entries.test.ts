@@ -27,3 +27,8 @@ test('a gap and an erased message are marked', () => {
   const rows = oldestFirst([message(1), message(3, { senderId: null, text: null, kind: 'offer' })]);
   expect(rows).toMatchObject([{ followsGap: false }, { followsGap: true, kind: 'erased' }]);
 });
+
+test('only the newest line about a viewing becomes its card', () => {
+  const about = ['first', 'second', null, 'first'].map((viewingId, index) => message(index + 1, { viewingId }));
+  expect(oldestFirst(about).map(({ viewingId }) => viewingId)).toEqual([undefined, 'second', undefined, 'first']);
+});

@@ -9,6 +9,7 @@ const deletion = {
         'You are signed out everywhere, and this device is cleared.',
         "You leave everyone's matches, and your photos and ID images are destroyed.",
         'Open offers are withdrawn and move team requests are closed.',
+        'Viewings are cancelled, and details that you shared with other members are destroyed.',
       ],
     },
     {
@@ -52,7 +53,8 @@ const notice = {
       title: 'What we collect',
       points: [
         'Your account: first name, last initial, email, notification choices and a notification token for your device. Your password is kept only as a one-way hash.',
-        'Your plans: the home you own, its suburb, photos and estimated value, the home and areas you want, your price range, dates and finance choice. We never ask for your street.',
+        'Your plans: the home you own, its suburb, photos and estimated value, the home and areas you want, your price range, dates and finance choice.',
+        'Only if you give them: the times of your viewings, your worksheet figures, and any legal name, phone number or street address that you share with a member. The figures and shared details are stored encrypted.',
         'Your identity: legal name, date of birth, a photo of your ID and a selfie. All are stored encrypted.',
         'What you do here: who you connect with, hide, block or report, your messages and when they are read, your offers, your settlement agent and your move team requests, with any phone number you add.',
         'Your network address, used only to limit repeated attempts.',
@@ -73,7 +75,8 @@ const notice = {
         "Your home's facts, suburb, photos, description and a value band. We remove the location hidden inside photos.",
         'The types and bedrooms you want, the dates you have in common, and how well your plans fit, including whether you have made a finance choice.',
         'Messages and offers you send them, and when you have read theirs.',
-        'They are not shown your email, legal name, date of birth, exact value, price range or list of areas. A determined member could estimate the last three from how a match score changes.',
+        'Your legal name, phone number, street address or settlement agent, only if you share it with that member. You can take it back.',
+        'They are not shown your email, identity check, date of birth, exact value, price range or list of areas. A determined member could estimate the last three from how a match score changes.',
       ],
     },
     {
@@ -82,6 +85,7 @@ const notice = {
         'Your name, email and account status, and the identity details and images you send for checking.',
         'Your move team requests, with an outline of your move and any accepted offers, so that they can introduce a broker or agent.',
         'A conversation, only if one of you reports it. Each look at a conversation or an ID image is logged.',
+        'Never your worksheet, or the details that you share with a member.',
       ],
     },
     {
