@@ -1,12 +1,12 @@
+import { isUtf8 } from 'node:buffer';
 import { readFileSync } from 'node:fs';
+import Papa from 'papaparse';
 import { z } from 'zod';
 import type { DataCredit, Suburb } from '../../src/suburbs/suburb';
-import { STATES } from '../../src/values/states';
-import { choice, line } from '../../src/values/text';
+import { placeLabel, placeSchema } from '../../src/profile/places';
+import { wholeNumber } from '../../src/values/numbers';
+import { lenient, plainText } from '../../src/values/text';
 import { identityOf, type Source } from './columns';
-
-const HEADER = 'name,state,postcode,lat,lng,population';
-const COMMA_OUTSIDE_QUOTES = /,(?=(?:[^"]*"[^"]*")*[^"]*$)/;
 
 const CREDITS: DataCredit[] = [
   {
@@ -23,39 +23,59 @@ const CREDITS: DataCredit[] = [
   },
 ];
 
+/** No coordinate reaches a thousand, so a comma in one is its decimal mark. */
+function degrees(min: number, max: number): z.ZodType<number, number | string> {
+  const message = `Give decimal degrees from ${min} to ${max}.`;
+  return lenient(z.number(message).min(min, message).max(max, message), (text) => Number(text.replace(',', '.')));
+}
+
 const rowSchema = z.object({
-  name: line(80, 'Give a name.'),
-  state: choice(STATES),
-  // Spreadsheets drop the leading zero of Northern Territory postcodes.
-  postcode: z
-    .string()
-    .regex(/^\d{3,4}$/, 'Give four digits.')
-    .transform((digits) => digits.padStart(4, '0')),
-  lat: z.coerce.number().min(-56).max(-9),
-  lng: z.coerce.number().min(72).max(169),
-  population: z.coerce.number().int().min(0),
+  name: placeSchema.shape.suburb,
+  state: placeSchema.shape.state,
+  postcode: placeSchema.shape.postcode,
+  lat: degrees(-56, -9),
+  lng: degrees(72, 169),
+  population: z.preprocess((cell: string) => cell.trim() || 0, wholeNumber(0, 30_000_000)),
 });
 
-const cellsOf = (row: string): string[] =>
-  row.split(COMMA_OUTSIDE_QUOTES).map((cell) => cell.trim().replace(/^"(.*)"$/, '$1'));
+const COLUMNS = rowSchema.keyof().options;
 
+const headingsOf = (cells: string[]): string[] => cells.map((cell) => plainText(cell).toLowerCase());
+
+const isHeader = (cells: string[]): boolean =>
+  COLUMNS.every((column) => headingsOf(cells).filter((heading) => heading === column).length === 1);
+
+/** Columns may come in any order among others, under a title, with any of the usual separators. */
 export function parseSuburbCsv(text: string): Suburb[] {
-  const [header = '', ...rows] = text.trim().split(/\r?\n/);
-  if (cellsOf(header).join().toLowerCase() !== HEADER || rows.length === 0) {
-    throw new Error(`The first line must be "${HEADER}", with a suburb on each line after it.`);
-  }
+  const { delimiter } = Papa.parse(text, { preview: 1, skipEmptyLines: 'greedy' }).meta;
+  const { data: rows, errors } = Papa.parse<string[]>(text, { delimiter });
+  const [fault] = errors;
+  if (fault) throw new Error(`Line ${(fault.row ?? 0) + 1}: ${fault.message}.`);
+  const headerAt = rows.findIndex(isHeader);
+  const headings = headingsOf(rows[headerAt] ?? []);
+  if (headerAt < 0) throw new Error(`A line must name these columns, once each: ${COLUMNS.join(', ')}.`);
+
   const suburbs = new Map<string, Suburb>();
-  rows.forEach((row, index) => {
-    const [name, state, postcode, lat, lng, population] = cellsOf(row);
-    const parsed = rowSchema.safeParse({ name, state, postcode, lat, lng, population });
-    const where = `Line ${index + 2}`;
+  rows.forEach((cells, index) => {
+    if (index <= headerAt || headingsOf(cells).join('') === '') return;
+    const where = `Line ${index + 1}`;
+    if (cells.slice(headings.length).join('').trim() !== '')
+      throw new Error(`${where} has more cells than the header.`);
+    const parsed = rowSchema.safeParse(
+      Object.fromEntries(COLUMNS.map((column) => [column, cells[headings.indexOf(column)] ?? ''])),
+    );
     if (!parsed.success) throw new Error(`${where}:\n${z.prettifyError(parsed.error)}`);
-    if (suburbs.has(identityOf(parsed.data))) throw new Error(`${where} repeats ${name} ${state} ${postcode}.`);
-    suburbs.set(identityOf(parsed.data), parsed.data);
+    const suburb = parsed.data;
+    if (suburbs.has(identityOf(suburb)))
+      throw new Error(`${where} repeats ${placeLabel({ ...suburb, suburb: suburb.name })}.`);
+    suburbs.set(identityOf(suburb), suburb);
   });
+  if (suburbs.size === 0) throw new Error('There is no suburb under the header.');
   return [...suburbs.values()];
 }
 
 export function fromCsv(path: string): Source {
-  return { suburbs: parseSuburbCsv(readFileSync(path, 'utf8')), credits: CREDITS };
+  const bytes = readFileSync(path);
+  if (!isUtf8(bytes)) throw new Error('This file is not UTF-8. In a spreadsheet, save it as "CSV UTF-8".');
+  return { suburbs: parseSuburbCsv(bytes.toString()), credits: CREDITS };
 }

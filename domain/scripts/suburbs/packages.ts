@@ -4,6 +4,7 @@ import type { DataCredit, Suburb } from '../../src/suburbs/suburb';
 import { identityOf, type Source } from './columns';
 import { readPlaces, type Place } from './geonames';
 import { readLocalities, type Locality } from './postal';
+import { mendStrays } from './strays';
 
 const CREDITS: DataCredit[] = [
   {
@@ -31,16 +32,16 @@ const placeKey = ({ name, state }: Place): string => `${nameKey(name.replace(/[ 
 
 const midpoint = (a: Point, b: Point): Point => ({ lat: (a.lat + b.lat) / 2, lng: (a.lng + b.lng) / 2 });
 
-function withPlace({ postcodeCentre, ...suburb }: Locality, namesakes: Place[]): Suburb {
-  const gap = (place: Place): number => Math.min(distanceKm(place, suburb), distanceKm(place, postcodeCentre));
+function withPlace(suburb: Locality, namesakes: Place[]): Locality {
+  const gap = (place: Place): number => Math.min(distanceKm(place, suburb), distanceKm(place, suburb.postcodeCentre));
   const [place] = namesakes.filter((namesake) => gap(namesake) <= SAME_PLACE_KM).sort((a, b) => gap(a) - gap(b));
   if (!place) return suburb;
   const { lat, lng } = distanceKm(place, suburb) <= AGREEMENT_KM ? midpoint(place, suburb) : place;
-  return { ...suburb, lat, lng, population: Math.min(place.population, LARGEST_SUBURB) };
+  return { ...suburb, lat, lng, hasOwnPoint: true, population: Math.min(place.population, LARGEST_SUBURB) };
 }
 
 /** "Richmond East" is a post office in Richmond: it has no people of its own, and shares a postcode and a place. */
-function withoutPostOffices(suburbs: Suburb[]): Suburb[] {
+function withoutPostOffices(suburbs: Locality[]): Locality[] {
   const byIdentity = new Map(suburbs.map((suburb) => [identityOf(suburb), suburb]));
   return suburbs.filter((suburb) => {
     const name = suburb.name.replace(/ (North|South|East|West|Central|Centre|Square|Village|\w+ Street)$/, '');
@@ -49,9 +50,22 @@ function withoutPostOffices(suburbs: Suburb[]): Suburb[] {
   });
 }
 
+/** With no point of its own, "Sapphire Central" is better placed at Sapphire than in the middle of its postcode. */
+function besideNamesakes(suburbs: Locality[]): Suburb[] {
+  const placed = new Map(
+    suburbs.filter(({ hasOwnPoint }) => hasOwnPoint).map((suburb) => [identityOf(suburb), suburb]),
+  );
+  return suburbs.map((suburb) => {
+    const parent = placed.get(identityOf({ ...suburb, name: suburb.name.replace(/ \w+$/, '') }));
+    return parent && !suburb.hasOwnPoint ? { ...suburb, lat: parent.lat, lng: parent.lng } : suburb;
+  });
+}
+
 export function fromPackages(): Source {
   const places = new Map<string, Place[]>();
   for (const place of readPlaces()) places.set(placeKey(place), [...(places.get(placeKey(place)) ?? []), place]);
-  const suburbs = readLocalities().map((locality) => withPlace(locality, places.get(placeKey(locality)) ?? []));
-  return { suburbs: withoutPostOffices(suburbs), credits: CREDITS };
+  const suburbs = mendStrays(readLocalities()).map((locality) =>
+    withPlace(locality, places.get(placeKey(locality)) ?? []),
+  );
+  return { suburbs: besideNamesakes(withoutPostOffices(suburbs)), credits: CREDITS };
 }

@@ -59,6 +59,14 @@ function withAndWithoutState(words: string[], postcode: string): Query[] {
   return queries;
 }
 
+/** For an address with no comma: the text without its first word, then its first two, and so on. */
+export function endingsOfAddress(text: string): string[] {
+  const typed = plainWords(text.slice(0, MAX_QUERY_LENGTH)).trim().split(/\s+/);
+  const streetAt = typed.findIndex((word, at) => /^\d/.test(word) && /^[a-z]/.test(typed[at + 1] ?? '')) + 1;
+  // A street's name is at least one word.
+  return streetAt === 0 ? [] : typed.slice(streetAt + 1).map((_, at, rest) => rest.slice(at).join(' '));
+}
+
 /** Every plausible reading of the text, the most literal first. */
 export function readQueries(text: string): Query[] {
   const typed: string[] =

@@ -1,7 +1,7 @@
 import { STATES } from '../values/states';
 import { joinedNames, spacedNames } from './nameIndex';
 import { spellOut } from './names';
-import { readQueries, type Query } from './query';
+import { endingsOfAddress, readQueries, type Query } from './query';
 import { REGIONS } from './regions';
 import type { Suburb } from './suburb';
 import { postcodes, states, suburbAt } from './table';
@@ -68,6 +68,19 @@ const AS_TYPED = [wholeName, startOfName, wordsInAnyOrder, nameOfRegion];
 
 const isInhabited = (suburb: Suburb): boolean => suburb.population > 0;
 
+/** The longest ending of a street address that names a suburb: a whole name if there is one, else one being typed. */
+function endingAddress(text: string, limit: number): Suburb[] {
+  const endings = endingsOfAddress(text).map(readQueries);
+  for (const matchers of [[wholeName], [startOfName]]) {
+    for (const queries of endings) {
+      const named = queries.filter(({ words }) => words.length > 0);
+      const found = collect(matchers, named, limit);
+      if (found.length > 0) return found;
+    }
+  }
+  return [];
+}
+
 /** Suburbs for a name, a postcode or both, with or without a state, as far as it has been typed. Best first. */
 export function searchSuburbs(text: string, limit: number): Suburb[] {
   const queries = readQueries(text);
@@ -77,6 +90,7 @@ export function searchSuburbs(text: string, limit: number): Suburb[] {
 
   let found = collect(AS_TYPED, queries, limit);
   if (found.length === 0 && queries[0]?.postcode) found = collect(AS_TYPED, anyPostcode, limit);
+  if (found.length === 0) found = endingAddress(text, limit);
   if (found.length >= limit || found.some(isInhabited)) return found;
 
   const barestName = [...anyPostcode].sort((a, b) => a.words.length - b.words.length).slice(0, 1);

@@ -19,8 +19,17 @@ describe('the bundled file', () => {
     expect(suburbs.filter((suburb) => !isSound(suburb))).toEqual([]);
   });
 
+  it.each([
+    ['Winter Valley VIC 3358', 'Delacombe VIC 3356'],
+    ['Galloways Hill QLD 4171', 'Bulimba QLD 4171'],
+    ['Loreto Hill QLD 4120', 'Greenslopes QLD 4120'],
+  ])('has %s beside %s', (...labels) => {
+    const [a, b] = labels.map((wanted) => allSuburbs().find((suburb) => label(suburb) === wanted)!);
+    expect(distanceKm(a!, b!)).toBeLessThan(5);
+  });
+
   it('leaves out post-office boxes and mail centres', () => {
-    expect(allSuburbs().filter(({ name }) => /\b(dc|mc|bc|gpo)$/i.test(name))).toEqual([]);
+    expect(allSuburbs().filter(({ name }) => /\b(dc|mc|bc|gpo|mall|arcade|street|post shop)$/i.test(name))).toEqual([]);
     expect(findSuburb({ suburb: 'Cottesloe', state: 'WA', postcode: '6911' })).toBeUndefined();
   });
 });
@@ -61,6 +70,15 @@ describe('searching', () => {
     ['6011', 'Cottesloe WA 6011'],
     ['Cottesloe WA 6011', 'Cottesloe WA 6011'],
     ['12 Smith St, Cottesloe WA 6011, Australia', 'Cottesloe WA 6011'],
+    ['12 Smith St Richmond VIC 3121', 'Richmond VIC 3121'],
+    ['Unit 3/12 Smith Street Richmond Tas', 'Richmond TAS 7025'],
+    ['12 Acland St St Kilda', 'St Kilda VIC 3182'],
+    ['5 Brighton Rd East St Kilda 3183', 'St Kilda East VIC 3183'],
+    ['8 The Esplanade Mount Pleasant WA 6153 Australia', 'Mount Pleasant WA 6153'],
+    ['12 Smith St\nCottesloe WA', 'Cottesloe WA 6011'],
+    ['3121 richmond', 'Richmond VIC 3121'],
+    ['3207 port melbourne', 'Port Melbourne VIC 3207'],
+    ['Rich\u200bmond vic', 'Richmond VIC 3121'],
     ['cottesloe 6012', 'Cottesloe WA 6011'],
     ['cottesloe nsw', 'Cottesloe WA 6011'],
     ['cotesloe wa', 'Cottesloe WA 6011'],
