@@ -2,7 +2,9 @@ import type { Conversation } from '@movematch/domain';
 import { router } from 'expo-router';
 import { memo, useSyncExternalStore, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { useServerNow } from '@/api';
 import { useUser } from '@/auth';
+import { WaitingOfferLine, waitingOfferText } from '@/features/offers';
 import { useTranslate } from '@/i18n';
 import { CARD_SHADOW } from '@/theme';
 import { Avatar, CountDot, homeTitle, SkeletonBlock, Text, Touchable } from '@/ui';
@@ -16,7 +18,7 @@ export const InboxEntry = memo(function InboxEntry({ conversation }: { conversat
   const t = useTranslate();
   const engine = useEngine();
   const me = useUser();
-  const { id, other, pinnedProperty, unreadCount } = conversation;
+  const { id, other, pinnedProperty, unreadCount, waitingOffer } = conversation;
   const unsent = useSyncExternalStore(engine.outbox.unsent.subscribe, () => {
     const entries = engine.outbox.inConversation(id);
     return entries.find(({ refusal }) => refusal) ?? entries.at(-1);
@@ -29,7 +31,10 @@ export const InboxEntry = memo(function InboxEntry({ conversation }: { conversat
   const preview = unsent
     ? t(unsent.refusal ? 'chat.preview.notSent' : 'chat.preview.sending', { text: unsent.text })
     : previewOf(conversation.lastMessage, me.id);
-  const label = [name, isUnread && t('chat.unread', { count: unreadCount }), home, preview, age];
+  const now = useServerNow();
+  const offer = waitingOffer && new Date(waitingOffer.expiresAt) > now ? waitingOffer : null;
+  const unread = isUnread && t('chat.unread', { count: unreadCount });
+  const label = [name, unread, home, preview, offer && waitingOfferText(offer), age];
 
   const open = (): void => {
     // The row has enough to draw the chat's header without waiting.
@@ -66,6 +71,7 @@ export const InboxEntry = memo(function InboxEntry({ conversation }: { conversat
           </Text>
           <CountDot count={unreadCount} />
         </View>
+        {offer && <WaitingOfferLine offer={offer} />}
       </View>
       {pinnedProperty && <HomeThumb home={pinnedProperty} />}
     </Touchable>

@@ -16,13 +16,18 @@ function openHome(home: HomeSummary, { other, matchId }: Conversation): void {
 
 /** The home that the chat is about, and the way to make an offer. */
 export function PinnedHome({ conversation }: { conversation: Conversation }): ReactNode {
+  const t = useTranslate();
   const home = conversation.pinnedProperty;
   if (!home) return null;
-  const whose = whoseHome(home, conversation);
+  const owner = whoseHome(home, conversation);
+  const { homeState } = home;
+  const whose =
+    homeState === 'underOffer' || homeState === 'sold' ? t(`chat.homeState.${homeState}`, { whose: owner }) : owner;
   return (
     <View style={CARD_SHADOW} className="flex-row items-center gap-2 rounded-lg bg-card p-2">
       <Touchable
         aria-label={[whose, homeTitle(home), bandText(home.valueBand)].join(', ')}
+        disabled={home.hasMovedOut}
         onPress={() => openHome(home, conversation)}
         className="flex-1 flex-row items-center gap-2"
       >
@@ -36,20 +41,35 @@ export function PinnedHome({ conversation }: { conversation: Conversation }): Re
           </Text>
         </View>
       </Touchable>
-      {!conversation.readOnlyReason && <OfferButton id={conversation.id} />}
+      {!conversation.readOnlyReason && <OfferButton conversation={conversation} />}
     </View>
   );
 }
 
-function OfferButton({ id }: { id: string }): ReactNode {
+/** An offer is always for the other member's home, which the button names when it sits beside mine. */
+function OfferButton({
+  conversation: { id, other, pinnedProperty, otherProperty },
+}: {
+  conversation: Conversation;
+}): ReactNode {
   const t = useTranslate();
+  const isTheirsPinned = pinnedProperty?.ownerId === other?.id;
+  const [theirs, mine] = isTheirsPinned ? [pinnedProperty, otherProperty] : [otherProperty, pinnedProperty];
+  if (theirs?.homeState === 'sold' || mine?.hasMovedOut) return null;
   return (
-    <Button
-      kind="secondary"
-      label={t('chat.makeOffer')}
-      onPress={() => router.push(`/chat/${id}/offer`)}
-      size="compact"
-    />
+    <View className="max-w-28 items-center">
+      <Button
+        kind="secondary"
+        label={t('chat.makeOffer')}
+        onPress={() => router.push(`/chat/${id}/offer`)}
+        size="compact"
+      />
+      {!isTheirsPinned && (
+        <Text size="note" colour="second" className="text-center" {...IN_BAR}>
+          {t('chat.offerIsFor', { name: other?.firstName })}
+        </Text>
+      )}
+    </View>
   );
 }
 
@@ -57,7 +77,7 @@ function OfferButton({ id }: { id: string }): ReactNode {
 export function OtherHomeLink({ conversation }: { conversation: Conversation }): ReactNode {
   const t = useTranslate();
   const home = conversation.otherProperty;
-  if (!home) return null;
+  if (!home || home.hasMovedOut) return null;
   return (
     <Button
       kind="plain"

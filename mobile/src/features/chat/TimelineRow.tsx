@@ -1,6 +1,6 @@
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { OfferCard } from '@/features/offers';
+import { OfferCard, OutcomeLine } from '@/features/offers';
 import { ViewingInChat } from '@/features/viewings';
 import { useTranslate } from '@/i18n';
 import { Text } from '@/ui';
@@ -36,6 +36,8 @@ function Content({
   ...entry
 }: Omit<TimelineRowProps, 'startsDay' | 'followsGap'>): ReactNode {
   if (viewingId) return <ViewingInChat id={viewingId} line={<TimelineNote text={entry.text ?? ''} />} />;
+  if (entry.kind === 'system' && offerId)
+    return <OutcomeLine conversationId={conversationId} offerId={offerId} text={entry.text ?? ''} />;
   if (entry.kind === 'system') return <TimelineNote text={entry.text ?? ''} />;
   if (entry.kind === 'offer') return offerId && <OfferCard conversationId={conversationId} offerId={offerId} />;
   return <Bubble {...entry} />;

@@ -1,34 +1,31 @@
+import { activeSalesOf, type Offer } from '@movematch/domain';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useUser } from '@/auth';
-import { useSetPaused } from '@/features/profile';
 import { useTranslate } from '@/i18n';
-import { ask, Row, RowGroup, toast } from '@/ui';
+import { Row, RowGroup } from '@/ui';
+import { useMove } from './useMove';
 
-/** Where an accepted offer leads. */
-export function NextSteps({ conversationId }: { conversationId: string }): ReactNode {
+/** Where an offer that holds the terms of an active sale leads. */
+export function NextSteps({ offer }: { offer: Offer }): ReactNode {
   const t = useTranslate();
-  const isMatching = useUser().status === 'active';
-  const pause = useSetPaused(() => toast(t('offers.next.paused')));
-
-  const askToPause = async (): Promise<void> => {
-    const isConfirmed = await ask({
-      title: t('offers.next.pauseTitle'),
-      message: t('offers.next.pauseMessage'),
-      confirmLabel: t('offers.next.pause'),
-    });
-    if (isConfirmed) pause.mutate({ body: { paused: true } });
-  };
-
+  const half = offer.seller?.id === useUser().id ? 'selling' : 'buying';
+  const move = useMove().data;
+  const hasSeveral = move !== undefined && activeSalesOf(move[half]).length > 1;
   return (
     <RowGroup>
+      <Row
+        icon={hasSeveral ? 'warning-outline' : 'footsteps-outline'}
+        label={t('move.title')}
+        detail={hasSeveral ? t(`offers.next.several.${half}`) : undefined}
+        onPress={() => router.push('/move')}
+      />
       <Row icon="briefcase-outline" label={t('offers.next.agent')} onPress={() => router.dismissTo('/team')} />
       <Row
         icon="share-outline"
         label={t('offers.next.share')}
-        onPress={() => router.push(`/chat/${conversationId}/agent`)}
+        onPress={() => router.push(`/chat/${offer.conversationId}/agent`)}
       />
-      {isMatching && <Row isAction icon="pause-circle-outline" label={t('offers.next.pause')} onPress={askToPause} />}
     </RowGroup>
   );
 }

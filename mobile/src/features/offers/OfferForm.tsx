@@ -1,4 +1,12 @@
-import { formatAud, formatDate, offerStatusAt, termsOf, type Conversation, type Offer } from '@movematch/domain';
+import {
+  formatAud,
+  formatDate,
+  isAgreed,
+  offerStatusAt,
+  termsOf,
+  type Conversation,
+  type Offer,
+} from '@movematch/domain';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useServerNow } from '@/api';
@@ -6,11 +14,12 @@ import { useUser } from '@/auth';
 import { WorksheetButton } from '@/features/worksheet';
 import { DraftNotice, SubmitButton } from '@/forms';
 import { useTranslate } from '@/i18n';
-import { bandText, Card, HomeFactsRow, homeTitle, Screen, Text } from '@/ui';
+import { bandText, Callout, Card, HomeFactsRow, homeTitle, Screen, Text } from '@/ui';
 import { ConfirmationCard } from './ConfirmationCard';
 import { OpenOfferNotice } from './OpenOfferNotice';
 import { TermsCard } from './TermsCard';
 import { useOfferForm } from './useOfferForm';
+import { useOffers } from './useOffers';
 import { nameOf, senderOf } from './wording';
 
 export function OfferForm({ conversation, parent }: { conversation: Conversation; parent?: Offer }): ReactNode {
@@ -26,11 +35,15 @@ export function OfferForm({ conversation, parent }: { conversation: Conversation
     (each) => each && each.ownerId !== myId,
   );
   const home = (parent ? parent.home : theirHome) ?? undefined;
+  const { current } = useOffers(conversation.id);
+  const isOursAlready = current.some((offer) => isAgreed(offer) && offer.propertyId === home?.id);
+  const isBackUp = !parent && theirHome?.homeState === 'underOffer' && !isOursAlready;
   const parentTerms = parent && termsOf(parent);
 
   const whyNotYet = (): string | undefined => {
     if (isLeaving) return undefined;
     if (conversation.readOnlyReason) return t(`offers.form.readOnly.${conversation.readOnlyReason}`);
+    if (!parent && theirHome?.homeState === 'sold') return t('offers.form.sold');
     const parentStatus = parent ? offerStatusAt(parent, now) : 'open';
     if (parentStatus !== 'open') return t('offers.form.cannotCounter', { status: t(`offers.status.${parentStatus}`) });
     if (myOpenOffer && !parent) return t('offers.form.mineOpen.blocker');
@@ -60,6 +73,7 @@ export function OfferForm({ conversation, parent }: { conversation: Conversation
     >
       <DraftNotice form={form} />
       {isReplacingMine && !isLeaving && <OpenOfferNotice offer={myOpenOffer} isCountering={parent !== undefined} />}
+      {isBackUp && <Callout tone="caution" message={t('offers.form.underOffer')} />}
       {home && (
         <Card>
           <Text size="heading">{homeTitle(home)}</Text>

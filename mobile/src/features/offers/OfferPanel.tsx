@@ -5,11 +5,11 @@ import { View } from 'react-native';
 import { useServerNow } from '@/api';
 import { useUser } from '@/auth';
 import { useTranslate } from '@/i18n';
-import { Button, Icon, Text, TONES } from '@/ui';
+import { Button, Callout, Icon, Text, TONES } from '@/ui';
 import { NextSteps } from './NextSteps';
 import { OfferDetails } from './OfferDetails';
 import { OfferSheet } from './OfferSheet';
-import { offerTitle, STATUS_LOOKS, timeLeft } from './wording';
+import { lookOf, offerTitle, timeLeft } from './wording';
 
 /** A whole offer, tinted by its status, with whatever this member can do next. */
 export function OfferPanel({ offer, showsWhenMade }: { offer: Offer; showsWhenMade?: boolean }): ReactNode {
@@ -20,10 +20,11 @@ export function OfferPanel({ offer, showsWhenMade }: { offer: Offer; showsWhenMa
 
   const status = offerStatusAt(offer, now);
   const actions = offerActionsFor(offer, myId, now);
-  const { tone, icon } = STATUS_LOOKS[status];
+  const { tone, icon, label } = lookOf(offer, status);
   const { fill, colour } = TONES[tone];
   const title = offerTitle(offer, myId);
   const isMine = offer.fromUserId === myId;
+  const isGoingAhead = offer.sale?.status === 'active';
   const areBothMembers = offer.buyer !== null && offer.seller !== null;
 
   return (
@@ -32,7 +33,7 @@ export function OfferPanel({ offer, showsWhenMade }: { offer: Offer; showsWhenMa
         <View className="shrink flex-row items-center gap-1.5">
           <Icon name={icon} size={18} colour={colour} />
           <Text size="label" weight="semibold" colour={colour} className="shrink">
-            {t(`offers.status.${status}`)}
+            {label}
           </Text>
         </View>
         {status === 'open' && (
@@ -43,8 +44,14 @@ export function OfferPanel({ offer, showsWhenMade }: { offer: Offer; showsWhenMa
       </View>
 
       <OfferDetails offer={offer} myId={myId} title={title} showsWhenMade={showsWhenMade} />
+      {offer.isBackUp && status === 'open' && (
+        <Callout
+          tone="caution"
+          message={t(offer.seller?.id === myId ? 'offers.backUp.seller' : 'offers.backUp.buyer')}
+        />
+      )}
       <Text size="detail" weight="medium">
-        {t(status === 'accepted' ? 'offers.card.noContract' : 'offers.card.nonBinding')}
+        {t(isGoingAhead ? 'offers.card.noContract' : 'offers.card.nonBinding')}
       </Text>
 
       {actions.length > 0 && (
@@ -54,7 +61,7 @@ export function OfferPanel({ offer, showsWhenMade }: { offer: Offer; showsWhenMa
           onPress={() => setIsSheetOpen(true)}
         />
       )}
-      {status === 'accepted' && areBothMembers && <NextSteps conversationId={offer.conversationId} />}
+      {isGoingAhead && <NextSteps offer={offer} />}
       {status === 'expired' && areBothMembers && offer.buyer?.id === myId && (
         <Button
           kind="secondary"

@@ -3,6 +3,7 @@ import {
   offerActionsFor,
   offerRoutes,
   offerStatusAt,
+  todayIn,
   type Offer,
   type OfferAction,
 } from '@movematch/domain';
@@ -12,23 +13,33 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { refreshTopics, request, toProblem, useServerNow } from '@/api';
 import { useUser } from '@/auth';
+import { useProfile } from '@/features/profile';
 import { useTranslate } from '@/i18n';
 import { formatInstant, haptics, useIsOnline } from '@/lib';
 import { Button, Callout, ProblemBanner, Sheet, Text, toast } from '@/ui';
+import { outlookFor } from './acceptance';
 import { storeOffer } from './offerCache';
+import { useMove } from './useMove';
 import { offerSummary, offerTitle } from './wording';
 
 type Answer = Exclude<OfferAction, 'counter'>;
 
 const BUTTON_KINDS = { accept: 'primary', counter: 'secondary', decline: 'neutral', withdraw: 'danger' } as const;
 
-async function sendAnswer(offerId: string, answer: Answer): Promise<void> {
+async function sendAnswer(offerId: string, answer: Answer, replaceSaleId?: string): Promise<void> {
+  const params = { id: offerId };
   try {
-    storeOffer(await request(offerRoutes[answer], { params: { id: offerId } }));
+    const sending =
+      answer === 'accept'
+        ? request(offerRoutes.accept, { params, body: { replaceSaleId } })
+        : request(offerRoutes[answer], { params });
+    storeOffer(await sending);
   } catch (failure) {
     void refreshTopics('offers');
     // A retry after a lost reply finds its own work already done.
     if (toProblem(failure).details.status !== OFFER_ACTIONS[answer].leadsTo) throw failure;
+  } finally {
+    void refreshTopics('sales');
   }
 }
 
@@ -37,8 +48,10 @@ export function OfferSheet({ offer, onClose }: { offer: Offer; onClose: () => vo
   const myId = useUser().id;
   const now = useServerNow();
   const isOnline = useIsOnline();
+  const state = useProfile().data?.ownedProperty.state;
+  const { canAccept, warning, replaceSaleId } = outlookFor(offer, myId, useMove().data, state && todayIn(state, now));
   const { mutate, isPending, variables, error } = useMutation({
-    mutationFn: (answer: Answer) => sendAnswer(offer.id, answer),
+    mutationFn: (answer: Answer) => sendAnswer(offer.id, answer, replaceSaleId),
     onSuccess: (_, answer) => {
       if (answer === 'accept') haptics.agreed();
       toast(t(`offers.sheet.done.${answer}`));
@@ -56,28 +69,30 @@ export function OfferSheet({ offer, onClose }: { offer: Offer; onClose: () => vo
   // The socket can report this member's own answer before its reply arrives.
   const shown = isPending ? { ...offer, status: 'open' as const } : offer;
   const status = offerStatusAt(shown, now);
-  const explanation =
-    offer.fromUserId === myId
-      ? t('offers.sheet.withdrawing', { expiry: formatInstant(offer.expiresAt) })
-      : t('offers.sheet.answering');
+  const actions = offerActionsFor(shown, myId, now).filter((action) => canAccept || action !== 'accept');
+  const isMine = offer.fromUserId === myId;
+  const explanation = isMine
+    ? t('offers.sheet.withdrawing', { expiry: formatInstant(offer.expiresAt) })
+    : t('offers.sheet.answering');
 
   return (
     <Sheet title={offerTitle(offer, myId)} onClose={onClose}>
       <Text size="heading">{offerSummary(offer)}</Text>
       {status === 'open' ? (
         <>
-          <Text colour="second">{explanation}</Text>
+          {(isMine || canAccept) && <Text colour="second">{explanation}</Text>}
+          {!isMine && warning && <Callout tone="caution" message={warning} />}
           {isOnline ? (
             <ProblemBanner problem={error} />
           ) : (
             <Callout isAlert tone="caution" title={t('common.offline.title')} message={t('offers.sheet.offline')} />
           )}
           <View className="gap-2">
-            {offerActionsFor(shown, myId, now).map((action) => (
+            {actions.map((action) => (
               <Button
                 key={action}
                 kind={BUTTON_KINDS[action]}
-                label={t(`offers.sheet.${action}`)}
+                label={t(`offers.sheet.${action === 'accept' && replaceSaleId ? 'replace' : action}`)}
                 disabled={!isOnline && action !== 'counter'}
                 busy={isPending && variables === action}
                 onPress={() => act(action)}

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useTranslate } from '@/i18n';
 import { Callout, homeTitle, IconLine, Tag, Text } from '@/ui';
-import { STATUS_LOOKS, swapWording } from './wording';
+import { lookOf, swapWording } from './wording';
 
 export function SwapSummary({ swap }: { swap: Swap }): ReactNode {
   const t = useTranslate();
@@ -25,7 +25,13 @@ export function SwapSummary({ swap }: { swap: Swap }): ReactNode {
   );
 }
 
-function Side({ label, side: { offer, amountAud, settlementDate } }: { label: string; side: SwapSide }): ReactNode {
+function Side({
+  label,
+  side: { offer, amountAud, settlementDate, proposal },
+}: {
+  label: string;
+  side: SwapSide;
+}): ReactNode {
   const t = useTranslate();
   return (
     <View className="gap-0.5 rounded-md bg-field p-3">
@@ -33,11 +39,20 @@ function Side({ label, side: { offer, amountAud, settlementDate } }: { label: st
         <Text size="label" colour="second">
           {label}
         </Text>
-        <Tag {...STATUS_LOOKS[offer.status]} label={t(`offers.status.${offer.status}`)} />
+        <Tag {...lookOf(offer, offer.status)} />
       </View>
       <Text size="title">{formatAud(amountAud)}</Text>
       {offer.home && <IconLine icon="home-outline" text={homeTitle(offer.home)} />}
       <IconLine icon="calendar-outline" text={t('offers.swap.settles', { date: formatDate(settlementDate) })} />
+      {proposal && (
+        <IconLine
+          icon="pricetag-outline"
+          text={t('offers.swap.proposal', {
+            amount: formatAud(proposal.amountAud),
+            date: formatDate(proposal.settlementDate),
+          })}
+        />
+      )}
     </View>
   );
 }

@@ -69,7 +69,11 @@ export function useOfferForm(conversationId: string, parent: Offer | undefined):
   const draftKey = offerDraftKey(conversationId, parent?.id);
   const start = (parent && termsOf(parent)) ?? { amountAud: '', settlementDate: '', conditions: '' };
   const schema = (): ReturnType<typeof schemaFor> => schemaFor(profile && todayIn(profile.ownedProperty.state, now));
-  const form = useSchemaForm(schema, { ...start, swapNote: '', acknowledgedNonBinding: false }, draftKey);
+  const form = useSchemaForm(
+    schema,
+    { ...start, swapNote: parent?.swapNote ?? '', acknowledgedNonBinding: false },
+    draftKey,
+  );
 
   // A draft keeps the terms, but the tick is given afresh each time.
   const { getValues, setValue } = form;

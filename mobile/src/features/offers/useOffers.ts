@@ -12,7 +12,7 @@ export function useOfferUpdates(): void {
   useServerEvent('conversation.blocked', () => void refreshTopics('offers'));
 }
 
-/** `current` holds the open offers and the newest accepted one on each home, however old they are. */
+/** `current` holds the open offers and the agreed one on each home, however old they are. */
 export function useOffers(conversationId: string): PagedRead<Offer, OfferPage> & { current: Offer[] } {
   const list = usePages(offerRoutes.list, listInput(conversationId));
   return { ...list, current: list.query.data?.pages[0]?.standing ?? NONE };

@@ -14,9 +14,9 @@ import {
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { i18n } from '@/i18n';
 import { memberName } from '@/lib';
-import type { IconName, Tone } from '@/ui';
+import { homeTitle, type IconName, type Tone } from '@/ui';
 
-export const STATUS_LOOKS: Record<OfferStatus, { tone: Tone; icon: IconName }> = {
+const STATUS_LOOKS: Record<OfferStatus, { tone: Tone; icon: IconName }> = {
   open: { tone: 'info', icon: 'pricetag' },
   accepted: { tone: 'good', icon: 'checkmark-circle' },
   declined: { tone: 'neutral', icon: 'close-circle' },
@@ -24,6 +24,15 @@ export const STATUS_LOOKS: Record<OfferStatus, { tone: Tone; icon: IconName }> =
   withdrawn: { tone: 'neutral', icon: 'arrow-undo' },
   expired: { tone: 'neutral', icon: 'time' },
 };
+
+/** An offer stays accepted for good, so its look also says what has become of its sale. */
+export function lookOf({ sale }: Offer, status: OfferStatus): { tone: Tone; icon: IconName; label: string } {
+  const look = { ...STATUS_LOOKS[status], label: i18n.t(`offers.status.${status}`) };
+  const since = status === 'accepted' && (sale?.status ?? 'replaced');
+  if (!since || since === 'active') return look;
+  const label = i18n.t(`offers.since.${since}`);
+  return since === 'settled' ? { ...look, label } : { ...STATUS_LOOKS.withdrawn, label };
+}
 
 export function nameOf(person: Person | null, myId?: string): string {
   return person && person.id === myId ? i18n.t('offers.you') : memberName(person);
@@ -43,6 +52,19 @@ export function offerTitle(offer: Offer, myId: string): string {
 /** "villa in Cottesloe" */
 export function homeInSentence({ type, suburb }: HomeFacts): string {
   return i18n.t('offers.homeInSentence', { type: i18n.t(`common.home.type.${type}`).toLowerCase(), suburb });
+}
+
+/** "Your offer: $850,000 for the villa in Cottesloe" */
+export function offerName(offer: Offer, myId: string): string {
+  const title = offerTitle(offer, myId);
+  if (offer.amountAud === null || !offer.home) return title;
+  return i18n.t('offers.named', { title, amount: formatAud(offer.amountAud), home: homeInSentence(offer.home) });
+}
+
+/** What tells offers apart: a seller's by their buyers, and a buyer's by their homes. */
+export function comparedBy(offer: Offer, myId: string): string {
+  if (offer.seller?.id === myId) return memberName(offer.buyer);
+  return offer.home ? homeTitle(offer.home) : i18n.t('offers.card.homeGone');
 }
 
 /** "$850,000 for the villa in Cottesloe, settling on 6 Apr 2027" */

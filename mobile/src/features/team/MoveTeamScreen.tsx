@@ -1,29 +1,27 @@
-import { isOpenRequest, teamRoutes, type OfferOutline, type TeamRequest } from '@movematch/domain';
+import { isOpenRequest, teamRoutes, type TeamRequest } from '@movematch/domain';
 import { router, useFocusEffect } from 'expo-router';
 import type { ReactNode } from 'react';
 import { refreshTopics, useRead } from '@/api';
+import { MoveSummary } from '@/features/move';
 import { useTranslate } from '@/i18n';
-import { useServerEvent } from '@/socket';
 import { Loaded, Row, RowGroup, Screen, Section, Text } from '@/ui';
 import { AgentSections } from './AgentSection';
 import { EarlierContacts } from './EarlierContacts';
 import { FinanceSection } from './FinanceSection';
-import { offerLines } from './labels';
 import { LatestRequest } from './LatestRequest';
 
-const refresh = (): void => void refreshTopics('team');
+const refresh = (): void => void refreshTopics('team', 'sales');
 
 export function MoveTeamScreen(): ReactNode {
   const t = useTranslate();
   // The tab stays mounted while the profile and offers that it shows are changed elsewhere.
   useFocusEffect(refresh);
-  useServerEvent('offer.updated', (offer) => offer.status === 'accepted' && refresh());
   return (
     <Screen isTab title={t('team.title')} subtitle={t('team.subtitle')}>
+      <MoveSummary />
       <Loaded query={useRead(teamRoutes.overview)}>
         {(team) => (
           <>
-            {team.acceptedOffers.length > 0 && <AcceptedOffers offers={team.acceptedOffers} />}
             <AgentSections team={team} />
             <FinanceSection team={team} />
             <AssistanceSection request={team.latest.agentAssist} />
@@ -40,22 +38,6 @@ export function MoveTeamScreen(): ReactNode {
         )}
       </Loaded>
     </Screen>
-  );
-}
-
-function AcceptedOffers({ offers }: { offers: OfferOutline[] }): ReactNode {
-  const t = useTranslate();
-  return (
-    <RowGroup title={t('team.offer.accepted')} note={t('team.offer.next')}>
-      {offers.map((offer) => (
-        <Row
-          key={offer.id}
-          icon="document-text-outline"
-          {...offerLines(offer)}
-          onPress={() => router.push(`/chat/${offer.conversationId}/agent`)}
-        />
-      ))}
-    </RowGroup>
   );
 }
 

@@ -68,6 +68,8 @@ export const chat = {
     },
   },
   makeOffer: 'Make offer',
+  offerIsFor: "for {{name}}'s home",
+  homeState: { underOffer: '{{whose}}, under offer', sold: '{{whose}}, sold' },
   menu: {
     open: 'More options',
     offers: 'Offer history',

@@ -4,6 +4,7 @@ export { common } from './common';
 export { details } from './details';
 export { forms } from './forms';
 export { matches } from './matches';
+export { move } from './move';
 export { notices } from './notices';
 export { offers } from './offers';
 export { privacy } from './privacy';

@@ -8,6 +8,38 @@ export const offers = {
     withdrawn: 'Withdrawn',
     expired: 'Expired',
   },
+  /** What became of an accepted offer. */
+  since: {
+    replaced: 'Accepted, then replaced by newer terms',
+    calledOff: 'Accepted, then called off',
+    settled: 'Settled',
+  },
+  backUp: {
+    buyer: 'This home is under offer to someone else. This offer is a back-up, in case that sale falls through.',
+    seller: 'Your home is under offer to another buyer, so this offer is a back-up.',
+  },
+  named: '{{title}}: {{amount}} for the {{home}}',
+  waiting: { forMe: '{{amount}} offer to answer', forThem: 'Your {{amount}} offer is waiting' },
+  outlook: {
+    datePassed: 'Its settlement date has passed, so it needs new terms. Counter with a new date.',
+    underOffer: "This home is under offer to someone else. You can't accept unless the seller calls that sale off.",
+    newTerms: 'Accepting replaces the terms that the two of you agreed before.',
+    secondPurchase: 'You already have a purchase under way. Accepting gives you two, until you call one off.',
+    chooseFirst: 'You have accepted more than one offer on your home. Choose between them in My move first.',
+    replaces:
+      'Your home is under offer to {{name, fullStop}} Accepting calls that sale off, and they are told. This changes nothing in any contract signed outside {{app}}.',
+  },
+  compare: {
+    noConditions: 'None',
+    backUp: 'Back-up',
+    myTurn: 'Your turn, {{left}}',
+    theirTurn: 'Their turn, {{left}}',
+    earlier: 'Earlier offers',
+    empty: {
+      selling: 'Offers on your home from all your chats will stand side by side here.',
+      buying: 'Offers that you make in any chat will stand side by side here.',
+    },
+  },
   card: {
     offer: { mine: 'Your offer', theirs: 'Offer from {{name}}' },
     counter: { mine: 'Your counter-offer', theirs: 'Counter-offer from {{name}}' },
@@ -41,6 +73,7 @@ export const offers = {
   homeInSentence: '{{type}} in {{suburb}}',
   sheet: {
     accept: 'Accept (non-binding)',
+    replace: 'Call off that sale and accept',
     counter: 'Counter',
     decline: 'Decline',
     withdraw: 'Withdraw offer',
@@ -57,11 +90,10 @@ export const offers = {
   next: {
     agent: 'Choose your settlement agent',
     share: 'Brief your agent',
-    pause: 'Pause matching',
-    pauseTitle: 'Pause matching?',
-    pauseMessage:
-      "Other members won't see your home while you work on this move. Your chats and offers carry on, and you can resume from Profile.",
-    paused: 'Matching is paused.',
+    several: {
+      selling: 'You have accepted more than one offer. Choose one.',
+      buying: "You have more than one purchase. Call off any that you don't want.",
+    },
   },
   form: {
     title: 'Make an offer',
@@ -98,6 +130,8 @@ export const offers = {
       forOffer: 'You can have one at a time. Yours is {{summary}}.',
       blocker: 'Withdraw your open offer before you send another.',
     },
+    underOffer: 'This home is under offer to someone else. You can still make a back-up offer.',
+    sold: 'This home has been sold, so it takes no more offers.',
     cannotCounter: "This offer can't be countered. Its status is: {{status}}.",
     readOnly: {
       formerMember: "This member has left, so you can't make an offer.",
@@ -117,6 +151,7 @@ export const offers = {
     buying: 'You buy',
     selling: 'You sell',
     settles: 'Settles {{date}}',
+    proposal: 'Proposed, not agreed: {{amount}}, settling on {{date}}',
     payer: {
       me: 'You would pay the {{amount}} difference',
       them: '{{name}} would pay you the {{amount}} difference',

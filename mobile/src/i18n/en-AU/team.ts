@@ -34,7 +34,6 @@ export const team = {
     buying: 'Buying: {{home}}',
     selling: 'Selling: {{home}}',
     terms: '{{amount}}, settling {{date}}',
-    next: 'No contract exists yet. Open an offer to brief your settlement agent.',
   },
   agent: {
     main: {

@@ -1,0 +1,1 @@
+export { CallOffScreen as default } from '@/features/move';

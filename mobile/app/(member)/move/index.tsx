@@ -1,0 +1,1 @@
+export { MyMoveScreen as default } from '@/features/move';

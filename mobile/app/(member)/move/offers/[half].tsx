@@ -1,0 +1,1 @@
+export { OfferComparisonScreen as default } from '@/features/offers';

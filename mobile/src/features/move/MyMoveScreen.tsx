@@ -1,0 +1,54 @@
+import { MOVE_HALVES, nextMoveAction, settlementGap, type Move } from '@movematch/domain';
+import { Redirect } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useUser } from '@/auth';
+import { useMove } from '@/features/offers';
+import { UpcomingViewings } from '@/features/viewings';
+import { WorksheetButton } from '@/features/worksheet';
+import { useTranslate } from '@/i18n';
+import { Callout, Loaded, Screen, Text } from '@/ui';
+import { HalfSection } from './HalfSection';
+import { NextAction } from './NextAction';
+
+export function MyMoveScreen(): ReactNode {
+  const t = useTranslate();
+  const query = useMove();
+  if (!useUser().hasProfile) return <Redirect href="/" />;
+  return (
+    <Screen title={t('move.title')} subtitle={t('move.subtitle')} back="/team">
+      <Loaded query={query}>
+        {(move) => (
+          <>
+            <NextAction action={nextMoveAction(move)} />
+            <SettlementGap move={move} />
+            <UpcomingViewings />
+            {MOVE_HALVES.map((half) => (
+              <HalfSection key={half} move={move} half={half} />
+            ))}
+            {!move.movedAt && <WorksheetButton />}
+            {MOVE_HALVES.some((half) => move[half].sales.length > 0) && (
+              <Text size="note" colour="second" className="px-1">
+                {t('move.footnote')}
+              </Text>
+            )}
+          </>
+        )}
+      </Loaded>
+    </Screen>
+  );
+}
+
+function SettlementGap({ move }: { move: Move }): ReactNode {
+  const t = useTranslate();
+  const gap = settlementGap(move);
+  if (!gap) return null;
+  if (gap.kind === 'sameDay') return <Callout tone="good" icon="calendar" message={t('move.gap.sameDay')} />;
+  return (
+    <Callout
+      tone="caution"
+      icon="calendar"
+      title={t(`move.gap.${gap.kind}`, { count: gap.days })}
+      message={t(`move.gap.${gap.kind}Help`)}
+    />
+  );
+}

@@ -1,0 +1,91 @@
+import type { MoveAction, Sale, SaleStep } from '@movematch/domain';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useOpenChat } from '@/features/chat';
+import { useTranslate } from '@/i18n';
+import { Button, Card, Text } from '@/ui';
+import { tasks, useMoveTask } from './actions';
+import { actionWording, firstNameOf } from './wording';
+
+/** The one thing to do next, and the way to it. */
+export function NextAction({ action }: { action: MoveAction }): ReactNode {
+  const t = useTranslate();
+  const { title, help } = actionWording(action);
+  return (
+    <Card role="group" aria-label={t('move.next.label')}>
+      <View className="gap-1">
+        {action.kind !== 'startAgain' && (
+          <Text size="tag" colour="action-ink">
+            {t('move.next.label')}
+          </Text>
+        )}
+        <Text size="title" role="heading" aria-level={2}>
+          {title}
+        </Text>
+        <Text colour="second">{help}</Text>
+      </View>
+      <ActionButtons action={action} />
+    </Card>
+  );
+}
+
+function ActionButtons({ action }: { action: MoveAction }): ReactNode {
+  const t = useTranslate();
+  const { run, isBusy } = useMoveTask();
+  switch (action.kind) {
+    case 'findMatch':
+      return (
+        <Button label={t(`move.next.findMatch.${action.half}.action`)} onPress={() => router.dismissTo('/matches')} />
+      );
+    case 'seeOffers':
+      return (
+        <Button
+          label={t(`move.next.seeOffers.${action.half}.action`)}
+          onPress={() => router.push(`/move/offers/${action.half}`)}
+        />
+      );
+    case 'takeStep':
+      return <StepButton sale={action.sale} step={action.step} />;
+    case 'finish':
+      return <Button label={t('move.next.finish.action')} busy={isBusy} onPress={() => run(tasks.finish())} />;
+    case 'startAgain':
+      return (
+        <>
+          <Button
+            kind="secondary"
+            label={t('move.next.startAgain.action')}
+            busy={isBusy}
+            onPress={() => run(tasks.startNewMove())}
+          />
+          <Button
+            kind="neutral"
+            label={t('move.next.startAgain.delete')}
+            onPress={() => router.push('/delete-account')}
+          />
+        </>
+      );
+    default:
+      return null;
+  }
+}
+
+function StepButton({ sale, step }: { sale: Sale; step: SaleStep }): ReactNode {
+  const t = useTranslate();
+  const openChat = useOpenChat();
+  const { run, isBusy } = useMoveTask();
+  const ways: Record<SaleStep, () => unknown> = {
+    viewed: () => router.push(`/chat/${sale.conversationId}/viewing?homeId=${sale.home?.id}`),
+    agentsAppointed: () => router.dismissTo('/team'),
+    contractSigned: () => router.push(`/chat/${sale.conversationId}/agent`),
+    inspectionsAndFinance: () => openChat(sale.conversationId),
+    settled: () => run(tasks.tick(sale, 'settled')),
+  };
+  return (
+    <Button
+      label={t(`move.next.step.${step}.action`, { name: firstNameOf(sale) })}
+      busy={isBusy}
+      onPress={ways[step]}
+    />
+  );
+}

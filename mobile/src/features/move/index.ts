@@ -1,0 +1,3 @@
+export { CallOffScreen } from './CallOffScreen';
+export { MoveSummary } from './MoveSummary';
+export { MyMoveScreen } from './MyMoveScreen';
