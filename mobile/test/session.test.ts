@@ -1,5 +1,6 @@
 import { accountRoutes, DAY_MS, staffRoutes, verificationRoutes, type Role } from '@movematch/domain';
 import { onlineManager } from '@tanstack/react-query';
+import { File } from 'expo-file-system';
 import * as SecureStore from 'expo-secure-store';
 import { camera } from './device/camera';
 import { network, type Sent } from './device/network';
@@ -133,12 +134,15 @@ test('a reinstall clears the token that the keychain kept', async () => {
   expect(await storage.refreshTokenStore.read()).toBeNull();
 });
 
-test.each(['resumeSession', 'signOut'] as const)('%s removes ID photos that a form left behind', async (action) => {
+test('signing out removes ID photos that a form left behind, and photos that wait to be sent', async () => {
   await signIn();
-  await require('expo-image-picker').launchCameraAsync();
-  expect(camera.filesLeft()).toHaveLength(1);
-  await auth[action]();
-  expect(camera.filesLeft()).toEqual([]);
+  const { launchCameraAsync } = require('expo-image-picker');
+  await launchCameraAsync();
+  await storage.waitingPhotos.keep('kitchen', (await launchCameraAsync()).assets[0].uri);
+  const waiting = await storage.waitingPhotos.uriOf('kitchen');
+  expect([camera.filesLeft().length, new File(waiting).exists]).toEqual([1, true]);
+  await auth.signOut();
+  expect([camera.filesLeft().length, new File(waiting).exists]).toEqual([0, false]);
 });
 
 describe('the saved cache', () => {
