@@ -1,7 +1,8 @@
-import { DAY_MS, profileRoutes } from '@movematch/domain';
+import { DAY_MS, plusDays, profileRoutes, safetyRoutes, todayIn } from '@movematch/domain';
 import { addHomeowner, connectPair, sendText } from '@movematch/server/testing';
 import { auditScreen } from '../support/audit';
-import { button, expect, field, goOffline, goOnline, shown, test } from '../support/fixtures';
+import { openChatMenu } from '../support/chat';
+import { button, checkbox, expect, field, goOffline, goOnline, shown, test } from '../support/fixtures';
 import { savedOnDevice } from '../support/storage';
 
 test('the newest copy of a home is the one shown, and is kept until the server replaces it', async ({
@@ -63,4 +64,28 @@ test('a form stops saying "offline" on reconnecting, and a link in chat asks bef
   await auditScreen(page, 'chat-links');
   await page.getByRole('link', { name: '0412 345 678' }).click();
   await expect(shown(page, 'Call 0412 345 678?')).toBeVisible();
+});
+
+test('a toast leaves the pinned home in sight, and a block ends the offer history without a retry', async ({
+  server,
+  openApp,
+}) => {
+  const { a, b, conversationId } = await connectPair(server);
+  const page = await openApp(a, `/chat/${conversationId}`);
+  await button(page, 'Make offer').click();
+  await field(page, 'Amount (AUD)').fill('1.2m');
+  await field(page, 'Proposed settlement date').fill(plusDays(todayIn('WA', server.clock.now()), 60));
+  await checkbox(page, /^I understand/).click();
+  await button(page, 'Send offer').click();
+  const pinned = (await button(page, 'Make offer').boundingBox())!;
+  await expect
+    .poll(async () => (await shown(page, 'Offer sent.').boundingBox())?.y)
+    .toBeGreaterThan(pinned.y + pinned.height);
+  await auditScreen(page, 'chat-toast');
+
+  await button(await openChatMenu(page), 'Offer history').click();
+  await expect(shown(page, '$1,200,000').first()).toBeVisible();
+  await b.call(safetyRoutes.blockMember, { params: { id: a.id } });
+  await expect(shown(page, 'This chat is no longer available')).toBeVisible();
+  await expect(button(page, 'Try again')).toBeHidden();
 });

@@ -30,8 +30,8 @@ interface ScreenProps extends HeaderProps {
   footer?: ReactNode;
   /** Keeps room above the keyboard for suggestions that open below a field. */
   hasSuggestions?: boolean;
-  /** Keeps toasts at the top, where the newest content is at the bottom. */
-  hasToastsAtTop?: boolean;
+  /** Stays under the header, above content whose newest part is at the bottom. Toasts then hang below it. */
+  pinned?: ReactNode;
   children: ReactNode;
 }
 
@@ -45,7 +45,7 @@ export function Screen({
   scrolls = true,
   footer,
   hasSuggestions = false,
-  hasToastsAtTop = false,
+  pinned,
   children,
   back = isTab ? false : '/',
   ...header
@@ -53,7 +53,7 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const homeBar = isTab ? 0 : insets.bottom;
   const dockHeight = useDockHeight();
-  const { onScreenLayout, onFooterLayout } = useToastPosition(!hasToastsAtTop);
+  const { onScreenLayout, onHeaderLayout, onFooterLayout } = useToastPosition(pinned !== undefined);
   const footerBar = (
     <View onLayout={onFooterLayout}>
       {footer ? (
@@ -66,8 +66,11 @@ export function Screen({
 
   return (
     <View onLayout={onScreenLayout} className="flex-1 bg-page" style={{ paddingTop: insets.top }}>
-      <Header back={back} {...header} />
-      <OfflineStrip />
+      <View onLayout={onHeaderLayout}>
+        <Header back={back} {...header} />
+        <OfflineStrip />
+        {pinned}
+      </View>
       {scrolls ? (
         <ScrollingBody
           footer={footerBar}

@@ -11,6 +11,7 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { toastPosition } from './toastPosition';
 import { Touchable } from './Touchable';
+import { useHasReconnected } from './useHasReconnected';
 
 interface ToastButton {
   label: string;
@@ -44,8 +45,10 @@ export function ToastHost(): ReactNode {
   const windowHeight = useWindowDimensions().height;
   const current = useObserved(shown);
   // It changes at every navigation, and matters only under a toast.
-  const lowerEdge = useSyncExternalStore(toastPosition.subscribe, () => current && toastPosition.get());
-  useAnnouncement(current?.message);
+  const position = useSyncExternalStore(toastPosition.subscribe, () => current && toastPosition.get());
+  const isBackOnline = useHasReconnected(current?.message === t('common.errors.offline') && current);
+  const message = isBackOnline ? t('common.errors.backOnline') : current?.message;
+  useAnnouncement(message);
   useEffect(() => {
     if (!current) return undefined;
     const timer = setTimeout(dismissToast, current.action || current.isFailure ? ACTING_MS : READING_MS);
@@ -59,12 +62,12 @@ export function ToastHost(): ReactNode {
 
   const colour = current?.isFailure ? 'ink' : 'card';
   const place =
-    lowerEdge === null
-      ? { top: insets.top + HEADER_HEIGHT }
-      : { top: 0, height: Math.min(lowerEdge, windowHeight - insets.bottom) - 8 };
+    position?.edge === 'bottom'
+      ? { top: 0, height: Math.min(position.y, windowHeight - insets.bottom) - 8 }
+      : { top: position?.y ?? insets.top + HEADER_HEIGHT };
   return (
     <View pointerEvents="box-none" className="absolute inset-x-4 justify-end" style={place}>
-      <KeyboardStickyView enabled={lowerEdge !== null} offset={{ opened: insets.bottom }}>
+      <KeyboardStickyView enabled={position?.edge === 'bottom'} offset={{ opened: insets.bottom }}>
         <View role="status">
           {current && (
             <View
@@ -78,7 +81,7 @@ export function ToastHost(): ReactNode {
               )}
               <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-4">
                 <Text size="label" colour={colour} className="shrink py-2">
-                  {current.message}
+                  {message}
                 </Text>
                 {current.action && (
                   <Touchable onPress={act} className="justify-center">

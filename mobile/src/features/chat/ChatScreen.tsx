@@ -53,7 +53,13 @@ function Chat({ id }: { id: string }): ReactNode {
       title={nameOf(conversation)}
       back="/chats"
       scrolls={false}
-      hasToastsAtTop
+      pinned={
+        <View className="gap-2 px-4 pb-1">
+          <PinnedHome conversation={conversation} />
+          <SwapBanner conversationId={id} />
+          <StaleBanner query={read} />
+        </View>
+      }
       actions={
         <>
           <OtherHomeLink conversation={conversation} />
@@ -68,11 +74,6 @@ function Chat({ id }: { id: string }): ReactNode {
         )
       }
     >
-      <View className="gap-2 px-4 pb-1">
-        <PinnedHome conversation={conversation} />
-        <SwapBanner conversationId={id} />
-        <StaleBanner query={read} />
-      </View>
       <Timeline thread={thread} theirName={conversation.other?.firstName ?? null} />
     </Screen>
   );
