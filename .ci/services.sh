@@ -1,6 +1,7 @@
 # PostgreSQL from Debian and SeaweedFS from conda-forge, for the tests of races, several servers and faults.
 
-SEAWEEDFS="${XDG_CACHE_HOME:-$HOME/.cache}/movematch/seaweedfs"
+TOOLS="${XDG_CACHE_HOME:-$HOME/.cache}/movematch"
+SEAWEEDFS="$TOOLS/seaweedfs"
 
 install_services() {
   if ! compgen -G '/usr/lib/postgresql/*/bin/initdb' >/dev/null; then
@@ -8,6 +9,12 @@ install_services() {
     DEBIAN_FRONTEND=noninteractive apt-get install -y -qq postgresql
   fi
   [ -x "$SEAWEEDFS/bin/weed" ] || micromamba create -y -q -p "$SEAWEEDFS" -c conda-forge seaweedfs
+}
+
+# The packed program is also run on this. It stays off the PATH.
+install_other_node() {
+  export TEST_OTHER_NODE="$TOOLS/node24/bin/node"
+  [ -x "$TEST_OTHER_NODE" ] || micromamba create -y -q -p "$TOOLS/node24" -c conda-forge 'nodejs=24'
 }
 
 # PostgreSQL refuses to run as root.

@@ -1,6 +1,7 @@
 import type { DataExport } from '@movematch/domain';
 import type { PgTable } from 'drizzle-orm/pg-core';
 import type { AppContext } from './context';
+import type { Db } from './db/database';
 import type { Work } from './db/transaction';
 
 /**
@@ -27,6 +28,15 @@ export interface MemberData {
   destroyFiles?: MemberStep;
   /** Blanks what the member wrote in rows that others keep. Foreign keys then delete or unlink the rest. */
   onPurge?: MemberStep;
+
+  /** The keys of its files in the photo store. A backup holds these and no others. */
+  storedFiles?: (db: Db) => Promise<string[]>;
+  /** In restored data that no server is using, stops again what `newer` says has been stopped since the backup. */
+  carryOver?: (ctx: AppContext, newer: Db) => Promise<void>;
+  /** Ends every restore, with or without newer data. */
+  onRestore?: (ctx: AppContext) => Promise<void>;
+  /** Drops what only the lost secret key could read. */
+  onKeyLost?: (work: Work) => PromiseLike<unknown>;
 }
 
 /** Features take their turns from the lowest layer up, which is also the order in which locks are taken. */

@@ -8,6 +8,8 @@ import { FEATURES } from './features';
 import { buildApp } from './http/app';
 import { prepareToDrain } from './http/draining';
 import { startScheduler } from './jobs/scheduler';
+import { listenForCommands } from './operator/listener';
+import { requireMediaFolder } from './operator/startUpChecks';
 import { serveSockets } from './realtime/socketServer';
 
 export interface RunningServer {
@@ -26,6 +28,8 @@ export async function startServer(config: Config, parts: ContextParts = {}): Pro
   };
 
   try {
+    const isOnDataFolder = !config.DATABASE_URL && !parts.database;
+    if (isOnDataFolder) await requireMediaFolder(ctx);
     await ctx.bus.start();
     for (const feature of FEATURES) {
       const stop = await feature.start?.(ctx);
@@ -34,6 +38,7 @@ export async function startServer(config: Config, parts: ContextParts = {}): Pro
     const scheduler = startScheduler(ctx, [...FEATURES.flatMap((feature) => feature.jobs ?? []), databaseUpkeep]);
     undo.push(scheduler.stop);
     await scheduler.runAll();
+    if (isOnDataFolder) undo.push(await listenForCommands(ctx));
 
     const app = await buildApp(
       ctx,

@@ -1,11 +1,14 @@
 import { APP_NAME } from '@movematch/domain';
 import { Command } from 'commander';
 import { describeSettings } from '../config';
-import { OperatorError } from '../errors';
-import { backupCommand, cleanUpCommand, moveCommand, restoreCommand } from './data';
+import { OperatorError, Refusal } from '../errors';
+import { backupCommand, cleanUpCommand, finishRestoreCommand, moveCommand, restoreCommand } from './data';
 import { createAdminCommand, resetCodeCommand } from './accounts';
 import { demoCommand } from './demo';
 import { serveCommand } from './serve';
+
+/** Such as a full disk or a forbidden folder, whose message names the cause and the path. */
+const isSystemError = (error: unknown): error is Error => error instanceof Error && 'syscall' in error;
 
 const program = new Command('move-match')
   .description(`The ${APP_NAME} server. Settings come from the environment.`)
@@ -18,6 +21,7 @@ for (const command of [
   resetCodeCommand,
   backupCommand,
   restoreCommand,
+  finishRestoreCommand,
   cleanUpCommand,
   moveCommand,
 ])
@@ -26,7 +30,7 @@ for (const command of [
 try {
   await program.parseAsync();
 } catch (error) {
-  if (!(error instanceof OperatorError)) throw error;
+  if (!(error instanceof OperatorError || error instanceof Refusal || isSystemError(error))) throw error;
   console.error(error.message);
   process.exitCode = 1;
 }

@@ -39,7 +39,7 @@ function dropWhenSilent(client: pg.Client): void {
   client.once('end', () => clearInterval(timer));
 }
 
-export async function openPostgres(connectionString: string, log: Logger): Promise<Database> {
+export async function openPostgres(connectionString: string, log: Logger, setting = 'DATABASE_URL'): Promise<Database> {
   const connection = {
     connectionString,
     keepAlive: true,
@@ -53,7 +53,7 @@ export async function openPostgres(connectionString: string, log: Logger): Promi
 
   await pool.query('select 1').catch(async (error: Error) => {
     await pool.end();
-    throw new OperatorError(`Cannot use the database in DATABASE_URL: ${error.message || failureCode(error)}`);
+    throw new OperatorError(`Cannot use the database in ${setting}: ${error.message || failureCode(error)}`);
   });
 
   const db = drizzleOn(pool);

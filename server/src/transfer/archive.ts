@@ -2,6 +2,7 @@ import { existsSync, readdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { list } from 'tar';
 import { z } from 'zod';
+import type { Config } from '../config';
 import { OperatorError } from '../errors';
 
 export const MANIFEST_FILE = 'manifest.json';
@@ -12,20 +13,13 @@ const ARCHIVE_NAME = /^movematch-backup-(\d{4}-\d\d-\d\d)T(\d\d)(\d\d)(\d\d)Z\.t
 const manifestSchema = z.object({
   /** Where the data came from, and so where newer data is likely to be. */
   dataDir: z.string(),
-  /** Ids and dates only. They let an older backup be brought into line with a newer one. */
-  deletions: z.array(
-    z.object({
-      id: z.string(),
-      memberId: z.string(),
-      requestedAt: z.coerce.date(),
-      purgeAt: z.coerce.date(),
-      purgedAt: z.coerce.date().nullable(),
-      filesErasedAt: z.coerce.date().nullable(),
-      cleanedAt: z.coerce.date().nullable(),
-    }),
-  ),
 });
 export type Manifest = z.infer<typeof manifestSchema>;
+
+/** The settings that open an archive's contents where they lie. */
+export function unpackedConfig(config: Config, folder: string): Config {
+  return { ...config, DATA_DIR: folder, MEDIA_DIR: join(folder, MEDIA_FOLDER), S3_URL: undefined };
+}
 
 export function archiveName(madeAt: Date): string {
   return `movematch-backup-${madeAt.toISOString().replace(/:|\.\d+/g, '')}.tar.gz`;

@@ -1,94 +1,104 @@
-import {
-  createWriteStream,
-  existsSync,
-  mkdirSync,
-  readdirSync,
-  renameSync,
-  rmSync,
-  symlinkSync,
-  writeFileSync,
-} from 'node:fs';
-import { join } from 'node:path';
+import { createWriteStream, mkdirSync, readdirSync, renameSync, rmSync, writeFileSync } from 'node:fs';
+import { copyFile } from 'node:fs/promises';
+import { dirname, join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { DAY_MS, DELETION_DAYS } from '@movematch/domain';
-import { create } from 'tar';
-import { systemClock } from '../clock';
+import { create, extract } from 'tar';
+import { systemClock, type Clock } from '../clock';
 import type { Config } from '../config';
 import type { AppContext } from '../context';
-import { makeDataFolder, withContext } from '../openContext';
-import { DATABASE_FOLDER } from '../db/dataFolder';
+import { failureCode } from '../db/database';
+import { LOCK_FILE, requireDatabase } from '../db/dataFolder';
 import { lockFolder } from '../db/folderLock';
-import { deletions } from '../db/schema';
 import { OperatorError } from '../errors';
-import { reapplyDeletions } from '../features/privacy';
-import { MEDIA_AREAS } from '../media/store';
-import { archiveName, archivesIn, MANIFEST_FILE, MEDIA_FOLDER, type Manifest } from './archive';
+import { cleanUp } from '../features/privacy';
+import { flushFolder } from '../flush';
+import { listStoredFiles } from '../media/storedFiles';
+import { makeDataFolder, withContext } from '../openContext';
+import { runTask, streamTask } from '../operator/runTask';
+import { readKeyFile } from '../security/secretKey';
+import { archiveName, archivesIn, MANIFEST_FILE, MEDIA_FOLDER, unpackedConfig, type Manifest } from './archive';
+import { emptyFolder } from './emptyFolder';
 import { counter, type Progress } from './progress';
-import { requireDatabase } from '../db/dataFolder';
 
 const STAGING = '.movematch-unfinished';
+
+interface FileCount {
+  copied: number;
+  missing: number;
+}
 
 /** Archives the embedded database and the photos, never the secret key. Returns the archive's path. */
 export async function backUp(config: Config, folder: string, progress: Progress, clock = systemClock): Promise<string> {
   if (config.DATABASE_URL) throw new OperatorError('This backs up the embedded database. For PostgreSQL, use pg_dump.');
   requireDatabase(config.DATA_DIR);
-  makeDataFolder(folder);
-
-  // Opening and closing it also finishes any crash recovery, so the archive holds a clean database.
-  const receipts = await withContext(config, settleDeletions, { clock });
   const file = join(folder, archiveName(clock.now()));
-  const unlock = lockFolder(config.DATA_DIR);
-  try {
-    await writeArchive(config, { dataDir: config.DATA_DIR, deletions: receipts }, folder, file, progress);
-  } finally {
-    unlock();
-  }
+  const { copied, missing } = await writeArchive(config, file, progress);
   if (config.S3_URL) progress('The photos are in S3_URL, and are not in this backup.');
 
+  // With the wrong MEDIA_DIR, the older backups are the only ones that hold photos.
+  if (copied > 0 || missing === 0) removeExpired(folder, clock, progress);
+  if (missing === 0) return file;
+  throw new OperatorError(
+    `This backup is incomplete: ${missing} of ${copied + missing} image files are not in ${config.MEDIA_DIR}. Set MEDIA_DIR or S3_URL as the server has them. The rest is in ${file}.`,
+  );
+}
+
+/** The archive is put together beside its place, and gets its name only once it is whole. */
+async function writeArchive(config: Config, file: string, progress: Progress): Promise<FileCount> {
+  const staging = join(dirname(file), STAGING);
+  const [contents, unfinished] = [join(staging, 'contents'), join(staging, 'archive')];
+  makeDataFolder(staging);
+  const unlock = lockFolder(staging);
+  try {
+    emptyFolder(contents);
+    const keys = await copyDatabase(config, contents);
+    const files = await copyFiles(config, config.S3_URL ? [] : keys, join(contents, MEDIA_FOLDER), progress);
+    writeFileSync(join(contents, MANIFEST_FILE), JSON.stringify({ dataDir: config.DATA_DIR } satisfies Manifest));
+
+    const count = counter(progress, (total) => `Archived ${total} files`);
+    const archive = create(
+      { cwd: contents, strict: true, gzip: { level: 1 }, onWriteEntry: () => count() },
+      readdirSync(contents).filter((name) => name !== LOCK_FILE),
+    );
+    await pipeline(archive, createWriteStream(unfinished, { mode: 0o600, flush: true }));
+    renameSync(unfinished, file);
+    await flushFolder(dirname(file));
+    return files;
+  } finally {
+    unlock();
+    rmSync(staging, { recursive: true, force: true });
+  }
+}
+
+/** The copy is rewritten, so that it holds no bytes of a purged member. Returns the files that it refers to. */
+async function copyDatabase(config: Config, target: string): Promise<string[]> {
+  await streamTask(config, 'snapshotDatabase', (tar) => pipeline(tar, extract({ cwd: target, strict: true })));
+  const SECRET_KEY = config.SECRET_KEY ?? readKeyFile(config.DATA_DIR);
+  const settle = (copy: AppContext): Promise<string[]> => cleanUp(copy).then(() => listStoredFiles(copy));
+  return withContext(unpackedConfig({ ...config, SECRET_KEY }, target), settle);
+}
+
+async function copyFiles(config: Config, keys: string[], target: string, progress: Progress): Promise<FileCount> {
+  const count = counter(progress, (total) => `Copied ${total} photos`);
+  const notFound: string[] = [];
+  for (const key of keys) {
+    mkdirSync(dirname(join(target, key)), { recursive: true });
+    await copyFile(join(config.MEDIA_DIR, key), join(target, key)).catch((error: unknown) => {
+      if (failureCode(error) !== 'ENOENT') throw error;
+      notFound.push(key);
+    });
+    count();
+  }
+  // A running server may have erased some since the database was copied, as it was asked to.
+  const stillStored = new Set(notFound.length > 0 ? (await runTask(config, 'listStoredFiles')).split('\n') : []);
+  return { copied: keys.length - notFound.length, missing: notFound.filter((key) => stillStored.has(key)).length };
+}
+
+function removeExpired(folder: string, clock: Clock, progress: Progress): void {
   for (const old of archivesIn(folder)) {
     if (clock.now().getTime() - old.madeAt.getTime() < DELETION_DAYS.backups * DAY_MS) continue;
     rmSync(old.file);
     progress(`Removed ${old.file}, which was ${DELETION_DAYS.backups} days old`);
-  }
-  return file;
-}
-
-/** The archive copies files, so the photos and row bytes that a deletion has yet to sweep must go first. */
-async function settleDeletions(ctx: AppContext): Promise<Manifest['deletions']> {
-  const receipts = await ctx.db.select().from(deletions);
-  const unswept = receipts.filter((receipt) => !receipt.filesErasedAt);
-  await reapplyDeletions(ctx, unswept);
-  return receipts;
-}
-
-async function writeArchive(
-  config: Config,
-  manifest: Manifest,
-  folder: string,
-  file: string,
-  progress: Progress,
-): Promise<void> {
-  // Only what is linked here goes in, wherever it lives, and the archive gets its name only once it is whole.
-  const staging = join(folder, STAGING);
-  rmSync(staging, { recursive: true, force: true });
-  mkdirSync(staging, { mode: 0o700 });
-  try {
-    writeFileSync(join(staging, MANIFEST_FILE), JSON.stringify(manifest));
-    symlinkSync(join(config.DATA_DIR, DATABASE_FOLDER), join(staging, DATABASE_FOLDER), 'junction');
-    mkdirSync(join(staging, MEDIA_FOLDER));
-    for (const area of config.S3_URL ? [] : MEDIA_AREAS.filter((name) => existsSync(join(config.MEDIA_DIR, name)))) {
-      symlinkSync(join(config.MEDIA_DIR, area), join(staging, MEDIA_FOLDER, area), 'junction');
-    }
-
-    const count = counter(progress, (total) => `Archived ${total} files`);
-    const archive = create(
-      { cwd: staging, follow: true, strict: true, gzip: { level: 1 }, onWriteEntry: () => count() },
-      readdirSync(staging),
-    );
-    const unfinished = join(staging, 'archive');
-    await pipeline(archive, createWriteStream(unfinished, { mode: 0o600, flush: true }));
-    renameSync(unfinished, file);
-  } finally {
-    rmSync(staging, { recursive: true, force: true });
   }
 }

@@ -7,9 +7,10 @@ import { openPostgres } from '../db/postgres';
 import { deletions, users } from '../db/schema';
 import { OperatorError } from '../errors';
 import { openMediaStore } from '../media/store';
+import { requireMediaFolder } from '../operator/startUpChecks';
 import { MEDIA_FOLDER } from './archive';
 import { copyMedia } from './copyMedia';
-import { copyTable, fingerprint, tablesInOrder } from './copyRows';
+import { copySequences, copyTable, fingerprint, listTables, withoutForeignKeys } from './copyRows';
 import type { Progress } from './progress';
 import { requireDatabase } from '../db/dataFolder';
 
@@ -30,11 +31,12 @@ export async function moveToPostgres(config: Config, progress: Progress): Promis
   };
 
   await withContext(embedded, async (source) => {
+    if (config.S3_URL) await requireMediaFolder(source);
     const target = await openPostgres(url, source.log);
     try {
       await migrateDatabase(target);
       await target.db.transaction(async (writing) => {
-        const tables = tablesInOrder();
+        const tables = await listTables(source.db);
         const everyTable = sql.join(tables.map(sql.identifier), sql`, `);
         await writing.execute(sql`lock table ${everyTable}`);
         if ((await writing.$count(users)) + (await writing.$count(deletions)) > 0) {
@@ -42,13 +44,16 @@ export async function moveToPostgres(config: Config, progress: Progress): Promis
         }
         // A server that was merely started on it has left its own key check and job times.
         await writing.execute(sql`truncate ${everyTable}`);
-        for (const table of tables) {
-          progress(`Copying ${table}`);
-          await copyTable(source.db, writing, table, progress);
-          if ((await fingerprint(writing, table)) !== (await fingerprint(source.db, table))) {
-            throw new OperatorError(`The copy of ${table} differs from the original, so nothing was moved.`);
+        await withoutForeignKeys(writing, tables, async () => {
+          for (const table of tables) {
+            progress(`Copying ${table}`);
+            await copyTable(source.db, writing, table, progress);
+            if ((await fingerprint(writing, table)) !== (await fingerprint(source.db, table))) {
+              throw new OperatorError(`The copy of ${table} differs from the original, so nothing was moved.`);
+            }
           }
-        }
+        });
+        await copySequences(source.db, writing);
         if (config.S3_URL || config.MEDIA_DIR !== embedded.MEDIA_DIR)
           await copyMedia(source.media, await openMediaStore(config), progress);
       });

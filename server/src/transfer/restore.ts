@@ -1,25 +1,25 @@
 import { existsSync, mkdirSync, readdirSync, renameSync, rmSync } from 'node:fs';
-import { join } from 'node:path';
-import { eq, isNotNull } from 'drizzle-orm';
+import { dirname, join } from 'node:path';
 import { extract } from 'tar';
 import type { Config } from '../config';
 import type { AppContext } from '../context';
-import { makeDataFolder, withContext } from '../openContext';
-import { DATABASE_FOLDER } from '../db/dataFolder';
+import { DATABASE_FOLDER, holdsDatabase, requireDatabase, RESTORING_FOLDER } from '../db/dataFolder';
 import { openEmbedded } from '../db/embedded';
 import { lockFolder } from '../db/folderLock';
-import { resetCodes, sessions, users, verifications } from '../db/schema';
 import { transact } from '../db/transaction';
 import { OperatorError } from '../errors';
-import { reapplyDeletions } from '../features/privacy';
-import { destroyIdentityImages } from '../features/verification';
+import { cleanUp } from '../features/privacy';
+import { flushFolder, flushTree } from '../flush';
 import { openMediaStore } from '../media/store';
+import { listStoredFiles } from '../media/storedFiles';
+import { forEachFeature } from '../memberData';
+import { makeDataFolder, withContext } from '../openContext';
 import { forgetKey, readKeyFile, writeKeyFile } from '../security/secretKey';
-import { MEDIA_FOLDER, readManifest } from './archive';
+import { readManifest, unpackedConfig } from './archive';
 import { copyMedia } from './copyMedia';
-import { findNewerDeletions, isDatabaseUrl } from './newerDeletions';
+import { emptyFolder } from './emptyFolder';
+import { carryOver, isDatabaseUrl, NO_NEWER_DATA, openNewerBackup, openNewerData, type NewerData } from './newerData';
 import type { Progress } from './progress';
-import { holdsDatabase } from '../db/dataFolder';
 
 export interface RestoreOptions {
   /** A data folder or PostgreSQL URL with newer data. By default, the folder that was backed up, if it is still there. */
@@ -28,8 +28,6 @@ export interface RestoreOptions {
   withoutKey?: boolean;
 }
 
-const STAGING = 'restoring';
-
 /** Restores into an unused DATA_DIR. The database takes its place last, so a failed restore can simply be run again. */
 export async function restore(
   config: Config,
@@ -37,81 +35,88 @@ export async function restore(
   options: RestoreOptions,
   progress: Progress,
 ): Promise<void> {
-  const staging = join(config.DATA_DIR, STAGING);
-  refuseToOverwrite(config, existsSync(staging));
+  refuseToOverwrite(config);
   progress(`Checking ${file}`);
-  const manifest = await readManifest(file);
-  const newer = options.newer ?? (holdsDatabase(manifest.dataDir) ? manifest.dataDir : undefined);
-  const receipts = await findNewerDeletions(config, file, newer, progress);
+  const { dataDir } = await readManifest(file);
+  const source = options.newer ?? (holdsDatabase(dataDir) ? dataDir : undefined);
+  const keyFolders = [config.DATA_DIR, dataDir, ...(source && !isDatabaseUrl(source) ? [source] : [])];
+  const SECRET_KEY = config.SECRET_KEY ?? keyFolders.map(readKeyFile).find(Boolean);
+  const live = source ? await openNewerData(config, source, source === options.newer) : undefined;
 
-  makeDataFolder(config.DATA_DIR);
-  const unlock = lockFolder(config.DATA_DIR);
-  try {
+  await fillThroughStaging(config.DATA_DIR, async (staging) => {
     progress('Unpacking');
-    emptyFolder(staging);
     await extract({ file, cwd: staging, strict: true });
-
-    const keyFolders = [config.DATA_DIR, manifest.dataDir, ...(newer && !isDatabaseUrl(newer) ? [newer] : [])];
-    const SECRET_KEY = config.SECRET_KEY ?? keyFolders.map(readKeyFile).find(Boolean);
+    requireDatabase(staging);
     const database = await openEmbedded(staging);
     if (options.withoutKey) await forgetKey(database.db);
-    const staged = {
-      ...config,
-      SECRET_KEY,
-      DATA_DIR: staging,
-      MEDIA_DIR: join(staging, MEDIA_FOLDER),
-      S3_URL: undefined,
-    };
 
     const mend = async (ctx: AppContext): Promise<void> => {
-      if (options.withoutKey) await dropSealedDetails(ctx);
-      progress('Signing everyone out');
-      await signEveryoneOut(ctx);
-      progress(`Applying ${receipts.length} deletions`);
-      await reapplyDeletions(ctx, receipts);
-      await copyMedia(ctx.media, await openMediaStore(config), progress);
+      if (options.withoutKey) await transact(ctx, (work) => forEachFeature(work, ({ onKeyLost }) => onKeyLost?.(work)));
+      const backup = await openNewerBackup(config, file, staging, progress);
+      if (backup) await carryOver(ctx, backup, progress).finally(backup.database.close);
+      await bringInLine(ctx, live, progress);
+      await cleanUp(ctx);
+      await restorePhotos(ctx, config, progress);
     };
-    await withContext(staged, mend, { database });
+    await withContext(unpackedConfig({ ...config, SECRET_KEY }, staging), mend, { database });
 
     const secret = SECRET_KEY ?? readKeyFile(staging);
     if (secret && !config.SECRET_KEY && !readKeyFile(config.DATA_DIR)) writeKeyFile(config.DATA_DIR, secret);
-    rmSync(staged.MEDIA_DIR, { recursive: true, force: true });
-    renameSync(join(staging, DATABASE_FOLDER), join(config.DATA_DIR, DATABASE_FOLDER));
-    rmSync(staging, { recursive: true });
+  }).finally(live?.database.close);
+}
+
+/** For the database in DATABASE_URL, once PostgreSQL's own tools have restored it. */
+export async function finishRestore(config: Config, source: string | undefined, progress: Progress): Promise<void> {
+  if (!config.DATABASE_URL) throw new OperatorError('Set DATABASE_URL to the database that was restored.');
+  if (source === config.DATABASE_URL) throw new OperatorError('--newer must name another database than DATABASE_URL.');
+  const live = source ? await openNewerData(config, source, true) : undefined;
+  await withContext(config, (ctx) => bringInLine(ctx, live, progress)).finally(live?.database.close);
+}
+
+async function bringInLine(ctx: AppContext, live: NewerData | undefined, progress: Progress): Promise<void> {
+  if (live) await carryOver(ctx, live, progress);
+  else progress(NO_NEWER_DATA);
+  progress('Signing everyone out');
+  await forEachFeature(ctx, ({ onRestore }) => onRestore?.(ctx));
+}
+
+async function restorePhotos(staged: AppContext, config: Config, progress: Progress): Promise<void> {
+  await copyMedia(staged.media, await openMediaStore(config), progress);
+  if (config.S3_URL) return;
+  // Shows the server that this is the right folder, whatever the backup lacked.
+  mkdirSync(join(config.MEDIA_DIR, 'photos'), { recursive: true });
+  const missing = (await listStoredFiles(staged)).filter((key) => !existsSync(join(config.MEDIA_DIR, key)));
+  if (missing.length > 0) progress(`${missing.length} image files that members stored are not in this backup.`);
+}
+
+/** While the staging folder is there and the database is not, no server starts on the data folder. */
+async function fillThroughStaging(dataDir: string, fill: (staging: string) => Promise<void>): Promise<void> {
+  makeDataFolder(dataDir);
+  const unlock = lockFolder(dataDir);
+  const staging = join(dataDir, RESTORING_FOLDER);
+  try {
+    emptyFolder(staging);
+    await fill(staging);
+    await flushTree(join(staging, DATABASE_FOLDER));
+    await flushFolder(dataDir);
+    // No deletion would ever reach a copy that a crash left here.
+    emptyFolder(staging, { except: DATABASE_FOLDER });
+    renameSync(join(staging, DATABASE_FOLDER), join(dataDir, DATABASE_FOLDER));
   } catch (error) {
-    // No deletion would ever reach what was unpacked. The folder itself stays, to mark the next run as a retry.
     emptyFolder(staging);
     throw error;
   } finally {
     unlock();
   }
+  rmSync(staging, { recursive: true });
+  for (const folder of [dataDir, dirname(dataDir)]) await flushFolder(folder);
 }
 
-function emptyFolder(folder: string): void {
-  rmSync(folder, { recursive: true, force: true });
-  mkdirSync(folder, { mode: 0o700 });
-}
-
-function refuseToOverwrite(config: Config, isRetry: boolean): void {
+function refuseToOverwrite(config: Config): void {
   if (config.DATABASE_URL) throw new OperatorError('Restore into a data folder first: unset DATABASE_URL.');
+  const isRetry = existsSync(join(config.DATA_DIR, RESTORING_FOLDER));
   const hasPhotos = !isRetry && existsSync(config.MEDIA_DIR) && readdirSync(config.MEDIA_DIR).length > 0;
   const used = holdsDatabase(config.DATA_DIR) ? config.DATA_DIR : hasPhotos && config.MEDIA_DIR;
   if (used)
     throw new OperatorError(`${used} already holds data, and a restore never overwrites. Restore into a new folder.`);
-}
-
-/** Any of these may have been revoked since the backup, and the newer data at hand may itself be too old to say. */
-async function signEveryoneOut({ db }: AppContext): Promise<void> {
-  await db.delete(sessions);
-  await db.delete(resetCodes);
-  await db.update(users).set({ pushToken: null }).where(isNotNull(users.pushToken));
-}
-
-/** Members keep their standing. Those who were waiting for a check are asked for their ID again. */
-function dropSealedDetails(ctx: AppContext): Promise<void> {
-  return transact(ctx, async (work) => {
-    const waiting = await work.db.select().from(verifications).where(eq(verifications.status, 'pending'));
-    for (const { userId } of waiting) await destroyIdentityImages(work, userId);
-    await work.db.delete(verifications);
-  });
 }

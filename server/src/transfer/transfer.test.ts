@@ -1,4 +1,13 @@
-import { cpSync, readdirSync, readFileSync, renameSync, rmSync, truncateSync, writeFileSync } from 'node:fs';
+import {
+  cpSync,
+  existsSync,
+  readdirSync,
+  readFileSync,
+  renameSync,
+  rmSync,
+  truncateSync,
+  writeFileSync,
+} from 'node:fs';
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
@@ -92,10 +101,10 @@ beforeAll(async () => {
   waiting = newcomer;
   await server.close();
 
-  original = await everything(configOf('original'));
   const { exitCode, output } = await runCommand(['backup', at('backups')], { DATA_DIR: at('original') });
   expect(exitCode, output).toBe(0);
   backup = at('backups', readdirSync(at('backups'))[0]!);
+  original = await everything(configOf('original'));
 });
 afterAll(() => rmSync(root, { recursive: true }));
 
@@ -171,6 +180,21 @@ describe('backup and restore', () => {
     expect((await (await signIn(server.url, waiting)).call(verificationRoutes.mine)).status).toBe('none');
     expect((await (await signIn(server.url, pair.a)).call(chatRoutes.list)).items).toHaveLength(1);
     await server.close();
+  });
+
+  test('a backup that lacks photos fails, and with the wrong MEDIA_DIR keeps the older ones', async () => {
+    cpSync(at('original'), at('astray'), { recursive: true });
+    const expired = at('incomplete', 'movematch-backup-2020-01-01T000000Z.tar.gz');
+    cpSync(backup, expired);
+    const env = { DATA_DIR: at('astray'), MEDIA_DIR: at('nowhere') };
+    const { exitCode, output } = await runCommand(['backup', at('incomplete')], env);
+    expect([exitCode, output.includes('Done'), existsSync(expired)]).toEqual([1, false, true]);
+    expect(output).toContain(`6 of 6 image files are not in ${at('nowhere')}`);
+    await expect(startTestServer({ env })).rejects.toThrow('Set MEDIA_DIR or S3_URL');
+
+    rmSync(at('astray', 'media', 'identity'), { recursive: true });
+    await expect(backUp(configOf('astray'), at('incomplete'), quiet)).rejects.toThrow('2 of 6');
+    expect(existsSync(expired)).toBe(false);
   });
 
   test('a member deleted since the backup does not come back, and old backups go after 7 days', async () => {

@@ -1,5 +1,6 @@
 import { eq } from 'drizzle-orm';
 import type { MemberData } from '../../memberData';
+import { carryOverAccounts, signEveryoneOut } from './restoring';
 import { knownSources, resetCodes, sessions, users } from './tables';
 import { readUser } from './user';
 
@@ -11,4 +12,6 @@ export const memberData: MemberData = {
     knownSources: ({ db }, id) => db.select().from(knownSources).where(eq(knownSources.userId, id)),
     resetCodes: ({ db }, id) => db.select().from(resetCodes).where(eq(resetCodes.userId, id)),
   },
+  carryOver: carryOverAccounts,
+  onRestore: signEveryoneOut,
 };

@@ -1,5 +1,6 @@
 import { eq } from 'drizzle-orm';
 import type { MemberData } from '../../memberData';
+import { carryOverBlocksAndSuspensions } from './restoring';
 import { blocks, photoRemovals, reports } from './tables';
 
 export const memberData: MemberData = {
@@ -10,4 +11,5 @@ export const memberData: MemberData = {
     reports: ({ db }, id) => db.select().from(reports).where(eq(reports.reporterId, id)).orderBy(reports.createdAt),
   },
   onPurge: ({ db }, id) => db.update(reports).set({ reason: null }).where(eq(reports.reporterId, id)),
+  carryOver: carryOverBlocksAndSuspensions,
 };

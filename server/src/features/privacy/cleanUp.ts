@@ -16,7 +16,7 @@ const QUIET_HOUR_UTC = 17;
 
 type Owed = { id: string; purgedAt: Date | null }[];
 
-export function findOwedCleanUps(ctx: AppContext): Promise<Owed> {
+function findOwedCleanUps(ctx: AppContext): Promise<Owed> {
   return ctx.db
     .select({ id: deletions.id, purgedAt: deletions.purgedAt })
     .from(deletions)

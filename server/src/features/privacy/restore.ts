@@ -2,7 +2,6 @@ import { eq } from 'drizzle-orm';
 import type { AppContext } from '../../context';
 import { transact } from '../../db/transaction';
 import { lockMembers } from '../accounts';
-import { cleanUp, findOwedCleanUps } from './cleanUp';
 import { completePurge, eraseFiles, eraseRecords } from './erase';
 import { beginDeletion } from './request';
 import { deletions, type DeletionRow } from './tables';
@@ -25,5 +24,4 @@ async function reapply(ctx: AppContext, receipt: DeletionRow): Promise<void> {
 /** Brings a restored backup in line with the `deletions` rows of newer data, so that it revives nobody. Safe to repeat. */
 export async function reapplyDeletions(ctx: AppContext, receipts: DeletionRow[]): Promise<void> {
   for (const receipt of receipts) await reapply(ctx, receipt);
-  if ((await findOwedCleanUps(ctx)).length > 0) await cleanUp(ctx);
 }

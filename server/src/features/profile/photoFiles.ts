@@ -11,7 +11,7 @@ interface StoredPhoto {
   userId: string;
 }
 
-const fileKey = ({ id, userId }: StoredPhoto, size: PhotoSize): string =>
+export const fileKey = ({ id, userId }: StoredPhoto, size: PhotoSize): string =>
   mediaKey('photos', userId, `${id}-${size}.jpg`);
 
 function storeIsDown(ctx: AppContext, err: unknown): Refusal {

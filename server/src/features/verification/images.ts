@@ -16,7 +16,7 @@ interface Submission {
 }
 
 const folderOf = ({ id, userId }: Submission): string => mediaKey('identity', userId, id);
-const keyOf = (submission: Submission, image: IdentityImage): string => `${folderOf(submission)}/${image}`;
+export const keyOf = (submission: Submission, image: IdentityImage): string => `${folderOf(submission)}/${image}`;
 
 async function scheduleDisposal(ctx: AppContext, folder: string, dueAt: Date): Promise<void> {
   await ctx.db

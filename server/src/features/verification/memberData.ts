@@ -1,5 +1,6 @@
 import type { MemberData } from '../../memberData';
 import { readVerifications } from './records';
+import { dropUnreadableChecks, listIdentityImages } from './restoring';
 import { destroyIdentityImages } from './status';
 import { verifications } from './tables';
 
@@ -7,4 +8,6 @@ export const memberData: MemberData = {
   textTables: [verifications],
   exportSections: { verifications: readVerifications },
   destroyFiles: destroyIdentityImages,
+  storedFiles: listIdentityImages,
+  onKeyLost: dropUnreadableChecks,
 };
