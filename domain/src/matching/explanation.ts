@@ -1,16 +1,18 @@
 import { z } from 'zod';
+import { wantsOnlyLand } from '../profile/homes';
 import { distanceKm, type Point } from '../suburbs/distance';
 import { dayNumber, fromDayNumber } from '../values/dates';
+import { valueBandOf } from '../values/money';
 import type { MovePlan, NamedPoint } from './plan';
 import {
   areaPoints,
   bedsOutside,
   financePoints,
+  highestValueFor,
   homePoints,
   isFinanceDecided,
-  isOverBudget,
-  isUnderBudget,
   isWithinArea,
+  lowestValueFor,
   SUGGESTED_SCORE,
   timePoints,
 } from './score';
@@ -20,10 +22,12 @@ export const scorePartsSchema = z.object({
   home: z.object({
     points: z.number(),
     isTypeWanted: z.boolean(),
-    /** Bedrooms above (positive) or below (negative) my range. */
+    /** Bedrooms above (positive) or below (negative) my range. 0 when I want only land. */
     bedsOutside: z.number(),
     /** Against my price range with its 10% leeway. By how much would give away the exact value. */
     price: z.enum(['under', 'within', 'over']),
+    /** Within only thanks to the leeway, as far as its band shows: the band reaches above my top price. */
+    mayBeAboveTopPrice: z.boolean(),
   }),
   area: z.object({
     points: z.number(),
@@ -35,6 +39,8 @@ export const scorePartsSchema = z.object({
   time: z.object({
     points: z.number(),
     shared: z.object({ from: z.string(), to: z.string(), days: z.number() }).nullable(),
+    /** Whose timeframe is the shorter, which the shared days are a share of. */
+    measuredAgainst: z.enum(['mine', 'theirs']),
   }),
   finance: z.object({ points: z.number(), iHaveDecided: z.boolean(), theyHaveDecided: z.boolean() }),
 });
@@ -42,10 +48,16 @@ export type ScoreParts = z.infer<typeof scorePartsSchema>;
 
 function explainHome({ wantedHome: wanted }: MovePlan, { ownedProperty: home }: MovePlan): ScoreParts['home'] {
   const isTypeWanted = wanted.types.includes(home.type);
-  const beds = bedsOutside(home, wanted.bedsMin, wanted.bedsMax);
-  const isUnder = isUnderBudget(home.estValueAud, wanted.priceMinAud);
-  const price = isUnder ? 'under' : isOverBudget(home.estValueAud, wanted.priceMaxAud) ? 'over' : 'within';
-  return { points: homePoints(isTypeWanted, beds === 0 && price === 'within'), isTypeWanted, bedsOutside: beds, price };
+  const beds = wantsOnlyLand(wanted.types) ? 0 : bedsOutside(home, wanted.bedsMin, wanted.bedsMax);
+  const isUnder = home.estValueAud < lowestValueFor(wanted.priceMinAud);
+  const price = isUnder ? 'under' : home.estValueAud > highestValueFor(wanted.priceMaxAud) ? 'over' : 'within';
+  return {
+    points: homePoints(isTypeWanted, beds === 0 && price === 'within'),
+    isTypeWanted,
+    bedsOutside: beds,
+    price,
+    mayBeAboveTopPrice: price === 'within' && valueBandOf(home.estValueAud).maxAud > wanted.priceMaxAud,
+  };
 }
 
 function explainArea(areas: readonly NamedPoint[], home: Point): ScoreParts['area'] {
@@ -62,6 +74,7 @@ function explainTime(mine: MovePlan['timeframe'], theirs: MovePlan['timeframe'])
   return {
     points: timePoints(myFirst, myLast, theirFirst, theirLast),
     shared: first <= last ? { from: fromDayNumber(first), to: fromDayNumber(last), days: last - first + 1 } : null,
+    measuredAgainst: myLast - myFirst <= theirLast - theirFirst ? 'mine' : 'theirs',
   };
 }
 
@@ -80,20 +93,41 @@ export function totalOf({ home, area, time, finance }: ScoreParts): number {
   return home.points + area.points + time.points + finance.points;
 }
 
-/** How my home suits them. It has no number, since their score would spell out their budget and areas. */
+/** What a home must meet to fit. */
+export const FIT_TESTS = ['type', 'beds', 'price', 'area', 'dates'] as const;
+export type FitTest = (typeof FIT_TESTS)[number];
+
+export function missesOf({ home, area, time }: ScoreParts): FitTest[] {
+  const isMet: Record<FitTest, boolean> = {
+    type: home.isTypeWanted,
+    beds: home.bedsOutside === 0,
+    price: home.price === 'within',
+    area: area.points > 0,
+    dates: time.shared !== null,
+  };
+  return FIT_TESTS.filter((test) => !isMet[test]);
+}
+
+/** How my home suits them. It says what misses and never by how much, which would spell out their budget and areas. */
 export const fitForThemSchema = z.object({
-  /** `weak` means that my home is not among their suggestions. */
+  /** With no miss, one miss, or more. */
   level: z.enum(['strong', 'fair', 'weak']),
+  misses: z.array(z.enum(FIT_TESTS)),
   isTypeWanted: z.boolean(),
-  /** My bedrooms above (positive) or below (negative) their range. */
+  /** My bedrooms above (positive) or below (negative) their range. 0 when they want only land. */
   bedsOutside: z.number(),
+  /** Whether my home scores enough to be on their list. */
+  isSuggested: z.boolean(),
 });
 type FitForThem = z.infer<typeof fitForThemSchema>;
 
-const STRONG_SCORE = 80;
-
 export function fitForThem(theirParts: ScoreParts): FitForThem {
-  const score = totalOf(theirParts);
-  const level = score >= STRONG_SCORE ? 'strong' : score >= SUGGESTED_SCORE ? 'fair' : 'weak';
-  return { level, isTypeWanted: theirParts.home.isTypeWanted, bedsOutside: theirParts.home.bedsOutside };
+  const misses = missesOf(theirParts);
+  return {
+    level: misses.length === 0 ? 'strong' : misses.length === 1 ? 'fair' : 'weak',
+    misses,
+    isTypeWanted: theirParts.home.isTypeWanted,
+    bedsOutside: theirParts.home.bedsOutside,
+    isSuggested: totalOf(theirParts) >= SUGGESTED_SCORE,
+  };
 }

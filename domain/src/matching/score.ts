@@ -17,13 +17,13 @@ export function bedsOutside(home: HomeSize, bedsMin: number, bedsMax: number): n
   return home.beds > bedsMax ? home.beds - bedsMax : Math.min(0, home.beds - bedsMin);
 }
 
-// Whole numbers keep "exactly 10% off" exact, which multiplying by 0.9 and 1.1 would not.
-export function isUnderBudget(valueAud: number, priceMinAud: number): boolean {
-  return valueAud * 10 < priceMinAud * 9;
+// A price range has 10% of leeway at each end. Multiplying first keeps that exact, which 0.9 and 1.1 would not.
+export function lowestValueFor(priceMinAud: number): number {
+  return Math.ceil((priceMinAud * 9) / 10);
 }
 
-export function isOverBudget(valueAud: number, priceMaxAud: number): boolean {
-  return valueAud * 10 > priceMaxAud * 11;
+export function highestValueFor(priceMaxAud: number): number {
+  return Math.floor((priceMaxAud * 11) / 10);
 }
 
 export function homePoints(isTypeWanted: boolean, bedsAndPriceFit: boolean): number {
@@ -38,9 +38,14 @@ export function areaPoints(isInAnArea: boolean): number {
   return isInAnArea ? AREA_POINTS : 0;
 }
 
-/** Takes day numbers, counts both ends and rounds half up. */
+/** Takes day numbers, and counts both ends. It is not above 0 when there are none. */
+export function sharedDays(firstA: number, lastA: number, firstB: number, lastB: number): number {
+  return Math.min(lastA, lastB) - Math.max(firstA, firstB) + 1;
+}
+
+/** Rounds half up. */
 export function timePoints(firstA: number, lastA: number, firstB: number, lastB: number): number {
-  const shared = Math.min(lastA, lastB) - Math.max(firstA, firstB) + 1;
+  const shared = sharedDays(firstA, lastA, firstB, lastB);
   if (shared <= 0) return 0;
   const shorter = Math.min(lastA - firstA, lastB - firstB) + 1;
   return ((2 * TIME_POINTS * shared + shorter) / (2 * shorter)) | 0;

@@ -23,9 +23,13 @@ export type Widening = z.infer<typeof wideningSchema>;
 
 export const MAX_SUGGESTIONS = 3;
 
-/** At least one of the two counts is above zero, and neither is below it. */
+/** At least one of the first two counts is above zero, and neither is below it. */
 export const suggestionSchema = z.object({
   change: wideningSchema,
+  moreFits: z.number(),
+  /** Only longer dates can bring buyers: the rest of what I want is nothing to them. */
+  moreBuyers: z.number(),
+  /** What it does to the whole list, fitting or not. Longer dates can lower a score, so these can be negative. */
   moreMatches: z.number(),
   moreInMyAreas: z.number(),
 });

@@ -1,4 +1,4 @@
-import { matchIdOf, type Match } from '@movematch/domain';
+import { matchIdOf, type ConnectRequest, type ConnectSubject, type Match } from '@movematch/domain';
 import { and, eq, isNotNull, isNull, type SQL } from 'drizzle-orm';
 import type { AppContext } from '../../context';
 import { Refusal } from '../../errors';
@@ -6,23 +6,29 @@ import { refreshScreens } from '../../realtime/announce';
 import { spend } from '../../security/limits';
 import { sendNotice, transactAs, type MemberWork } from '../accounts';
 import { openConversation } from '../chat';
-import { toMatch } from './cards';
+import { toMatch, type Candidate } from './cards';
 import { openMatch, requireOtherMember } from './detail';
 import { LIMITS } from './limits';
+import { isSuggested } from './pairing';
+import { postNotes, saveNote } from './requests';
 import { matchChoices } from './tables';
-import type { Tie } from './ties';
 
-type Action = (ctx: AppContext, memberId: string, matchId: string) => Promise<Match>;
+type Action<Input> = (ctx: AppContext, memberId: string, matchId: string, input: Input) => Promise<Match>;
+
+/** What an action leaves of our tie and of the Connect that waits. It is undefined when nothing changed. */
+type Outcome = Partial<Pick<Candidate, 'tie' | 'request'>> | undefined;
 
 /** Both members' rows are locked before the tie is read, so two Connects take turns and the second sees the first. */
-function actionOnMatch(act: (work: MemberWork, otherId: string, tie: Tie) => Promise<Tie>): Action {
-  return (ctx, id, matchId) => {
+function actionOnMatch<Input = void>(
+  act: (work: MemberWork, other: Candidate, input: Input) => Promise<Outcome>,
+): Action<Input> {
+  return (ctx, id, matchId, input) => {
     const otherId = requireOtherMember(matchId, id);
     return transactAs(ctx, { id, access: 'verified', withMember: otherId }, async (work) => {
       const { viewer, candidate } = await openMatch(work, work.me, otherId);
-      const tie = await act(work, otherId, candidate.tie);
-      if (tie !== candidate.tie) refreshScreens(work, [id], 'matches');
-      return toMatch(work, viewer, { ...candidate, tie });
+      const outcome = await act(work, candidate, input);
+      if (outcome) refreshScreens(work, [id], 'matches');
+      return toMatch(work, viewer, { ...candidate, ...outcome });
     });
   };
 }
@@ -33,7 +39,7 @@ const choiceOf = (userId: string, otherId: string): SQL | undefined =>
 async function saveChoice(
   work: MemberWork,
   otherId: string,
-  change: { connectedAt?: Date | null; hiddenAt?: Date | null },
+  change: { connectedAt?: Date | null; hiddenAt?: Date | null; isAboutOwnHome?: boolean },
 ): Promise<void> {
   await work.db
     .insert(matchChoices)
@@ -54,41 +60,54 @@ async function announceConnect(work: MemberWork, otherId: string, conversationId
   );
 }
 
-export const connect = actionOnMatch(async (work, otherId, tie) => {
-  if (tie.iConnected) return tie;
+/** A buyer whose home is not on my list can only have been found among my buyers. */
+const likelySubject = (other: Candidate): ConnectSubject =>
+  other.isBuyer && !isSuggested(other) ? 'myHome' : 'theirHome';
+
+export const connect = actionOnMatch<ConnectRequest>(async (work, other, input) => {
+  const { id: otherId, tie, request: theirRequest } = other;
+  if (tie.iConnected) return undefined;
   const { id } = work.me;
   await spend(work, LIMITS.connects, id);
   await spend(work, LIMITS.connectsWithOneMember, `${id} ${otherId}`);
-  await saveChoice(work, otherId, { connectedAt: work.clock.now(), hiddenAt: null });
-  // They tapped first, and the home that they were looking at is mine.
-  const conversationId = tie.theyConnected
-    ? await openConversation(work, { memberIds: [id, otherId], pinnedOwnerId: id })
-    : undefined;
+  const request = { about: input.about ?? likelySubject(other), note: input.note || null };
+  const isAboutOwnHome = request.about === 'myHome';
+  await saveChoice(work, otherId, { connectedAt: work.clock.now(), hiddenAt: null, isAboutOwnHome });
+
+  let conversationId: string | undefined;
+  if (theirRequest) {
+    // They tapped first, so the home is the one that they were asking about.
+    const pinnedOwnerId = theirRequest.about === 'myHome' ? id : otherId;
+    conversationId = await openConversation(work, { memberIds: [id, otherId], pinnedOwnerId });
+    await postNotes(work, conversationId, { theirs: theirRequest.note, mine: request.note });
+  } else {
+    await saveNote(work, otherId, request.note);
+  }
   await announceConnect(work, otherId, conversationId);
-  return { ...tie, iConnected: true, hidden: false, conversationId };
+  return { tie: { ...tie, iConnected: true, hidden: false, conversationId }, request: theirRequest ? null : request };
 });
 
-export const withdraw = actionOnMatch(async (work, otherId, tie) => {
+export const withdraw = actionOnMatch(async (work, { id: otherId, tie }) => {
   if (tie.conversationId) {
     const details = { conversationId: tie.conversationId };
     throw new Refusal('already_connected', 'They have just connected too, so you now share a chat.', { details });
   }
-  if (!tie.iConnected) return tie;
+  if (!tie.iConnected) return undefined;
   await saveChoice(work, otherId, { connectedAt: null });
   refreshScreens(work, [otherId], 'matches');
-  return { ...tie, iConnected: false };
+  return { tie: { ...tie, iConnected: false }, request: null };
 });
 
 /** Leaves any Connect in place, so that the other member sees no change and undoing restores everything. */
-export const hide = actionOnMatch(async (work, otherId, tie) => {
-  if (tie.hidden) return tie;
+export const hide = actionOnMatch(async (work, { id: otherId, tie }) => {
+  if (tie.hidden) return undefined;
   await spend(work, LIMITS.hides, work.me.id);
   await saveChoice(work, otherId, { hiddenAt: work.clock.now() });
-  return { ...tie, hidden: true };
+  return { tie: { ...tie, hidden: true } };
 });
 
-export const unhide = actionOnMatch(async (work, otherId, tie) => {
-  if (!tie.hidden) return tie;
+export const unhide = actionOnMatch(async (work, { id: otherId, tie }) => {
+  if (!tie.hidden) return undefined;
   await saveChoice(work, otherId, { hiddenAt: null });
-  return { ...tie, hidden: false };
+  return { tie: { ...tie, hidden: false } };
 });

@@ -13,7 +13,7 @@ export function requireOtherMember(matchId: string, memberId: string): string {
 }
 
 /** A connection outlasts a pause, a lapsed timeframe and a drop in score, but not a block, suspension or deletion. */
-function isStillConnected({ tie, status }: Candidate): boolean {
+function isStillConnected({ tie, row: { status } }: Candidate): boolean {
   return tie.conversationId !== undefined && !tie.blocked && (status === 'active' || status === 'paused');
 }
 
@@ -30,7 +30,7 @@ export async function openMatch(
     const remedy = viewer?.standing === 'paused' ? 'Resume matching' : 'Bring your profile and dates up to date';
     throw new Refusal('not_matching', `${remedy} to see this home.`);
   }
-  if (!candidate?.takesPart || !isIntroduced(viewer, candidate)) throw notFound('match');
+  if (!candidate?.takesPart || !isIntroduced(candidate)) throw notFound('match');
   return { viewer, candidate };
 }
 

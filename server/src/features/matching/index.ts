@@ -1,25 +1,19 @@
 import type { AppContext } from '../../context';
 import type { Feature } from '../../feature';
-import { liveMarketOf } from './liveMarket';
-import { OpenScreens } from './openScreens';
+import { liveMarketOf } from '../market';
 import { memberData } from './memberData';
+import { OpenScreens } from './openScreens';
 import { endpoints } from './routes';
 
-export { loadMarket } from './loadMarket';
+export { readCandidates, toMatch, type Candidate } from './cards';
+export { readViewer, type Viewer } from './viewer';
 
-/** Subscribes before loading, so that no change falls between the two. */
-async function followMarket(ctx: AppContext): Promise<() => Promise<unknown>> {
-  const market = liveMarketOf(ctx);
+async function keepScreensCurrent(ctx: AppContext): Promise<() => Promise<void>> {
   const screens = new OpenScreens(ctx);
-  const stop = (): Promise<unknown> => Promise.all([market.stop(), screens.stop()]);
-  market.onChange = (change) => screens.note(change);
-  ctx.bus.subscribe('memberChanged', ({ memberId }) => market.refresh(ctx, memberId));
-  ctx.bus.subscribe('gap', () => market.reload(ctx).then(() => screens.refreshEveryone()));
-  await market.reload(ctx).catch(async (error: unknown) => {
-    await stop();
-    throw error;
-  });
-  return stop;
+  liveMarketOf(ctx)
+    .on('changed', (change) => screens.note(change))
+    .on('reloaded', () => screens.refreshEveryone());
+  return () => screens.stop();
 }
 
-export const matchingFeature: Feature = { endpoints, memberData, start: followMarket };
+export const matchingFeature: Feature = { endpoints, memberData, start: keepScreensCurrent };

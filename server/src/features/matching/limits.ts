@@ -5,6 +5,6 @@ export const LIMITS = {
   /** Each Connect raises a notice, so withdrawing and asking again must not become a way to pester. */
   connectsWithOneMember: { what: 'requests to connect with this member', max: 10, minutes: DAY_MINUTES },
   hides: { what: 'homes hidden', max: 2000, minutes: DAY_MINUTES },
-  /** The costliest read. In a busy market an open screen asks again about once a second. */
+  /** In a busy market an open screen asks again about once a second. */
   suggestions: { what: 'requests for suggestions', max: 240, minutes: 1 },
 } satisfies Record<string, Limit>;

@@ -1,11 +1,9 @@
 import { setImmediate } from 'node:timers/promises';
-import { scoreParts, SUGGESTED_SCORE, totalOf, type MovePlan } from '@movematch/domain';
+import { SUGGESTED_SCORE } from '@movematch/domain';
 import { sql } from 'drizzle-orm';
 import type { AppContext } from '../../context';
 import { queryRows } from '../../db/database';
-import { liveMarketOf, type MarketChange } from './liveMarket';
-import { todayAt } from './market/today';
-import { readPlans } from './plans';
+import { liveMarketOf, Outlook, readPlanRows, toPlan, todayAt, type Entry, type MarketChange } from '../market';
 import { RefreshQueue } from './refreshQueue';
 import { matchChoices } from './tables';
 
@@ -13,6 +11,12 @@ const TICK_MS = 1000;
 /** With more changed plans than this in a tick, nearly everyone is concerned and checking would be a waste. */
 const MAX_PLANS_CHECKED = 100;
 const MEMBERS_PER_TURN = 100;
+
+/** Whether the changed member is on this member's list, or among their buyers. */
+function concerns(changed: Outlook, member: Entry): boolean {
+  const { theirScore, fitsMe } = changed.compare(member);
+  return member.slot !== changed.me.slot && (theirScore >= SUGGESTED_SCORE || fitsMe);
+}
 
 /** Tells the members connected to this server when someone else's change has altered their matches. */
 export class OpenScreens {
@@ -89,25 +93,28 @@ export class OpenScreens {
   }
 
   async #markConcerned(connected: string[], changes: MarketChange[]): Promise<void> {
-    const changedPlans = changes.flatMap((change) => change.plans);
-    if (changedPlans.length === 0) return;
-    if (changedPlans.length > MAX_PLANS_CHECKED) return connected.forEach((id) => this.#stale.add(id));
-
-    const check = (id: string, plan: MovePlan): void => {
-      if (changedPlans.some((them) => them.id !== id && totalOf(scoreParts(plan, them)) >= SUGGESTED_SCORE))
-        this.#stale.add(id);
-    };
     const market = liveMarketOf(this.ctx).current;
+    // A reload, which replaces the market, refreshes everyone anyway.
+    const entries = changes.flatMap((change) => (change.market === market ? change.entries : []));
+    if (entries.length === 0) return;
+    if (entries.length > MAX_PLANS_CHECKED) return connected.forEach((id) => this.#stale.add(id));
+
+    const today = todayAt(this.ctx.clock.now());
+    const outlooks = entries.map((entry) => new Outlook(market, entry, today));
+    const check = (id: string, member: Entry): void => {
+      if (outlooks.some((changed) => concerns(changed, member))) this.#stale.add(id);
+    };
     const unchecked = connected.filter((id) => !this.#stale.has(id));
     while (unchecked.length > 0) {
       const notIndexed: string[] = [];
       for (const id of unchecked.splice(-MEMBERS_PER_TURN)) {
-        const plan = market.planOf(id);
-        if (plan) check(id, plan);
+        const member = market.find(id);
+        if (member) check(id, member);
         else notIndexed.push(id);
       }
       // The unverified are not in the market, but they do watch their count.
-      for (const { plan } of await readPlans(this.ctx, market.places, notIndexed)) check(plan.id, plan);
+      for (const row of await readPlanRows(this.ctx, market.places, notIndexed))
+        check(row.id, market.entryFor(toPlan(market.places, row)));
       await setImmediate();
     }
   }

@@ -1,62 +1,66 @@
 import {
+  featureBits,
   moveDirection,
-  scoreParts,
   SUGGESTED_SCORE,
-  totalOf,
   type HomeSize,
   type MatchFilter,
   type MatchView,
-  type ScoreParts,
 } from '@movematch/domain';
-import type { MemberPlan } from './market/market';
-import { isLapsed } from './market/today';
+import type { Comparison, Entry } from '../market';
 import { NO_TIE, type Tie } from './ties';
 import type { Viewer } from './viewer';
 
-/** Me and one other member, scored in both directions. */
-export interface Pairing {
-  them: MemberPlan;
+/** Me and one other member: how we compare, and what has passed between us. */
+export interface Pairing extends Comparison {
   tie: Tie;
-  myParts: ScoreParts;
-  theirParts: ScoreParts;
-  myScore: number;
-  theirScore: number;
 }
 
-export function pairWith(viewer: Viewer, them: MemberPlan): Pairing {
-  const [myParts, theirParts] = [scoreParts(viewer.plan, them), scoreParts(them, viewer.plan)];
-  const tie = viewer.ties.get(them.id) ?? NO_TIE;
-  return { them, tie, myParts, theirParts, myScore: totalOf(myParts), theirScore: totalOf(theirParts) };
+export function pairWith({ outlook, tiesBySlot }: Viewer, them: Entry, tie = tiesBySlot.get(them.slot)): Pairing {
+  const { myScore, theirScore, isInMyAreas, fitsMe, isBuyer } = outlook.compare(them);
+  return { them, myScore, theirScore, isInMyAreas, fitsMe, isBuyer, tie: tie ?? NO_TIE };
 }
+
+export const isSwap = ({ fitsMe, isBuyer }: Comparison): boolean => fitsMe && isBuyer;
+
+/** Whether their home is on my list by its score. */
+export const isSuggested = ({ them, myScore }: Comparison): boolean =>
+  myScore >= SUGGESTED_SCORE && them.homeState !== 'sold';
 
 /** Whether I may see them at all, given that we both take part. */
-export function isIntroduced(viewer: Viewer, { them, tie, myScore }: Pairing): boolean {
-  if (tie.blocked || isLapsed(them, viewer.today)) return false;
-  return myScore >= SUGGESTED_SCORE || tie.iConnected || tie.theyConnected;
+export function isIntroduced(pairing: Pairing): boolean {
+  const { tie, isBuyer } = pairing;
+  return !tie.blocked && (isSuggested(pairing) || isBuyer || tie.iConnected || tie.theyConnected);
 }
 
-/** Whether the view can hold a member with this tie. */
-export const VIEW_HOLDS: Record<MatchView, (tie: Tie) => boolean> = {
-  all: (tie) => !tie.hidden,
-  incoming: (tie) => !tie.hidden && tie.theyConnected && !tie.iConnected,
-  waiting: (tie) => !tie.hidden && tie.iConnected && !tie.theyConnected,
-  hidden: (tie) => tie.hidden,
+const VIEW_HOLDS: Record<MatchView, (pairing: Pairing) => boolean> = {
+  all: (pairing) => isSuggested(pairing) || (pairing.tie.iConnected && pairing.them.homeState !== 'sold'),
+  incoming: ({ tie }) => tie.theyConnected && !tie.iConnected,
+  waiting: ({ tie }) => tie.iConnected && !tie.theyConnected,
+  hidden: () => true,
+  buyers: ({ isBuyer }) => isBuyer,
 };
 
 export function passesHomeFilter({ plan }: Viewer, { type, direction }: MatchFilter, home: HomeSize): boolean {
   return (!type || type.includes(home.type)) && (!direction || moveDirection(plan.ownedProperty, home) === direction);
 }
 
-/** The whole rule for being on a list. The scan is a fast way to the same answer for members with no tie. */
+/** The bits of the features that the filter demands. */
+export const featuresNeeded = ({ mustHaves }: Viewer, filter: MatchFilter): number =>
+  filter.mustHaves ? featureBits(mustHaves) : 0;
+
+/** The whole rule for a member who takes part being on a list. The scan is a fast way to it for those with no tie. */
 export function isListed(viewer: Viewer, filter: MatchFilter, pairing: Pairing): boolean {
-  const { them, tie, myParts, myScore } = pairing;
-  const isOnlyIncoming = myScore < SUGGESTED_SCORE && !tie.iConnected;
+  const { them, tie, myScore } = pairing;
+  const needed = featuresNeeded(viewer, filter);
   return (
-    isIntroduced(viewer, pairing) &&
-    VIEW_HOLDS[filter.view](tie) &&
-    !(filter.view === 'all' && isOnlyIncoming) &&
+    tie.hidden === (filter.view === 'hidden') &&
+    VIEW_HOLDS[filter.view](pairing) &&
+    isIntroduced(pairing) &&
     myScore >= filter.minScore &&
-    (!filter.near || myParts.area.points > 0) &&
-    passesHomeFilter(viewer, filter, them.ownedProperty)
+    (!filter.near || pairing.isInMyAreas) &&
+    (!filter.fit || pairing.fitsMe) &&
+    (!filter.swap || isSwap(pairing)) &&
+    (them.features & needed) === needed &&
+    passesHomeFilter(viewer, filter, them)
   );
 }

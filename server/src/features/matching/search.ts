@@ -1,61 +1,77 @@
-import { MAX_POINTS, MAX_SCORE, SUGGESTED_SCORE, type MatchFilter } from '@movematch/domain';
-import { Leaders, rankOf, scoreToReach, type Position } from './market/leaders';
-import { Scan, type Stretch, type Visit } from './market/scan';
-import { isListed, pairWith, passesHomeFilter, VIEW_HOLDS, type Pairing } from './pairing';
-import type { Tie } from './ties';
+import { MAX_POINTS, MAX_SCORE, SUGGESTED_SCORE, type MatchFilter, type MatchSort } from '@movematch/domain';
+import { isLapsed, Leaders, Scan, type Entry, type Position, type Visit } from '../market';
+import { orderOf, rankOf, scoreToReach } from './order';
+import { featuresNeeded, isListed, isSwap, pairWith, passesHomeFilter, type Pairing } from './pairing';
+import { NO_TIE } from './ties';
 import type { Viewer } from './viewer';
 
-export const NO_FILTER: MatchFilter = { view: 'all', minScore: 0, near: false, sort: 'twoWay' };
+export const NO_FILTER: MatchFilter = {
+  view: 'all',
+  minScore: 0,
+  near: false,
+  fit: false,
+  swap: false,
+  mustHaves: false,
+};
 
-/** In the main list, a score alone does not decide for these members. */
-const overridesScore = (tie: Tie): boolean => tie.hidden || tie.blocked || tie.iConnected;
+/** Only the main list can hold a large share of the market. The others are judged member by member. */
+const needsScan = ({ view, fit, swap }: MatchFilter): boolean => view === 'all' && !fit && !swap;
 
-/** The members whom the scan must pass over: myself, and those judged one by one. */
-export function slotsToSkip({ id, ties, market }: Viewer): Set<number | undefined> {
-  const slots = new Set([market.directory.find(id)]);
-  for (const [otherId, tie] of ties) if (overridesScore(tie)) slots.add(market.directory.find(otherId));
-  return slots;
+function inIndex({ outlook: { market, today } }: Viewer, slots: Iterable<number>): Entry[] {
+  return Array.from(slots, (slot) => market.entries.at(slot)).filter((them) => them.isFilled && !isLapsed(them, today));
 }
 
-function listedByTie(viewer: Viewer, filter: MatchFilter): Pairing[] {
-  return [...viewer.ties]
-    .filter(([, tie]) => VIEW_HOLDS[filter.view](tie) && (filter.view !== 'all' || overridesScore(tie)))
-    .flatMap(([id]) => viewer.market.planOf(id) ?? [])
-    .map((them) => pairWith(viewer, them))
-    .filter((pairing) => isListed(viewer, filter, pairing));
+/** The members who are judged one by one, and whom a scan must therefore pass over. */
+function singledOut(viewer: Viewer, filter: MatchFilter): readonly Entry[] {
+  const { outlook, tiesBySlot } = viewer;
+  if (filter.view === 'buyers') return outlook.buyers;
+  if (filter.fit || filter.swap) return outlook.fits;
+  const slots = new Set(tiesBySlot.keys());
+  // A scan ranks by scores alone, so it would not put a swap first.
+  if (filter.view === 'all' && filter.sort === 'swaps') for (const { slot } of outlook.fits) slots.add(slot);
+  return inIndex(viewer, slots);
 }
 
-function startScan(viewer: Viewer, filter: MatchFilter): { scan: Scan; stretches: Stretch[]; minScore: number } {
-  const scan = new Scan(viewer.market, viewer.plan, viewer.today);
-  const minScore = Math.max(SUGGESTED_SCORE, filter.minScore);
-  const stretches = scan.stretches(minScore, filter.near, (shelf) => passesHomeFilter(viewer, filter, shelf));
-  return { scan, stretches, minScore };
+function listedAmong(viewer: Viewer, filter: MatchFilter, members: readonly Entry[]): Pairing[] {
+  return members.map((them) => pairWith(viewer, them)).filter((pairing) => isListed(viewer, filter, pairing));
+}
+
+function startScan(viewer: Viewer, filter: MatchFilter): Scan {
+  return new Scan(viewer.outlook, {
+    minScore: Math.max(SUGGESTED_SCORE, filter.minScore),
+    onlyInMyAreas: filter.near,
+    features: featuresNeeded(viewer, filter),
+    admits: (home) => passesHomeFilter(viewer, filter, home),
+  });
 }
 
 /** Takes the most promising stretches first, and stops at the first that could not get a home onto the page. */
-function offerSuggested(viewer: Viewer, filter: MatchFilter, leaders: Leaders): void {
-  const { scan, stretches, minScore } = startScan(viewer, filter);
-  const { sort } = filter;
-  const skipped = slotsToSkip(viewer);
-  const offer: Visit = (shelf, row, myScore, shared) => {
-    if (rankOf(sort, myScore, MAX_POINTS.home + MAX_POINTS.area + shared) < leaders.floor) return;
-    const rank = rankOf(sort, myScore, scan.theirScore(shelf, row, shared));
-    const slot = shelf.columns.slot[row] as number;
+function offerScanned(viewer: Viewer, filter: MatchFilter, leaders: Leaders, skipped: Set<number>): void {
+  const { outlook } = viewer;
+  const scan = startScan(viewer, filter);
+  const sort: MatchSort = filter.sort ?? 'twoWay';
+  const offer: Visit = (slot, myScore, shared) => {
+    if (rankOf(sort, myScore, MAX_POINTS.home + MAX_POINTS.area + shared, false) < leaders.floor) return;
+    const rank = rankOf(sort, myScore, outlook.theirScore(outlook.market.entries.at(slot), shared), false);
     if (rank >= leaders.floor && !skipped.has(slot)) leaders.offer(rank, slot);
   };
-  for (const stretch of stretches.sort((a, b) => b.bestScore - a.bestScore)) {
-    if (rankOf(sort, stretch.bestScore, MAX_SCORE) < leaders.floor) return;
-    scan.visit(stretch, Math.max(minScore, scoreToReach(sort, leaders.floor)), offer);
+  for (const stretch of scan.stretches.sort((a, b) => b.bestScore - a.bestScore)) {
+    if (rankOf(sort, stretch.bestScore, MAX_SCORE, false) < leaders.floor) return;
+    scan.visit(stretch, scoreToReach(sort, leaders.floor), offer);
   }
 }
 
 /** The next `count` members of a list, in order. */
 export function rankMatches(viewer: Viewer, filter: MatchFilter, count: number, after?: Position): Position[] {
-  const { directory } = viewer.market;
-  const leaders = new Leaders(directory, count, after);
-  for (const { them, myScore, theirScore } of listedByTie(viewer, filter))
-    leaders.offer(rankOf(filter.sort, myScore, theirScore), directory.find(them.id) as number);
-  if (filter.view === 'all') offerSuggested(viewer, filter, leaders);
+  const { market, me } = viewer.outlook;
+  const leaders = new Leaders(market.directory, count, after);
+  const members = singledOut(viewer, filter);
+  const order = orderOf(filter);
+  for (const pairing of listedAmong(viewer, filter, members)) {
+    const rank = rankOf(order, pairing.myScore, pairing.theirScore, isSwap(pairing));
+    if (rank >= leaders.floor) leaders.offer(rank, pairing.them.slot);
+  }
+  if (needsScan(filter)) offerScanned(viewer, filter, leaders, new Set([me.slot, ...members.map(({ slot }) => slot)]));
   return leaders.positions();
 }
 
@@ -65,19 +81,34 @@ export interface ListSize {
 }
 
 export function countMatches(viewer: Viewer, filter: MatchFilter): ListSize {
-  const tied = listedByTie(viewer, filter);
-  const size = { total: tied.length, inMyAreas: tied.filter(({ myParts }) => myParts.area.points > 0).length };
-  if (filter.view !== 'all') return size;
-
-  const { scan, stretches, minScore } = startScan(viewer, filter);
-  const skipped = slotsToSkip(viewer);
-  const count: Visit = (shelf, row) => {
-    if (!skipped.has(shelf.columns.slot[row])) size.total++;
+  const size = { total: 0, inMyAreas: 0 };
+  const add = (count: number, isInMyAreas: boolean): void => {
+    size.total += count;
+    if (isInMyAreas) size.inMyAreas += count;
   };
-  for (const stretch of stretches) {
-    const before = size.total;
-    scan.visit(stretch, minScore, count);
-    if (stretch.isNear) size.inMyAreas += size.total - before;
+  const members = singledOut(viewer, filter);
+  for (const { isInMyAreas } of listedAmong(viewer, filter, members)) add(1, isInMyAreas);
+  if (!needsScan(filter)) return size;
+
+  const scan = startScan(viewer, filter);
+  for (const stretch of scan.stretches) add(scan.count(stretch), stretch.isNear);
+  // Passing over members would slow every row, so the scan counts them as strangers and they are taken off here.
+  const { slot } = viewer.outlook.me;
+  for (const them of [...members, ...inIndex(viewer, slot < 0 ? [] : [slot])]) {
+    const asStranger = pairWith(viewer, them, NO_TIE);
+    if (isListed(viewer, filter, asStranger)) add(-1, asStranger.isInMyAreas);
   }
   return size;
+}
+
+export interface FitCounts {
+  fits: number;
+  buyers: number;
+  swaps: number;
+}
+
+export function countFits({ outlook, unwanted }: Viewer): FitCounts {
+  const wantedOf = (members: readonly Entry[]): Entry[] => members.filter(({ slot }) => !unwanted.has(slot));
+  const [fits, buyers] = [wantedOf(outlook.fits), wantedOf(outlook.buyers)];
+  return { fits: fits.length, buyers: buyers.length, swaps: fits.filter((them) => outlook.isBuyer(them)).length };
 }

@@ -39,8 +39,10 @@ export function tiesFrom(facts: TieFact[]): Map<string, Tie> {
   for (const [otherId, flag, conversationId] of facts) {
     const tie = ties.get(otherId) ?? { ...NO_TIE };
     if (flag) tie[flag] = true;
-    if (conversationId) Object.assign(tie, { conversationId, iConnected: true, theyConnected: true });
+    if (conversationId) tie.conversationId = conversationId;
     ties.set(otherId, tie);
   }
+  // A pair keeps its conversation when one of them starts a new move, but is no longer connected.
+  for (const tie of ties.values()) if (!tie.iConnected || !tie.theyConnected) tie.conversationId = undefined;
   return ties;
 }

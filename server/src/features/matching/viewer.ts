@@ -1,49 +1,63 @@
-import type { MatchStanding, MovePlan } from '@movematch/domain';
+import { readMustHaves, type HomeFeature, type MatchStanding } from '@movematch/domain';
 import { eq, sql } from 'drizzle-orm';
 import type { AppContext } from '../../context';
 import { perDb } from '../../db/database';
+import { jsonRow } from '../../db/jsonRow';
 import type { Member } from '../accounts';
+import { users } from '../accounts/tables';
+import {
+  learnPlacesOf,
+  liveMarketOf,
+  Outlook,
+  planColumns,
+  standingOf,
+  toPlan,
+  todayAt,
+  type CircleSeeker,
+  type MemberPlan,
+} from '../market';
 import { profiles } from '../profile/tables';
-import { liveMarketOf } from './liveMarket';
-import type { Market } from './market/market';
-import { isLapsed, todayAt, type Today } from './market/today';
-import { learnPlacesOf, planColumns, toPlan } from './plans';
 import { tieFactsOf, tiesFrom, type Tie } from './ties';
 
 /** The member who is asking, as the database has them now, and the market that they look at. */
-export interface Viewer {
-  id: string;
+export interface Viewer extends CircleSeeker {
   standing: MatchStanding;
-  plan: MovePlan;
+  plan: MemberPlan;
+  /** Those of my must-haves that name a listed feature. */
+  mustHaves: HomeFeature[];
   ties: Map<string, Tie>;
-  market: Market;
-  today: Today;
+  /** The same ties, for those members whom the index knows. */
+  tiesBySlot: Map<number, Tie>;
 }
 
 const viewerQuery = perDb((db) =>
   db
-    .select({ ...planColumns, facts: tieFactsOf(sql.placeholder('id')) })
+    .select(jsonRow({ ...planColumns, mustHaves: profiles.mustHaves, facts: tieFactsOf(sql.placeholder('id')) }))
     .from(profiles)
+    .innerJoin(users, eq(users.id, profiles.userId))
     .where(eq(profiles.userId, sql.placeholder('id')))
     .prepare('match-viewer'),
 );
 
-function standingOf(member: Member, hasLapsed: boolean): MatchStanding {
-  if (member.status !== 'active') return 'paused';
-  if (hasLapsed) return 'timeframeLapsed';
-  return member.verificationStatus === 'verified' ? 'matching' : 'unverified';
-}
-
 /** Undefined until the member has saved a profile. */
-export async function readViewer(ctx: AppContext, member: Member): Promise<Viewer | undefined> {
-  const [row] = await viewerQuery(ctx.db).execute({ id: member.id });
+export async function readViewer(ctx: AppContext, { id }: Pick<Member, 'id'>): Promise<Viewer | undefined> {
+  const row = (await viewerQuery(ctx.db).execute({ id }))[0]?.row;
   if (!row) return undefined;
   const market = liveMarketOf(ctx).current;
   await learnPlacesOf(ctx, market.places, [row]);
   const plan = toPlan(market.places, row);
-  const today = todayAt(ctx.clock.now());
-  const standing = standingOf(member, isLapsed(plan, today));
-  return { id: member.id, standing, plan, ties: tiesFrom(row.facts), market, today };
+  const outlook = new Outlook(market, market.entryFor(plan), todayAt(ctx.clock.now()));
+
+  const ties = tiesFrom(row.facts);
+  const [tiesBySlot, unwanted] = [new Map<number, Tie>(), new Set<number>()];
+  for (const [otherId, tie] of ties) {
+    const slot = market.directory.find(otherId);
+    if (slot === undefined) continue;
+    tiesBySlot.set(slot, tie);
+    if (tie.hidden || tie.blocked) unwanted.add(slot);
+  }
+  const standing = standingOf(row, outlook.me, outlook.today);
+  return { id, standing, plan, mustHaves: readMustHaves(row.mustHaves).features, outlook, ties, tiesBySlot, unwanted };
 }
 
 export function seesMatches(viewer: Viewer): boolean {

@@ -1,4 +1,4 @@
-import type { State } from '@movematch/domain';
+import { AREA_RADIUS_KM, type State } from '@movematch/domain';
 import { distanceKm, MIN_KM_PER_DEGREE, type Point } from '@movematch/domain/suburbs';
 
 export interface Place extends Point {
@@ -29,6 +29,10 @@ export class Places {
   readonly #bySuburbId = new Map<number, Place>();
   readonly #byOrdinal: Place[] = [];
   readonly #byLatitude: Place[] = [];
+  readonly #neighbours = new Map<number, number[]>();
+  /** By ordinal, the call of `around` that last listed the place. */
+  readonly #listedIn: number[] = [];
+  #calls = 0;
 
   get size(): number {
     return this.#byOrdinal.length;
@@ -45,6 +49,8 @@ export class Places {
     this.#byLatitude.splice(this.#firstFrom(lat), 0, place);
     this.#byOrdinal.push(place);
     this.#bySuburbId.set(suburbId, place);
+    this.#listedIn.push(0);
+    this.#neighbours.clear();
   }
 
   ofSuburb(suburbId: number): Place {
@@ -65,10 +71,33 @@ export class Places {
       .filter(isClose);
   }
 
-  /** A table by ordinal: 1 for each place within `km` of any centre. */
-  mask(centres: readonly Point[], km: number): Uint8Array {
+  /** The places that count as being in an area centred on this one, which includes itself. All are ordinals. */
+  neighboursOf(ordinal: number): readonly number[] {
+    let neighbours = this.#neighbours.get(ordinal);
+    if (!neighbours) {
+      neighbours = this.within(this.at(ordinal), AREA_RADIUS_KM).map((place) => place.ordinal);
+      this.#neighbours.set(ordinal, neighbours);
+    }
+    return neighbours;
+  }
+
+  /** The neighbours of any of these areas, each once. */
+  around(areas: readonly number[]): readonly number[] {
+    const call = ++this.#calls;
+    const places: number[] = [];
+    for (const area of areas) {
+      for (const place of this.neighboursOf(area)) {
+        if (this.#listedIn[place] !== call) places.push(place);
+        this.#listedIn[place] = call;
+      }
+    }
+    return places;
+  }
+
+  /** A table by ordinal, with 1 for each neighbour of any of these areas. */
+  maskAround(areas: readonly number[]): Uint8Array {
     const mask = new Uint8Array(this.size);
-    for (const centre of centres) for (const place of this.within(centre, km)) mask[place.ordinal] = 1;
+    for (const area of areas) for (const place of this.neighboursOf(area)) mask[place] = 1;
     return mask;
   }
 

@@ -1,12 +1,16 @@
+import { EventEmitter } from 'node:events';
 import { perServer, type AppContext } from '../../context';
+import type { Entry } from './entry';
 import { loadMarket } from './loadMarket';
-import { Market, type MemberPlan } from './market/market';
-import { readPlans } from './plans';
+import { Market } from './market';
+import { readPlanRows, toPlan } from './plans';
+import { accountTakesPart } from './takingPart';
 
 export interface MarketChange {
   memberId: string;
-  /** The member's plan before and after, for as far as they took part. */
-  plans: MemberPlan[];
+  market: Market;
+  /** The member's entry before and after, for as far as they took part. */
+  entries: Entry[];
 }
 
 const RETRY_MS = 1000;
@@ -15,9 +19,8 @@ const RETRY_MS = 1000;
  * This server's market, kept in step with the database. A change is only a prompt to read that member again, and the
  * reads take turns, so an older row can never overwrite a newer one.
  */
-class LiveMarket {
+class LiveMarket extends EventEmitter<{ changed: [MarketChange]; reloaded: [] }> {
   current = new Market();
-  onChange: (change: MarketChange) => void = () => {};
 
   #turn: Promise<unknown> = Promise.resolve();
   readonly #unread = new Set<string>();
@@ -65,6 +68,7 @@ class LiveMarket {
       await this.#inTurn(async () => {
         await this.#read(ctx, loaded, [...changed]);
         this.current = loaded;
+        this.emit('reloaded');
       });
     } finally {
       this.#changedDuringLoad = undefined;
@@ -72,13 +76,14 @@ class LiveMarket {
   }
 
   async #read(ctx: AppContext, market: Market, memberIds: string[]): Promise<void> {
-    const found = await readPlans(ctx, market.places, memberIds);
-    const plans = new Map(found.filter((row) => row.takesPart).map(({ plan }) => [plan.id, plan]));
+    const found = await readPlanRows(ctx, market.places, memberIds);
+    const rows = new Map(found.filter(accountTakesPart).map((row) => [row.id, row]));
     for (const memberId of memberIds) {
-      const [before, after] = [market.planOf(memberId), plans.get(memberId)];
-      if (after) market.put(after);
+      const [before, row] = [market.find(memberId)?.detach(), rows.get(memberId)];
+      if (row) market.put(toPlan(market.places, row));
       else market.remove(memberId);
-      this.onChange({ memberId, plans: [before, after].filter((plan) => plan !== undefined) });
+      const entries = [before, market.find(memberId)?.detach()].filter((entry) => entry !== undefined);
+      this.emit('changed', { memberId, market, entries });
     }
   }
 

@@ -1,16 +1,12 @@
-import type { HomeSize, PropertyType } from '@movematch/domain';
-import { firstWhere } from './places';
+import { PROPERTY_TYPES, type HomeSize, type PropertyType } from '@movematch/domain';
+import type { Entry } from './entry';
+import { firstWhere, type Places } from './places';
+import type { Steps } from './turns';
 
-export const AREA_COLUMNS = ['area0', 'area1', 'area2', 'area3', 'area4'] as const;
-
-const COLUMNS = [
-  ...(['slot', 'latitude', 'place', 'value', 'firstDay', 'lastDay'] as const),
-  ...(['wantedTypes', 'bedsMin', 'bedsMax', 'priceMin', 'priceMax'] as const),
-  ...AREA_COLUMNS,
-];
+const COLUMNS = ['slot', 'latitude', 'place', 'value', 'features', 'firstDay', 'lastDay'] as const;
 
 type Column = (typeof COLUMNS)[number];
-export type ShelfRow = Record<Column, number>;
+type ShelfRow = Record<Column, number>;
 type Columns = Record<Column, Int32Array>;
 
 const ROOM_TO_GROW = 1.25;
@@ -48,14 +44,6 @@ export class Shelf implements HomeSize {
     return firstWhere(this.size, (row) => (latitudes[row] as number) >= latitude);
   }
 
-  rowOf(slot: number): number {
-    return this.columns.slot.indexOf(slot);
-  }
-
-  read(row: number): ShelfRow {
-    return Object.fromEntries(COLUMNS.map((name) => [name, this.columns[name][row]])) as ShelfRow;
-  }
-
   insert(values: ShelfRow): void {
     const row = this.firstRowFrom(values.latitude);
     this.#makeRoom();
@@ -64,7 +52,7 @@ export class Shelf implements HomeSize {
   }
 
   remove(slot: number): void {
-    const row = this.rowOf(slot);
+    const row = this.columns.slot.indexOf(slot);
     for (const name of COLUMNS) this.columns[name].copyWithin(row, row + 1, this.size);
     this.size--;
   }
@@ -99,5 +87,44 @@ export class Shelf implements HomeSize {
     this.lowestValue = Math.min(this.lowestValue, values.value);
     this.highestValue = Math.max(this.highestValue, values.value);
     this.size++;
+  }
+}
+
+/** Each shelf holds values up to a quarter above its lowest. */
+const VALUE_STEP = Math.log(1.25);
+
+export class Shelves {
+  readonly all: Shelf[] = [];
+  readonly #byKey = new Map<number, Shelf>();
+
+  constructor(private readonly places: Places) {}
+
+  add(home: Entry, how: 'append' | 'insert'): void {
+    const { slot, place, value, features, firstDay, lastDay } = home;
+    const latitude = latitudeKey(this.places.at(place).lat);
+    this.#shelfFor(home)[how]({ slot, latitude, place, value, features, firstDay, lastDay });
+  }
+
+  remove(home: Entry): void {
+    this.#shelfFor(home).remove(home.slot);
+  }
+
+  *sort(): Steps {
+    for (const shelf of this.all) {
+      shelf.sort();
+      yield;
+    }
+  }
+
+  #shelfFor({ type, beds, value, isFinanceDecided }: Entry): Shelf {
+    const valueStep = Math.floor(Math.log(value) / VALUE_STEP);
+    const key = (beds << 12) | (valueStep << 4) | (PROPERTY_TYPES.indexOf(type) << 1) | Number(isFinanceDecided);
+    let shelf = this.#byKey.get(key);
+    if (!shelf) {
+      shelf = new Shelf(type, beds, isFinanceDecided);
+      this.#byKey.set(key, shelf);
+      this.all.push(shelf);
+    }
+    return shelf;
   }
 }

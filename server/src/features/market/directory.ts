@@ -20,6 +20,9 @@ export function wordsOf(id: string): Uint32Array {
   return words;
 }
 
+/** Ids are random, so their own bits serve as the hash. */
+const hashOf = (words: Uint32Array, start: number): number => (words[start] as number) ^ (words[start + 3] as number);
+
 /**
  * Gives each member a small permanent number, their slot. It is an open-addressed hash table over packed ids,
  * because a Map of a million id strings would take more memory than the rest of the index together.
@@ -29,6 +32,11 @@ export class Directory {
   #ids = new Uint32Array(FIRST_CAPACITY * WORDS);
   /** Slot + 1, or 0 for an empty bucket. Never more than half full. */
   #buckets = new Int32Array(FIRST_CAPACITY * 2);
+
+  /** One more than the highest slot. */
+  get size(): number {
+    return this.#size;
+  }
 
   find(id: string): number | undefined {
     const entry = this.#buckets[this.#bucketOf(wordsOf(id))] as number;
@@ -65,11 +73,16 @@ export class Directory {
     return 0;
   }
 
+  /** Negative when the first slot's id sorts before the second's. */
+  compareSlots(one: number, other: number): number {
+    const firstWords = (this.#ids[one * WORDS] as number) - (this.#ids[other * WORDS] as number);
+    return firstWords || this.compare(one, this.wordsAt(other));
+  }
+
   /** The bucket that holds this id, or the empty one where it belongs. */
   #bucketOf(words: Uint32Array): number {
     const wrap = this.#buckets.length - 1;
-    // Ids are random, so their own bits serve as the hash.
-    let bucket = ((words[0] as number) ^ (words[3] as number)) & wrap;
+    let bucket = hashOf(words, 0) & wrap;
     for (let entry; (entry = this.#buckets[bucket] as number) !== 0; bucket = (bucket + 1) & wrap) {
       if (this.compare(entry - 1, words) === 0) break;
     }
@@ -80,7 +93,13 @@ export class Directory {
     const ids = new Uint32Array(this.#ids.length * 2);
     ids.set(this.#ids);
     this.#ids = ids;
-    this.#buckets = new Int32Array(this.#buckets.length * 2);
-    for (let slot = 0; slot < this.#size; slot++) this.#buckets[this.#bucketOf(this.wordsAt(slot))] = slot + 1;
+    const buckets = (this.#buckets = new Int32Array(this.#buckets.length * 2));
+    const wrap = buckets.length - 1;
+    // The ids are known to differ, and comparing them would make this pause several times as long.
+    for (let slot = 0; slot < this.#size; slot++) {
+      let bucket = hashOf(ids, slot * WORDS) & wrap;
+      while (buckets[bucket] !== 0) bucket = (bucket + 1) & wrap;
+      buckets[bucket] = slot + 1;
+    }
   }
 }

@@ -1,13 +1,17 @@
 import { eq, inArray, sql, type InferColumnsDataTypes } from 'drizzle-orm';
 import type { AppContext } from '../../context';
 import { perDb } from '../../db/database';
+import { jsonRow } from '../../db/jsonRow';
 import { users } from '../accounts/tables';
 import { profiles, suburbs } from '../profile/tables';
-import type { MemberPlan } from './market/market';
-import type { Places } from './market/places';
+import type { MemberPlan } from './entry';
+import type { Places } from './places';
 
+/** All that the index reads of a member, from profiles joined to users. */
 export const planColumns = {
   id: profiles.userId,
+  status: users.status,
+  verificationStatus: users.verificationStatus,
   type: profiles.type,
   suburbId: profiles.suburbId,
   beds: profiles.beds,
@@ -21,12 +25,13 @@ export const planColumns = {
   earliest: profiles.earliest,
   latest: profiles.latest,
   financeMode: profiles.financeMode,
+  featuresPresent: profiles.featuresPresent,
+  homeState: profiles.homeState,
+  isLooking: profiles.isLooking,
+  joinsCircles: profiles.joinsCircles,
 };
 
 export type PlanRow = InferColumnsDataTypes<typeof planColumns>;
-
-/** Who takes part, as far as the account says. A lapsed timeframe is judged when read. */
-export const isVerifiedAndActive = sql<boolean>`(${users.status} = 'active' and ${users.verificationStatus} = 'verified')`;
 
 export const amongMembers = sql`${profiles.userId} = any(${sql.placeholder('ids')}::uuid[])`;
 
@@ -56,31 +61,38 @@ export function toPlan(places: Places, row: PlanRow): MemberPlan {
   const place = places.ofSuburb(row.suburbId);
   return {
     id,
-    ownedProperty: { type, beds, estValueAud, lat: place.lat, lng: place.lng, place },
+    ownedProperty: {
+      type,
+      beds,
+      estValueAud,
+      lat: place.lat,
+      lng: place.lng,
+      place,
+      featuresPresent: row.featuresPresent,
+    },
     wantedHome: { types: row.wantedTypes, bedsMin, bedsMax, priceMinAud, priceMaxAud },
     wantedAreas: row.areaSuburbIds.map((areaId) => places.ofSuburb(areaId)),
     timeframe: { earliest, latest },
     finance: { mode: row.financeMode },
+    homeState: row.homeState,
+    isLooking: row.isLooking,
+    joinsCircles: row.joinsCircles,
   };
 }
 
 const plansQuery = perDb((db) =>
   db
-    .select({ ...planColumns, takesPart: isVerifiedAndActive })
+    .select(jsonRow(planColumns))
     .from(profiles)
     .innerJoin(users, eq(users.id, profiles.userId))
     .where(amongMembers)
     .prepare('match-plans'),
 );
 
-/** Members with no profile are left out. */
-export async function readPlans(
-  ctx: AppContext,
-  places: Places,
-  ids: string[],
-): Promise<{ plan: MemberPlan; takesPart: boolean }[]> {
+/** Members with no profile are left out. `places` learns the suburbs of the rest. */
+export async function readPlanRows(ctx: AppContext, places: Places, ids: string[]): Promise<PlanRow[]> {
   if (ids.length === 0) return [];
-  const rows = await plansQuery(ctx.db).execute({ ids });
+  const rows = (await plansQuery(ctx.db).execute({ ids })).map(({ row }) => row);
   await learnPlacesOf(ctx, places, rows);
-  return rows.map((row) => ({ plan: toPlan(places, row), takesPart: row.takesPart }));
+  return rows;
 }

@@ -1,28 +1,13 @@
-import { isTwoWay, type MatchSort } from '@movematch/domain';
 import { wordsOf, type Directory } from './directory';
 import { firstWhere } from './places';
 
-const SCORE_BITS = 7;
-const TWO_WAY = 1 << (2 * SCORE_BITS);
-
-/** Higher comes first. Members of equal rank go by id. */
-export function rankOf(sort: MatchSort, myScore: number, theirScore: number): number {
-  const lead = sort === 'twoWay' && isTwoWay(myScore, theirScore) ? TWO_WAY : 0;
-  return lead | (myScore << SCORE_BITS) | theirScore;
-}
-
-/** No score of mine below this can reach the rank, however well my home suits them. */
-export function scoreToReach(sort: MatchSort, rank: number): number {
-  return sort === 'twoWay' && rank < TWO_WAY ? 0 : (rank % TWO_WAY) >> SCORE_BITS;
-}
-
-/** A place in a ranked list. */
+/** A place in a ranked list. Higher ranks come first, and equal ranks go by id. */
 export interface Position {
   rank: number;
   id: string;
 }
 
-interface Entry {
+interface Leader {
   rank: number;
   slot: number;
   words: Uint32Array;
@@ -32,8 +17,8 @@ interface Entry {
 export class Leaders {
   /** The rank that a member needs to have any chance. */
   floor = 0;
-  readonly #entries: Entry[] = [];
-  readonly #after: Omit<Entry, 'slot'> | undefined;
+  readonly #entries: Leader[] = [];
+  readonly #after: Omit<Leader, 'slot'> | undefined;
 
   constructor(
     private readonly directory: Directory,
@@ -49,7 +34,7 @@ export class Leaders {
     const last = entries[this.capacity - 1];
     if (last && this.#compare(rank, slot, last) > 0) return;
 
-    const at = firstWhere(entries.length, (position) => this.#compare(rank, slot, entries[position] as Entry) < 0);
+    const at = firstWhere(entries.length, (position) => this.#compare(rank, slot, entries[position] as Leader) < 0);
     entries.splice(at, 0, { rank, slot, words: this.directory.wordsAt(slot) });
     if (last) entries.pop();
     this.floor = entries[this.capacity - 1]?.rank ?? 0;
@@ -60,7 +45,7 @@ export class Leaders {
   }
 
   /** Negative when the member comes before the entry. */
-  #compare(rank: number, slot: number, entry: Omit<Entry, 'slot'>): number {
+  #compare(rank: number, slot: number, entry: Omit<Leader, 'slot'>): number {
     return entry.rank - rank || this.directory.compare(slot, entry.words);
   }
 }

@@ -1,0 +1,110 @@
+import { fromDayNumber } from '@movematch/domain';
+import { and, sql } from 'drizzle-orm';
+import type { AppContext } from '../../context';
+import { perDb } from '../../db/database';
+import { blocks } from '../moderation/tables';
+import { termsOf, withLink, type RankedCircle, type Terms } from './circleRanking';
+import { searchCircles } from './circleSearch';
+import type { Entry } from './entry';
+import type { Market } from './market';
+import type { Outlook } from './outlook';
+import { fits } from './rules';
+import { inTurns } from './turns';
+
+export interface CircleSeeker {
+  id: string;
+  outlook: Outlook;
+  /** The slots of the members whom I have hidden, or with whom there is a block. */
+  unwanted: ReadonlySet<number>;
+}
+
+export interface CircleTerms {
+  weakestScore: number;
+  /** The dates that all its members share. */
+  shared: { from: string; to: string; days: number };
+}
+
+export interface FoundCircle extends CircleTerms {
+  /** Starts with me. Each buys the next one's home, and the last buys mine. */
+  memberIds: string[];
+}
+
+interface CircleOptions {
+  /** Up to three members to keep together: circles with more of them come first. */
+  keep?: string[];
+  /** Members who are to be in none, such as one who has just left. */
+  without?: string[];
+}
+
+const blocksAmong = perDb((db) => {
+  const members = sql`any(${sql.placeholder('ids')}::uuid[])`;
+  return db
+    .select({ blockerId: blocks.blockerId, blockedId: blocks.blockedId })
+    .from(blocks)
+    .where(and(sql`${blocks.blockerId} = ${members}`, sql`${blocks.blockedId} = ${members}`))
+    .prepare('blocks-among');
+});
+
+const toCircleTerms = ({ weakestScore, firstDay, lastDay }: Terms): CircleTerms => ({
+  weakestScore,
+  shared: { from: fromDayNumber(firstDay), to: fromDayNumber(lastDay), days: lastDay - firstDay + 1 },
+});
+
+/** Blocks between other members are rare, so they are looked up only among the circles found, which may mean a repeat. */
+async function searchUnblocked(
+  ctx: AppContext,
+  { outlook, unwanted }: CircleSeeker,
+  { keep = [], without = [], takesAny }: CircleOptions & { takesAny: boolean },
+): Promise<RankedCircle[]> {
+  const { directory } = outlook.market;
+  const slotsOf = (ids: string[]): number[] => [...new Set(ids)].flatMap((id) => directory.find(id) ?? []);
+  const excluded = new Set([...unwanted, ...slotsOf(without)]);
+  const blockedBy = new Map<number | undefined, Set<number | undefined>>();
+  const mayMeet = (members: Entry[]): boolean =>
+    !members.some((one) => members.some((other) => blockedBy.get(one.slot)?.has(other.slot)));
+
+  for (;;) {
+    const circles = await inTurns(searchCircles({ outlook, excluded, kept: slotsOf(keep), mayMeet, takesAny }));
+    if (circles.length === 0) return circles;
+    const slots = new Set(circles.flatMap(({ others }) => others.map(({ slot }) => slot)));
+    for (const block of await blocksAmong(ctx.db).execute({ ids: [...slots].map((slot) => directory.idOf(slot)) })) {
+      const blocker = directory.find(block.blockerId);
+      blockedBy.set(blocker, (blockedBy.get(blocker) ?? new Set()).add(directory.find(block.blockedId)));
+    }
+    if (circles.every(({ others }) => mayMeet(others))) return circles;
+  }
+}
+
+/** My best circles as the index has them, in order, with no block between any two of their members. */
+export async function findCircles(
+  ctx: AppContext,
+  seeker: CircleSeeker,
+  options: CircleOptions = {},
+): Promise<FoundCircle[]> {
+  const { directory } = seeker.outlook.market;
+  const circles = await searchUnblocked(ctx, seeker, { ...options, takesAny: false });
+  return circles.map(({ others, terms }) => ({
+    memberIds: [seeker.id, ...others.map(({ slot }) => directory.idOf(slot))],
+    ...toCircleTerms(terms),
+  }));
+}
+
+/** How many `findCircles` would give. It is quicker, since it need not find the best. */
+export async function countCircles(ctx: AppContext, seeker: CircleSeeker): Promise<number> {
+  return (await searchUnblocked(ctx, seeker, { takesAny: true })).length;
+}
+
+/**
+ * The terms of the circle that these members make in this order, or undefined when they make none. It is for entries
+ * read afresh from the database, and judges their plans alone: not their standing, nor blocks between them.
+ */
+export function circleAmong({ places }: Market, members: Entry[]): CircleTerms | undefined {
+  let terms = termsOf(members[0] as Entry);
+  for (const [at, buyer] of members.entries()) {
+    const seller = members[(at + 1) % members.length] as Entry;
+    const isInArea = buyer.areas.some((area) => places.neighboursOf(area).includes(seller.place));
+    if (!buyer.joinsCircles || !fits(buyer, seller, isInArea)) return undefined;
+    terms = withLink(terms, buyer, seller);
+  }
+  return terms.firstDay <= terms.lastDay ? toCircleTerms(terms) : undefined;
+}

@@ -1,0 +1,43 @@
+import { setImmediate } from 'node:timers/promises';
+import { sql } from 'drizzle-orm';
+import type { AppContext } from '../../context';
+import { queryRows } from '../../db/database';
+import { jsonRow } from '../../db/jsonRow';
+import { transact, type Work } from '../../db/transaction';
+import { users } from '../accounts/tables';
+import { profiles } from '../profile/tables';
+import type { MemberPlan } from './entry';
+import { Market } from './market';
+import type { Places } from './places';
+import { learnPlaces, learnPlacesOf, planColumns, toPlan, type PlanRow } from './plans';
+import { accountTakesPart } from './takingPart';
+
+// Small enough that a reload never holds up other requests for long.
+const BATCH_ROWS = 1000;
+
+const DECLARE_CURSOR = sql`
+  declare market no scroll cursor for
+  select ${jsonRow(planColumns).row} as row from ${profiles} join ${users} on ${users.id} = ${profiles.userId}`;
+
+async function* streamPlans(work: Work, places: Places): AsyncGenerator<MemberPlan[]> {
+  await learnPlaces(work, places);
+  // A cursor is otherwise planned for its first rows, not for all of them.
+  await work.db.execute(sql`set local cursor_tuple_fraction = 1`);
+  await work.db.execute(DECLARE_CURSOR);
+  const fetchBatch = (): Promise<{ row: PlanRow }[]> => queryRows(work.db, sql.raw(`fetch ${BATCH_ROWS} from market`));
+  for (let batch = await fetchBatch(); batch.length > 0;) {
+    const rows = batch.map(({ row }) => row).filter(accountTakesPart);
+    await learnPlacesOf(work, places, rows);
+    // PostgreSQL prepares the next batch while this one is packed.
+    const next = fetchBatch();
+    next.catch(() => {});
+    await setImmediate();
+    yield rows.map((row) => toPlan(places, row));
+    batch = await next;
+  }
+}
+
+/** One scan of the profiles, in batches, so that the rows are never all in memory. */
+export function loadMarket(ctx: AppContext): Promise<Market> {
+  return transact(ctx, (work) => Market.load((places) => streamPlans(work, places)));
+}

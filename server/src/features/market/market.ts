@@ -1,0 +1,57 @@
+import { Buyers, Sellers } from './byPlace';
+import { Directory } from './directory';
+import { Entries, Entry, NO_SLOT, type MemberPlan } from './entry';
+import { Places } from './places';
+import { Shelves } from './shelf';
+import { inTurns } from './turns';
+
+/** The plans of all verified, active members, packed for searching. It only proposes: the database has the last word. */
+export class Market {
+  readonly places = new Places();
+  readonly directory = new Directory();
+  readonly entries = new Entries();
+  /** Homes by kind, for the scored list. Sold homes are on no shelf. */
+  readonly shelves = new Shelves(this.places);
+  readonly sellers = new Sellers(this);
+  readonly buyers = new Buyers(this);
+
+  /** `read` must yield each member once. */
+  static async load(read: (places: Places) => AsyncIterable<MemberPlan[]>): Promise<Market> {
+    const market = new Market();
+    for await (const plans of read(market.places)) for (const plan of plans) market.#add(plan, 'append');
+    await inTurns(market.shelves.sort());
+    return market;
+  }
+
+  put(plan: MemberPlan): void {
+    this.remove(plan.id);
+    this.#add(plan, 'insert');
+  }
+
+  remove(memberId: string): void {
+    const entry = this.find(memberId);
+    if (!entry) return;
+    if (entry.homeState !== 'sold') this.shelves.remove(entry);
+    this.sellers.remove(entry);
+    this.buyers.remove(entry);
+    entry.clear();
+  }
+
+  find(memberId: string): Entry | undefined {
+    const slot = this.directory.find(memberId);
+    const entry = slot === undefined ? undefined : this.entries.at(slot);
+    return entry?.isFilled ? entry : undefined;
+  }
+
+  /** For comparing a plan with the members here, whether or not the index holds it. */
+  entryFor(plan: MemberPlan): Entry {
+    return Entry.of(plan, this.directory.find(plan.id) ?? NO_SLOT);
+  }
+
+  #add(plan: MemberPlan, how: 'append' | 'insert'): void {
+    const entry = this.entries.at(this.directory.findOrAdd(plan.id)).write(plan);
+    if (entry.homeState !== 'sold') this.shelves.add(entry, how);
+    this.sellers.add(entry);
+    this.buyers.add(entry);
+  }
+}

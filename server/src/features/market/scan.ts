@@ -1,0 +1,131 @@
+import {
+  AREA_RADIUS_KM,
+  areaPoints,
+  bedsOutside,
+  financePoints,
+  highestValueFor,
+  homePoints,
+  lowestValueFor,
+  MAX_POINTS,
+  timePoints,
+  type HomeSize,
+} from '@movematch/domain';
+import { typeBit } from './entry';
+import type { Outlook } from './outlook';
+import { latitudeSpan } from './places';
+import { latitudeKey, type Shelf } from './shelf';
+import { isLapsed } from './takingPart';
+
+/** Which homes a scan is for. */
+export interface Scope {
+  minScore: number;
+  onlyInMyAreas: boolean;
+  /** The bits of the features that a home must have. */
+  features: number;
+  admits: (home: HomeSize) => boolean;
+}
+
+/** One shelf's homes that are in my areas, or those that are not. */
+export interface Stretch {
+  shelf: Shelf;
+  isNear: boolean;
+  /** For the home, when its value is in my range and when it is not. */
+  pointsInRange: number;
+  pointsOutOfRange: number;
+  finance: number;
+  /** No home here can score more. */
+  bestScore: number;
+}
+
+/** `shared` is the points for time and finance, which are the same in both directions. */
+export type Visit = (slot: number, myScore: number, shared: number) => void;
+
+type Span = [from: number, to: number];
+
+/** The bands of latitude that hold areas at these latitudes, merged so that no row is visited twice. */
+function bandsAround(latitudes: number[]): Span[] {
+  const bands: Span[] = [];
+  const reach = latitudeSpan(AREA_RADIUS_KM);
+  for (const lat of latitudes.sort((a, b) => a - b)) {
+    const [from, to] = [latitudeKey(lat - reach), latitudeKey(lat + reach) + 1];
+    const previous = bands.at(-1);
+    if (previous && from <= previous[1]) previous[1] = to;
+    else bands.push([from, to]);
+  }
+  return bands;
+}
+
+/** A pass over the shelves, scoring homes for one member. Use it at once: it does not follow later changes. */
+export class Scan {
+  /** Every stretch that could hold a home in scope. */
+  readonly stretches: Stretch[] = [];
+  readonly #bands: Span[];
+  readonly #lowestValue: number;
+  readonly #highestValue: number;
+
+  constructor(
+    private readonly outlook: Outlook,
+    private readonly scope: Scope,
+  ) {
+    const { market, me } = outlook;
+    this.#bands = bandsAround(me.areas.map((area) => market.places.at(area).lat));
+    this.#lowestValue = lowestValueFor(me.priceMin);
+    this.#highestValue = highestValueFor(me.priceMax);
+    for (const shelf of market.shelves.all) if (scope.admits(shelf)) this.#addStretches(shelf);
+  }
+
+  /** Visits each home in scope on the stretch that also scores at least `floor`. */
+  visit(stretch: Stretch, floor: number, visit: Visit): void {
+    const minScore = Math.max(floor, this.scope.minScore);
+    const { slot: slots, place: places, value: values, features, firstDay, lastDay } = stretch.shelf.columns;
+    const { firstDay: myFirstDay, lastDay: myLastDay } = this.outlook.me;
+    const { inMyAreas } = this.outlook.masks;
+    const [lowest, highest, needed] = [this.#lowestValue, this.#highestValue, this.scope.features];
+    const [nearFlag, area] = [Number(stretch.isNear), areaPoints(stretch.isNear)];
+    const { finance, pointsInRange, pointsOutOfRange } = stretch;
+
+    for (const [from, to] of this.#spansOf(stretch)) {
+      for (let row = from; row < to; row++) {
+        if (inMyAreas[places[row] as number] !== nearFlag) continue;
+        const last = lastDay[row] as number;
+        const shared = finance + timePoints(myFirstDay, myLastDay, firstDay[row] as number, last);
+        const value = values[row] as number;
+        const myScore = (value >= lowest && value <= highest ? pointsInRange : pointsOutOfRange) + area + shared;
+        if (myScore < minScore || ((features[row] as number) & needed) !== needed) continue;
+        if (!this.#isLapsed(slots[row] as number, last)) visit(slots[row] as number, myScore, shared);
+      }
+    }
+  }
+
+  count(stretch: Stretch): number {
+    let count = 0;
+    this.visit(stretch, 0, () => count++);
+    return count;
+  }
+
+  #addStretches(shelf: Shelf): void {
+    const { me } = this.outlook;
+    const isTypeWanted = (me.wantedTypes & typeBit(shelf.type)) !== 0;
+    const pointsInRange = homePoints(isTypeWanted, bedsOutside(shelf, me.bedsMin, me.bedsMax) === 0);
+    const pointsOutOfRange = homePoints(isTypeWanted, false);
+    const mayBeInRange = shelf.highestValue >= this.#lowestValue && shelf.lowestValue <= this.#highestValue;
+    const finance = financePoints(me.isFinanceDecided && shelf.isFinanceDecided);
+    const bestAnywhere = (mayBeInRange ? pointsInRange : pointsOutOfRange) + finance + MAX_POINTS.time;
+    for (const isNear of this.scope.onlyInMyAreas ? [true] : [true, false]) {
+      const bestScore = bestAnywhere + areaPoints(isNear);
+      if (bestScore >= this.scope.minScore)
+        this.stretches.push({ shelf, isNear, pointsInRange, pointsOutOfRange, finance, bestScore });
+    }
+  }
+
+  #spansOf({ shelf, isNear }: Stretch): Span[] {
+    if (!isNear) return [[0, shelf.size]];
+    return this.#bands.map(([from, to]) => [shelf.firstRowFrom(from), shelf.firstRowFrom(to)]);
+  }
+
+  /** The shelf's own column spares nearly every row a look at its entry. */
+  #isLapsed(slot: number, lastDay: number): boolean {
+    const { market, today } = this.outlook;
+    return lastDay < today.latest && isLapsed(market.entries.at(slot), today);
+  }
+}
