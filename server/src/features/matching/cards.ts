@@ -78,7 +78,7 @@ export async function readCandidates(ctx: AppContext, viewer: Viewer, ids: strin
 export function toMatch(ctx: AppContext, viewer: Viewer, candidate: Candidate): Match {
   const { id, row, plan: them, tie, myScore, theirScore } = candidate;
   const me = viewer.plan;
-  const property = toPublicProperty(ctx, Object.assign(row, them.ownedProperty.place));
+  const property = toPublicProperty(ctx, Object.assign(row, them.ownedProperty.place), viewer.id);
   const mine = ownDirection(me.ownedProperty, me.wantedHome);
   const theirs = ownDirection(them.ownedProperty, them.wantedHome);
   const { types, bedsMin, bedsMax } = them.wantedHome;

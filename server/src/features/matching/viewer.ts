@@ -1,4 +1,4 @@
-import { readMustHaves, type HomeFeature, type MatchStanding } from '@movematch/domain';
+import { readMustHaves, unverifiedPlan, type HomeFeature, type MatchStanding } from '@movematch/domain';
 import { eq, sql } from 'drizzle-orm';
 import type { AppContext } from '../../context';
 import { perDb } from '../../db/database';
@@ -32,7 +32,14 @@ export interface Viewer extends CircleSeeker {
 
 const viewerQuery = perDb((db) =>
   db
-    .select(jsonRow({ ...planColumns, mustHaves: profiles.mustHaves, facts: tieFactsOf(sql.placeholder('id')) }))
+    .select(
+      jsonRow({
+        ...planColumns,
+        mustHaves: profiles.mustHaves,
+        unverifiedEdits: profiles.unverifiedEdits,
+        facts: tieFactsOf(sql.placeholder('id')),
+      }),
+    )
     .from(profiles)
     .innerJoin(users, eq(users.id, profiles.userId))
     .where(eq(profiles.userId, sql.placeholder('id')))
@@ -45,7 +52,8 @@ export async function readViewer(ctx: AppContext, { id }: Pick<Member, 'id'>): P
   if (!row) return undefined;
   const market = liveMarketOf(ctx).current;
   await learnPlacesOf(ctx, market.places, [row]);
-  const plan = toPlan(market.places, row);
+  const saved = toPlan(market.places, row);
+  const plan = row.verificationStatus === 'verified' ? saved : unverifiedPlan(saved, row.unverifiedEdits);
   const outlook = new Outlook(market, market.entryFor(plan), todayAt(ctx.clock.now()));
 
   const ties = tiesFrom(row.facts);

@@ -5,6 +5,7 @@ import {
   MAX_TIMEFRAME_MONTHS,
   MAX_WANTED_AREAS,
   plusMonths,
+  PRICE_STEP_AUD,
   PROPERTY_TYPES,
   wantsOnlyLand,
   type Widening,
@@ -17,7 +18,6 @@ export type Ladder = Widening[][];
 
 const FURTHEST_AREA_KM = 100;
 const AREAS_CONSIDERED = 12;
-const BUDGET_ROUNDING_AUD = 10_000;
 
 /** The places outside my areas with a home that would fit me if they were inside. */
 function placesJustOutside({ outlook, plan, unwanted }: Viewer): Set<number> {
@@ -59,7 +59,7 @@ function bedrooms({ plan: { wantedHome } }: Viewer): Ladder {
 
 function budgets({ plan: { wantedHome } }: Viewer): Ladder {
   return [110, 125]
-    .map((percent) => Math.ceil((wantedHome.priceMaxAud * percent) / 100 / BUDGET_ROUNDING_AUD) * BUDGET_ROUNDING_AUD)
+    .map((percent) => Math.ceil((wantedHome.priceMaxAud * percent) / 100 / PRICE_STEP_AUD) * PRICE_STEP_AUD)
     .filter((priceMaxAud) => priceMaxAud <= MAX_AMOUNT_AUD)
     .map((priceMaxAud) => [{ kind: 'raiseBudget', priceMaxAud }]);
 }
