@@ -172,7 +172,7 @@ test('finance counts in scores at once, assistance needs a topic, and offline no
 }) => {
   const member = await addHomeowner(server, { finance: { mode: 'undecided' } });
   await addHomeowner(server);
-  const score = async () => (await member.call(matchRoutes.list)).items[0]?.score;
+  const score = async () => (await member.call(matchRoutes.list)).items.find((card) => !card.locked)?.score;
   const page = await openApp(member, '/team');
   expect(await score()).toBe(90);
   await radio(page, /Talk to partner broker/).click();

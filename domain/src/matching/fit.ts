@@ -1,4 +1,4 @@
-import type { HomeState } from '../sales/states';
+import type { HomeState } from '../profile/homeSummary';
 import { MAX_POINTS } from './score';
 
 /** The one definition of a fit. Finance and must-haves play no part in it, and it never changes a score. */

@@ -3,7 +3,7 @@ import { personSchema } from '../accounts/user';
 import { instantSchema } from '../api/shapes';
 import { HOME_FEATURES } from '../profile/features';
 import { PROPERTY_TYPES, publicPropertySchema } from '../profile/property';
-import { HOME_STATES } from '../sales/states';
+import { HOME_STATES } from '../profile/homeSummary';
 import { fitForThemSchema, scorePartsSchema } from './explanation';
 import { moneyGapSchema, MOVE_DIRECTIONS } from './suitability';
 

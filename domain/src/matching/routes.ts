@@ -108,7 +108,7 @@ export const matchRoutes = defineRoutes('matches', {
     method: 'POST',
     path: '/matches/:id/connect',
     summary: 'Ask to connect. Once both have, they share a conversation',
-    body: connectBody.optional(),
+    body: connectBody,
   },
   withdraw: { ...oneMatch, method: 'POST', path: '/matches/:id/withdraw', summary: 'Take back a waiting Connect' },
   hide: { ...oneMatch, method: 'POST', path: '/matches/:id/hide', summary: 'Hide a match, without their knowing' },

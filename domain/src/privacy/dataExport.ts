@@ -49,8 +49,14 @@ export const dataExportSchema = z.object({
   ),
   verifications: z.array(verificationSchema),
   matchChoices: z.array(
-    z.object({ otherId: z.string(), connectedAt: instantSchema.nullable(), hiddenAt: instantSchema.nullable() }),
+    z.object({
+      otherId: z.string(),
+      connectedAt: instantSchema.nullable(),
+      hiddenAt: instantSchema.nullable(),
+      isAboutOwnHome: z.boolean(),
+    }),
   ),
+  connectNotes: z.array(z.object({ recipientId: z.string(), text: z.string(), sentAt: instantSchema })),
   connectsReceived: z.array(z.object({ otherId: z.string(), connectedAt: instantSchema.nullable() })),
   conversations: z.array(
     z.object({

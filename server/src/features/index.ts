@@ -3,6 +3,7 @@ import { accountsFeature } from './accounts';
 import { auditFeature } from './audit';
 import { chatFeature } from './chat';
 import { detailsFeature } from './details';
+import { marketFeature } from './market';
 import { matchingFeature } from './matching';
 import { moderationFeature } from './moderation';
 import { offersFeature } from './offers';
@@ -18,6 +19,7 @@ export const FEATURES: Feature[] = [
   accountsFeature(readBirthDates),
   profileFeature(followProfileFinance),
   verificationFeature,
+  marketFeature,
   matchingFeature,
   chatFeature,
   offersFeature,

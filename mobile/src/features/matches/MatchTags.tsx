@@ -1,4 +1,4 @@
-import type { Match, MatchCard, MoveDirection } from '@movematch/domain';
+import type { Match, MoveDirection } from '@movematch/domain';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useTranslate } from '@/i18n';
@@ -24,7 +24,7 @@ export function DirectionTag({ direction }: { direction: MoveDirection }): React
 }
 
 /** Lies over the top of a card's picture. */
-export function PictureTags({ match }: { match: Pick<MatchCard, 'score' | 'twoWay'> }): ReactNode {
+export function PictureTags({ match }: { match: Pick<Match, 'score' | 'twoWay'> }): ReactNode {
   const t = useTranslate();
   return (
     <View className="absolute inset-x-3 top-3 flex-row flex-wrap items-start gap-1">

@@ -14,7 +14,7 @@ export const endpoints = [
     nextCursor: null,
   })),
   handle(routes.detail, ({ ctx, caller, params }) => readMatch(ctx, caller, params.id)),
-  handle(routes.connect, ({ ctx, caller, params, body }) => connect(ctx, caller.id, params.id, body ?? {})),
+  handle(routes.connect, ({ ctx, caller, params, body }) => connect(ctx, caller.id, params.id, body)),
   handle(routes.withdraw, ({ ctx, caller, params }) => withdraw(ctx, caller.id, params.id)),
   handle(routes.hide, ({ ctx, caller, params }) => hide(ctx, caller.id, params.id)),
   handle(routes.unhide, ({ ctx, caller, params }) => unhide(ctx, caller.id, params.id)),

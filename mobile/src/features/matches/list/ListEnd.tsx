@@ -1,10 +1,10 @@
-import type { MatchView } from '@movematch/domain';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useTranslate } from '@/i18n';
 import { Button, CentredMessage, Text } from '@/ui';
 import { narrowingCount, type Filters } from './filters';
+import type { TabView } from './ViewTabs';
 import { Widenings } from './Widenings';
 
 const FEW_MATCHES = 10;
@@ -14,7 +14,7 @@ const suitsWidening = (filters: Filters): boolean => narrowingCount({ ...filters
 
 const EMPTY_ICONS = { incoming: 'hand-right-outline', waiting: 'time-outline', hidden: 'eye-off-outline' } as const;
 
-export function EmptyView({ view, onSeeAll }: { view: Exclude<MatchView, 'all'>; onSeeAll: () => void }): ReactNode {
+export function EmptyView({ view, onSeeAll }: { view: Exclude<TabView, 'all'>; onSeeAll: () => void }): ReactNode {
   const t = useTranslate();
   return (
     <CentredMessage

@@ -1,4 +1,4 @@
-import { groupDigits, type MatchCounts, type MatchView } from '@movematch/domain';
+import { groupDigits, type MatchCounts } from '@movematch/domain';
 import { memo, useEffect, useState, type ComponentProps, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { i18n, useTranslate } from '@/i18n';
@@ -15,9 +15,9 @@ import { EmptyView, ListEnd, NoMatches } from './ListEnd';
 import { useLingeringAnswers } from './useLingeringAnswers';
 import { useMatchCounts } from './useMatchCounts';
 import { useMatchList } from './useMatchList';
-import { ViewTabs } from './ViewTabs';
+import { ViewTabs, type TabView } from './ViewTabs';
 
-function summaryOf(view: MatchView, counts: MatchCounts): string {
+function summaryOf(view: TabView, counts: MatchCounts): string {
   if (view !== 'all') return i18n.t(`matches.totalIn.${view}`, counted(counts[view]));
   const { total, inMyAreas } = counts;
   const all = i18n.t('matches.total', counted(total));
@@ -26,7 +26,7 @@ function summaryOf(view: MatchView, counts: MatchCounts): string {
 
 export function MatchesScreen(): ReactNode {
   const t = useTranslate();
-  const [chosenView, setView] = useState<MatchView>('all');
+  const [chosenView, setView] = useState<TabView>('all');
   const [filters, setFilters] = useState(NO_FILTERS);
   const { standing } = useMatchList('all', filters);
   const allCounts = useMatchCounts();

@@ -1,13 +1,16 @@
-import { MATCH_VIEWS, type MatchCounts, type MatchView } from '@movematch/domain';
+import type { MatchCounts } from '@movematch/domain';
 import { memo, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useTranslate } from '@/i18n';
 import { CountDot, Text, Touchable } from '@/ui';
 
+const TAB_VIEWS = ['all', 'incoming', 'waiting', 'hidden'] as const;
+export type TabView = (typeof TAB_VIEWS)[number];
+
 interface ViewTabsProps {
-  view: MatchView;
+  view: TabView;
   counts: MatchCounts | undefined;
-  onChange: (view: MatchView) => void;
+  onChange: (view: TabView) => void;
 }
 
 export const ViewTabs = memo(function ViewTabs({ view, counts, onChange }: ViewTabsProps): ReactNode {
@@ -20,7 +23,7 @@ export const ViewTabs = memo(function ViewTabs({ view, counts, onChange }: ViewT
         showsHorizontalScrollIndicator={false}
         contentContainerClassName="grow px-2"
       >
-        {MATCH_VIEWS.map((name) => {
+        {TAB_VIEWS.map((name) => {
           const isOpen = name === view;
           const label = t(`matches.views.${name}`);
           const count = name === 'all' ? 0 : (counts?.[name] ?? 0);
