@@ -1,6 +1,7 @@
 import { eq, or } from 'drizzle-orm';
 import type { Work } from '../../db/transaction';
 import type { MemberData } from '../../memberData';
+import { dropSharesChangedSince } from './restoring';
 import { dropShares, goes, loadShares } from './shares';
 import { sharedDetails } from './tables';
 
@@ -18,4 +19,6 @@ export const memberData: MemberData = {
   onSuspension: dropAllOf,
   onDeletionRequest: dropAllOf,
   onNewMove: (work, memberId) => dropShares(work, eq(userId, memberId)),
+  carryOver: dropSharesChangedSince,
+  onKeyLost: ({ db }) => db.delete(sharedDetails),
 };
