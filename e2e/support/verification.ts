@@ -1,5 +1,5 @@
 import { plainJpeg } from '@movematch/server/testing';
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 import { button, expect, field, shown } from './fixtures';
 
 export const LEGAL_NAME = 'Margaret Anne Thompson';
@@ -23,10 +23,15 @@ export async function submitVerification(page: Page, legalName = LEGAL_NAME): Pr
   await expect(shown(page, "We're checking your details")).toBeVisible();
 }
 
+/** The queue lists account names, such as "Margaret T.", and no legal ones. */
+export function queuedCheck(adminPage: Page, legalName = LEGAL_NAME): Locator {
+  return adminPage.getByRole('button', { name: legalName.replace(/ (?:.* )?(.)\S*$/, ' $1.') });
+}
+
 /** From the Admin tab or the queue itself. */
 export async function openVerification(adminPage: Page, legalName = LEGAL_NAME): Promise<void> {
   if (!adminPage.url().endsWith('/admin/verifications')) await button(adminPage, /^Verification queue/).click();
-  await adminPage.getByRole('button', { name: legalName }).click();
+  await queuedCheck(adminPage, legalName).click();
   await expect(button(adminPage, 'Enlarge Selfie')).toBeVisible();
 }
 
@@ -36,5 +41,5 @@ export async function approveVerification(adminPage: Page, legalName = LEGAL_NAM
   await button(adminPage, 'Approve').click();
   await button(adminPage.getByRole('dialog'), 'Approve').click();
   await expect(adminPage).toHaveURL(/\/admin\/verifications$/);
-  await expect(adminPage.getByRole('button', { name: legalName })).toBeHidden();
+  await expect(queuedCheck(adminPage, legalName)).toBeHidden();
 }

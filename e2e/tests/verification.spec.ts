@@ -6,6 +6,7 @@ import {
   approveVerification,
   LEGAL_NAME,
   openVerification,
+  queuedCheck,
   submitVerification,
   takeIdentityPhotos,
 } from '../support/verification';
@@ -40,13 +41,13 @@ test('acceptance check 12: a member rejected with a reason sees Rejected with th
   await auditScreen(page, 'verify-rejected');
   await submitVerification(page);
 
-  await expect(staffPage.getByRole('button', { name: LEGAL_NAME })).toBeVisible();
+  await expect(queuedCheck(staffPage)).toBeVisible();
   await auditScreen(staffPage, 'verification-queue');
   await approveVerification(staffPage);
   await expect(shown(page, 'Your identity is verified')).toBeVisible();
   await auditScreen(page, 'verify-verified');
   await staffPage.getByRole('radio', { name: 'Verified' }).click();
-  await staffPage.getByRole('button', { name: LEGAL_NAME }).click();
+  await queuedCheck(staffPage).click();
   await expect(shown(staffPage, 'Both photos were destroyed')).toBeVisible();
   await auditScreen(staffPage, 'verification-decided');
   await button(page, 'Go to Matches').click();

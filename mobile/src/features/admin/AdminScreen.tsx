@@ -5,6 +5,7 @@ import { useRead } from '@/api';
 import { useUser } from '@/auth';
 import { useTranslate } from '@/i18n';
 import { CountDot, Row, RowGroup, Screen, StaleBanner, type IconName } from '@/ui';
+import { TotalsCard } from './TotalsCard';
 import { useWaitingText } from './useWaitingText';
 
 export function AdminScreen(): ReactNode {
@@ -13,6 +14,7 @@ export function AdminScreen(): ReactNode {
   return (
     <Screen isTab title={t('admin.hub.title')} subtitle={t('admin.hub.signedInAs', { email })}>
       <StaleBanner query={useRead(staffRoutes.queueCounts)} />
+      <TotalsCard />
       <RowGroup title={t('admin.hub.queues')}>
         <QueueRow queue="verifications" icon="id-card-outline" label={t('admin.verifications.title')} />
         <QueueRow queue="requests" icon="briefcase-outline" label={t('admin.requests.title')} />

@@ -2,7 +2,7 @@ import { displayName, staffRoutes, type AuditEntry } from '@movematch/domain';
 import type { ReactNode } from 'react';
 import { usePages } from '@/api';
 import { useTranslate } from '@/i18n';
-import { formatInstant, memberName } from '@/lib';
+import { formatInstant } from '@/lib';
 import { CentredMessage, PagedList, Screen } from '@/ui';
 import { RecordCard } from './RecordCard';
 
@@ -28,7 +28,8 @@ export function AuditLogScreen(): ReactNode {
 
 function AuditRecord({ entry }: { entry: AuditEntry }): ReactNode {
   const t = useTranslate();
-  const staff = memberName(entry.staff);
+  // Staff accounts all start with the same first name, so their emails tell them apart.
+  const staff = entry.staff?.email ?? t('admin.audit.formerStaff');
   return (
     <RecordCard
       title={t(`admin.audit.actions.${entry.action}`, { defaultValue: entry.action })}
@@ -37,7 +38,9 @@ function AuditRecord({ entry }: { entry: AuditEntry }): ReactNode {
           ? t('admin.audit.byAbout', { staff, member: displayName(entry.member) })
           : t('admin.audit.by', { staff })
       }
-      note={formatInstant(entry.at)}
+      note={[formatInstant(entry.at), entry.staffRef && t('admin.audit.staffRef', { ref: entry.staffRef })]
+        .filter(Boolean)
+        .join(' · ')}
     />
   );
 }

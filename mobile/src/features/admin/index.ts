@@ -1,6 +1,8 @@
 export { AdminScreen } from './AdminScreen';
 export { AuditLogScreen } from './AuditLogScreen';
 export { DeletionQueueScreen } from './deletions/DeletionQueueScreen';
+export { MemberNameScreen } from './members/MemberNameScreen';
+export { MemberPhotoScreen } from './members/MemberPhotoScreen';
 export { MemberScreen } from './members/MemberScreen';
 export { MembersScreen } from './members/MembersScreen';
 export { ReportQueueScreen } from './reports/ReportQueueScreen';

@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useUser } from '@/auth';
+import { ConfirmEmailPrompt } from '@/features/account';
 import { useTranslate } from '@/i18n';
 import {
   Button,
@@ -20,6 +21,7 @@ import {
 import { describeDirection, describeTiming, describeWanted } from './describe';
 import { IdentityCard } from './IdentityCard';
 import { PhotoQueueNotice } from './photos/PhotoQueueNotice';
+import { RemovedPhotoNotices } from './photos/RemovedPhotoNotices';
 import { useWithoutRemoved } from './photos/useMyPhotos';
 import { todayAtHome, type Step } from './steps/stepForm';
 import { useProfile, useSetPaused } from './useProfile';
@@ -31,6 +33,8 @@ export function ProfileScreen(): ReactNode {
   return (
     <Screen isTab title={t('profile.title')}>
       <IdentityCard />
+      <ConfirmEmailPrompt />
+      <RemovedPhotoNotices />
       <PhotoQueueNotice />
       <Loaded query={useProfile()}>
         {(profile) => (

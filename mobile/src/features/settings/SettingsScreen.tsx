@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useUser } from '@/auth';
 import { config } from '@/config';
+import { EmailRow, NameRow } from '@/features/account';
 import { useTranslate } from '@/i18n';
 import { Row, RowGroup, Screen, SupportRow } from '@/ui';
 import { NotificationRows } from './NotificationRows';
@@ -16,6 +17,8 @@ export function SettingsScreen(): ReactNode {
     <Screen title={t('settings.title')}>
       {!isSuspended && <NotificationRows />}
       <RowGroup title={t('settings.account')}>
+        {!isSuspended && <NameRow />}
+        <EmailRow />
         <Row
           icon="key-outline"
           label={t('settings.password.title')}
@@ -30,7 +33,7 @@ export function SettingsScreen(): ReactNode {
           />
         )}
       </RowGroup>
-      <RowGroup note={t('settings.signedInAs', { email: user.email })}>
+      <RowGroup>
         <Row isAction icon="log-out-outline" label={t('common.signOut')} onPress={signOut} />
       </RowGroup>
       <RowGroup title={t('settings.about')}>

@@ -9,7 +9,7 @@ import { goToMatches, RejectionReason } from './outcomes';
 import { useIdentityForm } from './useIdentityForm';
 
 // Saves most members decades of scrolling.
-const TYPICAL_BIRTH_DATE = '1965-01-01';
+export const TYPICAL_BIRTH_DATE = '1965-01-01';
 
 export function IdentityForm({ rejection }: { rejection?: MyVerification }): ReactNode {
   const t = useTranslate();

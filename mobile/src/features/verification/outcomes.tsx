@@ -1,6 +1,7 @@
 import { formatDate, MAX_REJECTIONS, type MyVerification } from '@movematch/domain';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { ConfirmEmailPrompt } from '@/features/account';
 import { useTranslate } from '@/i18n';
 import { formatInstant } from '@/lib';
 import { Button, Callout, Card, CentredMessage, Detail, RowGroup, Screen, SupportRow, useAnnouncement } from '@/ui';
@@ -38,6 +39,7 @@ export function Pending({ mine }: { mine: MyVerification | undefined }): ReactNo
         {mine?.dob && <Detail label={t('verification.dob')} value={formatDate(mine.dob)} />}
         {mine?.submittedAt && <Detail label={t('verification.pending.sent')} value={formatInstant(mine.submittedAt)} />}
       </Card>
+      <ConfirmEmailPrompt />
     </StatusPage>
   );
 }

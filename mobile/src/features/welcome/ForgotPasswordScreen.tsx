@@ -6,11 +6,21 @@ import {
   resetPasswordSchema,
 } from '@movematch/domain';
 import { useState, type ReactNode } from 'react';
-import { request, useRead } from '@/api';
-import { EMAIL_INPUT, NEW_PASSWORD_INPUT, SubmitButton, TextField, useSchemaForm, useSubmission } from '@/forms';
+import { request, toProblem, useRead } from '@/api';
+import { TYPICAL_BIRTH_DATE } from '@/features/verification';
+import {
+  DateField,
+  EMAIL_INPUT,
+  NEW_PASSWORD_INPUT,
+  SubmitButton,
+  TextField,
+  useSchemaForm,
+  useSubmission,
+} from '@/forms';
 import { useTranslate } from '@/i18n';
 import { Button, Callout, Loaded, RowGroup, SupportRow, Text } from '@/ui';
 import { AccountPage } from './AccountPage';
+import { SupportIfStuck } from './SupportIfStuck';
 import { useNewSession } from './useNewSession';
 
 interface CodeHeld {
@@ -48,6 +58,7 @@ function GetCode({ onHeld }: { onHeld: (held: CodeHeld) => void }): ReactNode {
             <>
               <TextField control={form.control} name="email" label={t('welcome.email')} {...EMAIL_INPUT} />
               <SubmitButton label={t('welcome.reset.sendCode')} submission={submission} />
+              <SupportIfStuck problem={submission.problem} />
             </>
           ) : (
             <>
@@ -70,10 +81,16 @@ function GetCode({ onHeld }: { onHeld: (held: CodeHeld) => void }): ReactNode {
 
 function EnterCode({ email, wasMailed, onNeedCode }: CodeHeld & { onNeedCode: () => void }): ReactNode {
   const t = useTranslate();
-  const form = useSchemaForm(resetPasswordSchema, { email, code: '', password: '' });
+  const form = useSchemaForm(resetPasswordSchema, { email, code: '', password: '', dob: '' });
+  const [asksBirthDate, setAsksBirthDate] = useState(false);
   const submission = useSubmission(
     form,
-    useNewSession((body) => request(accountRoutes.resetPassword, { body })),
+    useNewSession((body) =>
+      request(accountRoutes.resetPassword, { body }).catch((failure: unknown) => {
+        if (toProblem(failure).fields.dob) setAsksBirthDate(true);
+        throw failure;
+      }),
+    ),
   );
   const { control } = form;
 
@@ -95,7 +112,18 @@ function EnterCode({ email, wasMailed, onNeedCode }: CodeHeld & { onNeedCode: ()
         hint={t('welcome.passwordHint', { count: MIN_PASSWORD_LENGTH })}
         {...NEW_PASSWORD_INPUT}
       />
+      {asksBirthDate && (
+        <DateField
+          control={control}
+          name="dob"
+          label={t('verification.dob')}
+          hint={t('welcome.reset.dobHint')}
+          opensAt={TYPICAL_BIRTH_DATE}
+          asksYearFirst
+        />
+      )}
       <SubmitButton label={t('welcome.reset.submit')} submission={submission} />
+      <SupportIfStuck problem={submission.problem} />
       <Button kind="plain" label={t('welcome.reset.needCode')} onPress={onNeedCode} />
     </>
   );

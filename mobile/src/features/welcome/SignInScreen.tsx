@@ -8,6 +8,7 @@ import { useTranslate } from '@/i18n';
 import { formatDay } from '@/lib';
 import { Button, Callout } from '@/ui';
 import { AccountPage } from './AccountPage';
+import { SupportIfStuck } from './SupportIfStuck';
 
 /** The fields alone, for any page that needs someone to sign in. */
 export function SignInForm(): ReactNode {
@@ -34,6 +35,7 @@ export function SignInForm(): ReactNode {
       />
       {purgeAt && <Callout isAlert message={t('welcome.deletionPending', { date: formatDay(purgeAt) })} />}
       <SubmitButton label={t('welcome.signIn')} submission={purgeAt ? { ...submission, problem: null } : submission} />
+      <SupportIfStuck problem={submission.problem} />
       <Button kind="plain" label={t('welcome.forgot')} onPress={() => router.push('/forgot-password')} />
     </>
   );

@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { request } from '@/api';
+import { NameFields } from '@/features/account';
 import {
   EMAIL_INPUT,
   NEW_PASSWORD_INPUT,
@@ -34,20 +35,7 @@ export function SignUpScreen(): ReactNode {
 
   return (
     <AccountPage title={t('welcome.signUpTitle')} subtitle={t('welcome.signUpSubtitle')}>
-      <TextField
-        control={control}
-        name="firstName"
-        label={t('welcome.firstName')}
-        autoComplete="given-name"
-        autoCapitalize="words"
-      />
-      <TextField
-        control={control}
-        name="lastInitial"
-        label={t('welcome.lastInitial')}
-        autoComplete="off"
-        autoCapitalize="characters"
-      />
+      <NameFields control={control} />
       <TextField control={control} name="email" label={t('welcome.email')} {...EMAIL_INPUT} />
       <TextField
         control={control}

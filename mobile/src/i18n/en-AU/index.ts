@@ -1,3 +1,4 @@
+export { account } from './account';
 export { admin } from './admin';
 export { chat } from './chat';
 export { common } from './common';

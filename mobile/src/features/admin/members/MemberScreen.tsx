@@ -1,11 +1,12 @@
 import { displayName, staffRoutes, verificationStaffRoutes, type MemberRecord } from '@movematch/domain';
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useAction, useRead } from '@/api';
 import { useTranslate } from '@/i18n';
 import { formatDay } from '@/lib';
 import { ask, Button, Callout, Card, Detail, Loaded, ProblemBanner, Screen, toast } from '@/ui';
+import { ListingCard } from '../ListingCard';
 import { MemberTags } from './MemberTags';
 import { ResetCode } from './ResetCode';
 
@@ -22,9 +23,16 @@ export function MemberScreen(): ReactNode {
               <View className="flex-row flex-wrap gap-2">
                 <MemberTags member={member} />
               </View>
-              <Detail label={t('admin.verifications.email')} value={member.email} />
+              <Detail
+                label={t(member.emailConfirmed ? 'account.email.label' : 'account.email.unconfirmed')}
+                value={member.email}
+              />
               <Detail label={t('admin.members.joined')} value={formatDay(member.createdAt)} />
+              {member.suspendedAt && (
+                <Detail label={t('admin.members.suspendedSince')} value={formatDay(member.suspendedAt)} />
+              )}
             </Card>
+            <ListingCard memberId={member.id} listing={member} />
             {member.status !== 'deletionRequested' && <MemberActions member={member} />}
           </>
         )}
@@ -62,6 +70,12 @@ function MemberActions({ member }: { member: MemberRecord }): ReactNode {
       {member.verificationLocked && (
         <Button label={t('admin.members.unlock')} onPress={() => unlock.mutate(input)} busy={unlock.isPending} />
       )}
+      <Button
+        kind="secondary"
+        icon="create-outline"
+        label={t('admin.members.correctName')}
+        onPress={() => router.push(`/admin/members/${member.id}/name`)}
+      />
       {member.role === 'admin' ? (
         <Callout tone="neutral" message={t('admin.members.staffAccount')} />
       ) : (

@@ -12,7 +12,9 @@ export function ResetCode({ member }: { member: MemberRecord }): ReactNode {
   const issue = async (): Promise<void> => {
     const isSure = await ask({
       title: t('admin.members.issueQuestion', { name: member.firstName }),
-      message: t('admin.members.issueConsequence', { email: member.email }),
+      message: t(member.emailConfirmed ? 'admin.members.issueConsequence' : 'admin.members.issueUnconfirmed', {
+        email: member.email,
+      }),
       confirmLabel: t('admin.members.issueConfirm'),
     });
     if (isSure) mutate({ params: { id: member.id } });

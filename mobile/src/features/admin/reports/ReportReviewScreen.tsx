@@ -1,11 +1,12 @@
-import { displayName, staffRoutes, type ReportReview } from '@movematch/domain';
+import { displayName, staffRoutes, type ReportFile } from '@movematch/domain';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useRead } from '@/api';
 import { useTranslate } from '@/i18n';
-import { formatInstant, memberName } from '@/lib';
+import { formatDay, formatInstant, memberName } from '@/lib';
 import { Callout, Card, Loaded, Screen, Text } from '@/ui';
+import { ListingCard } from '../ListingCard';
 import { MemberLink } from '../MemberLink';
 import { EvidenceList } from './EvidenceList';
 import { ReportDecision } from './ReportDecision';
@@ -32,8 +33,9 @@ export function ReportReviewScreen(): ReactNode {
   );
 }
 
-function Summary({ report }: { report: ReportReview }): ReactNode {
+function Summary({ report }: { report: ReportFile }): ReactNode {
   const t = useTranslate();
+  const { firstName, suspendedAt } = report.reported;
   const reporter = memberName(report.reporter);
   return (
     <View className="gap-3">
@@ -49,6 +51,13 @@ function Summary({ report }: { report: ReportReview }): ReactNode {
         </View>
         <Text selectable>{report.reason ?? t('admin.reports.reasonErased')}</Text>
       </Card>
+      {report.status === 'open' && suspendedAt && (
+        <Callout
+          tone="caution"
+          message={t('admin.reports.alreadySuspended', { name: firstName, date: formatDay(suspendedAt) })}
+        />
+      )}
+      <ListingCard memberId={report.reportedId} listing={report} />
       <MemberLink memberId={report.reportedId} />
       {report.hasEvidence ? (
         <Text size="label" colour="second" role="heading" aria-level={2} className="mt-3 px-1">

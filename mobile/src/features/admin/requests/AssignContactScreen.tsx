@@ -7,7 +7,7 @@ import { changeTeam, ContactFields, contactValues, nameAndFirm } from '@/feature
 import { SubmitButton, useSchemaForm, useSubmission } from '@/forms';
 import { useTranslate } from '@/i18n';
 import { goBack, useWhenInFront } from '@/lib';
-import { Callout, NotLoaded, Screen, toast } from '@/ui';
+import { Callout, Card, Detail, NotLoaded, Screen, toast } from '@/ui';
 import { Suggestions } from './Suggestions';
 
 export function AssignContactScreen(): ReactNode {
@@ -27,6 +27,7 @@ function AssignForm({ file }: { file: RequestFile }): ReactNode {
   const { id, member, suggestions } = file;
   // The file is kept live, so its own version would let this form overwrite a colleague's change unannounced.
   const [version, setVersion] = useState(file.version);
+  const [opened] = useState(file);
   const form = useSchemaForm(assignedContactInputSchema, contactValues(file.contact));
   const typedName = useWatch({ control: form.control, name: 'name' });
   const whenInFront = useWhenInFront();
@@ -48,6 +49,8 @@ function AssignForm({ file }: { file: RequestFile }): ReactNode {
   const now = file.contact
     ? t('admin.requests.nowAssigned', { contact: nameAndFirm(file.contact) })
     : t(`team.status.${file.status}`);
+  // Only the member changes a request without adding a step to its timeline.
+  const isMembersChange = file.timeline.length === opened.timeline.length;
   const wasOvertaken = submission.problem?.code === 'request_changed';
   const isOutOfDate = file.version !== version && !submission.isBusy && !submission.problem;
   return (
@@ -61,7 +64,13 @@ function AssignForm({ file }: { file: RequestFile }): ReactNode {
             <Callout
               isAlert
               tone="caution"
-              message={t(wasOvertaken ? 'admin.requests.notSaved' : 'admin.requests.changedMeanwhile', { now })}
+              message={
+                isMembersChange
+                  ? t(wasOvertaken ? 'admin.requests.notSavedForNote' : 'admin.requests.noteChanged', {
+                      name: member.firstName,
+                    })
+                  : t(wasOvertaken ? 'admin.requests.notSaved' : 'admin.requests.changedMeanwhile', { now })
+              }
             />
           )}
           <SubmitButton
@@ -71,6 +80,12 @@ function AssignForm({ file }: { file: RequestFile }): ReactNode {
         </>
       }
     >
+      {(file.note ?? file.phone) && (
+        <Card>
+          {file.note && <Detail label={t('team.request.note')} value={file.note} />}
+          {file.phone && <Detail label={t('admin.requests.phone')} value={file.phone} />}
+        </Card>
+      )}
       <Suggestions
         contacts={suggestions}
         typedName={typedName === file.contactName ? '' : typedName}

@@ -1,19 +1,23 @@
 import { attemptsLeft, rejectionSchema, verificationStaffRoutes, type VerificationReview } from '@movematch/domain';
 import { useState, type ReactNode } from 'react';
-import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { useAction } from '@/api';
-import { SubmitButton, TextField, useSchemaForm, useSubmission } from '@/forms';
+import { SubmitButton, useSchemaForm, useSubmission } from '@/forms';
 import { useTranslate } from '@/i18n';
-import { ask, Button, Callout, Card, Pill, ProblemBanner, Text } from '@/ui';
+import { ask, Button, Callout, Card, ProblemBanner } from '@/ui';
+import { ReasonField } from '../ReasonField';
 import { useBackToQueue } from '../useBackToQueue';
+import { useIdentityImage } from './useIdentityImage';
 
-const COMMON_REASONS = ['unreadable', 'expired', 'details', 'face', 'document'] as const;
 const QUEUE = '/admin/verifications';
 
 export function Decision({ review }: { review: VerificationReview }): ReactNode {
   const t = useTranslate();
   const [isRejecting, setIsRejecting] = useState(false);
+  const images = [
+    useIdentityImage({ id: review.id, image: 'idImage' }),
+    useIdentityImage({ id: review.id, image: 'selfie' }),
+  ];
   const name = review.member.firstName;
   const approval = useAction(
     verificationStaffRoutes.approveVerification,
@@ -33,6 +37,9 @@ export function Decision({ review }: { review: VerificationReview }): ReactNode 
   return (
     <View className="gap-3">
       <ProblemBanner problem={approval.error} />
+      {images.some(({ isError }) => isError) && (
+        <Callout isAlert tone="caution" message={t('admin.verifications.imagesFailed')} />
+      )}
       <View className="flex-row flex-wrap gap-3">
         <Button
           kind="danger"
@@ -40,7 +47,13 @@ export function Decision({ review }: { review: VerificationReview }): ReactNode 
           onPress={() => setIsRejecting(true)}
           className="grow"
         />
-        <Button label={t('admin.verifications.approve')} onPress={approve} busy={approval.isPending} className="grow" />
+        <Button
+          label={t('admin.verifications.approve')}
+          onPress={approve}
+          busy={approval.isPending}
+          disabled={!images.every(({ data }) => data)}
+          className="grow"
+        />
       </View>
     </View>
   );
@@ -49,7 +62,6 @@ export function Decision({ review }: { review: VerificationReview }): ReactNode 
 function Rejection({ review, onCancel }: { review: VerificationReview; onCancel: () => void }): ReactNode {
   const t = useTranslate();
   const form = useSchemaForm(rejectionSchema, { reason: '' });
-  const reason = useWatch({ control: form.control, name: 'reason' });
   const rejection = useAction(
     verificationStaffRoutes.rejectVerification,
     useBackToQueue(QUEUE, t('admin.verifications.rejected', { name: review.member.firstName })),
@@ -58,32 +70,7 @@ function Rejection({ review, onCancel }: { review: VerificationReview; onCancel:
 
   return (
     <Card>
-      <Text size="label">{t('admin.verifications.commonReasons')}</Text>
-      <View
-        role="radiogroup"
-        aria-label={t('admin.verifications.commonReasons')}
-        className="flex-row flex-wrap gap-x-2"
-      >
-        {COMMON_REASONS.map((common) => {
-          const text = t(`admin.verifications.reasons.${common}.text`);
-          return (
-            <Pill
-              key={common}
-              role="radio"
-              label={t(`admin.verifications.reasons.${common}.label`)}
-              selected={reason === text}
-              onPress={() => form.setValue('reason', text, { shouldValidate: true })}
-            />
-          );
-        })}
-      </View>
-      <TextField
-        control={form.control}
-        name="reason"
-        label={t('admin.verifications.reason')}
-        hint={t('admin.verifications.reasonHint')}
-        multiline
-      />
+      <ReasonField form={form} common={t('admin.verifications.reasons', { returnObjects: true })} />
       {attemptsLeft(review.rejections) === 1 && (
         <Callout tone="caution" message={t('admin.verifications.lastAttempt')} />
       )}

@@ -59,7 +59,7 @@ function Details({ review }: { review: VerificationReview }): ReactNode {
       {review.reviewedAt && (
         <Detail label={t('admin.verifications.decided')} value={formatInstant(review.reviewedAt)} />
       )}
-      {review.reason && <Detail label={t('admin.verifications.reason')} value={review.reason} />}
+      {review.reason && <Detail label={t('admin.reason.label')} value={review.reason} />}
     </Card>
   );
 }

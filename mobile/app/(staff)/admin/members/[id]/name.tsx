@@ -1,0 +1,1 @@
+export { MemberNameScreen as default } from '@/features/admin';

@@ -1,0 +1,1 @@
+export { MemberPhotoScreen as default } from '@/features/admin';
