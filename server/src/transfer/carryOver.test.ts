@@ -1,7 +1,16 @@
 import { execFileSync } from 'node:child_process';
 import { cpSync, renameSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
-import { accountRoutes, offerRoutes, privacyRoutes, profileRoutes, safetyRoutes, staffRoutes } from '@movematch/domain';
+import {
+  accountRoutes,
+  detailsRoutes,
+  offerRoutes,
+  privacyRoutes,
+  profileRoutes,
+  safetyRoutes,
+  staffRoutes,
+} from '@movematch/domain';
+import { eq } from 'drizzle-orm';
 import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
 import { readConfig } from '../config';
 import {
@@ -15,9 +24,11 @@ import {
   runCommand,
   scratchFolder,
   startTestServer,
+  tables,
   TEST_PASSWORD,
   TEST_POSTGRES_URL,
   trySend,
+  type ConnectedPair,
   type TestMember,
   type TestServer,
 } from '../testing';
@@ -30,6 +41,9 @@ const root = scratchFolder();
 const at = (...names: string[]) => join(root, ...names);
 afterAll(() => rmSync(root, { recursive: true }));
 
+const sharePhone = ({ a, conversationId }: ConnectedPair, phone: string | null) =>
+  a.call(detailsRoutes.change, { params: { id: conversationId }, body: { phone } });
+
 async function beforeTheBackup(server: TestServer) {
   const [admin, leaver] = [await server.addAdmin(), await addHomeowner(server)];
   const [blocked, suspended] = [await connectPair(server), await connectPair(server)];
@@ -37,11 +51,18 @@ async function beforeTheBackup(server: TestServer) {
   for (const { b, conversationId } of [blocked, suspended])
     offerIds.push((await b.call(offerRoutes.make, { params: { id: conversationId }, body: offerInput() })).id);
   const photo = await blocked.a.call(profileRoutes.addPhoto, { files: { photo: await plainJpeg() } });
-  return { admin, leaver, blocked, suspended, offerIds, photo };
+  const sharing = await connectPair(server);
+  await sharePhone(sharing, '0412 345 678');
+  return { admin, leaver, blocked, suspended, sharing, offerIds, photo };
 }
 type Cast = Awaited<ReturnType<typeof beforeTheBackup>>;
 
-async function stopThings(server: TestServer, { admin, leaver, blocked, suspended, photo }: Cast) {
+async function stopThings(server: TestServer, { admin, leaver, blocked, suspended, sharing, photo }: Cast) {
+  await sharePhone(sharing, null);
+  await server.ctx.db
+    .update(tables.profiles)
+    .set({ joinsCircles: false })
+    .where(eq(tables.profiles.userId, sharing.a.id));
   await blocked.a.call(safetyRoutes.blockMember, { params: { id: blocked.b.id } });
   await blocked.a.call(safetyRoutes.blockMember, { params: { id: (await addHomeowner(server)).id } });
   await blocked.a.call(profileRoutes.removePhoto, { params: { id: photo.id } });
@@ -62,11 +83,14 @@ async function serve(env: Record<string, string>) {
     const { accessToken } = await server.anonymous.call(accountRoutes.signIn, { body: { email, password } });
     return new ApiClient(server.url, accessToken);
   };
-  return { url: server.url, signIn };
+  return { url: server.url, db: server.ctx.db, signIn };
 }
 
-async function expectStillStopped(env: Record<string, string>, { leaver, blocked, suspended, offerIds }: Cast) {
-  const { url, signIn } = await serve(env);
+async function expectStillStopped(
+  env: Record<string, string>,
+  { leaver, blocked, suspended, sharing, offerIds }: Cast,
+) {
+  const { url, db, signIn } = await serve(env);
   await expect(signIn(leaver)).rejects.toThrow('deletion_pending');
   await expect(signIn(blocked.a)).rejects.toThrow('wrong_credentials');
   expect((await new ApiClient(url, blocked.b.token).refusal(accountRoutes.me)).status).toBe(401);
@@ -84,6 +108,10 @@ async function expectStillStopped(env: Record<string, string>, { leaver, blocked
   expect((await (await signIn(suspended.b)).call(accountRoutes.me)).status).toBe('suspended');
   const offer = await (await signIn(suspended.a)).call(offerRoutes.read, { params: { id: offerIds[1]! } });
   expect(offer.status).toBe('withdrawn');
+
+  const details = await (await signIn(sharing.b)).call(detailsRoutes.read, { params: { id: sharing.conversationId } });
+  expect(details.theirs.phone).toBeNull();
+  expect(await db.$count(tables.profiles, eq(tables.profiles.joinsCircles, false))).toBe(1);
 }
 
 describe('a restore of a backup that was made beside the running server', () => {
