@@ -10,6 +10,8 @@ const POSITIVE = 'Use a number above 0.';
 
 const proxySchema = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
 
+const PUBLIC_ADDRESS = 'Use the address that members open, with no path, such as https://move.example.com.';
+
 const SENDER = 'With SMTP_URL, give one address that it may send from, such as "MoveMatch <no-reply@example.com>".';
 
 function isOneMailbox(text: string): boolean {
@@ -28,6 +30,11 @@ const settingsSchema = z.object({
     .optional(),
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'Use smtp://host:port or smtps://user:password@host.' }).optional(),
   MAIL_FROM: z.string().optional(),
+  MAIL_PER_MINUTE: wholeNumber(1, 100_000).default(600),
+  PUBLIC_URL: z
+    .url({ protocol: /^https?$/, error: PUBLIC_ADDRESS, abort: true })
+    .refine((url) => new URL(url).href === `${new URL(url).origin}/`, PUBLIC_ADDRESS)
+    .optional(),
   SUPPORT_CONTACT: z.string().optional(),
   RATE_LIMIT_SCALE: z.coerce.number(POSITIVE).positive(POSITIVE).default(1),
   TRUST_PROXY: z
@@ -73,8 +80,10 @@ const SETTING_HELP: Record<keyof Config, string> = {
   DATA_DIR: 'the folder for the embedded database, photos and generated key (data)',
   DATABASE_URL: 'a PostgreSQL database to use in place of the embedded one',
   SECRET_KEY: '64 hex digits (generated in DATA_DIR when unset)',
-  SMTP_URL: 'the mail server for password reset codes',
+  SMTP_URL: 'the mail server for codes and notices',
   MAIL_FROM: 'the sender of that mail, required with SMTP_URL',
+  MAIL_PER_MINUTE: 'the most notices mailed in a minute (600)',
+  PUBLIC_URL: 'the address that links in mail point to',
   SUPPORT_CONTACT: 'the email or phone number that members are given for help',
   RATE_LIMIT_SCALE: 'multiplies every rate limit (1)',
   TRUST_PROXY: 'the proxies whose X-Forwarded-For is believed',

@@ -10,7 +10,7 @@ import { openPostgres } from './db/postgres';
 import { OperatorError } from './errors';
 import { FEATURES } from './features';
 import { createLog } from './log';
-import { createMailer } from './mail';
+import { createMailer, type Mailer } from './mail';
 import { openMediaStore } from './media/store';
 import { Bus } from './realtime/bus';
 import { Connections } from './realtime/connections';
@@ -21,6 +21,7 @@ import { loadKeys } from './security/secretKey';
 export interface ContextParts {
   clock?: Clock;
   database?: Database;
+  mailer?: Mailer;
   logDestination?: DestinationStream;
 }
 
@@ -54,7 +55,7 @@ export async function openContext(config: Config, parts: ContextParts = {}): Pro
       keys,
       accessTokens: createAccessTokens(keys, clock),
       media: await openMediaStore(config),
-      mailer: createMailer(config),
+      mailer: parts.mailer ?? createMailer(config),
       memberData: FEATURES.flatMap((feature) => feature.memberData ?? []),
     };
   } catch (error) {

@@ -37,7 +37,7 @@ export async function startServer(config: Config, parts: ContextParts = {}): Pro
     }
     const scheduler = startScheduler(ctx, [...FEATURES.flatMap((feature) => feature.jobs ?? []), databaseUpkeep]);
     undo.push(scheduler.stop);
-    await scheduler.runAll();
+    await scheduler.catchUp();
     if (isOnDataFolder) undo.push(await listenForCommands(ctx));
 
     const app = await buildApp(

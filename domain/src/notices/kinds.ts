@@ -35,7 +35,9 @@ export const NOTICE_RULES = {
   saleCalledOff: rule('soon', 'offer', () => 'A sale that you were part of has been called off'),
   viewingProposed: rule('soon', 'viewing', (name) => `${name} has proposed a viewing time`),
   viewingConfirmed: rule('soon', 'viewing', (name) => `${name} has confirmed a viewing`),
-  viewingCancelled: rule('soon', 'viewing', (name) => `${name} has cancelled a viewing`),
+  viewingCancelled: rule('soon', 'viewing', (name) =>
+    name ? `${name} has cancelled a viewing` : 'A viewing has been cancelled',
+  ),
   viewingTomorrow: rule('reminder', 'viewing', (name) => `Your viewing with ${name} is tomorrow`),
   identityVerified: rule('soon', 'identity', () => 'Your identity is verified'),
   identityRejected: rule('soon', 'identity', () => "We couldn't verify your identity"),

@@ -5,6 +5,7 @@ import { messageSchema } from '../chat/message';
 import { typedDetailsSchema } from '../details/details';
 import { photoRemovalSchema } from '../moderation/listing';
 import { reportSchema } from '../moderation/reports';
+import { noticeRecordSchema } from '../notices/routes';
 import { offerHomeSchema, offerSchema } from '../offers/offer';
 import { profileSchema } from '../profile/profile';
 import { saleSchema } from '../sales/sale';
@@ -80,6 +81,9 @@ export const dataExportSchema = z.object({
     typedDetailsSchema.extend({ recipientId: z.string(), isAddressHeld: z.boolean(), sharesAgent: z.boolean() }),
   ),
   worksheet: worksheetSchema,
+  notices: z.array(noticeRecordSchema),
+  mailRefusals: z.array(z.object({ refusedAt: instantSchema })),
+  planChanges: z.array(z.object({ before: z.unknown() })),
   blocks: z.array(z.object({ blockedId: z.string(), createdAt: instantSchema })),
   reports: z.array(reportSchema),
   photoRemovals: z.array(photoRemovalSchema),

@@ -3,9 +3,11 @@ import { accountsFeature } from './accounts';
 import { auditFeature } from './audit';
 import { chatFeature } from './chat';
 import { detailsFeature } from './details';
+import { mailingFeature } from './mailing';
 import { marketFeature } from './market';
 import { matchingFeature } from './matching';
 import { moderationFeature } from './moderation';
+import { noticesFeature } from './notices';
 import { offersFeature } from './offers';
 import { privacyFeature } from './privacy';
 import { profileFeature } from './profile';
@@ -13,9 +15,11 @@ import { salesFeature } from './sales';
 import { followProfileFinance, teamFeature } from './team';
 import { readBirthDates, verificationFeature } from './verification';
 import { viewingsFeature } from './viewings';
+import { waitingFeature } from './waiting';
 import { worksheetFeature } from './worksheet';
 
 export const FEATURES: Feature[] = [
+  noticesFeature,
   accountsFeature(readBirthDates),
   profileFeature(followProfileFinance),
   verificationFeature,
@@ -29,6 +33,8 @@ export const FEATURES: Feature[] = [
   viewingsFeature,
   worksheetFeature,
   moderationFeature,
+  waitingFeature,
+  mailingFeature,
   privacyFeature,
   auditFeature,
 ];

@@ -52,7 +52,7 @@ const appendStatement = (drafts: string, memberCheck = sql`and ${CAN_CHAT} for s
     insert into messages (conversation_id, seq, sender_id, client_id, kind, text, offer_id, viewing_id, sent_at)
     select "conversationId", seq, "senderId", "clientId", kind, text, "offerId", "viewingId", "sentAt" from cleared
     on conflict (sender_id, client_id) do nothing
-    returning id, conversation_id, seq, sender_id, sent_at
+    returning id, conversation_id, seq, sender_id, kind, sent_at
   ), advanced as (
     update conversations set last_seq = stored.seq, last_message_at = stored.sent_at
     from stored
@@ -60,7 +60,10 @@ const appendStatement = (drafts: string, memberCheck = sql`and ${CAN_CHAT} for s
       and conversations.id = any(array(select conversation_id from stored))
   ), listed as (
     update inbox_entries as entry
-    set last_message_at = stored.sent_at, unread_count = unread_count + (entry.user_id <> stored.sender_id)::int
+    set last_message_at = stored.sent_at, unread_count = unread_count + (entry.user_id <> stored.sender_id)::int,
+      is_unread_noticed = is_unread_noticed and unread_count > 0,
+      text_unread_since = coalesce(case when unread_count > 0 then text_unread_since end,
+        case when entry.user_id <> stored.sender_id and stored.kind = 'text' then stored.sent_at end)
     from stored
     where entry.conversation_id = stored.conversation_id
       and entry.conversation_id = any(array(select conversation_id from stored))

@@ -1,5 +1,5 @@
 import { DAY_MS, MINUTE_MS, NOTICE_DAYS, NOTICE_RULES, type NoticeKind, type NoticeTiming } from '@movematch/domain';
-import { isNull, lt } from 'drizzle-orm';
+import { isNull, lt, sql } from 'drizzle-orm';
 import type { AppContext } from '../../context';
 import type { Work } from '../../db/transaction';
 import { refreshScreens } from '../../realtime/announce';
@@ -8,7 +8,12 @@ import { notices, type NoticeRow } from './tables';
 /** The mail job runs each minute, so `soon` arrives within five. */
 export const MAIL_WAIT_MINUTES = { always: 0, soon: 3, unanswered: 15 } satisfies Partial<Record<NoticeTiming, number>>;
 
-type Details = Partial<Pick<NoticeRow, 'otherId' | 'conversationId' | 'seq' | 'recordId' | 'onceKey' | 'formerEmail'>>;
+interface Details extends Partial<
+  Pick<NoticeRow, 'otherId' | 'conversationId' | 'recordId' | 'onceKey' | 'formerEmail'>
+> {
+  /** The conversation's newest line tells of it. */
+  isInChat?: boolean;
+}
 
 function mailDueAt({ mailer, clock }: AppContext, kind: NoticeKind): Date | null {
   const minutes = (MAIL_WAIT_MINUTES as Partial<Record<NoticeTiming, number>>)[NOTICE_RULES[kind].timing];
@@ -19,9 +24,10 @@ function mailDueAt({ mailer, clock }: AppContext, kind: NoticeKind): Date | null
 export async function recordNotice(work: Work, userId: string, kind: NoticeKind, details: Details = {}): Promise<void> {
   const fresh = { createdAt: work.clock.now(), seenAt: null, mailDueAt: mailDueAt(work, kind) };
   const formerEmail = fresh.mailDueAt && details.formerEmail;
+  const seq = details.isInChat ? sql`(select last_seq from conversations where id = ${details.conversationId})` : null;
   await work.db
     .insert(notices)
-    .values({ userId, kind, ...details, formerEmail, ...fresh })
+    .values({ userId, kind, ...details, formerEmail, seq, ...fresh })
     .onConflictDoUpdate({
       target: [notices.userId, notices.kind, notices.onceKey],
       set: fresh,

@@ -7,6 +7,7 @@ import { accountsCases } from './accounts';
 import { chatCases } from './chat';
 import { matchingCases } from './matching';
 import { moderationCases } from './moderation';
+import { noticeCases } from './notices';
 import { offersCases } from './offers';
 import { privacyCases } from './privacy';
 import { profileCases } from './profile';
@@ -28,6 +29,7 @@ export const ROUTE_CASES: RouteCase[] = [
   ...teamCases,
   ...viewingsCases,
   ...moderationCases,
+  ...noticeCases,
   ...privacyCases,
 ];
 

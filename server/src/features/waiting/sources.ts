@@ -1,0 +1,50 @@
+import { LAPSE_WARNING_DAYS, SALE_STEPS, STATE_TIME_ZONES } from '@movematch/domain';
+import { sql, type SQL } from 'drizzle-orm';
+
+export const ME = sql`$1::uuid`;
+const NOW = sql`$2::text::timestamptz`;
+
+/** The time zone of a row of `suburbs`. */
+export const SUBURB_TIME_ZONE = sql.raw(`('${JSON.stringify(STATE_TIME_ZONES)}'::jsonb ->> suburbs.state)`);
+
+/** A condition on a row of `match_choices` called `theirs`. A row of mine exists only if I connected or hid them. */
+export const IS_UNANSWERED = sql`theirs.connected_at is not null
+  and not exists (select from match_choices where user_id = theirs.other_id and other_id = theirs.user_id)
+  and not exists (select from blocks where blocker_id = theirs.other_id and blocked_id = theirs.user_id)
+  and not exists (select from blocks where blocker_id = theirs.user_id and blocked_id = theirs.other_id)
+  and exists (select from users where id = theirs.user_id and status = 'active')`;
+
+/** Each gives `kind, id, other_id, conversation_id, due_at, sale`. */
+export const SOURCES: SQL[] = [
+  sql`select 'offer', id, from_user_id, conversation_id, expires_at, null::json from offers
+    where to_user_id = ${ME} and status = 'open' and expires_at > ${NOW} order by expires_at`,
+
+  sql`select 'viewing', id, case ${ME} when owner_id then visitor_id else owner_id end, conversation_id, starts_at, null
+    from viewings
+    where status = 'proposed' and starts_at > ${NOW}
+      and (owner_id = ${ME} and proposed_by = 'visitor' or visitor_id = ${ME} and proposed_by = 'owner')
+    order by starts_at`,
+
+  sql`select case when lapses_at > ${NOW} then 'datesLapsing' else 'datesLapsed' end, user_id, null, null,
+      lapses_at - interval '1 minute', null
+    from profiles join suburbs on suburbs.id = suburb_id,
+    lateral (select (latest + 1)::timestamp at time zone ${SUBURB_TIME_ZONE} as lapses_at) as dates
+    where user_id = ${ME} and (is_looking or home_state = 'forSale')
+      and lapses_at <= ${NOW} + interval '${sql.raw(String(LAPSE_WARNING_DAYS + 1))} days'`,
+
+  sql`select 'identityRejected', id, null, null, null, null from users
+    where id = ${ME} and verification_status = 'rejected'`,
+
+  sql`select case when seller_id = ${ME} then 'chooseBuyer' else 'choosePurchase' end, ${ME}, null, null, null, null
+    from sales where ${ME} in (buyer_id, seller_id) and status = 'active'
+    group by seller_id = ${ME} having count(*) > 1`,
+
+  sql`select 'saleStep', id, case ${ME} when buyer_id then seller_id else buyer_id end, conversation_id, null,
+      json_build_object('role', case ${ME} when buyer_id then 'buyer' else 'seller' end, 'step', (
+        select name from unnest('{${sql.raw(SALE_STEPS.join())}}'::text[]) with ordinality as steps(name, place)
+        where not exists (select from sale_steps where sale_id = sales.id and step = name) order by place limit 1))
+    from sales where ${ME} in (buyer_id, seller_id) and status = 'active' and not is_contested order by started_at`,
+
+  sql`select 'connectRequested', theirs.user_id, theirs.user_id, null, null, null from match_choices as theirs
+    where theirs.other_id = ${ME} and ${IS_UNANSWERED} order by theirs.connected_at`,
+];
