@@ -4,6 +4,7 @@ import type { AppContext } from '../../context';
 import { transact, type Work } from '../../db/transaction';
 import { invalid, Refusal, theRow } from '../../errors';
 import { resetCounts, spend } from '../../security/limits';
+import { recordNotice } from '../notices';
 import { resetAttempts, spendAttempt } from './attempts';
 import { transactAs, type Caller } from './caller';
 import { hashPassword, isPassword } from './hashing';
@@ -22,6 +23,7 @@ async function setPassword(work: Work, userId: string, passwordHash: string, kep
   await work.db.update(users).set({ passwordHash }).where(eq(users.id, userId));
   await dropResetCodes(work, userId);
   await endSessions(work, userId, { exceptId: keptSessionId });
+  await recordNotice(work, userId, 'passwordChanged');
   await resetCounts(work, LIMITS.currentPasswordGuesses, userId);
 }
 

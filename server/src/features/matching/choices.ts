@@ -6,6 +6,7 @@ import { refreshScreens } from '../../realtime/announce';
 import { spend } from '../../security/limits';
 import { sendNotice, transactAs, type MemberWork } from '../accounts';
 import { openConversation } from '../chat';
+import { recordNotice } from '../notices';
 import { toMatch, type Candidate } from './cards';
 import { openMatch, requireOtherMember } from './detail';
 import { LIMITS } from './limits';
@@ -55,6 +56,9 @@ async function announceConnect(work: MemberWork, otherId: string, conversationId
   const hidingMe = await work.db.$count(matchChoices, and(choiceOf(otherId, me.id), isNotNull(matchChoices.hiddenAt)));
   refreshScreens(work, [otherId], 'matches');
   if (!other || (hidingMe > 0 && !conversationId)) return;
+  const about = { otherId: me.id, conversationId };
+  if (conversationId) await recordNotice(work, otherId, 'connected', about);
+  else await recordNotice(work, otherId, 'connectRequested', { ...about, onceKey: me.id });
   work.afterCommit((ctx) =>
     sendNotice(ctx, other, me, { kind: 'connect', matchId: matchIdOf(me.id, otherId), conversationId }),
   );

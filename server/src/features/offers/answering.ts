@@ -2,6 +2,7 @@ import {
   OFFER_ACTIONS,
   ruleOnOfferAction,
   type ClosedOfferStatus,
+  type NoticeKind,
   type Offer,
   type OfferAction,
 } from '@movematch/domain';
@@ -10,6 +11,7 @@ import type { AppContext } from '../../context';
 import { notFound, Refusal, theRow } from '../../errors';
 import { sendNotice } from '../accounts';
 import { actInConversation, appendMessage, type ChatWork } from '../chat';
+import { recordNotice } from '../notices';
 import { announceOffers, closeOffers } from './closing';
 import { conversationOfOffer } from './queries';
 import { offers, type OfferRow } from './tables';
@@ -29,6 +31,12 @@ const CHAT_LINES: Record<Answer, string> = {
   accept: 'Offer accepted (non-binding)',
   decline: 'Offer declined',
   withdraw: 'Offer withdrawn',
+};
+
+const NOTICES: Record<Answer, NoticeKind> = {
+  accept: 'offerAccepted',
+  decline: 'offerDeclined',
+  withdraw: 'offerWithdrawn',
 };
 
 /**
@@ -60,16 +68,22 @@ export async function setOfferStatus(work: ChatWork, offerId: string, action: Of
 }
 
 /** The message makes it count as unread, which is how a member who was away finds out. */
-export async function tellOtherParty(work: ChatWork, content: Parameters<typeof appendMessage>[2]): Promise<void> {
+export async function tellOtherParty(
+  work: ChatWork,
+  kind: NoticeKind,
+  content: Parameters<typeof appendMessage>[2],
+): Promise<void> {
   const { me, other, conversation } = work;
   await appendMessage(work, conversation, content);
+  const about = { otherId: me.id, conversationId: conversation.id, recordId: content.offerId };
+  await recordNotice(work, other.id, kind, { ...about, isInChat: true });
   work.afterCommit((ctx) => sendNotice(ctx, other, me, { kind: 'offer', conversationId: conversation.id }));
 }
 
 /** Sends an answered offer to both parties, and puts its outcome in their chat. */
 export async function announceAnswer(work: ChatWork, offerId: string, answer: Answer): Promise<Offer> {
   const offer = theRow(await announceOffers(work, [offerId]));
-  await tellOtherParty(work, { kind: 'system', offerId, text: CHAT_LINES[answer] });
+  await tellOtherParty(work, NOTICES[answer], { kind: 'system', offerId, text: CHAT_LINES[answer] });
   return offer;
 }
 

@@ -79,7 +79,7 @@ async function postOffer(work: ChatWork, subject: Subject, input: MakeOffer): Pr
     .then(theRow);
   // The offer goes out ahead of its message, so that the card has something to show when it appears.
   const offer = theRow(await announceOffers(work, [id]));
-  await tellOtherParty(work, { kind: 'offer', offerId: id });
+  await tellOtherParty(work, subject.parentOfferId ? 'offerCountered' : 'offerMade', { kind: 'offer', offerId: id });
   return offer;
 }
 

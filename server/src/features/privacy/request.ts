@@ -6,6 +6,7 @@ import { invalid, notFound, theRow } from '../../errors';
 import { forEachFeature } from '../../memberData';
 import { refreshScreens, STAFF } from '../../realtime/announce';
 import { closeAccount, requireAnotherAdmin, transactAs } from '../accounts';
+import { recordNotice } from '../notices';
 import { deletions, type DeletionRow } from './tables';
 
 /** Every immediate effect of a deletion. The member's row must already be locked. */
@@ -35,6 +36,7 @@ export function requestDeletion(ctx: AppContext, memberId: string, id?: string):
     if (id && (await findDeletion(work, id))) throw invalid({ id: 'This id is in use. Make a new one.' });
     const requestedAt = work.clock.now();
     await beginDeletion(work, memberId, requestedAt);
+    await recordNotice(work, memberId, 'deletionRequested');
     return work.db
       .insert(deletions)
       .values({ id, memberId, requestedAt, purgeAt: purgeDate(requestedAt) })

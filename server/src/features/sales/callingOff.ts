@@ -4,6 +4,7 @@ import type { AppContext } from '../../context';
 import type { Work } from '../../db/transaction';
 import { Refusal } from '../../errors';
 import { appendLine } from '../chat';
+import { recordNotice } from '../notices';
 import { announceOffers } from '../offers';
 import { actOnSale, lockSales, saleClosed } from './access';
 import { partiesTo, refreshHomeStates } from './homeStates';
@@ -49,8 +50,11 @@ export async function endSales(work: Work, where: SQL | undefined, cause: Cause)
   );
 
   const changed = [...ended];
-  for (const { conversationId, offerId, homeId, isContested } of ended) {
+  for (const sale of ended) {
+    const { id: recordId, conversationId, offerId, homeId, isContested } = sale;
     await appendLine(work, conversationId, { senderId: memberId, text: 'Sale called off', offerId });
+    for (const id of partiesTo([sale]))
+      if (id !== memberId) await recordNotice(work, id, 'saleCalledOff', { conversationId, recordId, isInChat: true });
     if (isContested && homeId) changed.push(...(await clearLastContested(work, homeId)));
   }
   return partiesTo(changed);

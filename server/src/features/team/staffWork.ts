@@ -3,6 +3,7 @@ import type { AppContext } from '../../context';
 import { invalid, notFound } from '../../errors';
 import { transactAs } from '../accounts';
 import { recordStaffAction } from '../audit';
+import { recordNotice } from '../notices';
 import { withMemberFacts } from './queue';
 import { advanceRequest, requireRequest, requireStillOpen, requireVersion } from './requestRows';
 import { rememberContact, suggestContacts } from './suggestions';
@@ -29,6 +30,7 @@ export async function changeRequest(ctx: AppContext, staffId: string, id: string
       const { name, firm } = contact;
       await advanceRequest(work, row, { status, cause: 'staff', contact: { name, firm } }, contact);
       await rememberContact(work, row.kind, contact);
+      await recordNotice(work, memberId, 'contactAssigned', { recordId: id });
     } else {
       // Going back a step takes the contact away; closing leaves it for the member to use.
       await advanceRequest(work, row, { status, cause: 'staff' }, status === 'closed' ? row.contact : null);

@@ -5,6 +5,7 @@ import { notFound, Refusal } from '../../errors';
 import { refreshScreens, STAFF } from '../../realtime/announce';
 import { transactAs } from '../accounts';
 import { recordStaffAction } from '../audit';
+import { recordNotice } from '../notices';
 import { canReadImages, destroyImages } from './images';
 import { readReview } from './queue';
 import { setVerificationStatus } from './status';
@@ -40,6 +41,7 @@ export async function decideVerification(
       .set({ ...decision, reviewedBy: staffId, reviewedAt: work.clock.now() })
       .where(eq(verifications.id, id));
     await setVerificationStatus(work, userId, decision.status);
+    await recordNotice(work, userId, decision.status === 'verified' ? 'identityVerified' : 'identityRejected');
     await destroyImages(work, { id, userId });
     const action = decision.status === 'verified' ? 'verification.approve' : 'verification.reject';
     await recordStaffAction(work, { staffId, action, memberId: userId, recordId: id });

@@ -4,6 +4,7 @@ import type { Work } from '../../db/transaction';
 import { theRow } from '../../errors';
 import { refreshScreens } from '../../realtime/announce';
 import { appendLine, appendMessage, type ChatWork } from '../chat';
+import { recordNotice } from '../notices';
 import { stillToCome, toViewing } from './reading';
 import { viewings, type ViewingRow } from './tables';
 
@@ -15,6 +16,13 @@ const CHAT_LINES = {
   cancelled: 'Viewing cancelled',
 };
 type ViewingEvent = keyof typeof CHAT_LINES;
+
+const NOTICES = {
+  proposed: 'viewingProposed',
+  suggested: 'viewingProposed',
+  confirmed: 'viewingConfirmed',
+  cancelled: 'viewingCancelled',
+} as const;
 
 const lineOf = (event: ViewingEvent, row: ViewingRow): { text: string; viewingId: string } => ({
   text: `${CHAT_LINES[event]}: ${formatViewingTime(row)}`,
@@ -28,6 +36,8 @@ export const asIRead = (work: ChatWork, row: ViewingRow): Viewing =>
 export async function announceViewing(work: ChatWork, event: ViewingEvent, row: ViewingRow): Promise<Viewing> {
   refreshScreens(work, [row.ownerId, row.visitorId], 'viewings');
   await appendMessage(work, work.conversation, { kind: 'system', ...lineOf(event, row) });
+  const about = { otherId: work.me.id, conversationId: row.conversationId, recordId: row.id };
+  await recordNotice(work, work.other.id, NOTICES[event], { ...about, isInChat: true });
   return asIRead(work, row);
 }
 
@@ -51,5 +61,8 @@ export async function cancelUpcoming(work: Work, where: SQL | undefined, senderI
     await updateViewing(work, row, { status: 'cancelled' });
     refreshScreens(work, [row.ownerId, row.visitorId], 'viewings');
     if (senderId) await appendLine(work, row.conversationId, { senderId, ...lineOf('cancelled', row) });
+    const about = senderId ? { conversationId: row.conversationId, isInChat: true } : {};
+    for (const id of [row.ownerId, row.visitorId])
+      if (id !== senderId) await recordNotice(work, id, 'viewingCancelled', { ...about, recordId: row.id });
   }
 }
