@@ -5,4 +5,5 @@ export { followDeviceState, untilDoneOrOffline, useIsOnline } from './network';
 export { observable, useObserved } from './observable';
 export { openDeviceSettings } from './openSettings';
 export { formatAge, formatDay, formatInstant } from './time';
+export { useIsAppInFront } from './useIsAppInFront';
 export { useWhenInFront } from './useWhenInFront';

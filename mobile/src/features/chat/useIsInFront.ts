@@ -1,11 +1,8 @@
-import { focusManager } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
-import { useSyncExternalStore } from 'react';
-
-const watchApp = (listener: () => void): (() => void) => focusManager.subscribe(listener);
+import { useIsAppInFront } from '@/lib';
 
 /** Whether the app is in the foreground with no other screen over this one. */
 export function useIsInFront(): boolean {
-  const isAppInFront = useSyncExternalStore(watchApp, () => focusManager.isFocused());
+  const isAppInFront = useIsAppInFront();
   return useIsFocused() && isAppInFront;
 }

@@ -9,7 +9,7 @@ export function UpdatesButton(): ReactNode {
   const count = useWaiting().unseen.filter(({ isUpdate }) => isUpdate).length;
   return (
     <Button
-      kind="quiet"
+      kind="plain"
       size="header"
       label={count > 0 ? t('notices.updates.withNew', { count }) : t('notices.updates.title')}
       onPress={() => router.push('/updates')}
