@@ -51,9 +51,9 @@ const toCircleTerms = ({ weakestScore, firstDay, lastDay }: Terms): CircleTerms 
 });
 
 /** Blocks between other members are rare, so they are looked up only among the circles found, which may mean a repeat. */
-async function searchUnblocked(
+export async function searchUnblocked(
   ctx: AppContext,
-  { outlook, unwanted }: CircleSeeker,
+  { outlook, unwanted }: Omit<CircleSeeker, 'id'>,
   { keep = [], without = [], takesAny }: CircleOptions & { takesAny: boolean },
 ): Promise<RankedCircle[]> {
   const { directory } = outlook.market;

@@ -8,7 +8,7 @@ export { Leaders, type Position } from './leaders';
 export { liveMarketOf, type MarketChange } from './liveMarket';
 export { loadMarket } from './loadMarket';
 export type { Market } from './market';
-export { countNewFits, snapshotPlans, type NewFits, type PlanChange } from './newFits';
+export { findNewFits, indexedPlanRow, type NewFits, type PlanChange } from './newFits';
 export { Outlook, type Comparison } from './outlook';
 export type { Place } from './places';
 export { amongMembers, learnPlacesOf, planColumns, readPlanRows, toPlan, type PlanRow } from './plans';

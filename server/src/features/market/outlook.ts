@@ -56,6 +56,10 @@ export class Outlook {
     return homePointsFor(them, this.me) + areaPoints(them.wantsAnyOf(this.masks.aroundMyHome)) + shared;
   }
 
+  fitsMe(them: Entry): boolean {
+    return this.masks.inMyAreas[them.place] === 1 && fits(this.me, them, true);
+  }
+
   isBuyer(them: Entry): boolean {
     return them.wantsAnyOf(this.masks.aroundMyHome) && fits(them, this.me, true);
   }
@@ -69,7 +73,7 @@ export class Outlook {
       myScore: homePointsFor(me, them) + areaPoints(isInMyAreas) + shared,
       theirScore: this.theirScore(them, shared),
       isInMyAreas,
-      fitsMe: fits(me, them, isInMyAreas),
+      fitsMe: this.fitsMe(them),
       isBuyer: this.isBuyer(them),
     };
   }

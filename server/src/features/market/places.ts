@@ -5,6 +5,7 @@ export interface Place extends Point {
   suburb: string;
   state: State;
   postcode: string;
+  suburbId: number;
   /** Counts up from 0 with no gaps, unlike a suburb's id, so it can index a table. */
   ordinal: number;
 }
@@ -42,10 +43,9 @@ export class Places {
     return this.#bySuburbId.has(suburbId);
   }
 
-  add(suburbId: number, facts: Omit<Place, 'ordinal'>): void {
+  add({ suburb, state, postcode, lat, lng, suburbId }: Omit<Place, 'ordinal'>): void {
     if (this.has(suburbId)) return;
-    const { suburb, state, postcode, lat, lng } = facts;
-    const place = { suburb, state, postcode, lat, lng, ordinal: this.size };
+    const place = { suburb, state, postcode, lat, lng, suburbId, ordinal: this.size };
     this.#byLatitude.splice(this.#firstFrom(lat), 0, place);
     this.#byOrdinal.push(place);
     this.#bySuburbId.set(suburbId, place);

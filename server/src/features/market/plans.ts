@@ -1,10 +1,11 @@
+import { fromDayNumber, PROPERTY_TYPES } from '@movematch/domain';
 import { eq, inArray, sql, type InferColumnsDataTypes } from 'drizzle-orm';
 import type { AppContext } from '../../context';
 import { perDb } from '../../db/database';
 import { jsonRow } from '../../db/jsonRow';
 import { users } from '../accounts/tables';
 import { profiles, suburbs } from '../profile/tables';
-import type { MemberPlan } from './entry';
+import { typeBit, type Entry, type MemberPlan } from './entry';
 import type { Places } from './places';
 
 /** All that the index reads of a member, from profiles joined to users. */
@@ -43,7 +44,7 @@ export async function learnPlaces(ctx: AppContext, places: Places, suburbIds?: n
     .select({ suburbId, suburb, state, postcode, lat, lng })
     .from(suburbs)
     .where(suburbIds && inArray(suburbId, suburbIds));
-  for (const row of rows) places.add(row.suburbId, row);
+  for (const row of rows) places.add(row);
 }
 
 /** Makes sure that `toPlan` knows every suburb of these rows. It seldom has anything to fetch. */
@@ -77,6 +78,32 @@ export function toPlan(places: Places, row: PlanRow): MemberPlan {
     homeState: row.homeState,
     isLooking: row.isLooking,
     joinsCircles: row.joinsCircles,
+  };
+}
+
+/** The index keeps only whether finance is decided, so a decided mode reads back as `cash`. */
+export function toPlanRow(places: Places, id: string, entry: Entry): PlanRow {
+  return {
+    id,
+    status: 'active',
+    verificationStatus: 'verified',
+    type: entry.type,
+    beds: entry.beds,
+    suburbId: places.at(entry.place).suburbId,
+    estValueAud: entry.value,
+    featuresPresent: entry.features,
+    wantedTypes: PROPERTY_TYPES.filter((wanted) => entry.wantedTypes & typeBit(wanted)),
+    bedsMin: entry.bedsMin,
+    bedsMax: entry.bedsMax,
+    priceMinAud: entry.priceMin,
+    priceMaxAud: entry.priceMax,
+    areaSuburbIds: entry.areas.map((area) => places.at(area).suburbId),
+    earliest: fromDayNumber(entry.firstDay),
+    latest: fromDayNumber(entry.lastDay),
+    financeMode: entry.isFinanceDecided ? 'cash' : 'undecided',
+    homeState: entry.homeState,
+    isLooking: entry.isLooking,
+    joinsCircles: entry.joinsCircles,
   };
 }
 

@@ -2,16 +2,28 @@ import { setImmediate } from 'node:timers/promises';
 
 const TURN_MS = 4;
 
+/** Cuts long work into turns of a few milliseconds, between which other requests get in. */
+export class Turns {
+  #endsAt = performance.now() + TURN_MS;
+
+  get isOver(): boolean {
+    return performance.now() >= this.#endsAt;
+  }
+
+  async pass(): Promise<void> {
+    await setImmediate();
+    this.#endsAt = performance.now() + TURN_MS;
+  }
+}
+
 /** Long work that yields wherever it could pause. */
 export type Steps<Result = void> = Generator<undefined, Result>;
 
-/** Runs the steps to their end, and lets other requests in every few milliseconds. */
 export async function inTurns<Result>(steps: Steps<Result>): Promise<Result> {
-  for (let turnEndsAt = performance.now() + TURN_MS; ;) {
+  const turns = new Turns();
+  for (;;) {
     const step = steps.next();
     if (step.done) return step.value;
-    if (performance.now() < turnEndsAt) continue;
-    await setImmediate();
-    turnEndsAt = performance.now() + TURN_MS;
+    if (turns.isOver) await turns.pass();
   }
 }

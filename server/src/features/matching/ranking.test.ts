@@ -16,7 +16,7 @@ import { afterAll, beforeAll, expect, test } from 'vitest';
 import { startTestServer, type TestMember, type TestServer } from '../../testing';
 import { modelFit, modelScore, type ModelMember } from '../../testing/bruteForce';
 import { EDIT_KINDS, ModelledMarket } from '../../testing/modelledMarket';
-import { countNewFits, snapshotPlans, type NewFits } from '../market';
+import { findNewFits, indexedPlanRow, type NewFits } from '../market';
 
 const MARKET_SIZE = 700;
 const ACTORS = 10;
@@ -155,35 +155,39 @@ test('each suggestion can be saved, and then brings exactly what it promised', a
   expect(buyersPromised).toBeGreaterThan(0);
 });
 
-test('the new fits and buyers that a day of changes brings equal brute force', async () => {
+test('those who hear of a new fit, buyer or circle after a day of changes are those whom brute force finds', async () => {
   const changed = market.members.filter((member) => !actors.includes(member)).slice(200, 240);
   for (const member of changed.slice(0, 10)) await market.edit('pause', member, member);
-  const ids = changed.map(({ id }) => id);
-  const snapshots = JSON.parse(JSON.stringify(await snapshotPlans(server.ctx, ids)));
-  const earlier = new Map(changed.map((member) => [member, { ...member }]));
+  const changes = changed.map(({ id }) => ({ memberId: id, before: indexedPlanRow(server.ctx, id) }));
+  const earlier = new Map(changed.map((member) => [member.id, { ...member }]));
   for (const [at, member] of changed.entries()) {
-    await market.edit(at < 10 ? 'pause' : at < 30 ? 'save' : 'leaveCircles', member, member);
+    if (at < 30) await market.edit(at < 10 ? 'pause' : 'save', member, member);
     const buyer = market.member(market.list(member, { view: 'buyers' })[0]?.id);
     if (buyer && at % 2) await market.edit(at % 4 === 1 ? 'hide' : 'block', buyer, member);
   }
+  const found = new Map<string, NewFits>();
+  for await (const batch of findNewFits(server.ctx, JSON.parse(JSON.stringify(changes))))
+    for (const news of batch) found.set(news.memberId, news);
 
-  const expected = market.members.flatMap((me) => {
-    const newly = (query: MatchFilterInput, didFit: (then: ModelMember) => boolean) =>
-      market.list(me, query).filter(({ id }) => {
-        const then = earlier.get(market.member(id)!);
-        return then && (then.isPaused || !didFit(then));
-      }).length;
-    if (!changed.some((them) => modelFit(me, them) || modelFit(them, me))) return [];
-    const fits = newly({ fit: true }, (then) => modelFit(me, then));
-    const buyers = newly({ view: 'buyers' }, (then) => modelFit(then, me));
-    return fits + buyers > 0 ? { memberId: me.id, fits, buyers } : [];
-  });
-  const changes = ids.map((memberId) => ({
-    memberId,
-    before: snapshots.find(({ id }: { id: string }) => id === memberId) ?? null,
-  }));
-  const found: NewFits[] = [];
-  for await (const batch of countNewFits(server.ctx, changes)) found.push(...batch);
-  expect(new Set(found)).toEqual(new Set(expected));
-  expect(found.length).toBeGreaterThan(50);
+  const didFit = (buyer?: ModelMember, seller?: ModelMember) =>
+    !buyer!.isPaused && !seller!.isPaused && modelFit(buyer!, seller!);
+  const told = { fitOwnerId: 0, buyerId: 0, circleMemberId: 0 };
+  for (const me of market.members) {
+    const isTouched = changed.some((them) => modelFit(me, them) || modelFit(them, me));
+    const changedIn = (query: MatchFilterInput) =>
+      isTouched ? market.list(me, query).flatMap(({ id }) => earlier.get(id) ?? []) : [];
+    const sources = {
+      fitOwnerId: changedIn({ fit: true }).filter((then) => !didFit(me, then)),
+      buyerId: changedIn({ view: 'buyers' }).filter((then) => !didFit(then, me)),
+    };
+    const news = found.get(me.id);
+    for (const kind of ['fitOwnerId', 'buyerId'] as const)
+      expect(sources[kind].length > 0 ? sources[kind].map(({ id }) => id) : [undefined]).toContain(news?.[kind]);
+    if (news?.circleMemberId) {
+      expect(market.circles(me).flatMap(({ memberIds }) => memberIds)).toContain(news.circleMemberId);
+      expect(changed.slice(0, 30).map(({ id }) => id)).toContain(news.circleMemberId);
+    }
+    for (const kind of Object.keys(told) as (keyof typeof told)[]) if (news?.[kind]) told[kind]++;
+  }
+  for (const [kind, members] of Object.entries(told)) expect(members, kind).toBeGreaterThan(10);
 }, 60_000);
