@@ -117,7 +117,7 @@ test("two members go from a viewing to We've moved, with a third as back-up buye
   await confirm(buyer, 'Yes, mark as done');
   for (const page of [seller, buyer]) {
     await button(page, "We've moved").click();
-    await confirm(page, "We've moved");
+    await confirm(page, 'Yes, finish my move');
     await expect(button(page, 'Start a new move')).toBeVisible();
   }
   await auditScreen(buyer, 'move-moved');
@@ -125,7 +125,7 @@ test("two members go from a viewing to We've moved, with a third as back-up buye
   await expect(buyer).toHaveURL(/delete-account/);
 
   await button(seller, 'Start a new move').click();
-  await confirm(seller, 'Start a new move');
+  await confirm(seller, 'Yes, start again');
   await expect(shown(seller, 'Step 1 of 4')).toBeVisible();
   await expect(button(seller, /^Photo 1/)).toBeHidden();
 });

@@ -157,6 +157,23 @@ async function offer(conversationId: string) {
   await see('Accepted (non-binding)');
 }
 
+async function finishMove() {
+  await tap(/^My move/);
+  await tap(/Viewed/, 'checkbox');
+  await see('Appoint an agent for your purchase');
+  await tap(/Settled/, 'checkbox');
+  await tap('Yes, it has settled');
+  await see('Find a buyer');
+  await tap(/Offers on my home/);
+  await see('No offers yet');
+  act(() => router.back());
+  await tap(/I've sold elsewhere/);
+  await tap('Yes, mark as done');
+  await tap("We've moved");
+  await tap('Yes, finish my move');
+  await control('Start a new move');
+}
+
 // A photo pager draws nothing until it knows its size, and nothing is laid out here.
 function measurePager() {
   const pager = screen.UNSAFE_getAllByProps({ pagingEnabled: true }).at(-1)!;
@@ -188,7 +205,7 @@ async function signOut() {
   await control('Create an account');
 }
 
-test('a new member goes from sign-up to an accepted offer', async () => {
+test('a new member goes from sign-up to moving day', async () => {
   await checkStyles();
   await signUp();
   await onboard();
@@ -198,6 +215,10 @@ test('a new member goes from sign-up to an accepted offer', async () => {
   await view();
   await offer(conversationId);
   await lookAround();
+  await tap('Move team', 'tab');
+  await finishMove();
+  act(() => router.back());
+  await tap('Profile', 'tab');
   await signOut();
 }, 240_000);
 

@@ -1,6 +1,13 @@
 import { existsSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
-import { accountRoutes, matchRoutes, profileInputSchema, type Match } from '@movematch/domain';
+import {
+  accountRoutes,
+  matchRoutes,
+  profileInputSchema,
+  saleRoutes,
+  settlementGap,
+  type Match,
+} from '@movematch/domain';
 import { afterAll, expect, test } from 'vitest';
 import { ApiClient, profileInputOf, runCommand, scratchFolder, startServerProcess } from '../testing';
 import { inventMembers, take } from './invent';
@@ -32,10 +39,12 @@ test('the demo keeps to its own folder, and prints sign-ins that work on every s
     expect(demo.output()).toContain('invented');
     expect(demo.output()).not.toContain('Inventing');
     expect(signInsIn(demo.output())).toEqual(signInsIn(first.output()));
-    const [downsizer, upsizer, admin] = await Promise.all(
+    const [downsizer, upsizer, admin, mover] = await Promise.all(
       signInsIn(demo.output()).map((body) => new ApiClient(demo.url).call(accountRoutes.signIn, { body })),
     );
     expect(admin!.user.role).toBe('admin');
+    const move = await new ApiClient(demo.url, mover!.accessToken).call(saleRoutes.move);
+    expect([move.selling.openOffers, settlementGap(move)]).toEqual([1, { kind: 'noHome', days: 7 }]);
 
     const client = new ApiClient(demo.url, downsizer!.accessToken);
     const matches = (await client.call(matchRoutes.list)).items as Match[];

@@ -6,6 +6,7 @@ import {
   offerRoutes,
   profileRoutes,
   safetyRoutes,
+  saleRoutes,
   staffRoutes,
   teamRoutes,
   teamStaffRoutes,
@@ -20,6 +21,7 @@ import { TEST_PASSWORD, TestMember } from './members';
 import { offerInput } from './offers';
 import { connectMembers, sendText } from './pairs';
 import { addHomeowner, profileInput } from './profiles';
+import { agreeSale } from './sales';
 import type { TestServer } from './server';
 import { viewAndShare } from './viewings';
 
@@ -110,6 +112,9 @@ async function negotiate({ member, partner, conversationId }: FullLife, canary: 
   const words = { conditions: canary('conditions'), swapNote: canary('swapNote'), clientId: canary('offer clientId') };
   const counter = await member.call(offerRoutes.counter, { params: { id }, body: offerInput(words) });
   await partner.call(offerRoutes.accept, { params: { id: counter.id } });
+  const purchase = { id: await agreeSale(member, partner, conversationId), step: 'viewed' } as const;
+  await member.call(saleRoutes.tickStep, { params: purchase });
+  await member.call(saleRoutes.callOff, { params: purchase, body: { reason: canary('call-off reason') } });
   await member.call(offerRoutes.make, { params: { id: conversationId }, body: offerInput() });
 }
 

@@ -174,6 +174,7 @@ describe('backup and restore', () => {
     const { id, email } = pair.b;
     await withContext(configOf('unswept'), async ({ db }) => {
       const now = new Date();
+      await db.delete(tables.homes).where(eq(tables.homes.ownerId, id));
       await db.delete(tables.users).where(eq(tables.users.id, id));
       await db.insert(tables.deletions).values({ memberId: id, requestedAt: now, purgeAt: now, purgedAt: now });
     });

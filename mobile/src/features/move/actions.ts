@@ -73,7 +73,7 @@ export const tasks = {
     question: {
       title: i18n.t('move.next.finish.askTitle'),
       message: i18n.t('move.next.finish.askMessage'),
-      confirmLabel: i18n.t('move.next.finish.action'),
+      confirmLabel: i18n.t('move.next.finish.askConfirm'),
     },
     send: () => request(saleRoutes.finishMove).then(storeMove).then(haptics.agreed),
   }),
@@ -82,7 +82,7 @@ export const tasks = {
     question: {
       title: i18n.t('move.next.startAgain.askTitle'),
       message: i18n.t('move.next.startAgain.askMessage'),
-      confirmLabel: i18n.t('move.next.startAgain.action'),
+      confirmLabel: i18n.t('move.next.startAgain.askConfirm'),
     },
     async send() {
       await request(saleRoutes.startNewMove);

@@ -153,6 +153,7 @@ export const move = {
       help: 'Your sale and your purchase are both done.',
       action: "We've moved",
       askTitle: 'Finish your move?',
+      askConfirm: 'Yes, finish my move',
       askMessage: "This can't be undone. You stay out of matching, and keep your chats.",
     },
     startAgain: {
@@ -161,6 +162,7 @@ export const move = {
       action: 'Start a new move',
       delete: 'Request data deletion',
       askTitle: 'Start a new move?',
+      askConfirm: 'Yes, start again',
       askMessage:
         "We clear your old home's profile and photos, and ask about the home you own now. Your chats stay, and you stay verified.",
     },

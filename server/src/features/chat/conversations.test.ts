@@ -1,7 +1,6 @@
-import { chatRoutes, matchIdOf, profileRoutes } from '@movematch/domain';
+import { chatRoutes, matchIdOf, profileRoutes, safetyRoutes } from '@movematch/domain';
 import { eq } from 'drizzle-orm';
 import { describe, expect, test } from 'vitest';
-import { transact } from '../../db/transaction';
 import {
   addHomeowner,
   connectMembers,
@@ -15,7 +14,7 @@ import {
 } from '../../testing';
 import { serveSuite } from '../../testing/suite';
 import { users } from '../accounts/tables';
-import { markBlocked } from '.';
+import { homes } from '../profile/tables';
 
 describe.each(DATABASE_KINDS)('conversations on %s', (database) => {
   let server: TestServer;
@@ -65,7 +64,7 @@ describe.each(DATABASE_KINDS)('conversations on %s', (database) => {
     expect(await me.call(chatRoutes.unread)).toEqual({ unreadCount: 4 });
 
     const { other, id } = chats[0]!;
-    await transact(server.ctx, (work) => markBlocked(work, me.id, other.id));
+    await me.call(safetyRoutes.blockMember, { params: other });
     expect((await me.call(chatRoutes.list)).items).toHaveLength(2);
     expect((await other.call(chatRoutes.list)).items).toEqual([]);
     expect(await me.call(chatRoutes.unread)).toEqual({ unreadCount: 2 });
@@ -115,6 +114,7 @@ describe.each(DATABASE_KINDS)('conversations on %s', (database) => {
     expect(await view(a, id)).toMatchObject(former);
     expect(await texts()).toEqual(['Mine', 'Theirs']);
 
+    await server.ctx.db.delete(homes).where(eq(homes.ownerId, b.id));
     await server.ctx.db.delete(users).where(eq(users.id, b.id));
     expect((await a.call(chatRoutes.list)).items).toMatchObject([
       { ...former, lastMessage: { senderId: null, text: null } },

@@ -5,6 +5,7 @@ import { endpoints } from './routes';
 
 export { announceAnswer, setOfferStatus } from './answering';
 export { announceOffers, isOpenNow, lockOpenOffers, withdrawWhere } from './closing';
+export { makeOffer } from './making';
 export { conversationOfOffer } from './queries';
 export { acceptedOffersOf, isAgreedOffer, loadOffers } from './reading';
 export { requireHomeOnOffer } from './subject';

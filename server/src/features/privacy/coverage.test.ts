@@ -17,6 +17,7 @@ const COLUMNS: Record<string, Coverage> = {
   'photo_removals.user_id': 'photoRemovals',
   'reset_codes.user_id': 'resetCodes',
   'profiles.user_id': 'profile',
+  'homes.owner_id': 'homes',
   'photos.user_id': 'photos',
   'verifications.user_id': 'verifications',
   'verifications.reviewed_by': 'staffActions',
@@ -31,6 +32,8 @@ const COLUMNS: Record<string, Coverage> = {
   'offers.to_user_id': 'offersReceived',
   'offers.buyer_id': 'offersMade',
   'offers.seller_id': 'offersReceived',
+  'sales.buyer_id': 'sales',
+  'sales.seller_id': 'sales',
   'team_requests.user_id': 'teamRequests',
   'settlement_agents.user_id': 'settlementAgent',
   'viewings.owner_id': 'viewings',
@@ -50,13 +53,16 @@ const FILE_AREAS: Record<string, Coverage> = { photos: 'photos', identity: { lef
 
 const TABLES_ABOUT_NOBODY = ['deletions', 'image_disposals', 'rate_limits', 'server_state', 'suburbs', 'team_contacts'];
 
+/** These go with a row of another table, and are exported inside it. */
+const DEPENDENT_TABLES = ['sale_steps'];
+
 /** Ids with no foreign key. None is a member's, except in the receipt. */
 const LOOSE_IDS = [
   'audit_log.record_id',
   'deletions.member_id',
   'messages.offer_id',
+  'messages.viewing_id',
   'offers.parent_offer_id',
-  'profiles.property_id',
   'viewings.home_id',
 ];
 
@@ -65,6 +71,7 @@ const NO_CANARY = [
   'audit_log.action',
   'audit_log.staff_ref',
   'known_sources.fingerprint',
+  'homes.last_facts',
   'offers.home',
   'reset_codes.code_hash',
   'team_requests.contact',
@@ -122,7 +129,7 @@ test('every table, id and file area is accounted for', async () => {
   const [cascade, setNull] = ['c', 'n'];
   expect(toMembers.filter(({ onDelete }) => onDelete !== cascade && onDelete !== setNull)).toEqual([]);
 
-  const known = new Set(['users', ...Object.keys(COLUMNS).map(tableOf), ...TABLES_ABOUT_NOBODY]);
+  const known = new Set(['users', ...Object.keys(COLUMNS).map(tableOf), ...DEPENDENT_TABLES, ...TABLES_ABOUT_NOBODY]);
   expect(ALL_TABLES.map(getTableName).sort()).toEqual([...known].sort());
 
   const isLoose = ({ name, type }: (typeof ALL_COLUMNS)[number]) =>
@@ -141,7 +148,8 @@ test('the canaries fill every free-text column, and the clean-up rewrites every 
       /^(text|json)/.test(type) && !isChoice && !TABLES_ABOUT_NOBODY.includes(tableOf(name)),
   );
   expect(freeText.map(({ name }) => name).sort()).toEqual([...filled, ...NO_CANARY].sort());
-  expect([...new Set([...filled].map(tableOf))].sort()).toEqual(personalTables(server.ctx).sort());
+  // A former home keeps its suburb.
+  expect([...new Set([...filled, 'homes.last_facts'].map(tableOf))].sort()).toEqual(personalTables(server.ctx).sort());
 });
 
 test("the export has every section and every word of the member's, and nothing of anyone else's", async () => {
