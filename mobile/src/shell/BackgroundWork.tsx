@@ -2,7 +2,7 @@ import { useEffect, type ReactNode } from 'react';
 import { useFreshUser } from '@/auth';
 import { useChatSync } from '@/features/chat';
 import { useForgetOldDetails } from '@/features/details';
-import { useNotices } from '@/features/notices';
+import { useNotices, useSeenNotices } from '@/features/notices';
 import { useOfferUpdates } from '@/features/offers';
 import { useLiveConnection } from '@/socket';
 import { dismissQuestion, dismissToast } from '@/ui';
@@ -25,5 +25,6 @@ export function BackgroundWork(): ReactNode {
 /** On its own, because it follows the address and so runs at every navigation. */
 function Notices(): null {
   useNotices();
+  useSeenNotices();
   return null;
 }

@@ -13,12 +13,13 @@ import { followDeviceState, useObserved } from '@/lib';
 import { useAppFonts, usePalette } from '@/theme';
 import { DialogHost, SheetHost, TapShield, ToastHost } from '@/ui';
 import { BackgroundWork } from './BackgroundWork';
+import { followLinks } from './linkAfterSignIn';
 import { NO_HEADER } from './stacks';
 
 void preventAutoHideAsync();
 followDeviceState();
 followReconnections();
-void resumeSession();
+followLinks(resumeSession());
 
 export function RootLayout(): ReactNode {
   const user = useObserved(currentUser);

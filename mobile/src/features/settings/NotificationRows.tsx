@@ -1,11 +1,13 @@
-import { accountRoutes, notificationSettingsSchema, type NotificationSettings } from '@movematch/domain';
+import { accountRoutes, mailRoutes, NOTICE_SWITCHES, type NoticeSwitch } from '@movematch/domain';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { useRead } from '@/api';
 import { updateUser, useUser } from '@/auth';
 import { useTranslate } from '@/i18n';
-import { RowGroup, SwitchRow, useToastedAction } from '@/ui';
+import { Button, Callout, Row, RowGroup, Screen, SwitchRow, useToastedAction } from '@/ui';
 
 /** Moves at once, and moves back with a reason if the server could not keep the change. */
-function NoticeSwitch({ kind }: { kind: keyof NotificationSettings }): ReactNode {
+function SwitchFor({ kind }: { kind: NoticeSwitch }): ReactNode {
   const t = useTranslate();
   const saved = useUser().notifications[kind] ?? true;
   const save = useToastedAction(accountRoutes.saveNotifications, {
@@ -22,13 +24,49 @@ function NoticeSwitch({ kind }: { kind: keyof NotificationSettings }): ReactNode
   );
 }
 
+const ALSO_IN_APP: NoticeSwitch[] = ['message', 'offer', 'connect'];
+
+function RefusedMail(): ReactNode {
+  const t = useTranslate();
+  const { email } = useUser();
+  const resume = useToastedAction(mailRoutes.resumeMail);
+  return (
+    <Callout tone="caution" message={t('settings.mail.refused', { email })}>
+      <Button
+        kind="neutral"
+        label={t('settings.mail.resume')}
+        busy={resume.isPending}
+        onPress={() => resume.mutate({})}
+      />
+    </Callout>
+  );
+}
+
 export function NotificationRows(): ReactNode {
   const t = useTranslate();
+  const status = useRead(mailRoutes.mailStatus).data?.status ?? 'off';
   return (
-    <RowGroup title={t('settings.notifications.title')} note={t('settings.notifications.note')}>
-      {notificationSettingsSchema.keyof().options.map((kind) => (
-        <NoticeSwitch key={kind} kind={kind} />
-      ))}
-    </RowGroup>
+    <>
+      {status === 'refused' && <RefusedMail />}
+      <RowGroup title={t('settings.notifications.title')} note={t(`settings.mail.notes.${status}`)}>
+        {ALSO_IN_APP.map((kind) => (
+          <SwitchFor key={kind} kind={kind} />
+        ))}
+        {status !== 'off' && <Row label={t('settings.mail.title')} onPress={() => router.push('/settings/mail')} />}
+      </RowGroup>
+    </>
+  );
+}
+
+export function OtherMailScreen(): ReactNode {
+  const t = useTranslate();
+  return (
+    <Screen title={t('settings.mail.title')} back="/settings">
+      <RowGroup note={t('settings.mail.always')}>
+        {NOTICE_SWITCHES.filter((kind) => !ALSO_IN_APP.includes(kind)).map((kind) => (
+          <SwitchFor key={kind} kind={kind} />
+        ))}
+      </RowGroup>
+    </Screen>
   );
 }

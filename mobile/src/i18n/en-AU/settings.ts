@@ -2,7 +2,6 @@ export const settings = {
   title: 'Settings',
   notifications: {
     title: 'Notifications',
-    note: 'These appear while the app is open. Unread counts always show.',
     message: 'New messages',
     offer: 'Offers',
     connect: 'Requests to connect',
@@ -12,6 +11,19 @@ export const settings = {
     team: 'My move team',
     dates: 'My moving dates',
     digest: 'New homes and buyers, each morning',
+  },
+  mail: {
+    title: 'Other emails',
+    notes: {
+      on: "These appear while the app is open. We email you about any that you haven't seen.",
+      off: 'These appear while the app is open. Unread counts always show.',
+      unconfirmed: 'These appear while the app is open. Confirm your email below to hear of them when it is closed.',
+      refused: 'These appear while the app is open.',
+    },
+    always: 'We always email you when your password or email changes, or you ask us to delete your data.',
+    refused:
+      'Our emails to {{email}} were turned away, so we have stopped. Correct the address below, or try it again.',
+    resume: 'Try this address again',
   },
   account: 'Account',
   signedInAs: 'You are signed in as {{email}}.',

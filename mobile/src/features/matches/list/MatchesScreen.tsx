@@ -1,6 +1,7 @@
 import { groupDigits, type MatchCounts } from '@movematch/domain';
 import { memo, useEffect, useState, type ComponentProps, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { NeedsAnswer, UpdatesButton } from '@/features/notices';
 import { i18n, useTranslate } from '@/i18n';
 import { useIsOnline } from '@/lib';
 import { Screen } from '@/ui';
@@ -41,7 +42,8 @@ export function MatchesScreen(): ReactNode {
 
   if (standing === 'paused' || standing === 'timeframeLapsed')
     return (
-      <Screen isTab title={t('matches.title')}>
+      <Screen isTab title={t('matches.title')} actions={<UpdatesButton />}>
+        <NeedsAnswer />
         <OutOfMatching standing={standing} />
       </Screen>
     );
@@ -51,6 +53,7 @@ export function MatchesScreen(): ReactNode {
     <Screen
       isTab
       scrolls={false}
+      actions={<UpdatesButton />}
       title={t('matches.title')}
       subtitle={shownCounts ? summaryOf(view, shownCounts) : '\u00A0'}
     >
@@ -81,7 +84,12 @@ const AllView = memo(function AllView({ filters, onFilter, isLocked }: AllViewPr
       <CardList
         subject={JSON.stringify(filters)}
         list={list}
-        header={isLocked && <VerifyPrompt matchCount={total} />}
+        header={
+          <>
+            <NeedsAnswer />
+            {isLocked && <VerifyPrompt matchCount={total} />}
+          </>
+        }
         empty={<NoMatches filters={filters} onClearFilters={() => onFilter(NO_FILTERS)} />}
         footer={<ListEnd length={list.items.length} filters={filters} />}
       />

@@ -1,0 +1,1 @@
+export { OtherMailScreen as default } from '@/features/settings';
