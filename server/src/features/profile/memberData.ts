@@ -6,7 +6,7 @@ import type { MemberData } from '../../memberData';
 import { retireHome } from './homeSummaries';
 import { destroyPhotos } from './photos';
 import { readProfile } from './read';
-import { carryOverPhotoRemovals, listPhotoFiles } from './restoring';
+import { carryOverWithdrawals, listPhotoFiles } from './restoring';
 import { homes, profiles } from './tables';
 
 async function* exportPhotos({ media }: AppContext, memberId: string): AsyncGenerator<DataExport['photos']> {
@@ -27,5 +27,5 @@ export const memberData: MemberData = {
   // Left to the account's cascade, a row that refers to both a member and their home would be checked half-way.
   onPurge: ({ db }, memberId) => db.delete(homes).where(eq(homes.ownerId, memberId)),
   storedFiles: listPhotoFiles,
-  carryOver: carryOverPhotoRemovals,
+  carryOver: carryOverWithdrawals,
 };

@@ -11,5 +11,10 @@ export const worksheetFeature: Feature = {
     handle(routes.read, ({ ctx, caller }) => readWorksheet(ctx, caller.id)),
     handle(routes.save, ({ ctx, caller, body }) => saveWorksheet(ctx, caller.id, body)),
   ],
-  memberData: { textTables: [worksheets], exportSections: { worksheet: readWorksheet }, onNewMove: dropWorksheet },
+  memberData: {
+    textTables: [worksheets],
+    exportSections: { worksheet: readWorksheet },
+    onNewMove: dropWorksheet,
+    onKeyLost: ({ db }) => db.delete(worksheets),
+  },
 };
