@@ -72,7 +72,7 @@ test('the onboarding draft survives a restart at any step, and every field reach
   await button(page, 'Increase Bedrooms').click();
   await field(page, 'Bathrooms').fill('2');
   await button(page, 'Decrease Car spaces').click();
-  await field(page, 'Land size in square metres').fill('1,012');
+  await field(page, 'Land size').fill('1,012');
   await field(page, 'Estimated value').fill('1.2m');
   await pickPhotos(page, await drawnPhotos(2));
   await expect(button(page, 'Photo 2 of 2')).toBeVisible();

@@ -19,7 +19,7 @@ test('My profile edits each part, asks before losing a change, pauses matching a
   await button(page, 'Back').click();
   await button(page, 'Keep editing').click();
   await radio(page, 'Land').click();
-  await field(page, 'Land size in square metres').fill('');
+  await field(page, 'Land size').fill('');
   await button(page, 'Save').click();
   await expect(shown(page, 'Enter the size of your land.')).toBeVisible();
   await auditScreen(page, 'edit-home');

@@ -11,8 +11,8 @@ const MAX_QUERIES = 200;
 const MAX_PAGES = 3;
 const SAVE_EVERY_MS = 500;
 
-// Other people's details, and the member's legal name and birth date.
-const NEVER_SAVED: Topic[] = ['admin', 'verification', 'details'];
+// Other people's details, blocked members' names, and the member's legal name and birth date.
+const NEVER_SAVED: Topic[] = ['admin', 'verification', 'details', 'safety'];
 
 type SavedQuery = DehydratedState['queries'][number];
 

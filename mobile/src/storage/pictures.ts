@@ -21,7 +21,12 @@ export function sweepPickedPhotos(): void {
   removeFolders(PICKED_PHOTO_FOLDERS);
 }
 
+/** The cache cannot forget one picture, so the rest are fetched again as they are shown. */
+export async function clearImageCache(): Promise<void> {
+  await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
+}
+
 export async function wipePictures(): Promise<void> {
   removeFolders([...PICKED_PHOTO_FOLDERS, SHARED_FILES_FOLDER]);
-  await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
+  await clearImageCache();
 }

@@ -2,6 +2,8 @@
 export function sweepPickedPhotos(): void {}
 
 /** A page cannot empty the browser's cache, so the server is asked to send the header that does. */
-export async function wipePictures(): Promise<void> {
+export async function clearImageCache(): Promise<void> {
   await fetch('/clear-cache', { method: 'POST' }).catch(() => undefined);
 }
+
+export const wipePictures = clearImageCache;

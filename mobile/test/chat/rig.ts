@@ -71,7 +71,7 @@ export class Rig {
       stores: this.stores,
       timers: { now: () => this.#now, after },
       newId: () => `client-${++this.#ids}`,
-      listener: { seen() {}, otherLeft: (_, otherId) => this.otherLeft.push(otherId) },
+      listener: { seen() {}, closed() {}, otherLeft: (_, otherId) => this.otherLeft.push(otherId) },
     } as ChatPorts);
     this.engine.start();
   }

@@ -58,14 +58,3 @@ export function showSeen(conversationId: string, upTo: number): void {
 export function removeRow(conversationId: string): void {
   changePages((rows) => rows.filter(({ id }) => id !== conversationId));
 }
-
-/** Open screens read their topics again. Reads that no screen is showing would keep the member's name and home. */
-export function forgetMember(conversationId: string, memberId: string): void {
-  queryClient.removeQueries({
-    type: 'inactive',
-    predicate: ({ queryKey, state }) => {
-      const saved = JSON.stringify([queryKey, state.data]);
-      return saved.includes(memberId) || saved.includes(conversationId);
-    },
-  });
-}

@@ -1,11 +1,11 @@
 import { randomUUID } from 'expo-crypto';
-import { request } from '@/api';
+import { dropUnshownReads, eraseReads, request } from '@/api';
 import { currentUser } from '@/auth';
 import { dropOfferDrafts } from '@/features/offers';
 import { connection } from '@/socket';
 import { cacheStore, draftStore, outboxStore } from '@/storage';
 import { ChatEngine, type ChatPorts } from './engine';
-import { forgetMember, showSeen } from './inboxCache';
+import { showSeen } from './inboxCache';
 
 let live: { memberId: string; engine: ChatEngine } | undefined;
 
@@ -32,8 +32,9 @@ function devicePorts(memberId: string): ChatPorts {
     newId: randomUUID,
     listener: {
       seen: showSeen,
+      closed: (ids) => eraseReads(...ids),
       otherLeft(conversationId, otherId) {
-        forgetMember(conversationId, otherId);
+        dropUnshownReads(conversationId, otherId);
         dropOfferDrafts(conversationId);
       },
     },

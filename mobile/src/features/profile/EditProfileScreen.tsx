@@ -9,24 +9,26 @@ import { goBack, useWhenInFront } from '@/lib';
 import { Button, Card, NotLoaded, Screen, Text, toast } from '@/ui';
 import { confirmLeavingBroker } from './confirmLeavingBroker';
 import { PhotoEditor } from './photos/PhotoEditor';
+import { FeatureFields } from './steps/FeatureFields';
 import { StepFields } from './steps/StepFields';
-import { STEPS, stepSchema, type Step } from './steps/stepForm';
+import { STEPS, stepSchema } from './steps/stepForm';
 import { useProfile, useSaveProfile } from './useProfile';
 
 const MY_PROFILE = '/profile';
+const PARTS = [...STEPS, 'features'] as const;
 
 export function EditProfileScreen(): ReactNode {
   const t = useTranslate();
   const params = useLocalSearchParams<{ step: string }>();
   const profile = useProfile();
-  const step = STEPS.find((name) => name === params.step);
+  const part = PARTS.find((name) => name === params.step);
 
   if (!useUser().hasProfile) return <Redirect href="/" />;
   if (params.step === 'photos') return <EditPhotos />;
-  if (!step) return <Redirect href={MY_PROFILE} />;
-  if (profile.data) return <EditStep key={step} step={step} saved={profile.data} />;
+  if (!part) return <Redirect href={MY_PROFILE} />;
+  if (profile.data) return <EditStep key={part} part={part} saved={profile.data} />;
   return (
-    <Screen title={t(`profile.${step}.title`)} back={MY_PROFILE}>
+    <Screen title={t(`profile.${part}.title`)} back={MY_PROFILE}>
       <NotLoaded query={profile} />
     </Screen>
   );
@@ -48,7 +50,8 @@ function EditPhotos(): ReactNode {
   );
 }
 
-function EditStep({ step, saved }: { step: Step; saved: Profile }): ReactNode {
+function EditStep({ part, saved }: { part: (typeof PARTS)[number]; saved: Profile }): ReactNode {
+  const step = part === 'features' ? 'home' : part;
   const t = useTranslate();
   const whenInFront = useWhenInFront();
   const { mutateAsync, isSuccess } = useSaveProfile();
@@ -70,12 +73,16 @@ function EditStep({ step, saved }: { step: Step; saved: Profile }): ReactNode {
 
   return (
     <Screen
-      title={t(`profile.${step}.title`)}
+      title={t(`profile.${part}.title`)}
       back={MY_PROFILE}
       hasSuggestions
       footer={<SubmitButton label={t('common.save')} submission={submission} />}
     >
-      <StepFields step={step} form={form} saved={saved} />
+      {part === 'features' ? (
+        <FeatureFields form={form} saved={saved} />
+      ) : (
+        <StepFields step={step} form={form} saved={saved} />
+      )}
     </Screen>
   );
 }

@@ -18,7 +18,7 @@ import {
   SwitchRow,
   Text,
 } from '@/ui';
-import { describeDirection, describeTiming, describeWanted } from './describe';
+import { describeDirection, describeFeatures, describeTiming, describeWanted } from './describe';
 import { IdentityCard } from './IdentityCard';
 import { PhotoQueueNotice } from './photos/PhotoQueueNotice';
 import { RemovedPhotoNotices } from './photos/RemovedPhotoNotices';
@@ -26,7 +26,7 @@ import { useWithoutRemoved } from './photos/useMyPhotos';
 import { todayAtHome, type Step } from './steps/stepForm';
 import { useProfile, useSetPaused } from './useProfile';
 
-const edit = (part: Step | 'photos'): void => router.push(`/edit-profile/${part}`);
+const edit = (part: Step | 'photos' | 'features'): void => router.push(`/edit-profile/${part}`);
 
 export function ProfileScreen(): ReactNode {
   const t = useTranslate();
@@ -76,6 +76,12 @@ function MyHome({ home }: { home: OwnedProperty }): ReactNode {
         </View>
       </View>
       <Row icon="create-outline" label={t('profile.summary.editHome')} onPress={() => edit('home')} />
+      <Row
+        icon="list-outline"
+        label={t('profile.features.title')}
+        detail={describeFeatures(home)}
+        onPress={() => edit('features')}
+      />
       <Row
         icon="images-outline"
         label={t('profile.photos.label')}

@@ -1,9 +1,11 @@
 import {
   formatAud,
   formatDate,
+  HOME_FEATURES,
   ownDirection,
   wantsOnlyLand,
   type HomeSize,
+  type OwnedProperty,
   type Profile,
   type WantedHome,
   type WantedSize,
@@ -20,6 +22,17 @@ export function describeDirection(home: HomeSize, wanted: WantedSize): string {
   if (direction === 'similar' && home.type === 'land') return i18n.t('profile.direction.landToLand');
   const bedrooms = i18n.t('profile.direction.bedrooms', { count: home.beds });
   return i18n.t(`profile.direction.${direction}`, { bedrooms, range: bedsRange(wanted) });
+}
+
+export function describeFeatures({ features, strataQuarterlyAud: fee }: OwnedProperty): string {
+  const present = HOME_FEATURES.filter((feature) => features[feature]);
+  const lines = [
+    present.map((feature) => i18n.t(`common.home.feature.${feature}`)).join(', '),
+    fee !== null &&
+      (fee === 0 ? i18n.t('common.home.noStrata') : i18n.t('common.home.strata', { amount: formatAud(fee) })),
+  ];
+  const hasAnswered = Object.keys(features).length > 0;
+  return lines.filter(Boolean).join('\n') || i18n.t(`profile.features.${hasAnswered ? 'noneApply' : 'unanswered'}`);
 }
 
 export function describeWanted(wanted: WantedHome): string {

@@ -1,6 +1,6 @@
 import { safetyRoutes } from '@movematch/domain';
 import { router, type Href } from 'expo-router';
-import { useAction } from '@/api';
+import { eraseReads, useAction } from '@/api';
 import { useTranslate } from '@/i18n';
 import { useWhenInFront } from '@/lib';
 import { ask, toast, toastProblem } from '@/ui';
@@ -30,6 +30,7 @@ export function useBlockMember({
       const report = { label: t('safety.report.action'), onPress: () => openReport(member) };
       toast(t('safety.block.done', { name }), offersReport ? report : undefined);
       onBlocked?.();
+      eraseReads(member.id);
       whenInFront(() => router.dismissTo(leaveFor));
     };
     const send = (): Promise<void> =>

@@ -4,7 +4,7 @@ import type { AppContext } from '../../context';
 import { Refusal } from '../../errors';
 import { scaled, tooMany } from '../../security/limits';
 import type { MemberWork } from '../accounts';
-import { heldFigures, profiles } from './tables';
+import { heldFigures, homes, profiles } from './tables';
 
 type Stored = typeof profiles.$inferSelect;
 type Figures = PriceRange & Pick<Stored, 'estValueAud' | 'suburbId'>;
@@ -29,8 +29,8 @@ function tooManyNew({ field, what }: (typeof LIMITED)[number], ms: number): Refu
 }
 
 /** Counts each value that the member has not held before, and refuses one too many. */
-async function holdFigures(work: MemberWork, held: Held[], next: Figures, stored?: Stored): Promise<void> {
-  const isFirstProfile = !stored && held.length === 0;
+async function holdFigures(work: MemberWork, next: Figures, isFirstProfile: boolean, stored?: Stored): Promise<void> {
+  const held = await work.db.select().from(heldFigures).where(eq(heldFigures.userId, work.me.id));
   const rows = LIMITED.flatMap((limited) => {
     const { figure, column } = limited;
     const earlier = held.filter((row) => row.figure === figure);
@@ -56,7 +56,7 @@ export async function guardFigures(work: MemberWork, next: Figures, stored?: Sto
       : {};
   if (!differs('estValueAud', 'suburbId')) return roundedRange(next, stored);
 
-  const held = await work.db.select().from(heldFigures).where(eq(heldFigures.userId, work.me.id));
-  await holdFigures(work, held, next, stored);
-  return stored || held.length > 0 ? roundedRange(next, stored) : {};
+  const isFirstProfile = !stored && (await work.db.$count(homes, eq(homes.ownerId, work.me.id))) === 0;
+  await holdFigures(work, next, isFirstProfile, stored);
+  return isFirstProfile ? {} : roundedRange(next, stored);
 }

@@ -71,7 +71,7 @@ export class ChatEngine {
 
   /** Events are not replayed, so this finds the messages, ticks, blocks and departures that were missed. */
   async #refreshThreads(): Promise<void> {
-    const { items } = await this.ports.call(chatRoutes.list, { query: { limit: SAVED_THREADS } });
+    const { items, nextCursor } = await this.ports.call(chatRoutes.list, { query: { limit: SAVED_THREADS } });
     if (this.#isStopped) return;
     for (const conversation of items) this.thread(conversation.id).describe(conversation);
 
@@ -84,7 +84,9 @@ export class ChatEngine {
       .map((id) => this.thread(id))
       .sort((one, other) => other.state.get().openedAt - one.state.get().openedAt);
     others.forEach((thread, rank) => {
-      if (inUse.has(thread.id) || (rank < SAVED_THREADS && thread.state.get().openedAt > 0)) thread.refresh();
+      // Missing from a list that is whole, it was closed by a block, which reading it confirms.
+      if (nextCursor === null || inUse.has(thread.id) || (rank < SAVED_THREADS && thread.state.get().openedAt > 0))
+        thread.refresh();
       else dropThread(history, thread.id);
     });
   }

@@ -36,5 +36,7 @@ export interface ChatPorts {
     seen(conversationId: string, upTo: number): void;
     /** The other member has left, has been purged or is blocked. */
     otherLeft(conversationId: string, otherId: string): void;
+    /** A block has closed a conversation. Gives its id and, if known, the other member's. */
+    closed(ids: string[]): void;
   };
 }

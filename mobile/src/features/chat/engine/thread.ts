@@ -113,6 +113,7 @@ export class Thread {
     this.saveDraft('');
     this.state.set({ ...EMPTY_THREAD, isGone: true, failure: null, olderPage: 'idle' });
     this.#discardUnsent();
+    this.ports.listener?.closed(other ? [this.id, other.id] : [this.id]);
     if (other) this.ports.listener?.otherLeft(this.id, other.id);
   }
 

@@ -1,4 +1,4 @@
-import { MAX_ROOMS } from '@movematch/domain';
+import { MAX_ROOMS, readQuantity } from '@movematch/domain';
 import { useRef, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { TextInput, View } from 'react-native';
@@ -7,16 +7,25 @@ import { useTranslate } from '@/i18n';
 import { IconButton, Text } from '@/ui';
 import type { StepValues } from './stepForm';
 
+interface RoomsFieldProps extends FieldProps<StepValues> {
+  inHalves?: boolean;
+}
+
 /** A count that can be typed or stepped. It starts empty, so that a guess of ours is never saved by mistake. */
-export function RoomsField({ control, name, label }: FieldProps<StepValues>): ReactNode {
+export function RoomsField({ control, name, label, inHalves = false }: RoomsFieldProps): ReactNode {
   const t = useTranslate();
   const {
     field: { ref, value, onChange, onBlur },
     fieldState,
   } = useController({ control, name });
   const text = String(value ?? '');
-  const stepBy = (change: number): void =>
-    onChange(Math.max(0, Math.min(MAX_ROOMS, (parseInt(text, 10) || 0) + change)));
+  const stepBy = (direction: 1 | -1): void => {
+    const count = readQuantity(text) ?? 0;
+    // No home has only half a bathroom.
+    const step = inHalves && count + direction / 2 >= 1 ? 0.5 : 1;
+    const nextStop = direction > 0 ? Math.floor(count / step) + 1 : Math.ceil(count / step) - 1;
+    onChange(Math.max(0, Math.min(MAX_ROOMS, nextStop * step)));
+  };
   const stepper = { colour: 'action-ink', className: 'bg-action-tint', repeats: true } as const;
   const box = useRef<TextInput>(null);
 
@@ -37,7 +46,7 @@ export function RoomsField({ control, name, label }: FieldProps<StepValues>): Re
             ref={box}
             aria-label={label}
             aria-invalid={fieldState.invalid}
-            inputMode="numeric"
+            inputMode={inHalves ? 'decimal' : 'numeric'}
             selectTextOnFocus
             value={text}
             onChangeText={onChange}

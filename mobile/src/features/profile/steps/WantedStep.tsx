@@ -1,26 +1,25 @@
 import { ownedPropertySchema, wantedHomeSchema, wantsOnlyLand, MAX_AMOUNT_AUD } from '@movematch/domain';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { AmountField, ChoiceField } from '@/forms';
+import { ChoiceField } from '@/forms';
 import { useTranslate } from '@/i18n';
 import { Callout, Card, Text } from '@/ui';
 import { describeDirection } from '../describe';
 import { MustHavesField } from './MustHavesField';
+import { PriceFields } from './PriceFields';
 import { RoomsField } from './RoomsField';
 import { useJointCheck, type StepProps } from './stepForm';
 import { TYPE_OPTIONS } from './typeOptions';
 
 const SIZE_FIELDS = ['wantedHome.types', 'wantedHome.bedsMin', 'wantedHome.bedsMax'] as const;
-const PRICE_FIELDS = ['wantedHome.priceMinAud', 'wantedHome.priceMaxAud'] as const;
 // The direction depends on size alone, so it shows before any price is typed.
 const ANY_PRICE = { priceMinAud: 0, priceMaxAud: MAX_AMOUNT_AUD };
 
-export function WantedStep({ form }: StepProps): ReactNode {
+export function WantedStep({ form, saved }: StepProps): ReactNode {
   const t = useTranslate();
   const { control, getValues } = form;
   const [types, bedsMin, bedsMax] = useWatch({ control, name: SIZE_FIELDS });
   useJointCheck(form, SIZE_FIELDS);
-  useJointCheck(form, PRICE_FIELDS);
   const home = ownedPropertySchema.safeParse(getValues('ownedProperty')).data;
   const wanted = wantedHomeSchema.safeParse({ types, bedsMin, bedsMax, ...ANY_PRICE }).data;
 
@@ -44,13 +43,7 @@ export function WantedStep({ form }: StepProps): ReactNode {
       {home && wanted && (
         <Callout icon="swap-vertical" title={t('profile.direction.title')} message={describeDirection(home, wanted)} />
       )}
-      <AmountField control={control} name="wantedHome.priceMinAud" label={t('profile.wanted.priceMin')} />
-      <AmountField
-        control={control}
-        name="wantedHome.priceMaxAud"
-        label={t('profile.wanted.priceMax')}
-        hint={t('profile.wanted.priceHint')}
-      />
+      <PriceFields form={form} saved={saved} />
       <MustHavesField form={form} />
     </Card>
   );

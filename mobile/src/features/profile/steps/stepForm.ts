@@ -1,4 +1,5 @@
 import {
+  homeSchemasAfter,
   placeLabel,
   placeSchema,
   profileInputSchema,
@@ -41,6 +42,8 @@ export const BLANK_PROFILE: StepValues = {
     landSqm: '',
     estValueAud: '',
     description: '',
+    features: {},
+    strataQuarterlyAud: '',
   },
   wantedHome: { types: [], bedsMin: '', bedsMax: '', priceMinAud: '', priceMaxAud: '', mustHaves: [] },
   wantedAreas: [],
@@ -79,9 +82,11 @@ export function stepSchema(
     error: i18n.t('profile.home.unknownSuburb'),
     when: ({ issues }) => issues.length === 0,
   });
+  const { ownedProperty, wantedHome } = homeSchemasAfter(saved);
   const schema = profileInputSchema.extend({
+    wantedHome,
     // Checked beside the other fields, not after them, so that every error shows at once.
-    ownedProperty: profileInputSchema.shape.ownedProperty.and(knownSuburb),
+    ownedProperty: ownedProperty.and(knownSuburb),
     areaSearch: z.string().refine((text) => text.trim() === '', i18n.t('profile.areas.notAdded')),
     // The server lets a lapsed date stand, so that it blocks no other edit. On this step it is the thing to put right.
     timeframe: timeframeSchemaOn(todayAtHome(values), saved && { ...saved.timeframe, latest: '' }),
