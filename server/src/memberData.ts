@@ -17,6 +17,8 @@ export interface MemberData {
   /** Its tables that hold what members typed. Their files are rewritten after a purge. */
   textTables?: PgTable[];
   exportSections?: Partial<Record<keyof DataExport, ExportSection>>;
+  /** Their profile, photos, verification or standing has changed. */
+  onChange?: MemberStep;
   onBlock?: (work: Work, pair: readonly [string, string]) => PromiseLike<unknown>;
   onSuspension?: MemberStep;
   /** The member has tapped "We've moved". Their profile stays, out of matching. */

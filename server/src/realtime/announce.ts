@@ -1,6 +1,7 @@
 import type { ServerEvents, Topic } from '@movematch/domain';
 import type { AppContext } from '../context';
 import type { Work } from '../db/transaction';
+import { forEachFeature } from '../memberData';
 
 /** Stands in for a member id, to reach every admin who is connected. */
 export const STAFF = 'staff';
@@ -22,6 +23,7 @@ export function refreshScreens(work: Work, to: string[], ...topics: Topic[]): vo
 
 /** Call this for any change to a member's profile, photos, verification or standing. Matching follows it. */
 export async function announceMemberChanged(work: Work, memberId: string): Promise<void> {
+  await forEachFeature(work, ({ onChange }) => onChange?.(work, memberId));
   await work.bus.publishOnCommit(work, 'memberChanged', { memberId });
   refreshScreens(work, [memberId], 'account', 'profile', 'matches');
 }

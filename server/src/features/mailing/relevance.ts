@@ -7,6 +7,18 @@ import { IS_UNANSWERED } from '../waiting';
 const identityIs = (status: string): SQL =>
   sql`select from users where id = notices.user_id and verification_status = ${status}`;
 
+/** The member and whoever brought them the news. */
+const bothStill = (condition: SQL): SQL => sql`select from profiles as mine, profiles as theirs
+  where mine.user_id = notices.user_id and theirs.user_id = notices.other_id and ${condition}
+    and not exists (select from users where id in (mine.user_id, theirs.user_id) and status <> 'active')`;
+
+/** Finds a row if anything that came after that time still waits for staff. */
+export const staffWorkSince = (time: Date): SQL => sql`
+  select from verifications where status = 'pending' and submitted_at > ${instantOf(time)}
+  union all select from team_requests where status = 'submitted' and created_at > ${instantOf(time)}
+  union all select from reports where status = 'open' and created_at > ${instantOf(time)}
+  union all select from deletions where purged_at is null and requested_at > ${instantOf(time)}`;
+
 /** For the kinds that can be overtaken: a query that finds a row while the notice is still true. */
 function stillTrue(now: SQL): Partial<Record<NoticeKind, SQL>> {
   const openOffer = sql`select from offers where id = notices.record_id and status = 'open' and expires_at > ${now}`;
@@ -27,6 +39,10 @@ function stillTrue(now: SQL): Partial<Record<NoticeKind, SQL>> {
     connectRequested: sql`select from match_choices as theirs
       where theirs.user_id = notices.other_id and theirs.other_id = notices.user_id and ${IS_UNANSWERED}`,
     datesLapsing: sql`select from profiles where user_id = notices.user_id and ${isLapsing(now)}`,
+    newFits: bothStill(sql`theirs.home_state = 'forSale' and mine.is_looking`),
+    newBuyers: bothStill(sql`theirs.is_looking and mine.home_state = 'forSale'`),
+    newCircles: bothStill(sql`theirs.is_looking and mine.is_looking and mine.joins_circles`),
+    staffQueues: staffWorkSince(new Date(0)),
   };
 }
 

@@ -14,4 +14,5 @@ export const planChanges = pgTable('plan_changes', {
   userId: ownedBy().primaryKey(),
   /** Their plan before the first of those changes, or null if they did not take part. */
   before: jsonb(),
+  changedAt: instant().notNull(),
 });

@@ -17,7 +17,11 @@ const toAbout = (userId: string, otherId: string): SQL | undefined =>
 export const memberData: MemberData = {
   textTables: [notices],
   exportSections: {
-    notices: ({ db }, id) => db.select().from(notices).where(eq(notices.userId, id)).orderBy(notices.createdAt),
+    async notices({ db }, id) {
+      const rows = await db.select().from(notices).where(eq(notices.userId, id)).orderBy(notices.createdAt);
+      // A digest can be about someone whom the member has not been shown.
+      return rows.map((row) => (row.isDigest ? { ...row, otherId: null } : row));
+    },
   },
   onBlock: (work, [one, other]) => forget(work, or(toAbout(one, other), toAbout(other, one))),
   onSuspension: forgetAbout,

@@ -1,0 +1,1 @@
+ALTER TABLE "plan_changes" ADD COLUMN "changed_at" timestamp (3) with time zone NOT NULL;
