@@ -186,7 +186,12 @@ describe.each([...DATABASE_KINDS, 'backup'] as const)('what release 1.0.0 stored
 
   test('Connects and Hides stand, and a newcomer is matched with those who were there', async () => {
     const { matchChoices, connectsReceived } = await tom.call(privacyRoutes.exportData);
-    expect(matchChoices).toContainEqual({ otherId: idOf('elodie'), connectedAt: null, hiddenAt: daysAgo(12) });
+    expect(matchChoices).toContainEqual({
+      otherId: idOf('elodie'),
+      connectedAt: null,
+      hiddenAt: daysAgo(12),
+      isAboutOwnHome: false,
+    });
     expect(connectsReceived).toContainEqual({ otherId: idOf('priya'), connectedAt: daysAgo(36) });
 
     const newcomer = await addHomeowner(server, { wantedAreas: [{ suburb: 'Perth', state: 'WA', postcode: '6000' }] });

@@ -64,6 +64,7 @@ describe('time', () => {
   test('one shared day counts, and the day after does not', () => {
     expect(partsFor({ timeframe: { earliest: '2027-09-30', latest: '2027-10-14' } }).time).toEqual({
       points: 1,
+      measuredAgainst: 'theirs',
       shared: { from: '2027-09-30', to: '2027-09-30', days: 1 },
     });
     const later = { timeframe: { earliest: '2027-10-01', latest: '2027-10-15' } };
@@ -87,16 +88,37 @@ describe('time', () => {
     const fortnight = { timeframe: { earliest, latest } };
     expect(partsFor(fortnight, fortnight).time).toEqual({
       points: 20,
+      measuredAgainst: 'mine',
       shared: { from: earliest, to: latest, days: 15 },
     });
   });
 });
 
-test('how my home suits them says nothing of their budget or areas', () => {
-  const overBudget = partsFor({ ownedProperty: { estValueAud: 2_000_000 } });
-  expect(fitForThem(overBudget)).toEqual({ level: 'strong', isTypeWanted: true, bedsOutside: 0 });
-  expect(fitForThem(partsFor({ ownedProperty: kmNorth(50) })).level).toBe('fair');
-  expect(fitForThem(partsFor({ ownedProperty: { ...kmNorth(50), type: 'house' } })).level).toBe('weak');
+test.each<[Changes, string, string[]]>([
+  [{ finance: { mode: 'undecided' }, timeframe: { earliest: '2027-09-30', latest: '2028-06-01' } }, 'strong', []],
+  [{ ownedProperty: { estValueAud: 2_000_000 } }, 'fair', ['price']],
+  [{ ownedProperty: kmNorth(50) }, 'fair', ['area']],
+  [{ timeframe: { earliest: '2028-01-01', latest: '2028-06-01' } }, 'fair', ['dates']],
+  [{ ownedProperty: { type: 'house', beds: 5 } }, 'weak', ['type', 'beds']],
+])('how a home with %j suits them follows from what misses', (changes, level, misses) => {
+  expect(fitForThem(partsFor(changes))).toMatchObject({ level, misses });
+});
+
+test('someone who wants only land is told nothing about bedrooms', () => {
+  const parts = scoreParts(plan({ wantedHome: { types: ['land'], bedsMin: 0, bedsMax: 0 } }), plan());
+  expect(fitForThem(parts)).toMatchObject({ misses: ['type'], bedsOutside: 0 });
+});
+
+test('the leeway is mentioned by the band alone, so that it gives away no exact value', () => {
+  const mentions = (priceMaxAud: number, estValueAud: number) =>
+    scoreParts(plan({ wantedHome: { priceMaxAud } }), plan({ ownedProperty: { estValueAud } })).home.mayBeAboveTopPrice;
+  expect([899_999, 900_001, 990_000, 990_001].map((value) => mentions(900_000, value))).toEqual([
+    false,
+    true,
+    true,
+    false,
+  ]);
+  expect([849_000, 851_000].map((value) => mentions(850_000, value))).toEqual([true, true]);
 });
 
 test('a match id is the same from both sides, and names the other member only to one of the pair', () => {

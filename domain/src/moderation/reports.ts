@@ -44,7 +44,7 @@ export const reportReviewSchema = reportSchema.extend({
     status: true,
     suspendedAt: true,
   }),
-  /** Staff may read the conversation only while the report is open or the suspension that closed it lasts. */
+  /** Staff may read the conversation and Connect notes only while the report is open or the suspension that closed it lasts. */
   hasEvidence: z.boolean(),
 });
 export type ReportReview = z.infer<typeof reportReviewSchema>;
@@ -59,6 +59,10 @@ export const evidenceSchema = messageSchema.pick({ seq: true, senderId: true, te
     .nullable(),
 });
 export type Evidence = z.infer<typeof evidenceSchema>;
+
+/** What the reported member wrote to the reporter with a Connect. */
+export const reportedNoteSchema = z.object({ id: z.string(), text: z.string(), sentAt: instantSchema });
+export type ReportedNote = z.infer<typeof reportedNoteSchema>;
 
 /** Someone I have connected with. It never says whether either of us has blocked the other. */
 export const pastConnectionSchema = z.object({

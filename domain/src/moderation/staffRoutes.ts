@@ -12,7 +12,7 @@ import {
 } from '../api/shapes';
 import { choice, paragraph } from '../values/text';
 import { removalReasonSchema } from './listing';
-import { evidenceSchema, REPORT_STATUSES, reportFileSchema, reportReviewSchema } from './reports';
+import { evidenceSchema, reportedNoteSchema, REPORT_STATUSES, reportFileSchema, reportReviewSchema } from './reports';
 import {
   auditEntrySchema,
   MAX_MEMBER_SEARCH_LENGTH,
@@ -57,10 +57,11 @@ export const staffRoutes = defineRoutes('admin', {
     method: 'GET',
     path: '/admin/reports/:id/messages',
     access: 'admin',
-    summary: 'The reported conversation, newest first. Each view is audited',
+    summary:
+      'The reported conversation, newest first, and on the first page any notes sent with a Connect. Each view is audited',
     params: idParams,
     query: z.object(pageQueryFields),
-    response: pageSchema(evidenceSchema),
+    response: pageSchema(evidenceSchema).extend({ connectNotes: z.array(reportedNoteSchema) }),
   },
   dismissReport: {
     method: 'POST',

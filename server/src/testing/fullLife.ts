@@ -120,9 +120,13 @@ async function negotiate({ member, partner, conversationId }: FullLife, canary: 
 
 async function fallOut(server: TestServer, member: TestMember, admin: TestMember, canary: Canary): Promise<void> {
   const [foe, critic] = [await addHomeowner(server), await addHomeowner(server)];
+  const withMember = ({ id }: TestMember): { id: string } => ({ id: matchIdOf(id, member.id) });
+  await member.call(matchRoutes.connect, { params: withMember(foe), body: { note: canary('connect note') } });
+  await critic.call(matchRoutes.connect, { params: withMember(critic), body: { note: "Partner's note" } });
+  await critic.call(matchRoutes.withdraw, { params: withMember(critic) });
   await member.call(safetyRoutes.report, { body: { reportedId: foe.id, reason: canary('report') } });
   await member.call(safetyRoutes.blockMember, { params: { id: foe.id } });
-  await critic.call(matchRoutes.hide, { params: { id: matchIdOf(critic.id, member.id) } });
+  await critic.call(matchRoutes.hide, { params: withMember(critic) });
   const body = { reportedId: member.id, reason: "Partner's complaint" };
   await admin.call(staffRoutes.dismissReport, { params: await critic.call(safetyRoutes.report, { body }) });
   await critic.call(safetyRoutes.blockMember, { params: { id: member.id } });

@@ -93,6 +93,7 @@ export const admin = {
     conversation: 'Conversation, newest first',
     noConversation: 'These members never connected, so there is no conversation.',
     conversationClosed: 'This report is closed, so the conversation is private again.',
+    connectNote: 'With a request to connect: {{text}}',
     noMessages: 'No messages were sent',
     reportedSender: '{{name}} (reported)',
     erased: 'Erased',

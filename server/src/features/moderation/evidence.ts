@@ -1,12 +1,24 @@
-import { MAX_SEQ, seqSchema, type Evidence, type Page } from '@movematch/domain';
+import { MAX_PAGE_SIZE, MAX_SEQ, seqSchema, type Evidence, type Page, type ReportedNote } from '@movematch/domain';
 import { and, desc, eq, lt } from 'drizzle-orm';
 import type { AppContext } from '../../context';
 import { Refusal } from '../../errors';
 import { decodeCursor, pageOf } from '../../http/cursors';
 import { recordStaffAction } from '../audit';
 import { messages } from '../chat/tables';
+import { connectNotes } from '../matching/tables';
 import { offers } from '../offers/tables';
 import { readReport } from './reportQueue';
+
+/** The latest that came with a Connect, even one that was withdrawn since. */
+async function readNotes(ctx: AppContext, senderId: string, recipientId: string): Promise<ReportedNote[]> {
+  const notes = await ctx.db
+    .select()
+    .from(connectNotes)
+    .where(and(eq(connectNotes.senderId, senderId), eq(connectNotes.recipientId, recipientId)))
+    .orderBy(desc(connectNotes.sentAt))
+    .limit(MAX_PAGE_SIZE);
+  return notes.map(({ id, text, sentAt }) => ({ id, text, sentAt: sentAt.toISOString() }));
+}
 
 /** Pages back through the whole conversation, so that chatter cannot bury what was reported. */
 export async function readEvidence(
@@ -14,11 +26,14 @@ export async function readEvidence(
   staffId: string,
   reportId: string,
   { limit, cursor }: { limit: number; cursor?: string },
-): Promise<Page<Evidence>> {
+): Promise<Page<Evidence> & { connectNotes: ReportedNote[] }> {
   const before = cursor === undefined ? MAX_SEQ : decodeCursor(seqSchema, cursor);
-  const { conversationId, hasEvidence, reportedId } = await readReport(ctx, reportId);
-  if (!conversationId) return { items: [], nextCursor: null };
+  const { conversationId, hasEvidence, reportedId, reporterId } = await readReport(ctx, reportId);
+  if (!conversationId && !hasEvidence) return { items: [], nextCursor: null, connectNotes: [] };
   if (!hasEvidence) throw new Refusal('forbidden', 'This report is closed, so its conversation is private again.');
+  await recordStaffAction(ctx, { staffId, action: 'report.viewChat', memberId: reportedId, recordId: reportId });
+  const notes = reporterId && cursor === undefined ? await readNotes(ctx, reportedId, reporterId) : [];
+  if (!conversationId) return { items: [], nextCursor: null, connectNotes: notes };
 
   const { id, amountAud, conditions, swapNote } = offers;
   const { seq, senderId, text, sentAt } = messages;
@@ -30,7 +45,6 @@ export async function readEvidence(
     .where(and(eq(messages.conversationId, conversationId), lt(seq, before)))
     .orderBy(desc(seq))
     .limit(limit + 1);
-  await recordStaffAction(ctx, { staffId, action: 'report.viewChat', memberId: reportedId, recordId: reportId });
   const evidence = rows.map((row) => ({ ...row, sentAt: row.sentAt.toISOString() }));
-  return pageOf(evidence, limit, (message) => message.seq);
+  return { ...pageOf(evidence, limit, (message) => message.seq), connectNotes: notes };
 }

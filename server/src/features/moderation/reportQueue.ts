@@ -1,5 +1,5 @@
 import type { Page, ParsedInput, ReportReview, ReportStatus, staffRoutes } from '@movematch/domain';
-import { and, eq, type SQL } from 'drizzle-orm';
+import { and, eq, exists, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { AppContext } from '../../context';
 import { keyset } from '../../db/keyset';
@@ -8,6 +8,7 @@ import { pageOf } from '../../http/cursors';
 import { refreshScreens, STAFF } from '../../realtime/announce';
 import { users } from '../accounts/tables';
 import { recordStaffAction } from '../audit';
+import { connectNotes } from '../matching/tables';
 import { toReport } from './reporting';
 import { actOnMember, suspend } from './standing';
 import { reports } from './tables';
@@ -21,8 +22,13 @@ async function selectReviews(
   limit = 1,
 ): Promise<ReportReview[]> {
   const { id, firstName, lastInitial, role, status, suspendedAt } = users;
+  const notes = ctx.db
+    .select()
+    .from(connectNotes)
+    .where(and(eq(connectNotes.senderId, reports.reportedId), eq(connectNotes.recipientId, reports.reporterId)));
   const rows = await ctx.db
     .select({
+      hasNotes: exists(notes).mapWith(Boolean),
       row: reports,
       reported: { id, firstName, lastInitial, role, status, suspendedAt },
       reporter: { id: reporter.id, firstName: reporter.firstName, lastInitial: reporter.lastInitial },
@@ -33,13 +39,13 @@ async function selectReviews(
     .where(where)
     .orderBy(...orderBy)
     .limit(limit);
-  return rows.map(({ row, reported, reporter: complainant }) => {
+  return rows.map(({ row, hasNotes, reported, reporter: complainant }) => {
     const isInForce = row.status === 'actioned' && !row.isSuspensionLifted && reported.status === 'suspended';
     return {
       ...toReport(row),
       reporter: complainant,
       reported: { ...reported, suspendedAt: reported.suspendedAt?.toISOString() ?? null },
-      hasEvidence: (row.status === 'open' || isInForce) && row.conversationId !== null,
+      hasEvidence: (row.status === 'open' || isInForce) && (row.conversationId !== null || hasNotes),
     };
   });
 }

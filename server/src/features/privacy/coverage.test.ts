@@ -23,6 +23,8 @@ const COLUMNS: Record<string, Coverage> = {
   'verifications.reviewed_by': 'staffActions',
   'match_choices.user_id': 'matchChoices',
   'match_choices.other_id': 'connectsReceived',
+  'connect_notes.sender_id': 'connectNotes',
+  'connect_notes.recipient_id': THEIRS,
   'conversations.member_a_id': 'conversations',
   'conversations.member_b_id': 'conversations',
   'conversations.pinned_owner_id': 'conversations',

@@ -10,10 +10,28 @@ export function EvidenceList({ report, header }: { report: ReportReview; header:
   const t = useTranslate();
   // Every read is audited, so none happens unless staff ask for it.
   const list = usePages(staffRoutes.reportEvidence, { params: { id: report.id } }, { staleTime: 'static' });
+  const notes = list.query.data?.pages[0]?.connectNotes ?? [];
   return (
     <PagedList
       list={list}
-      header={header}
+      header={
+        <>
+          {header}
+          {notes.map(({ id, text, sentAt }) => (
+            <View key={id} className="mb-3">
+              <EvidenceBubble
+                report={report}
+                message={{
+                  senderId: report.reportedId,
+                  text: t('admin.reports.connectNote', { text }),
+                  sentAt,
+                  offer: null,
+                }}
+              />
+            </View>
+          ))}
+        </>
+      }
       keyExtractor={(message) => String(message.seq)}
       renderItem={({ item }) => <EvidenceBubble report={report} message={item} />}
       empty={<CentredMessage icon="chatbubbles-outline" title={t('admin.reports.noMessages')} />}
@@ -21,7 +39,7 @@ export function EvidenceList({ report, header }: { report: ReportReview; header:
   );
 }
 
-function EvidenceBubble({ report, message }: { report: ReportReview; message: Evidence }): ReactNode {
+function EvidenceBubble({ report, message }: { report: ReportReview; message: Omit<Evidence, 'seq'> }): ReactNode {
   const t = useTranslate();
   const { offer } = message;
   const isReported = message.senderId === report.reportedId;
