@@ -37,6 +37,7 @@ function useEmptyMarket(database: (typeof DATABASE_KINDS)[number]) {
   beforeAll(async () => void (server = await startTestServer({ database })));
   afterAll(() => server.close());
   beforeEach(async () => {
+    await server.ctx.db.delete(tables.homes);
     await server.ctx.db.delete(tables.users);
     await reloadMarket(server.ctx);
   });

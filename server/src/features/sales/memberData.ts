@@ -5,6 +5,7 @@ import type { MemberData } from '../../memberData';
 import { refreshScreens } from '../../realtime/announce';
 import { callOffSales } from './callingOff';
 import { listSales, salesOf } from './reading';
+import { carryOverEndings } from './restoring';
 import { sales } from './tables';
 
 const EXPORT_BATCH = 100;
@@ -33,6 +34,7 @@ export const memberData: MemberData = {
   onBlock: callOffBetween,
   onSuspension: callOffAllOf,
   onDeletionRequest: callOffAllOf,
+  carryOver: carryOverEndings,
   onPurge: ({ db }, memberId) =>
     db
       .update(sales)

@@ -1,6 +1,8 @@
 import {
   chatRoutes,
   DAY_MS,
+  matchIdOf,
+  matchRoutes,
   offerRoutes,
   plusDays,
   privacyRoutes,
@@ -10,6 +12,7 @@ import {
   saleRoutes as routes,
   staffRoutes,
   todayIn,
+  type Match,
   type SaleStep,
 } from '@movematch/domain';
 import { eq } from 'drizzle-orm';
@@ -253,6 +256,19 @@ describe('the tracker', () => {
 
 describe('my move', () => {
   const half = (name: 'selling' | 'buying') => ({ params: { half: name } });
+
+  test('a home under offer stays in Matches, tagged, and a sold one leaves but still opens from its chat', async () => {
+    const { seller, buyer, saleId } = await saleWithBackUp();
+    const onlooker = await addHomeowner(server);
+    const card = async () => {
+      const { items } = await onlooker.call(matchRoutes.list, { query: { limit: 100 } });
+      return (items as Match[]).find(({ owner }) => owner.id === seller.id);
+    };
+    expect((await card())?.property.underOffer).toBe(true);
+    await tick(buyer, saleId, 'settled');
+    expect(await card()).toBeUndefined();
+    expect((await buyer.send(matchRoutes.detail, on(matchIdOf(buyer.id, seller.id)))).status).toBe(200);
+  });
 
   test('either half can be done elsewhere, unless it has a sale here', async () => {
     const { seller, backUp, backUpOffer } = await saleWithBackUp();
