@@ -48,6 +48,14 @@ export const dataExportSchema = z.object({
       lastFacts: offerHomeSchema.nullable(),
     }),
   ),
+  /** Each estimate and home suburb held since verification. `changedAt` is set on those that counted as changes. */
+  heldFigures: z.array(
+    z.object({
+      figure: z.enum(['estimate', 'suburb']),
+      value: z.union([z.number(), z.string()]),
+      changedAt: instantSchema.nullable(),
+    }),
+  ),
   verifications: z.array(verificationSchema),
   matchChoices: z.array(
     z.object({

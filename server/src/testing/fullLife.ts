@@ -85,6 +85,9 @@ async function join(server: TestServer, admin: TestMember, canary: Canary): Prom
   });
   const approved = { id: await submitIdentity(member, canary('second legalName')) };
   await admin.call(verificationStaffRoutes.approveVerification, { params: approved });
+  const saved = await member.call(profileRoutes.read);
+  const revalued = { ...saved, ownedProperty: { ...saved.ownedProperty, estValueAud: 1_240_000 } };
+  await member.call(profileRoutes.save, { body: revalued });
   await admin.call(staffRoutes.issueResetCode, { params: { id: member.id } });
   return member;
 }

@@ -18,6 +18,7 @@ const COLUMNS: Record<string, Coverage> = {
   'reset_codes.user_id': 'resetCodes',
   'profiles.user_id': 'profile',
   'homes.owner_id': 'homes',
+  'held_figures.user_id': 'heldFigures',
   'photos.user_id': 'photos',
   'verifications.user_id': 'verifications',
   'verifications.reviewed_by': 'staffActions',

@@ -1,10 +1,18 @@
-import { DAY_MS, MAX_NEW_FIGURES, NEW_FIGURE_DAYS, roundedRange, type PriceRange } from '@movematch/domain';
-import { eq } from 'drizzle-orm';
+import {
+  DAY_MS,
+  MAX_NEW_FIGURES,
+  NEW_FIGURE_DAYS,
+  placeLabel,
+  roundedRange,
+  type DataExport,
+  type PriceRange,
+} from '@movematch/domain';
+import { and, eq } from 'drizzle-orm';
 import type { AppContext } from '../../context';
 import { Refusal } from '../../errors';
 import { scaled, tooMany } from '../../security/limits';
 import type { MemberWork } from '../accounts';
-import { heldFigures, homes, profiles } from './tables';
+import { heldFigures, homes, profiles, suburbs } from './tables';
 
 type Stored = typeof profiles.$inferSelect;
 type Figures = PriceRange & Pick<Stored, 'estValueAud' | 'suburbId'>;
@@ -59,4 +67,18 @@ export async function guardFigures(work: MemberWork, next: Figures, stored?: Sto
   const isFirstProfile = !stored && (await work.db.$count(homes, eq(homes.ownerId, work.me.id))) === 0;
   await holdFigures(work, next, isFirstProfile, stored);
   return isFirstProfile ? {} : roundedRange(next, stored);
+}
+
+export async function exportHeldFigures({ db }: AppContext, memberId: string): Promise<DataExport['heldFigures']> {
+  const rows = await db
+    .select()
+    .from(heldFigures)
+    .leftJoin(suburbs, and(eq(heldFigures.figure, 'suburb'), eq(suburbs.id, heldFigures.value)))
+    .where(eq(heldFigures.userId, memberId))
+    .orderBy(heldFigures.figure, heldFigures.changedAt);
+  return rows.map(({ held_figures: { figure, value, changedAt }, suburbs: suburb }) => ({
+    figure,
+    value: suburb ? placeLabel({ ...suburb, suburb: suburb.name }) : value,
+    changedAt: changedAt?.toISOString() ?? null,
+  }));
 }

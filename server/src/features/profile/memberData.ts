@@ -3,6 +3,7 @@ import { eq } from 'drizzle-orm';
 import type { AppContext } from '../../context';
 import { mediaKey } from '../../media/store';
 import type { MemberData } from '../../memberData';
+import { exportHeldFigures } from './figures';
 import { retireHome } from './homeSummaries';
 import { destroyPhotos } from './photos';
 import { readProfile } from './read';
@@ -20,6 +21,7 @@ export const memberData: MemberData = {
   exportSections: {
     profile: readProfile,
     homes: ({ db }, id) => db.select().from(homes).where(eq(homes.ownerId, id)),
+    heldFigures: exportHeldFigures,
     photos: exportPhotos,
   },
   onNewMove: retireHome,
