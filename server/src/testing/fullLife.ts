@@ -17,6 +17,7 @@ import {
 } from '@movematch/domain';
 import type { ApiClient } from './client';
 import { plainJpeg } from './images';
+import { leaveMailRecords } from './mailRecords';
 import { TEST_PASSWORD, TestMember } from './members';
 import { offerInput } from './offers';
 import { connectMembers, sendText } from './pairs';
@@ -146,5 +147,6 @@ export async function liveFullLife(server: TestServer, admin: TestMember): Promi
   await negotiate(life, canary);
   await viewAndShare(life, canary);
   await fallOut(server, member, admin, canary);
+  await leaveMailRecords(server.ctx, member.id, canary('former email', asEmail));
   return life;
 }

@@ -5,7 +5,7 @@ import { failureCode } from '../../db/database';
 import { invalid, Refusal } from '../../errors';
 import { refreshScreens, STAFF } from '../../realtime/announce';
 import { spend } from '../../security/limits';
-import { recordNotice } from '../notices';
+import { recordEmailChange } from '../notices';
 import { transactAs } from './caller';
 import { LIMITS } from './limits';
 import { transactWithPassword } from './passwords';
@@ -77,7 +77,7 @@ export async function changeEmail(
     await spend(work, LIMITS.emailChanges, userId);
     await work.db.update(users).set({ email, emailConfirmedAt: null }).where(eq(users.id, userId));
     await dropResetCodes(work, userId);
-    if (before.emailConfirmed) await recordNotice(work, userId, 'emailChanged', { formerEmail: before.email });
+    if (before.emailConfirmed) await recordEmailChange(work, userId, before.email);
     refreshScreens(work, [userId], 'account');
     refreshScreens(work, [STAFF], 'admin');
     work.afterCommit((after) => offerConfirmation(after, { id: userId, email }));

@@ -24,6 +24,7 @@ export const mailingFeature: Feature = {
     handle(mailRoutes.unsubscribe, ({ ctx, params }) => unsubscribe(ctx, params)),
   ],
   memberData: {
+    textTables: [planChanges],
     onChange: notePlanChange,
     exportSections: {
       planChanges: ({ db }, id) => db.select().from(planChanges).where(eq(planChanges.userId, id)),

@@ -5,7 +5,7 @@ import { memberData } from './memberData';
 import { dropOldNotices } from './record';
 import { listUpdates, markSeen } from './updates';
 
-export { MAIL_WAIT_MINUTES, recordNotice } from './record';
+export { MAIL_WAIT_MINUTES, recordEmailChange, recordNotice } from './record';
 export { headlineOf, IS_SEEN, UPDATE_KINDS } from './updates';
 
 export const noticesFeature: Feature = {

@@ -44,6 +44,10 @@ const COLUMNS: Record<string, Coverage> = {
   'shared_details.user_id': 'sharedDetails',
   'shared_details.recipient_id': THEIRS,
   'worksheets.user_id': 'worksheet',
+  'notices.user_id': 'notices',
+  'notices.other_id': THEIRS,
+  'mail_refusals.user_id': 'mailRefusals',
+  'plan_changes.user_id': 'planChanges',
   'blocks.blocker_id': 'blocks',
   'blocks.blocked_id': THEIRS,
   'reports.reporter_id': 'reports',
@@ -65,6 +69,8 @@ const LOOSE_IDS = [
   'deletions.member_id',
   'messages.offer_id',
   'messages.viewing_id',
+  'notices.conversation_id',
+  'notices.record_id',
   'offers.parent_offer_id',
   'viewings.home_id',
 ];
@@ -75,7 +81,10 @@ const NO_CANARY = [
   'audit_log.staff_ref',
   'known_sources.fingerprint',
   'homes.last_facts',
+  'mail_refusals.address_hash',
+  'notices.once_key',
   'offers.home',
+  'plan_changes.before',
   'reset_codes.code_hash',
   'team_requests.contact',
   'users.last_initial',
@@ -151,8 +160,10 @@ test('the canaries fill every free-text column, and the clean-up rewrites every 
       /^(text|json)/.test(type) && !isChoice && !TABLES_ABOUT_NOBODY.includes(tableOf(name)),
   );
   expect(freeText.map(({ name }) => name).sort()).toEqual([...filled, ...NO_CANARY].sort());
-  // A former home keeps its suburb.
-  expect([...new Set([...filled, 'homes.last_facts'].map(tableOf))].sort()).toEqual(personalTables(server.ctx).sort());
+  // A former home and a former plan keep their suburbs.
+  expect([...new Set([...filled, 'homes.last_facts', 'plan_changes.before'].map(tableOf))].sort()).toEqual(
+    personalTables(server.ctx).sort(),
+  );
 });
 
 test("the export has every section and every word of the member's, and nothing of anyone else's", async () => {
