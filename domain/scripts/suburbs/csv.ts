@@ -46,7 +46,9 @@ const isHeader = (cells: string[]): boolean =>
   COLUMNS.every((column) => headingsOf(cells).filter((heading) => heading === column).length === 1);
 
 /** Columns may come in any order among others, under a title, with any of the usual separators. */
-export function parseSuburbCsv(text: string): Suburb[] {
+export function parseSuburbCsv(csv: string): Suburb[] {
+  // The parser expects one kind of line end, and a file that was added to elsewhere has two.
+  const text = csv.replace(/\r\n?/g, '\n');
   const { delimiter } = Papa.parse(text, { preview: 1, skipEmptyLines: 'greedy' }).meta;
   const { data: rows, errors } = Papa.parse<string[]>(text, { delimiter });
   const [fault] = errors;

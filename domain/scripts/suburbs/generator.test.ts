@@ -18,7 +18,7 @@ it('turns a spreadsheet export into columns, most populous first', () => {
 });
 
 it.each([
-  'name;state;postcode;lat;lng;population\n\nBig Town;WA;6011;-31,9;115,7;7 750\n;;;;;\n',
+  'name;state;postcode;lat;lng;population\r\n\nBig Town;WA;6011;-31,9;115,7;7 750\n;;;;;\n',
   'Our suburbs\n\nNotes\tPopulation\tLNG\tLat\tName \tState\tPostcode\n"a, b"\t7,750\t115.7\t−31.9\tBig Town\twa\t6011',
 ])('reads other separators, blank rows, a title, and columns in any order (%#)', (text) => {
   expect(parseSuburbCsv(text)).toEqual(parseSuburbCsv(csv('Big Town,WA,6011,-31.9,115.7,7750')));

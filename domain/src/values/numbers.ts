@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { lenient } from './text';
 
-const GROUPED_DIGITS = /^(\d+|\d{1,3}([, ]\d{3})+)$/;
+const GROUPED_DIGITS = /^(\d+|\d{1,3}([, ]\d{3})+)(\.00?)?$/;
 
 export function groupDigits(value: number): string {
   return String(value).replace(/\B(?=(\d{3})+$)/g, ',');
@@ -19,10 +19,10 @@ export function readQuantity(text: string): number | undefined {
   return spelt !== '' && DECIMAL.test(spelt) ? Number(spelt.replace(/[, ]/g, '')) : undefined;
 }
 
-/** A whole number in a range, also when it arrives as text such as "1,012". */
+/** A whole number in a range, also when it arrives as text such as "1,012" or "3.0". */
 export function wholeNumber(min: number, max: number): z.ZodType<number, number | string> {
   const message = `Enter a whole number from ${groupDigits(min)} to ${groupDigits(max)}.`;
   return lenient(z.int(message).min(min, message).max(max, message), (text) =>
-    GROUPED_DIGITS.test(text) ? Number(text.replace(/\D/g, '')) : text,
+    GROUPED_DIGITS.test(text) ? readQuantity(text) : text,
   );
 }

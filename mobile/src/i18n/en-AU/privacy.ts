@@ -53,7 +53,7 @@ const notice = {
       title: 'What we collect',
       points: [
         'Your account: first name, last initial, email, notification choices and a notification token for your device. Your password is kept only as a one-way hash.',
-        'Your plans: the home you own, its suburb, photos and estimated value, the home and areas you want, your price range, dates and finance choice.',
+        'Your plans: the home you own, its suburb, photos and estimated value, the home and areas you want, your price range, dates and finance choice. Once you are verified, also your earlier estimates and suburbs, so that you can go back to one.',
         'Only if you give them: the times of your viewings, your worksheet figures, and any legal name, phone number or street address that you share with a member. The figures and shared details are stored encrypted.',
         'Your identity: legal name, date of birth, a photo of your ID and a selfie. All are stored encrypted.',
         'What you do here: who you connect with, hide, block or report, your messages and when they are read, your offers, your settlement agent and your move team requests, with any phone number you add.',
@@ -70,13 +70,14 @@ const notice = {
     {
       title: 'What other members see',
       points: [
-        "Until they are verified, only your home's type, rooms and value band, and how well it suits them. Verified members see the rest below.",
+        'Until they are verified, nothing about you or your home. You are only counted among their matches or buyers. Verified members see what follows.',
         'Your first name and initial, and that your identity is verified.',
-        "Your home's facts, suburb, photos, description and a value band. We remove the location hidden inside photos.",
+        "Your home's facts, features, strata fee, suburb, photos, description and a value band. We remove the location hidden inside photos.",
         'The types and bedrooms you want, the dates you have in common, and how well your plans fit, including whether you have made a finance choice.',
         'Messages and offers you send them, and when you have read theirs.',
         'Your legal name, phone number, street address or settlement agent, only if you share it with that member. You can take it back.',
-        'They are not shown your email, identity check, date of birth, exact value, price range or list of areas. A determined member could estimate the last three from how a match score changes.',
+        'They are not shown your email, identity check, date of birth, exact value, price range or list of areas. The last three are not secret, though: a determined member could work them out roughly, by changing their own plans and watching their scores and counts. We round and limit such changes to make that harder.',
+        "After a block, neither of you is shown the other's home, photos or chat. Your names stay under Past connections, so that either can still report.",
       ],
     },
     {
