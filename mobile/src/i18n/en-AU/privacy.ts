@@ -58,6 +58,7 @@ const notice = {
         'Your identity: legal name, date of birth, a photo of your ID and a selfie. All are stored encrypted.',
         'What you do here: who you connect with, hide, block or report, your messages and when they are read, your offers, your settlement agent and your move team requests, with any phone number you add.',
         'Your network address, used only to limit repeated attempts.',
+        'A cookie with a random number, and coded records of the last 10 devices and networks that you signed in from, so that a stranger guessing passwords cannot lock you out.',
       ],
     },
     {
@@ -74,6 +75,7 @@ const notice = {
         'Your first name and initial, and that your identity is verified.',
         "Your home's facts, features, strata fee, suburb, photos, description and a value band. We remove the location hidden inside photos.",
         'The types and bedrooms you want, the dates you have in common, and how well your plans fit, including whether you have made a finance choice.',
+        'Whether their home fits your plans, whether your own is under offer or sold, and whether you are still looking.',
         'Messages and offers you send them, and when you have read theirs.',
         'Your legal name, phone number, street address or settlement agent, only if you share it with that member. You can take it back.',
         'They are not shown your email, identity check, date of birth, exact value, price range or list of areas. The last three are not secret, though: a determined member could work them out roughly, by changing their own plans and watching their scores and counts. We round and limit such changes to make that harder.',
@@ -84,6 +86,7 @@ const notice = {
       title: 'What our staff see',
       points: [
         'Your name, email and account status, and the identity details and images you send for checking.',
+        'Your home and its photos, as other members see them.',
         'Your move team requests, with an outline of your move and any accepted offers, so that they can introduce a broker or agent.',
         'A conversation, only if one of you reports it. Each look at a conversation or an ID image is logged.',
         'Never your worksheet, or the details that you share with a member.',
