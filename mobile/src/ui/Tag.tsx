@@ -2,6 +2,7 @@ import { type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
+import { LARGEST_BAR_SCALE } from './textScale';
 import { TONES, type Tone } from './tones';
 
 interface TagProps {
@@ -30,7 +31,7 @@ export function CountDot({ count }: { count: number }): ReactNode {
   if (count <= 0) return null;
   return (
     <View aria-hidden className="min-h-5 min-w-5 items-center justify-center rounded-full bg-action px-1.5">
-      <Text size="tag" colour="on-action">
+      <Text size="tag" colour="on-action" maxFontSizeMultiplier={LARGEST_BAR_SCALE}>
         {count > MOST_SHOWN ? `${MOST_SHOWN}+` : count}
       </Text>
     </View>

@@ -23,6 +23,10 @@ export function MoveTeamScreen(): ReactNode {
         {(team) => (
           <>
             <AgentSections team={team} />
+            {/* Between the two choices that send a request with one tap. */}
+            <Text size="note" colour="second" className="-mt-3 px-1">
+              {t('team.whatIsShared')}
+            </Text>
             <FinanceSection team={team} />
             <AssistanceSection request={team.latest.agentAssist} />
             <EarlierContacts team={team} />
@@ -31,9 +35,6 @@ export function MoveTeamScreen(): ReactNode {
                 <Row icon="list-outline" label={t('team.request.all')} onPress={() => router.push('/team/requests')} />
               </RowGroup>
             )}
-            <Text size="note" colour="second" className="px-1">
-              {t('team.whatIsShared')}
-            </Text>
           </>
         )}
       </Loaded>
