@@ -31,7 +31,7 @@ test('the newest copy of a home is the one shown, and is kept until the server r
   await button(page, 'In my areas')
     .or(page.getByRole('checkbox', { name: 'In my areas' }))
     .click();
-  await expect.poll(() => savedOnDevice(page)).toMatch(/pages[^[]*near/);
+  await expect.poll(() => savedOnDevice(page)).toMatch(/list\W+pages\W+query\W+near/);
   await page.route('**/api/**', (route) => route.abort());
   await page.clock.setSystemTime(Date.now() + 2 * DAY_MS);
   await page.reload();

@@ -28,7 +28,6 @@ export function MyRequestsScreen(): ReactNode {
 }
 
 function RequestHistory({ request }: { request: TeamRequest }): ReactNode {
-  const t = useTranslate();
   return (
     <Card>
       <TitleAndStatus title={requestTitle(request)} status={request.status} />

@@ -53,7 +53,7 @@ export const profile = {
     label: 'Photos',
     hint: 'Up to {{max}}. Avoid showing your house number. Tap a photo to move or remove it.',
     full: 'You have {{max}} photos, the most allowed. Tap one to move or remove it.',
-    savedAtOnce: 'Changes to photos are saved straight away. The first one is your cover photo.',
+    savedAtOnce: 'Changes to photos are sent by themselves. The first one is your cover photo.',
     add: 'Add photos',
     cover: 'Cover',
     numbered: 'Photo {{number}} of {{total}}',

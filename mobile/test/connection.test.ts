@@ -1,7 +1,7 @@
 import { accountRoutes } from '@movematch/domain';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { waitFor } from '@testing-library/react-native';
-import { network } from '../../test/device/network';
+import { network } from './device/network';
 
 jest.mock('expo-router', () => ({}));
 jest.mock('@/config', () => ({ config: { serverUrl: 'http://localhost' } }));

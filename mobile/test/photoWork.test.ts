@@ -10,7 +10,7 @@ import { photoQueue, queueAdditions } from '@/features/profile/photos/queue';
 import { recoveredPhotos } from '@/features/verification/recoveredPhotos';
 import { choosePhotos, isPicking, takePhoto } from '@/photos';
 import { openStoresFor, waitingPhotos, wipeStores } from '@/storage';
-import { usePhotoWork } from './usePhotoWork';
+import { usePhotoWork } from '@/shell/usePhotoWork';
 
 jest.mock('expo-router', () => ({ router: { navigate: jest.fn() } }));
 jest.mock('@/api/request', () => ({ request: jest.fn() }));
