@@ -1,8 +1,10 @@
 import {
   offerRoutes,
   plusDays,
+  privacyRoutes,
   profileRoutes,
   QUEUE_COUNT_CAP,
+  safetyRoutes,
   teamRoutes as routes,
   teamStaffRoutes as staffRoutes,
   todayIn,
@@ -12,11 +14,8 @@ import {
 } from '@movematch/domain';
 import { eq } from 'drizzle-orm';
 import { beforeEach, describe, expect, test } from 'vitest';
-import { transact } from '../../db/transaction';
 import { addHomeowner, connectPair, DATABASE_KINDS, tables, type TestMember, type TestServer } from '../../testing';
 import { serveSuite } from '../../testing/suite';
-import { markBlocked } from '../chat';
-import { closeOpenRequests } from '.';
 
 const OWN = { name: 'Olive Own', firm: 'Own Conveyancing', licence: 'Lic. 0042L' };
 const PAT = { name: 'Pat Lee', firm: 'Lee Settlements', licence: 'SA 1234', phone: '08 9123 4567', email: null };
@@ -251,7 +250,7 @@ describe.each(DATABASE_KINDS)('the move team on %s', (database) => {
     test('deletion closes requests, and the purge removes every trace and count', async () => {
       await member.call(routes.saveAgent, { body: OWN });
       await member.call(routes.submitRequest, { body: { kind: 'agentAssist', topics: ['contracts'], note: 'Hello' } });
-      await transact(server.ctx, (work) => closeOpenRequests(work, member.id));
+      await member.call(privacyRoutes.requestDeletion);
       expect(await staff.call(staffRoutes.teamRequests)).toMatchObject({ items: [], counts: { closed: 1 } });
 
       await server.ctx.db.delete(tables.users).where(eq(tables.users.id, member.id));
@@ -327,7 +326,7 @@ describe.each(DATABASE_KINDS)('the move team on %s', (database) => {
       expect(JSON.stringify(item)).not.toMatch(new RegExp(`Blair|${b.id}`));
       expect((await b.call(routes.overview)).acceptedOffers).toMatchObject([{ side: 'selling' }]);
 
-      await transact(server.ctx, (work) => markBlocked(work, a.id, b.id));
+      await a.call(safetyRoutes.blockMember, { params: { id: b.id } });
       expect((await b.call(routes.overview)).acceptedOffers).toEqual([]);
     });
   });

@@ -1,12 +1,15 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import {
+  BLANK_WORKSHEET,
   chatRoutes,
   DAY_MS,
   detailsRoutes,
   privacyRoutes,
   safetyRoutes,
+  saleRoutes,
   staffRoutes,
   viewingRoutes as routes,
+  worksheetRoutes,
   type ErrorBody,
   type Viewing,
 } from '@movematch/domain';
@@ -19,6 +22,7 @@ import {
   connectMembers,
   connectPair,
   DATABASE_KINDS,
+  finishMove,
   tables,
   TEST_ADDRESS,
   theirHomeId,
@@ -144,6 +148,22 @@ describe('arranging a viewing', () => {
     expect((await owner.refusal(routes.accept, on(later))).details).toEqual({ status: 'lapsed' });
     expect((await owner.refusal(routes.cancel, on(sooner))).details).toEqual({ status: 'past' });
     expect((await askToView(visitor, conversationId, viewingTime(10))).id).not.toBe(later.id);
+  });
+
+  test('moving house ends its viewings, and a new move starts with nothing shared and a blank worksheet', async () => {
+    const pair = await meet();
+    const { visitor, owner, conversationId, params } = pair;
+    const { id, homeId } = await arrangeViewing(pair);
+    await owner.call(worksheetRoutes.save, { body: { loanOwingAud: '120k' } });
+    await finishMove(owner);
+    expect((await visitor.call(routes.read, { params: { id } })).status).toBe('cancelled');
+    const again = await visitor.refusal(routes.propose, { params, body: { ...viewingTime(), homeId } });
+    expect(again.code).toBe('move_ended');
+
+    expect((await owner.call(worksheetRoutes.read)).sale.loanOwingAud).toBe(120_000);
+    await owner.call(saleRoutes.startNewMove);
+    expect(await addressSeenBy(visitor, conversationId)).toBeNull();
+    expect(await owner.call(worksheetRoutes.read)).toEqual(BLANK_WORKSHEET);
   });
 
   test.each(['suspension', 'deletion'])("an owner's %s cancels it and tells the visitor", async (ending) => {
