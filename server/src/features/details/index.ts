@@ -3,6 +3,6 @@ import { memberData } from './memberData';
 import { endpoints } from './routes';
 
 export { toShareRow } from './shares';
-export { holdAddress, readSharedAddress, releaseAddress } from './sharing';
+export { changeDetails, holdAddress, readSharedAddress, releaseAddress } from './sharing';
 
 export const detailsFeature: Feature = { endpoints, memberData };
