@@ -18,7 +18,7 @@ export const InboxEntry = memo(function InboxEntry({ conversation }: { conversat
   const t = useTranslate();
   const engine = useEngine();
   const me = useUser();
-  const { id, other, pinnedProperty, unreadCount, waitingOffer } = conversation;
+  const { id, other, pinnedProperty, unreadCount, lastMessage, waitingOffer } = conversation;
   const unsent = useSyncExternalStore(engine.outbox.unsent.subscribe, () => {
     const entries = engine.outbox.inConversation(id);
     return entries.find(({ refusal }) => refusal) ?? entries.at(-1);
@@ -30,11 +30,13 @@ export const InboxEntry = memo(function InboxEntry({ conversation }: { conversat
   const home = pinnedProperty && homeTitle(pinnedProperty);
   const preview = unsent
     ? t(unsent.refusal ? 'chat.preview.notSent' : 'chat.preview.sending', { text: unsent.text })
-    : previewOf(conversation.lastMessage, me.id);
+    : previewOf(lastMessage, me.id);
   const now = useServerNow();
   const offer = waitingOffer && new Date(waitingOffer.expiresAt) > now ? waitingOffer : null;
   const unread = isUnread && t('chat.unread', { count: unreadCount });
-  const label = [name, unread, home, preview, offer && waitingOfferText(offer), age];
+  // The offer's own line says all that a preview of its card would.
+  const isOfferLatest = offer !== null && !unsent && lastMessage?.kind === 'offer' && lastMessage.offerId === offer.id;
+  const label = [name, unread, home, !isOfferLatest && preview, offer && waitingOfferText(offer), age];
 
   const open = (): void => {
     // The row has enough to draw the chat's header without waiting.
@@ -60,18 +62,22 @@ export const InboxEntry = memo(function InboxEntry({ conversation }: { conversat
           </Text>
         )}
         <View className="flex-row items-center gap-2">
-          <Text
-            size="detail"
-            weight={isUnread ? 'medium' : 'regular'}
-            colour={unsent?.refusal ? 'danger' : isUnread ? 'ink' : 'second'}
-            numberOfLines={1}
-            className="flex-1"
-          >
-            {preview}
-          </Text>
+          {isOfferLatest ? (
+            <WaitingOfferLine offer={offer} />
+          ) : (
+            <Text
+              size="detail"
+              weight={isUnread ? 'medium' : 'regular'}
+              colour={unsent?.refusal ? 'danger' : isUnread ? 'ink' : 'second'}
+              numberOfLines={1}
+              className="flex-1"
+            >
+              {preview}
+            </Text>
+          )}
           <CountDot count={unreadCount} />
         </View>
-        {offer && <WaitingOfferLine offer={offer} />}
+        {offer && !isOfferLatest && <WaitingOfferLine offer={offer} />}
       </View>
       {pinnedProperty && <HomeThumb home={pinnedProperty} />}
     </Touchable>

@@ -29,7 +29,7 @@ export function OfferColumn({ offer }: { offer: Offer }): ReactNode {
     <View
       role="group"
       aria-label={title}
-      className="min-w-40 shrink grow"
+      className="min-w-[10rem] shrink grow"
       style={{ flexBasis: LEAST_WIDTH * fontScale }}
     >
       <Card className="grow">

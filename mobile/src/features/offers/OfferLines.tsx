@@ -39,7 +39,7 @@ export function waitingOfferText({ isForMe, amountAud }: WaitingOffer): string {
 export function WaitingOfferLine({ offer }: { offer: WaitingOffer }): ReactNode {
   const colour = offer.isForMe ? 'action-ink' : 'second';
   return (
-    <View className="flex-row items-center gap-1 pt-0.5">
+    <View className="shrink grow flex-row items-center gap-1">
       <Icon name={offer.isForMe ? 'pricetag' : 'pricetag-outline'} size={14} colour={colour} />
       <Text size="detail" weight={offer.isForMe ? 'semibold' : 'regular'} colour={colour} className="shrink">
         {waitingOfferText(offer)}

@@ -22,8 +22,8 @@ const trueState = {
 
 /** They say that the home is under offer, and never to whom or for how much. */
 const BACK_UP_LINES = {
-  underOffer: 'This home is now under offer. This offer stays open as a back-up',
-  forSale: 'This home is for sale again. This offer is still open',
+  underOffer: 'The home is under offer, so this is a back-up',
+  forSale: 'The home is for sale again, and this offer is still open',
 };
 
 async function tellBackUpBuyers(work: Work, homeId: string, sellerId: string, state: HomeState): Promise<void> {
