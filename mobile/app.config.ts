@@ -17,7 +17,7 @@ const config: ExpoConfig = {
   name: APP_NAME,
   slug: 'movematch',
   scheme: 'movematch',
-  version: '1.0.0',
+  version: '1.1.0',
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',

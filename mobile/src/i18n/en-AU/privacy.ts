@@ -96,7 +96,7 @@ const notice = {
       title: 'Other services',
       points: [
         'On a phone, maps come from Apple or Google, who learn which suburb is on screen.',
-        'A password reset code is sent through our email provider.',
+        "Codes and notices go through our email provider. A notice names what happened and the other member's first name and initial, and never holds a message, amount, address or photo.",
       ],
     },
     {

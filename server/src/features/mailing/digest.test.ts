@@ -1,7 +1,6 @@
 import { plusDays, profileRoutes, safetyRoutes, todayIn } from '@movematch/domain';
 import { afterEach, beforeEach, describe, expect, test } from 'vitest';
-import { DATABASE_KINDS, profileInput, submitIdentity, type ProfileOverrides } from '../../testing';
-import { MailedMarket } from '../../testing/mailedMarket';
+import { DATABASE_KINDS, profileInput, submitIdentity, type ProfileOverrides, MailedMarket } from '../../testing';
 
 const NEW_HOME = 'There is a new home that fits your plans';
 const NEW_BUYER = 'A new buyer may want your home';
@@ -23,7 +22,7 @@ describe.each(DATABASE_KINDS)('on the %s database', (kind) => {
     await market.pass(0);
   }
 
-  test("new fits and buyers come in one mail, in the member's morning, and only while they are new", async () => {
+  test("new fits, buyers and circles come in one mail, in the member's morning, and only while they are new", async () => {
     const member = await market.homeowner();
     await untilPerth(1, '14:00');
     const seller = await market.homeowner(SELLER);
@@ -32,10 +31,12 @@ describe.each(DATABASE_KINDS)('on the %s database', (kind) => {
     await untilPerth(1, '06:50');
     expect(market.subjectsFor(member)).toEqual([]);
     await untilPerth(0, '07:05');
-    expect(market.subjectsFor(member)).toEqual([`${NEW_HOME}, and 1 more`]);
+    expect(market.subjectsFor(member)).toEqual([`${NEW_HOME}, and 2 more`]);
     expect(market.smtp.mailsTo(member.email)[0].text).toContain(NEW_BUYER);
+    // The buyer buys from the member, who buys from the seller, who buys from the buyer.
+    expect(market.smtp.mailsTo(member.email)[0].text).toContain('There is a new move circle for you');
 
-    await market.homeowner(BUYER);
+    await market.homeowner({ ...BUYER, ownedProperty: { ...HOBART[0], type: 'villa' } });
     const reworded = { ...SELLER, ownedProperty: { description: 'Freshly painted', estValueAud: 1_250_000 } };
     await seller.call(profileRoutes.save, { body: profileInput(reworded, market.server.clock.now()) });
     await untilPerth(0, '09:00');

@@ -30,8 +30,9 @@ import {
   TEST_ADDRESS,
   TEST_PASSWORD,
   type TestMember,
+  MailedMarket,
+  PUBLIC_URL,
 } from '../../testing';
-import { MailedMarket, PUBLIC_URL } from '../../testing/mailedMarket';
 
 const HOUR = 60;
 const DAY = 24 * HOUR;

@@ -11,8 +11,8 @@ import {
   startTestServer,
   TEST_PASSWORD,
   TEST_POSTGRES_URL,
+  MailedMarket,
 } from '../../testing';
-import { MailedMarket } from '../../testing/mailedMarket';
 
 async function sharedDatabase() {
   const [postgres, smtp] = [await createScratchDatabase(), await startSmtpServer()];
@@ -52,7 +52,7 @@ test.runIf(TEST_POSTGRES_URL)(
 
     const killed = await startServerProcess({ ...env, DATA_DIR: scratchFolder() });
     expect((await fetch(`${killed.url}/api/health`)).status).toBe(200);
-    await killed.kill();
+    await killed.stop('SIGKILL');
 
     smtp.behaviour = 'accept';
     const clock = new MovableClock();
