@@ -24,6 +24,7 @@ export const ERROR_STATUS = {
   rate_limited: 429,
   server_error: 500,
   unavailable: 503,
+  busy: 503,
   ...accountErrors,
   ...profileErrors,
   ...matchingErrors,

@@ -71,6 +71,9 @@ export type FileField<R extends RouteSpec> = R extends { files: readonly (infer 
 
 export const API_PREFIX = '/api';
 
+/** Marks a read of what the client already shows. An overloaded server turns these away first. */
+export const BACKGROUND_HEADER = 'x-background';
+
 export function routeUrl(route: RouteSpec, params: unknown = {}): string {
   const values = params as Record<string, string>;
   const fill = (_: string, name: string): string => encodeURIComponent(String(values[name]));

@@ -1,4 +1,4 @@
-import type { Page, Route, RouteOutput, Topic } from '@movematch/domain';
+import { BACKGROUND_HEADER, type Page, type Route, type RouteOutput, type Topic } from '@movematch/domain';
 import {
   useInfiniteQuery,
   useMutation,
@@ -17,8 +17,15 @@ import type { Problem } from './problem';
 import { queryClient, refreshTopics } from './queryClient';
 import { request, type RequestArguments, type RequestInput } from './request';
 
-function send<R extends Route>(route: R, input: object | undefined): Promise<RouteOutput<R>> {
-  return request(route, ...([input] as unknown as RequestArguments<R>));
+/** These keep going however busy the server is. */
+const URGENT_TOPICS: Topic[] = ['conversations', 'offers'];
+
+const canWait = (route: Route, queryKey: QueryKey): boolean =>
+  !URGENT_TOPICS.includes(route.topic) && queryClient.getQueryData(queryKey) !== undefined;
+
+function send<R extends Route>(route: R, input: object | undefined, isBackground = false): Promise<RouteOutput<R>> {
+  const options = isBackground ? { headers: { [BACKGROUND_HEADER]: '1' } } : undefined;
+  return request(route, ...([input, options] as unknown as RequestArguments<R>));
 }
 
 interface RouteQuery<Data> {
@@ -28,7 +35,8 @@ interface RouteQuery<Data> {
 
 /** For `queryClient.prefetchQuery` and the like. */
 export function routeQuery<R extends Route>(route: R, ...[input]: RequestArguments<R>): RouteQuery<RouteOutput<R>> {
-  return { queryKey: keys.single(route, input), queryFn: () => send(route, input) };
+  const queryKey = keys.single(route, input);
+  return { queryKey, queryFn: () => send(route, input, canWait(route, queryKey)) };
 }
 
 type ReadOptions<Data> = Omit<UseQueryOptions<Data, Problem>, 'queryKey' | 'queryFn'>;
@@ -66,13 +74,12 @@ export function pagesQuery<R extends Route>(
   input: RequestInput<R> | undefined,
   onPage?: (page: RouteOutput<R>) => void,
 ): PagesQuery<RouteOutput<R>> {
+  const queryKey = keys.pages(route, input);
   return {
-    queryKey: keys.pages(route, input),
+    queryKey,
     async queryFn({ pageParam }) {
-      const page = await send(route, {
-        ...input,
-        query: { ...(input as { query?: object })?.query, cursor: pageParam },
-      });
+      const query = { ...(input as { query?: object })?.query, cursor: pageParam };
+      const page = await send(route, { ...input, query }, pageParam === undefined && canWait(route, queryKey));
       onPage?.(page);
       return page;
     },

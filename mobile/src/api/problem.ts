@@ -5,7 +5,7 @@ import { i18n } from '@/i18n';
 type LocalCode = 'offline' | 'timeout' | 'unexpected';
 type ProblemCode = ErrorCode | LocalCode;
 
-const TEMPORARY: ProblemCode[] = ['offline', 'timeout', 'unexpected', 'server_error', 'unavailable'];
+const TEMPORARY: ProblemCode[] = ['offline', 'timeout', 'unexpected', 'server_error', 'unavailable', 'busy'];
 
 /** Every failure becomes one of these, and its message is fit to show. */
 export class Problem extends Error {

@@ -8,10 +8,22 @@ declare module '@tanstack/react-query' {
   }
 }
 
+const TRIES_WHILE_BUSY = 6;
+
+/** Spread out, so that those who were turned away together don't come back together. */
+function retryDelay(failures: number, { details }: Problem): number {
+  return details.retryAfterSeconds ? Number(details.retryAfterSeconds) * 1000 * (failures + 1 + Math.random()) : 1000;
+}
+
 export const queryClient = new QueryClient({
   defaultOptions: {
     // The socket says when something changes, so age is only a safety net.
-    queries: { gcTime: Infinity, staleTime: 60_000, retry: (failures, problem) => problem.isTemporary && failures < 1 },
+    queries: {
+      gcTime: Infinity,
+      staleTime: 60_000,
+      retry: (failures, problem) => problem.isTemporary && failures < (problem.code === 'busy' ? TRIES_WHILE_BUSY : 1),
+      retryDelay,
+    },
     // By default an offline action would wait and fire later, which an offer must never do.
     mutations: { networkMode: 'always', gcTime: 0 },
   },

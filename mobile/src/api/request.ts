@@ -94,7 +94,10 @@ export function isServerReachable(): Promise<boolean> {
 /** Calls a route of the shared contract. It never queues, and fails only with a `Problem`. */
 export async function request<R extends Route>(
   route: R,
-  ...[given, options]: RequestArguments<R, Pick<AxiosRequestConfig, 'signal' | 'timeout' | 'onUploadProgress'>>
+  ...[given, options]: RequestArguments<
+    R,
+    Pick<AxiosRequestConfig, 'signal' | 'timeout' | 'onUploadProgress' | 'headers'>
+  >
 ): Promise<RouteOutput<R>> {
   if (!onlineManager.isOnline()) throw localProblem('offline');
   const input: AnyInput = given ?? {};

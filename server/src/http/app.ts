@@ -13,6 +13,7 @@ import { spendLocally, type Limit } from '../security/limits';
 import type { Endpoint } from './endpoint';
 import { MAX_JSON_KILOBYTES, replyWithError } from './errorReplies';
 import { refuseWritesOnFullDisk } from './fullDisk';
+import { shedBackgroundReads } from './overload';
 import { senderOf, serveEndpoint } from './router';
 import { serveWebApp } from './webApp';
 
@@ -55,6 +56,7 @@ export async function buildApp(ctx: AppContext, endpoints: Endpoint[]): Promise<
     origin: ctx.config.CORS_ORIGINS?.split(/\s*,\s*/) ?? false,
     methods: 'GET,POST,PUT,DELETE',
   });
+  shedBackgroundReads(app);
   await app.register(cookie);
   await app.register(multipart);
   app.addHook('preParsing', async (request) => spendLocally(ctx, REQUESTS, senderOf(request)));

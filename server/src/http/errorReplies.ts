@@ -13,6 +13,6 @@ function describeMalformedRequest({ statusCode = 500, message }: FastifyError): 
 
 export function replyWithError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
   const body = describeMalformedRequest(error) ?? describeFailure(error, request.log);
-  if (body.code === 'rate_limited') reply.header('retry-after', body.details?.retryAfterSeconds);
+  if (body.details?.retryAfterSeconds) reply.header('retry-after', body.details.retryAfterSeconds);
   reply.status(ERROR_STATUS[body.code]).send(body);
 }
