@@ -43,7 +43,7 @@ test('staff see the reported home, remove a photo with a reason that the member 
   await auditScreen(desk, 'member-with-home');
   await desk.goto('/admin/audit');
   await expect(shown(desk, 'Removed a photo')).toBeVisible();
-  await expect(shown(desk, `By ${admin.email} about Blaire T.`)).toHaveCount(3);
+  await expect(shown(desk, `By ${admin.email} about Blaire T.`)).toHaveCount(4);
   await auditScreen(desk, 'audit-staff');
 
   await admin.call(staffRoutes.reinstateMember, { params: blair });
