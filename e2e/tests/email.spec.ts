@@ -90,7 +90,7 @@ test('a reset through an unconfirmed address asks for the birth date, and says w
   await field(page, 'Reset code').fill(await smtp.nextCode(member.email));
   await field(page, 'New password').fill('a brand new password');
   await button(page, 'Set password and sign in').click();
-  await expect(shown(page, 'Enter the date of birth that you gave with your ID.')).toBeVisible();
+  await expect(shown(page, 'also enter the date of birth that you gave with your ID.')).toBeVisible();
   await auditScreen(page, 'reset-birth-date');
   await field(page, 'Date of birth').fill('1950-03-04');
   await button(page, 'Set password and sign in').click();

@@ -46,8 +46,11 @@ test('staff see the reported home, remove a photo with a reason that the member 
   await expect(shown(desk, `By ${admin.email} about Blaire T.`)).toHaveCount(4);
   await auditScreen(desk, 'audit-staff');
 
+  const page = await openApp(blair);
+  await expect(shown(page, 'Your account is suspended')).toBeVisible();
+  await expect(shown(page, 'It showed a street address')).toBeVisible();
   await admin.call(staffRoutes.reinstateMember, { params: blair });
-  const page = await openApp(blair, '/profile');
+  await page.getByRole('tab', { name: 'Profile' }).click();
   await expect(shown(page, 'It showed a street address')).toBeVisible();
   await auditScreen(page, 'photo-removed');
   await button(page, 'OK').click();

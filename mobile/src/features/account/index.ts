@@ -5,3 +5,4 @@ export { ConfirmEmailScreen } from './ConfirmEmailScreen';
 export { NameFields } from './NameFields';
 export { NameForm } from './NameForm';
 export { NameScreen } from './NameScreen';
+export { RemovedPhotoNotices } from './RemovedPhotoNotices';

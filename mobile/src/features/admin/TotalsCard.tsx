@@ -15,9 +15,9 @@ export function TotalsCard(): ReactNode {
   const isOld = data && serverNow().getTime() - Date.parse(data.countedAt) > MINUTE_MS;
   return (
     <Card>
-      <View role="list" aria-label={t('admin.totals.title')} className="flex-row flex-wrap gap-x-3 gap-y-2">
+      <View role="list" aria-label={t('admin.totals.title')} className="flex-row flex-wrap gap-x-5 gap-y-2">
         {TOTALS.map((total) => (
-          <View key={total} role="listitem" className="min-w-[96px]">
+          <View key={total} role="listitem" className="min-w-[28%]">
             <Text size="heading">{data ? groupDigits(data[total]) : NOT_YET_KNOWN}</Text>
             <Text size="detail" colour="second">
               {t(`admin.totals.${total}`)}

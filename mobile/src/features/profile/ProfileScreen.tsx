@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useUser } from '@/auth';
-import { ConfirmEmailPrompt } from '@/features/account';
+import { ConfirmEmailPrompt, RemovedPhotoNotices } from '@/features/account';
 import { useTranslate } from '@/i18n';
 import {
   Button,
@@ -21,7 +21,6 @@ import {
 import { describeDirection, describeFeatures, describeTiming, describeWanted } from './describe';
 import { IdentityCard } from './IdentityCard';
 import { PhotoQueueNotice } from './photos/PhotoQueueNotice';
-import { RemovedPhotoNotices } from './photos/RemovedPhotoNotices';
 import { useWithoutRemoved } from './photos/useMyPhotos';
 import { todayAtHome, type Step } from './steps/stepForm';
 import { useProfile, useSetPaused } from './useProfile';

@@ -117,7 +117,6 @@ function EnterCode({ email, wasMailed, onNeedCode }: CodeHeld & { onNeedCode: ()
           control={control}
           name="dob"
           label={t('verification.dob')}
-          hint={t('welcome.reset.dobHint')}
           opensAt={TYPICAL_BIRTH_DATE}
           asksYearFirst
         />

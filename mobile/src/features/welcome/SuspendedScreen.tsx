@@ -1,6 +1,7 @@
 import { Redirect, router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useUser } from '@/auth';
+import { RemovedPhotoNotices } from '@/features/account';
 import { useTranslate } from '@/i18n';
 import { CentredMessage, Row, RowGroup, Screen, SupportRow } from '@/ui';
 
@@ -14,6 +15,7 @@ export function SuspendedScreen(): ReactNode {
         title={t('welcome.suspended.title')}
         message={t('welcome.suspended.message')}
       />
+      <RemovedPhotoNotices />
       <RowGroup>
         <SupportRow />
         <Row icon="settings-outline" label={t('welcome.suspended.settings')} onPress={() => router.push('/settings')} />

@@ -38,7 +38,6 @@ export const welcome = {
     sent: 'If that email has an account, a code is on its way. It works for {{count}} minutes.',
     enterCode: 'Enter your code and choose a new password.',
     code: 'Reset code',
-    dobHint: 'This email was never confirmed, so we need to be sure that it is you.',
     newPassword: 'New password',
     submit: 'Set password and sign in',
     needCode: 'I need a new code',

@@ -44,7 +44,8 @@ async function birthDateRefusal(
   const { emailConfirmedAt } = await work.db.select().from(users).where(eq(users.id, userId)).then(theRow);
   const birthDates = emailConfirmedAt ? [] : await readBirthDates(work, userId);
   if (birthDates.length === 0) return undefined;
-  if (!dob) return invalid({ dob: 'Enter the date of birth that you gave with your ID.' });
+  if (!dob)
+    return invalid({ dob: 'This email is not confirmed, so also enter the date of birth that you gave with your ID.' });
   await spend(work, LIMITS.birthDateGuesses, userId);
   if (!birthDates.includes(dob)) return invalid({ dob: "This isn't the date of birth that you gave with your ID." });
   await resetCounts(work, LIMITS.birthDateGuesses, userId);
