@@ -48,7 +48,7 @@ test("the first release's draft opens whole, and takes features, a half bathroom
   await expect(shown(page, 'That is 202,343 m².')).toBeVisible();
   for (const answer of ['Single level: Yes', 'Lift: No', 'Pool: Yes', 'Pool: Yes'])
     await checkbox(page, answer).click();
-  await field(page, 'Strata fee a quarter').fill('$812.40');
+  await field(page, 'Strata fee a quarter, in dollars').fill('$812.40');
   await auditScreen(page, 'onboarding-features');
   await page.reload();
   await expect(checkbox(page, 'Lift: No')).toBeChecked();
@@ -75,7 +75,7 @@ test('My profile takes answers about features, and says when a price will be rou
   const page = await openApp(member, '/profile');
   await button(page, /^Features Tell buyers/).click();
   for (const answer of ['Garden: Yes', 'Lift: No', 'Near shops: Yes']) await checkbox(page, answer).click();
-  await field(page, 'Strata fee a quarter').fill('950');
+  await field(page, 'Strata fee a quarter, in dollars').fill('950');
   await auditScreen(page, 'edit-features');
   await button(page, 'Save').click();
   await expect(button(page, /^Features Garden, Near shops\s+Strata fee: \$950 a quarter/)).toBeVisible();

@@ -23,8 +23,13 @@ function withoutItems(data: unknown, ids: string[]): unknown {
   return items ? { ...(data as object), items: items.filter((item) => !mentions(item, ids)) } : data;
 }
 
+const erasedIds = new Set<string>();
+
+export const wasErased = (id: string): boolean => erasedIds.has(id);
+
 /** For a block. Reading again is not enough then, because a read that is refused keeps what it last had. */
 export function eraseReads(...ids: string[]): void {
+  for (const id of ids) erasedIds.add(id);
   for (const query of queryClient.getQueryCache().findAll({ predicate: (read) => isAbout(read, ids) })) {
     const exactly = { queryKey: query.queryKey, exact: true };
     const data = withoutItems(query.state.data, ids);

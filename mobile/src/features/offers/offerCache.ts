@@ -1,6 +1,6 @@
 import { laterOfferCopy, offerRoutes, type Offer, type RouteOutput } from '@movematch/domain';
 import type { InfiniteData } from '@tanstack/react-query';
-import { isReading, keys, queryClient, refreshTopics, type RequestInput } from '@/api';
+import { isReading, keys, queryClient, refreshTopics, wasErased, type RequestInput } from '@/api';
 
 export type OfferPage = RouteOutput<typeof offerRoutes.list>;
 
@@ -32,6 +32,8 @@ function withOffer(pages: OfferPage[], arrived: Offer): OfferPage[] {
 
 /** Puts a new or changed offer everywhere that it is cached, so that no screen has to ask for it. */
 export function storeOffer(offer: Offer): void {
+  // A block withdraws open offers, and that news follows the news of the block.
+  if (wasErased(offer.conversationId)) return;
   const listKey = keys.pages(offerRoutes.list, listInput(offer.conversationId));
   const list = queryClient.setQueryData<InfiniteData<OfferPage>>(
     listKey,

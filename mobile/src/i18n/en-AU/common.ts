@@ -1,3 +1,5 @@
+import { MUST_HAVE_TEXT } from '@movematch/domain';
+
 export const common = {
   back: 'Back',
   next: 'Next',
@@ -72,18 +74,7 @@ export const common = {
       villa: 'Villa',
       land: 'Land',
     },
-    feature: {
-      singleLevel: 'Single level',
-      lift: 'Lift',
-      garden: 'Garden',
-      garage: 'Garage',
-      pets: 'Pets allowed',
-      study: 'Study',
-      pool: 'Pool',
-      shops: 'Near shops',
-      transport: 'Near transport',
-      schools: 'Near schools',
-    },
+    feature: MUST_HAVE_TEXT,
     strata: 'Strata fee: {{amount}} a quarter',
     noStrata: 'No strata fee',
     inSuburb: '{{type}} in {{suburb}}',
