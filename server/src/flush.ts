@@ -1,6 +1,9 @@
 import fs from 'node:fs';
 import { open, readdir } from 'node:fs/promises';
 import { join } from 'node:path';
+import pLimit from 'p-limit';
+
+const FLUSHES_AT_ONCE = 16;
 
 /** Windows refuses to flush a folder, or a file that is not open for writing. NTFS logs changes to folders itself. */
 const canFlushFolders = (): boolean => process.platform !== 'win32';
@@ -18,8 +21,10 @@ export async function flushFolder(folder: string): Promise<void> {
 }
 
 export async function flushTree(folder: string): Promise<void> {
-  for (const entry of await readdir(folder, { withFileTypes: true }))
-    await (entry.isDirectory() ? flushTree : flushFile)(join(folder, entry.name));
+  const entries = await readdir(folder, { recursive: true, withFileTypes: true });
+  await pLimit(FLUSHES_AT_ONCE).map(entries, (entry) =>
+    (entry.isDirectory() ? flushFolder : flushFile)(join(entry.parentPath, entry.name)),
+  );
   await flushFolder(folder);
 }
 

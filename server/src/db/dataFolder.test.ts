@@ -1,4 +1,4 @@
-import { cpSync, mkdirSync, readdirSync, renameSync, rmSync, statSync, writeFileSync } from 'node:fs';
+import { cpSync, mkdirSync, readdirSync, renameSync, rmSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 import { sql } from 'drizzle-orm';
 import { afterAll, beforeAll, expect, test } from 'vitest';
@@ -55,12 +55,12 @@ test('a folder that a restore was killed in is refused', async () => {
   expect(readdirSync(join(root, 'killed'))).toEqual(['restoring']);
 });
 
-test("a database that cannot start is refused in one line, with PostgreSQL's reason", async () => {
+test("a database that cannot recover from a crash ends the program in one line, with PostgreSQL's reason", async () => {
   const copy = join(root, 'copy');
-  cpSync(DATA_DIR, copy, { recursive: true });
-  for (const name of readdirSync(join(copy, 'database/pg_wal')).filter((name) => name.startsWith('0')))
-    writeFileSync(join(copy, 'database/pg_wal', name), 'garbage');
+  await withContext(readConfig({ DATA_DIR }), async () => cpSync(DATA_DIR, copy, { recursive: true }));
+  // The checkpoint that ends the recovery needs it.
+  rmSync(join(copy, 'database/pg_logical/snapshots'), { recursive: true });
   const { exitCode, output } = await runCommand(['serve'], { DATA_DIR: copy });
-  expect(output.trim().split('\n').slice(1)).toEqual([expect.stringMatching(/cannot start: .*checkpoint/)]);
+  expect(output.trim().split('\n').slice(1)).toEqual([expect.stringMatching(/cannot start: .*pg_logical/)]);
   expect(exitCode).toBe(1);
 });

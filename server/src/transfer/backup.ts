@@ -73,7 +73,11 @@ async function writeArchive(config: Config, file: string, progress: Progress): P
 
 /** The copy is rewritten, so that it holds no bytes of a purged member. Returns the files that it refers to. */
 async function copyDatabase(config: Config, target: string): Promise<string[]> {
-  await streamTask(config, 'snapshotDatabase', (tar) => pipeline(tar, extract({ cwd: target, strict: true })));
+  // Unpacked afterwards, because a server's requests wait for as long as this is being read.
+  const file = join(target, 'snapshot.tar');
+  await streamTask(config, 'snapshotDatabase', (tar) => pipeline(tar, createWriteStream(file)));
+  extract({ file, cwd: target, strict: true, sync: true });
+  rmSync(file);
   const SECRET_KEY = config.SECRET_KEY ?? readKeyFile(config.DATA_DIR);
   const settle = (copy: AppContext): Promise<string[]> => cleanUp(copy).then(() => listStoredFiles(copy));
   return withContext(unpackedConfig({ ...config, SECRET_KEY }, target), settle);

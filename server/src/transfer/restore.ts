@@ -45,7 +45,7 @@ export async function restore(
 
   await fillThroughStaging(config.DATA_DIR, async (staging) => {
     progress('Unpacking');
-    await extract({ file, cwd: staging, strict: true });
+    extract({ file, cwd: staging, strict: true, sync: true });
     requireDatabase(staging);
     const database = await openEmbedded(staging);
     if (options.withoutKey) await forgetKey(database.db);

@@ -4,6 +4,8 @@ import type { Db } from '../db/database';
 import { DATABASE_FOLDER } from '../db/dataFolder';
 import { markBackup } from './lineage';
 
+const FILES_AT_ONCE = 32;
+
 /** An open transaction keeps everything else off the embedded database's one connection. Returns the release. */
 function holdStill(db: Db): Promise<() => void> {
   return new Promise((onHeld, onFailure) => {
@@ -19,7 +21,7 @@ export async function* snapshotDatabase(ctx: AppContext): AsyncGenerator<Buffer>
   await markBackup(ctx);
   const release = await holdStill(ctx.db);
   try {
-    yield* create({ cwd: ctx.config.DATA_DIR, follow: true, strict: true }, [DATABASE_FOLDER]);
+    yield* create({ cwd: ctx.config.DATA_DIR, follow: true, strict: true, jobs: FILES_AT_ONCE }, [DATABASE_FOLDER]);
   } finally {
     release();
   }
