@@ -2,6 +2,7 @@ export * from './accounts';
 export * from './api';
 export * from './brand';
 export * from './chat';
+export * from './circles';
 export * from './details';
 export * from './matching';
 export * from './moderation';

@@ -11,6 +11,7 @@ import type { Work } from './db/transaction';
 export type ExportSection = (ctx: AppContext, memberId: string) => PromiseLike<unknown> | AsyncIterable<unknown[]>;
 
 type MemberStep = (work: Work, memberId: string) => PromiseLike<unknown>;
+type PairStep = (work: Work, pair: readonly [string, string]) => PromiseLike<unknown>;
 
 /** What a feature does with the records that it holds about members. Each step runs under those members' locks. */
 export interface MemberData {
@@ -19,7 +20,10 @@ export interface MemberData {
   exportSections?: Partial<Record<keyof DataExport, ExportSection>>;
   /** Their profile, photos, verification or standing has changed. */
   onChange?: MemberStep;
-  onBlock?: (work: Work, pair: readonly [string, string]) => PromiseLike<unknown>;
+  /** The first member has hidden the second. */
+  onHide?: PairStep;
+  /** The first member has blocked the second. */
+  onBlock?: PairStep;
   onSuspension?: MemberStep;
   /** The member has tapped "We've moved". Their profile stays, out of matching. */
   onMoveEnded?: MemberStep;

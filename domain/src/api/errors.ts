@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { accountErrors } from '../accounts/errors';
 import { chatErrors } from '../chat/errors';
+import { circleErrors } from '../circles/errors';
 import { matchingErrors } from '../matching/errors';
 import { moderationErrors } from '../moderation/errors';
 import { offerErrors } from '../offers/errors';
@@ -29,6 +30,7 @@ export const ERROR_STATUS = {
   ...profileErrors,
   ...matchingErrors,
   ...chatErrors,
+  ...circleErrors,
   ...offerErrors,
   ...saleErrors,
   ...teamErrors,

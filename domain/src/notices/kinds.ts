@@ -45,6 +45,7 @@ export const NOTICE_RULES = {
   circleInvited: rule('soon', 'circle', () => 'You are invited to a move circle'),
   circleFormed: rule('soon', 'circle', () => 'Everyone has joined your move circle'),
   circleBroken: rule('soon', 'circle', () => 'A move circle that you joined has broken'),
+  circleLapsed: rule('never', 'circle', () => 'A move circle lapsed before everyone had joined'),
   message: rule('reminder', 'message', (name) => `${name} has sent you a message`),
   connected: rule('unanswered', 'connect', (name) => `You are now connected with ${name}`),
   connectRequested: rule('unanswered', 'connect', (name) => `${name} wants to connect`),

@@ -32,6 +32,7 @@ export function screenFor(
     case 'circleFormed':
     case 'circleBroken':
       return `/circles/${recordId}`;
+    case 'circleLapsed':
     case 'newCircles':
       return '/circles';
     case 'connectRequested':
@@ -39,6 +40,8 @@ export function screenFor(
     case 'datesLapsing':
     case 'datesLapsed':
       return '/edit-profile/timeframe';
+    case 'newBuyers':
+      return '/matches?view=buyers';
     case 'staffQueues':
       return '/admin';
     default:

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { userSchema } from '../accounts/user';
 import { instantSchema } from '../api/shapes';
 import { messageSchema } from '../chat/message';
+import { circleRecordsSchema } from '../circles/routes';
 import { typedDetailsSchema } from '../details/details';
 import { photoRemovalSchema } from '../moderation/listing';
 import { reportSchema } from '../moderation/reports';
@@ -89,6 +90,7 @@ export const dataExportSchema = z.object({
     typedDetailsSchema.extend({ recipientId: z.string(), isAddressHeld: z.boolean(), sharesAgent: z.boolean() }),
   ),
   worksheet: worksheetSchema,
+  circles: circleRecordsSchema,
   notices: z.array(noticeRecordSchema),
   mailRefusals: z.array(z.object({ refusedAt: instantSchema })),
   planChanges: z.array(z.object({ before: z.unknown() })),

@@ -1,6 +1,7 @@
 export * from '../features/accounts/tables';
 export * from '../features/audit/tables';
 export * from '../features/chat/tables';
+export * from '../features/circles/tables';
 export * from '../features/details/tables';
 export * from '../features/mailing/tables';
 export * from '../features/matching/tables';

@@ -2,6 +2,7 @@ import type { Feature } from '../feature';
 import { accountsFeature } from './accounts';
 import { auditFeature } from './audit';
 import { chatFeature } from './chat';
+import { circlesFeature } from './circles';
 import { detailsFeature } from './details';
 import { mailingFeature } from './mailing';
 import { marketFeature } from './market';
@@ -32,6 +33,7 @@ export const FEATURES: Feature[] = [
   detailsFeature,
   viewingsFeature,
   worksheetFeature,
+  circlesFeature,
   moderationFeature,
   waitingFeature,
   mailingFeature,

@@ -7,6 +7,7 @@ type KeyPurpose =
   | 'email-code'
   | 'known-source'
   | 'limits'
+  | 'circle'
   | 'mail-refusal'
   | 'unsubscribe'
   | 'photo-url'

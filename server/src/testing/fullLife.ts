@@ -15,6 +15,7 @@ import {
   type Contact,
   type TeamRequest,
 } from '@movematch/domain';
+import { joinACircle } from './circles';
 import type { ApiClient } from './client';
 import { plainJpeg } from './images';
 import { leaveMailRecords } from './mailRecords';
@@ -143,6 +144,7 @@ export async function liveFullLife(server: TestServer, admin: TestMember): Promi
   const member = await join(server, admin, canary);
   const partner = await addHomeowner(server, { firstName: "Partner's name" });
   const life = { member, partner, conversationId: await connectMembers(server, partner.id, member.id), canaries };
+  await joinACircle(server, member);
   await gatherTeam(member, admin, canary);
   await negotiate(life, canary);
   await viewAndShare(life, canary);

@@ -1,5 +1,6 @@
 export * from './albums';
 export * from './bytes';
+export * from './circles';
 export * from './client';
 export * from './clock';
 export * from './databases';

@@ -2,7 +2,7 @@ import { kindsTimed, LAPSE_WARNING_DAYS, type NoticeKind } from '@movematch/doma
 import { inArray, sql, type SQL } from 'drizzle-orm';
 import { IS_SEEN } from '../notices';
 import { notices } from '../notices/tables';
-import { IS_UNANSWERED } from '../waiting';
+import { IS_UNANSWERED, isInvited } from '../waiting';
 
 const identityIs = (status: string): SQL =>
   sql`select from users where id = notices.user_id and verification_status = ${status}`;
@@ -36,6 +36,9 @@ function stillTrue(now: SQL): Partial<Record<NoticeKind, SQL>> {
     identityVerified: identityIs('verified'),
     identityRejected: identityIs('rejected'),
     contactAssigned: sql`select from team_requests where id = notices.record_id and status = 'contactAssigned'`,
+    circleInvited: sql`select from circle_members as seat join circles on id = circle_id
+      where id = notices.record_id and seat.user_id = notices.user_id and ${isInvited(now)}`,
+    circleFormed: sql`select from circles where id = notices.record_id and status = 'formed'`,
     connectRequested: sql`select from match_choices as theirs
       where theirs.user_id = notices.other_id and theirs.other_id = notices.user_id and ${IS_UNANSWERED}`,
     datesLapsing: sql`select from profiles where user_id = notices.user_id and ${isLapsing(now)}`,

@@ -74,6 +74,7 @@ export const WORDING: Record<NoticeKind, Wording> = {
   circleInvited: { detail: "Each owner in it would buy the next one's home. Nothing is binding.", ...CIRCLE },
   circleFormed: { detail: 'You can now chat with your buyer and your seller.', ...CIRCLE },
   circleBroken: { detail: 'You keep your chats, and there may be another circle to try.', ...CIRCLE },
+  circleLapsed: {},
   message: { action: 'Read it' },
   connected: CHAT,
   connectRequested: { action: 'See the request' },

@@ -2,6 +2,7 @@ import { matchIdOf, type ConnectRequest, type ConnectSubject, type Match } from 
 import { and, eq, isNotNull, isNull, type SQL } from 'drizzle-orm';
 import type { AppContext } from '../../context';
 import { Refusal } from '../../errors';
+import { forEachFeature } from '../../memberData';
 import { refreshScreens } from '../../realtime/announce';
 import { spend } from '../../security/limits';
 import { sendNotice, transactAs, type MemberWork } from '../accounts';
@@ -107,6 +108,7 @@ export const hide = actionOnMatch(async (work, { id: otherId, tie }) => {
   if (tie.hidden) return undefined;
   await spend(work, LIMITS.hides, work.me.id);
   await saveChoice(work, otherId, { hiddenAt: work.clock.now() });
+  await forEachFeature(work, ({ onHide }) => onHide?.(work, [work.me.id, otherId]));
   return { tie: { ...tie, hidden: true } };
 });
 

@@ -6,6 +6,7 @@ import { OpenScreens } from './openScreens';
 import { endpoints } from './routes';
 
 export { readCandidates, toMatch, type Candidate } from './cards';
+export { introduce } from './introduce';
 export { readViewer, type Viewer } from './viewer';
 
 async function keepScreensCurrent(ctx: AppContext): Promise<() => Promise<void>> {

@@ -44,6 +44,7 @@ const COLUMNS: Record<string, Coverage> = {
   'shared_details.user_id': 'sharedDetails',
   'shared_details.recipient_id': THEIRS,
   'worksheets.user_id': 'worksheet',
+  'circle_members.user_id': 'circles',
   'notices.user_id': 'notices',
   'notices.other_id': THEIRS,
   'mail_refusals.user_id': 'mailRefusals',
@@ -61,7 +62,7 @@ const FILE_AREAS: Record<string, Coverage> = { photos: 'photos', identity: { lef
 const TABLES_ABOUT_NOBODY = ['deletions', 'image_disposals', 'rate_limits', 'server_state', 'suburbs', 'team_contacts'];
 
 /** These go with a row of another table, and are exported inside it. */
-const DEPENDENT_TABLES = ['sale_steps'];
+const DEPENDENT_TABLES = ['circles', 'sale_steps'];
 
 /** Ids with no foreign key. None is a member's, except in the receipt. */
 const LOOSE_IDS = [
@@ -81,6 +82,7 @@ const NO_CANARY = [
   'audit_log.staff_ref',
   'known_sources.fingerprint',
   'homes.last_facts',
+  'circle_members.home',
   'mail_refusals.address_hash',
   'notices.once_key',
   'offers.home',
@@ -160,10 +162,10 @@ test('the canaries fill every free-text column, and the clean-up rewrites every 
       /^(text|json)/.test(type) && !isChoice && !TABLES_ABOUT_NOBODY.includes(tableOf(name)),
   );
   expect(freeText.map(({ name }) => name).sort()).toEqual([...filled, ...NO_CANARY].sort());
-  // A former home and a former plan keep their suburbs.
-  expect([...new Set([...filled, 'homes.last_facts', 'plan_changes.before'].map(tableOf))].sort()).toEqual(
-    personalTables(server.ctx).sort(),
-  );
+  // A former home, a former plan and a circle keep their suburbs.
+  expect(
+    [...new Set([...filled, 'homes.last_facts', 'plan_changes.before', 'circle_members.home'].map(tableOf))].sort(),
+  ).toEqual(personalTables(server.ctx).sort());
 });
 
 test("the export has every section and every word of the member's, and nothing of anyone else's", async () => {

@@ -4,6 +4,7 @@ import { endpointsWith } from './routes';
 import type { FinanceFollower } from './save';
 import { followSuburbFile } from './suburbs';
 
+export { setJoinsCircles } from './circleChoice';
 export { homeDetailColumns, loadPublicHomes, toPublicProperty, type HomeRow } from './homes';
 export { loadHomeSummaries } from './homeSummaries';
 export { dropPhoto, listPhotos, storePhoto } from './photos';

@@ -3,7 +3,7 @@ import type { Feature } from '../../feature';
 import { handle } from '../../http/endpoint';
 import { readWaiting } from './read';
 
-export { IS_UNANSWERED, SUBURB_TIME_ZONE } from './sources';
+export { IS_UNANSWERED, isInvited, SUBURB_TIME_ZONE } from './sources';
 
 export const waitingFeature: Feature = {
   endpoints: [handle(noticeRoutes.waiting, ({ ctx, caller }) => readWaiting(ctx, caller.id))],

@@ -14,6 +14,11 @@ export const IS_UNANSWERED = sql`theirs.connected_at is not null
   and not exists (select from blocks where blocker_id = theirs.user_id and blocked_id = theirs.other_id)
   and exists (select from users where id = theirs.user_id and status = 'active')`;
 
+/** A condition on `circles` and a member's row of `circle_members` called `seat`. */
+export const isInvited = (now: SQL): SQL => sql`status = 'forming' and expires_at > ${now} and seat.joined_at is null
+  and not exists (select from circle_members as other join match_choices on other_id = other.user_id
+    where other.circle_id = seat.circle_id and match_choices.user_id = seat.user_id and hidden_at is not null)`;
+
 /** Each gives `kind, id, other_id, conversation_id, due_at, sale`. */
 export const SOURCES: SQL[] = [
   sql`select 'offer', id, from_user_id, conversation_id, expires_at, null::json from offers
@@ -24,6 +29,10 @@ export const SOURCES: SQL[] = [
     where status = 'proposed' and starts_at > ${NOW}
       and (owner_id = ${ME} and proposed_by = 'visitor' or visitor_id = ${ME} and proposed_by = 'owner')
     order by starts_at`,
+
+  sql`select 'circleInvited', id, null, null, expires_at, null
+    from circle_members as seat join circles on id = circle_id
+    where seat.user_id = ${ME} and ${isInvited(NOW)} order by expires_at`,
 
   sql`select case when lapses_at > ${NOW} then 'datesLapsing' else 'datesLapsed' end, user_id, null, null,
       lapses_at - interval '1 minute', null

@@ -2,6 +2,7 @@ import type { ClientEvents, Route } from '@movematch/domain';
 import { FEATURES } from '../../features';
 import type { ApiClient } from '../client';
 import type { Scenes } from '../scenes';
+import { circleCases } from './circles';
 import type { ReadyCall, RouteCase } from './examples';
 import { accountsCases } from './accounts';
 import { chatCases } from './chat';
@@ -29,6 +30,7 @@ export const ROUTE_CASES: RouteCase[] = [
   ...teamCases,
   ...viewingsCases,
   ...moderationCases,
+  ...circleCases,
   ...noticeCases,
   ...privacyCases,
 ];

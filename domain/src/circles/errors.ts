@@ -1,0 +1,3 @@
+export const circleErrors = {
+  too_many_invitations: 409,
+} as const;

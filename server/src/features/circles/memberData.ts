@@ -1,0 +1,44 @@
+import { eq } from 'drizzle-orm';
+import type { AppContext } from '../../context';
+import type { Db } from '../../db/database';
+import { transact } from '../../db/transaction';
+import type { ExportSection, MemberData } from '../../memberData';
+import { profiles } from '../profile/tables';
+import { breakCircle, eraseCirclesOf, leaveCircles, reviewCirclesOf } from './breaking';
+import { idsOf } from './stored';
+import { circleMembers, circles } from './tables';
+
+const exportCircles: ExportSection = async ({ db }, id) => {
+  const { circleId, home, joinedAt, userId } = circleMembers;
+  const [choice] = await db
+    .select({ joinsCircles: profiles.joinsCircles })
+    .from(profiles)
+    .where(eq(profiles.userId, id));
+  const memberships = await db
+    .select({ circleId, status: circles.status, home, joinedAt })
+    .from(circleMembers)
+    .innerJoin(circles, eq(circles.id, circleId))
+    .where(eq(userId, id));
+  return { joinsCircles: choice?.joinsCircles ?? true, memberships };
+};
+
+async function breakAgain(ctx: AppContext, newer: Db): Promise<void> {
+  const { circleId, userId, hasLeft } = circleMembers;
+  for (const left of await newer.select({ circleId, userId }).from(circleMembers).where(eq(hasLeft, true)))
+    await transact(ctx, (work) => breakCircle(work, left.circleId, left.userId));
+}
+
+export const memberData: MemberData = {
+  textTables: [circleMembers],
+  exportSections: { circles: exportCircles },
+  onChange: reviewCirclesOf,
+  // A Hide stays private unless the member had joined, which would otherwise still open a chat.
+  onHide: (work, [memberId, hiddenId]) =>
+    leaveCircles(work, memberId, (circle) => Boolean(circle.members[0]?.hasJoined) && idsOf(circle).includes(hiddenId)),
+  onBlock: (work, [blockerId, blockedId]) =>
+    leaveCircles(work, blockedId, (circle) => idsOf(circle).includes(blockerId)),
+  onSuspension: (work, memberId) => leaveCircles(work, memberId),
+  onDeletionRequest: (work, memberId) => leaveCircles(work, memberId),
+  onPurge: eraseCirclesOf,
+  carryOver: breakAgain,
+};

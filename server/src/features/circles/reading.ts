@@ -1,0 +1,94 @@
+import { DAY_MS, INVITATION_DAYS, MAX_CIRCLES, type Circle } from '@movematch/domain';
+import type { AppContext } from '../../context';
+import { notFound } from '../../errors';
+import { findCircles } from '../market';
+import { readViewer, type Viewer } from '../matching';
+import { recheck, type LiveCircle } from './recheck';
+import { idsOf, readStored, type StoredCircle } from './stored';
+import { isInSight, storedView, suggestedView } from './views';
+
+interface Outset {
+  viewer: Viewer;
+  /** Every stored circle of mine, in sight or not. None of them is suggested again. */
+  stored: StoredCircle[];
+}
+
+async function readOutset(ctx: AppContext, id: string): Promise<Outset | undefined> {
+  const [viewer, stored] = await Promise.all([readViewer(ctx, { id }), readStored(ctx, id)]);
+  return viewer && { viewer, stored };
+}
+
+/** Those that I had joined and that someone else broke in the last fortnight, the newest first. */
+function brokenLately({ clock }: AppContext, stored: StoredCircle[]): StoredCircle[] {
+  const since = clock.now().getTime() - INVITATION_DAYS * DAY_MS;
+  return stored
+    .filter(({ brokenAt, members: [me] }) => Number(brokenAt) > since && me?.hasJoined && !me.hasLeft)
+    .reverse();
+}
+
+function membersToKeep(ctx: AppContext, stored: StoredCircle[]): string[] {
+  const others = brokenLately(ctx, stored)[0]?.members.slice(1) ?? [];
+  return idsOf({ members: others.filter(({ hasLeft }) => !hasLeft) });
+}
+
+/** The index proposes, and the database has the last word. */
+async function findSuggestions(ctx: AppContext, { viewer, stored }: Outset): Promise<LiveCircle[]> {
+  if (viewer.standing !== 'matching') return [];
+  const found = await findCircles(ctx, viewer, { keep: membersToKeep(ctx, stored) });
+  const live = await recheck(
+    ctx,
+    found.map(({ memberIds }) => memberIds),
+  );
+  return live.flatMap((circle) => (circle && !stored.some(({ id }) => id === circle.id) ? circle : []));
+}
+
+async function viewStored(ctx: AppContext, viewer: Viewer, stored: StoredCircle[]): Promise<Circle[]> {
+  const inSight = stored.filter((circle) => isInSight(viewer, circle)).slice(0, MAX_CIRCLES);
+  const forming = inSight.filter(({ status }) => status === 'forming');
+  const live = await recheck(ctx, forming.map(idsOf));
+  return Promise.all(inSight.map((circle) => storedView(ctx, viewer, circle, live[forming.indexOf(circle)])));
+}
+
+const withStatus = (stored: StoredCircle[], status: StoredCircle['status']): StoredCircle[] =>
+  stored.filter((circle) => circle.status === status);
+
+export async function listCircles(ctx: AppContext, memberId: string): Promise<Circle[]> {
+  const outset = await readOutset(ctx, memberId);
+  if (!outset) return [];
+  const { viewer, stored } = outset;
+  const underWay = [...withStatus(stored, 'formed'), ...withStatus(stored, 'forming'), ...brokenLately(ctx, stored)];
+  const kept = membersToKeep(ctx, stored);
+  const suggested = (await findSuggestions(ctx, outset)).map((circle) => suggestedView(viewer, circle, kept));
+  return [...(await viewStored(ctx, viewer, underWay)), ...suggested].slice(0, MAX_CIRCLES);
+}
+
+export async function listFormed(
+  ctx: AppContext,
+  memberId: string,
+): Promise<{ items: Circle[]; joinsCircles: boolean }> {
+  const outset = await readOutset(ctx, memberId);
+  const items = outset ? await viewStored(ctx, outset.viewer, withStatus(outset.stored, 'formed')) : [];
+  return { items, joinsCircles: outset?.viewer.plan.joinsCircles ?? true };
+}
+
+/** An id names nobody, so it is sought among the member's own circles. Any other is as good as made up. */
+export async function findCircle(
+  ctx: AppContext,
+  memberId: string,
+  id: string,
+): Promise<{ circle: Circle; memberIds: string[] }> {
+  const outset = await readOutset(ctx, memberId);
+  if (!outset) throw notFound('circle');
+  const stored = outset.stored.find((circle) => circle.id === id);
+  if (stored) {
+    const [circle] = await viewStored(ctx, outset.viewer, [stored]);
+    if (!circle) throw notFound('circle');
+    return { circle, memberIds: idsOf(stored) };
+  }
+  const live = (await findSuggestions(ctx, outset)).find((circle) => circle.id === id);
+  if (!live) throw notFound('circle');
+  return { circle: suggestedView(outset.viewer, live, membersToKeep(ctx, outset.stored)), memberIds: idsOf(live) };
+}
+
+export const readCircle = async (ctx: AppContext, memberId: string, id: string): Promise<Circle> =>
+  (await findCircle(ctx, memberId, id)).circle;
