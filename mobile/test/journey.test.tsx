@@ -229,7 +229,7 @@ test('staff sign in and enlarge an ID photo, which is never cached', async () =>
   await fill({ Email: email, Password: password });
   await tap('Sign in');
   await tap(/Verification queue/);
-  await tap(/Pat Applicant/);
+  await tap(/^Pat /);
   await tap('Enlarge Selfie');
   await tap('Zoom in');
   await control('Zoom out');

@@ -1,4 +1,4 @@
-import { type ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
 import { TYPE_SCALE } from '@/theme';
 import { growingUpTo, lineGrowingUpTo } from './textScale';
@@ -55,8 +55,15 @@ function cappedStyle(size: Size, scale: number): TextStyle {
   return { fontSize: growingUpTo(scale, fontSize), lineHeight: lineGrowingUpTo(scale, lineHeight) };
 }
 
-export function Text({ size = 'body', weight, colour = 'ink', className = '', ...rest }: TextProps): ReactNode {
+// The compiler cannot keep what is drawn from `rest`, which is new each time.
+export const Text = memo(function Text({
+  size = 'body',
+  weight,
+  colour = 'ink',
+  className = '',
+  ...rest
+}: TextProps): ReactNode {
   const font = WEIGHTS[weight ?? USUAL_WEIGHTS[size] ?? 'regular'];
   const style = rest.maxFontSizeMultiplier ? cappedStyle(size, rest.maxFontSizeMultiplier) : undefined;
   return <NativeText style={style} className={`${SIZES[size]} ${font} ${COLOURS[colour]} ${className}`} {...rest} />;
-}
+});

@@ -31,7 +31,7 @@ const commands = {
     return { email, password, conversationId: await connectMembers(server, id, neighbour.id) };
   },
   async addApplicant(legalName: string) {
-    const applicant = await server.addMember({ verified: false });
+    const applicant = await server.addMember({ verified: false, firstName: 'Pat' });
     const files = { idImage: await plainJpeg(), selfie: await plainJpeg() };
     await applicant.call(verificationRoutes.submit, { body: { legalName, dob: '1953-04-18' }, files });
   },
