@@ -27,7 +27,8 @@ export type CircleHome = z.infer<typeof circleHomeSchema>;
 /** Empty for a member who is still unnamed, or who is no longer one whom I may see. */
 const circleMemberSchema = z.object({
   id: z.string().optional(),
-  name: z.string().optional(),
+  firstName: z.string().optional(),
+  lastInitial: z.string().optional(),
   home: circleHomeSchema.optional(),
 });
 export type CircleMember = z.infer<typeof circleMemberSchema>;

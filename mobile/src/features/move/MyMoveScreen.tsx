@@ -2,6 +2,7 @@ import { MOVE_HALVES, nextMoveAction, settlementGap, type Move } from '@movematc
 import { Redirect } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useUser } from '@/auth';
+import { MyCircles } from '@/features/circles';
 import { useMove } from '@/features/offers';
 import { UpcomingViewings } from '@/features/viewings';
 import { WorksheetButton } from '@/features/worksheet';
@@ -21,6 +22,7 @@ export function MyMoveScreen(): ReactNode {
           <>
             <NextAction action={nextMoveAction(move)} />
             <SettlementGap move={move} />
+            <MyCircles />
             <UpcomingViewings />
             {MOVE_HALVES.map((half) => (
               <HalfSection key={half} move={move} half={half} />

@@ -90,7 +90,7 @@ export function OfferForm({ conversation, parent }: { conversation: Conversation
           )}
         </Card>
       )}
-      <TermsCard control={control} timeframe={timeframe} />
+      <TermsCard control={control} conversationId={conversation.id} timeframe={timeframe} />
       <WorksheetButton
         {...(parent?.seller?.id === myId ? { sellForAud: amountAud } : { home, buyForAud: amountAud })}
       />

@@ -12,14 +12,16 @@ import { useFormState, useWatch } from 'react-hook-form';
 import { AmountField, DateField, TextField, type FieldProps } from '@/forms';
 import { useTranslate } from '@/i18n';
 import { Callout, Card } from '@/ui';
+import { CircleDateButton } from './CircleDateButton';
 import type { OfferValues } from './useOfferForm';
 
 interface TermsCardProps extends Pick<FieldProps<OfferValues>, 'control'> {
+  conversationId: string;
   /** Missing only while the profile has not loaded. */
   timeframe: { earliest: CalendarDate; latest: CalendarDate } | undefined;
 }
 
-export const TermsCard = memo(function TermsCard({ control, timeframe }: TermsCardProps): ReactNode {
+export const TermsCard = memo(function TermsCard({ control, conversationId, timeframe }: TermsCardProps): ReactNode {
   const t = useTranslate();
   const date = calendarDateSchema.safeParse(useWatch({ control, name: 'settlementDate' })).data;
   const isDateRefused = useFormState({ control, name: 'settlementDate' }).errors.settlementDate !== undefined;
@@ -43,6 +45,7 @@ export const TermsCard = memo(function TermsCard({ control, timeframe }: TermsCa
         hint={timeframeHint}
         opensAt={timeframe?.earliest}
       />
+      <CircleDateButton control={control} conversationId={conversationId} />
       {fit !== 'within' && <Callout isAlert tone="caution" message={t(`offers.form.outside.${fit}`)} />}
       <TextField
         control={control}

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useUser } from '@/auth';
 import { config } from '@/config';
 import { EmailRow, NameRow } from '@/features/account';
+import { CirclesSetting } from '@/features/circles';
 import { useTranslate } from '@/i18n';
 import { Row, RowGroup, Screen, SupportRow } from '@/ui';
 import { NotificationRows } from './NotificationRows';
@@ -16,6 +17,7 @@ export function SettingsScreen(): ReactNode {
   return (
     <Screen title={t('settings.title')}>
       {!isSuspended && <NotificationRows />}
+      {!isSuspended && user.hasProfile && <CirclesSetting />}
       <RowGroup title={t('settings.account')}>
         {!isSuspended && <NameRow />}
         <EmailRow />

@@ -1,6 +1,7 @@
 export { account } from './account';
 export { admin } from './admin';
 export { chat } from './chat';
+export { circles } from './circles';
 export { common } from './common';
 export { details } from './details';
 export { forms } from './forms';

@@ -76,6 +76,7 @@ const notice = {
         "Your home's facts, features, strata fee, suburb, photos, description and a value band. We remove the location hidden inside photos.",
         'The types and bedrooms you want, the dates you have in common, and how well your plans fit, including whether you have made a finance choice.',
         'Whether their home fits your plans, whether your own is under offer or sold, and whether you are still looking.',
+        'In a move circle, whose home you would buy, and so roughly where you want to live. Once it forms, its members see whether an offer has been made or accepted, but never your messages or amounts. You can leave circles in Settings.',
         'Messages and offers you send them, and when you have read theirs.',
         'Your legal name, phone number, street address or settlement agent, only if you share it with that member. You can take it back.',
         'They are not shown your email, identity check, date of birth, exact value, price range or list of areas. The last three are not secret, though: a determined member could work them out roughly, by changing their own plans and watching their scores and counts. We round and limit such changes to make that harder.',

@@ -6,6 +6,8 @@ import { joinCircle } from './joining';
 import { memberData } from './memberData';
 import { listCircles, listFormed, readCircle } from './reading';
 
+export { joinCircle, listCircles };
+
 const endpoints = [
   handle(routes.circles, async ({ ctx, caller }) => ({ items: await listCircles(ctx, caller.id), nextCursor: null })),
   handle(routes.formedCircles, async ({ ctx, caller }) => ({

@@ -1,4 +1,4 @@
-import { displayName, moneyGap, type Circle, type CircleHome, type CircleMember, type Person } from '@movematch/domain';
+import { moneyGap, type Circle, type CircleHome, type CircleMember, type Person } from '@movematch/domain';
 import type { AppContext } from '../../context';
 import type { Viewer } from '../matching';
 import { readProgress } from './progress';
@@ -12,7 +12,8 @@ function shown(viewer: Viewer, seats: Seat[], hasFormed: boolean): Pick<Circle, 
   const members = seats.map((seat, place): CircleMember => {
     const isNeighbour = place <= 1 || place === seats.length - 1;
     const isGone = seat.status === 'suspended' || seat.status === 'deletionRequested';
-    return (hasFormed || isNeighbour) && !isGone ? { id: seat.id, name: displayName(seat), home: seat.home } : {};
+    const { id, firstName, lastInitial, home } = seat;
+    return (hasFormed || isNeighbour) && !isGone ? { id, firstName, lastInitial, home } : {};
   });
   const band = members[1]?.home?.valueBand;
   return { members, moneyGap: band ? moneyGap(viewer.plan.ownedProperty.estValueAud, band) : null };

@@ -1,0 +1,22 @@
+import type { Circle } from '@movematch/domain';
+import type { ReactNode } from 'react';
+import { moneyGapText } from '@/features/matches';
+import { useTranslate } from '@/i18n';
+import { IconLine, Tag } from '@/ui';
+import { sharedDatesText, statusTag } from './wording';
+
+export function CircleTag({ circle }: { circle: Circle }): ReactNode {
+  const tag = statusTag(circle);
+  return tag && <Tag {...tag} />;
+}
+
+export function CircleFacts({ circle }: { circle: Circle }): ReactNode {
+  const t = useTranslate();
+  const { moneyGap } = circle;
+  return (
+    <>
+      <IconLine icon="calendar-outline" text={sharedDatesText(circle)} />
+      {moneyGap && <IconLine icon="cash-outline" text={`${moneyGapText(moneyGap)}. ${t('circles.gapCaveat')}`} />}
+    </>
+  );
+}
