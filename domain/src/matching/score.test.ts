@@ -4,7 +4,7 @@ import { plusDays } from '../values/dates';
 import { fitForThem, scoreParts, totalOf } from './explanation';
 import { matchIdOf, matchIdSchema, otherMemberOf } from './matchId';
 import type { MovePlan } from './plan';
-import { isWithinArea } from './score';
+import { isWithinArea, timePoints, timeToSpare } from './score';
 
 const HERE = { lat: -32, lng: 115.8 };
 const kmNorth = (km: number) => ({ ...HERE, lat: HERE.lat + ((km / 6371.0088) * 180) / Math.PI });
@@ -68,7 +68,19 @@ describe('time', () => {
       shared: { from: '2027-09-30', to: '2027-09-30', days: 1 },
     });
     const later = { timeframe: { earliest: '2027-10-01', latest: '2027-10-15' } };
-    expect(partsFor(later).time).toEqual({ points: 0, shared: null });
+    expect(partsFor(later).time).toMatchObject({ points: 0, shared: null });
+  });
+
+  test('the test without division agrees with the points, on every small pair of timeframes', () => {
+    const disagreements = [];
+    for (let first = -30; first <= 45; first++) {
+      for (let last = first + 14; last <= 70; last++) {
+        const points = timePoints(0, 39, first, last);
+        const [reached, missed] = [points, points + 1].map((needed) => timeToSpare(0, 39, first, last, needed));
+        if (reached! < 0 || missed! >= 0) disagreements.push([first, last]);
+      }
+    }
+    expect(disagreements).toEqual([]);
   });
 
   test('49.5 rounds up to the threshold, and anything less stays under it', () => {

@@ -38,17 +38,27 @@ export function areaPoints(isInAnArea: boolean): number {
   return isInAnArea ? AREA_POINTS : 0;
 }
 
-/** Takes day numbers, and counts both ends. It is not above 0 when there are none. */
+// For whole numbers. `Math.min` branches, and a scan of dates guesses that branch wrong half the time.
+const lesser = (a: number, b: number): number => (b + ((a - b) & ((a - b) >> 31))) | 0;
+const greater = (a: number, b: number): number => (a - ((a - b) & ((a - b) >> 31))) | 0;
+
+/** Takes day numbers, and counts both ends. */
 export function sharedDays(firstA: number, lastA: number, firstB: number, lastB: number): number {
-  return Math.min(lastA, lastB) - Math.max(firstA, firstB) + 1;
+  return greater(0, (lesser(lastA, lastB) - greater(firstA, firstB) + 1) | 0);
 }
 
 /** Rounds half up. */
 export function timePoints(firstA: number, lastA: number, firstB: number, lastB: number): number {
-  const shared = sharedDays(firstA, lastA, firstB, lastB);
-  if (shared <= 0) return 0;
-  const shorter = Math.min(lastA - firstA, lastB - firstB) + 1;
-  return ((2 * TIME_POINTS * shared + shorter) / (2 * shorter)) | 0;
+  const shorter = lesser(lastA - firstA, lastB - firstB) + 1;
+  return ((2 * TIME_POINTS * sharedDays(firstA, lastA, firstB, lastB) + shorter) / (2 * shorter)) | 0;
+}
+
+/** Not negative exactly when `timePoints` is at least `points`. It does without the division, for counting a market. */
+export function timeToSpare(firstA: number, lastA: number, firstB: number, lastB: number, points: number): number {
+  const shorter = (lesser((lastA - firstA) | 0, (lastB - firstB) | 0) + 1) | 0;
+  return (
+    (Math.imul(2 * TIME_POINTS, sharedDays(firstA, lastA, firstB, lastB)) - Math.imul(2 * points - 1, shorter)) | 0
+  );
 }
 
 export function isFinanceDecided(mode: FinanceMode): boolean {

@@ -3,6 +3,7 @@ import type { AppContext } from '../context';
 import { transact } from '../db/transaction';
 import { inventMembers, take, type InventedMember } from '../demo/invent';
 import { memberStore } from '../demo/store';
+import { findCircles, liveMarketOf, Outlook, todayAt } from '../features/market';
 import { TestMember, type AccountChange, type MemberHost } from './members';
 
 export { inventMembers, take, type InventedMember } from '../demo/invent';
@@ -33,6 +34,20 @@ export async function fillMarket(ctx: AppContext, size: number, seed = 1): Promi
 /** Makes running servers see what was written behind their backs. This one has done so on return. */
 export function reloadMarket(ctx: AppContext): Promise<void> {
   return transact(ctx, (work) => work.bus.publishOnCommit(work, 'gap', {}));
+}
+
+/** How many members have a swap, how many that or a circle of three, and how many either or a circle of four. */
+export async function countLoops(ctx: AppContext): Promise<Record<'swap' | 'upToThree' | 'upToFour', number>> {
+  const market = liveMarketOf(ctx).current;
+  const smallest: number[] = [];
+  for (let slot = 0; slot < market.directory.size; slot++) {
+    const outlook = new Outlook(market, market.entries.at(slot), todayAt(ctx.clock.now()));
+    const seeker = { id: market.directory.idOf(slot), outlook, unwanted: new Set<number>() };
+    const hasSwap = outlook.fits.some((them) => outlook.isBuyer(them));
+    smallest.push(hasSwap ? 2 : ((await findCircles(ctx, seeker))[0]?.memberIds.length ?? Infinity));
+  }
+  const upTo = (size: number): number => smallest.filter((found) => found <= size).length;
+  return { swap: upTo(2), upToThree: upTo(3), upToFour: upTo(4) };
 }
 
 export function signInAs(host: MemberHost, member: Pick<InventedMember, 'id'>): Promise<TestMember> {

@@ -60,12 +60,9 @@ export class BestCircles {
     return this.directory.compareSlots(seller.slot, (last.others[0] as Entry).slot) <= 0;
   }
 
-  /** Offering a circle twice does no harm. */
   offer(circle: RankedCircle): void {
     const { circles } = this;
-    const at = firstWhere(circles.length, (position) => this.#compare(circle, circles[position] as RankedCircle) <= 0);
-    const next = circles[at];
-    if (next && this.#compare(circle, next) === 0) return;
+    const at = firstWhere(circles.length, (position) => this.#compare(circle, circles[position] as RankedCircle) < 0);
     circles.splice(at, 0, circle);
     circles.splice(MAX_CIRCLES);
   }

@@ -1,8 +1,10 @@
 import { CIRCLE_SIZES } from '@movematch/domain';
-import { Buyers, Sellers } from './byPlace';
 import { BestCircles, rankOf, termsOf, withLink, type RankedCircle, type Terms } from './circleRanking';
 import type { Entry } from './entry';
 import type { Outlook } from './outlook';
+import { firstWhere } from './places';
+import { fits } from './rules';
+import { traitsOf, traitsRefusedBy } from './traits';
 import type { Steps } from './turns';
 
 export interface CircleQuery {
@@ -44,36 +46,27 @@ function seatingsFor(kept: readonly number[]): Seating[] {
   ).sort((a, b) => b.tier - a.tier);
 }
 
-/** My seller or my buyer, with the best rank that a circle through them could have. */
+/** One of my sellers or buyers, with the best rank that a circle through them could have. */
 interface Neighbour {
   member: Entry;
   terms: Terms;
   bound: number;
+  /** What a seller of mine refuses in a home, or what the home of a buyer of mine is like. */
+  traits: number;
 }
 
-/** One way round a circle. Forwards goes from a member to the homes that fit them, and backwards to their buyers. */
-interface Way {
-  isForwards: boolean;
-  /** The next members in the whole market. */
-  onward: (member: Entry) => Entry[];
-  /** The next members who are my own neighbours, and so close the circle. */
-  closers: (member: Entry) => Entry[];
-}
-
-/** Many paths pass through the same member. */
-function remembering(find: (member: Entry) => Entry[]): (member: Entry) => Entry[] {
-  const found = new Map<number, Entry[]>();
-  return (member) => {
-    const members = found.get(member.slot) ?? find(member);
-    found.set(member.slot, members);
-    return members;
-  };
+/** My sellers or my buyers, in the order in which their circles could rank. */
+interface Side {
+  isSellers: boolean;
+  neighbours: Neighbour[];
+  /** Every circle through those before this one has been found. */
+  next: number;
 }
 
 /**
- * Finds the circles of one seating. It takes my sellers and my buyers in turn, best first, and finds every circle
- * through each. So it is done as soon as either side has nobody left who could improve on the circles in hand, and its
- * cost follows the smaller side.
+ * Finds the circles of one seating. Each runs through one of my sellers and one of my buyers, so it is enough to follow
+ * either side, best first, until nobody is left on it who could improve on the circles in hand. It keeps choosing the
+ * side that has fewer left.
  */
 class SeatingSearch {
   constructor(
@@ -83,32 +76,17 @@ class SeatingSearch {
   ) {}
 
   *run(): Steps {
-    const { market, today, fits, buyers } = this.query.outlook;
-    const mySellers = this.#neighbours(fits, 0);
+    const sellers = this.#side(this.query.outlook.fits, true);
     yield;
-    const myBuyers = this.#neighbours(buyers, -1);
-    yield;
-    if (mySellers.length === 0 || myBuyers.length === 0) return;
-
-    const [homesOfMyBuyers, wantsOfMySellers] = [new Sellers(market), new Buyers(market)];
-    for (const { member } of myBuyers) homesOfMyBuyers.add(member);
-    for (const { member } of mySellers) wantsOfMySellers.add(member);
-    const forwards: Way = {
-      isForwards: true,
-      onward: (member) => market.sellers.fitting(member, today),
-      closers: remembering((member) => homesOfMyBuyers.fitting(member, today)),
-    };
-    const backwards: Way = {
-      isForwards: false,
-      onward: (member) => market.buyers.fittedBy(member, today),
-      closers: remembering((member) => wantsOfMySellers.fittedBy(member, today)),
-    };
-
-    for (const [at, seller] of mySellers.entries()) {
-      const buyer = myBuyers[at];
-      if (!buyer || !this.best.hasRoomFor(buyer.bound) || !this.best.hasRoomFor(seller.bound, seller.member)) return;
-      yield* this.#walk(forwards, seller);
-      yield* this.#walk(backwards, buyer);
+    const buyers = this.#side(this.query.outlook.buyers, false);
+    for (;;) {
+      yield;
+      const [sellersLeft, buyersLeft] = [this.#end(sellers) - sellers.next, this.#end(buyers) - buyers.next];
+      if (sellersLeft <= 0 || buyersLeft <= 0) return;
+      const [side, farSide] = sellersLeft <= buyersLeft ? [sellers, buyers] : [buyers, sellers];
+      const { member, terms } = side.neighbours[side.next++] as Neighbour;
+      if (this.seating.seats.length === 2) this.#close([member], terms, farSide);
+      else yield* this.#passThroughMiddles(member, terms, farSide);
     }
   }
 
@@ -120,41 +98,57 @@ class SeatingSearch {
     return member.joinsCircles && slot !== outlook.me.slot && !excluded.has(slot);
   }
 
-  /** In the order in which their circles could rank. */
-  #neighbours(members: readonly Entry[], position: number): Neighbour[] {
+  #side(members: readonly Entry[], isSellers: boolean): Side {
     const { me, market } = this.query.outlook;
     const mine = termsOf(me);
     const neighbours: Neighbour[] = [];
     for (const member of members) {
-      if (!this.#maySit(member, position)) continue;
+      if (!this.#maySit(member, isSellers ? 0 : -1)) continue;
       const terms = withLink(mine, me, member);
-      const bound = rankOf(this.seating.tier, terms);
-      if (this.best.hasRoomFor(bound)) neighbours.push({ member, terms, bound });
+      const traits = isSellers ? traitsRefusedBy(member) : traitsOf(member);
+      neighbours.push({ member, terms, bound: rankOf(this.seating.tier, terms), traits });
     }
-    if (this.query.takesAny) return neighbours;
-    return neighbours.sort((a, b) => b.bound - a.bound || market.directory.compareSlots(a.member.slot, b.member.slot));
+    if (!this.query.takesAny)
+      neighbours.sort((a, b) => b.bound - a.bound || market.directory.compareSlots(a.member.slot, b.member.slot));
+    return { isSellers, neighbours, next: 0 };
   }
 
-  *#walk(way: Way, { member: first, terms }: Neighbour): Steps {
-    yield;
-    if (this.seating.seats.length === 2) return this.#close(way, [first], terms);
-    for (const middle of way.onward(first)) {
+  /** Nobody from this position on could be in a circle good enough. */
+  #end({ isSellers, neighbours }: Side): number {
+    return firstWhere(neighbours.length, (position) => {
+      const { bound, member } = neighbours[position] as Neighbour;
+      return !this.best.hasRoomFor(bound, isSellers ? member : undefined);
+    });
+  }
+
+  *#passThroughMiddles(first: Entry, terms: Terms, farSide: Side): Steps {
+    const { market, today } = this.query.outlook;
+    const middles = farSide.isSellers ? market.buyers.fittedBy(first, today) : market.sellers.fitting(first, today);
+    for (const middle of middles) {
       const longer = withLink(terms, first, middle);
-      const hasRoom = this.best.hasRoomFor(rankOf(this.seating.tier, longer), way.isForwards ? first : undefined);
+      const hasRoom = this.best.hasRoomFor(rankOf(this.seating.tier, longer), farSide.isSellers ? undefined : first);
       if (!hasRoom || !this.#maySit(middle, 1)) continue;
-      this.#close(way, [first, middle], longer);
+      this.#close([first, middle], longer, farSide);
       yield;
     }
   }
 
-  #close(way: Way, path: Entry[], terms: Terms): void {
+  /** Offers each circle that one member of the far side makes of this path. */
+  #close(path: Entry[], terms: Terms, farSide: Side): void {
+    const { me, market } = this.query.outlook;
+    const { isSellers, neighbours } = farSide;
     const [first, last] = [path[0] as Entry, path.at(-1) as Entry];
-    for (const closer of way.closers(last)) {
-      if (closer.slot === first.slot) continue;
-      const whole = withLink(withLink(terms, last, closer), closer, this.query.outlook.me);
+    const lastTraits = isSellers ? traitsOf(last) : traitsRefusedBy(last);
+    for (let at = farSide.next, end = this.#end(farSide); at < end; at++) {
+      const { traits, member: closer } = neighbours[at] as Neighbour;
+      if ((traits & lastTraits) !== 0 || closer.slot === first.slot || closer.slot === last.slot) continue;
+      const whole = withLink(withLink(terms, last, closer), closer, me);
       const rank = rankOf(this.seating.tier, whole);
-      if (!this.best.hasRoomFor(rank, way.isForwards ? first : closer)) continue;
-      const others = way.isForwards ? [...path, closer] : [...path, closer].reverse();
+      if (!this.best.hasRoomFor(rank, isSellers ? closer : first)) continue;
+      const buyer = isSellers ? closer : last;
+      const seller = isSellers ? last : closer;
+      if (!fits(buyer, seller, true) || !market.places.isInAnyOf(buyer.areas, seller.place)) continue;
+      const others = isSellers ? [...path, closer].reverse() : [...path, closer];
       if (this.query.mayMeet(others)) this.best.offer({ rank, terms: whole, others });
     }
   }

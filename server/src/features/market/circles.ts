@@ -102,7 +102,7 @@ export function circleAmong({ places }: Market, members: Entry[]): CircleTerms |
   let terms = termsOf(members[0] as Entry);
   for (const [at, buyer] of members.entries()) {
     const seller = members[(at + 1) % members.length] as Entry;
-    const isInArea = buyer.areas.some((area) => places.neighboursOf(area).includes(seller.place));
+    const isInArea = places.isInAnyOf(buyer.areas, seller.place);
     if (!buyer.joinsCircles || !fits(buyer, seller, isInArea)) return undefined;
     terms = withLink(terms, buyer, seller);
   }

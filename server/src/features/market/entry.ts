@@ -47,7 +47,7 @@ export const NO_SLOT = -1;
 
 /** One member's plan as numbers. It is a view of a row, so it costs almost nothing to make. */
 export class Entry implements HomeSize {
-  private readonly start: number;
+  declare private readonly start: number;
 
   constructor(
     private readonly page: Page,
@@ -162,13 +162,6 @@ export class Entry implements HomeSize {
     this.page.bytes[this.start * 4 + IS_FILLED] = 0;
   }
 
-  /** A copy that later changes to the index leave alone. */
-  detach(): Entry {
-    const page = new Page(1);
-    page.words.set(this.page.words.subarray(this.start, this.start + ROW_WORDS));
-    return new Entry(page, 0, this.slot);
-  }
-
   private byte(offset: number): number {
     return this.page.bytes[this.start * 4 + offset] as number;
   }
@@ -188,5 +181,24 @@ export class Entries {
   at(slot: number): Entry {
     const page = (this.#pages[slot >> PAGE_BITS] ??= new Page(PAGE_ROWS));
     return new Entry(page, slot & (PAGE_ROWS - 1), slot);
+  }
+
+  /** Copies, side by side in memory. They are quick to go over again, and later changes leave them alone. */
+  copy(slots: readonly number[]): Entry[] {
+    const copies = new Page(slots.length);
+    // Fetching a scattered row is most of the cost. A loop that does little else has many on their way at once.
+    this.#copyWords(slots, copies.words, 0, ROW_WORDS - 1);
+    this.#copyWords(slots, copies.words, 1, 1);
+    return slots.map((slot, row) => new Entry(copies, row, slot));
+  }
+
+  #copyWords(slots: readonly number[], target: Int32Array, first: number, step: number): void {
+    for (let row = 0; row < slots.length; row++) {
+      const slot = slots[row] as number;
+      const source = (this.#pages[slot >> PAGE_BITS] as Page).words;
+      const start = (slot & (PAGE_ROWS - 1)) * ROW_WORDS;
+      for (let word = first; word < ROW_WORDS; word += step)
+        target[row * ROW_WORDS + word] = source[start + word] as number;
+    }
   }
 }

@@ -79,10 +79,10 @@ class LiveMarket extends EventEmitter<{ changed: [MarketChange]; reloaded: [] }>
     const found = await readPlanRows(ctx, market.places, memberIds);
     const rows = new Map(found.filter(accountTakesPart).map((row) => [row.id, row]));
     for (const memberId of memberIds) {
-      const [before, row] = [market.find(memberId)?.detach(), rows.get(memberId)];
+      const [before, row] = [market.copyOf(memberId), rows.get(memberId)];
       if (row) market.put(toPlan(market.places, row));
       else market.remove(memberId);
-      const entries = [before, market.find(memberId)?.detach()].filter((entry) => entry !== undefined);
+      const entries = [before, market.copyOf(memberId)].filter((entry) => entry !== undefined);
       this.emit('changed', { memberId, market, entries });
     }
   }

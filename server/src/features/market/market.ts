@@ -19,7 +19,7 @@ export class Market {
   static async load(read: (places: Places) => AsyncIterable<MemberPlan[]>): Promise<Market> {
     const market = new Market();
     for await (const plans of read(market.places)) for (const plan of plans) market.#add(plan, 'append');
-    await inTurns(market.shelves.sort());
+    for (const steps of [market.shelves.sort(), market.sellers.trim(), market.buyers.trim()]) await inTurns(steps);
     return market;
   }
 
@@ -41,6 +41,11 @@ export class Market {
     const slot = this.directory.find(memberId);
     const entry = slot === undefined ? undefined : this.entries.at(slot);
     return entry?.isFilled ? entry : undefined;
+  }
+
+  copyOf(memberId: string): Entry | undefined {
+    const entry = this.find(memberId);
+    return entry && this.entries.copy([entry.slot])[0];
   }
 
   /** For comparing a plan with the members here, whether or not the index holds it. */

@@ -14,6 +14,13 @@ export function latitudeSpan(km: number): number {
   return km / MIN_KM_PER_DEGREE;
 }
 
+function isWithin(km: number, one: Point, other: Point): boolean {
+  const span = latitudeSpan(km);
+  // No part of Australia is far enough south for a degree of longitude to shrink by half.
+  const mayBe = Math.abs(one.lat - other.lat) <= span && Math.abs(one.lng - other.lng) <= 2 * span;
+  return mayBe && distanceKm(one, other) <= km;
+}
+
 /** The first position below `length` at which `isReached` holds. Once true, it must stay true. */
 export function firstWhere(length: number, isReached: (position: number) => boolean): number {
   let [low, high] = [0, length];
@@ -63,12 +70,9 @@ export class Places {
 
   within(centre: Point, km: number): Place[] {
     const span = latitudeSpan(km);
-    // No part of Australia is far enough south for a degree of longitude to shrink by half.
-    const isClose = (place: Place): boolean =>
-      Math.abs(place.lng - centre.lng) <= 2 * span && distanceKm(centre, place) <= km;
     return this.#byLatitude
       .slice(this.#firstFrom(centre.lat - span), this.#firstFrom(centre.lat + span))
-      .filter(isClose);
+      .filter((place) => isWithin(km, centre, place));
   }
 
   /** The places that count as being in an area centred on this one, which includes itself. All are ordinals. */
@@ -79,6 +83,11 @@ export class Places {
       this.#neighbours.set(ordinal, neighbours);
     }
     return neighbours;
+  }
+
+  isInAnyOf(areas: readonly number[], place: number): boolean {
+    for (const area of areas) if (isWithin(AREA_RADIUS_KM, this.at(area), this.at(place))) return true;
+    return false;
   }
 
   /** The neighbours of any of these areas, each once. */

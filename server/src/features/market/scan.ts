@@ -8,6 +8,7 @@ import {
   lowestValueFor,
   MAX_POINTS,
   timePoints,
+  timeToSpare,
   type HomeSize,
 } from '@movematch/domain';
 import { typeBit } from './entry';
@@ -84,7 +85,8 @@ export class Scan {
     const [nearFlag, area] = [Number(stretch.isNear), areaPoints(stretch.isNear)];
     const { finance, pointsInRange, pointsOutOfRange } = stretch;
 
-    for (const [from, to] of this.#spansOf(stretch)) {
+    const spans: Span[] = stretch.isNear ? this.#bandsOn(stretch.shelf) : [[0, stretch.shelf.size]];
+    for (const [from, to] of spans) {
       for (let row = from; row < to; row++) {
         if (inMyAreas[places[row] as number] !== nearFlag) continue;
         const last = lastDay[row] as number;
@@ -92,15 +94,47 @@ export class Scan {
         const value = values[row] as number;
         const myScore = (value >= lowest && value <= highest ? pointsInRange : pointsOutOfRange) + area + shared;
         if (myScore < minScore || ((features[row] as number) & needed) !== needed) continue;
-        if (!this.#isLapsed(slots[row] as number, last)) visit(slots[row] as number, myScore, shared);
+        if (!this.#isLapsed(places[row] as number, last)) visit(slots[row] as number, myScore, shared);
       }
     }
   }
 
+  /** How many homes `visit` would find with no floor. */
   count(stretch: Stretch): number {
+    const { shelf, isNear, pointsInRange, pointsOutOfRange, bestScore } = stretch;
+    const isAllInRange = shelf.lowestValue >= this.#lowestValue && shelf.highestValue <= this.#highestValue;
+    const isValueSettled = isAllInRange || pointsInRange === pointsOutOfRange || !this.#mayBeInRange(shelf);
     let count = 0;
-    this.visit(stretch, 0, () => count++);
+    if (!isValueSettled || this.scope.features !== 0) {
+      this.visit(stretch, 0, () => count++);
+      return count;
+    }
+
+    // Most of a market is counted here, where only the dates are left to decide.
+    const timeNeeded = this.scope.minScore - (bestScore - MAX_POINTS.time);
+    const { inMyAreas } = this.outlook.masks;
+    for (const [from, to] of this.#bandsOn(shelf)) count += this.#countByDates(shelf, from, to, timeNeeded, inMyAreas);
+    return isNear ? count : this.#countByDates(shelf, 0, shelf.size, timeNeeded, undefined) - count;
+  }
+
+  /** Adds sign bits in place of testing, since a processor cannot guess which rows will pass. */
+  #countByDates(shelf: Shelf, from: number, to: number, timeNeeded: number, within: Uint8Array | undefined): number {
+    const { place: places, firstDay, lastDay } = shelf.columns;
+    const { firstDay: myFirstDay, lastDay: myLastDay } = this.outlook.me;
+    const latestToday = this.outlook.today.latest;
+    let count = 0;
+    for (let row = from; row < to; row++) {
+      const last = lastDay[row] as number;
+      const passes = ~timeToSpare(myFirstDay, myLastDay, firstDay[row] as number, last, timeNeeded) >>> 31;
+      const counts = within === undefined ? passes : passes & (within[places[row] as number] as number);
+      count = (count + counts) | 0;
+      if (last < latestToday && counts === 1 && this.#isLapsed(places[row] as number, last)) count--;
+    }
     return count;
+  }
+
+  #mayBeInRange(shelf: Shelf): boolean {
+    return shelf.highestValue >= this.#lowestValue && shelf.lowestValue <= this.#highestValue;
   }
 
   #addStretches(shelf: Shelf): void {
@@ -108,9 +142,8 @@ export class Scan {
     const isTypeWanted = (me.wantedTypes & typeBit(shelf.type)) !== 0;
     const pointsInRange = homePoints(isTypeWanted, bedsOutside(shelf, me.bedsMin, me.bedsMax) === 0);
     const pointsOutOfRange = homePoints(isTypeWanted, false);
-    const mayBeInRange = shelf.highestValue >= this.#lowestValue && shelf.lowestValue <= this.#highestValue;
     const finance = financePoints(me.isFinanceDecided && shelf.isFinanceDecided);
-    const bestAnywhere = (mayBeInRange ? pointsInRange : pointsOutOfRange) + finance + MAX_POINTS.time;
+    const bestAnywhere = (this.#mayBeInRange(shelf) ? pointsInRange : pointsOutOfRange) + finance + MAX_POINTS.time;
     for (const isNear of this.scope.onlyInMyAreas ? [true] : [true, false]) {
       const bestScore = bestAnywhere + areaPoints(isNear);
       if (bestScore >= this.scope.minScore)
@@ -118,14 +151,12 @@ export class Scan {
     }
   }
 
-  #spansOf({ shelf, isNear }: Stretch): Span[] {
-    if (!isNear) return [[0, shelf.size]];
+  #bandsOn(shelf: Shelf): Span[] {
     return this.#bands.map(([from, to]) => [shelf.firstRowFrom(from), shelf.firstRowFrom(to)]);
   }
 
-  /** The shelf's own column spares nearly every row a look at its entry. */
-  #isLapsed(slot: number, lastDay: number): boolean {
+  #isLapsed(place: number, lastDay: number): boolean {
     const { market, today } = this.outlook;
-    return lastDay < today.latest && isLapsed(market.entries.at(slot), today);
+    return lastDay < today.latest && isLapsed({ lastDay, state: market.places.at(place).state }, today);
   }
 }

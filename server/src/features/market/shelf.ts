@@ -9,8 +9,8 @@ type Column = (typeof COLUMNS)[number];
 type ShelfRow = Record<Column, number>;
 type Columns = Record<Column, Int32Array>;
 
-const ROOM_TO_GROW = 1.25;
-const roomFor = (rows: number): number => Math.ceil(rows * ROOM_TO_GROW) + 4;
+/** Doubling saves time during a load, and `sort` then gives the room back. */
+const GROWTH = { insert: 1.25, append: 2 };
 
 /** Latitude as a whole number that sorts the same way. */
 export const latitudeKey = (lat: number): number => Math.round(lat * 100_000);
@@ -46,7 +46,7 @@ export class Shelf implements HomeSize {
 
   insert(values: ShelfRow): void {
     const row = this.firstRowFrom(values.latitude);
-    this.#makeRoom();
+    this.#makeRoom(GROWTH.insert);
     for (const name of COLUMNS) this.columns[name].copyWithin(row + 1, row, this.size);
     this.#write(row, values);
   }
@@ -59,7 +59,7 @@ export class Shelf implements HomeSize {
 
   /** For loading in bulk. The shelf is out of order until `sort` is called. */
   append(values: ShelfRow): void {
-    this.#makeRoom();
+    this.#makeRoom(GROWTH.append);
     this.#write(this.size, values);
   }
 
@@ -75,9 +75,9 @@ export class Shelf implements HomeSize {
     this.columns = sorted;
   }
 
-  #makeRoom(): void {
+  #makeRoom(growth: number): void {
     if (this.size < this.columns.slot.length) return;
-    const grown = makeColumns(roomFor(this.size));
+    const grown = makeColumns(Math.ceil(this.size * growth) + 4);
     for (const name of COLUMNS) grown[name].set(this.columns[name]);
     this.columns = grown;
   }

@@ -29,7 +29,7 @@ export function accountTakesPart({ status, verificationStatus }: Account): boole
   return status === 'active' && verificationStatus === 'verified';
 }
 
-export function isLapsed(member: Entry, today: Today): boolean {
+export function isLapsed(member: Pick<Entry, 'lastDay' | 'state'>, today: Today): boolean {
   return member.lastDay < today.latest && member.lastDay < today.in[member.state];
 }
 
