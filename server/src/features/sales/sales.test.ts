@@ -289,8 +289,14 @@ describe('my move', () => {
     await seller.call(profileRoutes.addPhoto, { files: { photo: await plainJpeg() } });
     const oldHomeId = seller.profile.ownedProperty.id;
     expect((await seller.refusal(routes.startNewMove)).code).toBe('move_unfinished');
+    const asked = await addHomeowner(server);
+    await seller.call(matchRoutes.connect, on(matchIdOf(seller.id, asked.id)));
     await tick(seller, saleId, 'settled');
     await finishMove(seller);
+    expect((await asked.call(matchRoutes.counts)).incoming).toBe(0);
+    expect(await buyer.call(matchRoutes.detail, on(matchIdOf(buyer.id, seller.id)))).toMatchObject({
+      status: 'connected',
+    });
     expect((await seller.call(routes.finishMove)).movedAt).not.toBeNull();
     expect(await stateOf(seller)).toBe('sold, not looking');
     expect((await seller.refusal(routes.unmarkDoneElsewhere, half('buying'))).code).toBe('move_ended');
