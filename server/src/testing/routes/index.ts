@@ -1,5 +1,6 @@
 import type { ClientEvents, Route } from '@movematch/domain';
 import { FEATURES } from '../../features';
+import type { Job } from '../../jobs/scheduler';
 import type { ApiClient } from '../client';
 import type { Scenes } from '../scenes';
 import { circleCases } from './circles';
@@ -36,6 +37,7 @@ export const ROUTE_CASES: RouteCase[] = [
 ];
 
 export const SERVED_ROUTES: Route[] = FEATURES.flatMap(({ endpoints }) => endpoints.map(({ route }) => route));
+export const SERVED_JOBS: Job[] = FEATURES.flatMap(({ jobs = [] }) => jobs);
 export const SERVED_EVENTS: string[] = FEATURES.flatMap(({ socketEvents = {} }) => Object.keys(socketEvents));
 
 function usualCaller({ access }: Route, { stage }: Scenes): ApiClient | Promise<ApiClient> {
