@@ -1,4 +1,5 @@
-import { detailsRoutes, offerRoutes, viewingRoutes, worksheetRoutes } from '@movematch/domain';
+import { detailsRoutes, viewingRoutes, worksheetRoutes } from '@movematch/domain';
+import { agreeSale } from '../sales';
 import { arrangeViewing, askToView, TEST_ADDRESS, theirHomeId, viewingTime } from '../viewings';
 import { about, onNewChat, sending, type RouteCase } from './examples';
 import { IN_CHAT, MEMBERS, VERIFIED } from './outcomes';
@@ -21,8 +22,9 @@ const onConfirmed = about(async (scenes) => {
 const SHARING = { legalName: 'Invented Member', phone: '0491 570 006', address: TEST_ADDRESS, agent: true };
 
 const onSharedSale = about(async (scenes) => {
-  const made = await scenes.openOffer();
-  await made.other.call(offerRoutes.accept, { params: made.offer });
+  // A home that is handed out again may be under offer already.
+  const made = await scenes.conversation(await scenes.newcomer());
+  await agreeSale(made.other, made.member, made.id);
   await made.other.call(detailsRoutes.change, { params: made, body: SHARING });
   return made;
 });
