@@ -4,7 +4,19 @@ import type { ReactNode } from 'react';
 import { storeRead, useRead } from '@/api';
 import { useTranslate } from '@/i18n';
 import { formatDay, haptics } from '@/lib';
-import { ask, Button, Callout, Card, CentredMessage, IconLine, Loaded, Screen, Text, useToastedAction } from '@/ui';
+import {
+  ask,
+  Button,
+  Callout,
+  Card,
+  CentredMessage,
+  IconLine,
+  LARGEST_BAR_SCALE,
+  Loaded,
+  Screen,
+  Text,
+  useToastedAction,
+} from '@/ui';
 import { CircleFacts, CircleTag } from './CircleFacts';
 import { CircleLinks } from './CircleLinks';
 import { CirclePicture } from './CirclePicture';
@@ -53,8 +65,8 @@ function CirclePage({ circle }: { circle: Circle }): ReactNode {
         {progress ? <Settlement progress={progress} /> : <CircleFacts circle={circle} />}
         {lapsesAt && <IconLine icon="time-outline" text={t('circles.lapses', { day: formatDay(lapsesAt) })} />}
       </Card>
-      <CircleLinks circle={circle} />
       <Callout message={t('circles.dependence')} />
+      <CircleLinks circle={circle} />
       {status !== 'suggested' && <LeaveButton circle={circle} />}
     </>
   );
@@ -84,7 +96,7 @@ function JoinButton({ circle: { id, joinedCount, members } }: { circle: Circle }
   };
   return (
     <>
-      <Text size="detail" colour="second" className="text-center">
+      <Text size="detail" colour="second" className="text-center" maxFontSizeMultiplier={LARGEST_BAR_SCALE}>
         {t(joinedCount === members.length - 1 ? 'circles.joinLastNote' : 'circles.joinNote')}
       </Text>
       <Button label={t('circles.join')} busy={join.isPending} onPress={onPress} />

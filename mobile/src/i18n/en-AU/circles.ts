@@ -43,7 +43,7 @@ export const circles = {
     'Each sale depends on the others, and nothing here is binding. Your settlement agents arrange for all of them to settle on one day.',
   see: 'See this circle',
   join: "I'm interested",
-  joinNote: 'We will ask the others. Chats open once everyone has joined.',
+  joinNote: 'Chats open once everyone has joined.',
   joinLastNote: 'You are the last to join, so this opens your chats.',
   decline: 'No thanks',
   leave: 'Leave this circle',
