@@ -1,7 +1,7 @@
 import { matchIdOf, matchRoutes, plusDays, profileRoutes, safetyRoutes, todayIn } from '@movematch/domain';
 import { distanceKm } from '@movematch/domain/suburbs';
 import { eq } from 'drizzle-orm';
-import { profiles } from '../db/schema';
+import { profiles, users } from '../db/schema';
 import { transact } from '../db/transaction';
 import { inventMembers, take, type InventedMember } from '../demo/invent';
 import { memberStore } from '../demo/store';
@@ -16,15 +16,16 @@ export const EDIT_KINDS = [
 ];
 export type EditKind = (typeof EDIT_KINDS)[number];
 
-type Progress = Partial<Pick<typeof profiles.$inferInsert, 'homeState' | 'isLooking' | 'joinsCircles'>>;
+type Progress = Pick<typeof profiles.$inferInsert, 'homeState' | 'isLooking'> | { joinsCircles: boolean };
 
 const PERTH = { lat: -31.95, lng: 115.86 };
 const SPARE_PROFILES = 100;
 
-/** Writes what a sale or a setting would leave on the profile, and tells the servers. */
+/** Writes what a sale or a setting would leave, and tells the servers. */
 export function setProgress({ ctx }: MemberHost, memberId: string, progress: Progress): Promise<void> {
   return transact(ctx, async (work) => {
-    await work.db.update(profiles).set(progress).where(eq(profiles.userId, memberId));
+    if ('joinsCircles' in progress) await work.db.update(users).set(progress).where(eq(users.id, memberId));
+    else await work.db.update(profiles).set(progress).where(eq(profiles.userId, memberId));
     await announceMemberChanged(work, memberId);
   });
 }

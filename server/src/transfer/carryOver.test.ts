@@ -3,6 +3,7 @@ import { cpSync, renameSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 import {
   accountRoutes,
+  circleRoutes,
   detailsRoutes,
   offerRoutes,
   privacyRoutes,
@@ -59,10 +60,7 @@ type Cast = Awaited<ReturnType<typeof beforeTheBackup>>;
 
 async function stopThings(server: TestServer, { admin, leaver, blocked, suspended, sharing, photo }: Cast) {
   await sharePhone(sharing, null);
-  await server.ctx.db
-    .update(tables.profiles)
-    .set({ joinsCircles: false })
-    .where(eq(tables.profiles.userId, sharing.a.id));
+  await sharing.a.call(circleRoutes.chooseCircles, { body: { joinsCircles: false } });
   await blocked.a.call(safetyRoutes.blockMember, { params: { id: blocked.b.id } });
   await blocked.a.call(safetyRoutes.blockMember, { params: { id: (await addHomeowner(server)).id } });
   await blocked.a.call(profileRoutes.removePhoto, { params: { id: photo.id } });
@@ -111,7 +109,7 @@ async function expectStillStopped(
 
   const details = await (await signIn(sharing.b)).call(detailsRoutes.read, { params: { id: sharing.conversationId } });
   expect(details.theirs.phone).toBeNull();
-  expect(await db.$count(tables.profiles, eq(tables.profiles.joinsCircles, false))).toBe(1);
+  expect(await db.$count(tables.users, eq(tables.users.joinsCircles, false))).toBe(1);
 }
 
 describe('a restore of a backup that was made beside the running server', () => {

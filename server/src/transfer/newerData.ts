@@ -21,8 +21,6 @@ import type { Progress } from './progress';
 export interface NewerData {
   name: string;
   database: Database;
-  /** The operator said that it is newer, where otherwise it was only found. */
-  isNamed: boolean;
 }
 
 export const NO_NEWER_DATA =
@@ -43,7 +41,7 @@ async function openSource(config: Config, source: string): Promise<Database> {
 }
 
 /** `source` is a data folder or a PostgreSQL URL. */
-export async function openNewerData(config: Config, source: string, isNamed: boolean): Promise<NewerData> {
+export async function openNewerData(config: Config, source: string): Promise<NewerData> {
   const database = await openSource(config, source).catch((error: unknown) => {
     if (error instanceof FolderInUse) throw error;
     const cause = error instanceof OperatorError ? `\n${error.message}` : '';
@@ -51,7 +49,7 @@ export async function openNewerData(config: Config, source: string, isNamed: boo
       `The newer data cannot be read. If it is beyond repair, move it away and restore without it.${cause}`,
     );
   });
-  return { name: isDatabaseUrl(source) ? 'PostgreSQL' : source, database, isNamed };
+  return { name: isDatabaseUrl(source) ? 'PostgreSQL' : source, database };
 }
 
 /** The last readable backup that follows this one in its folder, unpacked inside `scratch`. */
@@ -67,7 +65,7 @@ export async function openNewerBackup(
     emptyFolder(cwd);
     try {
       extract({ file: name, cwd, strict: true, sync: true }, [DATABASE_FOLDER]);
-      return { name, database: await openSource(config, cwd), isNamed: false };
+      return { name, database: await openSource(config, cwd) };
     } catch {
       progress(`${name} cannot be read, and is passed over.`);
     }
@@ -79,7 +77,7 @@ export async function openNewerBackup(
 export async function carryOver(ctx: AppContext, newer: NewerData, progress: Progress): Promise<void> {
   const { db } = newer.database;
   // Anything else would bring older passwords, and take away what it has merely never seen.
-  const isLater = (newer.isNamed || (await hasEveryMark(db, ctx.db))) && (await knowsEveryMember(db, ctx.db));
+  const isLater = (await hasEveryMark(db, ctx.db)) && (await knowsEveryMember(db, ctx.db));
   progress(
     isLater
       ? `Taking later deletions, passwords, blocks and suspensions from ${newer.name}`

@@ -41,7 +41,7 @@ export async function restore(
   const source = options.newer ?? (holdsDatabase(dataDir) ? dataDir : undefined);
   const keyFolders = [config.DATA_DIR, dataDir, ...(source && !isDatabaseUrl(source) ? [source] : [])];
   const SECRET_KEY = config.SECRET_KEY ?? keyFolders.map(readKeyFile).find(Boolean);
-  const live = source ? await openNewerData(config, source, source === options.newer) : undefined;
+  const live = source ? await openNewerData(config, source) : undefined;
 
   await fillThroughStaging(config.DATA_DIR, async (staging) => {
     progress('Unpacking');
@@ -69,7 +69,7 @@ export async function restore(
 export async function finishRestore(config: Config, source: string | undefined, progress: Progress): Promise<void> {
   if (!config.DATABASE_URL) throw new OperatorError('Set DATABASE_URL to the database that was restored.');
   if (source === config.DATABASE_URL) throw new OperatorError('--newer must name another database than DATABASE_URL.');
-  const live = source ? await openNewerData(config, source, true) : undefined;
+  const live = source ? await openNewerData(config, source) : undefined;
   await withContext(config, (ctx) => bringInLine(ctx, live, progress)).finally(live?.database.close);
 }
 

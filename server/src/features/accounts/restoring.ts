@@ -13,8 +13,19 @@ export async function signEveryoneOut({ db }: AppContext): Promise<void> {
 
 /** Who each member is, how they sign in, and whether they are to be matched and mailed. */
 export async function carryOverAccounts(ctx: AppContext, newer: Db): Promise<void> {
-  const { id, firstName, lastInitial, email, emailConfirmedAt, passwordHash, paused, notifications } = users;
-  const carried = { id, firstName, lastInitial, email, emailConfirmedAt, passwordHash, paused, notifications };
+  const { id, firstName, lastInitial, email, emailConfirmedAt, passwordHash, paused, joinsCircles, notifications } =
+    users;
+  const carried = {
+    id,
+    firstName,
+    lastInitial,
+    email,
+    emailConfirmedAt,
+    passwordHash,
+    paused,
+    joinsCircles,
+    notifications,
+  };
   const changed = rowsOnlyIn(newer, ctx.db, (db, isInSlice) => db.select(carried).from(users).where(isInSlice(id)));
   const accounts: Pick<typeof users.$inferSelect, 'id' | 'email'>[] = [];
   for await (const account of changed) accounts.push(account);

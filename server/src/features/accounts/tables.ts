@@ -38,6 +38,8 @@ export const users = pgTable(
         sql`case when deletion_requested_at is not null then 'deletionRequested' when suspended_at is not null then 'suspended' when paused then 'paused' else 'active' end`,
       ),
     verificationStatus: text({ enum: VERIFICATION_STATUSES }).notNull().default('none'),
+    /** Kept here because a new move starts a new profile. */
+    joinsCircles: boolean().notNull().default(true),
     pushToken: text(),
     notifications: jsonb()
       .$type<NotificationSettings>()

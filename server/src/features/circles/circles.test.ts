@@ -24,6 +24,7 @@ import {
   circlePlan,
   connectMembers,
   DATABASE_KINDS,
+  finishMove,
   firstCircleOf,
   formCircle,
   MailedMarket,
@@ -149,6 +150,16 @@ describe.each(DATABASE_KINDS)('on the %s database', (kind) => {
       expect(await chats(ada)).toHaveLength(2);
       expect((await join(ada, circle)).status).toBe('broken');
     }
+  });
+
+  test('a member who has left circles stays out of them through a new move', async () => {
+    const member = await addHomeowner(server);
+    await member.call(routes.chooseCircles, { body: { joinsCircles: false } });
+    await finishMove(member);
+    await member.call(saleRoutes.startNewMove);
+    expect((await member.call(routes.formedCircles)).joinsCircles).toBe(false);
+    await member.call(profileRoutes.save, { body: profileInput({}, server.clock.now()) });
+    expect((await member.call(routes.formedCircles)).joinsCircles).toBe(false);
   });
 
   test('a block between members who are not neighbours removes the circle, and an edit breaks a forming one', async () => {

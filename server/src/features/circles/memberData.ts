@@ -3,23 +3,19 @@ import type { AppContext } from '../../context';
 import type { Db } from '../../db/database';
 import { transact } from '../../db/transaction';
 import type { ExportSection, MemberData } from '../../memberData';
-import { profiles } from '../profile/tables';
 import { breakCircle, eraseCirclesOf, leaveCircles, reviewCirclesOf } from './breaking';
+import { readJoinsCircles } from './reading';
 import { idsOf } from './stored';
 import { circleMembers, circles } from './tables';
 
-const exportCircles: ExportSection = async ({ db }, id) => {
+const exportCircles: ExportSection = async (ctx, id) => {
   const { circleId, home, joinedAt, userId } = circleMembers;
-  const [choice] = await db
-    .select({ joinsCircles: profiles.joinsCircles })
-    .from(profiles)
-    .where(eq(profiles.userId, id));
-  const memberships = await db
+  const memberships = await ctx.db
     .select({ circleId, status: circles.status, home, joinedAt })
     .from(circleMembers)
     .innerJoin(circles, eq(circles.id, circleId))
     .where(eq(userId, id));
-  return { joinsCircles: choice?.joinsCircles ?? true, memberships };
+  return { joinsCircles: await readJoinsCircles(ctx, id), memberships };
 };
 
 async function breakAgain(ctx: AppContext, newer: Db): Promise<void> {

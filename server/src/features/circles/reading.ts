@@ -1,6 +1,8 @@
 import { DAY_MS, INVITATION_DAYS, MAX_CIRCLES, type Circle } from '@movematch/domain';
+import { eq } from 'drizzle-orm';
 import type { AppContext } from '../../context';
-import { notFound } from '../../errors';
+import { notFound, theRow } from '../../errors';
+import { users } from '../accounts/tables';
 import { findCircles } from '../market';
 import { readViewer, type Viewer } from '../matching';
 import { recheck, type LiveCircle } from './recheck';
@@ -62,13 +64,17 @@ export async function listCircles(ctx: AppContext, memberId: string): Promise<Ci
   return [...(await viewStored(ctx, viewer, underWay)), ...suggested].slice(0, MAX_CIRCLES);
 }
 
+export async function readJoinsCircles({ db }: AppContext, memberId: string): Promise<boolean> {
+  return theRow(await db.select().from(users).where(eq(users.id, memberId))).joinsCircles;
+}
+
 export async function listFormed(
   ctx: AppContext,
   memberId: string,
 ): Promise<{ items: Circle[]; joinsCircles: boolean }> {
   const outset = await readOutset(ctx, memberId);
   const items = outset ? await viewStored(ctx, outset.viewer, withStatus(outset.stored, 'formed')) : [];
-  return { items, joinsCircles: outset?.viewer.plan.joinsCircles ?? true };
+  return { items, joinsCircles: await readJoinsCircles(ctx, memberId) };
 }
 
 /** An id names nobody, so it is sought among the member's own circles. Any other is as good as made up. */

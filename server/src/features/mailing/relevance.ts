@@ -44,7 +44,8 @@ function stillTrue(now: SQL): Partial<Record<NoticeKind, SQL>> {
     datesLapsing: sql`select from profiles where user_id = notices.user_id and ${isLapsing(now)}`,
     newFits: bothStill(sql`theirs.home_state = 'forSale' and mine.is_looking`),
     newBuyers: bothStill(sql`theirs.is_looking and mine.home_state = 'forSale'`),
-    newCircles: bothStill(sql`theirs.is_looking and mine.is_looking and mine.joins_circles`),
+    newCircles: bothStill(sql`theirs.is_looking and mine.is_looking
+      and (select joins_circles from users where id = mine.user_id)`),
     staffQueues: staffWorkSince(new Date(0)),
   };
 }

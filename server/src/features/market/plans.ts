@@ -29,7 +29,7 @@ export const planColumns = {
   featuresPresent: profiles.featuresPresent,
   homeState: profiles.homeState,
   isLooking: profiles.isLooking,
-  joinsCircles: profiles.joinsCircles,
+  joinsCircles: users.joinsCircles,
 };
 
 export type PlanRow = InferColumnsDataTypes<typeof planColumns>;

@@ -2,6 +2,7 @@ import { and, eq, isNotNull, isNull, or, sql, type SQL } from 'drizzle-orm';
 import type { Work } from '../../db/transaction';
 import type { MemberData } from '../../memberData';
 import { refreshScreens } from '../../realtime/announce';
+import { carryOverChoices } from './restoring';
 import { connectNotes, matchChoices } from './tables';
 
 /** Connects to and from the member were about their last move. Hides are about people, and stay. */
@@ -26,6 +27,7 @@ const isUnanswered = sql`not exists (
 export const memberData: MemberData = {
   onMoveEnded: (work, memberId) => dropConnects(work, memberId, isUnanswered),
   onNewMove: dropConnects,
+  carryOver: carryOverChoices,
   textTables: [connectNotes],
   exportSections: {
     matchChoices: ({ db }, id) => db.select().from(matchChoices).where(eq(matchChoices.userId, id)),

@@ -1,4 +1,4 @@
-import { and, isNotNull } from 'drizzle-orm';
+import { and, eq, isNotNull, ne } from 'drizzle-orm';
 import type { AppContext } from '../../context';
 import type { Db } from '../../db/database';
 import { rowsOnlyIn } from '../../db/differences';
@@ -7,7 +7,23 @@ import { lockMembers } from '../accounts';
 import { users } from '../accounts/tables';
 import { block } from './blocking';
 import { suspend } from './standing';
-import { blocks } from './tables';
+import { blocks, reports } from './tables';
+
+/** A closed report keeps its conversation private, and is the record of a suspension that was lifted. */
+async function carryOverDecisions(ctx: AppContext, newer: Db): Promise<void> {
+  const { id, reportedId, status, isSuspensionLifted } = reports;
+  const decided = rowsOnlyIn(newer, ctx.db, (db, isInSlice) =>
+    db
+      .select({ id, reportedId, status, isSuspensionLifted })
+      .from(reports)
+      .where(and(isInSlice(reportedId), ne(status, 'open'))),
+  );
+  for await (const report of decided) {
+    if (report.isSuspensionLifted)
+      await ctx.db.update(users).set({ suspendedAt: null }).where(eq(users.id, report.reportedId));
+    await ctx.db.update(reports).set(report).where(eq(id, report.id));
+  }
+}
 
 /** Through the same steps as when they were made, so that chats close and offers are withdrawn. */
 export async function carryOverBlocksAndSuspensions(ctx: AppContext, newer: Db): Promise<void> {
@@ -20,6 +36,8 @@ export async function carryOverBlocksAndSuspensions(ctx: AppContext, newer: Db):
     });
   }
 
+  // First, so that someone who was reinstated and then suspended again ends up suspended.
+  await carryOverDecisions(ctx, newer);
   const newlySuspended = rowsOnlyIn(newer, ctx.db, (db, isInSlice) =>
     db
       .select({ id: users.id })

@@ -5,6 +5,7 @@ import type { ExportSection, MemberData } from '../../memberData';
 import { users } from '../accounts/tables';
 import { offersOf, withdrawWhere } from './closing';
 import { eraseOffersOf } from './erasing';
+import { closeOffersEndedSince } from './restoring';
 import { offers } from './tables';
 
 const offersWhere =
@@ -40,4 +41,5 @@ export const memberData: MemberData = {
   onSuspension: withdrawAllOf,
   onDeletionRequest: withdrawAllOf,
   onPurge: eraseOffersOf,
+  carryOver: closeOffersEndedSince,
 };

@@ -7,7 +7,7 @@ import { exportHeldFigures } from './figures';
 import { retireHome } from './homeSummaries';
 import { destroyPhotos } from './photos';
 import { readProfile } from './read';
-import { carryOverWithdrawals, listPhotoFiles } from './restoring';
+import { dropPhotosRemovedSince, listPhotoFiles } from './restoring';
 import { homes, profiles } from './tables';
 
 async function* exportPhotos({ media }: AppContext, memberId: string): AsyncGenerator<DataExport['photos']> {
@@ -29,5 +29,5 @@ export const memberData: MemberData = {
   // Left to the account's cascade, a row that refers to both a member and their home would be checked half-way.
   onPurge: ({ db }, memberId) => db.delete(homes).where(eq(homes.ownerId, memberId)),
   storedFiles: listPhotoFiles,
-  carryOver: carryOverWithdrawals,
+  carryOver: dropPhotosRemovedSince,
 };

@@ -95,7 +95,6 @@ export const profiles = pgTable('profiles', {
   // Both follow from the home and its sales. `sales` keeps them true, so that the index needs no join.
   homeState: text({ enum: HOME_STATES }).notNull().default('forSale'),
   isLooking: boolean().notNull().default(true),
-  joinsCircles: boolean().notNull().default(true),
 });
 
 /** Each estimate and home suburb that a member has held while verified. Going back to one is not a new value. */

@@ -2,6 +2,7 @@ import { eq } from 'drizzle-orm';
 import type { MemberData } from '../../memberData';
 import { readAgent } from './agent';
 import { closeOpenRequests } from './followMember';
+import { closeRequestsClosedSince } from './restoring';
 import { settlementAgents, teamRequests } from './tables';
 
 export const memberData: MemberData = {
@@ -13,4 +14,5 @@ export const memberData: MemberData = {
     buyingAgent: (ctx, id) => readAgent(ctx, id, 'buying'),
   },
   onDeletionRequest: closeOpenRequests,
+  carryOver: closeRequestsClosedSince,
 };

@@ -4,6 +4,7 @@ import type { MemberData } from '../../memberData';
 import { refreshScreens } from '../../realtime/announce';
 import { cancelUpcoming } from './changes';
 import { loadViewings, viewingsOf } from './reading';
+import { cancelViewingsChangedSince } from './restoring';
 import { viewings } from './tables';
 
 const cancelAllOf = (work: Work, memberId: string): Promise<void> =>
@@ -23,4 +24,5 @@ export const memberData: MemberData = {
   onSuspension: cancelAllOf,
   onDeletionRequest: removeFromCards,
   onMoveEnded: cancelAllOf,
+  carryOver: cancelViewingsChangedSince,
 };
