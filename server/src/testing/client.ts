@@ -14,6 +14,7 @@ export interface LooseInput {
   params?: unknown;
   query?: unknown;
   body?: unknown;
+  headers?: Record<string, string>;
   files?: Record<string, Uint8Array | undefined>;
 }
 
@@ -25,12 +26,12 @@ export class ApiClient {
   ) {}
 
   /** The response as it is, for tests of headers and bad input. */
-  send(route: Route, { params, query, body, files }: LooseInput = {}): Promise<Response> {
+  send(route: Route, { params, query, body, files, headers: given }: LooseInput = {}): Promise<Response> {
     const url = new URL(routeUrl(route, params), this.baseUrl);
     for (const [name, value] of Object.entries(query ?? {}))
       if (value !== undefined) url.searchParams.set(name, String(value));
 
-    const headers = new Headers(this.token ? { authorization: `Bearer ${this.token}` } : {});
+    const headers = new Headers({ ...given, ...(this.token && { authorization: `Bearer ${this.token}` }) });
     if (route.files) return fetch(url, { method: route.method, headers, body: multipart(body, files) });
     if (body !== undefined) headers.set('content-type', 'application/json');
     return fetch(url, { method: route.method, headers, body: JSON.stringify(body) });
