@@ -1,4 +1,4 @@
-import { readdirSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import typescript from 'typescript-eslint';
@@ -11,14 +11,40 @@ const workspace = (name) => ({
   message: 'The app and the server share code only through @movematch/domain.',
 });
 
-/** A path into one of a workspace's features, by alias or from any depth. */
-function featureInsides(name, { except } = {}) {
-  const features = readdirSync(new URL(`${name}/src/features`, import.meta.url), { withFileTypes: true })
+const featuresOf = (name) =>
+  readdirSync(new URL(`${name}/src/features`, import.meta.url), { withFileTypes: true })
     .filter((entry) => entry.isDirectory())
     .map((entry) => entry.name);
+
+/** A path into one of a workspace's features, by alias or from any depth. */
+function featureInsides(name, { except } = {}) {
   return {
-    regex: `(/features/|^(\\.\\./)+)(${features.join('|')})/${except ? `(?!${except}$)` : ''}`,
+    regex: `(/features/|^(\\.\\./)+)(${featuresOf(name).join('|')})/${except ? `(?!${except}$)` : ''}`,
     message: 'Import a feature through its index, not its files.',
+  };
+}
+
+/** A server feature's tables, by their names in code and in SQL. */
+function tablesOf(feature) {
+  const file = new URL(`server/src/features/${feature}/tables.ts`, import.meta.url);
+  const declared = existsSync(file) ? readFileSync(file, 'utf8').matchAll(/(\w+) = pgTable\(\s*'(\w+)'/g) : [];
+  return [...declared].flatMap((match) => match.slice(1));
+}
+
+function writesOnlyItsOwnTables(feature, _index, features) {
+  const others = features
+    .filter((other) => other !== feature)
+    .flatMap(tablesOf)
+    .join('|');
+  const writes = [
+    `CallExpression[callee.property.name=/^(insert|update|delete)$/] > Identifier[name=/^(${others})$/]`,
+    `TemplateElement[value.raw=/(insert into|update|delete from) (${others})\\b/]`,
+  ];
+  const message = 'Only the feature that owns a table writes to it.';
+  return {
+    files: [`server/src/features/${feature}/**`],
+    ignores: TESTS,
+    rules: { 'no-restricted-syntax': ['error', ...writes.map((selector) => ({ selector, message }))] },
   };
 }
 
@@ -72,6 +98,7 @@ export default defineConfig(
     }),
   },
   { files: ['server/**'], rules: restrictImports(workspace('mobile'), featureInsides('server', { except: 'tables' })) },
+  featuresOf('server').map(writesOnlyItsOwnTables),
   {
     files: ['{domain,server}/src/**'],
     ignores: TESTS,

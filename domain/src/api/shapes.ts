@@ -1,9 +1,14 @@
 import { z } from 'zod';
-import { lenient } from '../values/text';
+import { exactText, lenient } from '../values/text';
 import { wholeNumber } from '../values/numbers';
 
 export const idSchema = z.guid('This is not a valid id.').toLowerCase();
 export const idParams = z.object({ id: idSchema });
+
+const NEEDS_CLIENT_ID = 'Give the message a clientId.';
+
+/** The sender's own id for a message or an offer, which makes sending it again safe. */
+export const clientIdSchema = exactText(100, NEEDS_CLIENT_ID).min(1, NEEDS_CLIENT_ID);
 
 /** A moment in time, as ISO 8601 in UTC. */
 export const instantSchema = z.string().meta({ format: 'date-time' });

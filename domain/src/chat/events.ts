@@ -1,13 +1,9 @@
 import { z } from 'zod';
 import type { ErrorBody, ErrorCode } from '../api/errors';
-import { idSchema } from '../api/shapes';
-import { exactText } from '../values/text';
+import { clientIdSchema, idSchema } from '../api/shapes';
 import { messageTextSchema, seqSchema, type Message } from './message';
 
-const NEEDS_CLIENT_ID = 'Give the message a clientId.';
 const NEEDS_OBJECT = 'Send an object.';
-
-export const clientIdSchema = exactText(100, NEEDS_CLIENT_ID).min(1, NEEDS_CLIENT_ID);
 
 export const sendFrameSchema = z.object(
   { clientId: clientIdSchema, conversationId: idSchema, text: messageTextSchema },

@@ -1,7 +1,6 @@
 import { z } from 'zod';
 import { defineRoutes } from '../api/route';
-import { idParams, idSchema, pageQueryFields, pageSchema } from '../api/shapes';
-import { clientIdSchema } from '../chat/events';
+import { clientIdSchema, idParams, idSchema, pageQueryFields, pageSchema } from '../api/shapes';
 import { offerSchema } from './offer';
 import { offerInputSchema } from './terms';
 

@@ -1,4 +1,5 @@
 import { expect, test, vi } from 'vitest';
+import { systemClock } from '../clock';
 import { createScratchDatabase, startTestServer, TEST_POSTGRES_URL } from '../testing';
 import { startScheduler } from './scheduler';
 
@@ -10,7 +11,7 @@ test.runIf(TEST_POSTGRES_URL)(
     const servers = await Promise.all([startTestServer({ env }), startTestServer({ env })]);
     const run = vi.fn(async () => {});
     const turns = servers.map(({ ctx }) => vi.spyOn(ctx.database, 'exclusively'));
-    const clock = { now: () => new Date('2027-01-01T00:00:00Z') };
+    const clock = { ...systemClock, now: () => new Date('2027-01-01T00:00:00Z') };
     const schedulers = servers.map(({ ctx }) =>
       startScheduler({ ...ctx, clock }, [{ name: 'test', schedule: '* * * * * *', run }]),
     );

@@ -1,4 +1,3 @@
-import { Cron } from 'croner';
 import { eq } from 'drizzle-orm';
 import type { AppContext } from '../context';
 import { hasRoom } from '../db/diskSpace';
@@ -56,7 +55,7 @@ export function startScheduler(ctx: AppContext, jobs: Job[]): Scheduler {
     for (const job of jobs.filter(({ isSlow = false }) => isSlow === slow)) await enqueue(job, false);
   }
 
-  const crons = jobs.map((job) => new Cron(job.schedule, { protect: true }, () => enqueue(job, true)));
+  const cancels = jobs.map((job) => ctx.clock.repeat(job.schedule, () => enqueue(job, true)));
   return {
     async catchUp() {
       await runInOrder(false);
@@ -67,7 +66,7 @@ export function startScheduler(ctx: AppContext, jobs: Job[]): Scheduler {
       await runInOrder(true);
     },
     async stop() {
-      for (const cron of crons) cron.stop();
+      for (const cancel of cancels) cancel();
       stopping.abort();
       await Promise.all(queues.values());
     },

@@ -8,6 +8,11 @@ export class MovableClock implements Clock {
     return new Date(Date.now() + this.#offsetMs);
   }
 
+  /** Tests run jobs themselves, so that none runs in the middle of a test because a real minute has begun. */
+  repeat(): () => void {
+    return () => undefined;
+  }
+
   advance(ms: number): void {
     this.#offsetMs += ms;
   }

@@ -8,6 +8,7 @@ export { actInConversation, requireParticipant, type ChatWork, type JoinedConver
 export { appendLine, appendMessage } from './append';
 export { openConversation } from './lifecycle';
 export { conversationsOf, homeIdOf, isBetween, partnerOf } from './pairs';
+export { markUnreadNoticed } from './unreadNotices';
 
 export const chatFeature: Feature = {
   endpoints,

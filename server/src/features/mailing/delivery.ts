@@ -1,39 +1,17 @@
 import { NOTICE_RULES } from '@movematch/domain';
-import { and, eq, gt, inArray, isNotNull, lte, or, sql } from 'drizzle-orm';
+import { eq, inArray } from 'drizzle-orm';
 import type { AppContext } from '../../context';
 import { isAddressRefused, type Mailer } from '../../mail';
 import { users } from '../accounts/tables';
+import { claimDueMail, settleMail } from '../notices';
 import { notices } from '../notices/tables';
 import { compose, type NamedNotice } from './compose';
 import { findRecipient, stopMail, type Recipient } from './recipient';
-import { instantOf, isWorthMailing } from './relevance';
+import { isWorthMailing } from './relevance';
 
-const LONGEST_RETRY_MINUTES = 30;
-
-/**
- * Takes a member's due notices by putting off their next try: 2 minutes, doubling to half an hour. So a failure or a
- * kill needs no write of its own, and no other server takes them meanwhile. Those already waiting for a retry come too.
- */
-async function claim({ db, clock }: AppContext, memberId: string): Promise<string[]> {
-  const now = clock.now();
-  const { userId, mailDueAt, attempts } = notices;
-  const minutes = sql`least(2 << least(${attempts}, 5), ${LONGEST_RETRY_MINUTES})`;
-  const isAnyDue = sql`exists (select from notices where user_id = ${memberId} and mail_due_at <= ${instantOf(now)})`;
-  const claimed = await db
-    .update(notices)
-    .set({ mailDueAt: sql`${instantOf(now)} + ${minutes} * interval '1 minute'`, attempts: sql`${attempts} + 1` })
-    .where(and(eq(userId, memberId), isNotNull(mailDueAt), or(lte(mailDueAt, now), gt(attempts, 0)), isAnyDue))
-    .returning({ id: notices.id });
-  return claimed.map(({ id }) => id);
-}
-
-async function settle(ctx: AppContext, named: NamedNotice[], mailedAt?: Date): Promise<void> {
+function settle(ctx: AppContext, named: NamedNotice[], mailedAt?: Date): Promise<void> {
   const ids = named.map(({ notice }) => notice.id);
-  if (ids.length === 0) return;
-  await ctx.db
-    .update(notices)
-    .set({ mailDueAt: null, formerEmail: null, attempts: 0, mailedAt })
-    .where(inArray(notices.id, ids));
+  return settleMail(ctx, ids, mailedAt);
 }
 
 function isWanted({ status, notifications, mailStatus }: Recipient, { notice }: NamedNotice): boolean {
@@ -66,7 +44,7 @@ async function send(ctx: AppContext, out: Outgoing, recipient: Recipient, named:
 
 /** Mails whatever is due for one member and still worth saying. Returns false if it has to be tried again. */
 export async function deliverTo(ctx: AppContext, out: Outgoing, memberId: string): Promise<boolean> {
-  const ids = await claim(ctx, memberId);
+  const ids = await claimDueMail(ctx, memberId);
   const recipient = await findRecipient(ctx, memberId);
   if (!recipient) return true;
   const { firstName, lastInitial } = users;

@@ -1,12 +1,14 @@
 import { MINUTE_MS, todayIn, type NoticeKind } from '@movematch/domain';
 import { eq, gt, lte, sql, type SQL } from 'drizzle-orm';
 import type { AppContext } from '../../context';
+import { instantOf } from '../../db/columns';
 import { serverState } from '../../db/tables';
 import { transact, type Work } from '../../db/transaction';
 import { findNewFits, indexedPlanRow, type NewFits, type PlanChange } from '../market';
+import { recordDigests } from '../notices';
 import { SUBURB_TIME_ZONE } from '../waiting';
 import { MORNING, nextMorning } from './morning';
-import { instantOf, staffWorkSince } from './relevance';
+import { staffWorkSince } from './relevance';
 import { planChanges } from './tables';
 
 const LAST_DIGEST = 'digest';
@@ -42,26 +44,18 @@ async function readChanges({ db }: AppContext): Promise<PlanChange[]> {
   }
 }
 
-/**
- * `news` gives `user_id, other_id`. A member has one row of each kind, which is used again each day, but never twice in
- * one: a digest that was interrupted starts over.
- */
-async function record({ db, clock }: AppContext, kind: NoticeKind, news: SQL): Promise<void> {
-  const now = instantOf(clock.now());
-  const dueAt = nextMorning(now, sql`coalesce(${SUBURB_TIME_ZONE}, 'Australia/Sydney')`);
-  await db.execute(sql`
-    insert into notices (user_id, other_id, kind, once_key, is_digest, created_at, mail_due_at)
-    select news.user_id, other.id, ${kind}, '', true, ${now}, ${dueAt}
+/** `news` gives `user_id, other_id`. */
+function record(ctx: AppContext, kind: NoticeKind, news: SQL): Promise<void> {
+  const now = instantOf(ctx.clock.now());
+  const found = sql`
+    select news.user_id, other.id, ${nextMorning(now, sql`coalesce(${SUBURB_TIME_ZONE}, 'Australia/Sydney')`)}
     from (${news}) as news(user_id, other_id)
     join users on users.id = news.user_id
     left join users as other on other.id = news.other_id
     left join profiles on profiles.user_id = news.user_id
     left join suburbs on suburbs.id = suburb_id
-    where users.email_confirmed_at is not null and users.notifications ->> 'digest' is distinct from 'false'
-    on conflict (user_id, kind, once_key) do update
-    set other_id = excluded.other_id, created_at = excluded.created_at, mail_due_at = excluded.mail_due_at,
-      seen_at = null, mailed_at = null
-    where notices.mailed_at is null or notices.mailed_at < excluded.mail_due_at - interval '12 hours'`);
+    where users.email_confirmed_at is not null and users.notifications ->> 'digest' is distinct from 'false'`;
+  return recordDigests(ctx, kind, now, found);
 }
 
 async function recordNews(ctx: AppContext, batch: NewFits[]): Promise<void> {

@@ -1,22 +1,15 @@
-import { DAY_MS, MINUTE_MS, type NoticeKind } from '@movematch/domain';
-import { sql, type SQL } from 'drizzle-orm';
+import { DAY_MS, MINUTE_MS } from '@movematch/domain';
+import { sql } from 'drizzle-orm';
 import type { AppContext } from '../../context';
-import { MAIL_WAIT_MINUTES } from '../notices';
+import { instantOf } from '../../db/columns';
+import { markUnreadNoticed } from '../chat';
+import { insertReminders, MAIL_WAIT_MINUTES } from '../notices';
 import { SUBURB_TIME_ZONE } from '../waiting';
 import { MORNING, nextMorning } from './morning';
-import { instantOf, isLapsing, isTomorrow } from './relevance';
+import { isLapsing, isTomorrow } from './relevance';
 
 const EXPIRY_WARNING_MS = 2 * DAY_MS;
 
-/** `found` gives `user_id, other_id, conversation_id, seq, record_id, once_key, mail_due_at`. */
-const record = (kind: NoticeKind, now: SQL, found: SQL): SQL => sql`
-  insert into notices (user_id, other_id, conversation_id, seq, record_id, once_key, mail_due_at, kind, created_at)
-  select *, ${kind}, ${now} from (${found}) as found on conflict do nothing`;
-
-/**
- * The statement that stores a message also dates its reader's inbox entry, which is all that a message costs.
- * The entry stays marked as noticed until the chat has been read.
- */
 export async function noticeUnreadMessages({ db, clock }: AppContext): Promise<void> {
   const now = instantOf(clock.now());
   const unreadBefore = instantOf(new Date(clock.now().getTime() - MAIL_WAIT_MINUTES.unanswered * MINUTE_MS));
@@ -25,15 +18,7 @@ export async function noticeUnreadMessages({ db, clock }: AppContext): Promise<v
     from marked join conversations on conversations.id = conversation_id
     join users as other on other.id = case member_a_id when user_id then member_b_id else member_a_id end
     where other.status in ('active', 'paused')`;
-  await db.execute(sql`
-    with marked as (
-      update inbox_entries set is_unread_noticed = true
-      where (conversation_id, user_id) in (
-        select conversation_id, user_id from inbox_entries
-        where unread_count > 0 and not is_unread_noticed and text_unread_since <= ${unreadBefore}
-        for no key update skip locked)
-      returning user_id, conversation_id, read_seq)
-    ${record('message', now, found)}`);
+  await db.execute(sql`with marked as (${markUnreadNoticed(unreadBefore)}) ${insertReminders('message', now, found)}`);
 }
 
 /** Each has a key, so it is recorded once however often this runs. */
@@ -54,7 +39,7 @@ export async function noticeDeadlines({ db, clock }: AppContext): Promise<void> 
     select user_id, null::uuid, null::uuid, null::int, null::uuid, latest::text, ${nextMorning(now, SUBURB_TIME_ZONE)}
     from profiles join suburbs on suburbs.id = suburb_id join users on users.id = user_id
     where ${isLapsing(now)} and status = 'active' and email_confirmed_at is not null`;
-  await db.execute(record('offerExpiring', now, offers));
-  await db.execute(record('viewingTomorrow', now, viewings));
-  await db.execute(record('datesLapsing', now, dates));
+  await db.execute(insertReminders('offerExpiring', now, offers));
+  await db.execute(insertReminders('viewingTomorrow', now, viewings));
+  await db.execute(insertReminders('datesLapsing', now, dates));
 }

@@ -1,4 +1,4 @@
-import type { Page, PastConnection } from '@movematch/domain';
+import { unlessFormer, type Page, type PastConnection } from '@movematch/domain';
 import { and, eq } from 'drizzle-orm';
 import type { AppContext } from '../../context';
 import { keyset } from '../../db/keyset';
@@ -48,7 +48,7 @@ export async function listPastConnections(
   const connections = rows.map(({ conversationId, createdAt, partner }) => ({
     conversationId,
     memberId: partner.id,
-    member: partner.status === 'deletionRequested' ? null : partner,
+    member: unlessFormer(partner),
     connectedAt: createdAt.toISOString(),
   }));
   return pageOf(connections, limit, (connection) => [connection.connectedAt, connection.conversationId]);

@@ -1,12 +1,11 @@
 import type { MemberRecord } from '@movematch/domain';
-import { and, eq, isNotNull, isNull } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import type { AppContext } from '../../context';
 import type { Work } from '../../db/transaction';
 import { notFound, Refusal } from '../../errors';
 import { forEachFeature } from '../../memberData';
 import { announceMemberChanged, refreshScreens, STAFF } from '../../realtime/announce';
-import { issueResetCode, transactAs, type Member } from '../accounts';
-import { users } from '../accounts/tables';
+import { clearSuspension, issueResetCode, markSuspended, transactAs, type Member } from '../accounts';
 import { recordStaffAction } from '../audit';
 import { readMemberRecord } from './directory';
 import { reports } from './tables';
@@ -27,22 +26,14 @@ export function actOnMember<Result>(
 /** Sessions stay open, so that the member can read why and can still ask for deletion. */
 export async function suspend(work: Work, member: Member): Promise<void> {
   if (member.role === 'admin') throw new Refusal('forbidden', 'A staff account cannot be suspended from here.');
-  await work.db
-    .update(users)
-    .set({ suspendedAt: work.clock.now() })
-    .where(and(eq(users.id, member.id), isNull(users.suspendedAt)));
+  await markSuspended(work, member.id);
   await forEachFeature(work, ({ onSuspension }) => onSuspension?.(work, member.id));
   await announceMemberChanged(work, member.id);
 }
 
 export function reinstate(ctx: AppContext, staffId: string, memberId: string): Promise<MemberRecord> {
   return actOnMember(ctx, staffId, memberId, async (work) => {
-    const lifted = await work.db
-      .update(users)
-      .set({ suspendedAt: null })
-      .where(and(eq(users.id, memberId), isNotNull(users.suspendedAt)))
-      .returning({ id: users.id });
-    if (lifted.length > 0) {
+    if (await clearSuspension(work, memberId)) {
       await work.db
         .update(reports)
         .set({ isSuspensionLifted: true })

@@ -5,6 +5,7 @@ import { memberData } from './memberData';
 import { dropOldNotices } from './record';
 import { listUpdates, markSeen } from './updates';
 
+export { claimDueMail, insertReminders, recordDigests, settleMail } from './mailQueue';
 export { MAIL_WAIT_MINUTES, recordEmailChange, recordNotice } from './record';
 export { headlineOf, IS_SEEN, UPDATE_KINDS } from './updates';
 

@@ -16,8 +16,7 @@ import { z } from 'zod';
 import type { AppContext } from '../../context';
 import type { Work } from '../../db/transaction';
 import { invalid, theRow } from '../../errors';
-import { readUser, transactAs } from '../accounts';
-import { users } from '../accounts/tables';
+import { markPaused, readUser, transactAs } from '../accounts';
 import { announceChange, announceWithdrawal } from './changes';
 import { guardFigures } from './figures';
 import { readProfile } from './read';
@@ -102,11 +101,7 @@ export async function setFinanceMode(work: Work, userId: string, financeMode: Fi
 
 export function setPaused(ctx: AppContext, userId: string, paused: boolean): Promise<User> {
   return transactAs(ctx, { id: userId, access: 'member' }, async (work) => {
-    const [changed] = await work.db
-      .update(users)
-      .set({ paused })
-      .where(and(eq(users.id, userId), ne(users.paused, paused)))
-      .returning({ id: users.id });
+    const changed = await markPaused(work, userId, paused);
     if (changed) await (paused ? announceWithdrawal(work, userId) : announceChange(work, userId));
     return readUser(work, userId);
   });

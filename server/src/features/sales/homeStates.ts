@@ -1,10 +1,11 @@
 import type { HomeState } from '@movematch/domain';
 import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
 import type { Work } from '../../db/transaction';
-import { announceMemberChanged, refreshScreens } from '../../realtime/announce';
+import { refreshScreens } from '../../realtime/announce';
 import { appendLine } from '../chat';
 import { announceOffers, lockOpenOffers, withdrawWhere } from '../offers';
 import { offers } from '../offers/tables';
+import { setProgress } from '../profile';
 import { homes, profiles } from '../profile/tables';
 import { sales, type SaleRow } from './tables';
 
@@ -63,8 +64,7 @@ export async function refreshHomeStates(work: Work, memberIds: string[]): Promis
   for (const before of stored) {
     const [after] = await work.db.select(trueState).from(homes).where(eq(homes.id, before.propertyId));
     if (!after || (after.homeState === before.homeState && after.isLooking === before.isLooking)) continue;
-    await work.db.update(profiles).set(after).where(eq(userId, before.userId));
-    await announceMemberChanged(work, before.userId);
+    await setProgress(work, before.userId, after);
     if (after.homeState !== before.homeState)
       await tellBackUpBuyers(work, before.propertyId, before.userId, after.homeState);
   }

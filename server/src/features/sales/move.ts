@@ -1,5 +1,5 @@
 import { isHalfDone, type Move, type MoveHalf, type MoveHalfName, type Sale, type SaleRole } from '@movematch/domain';
-import { and, eq, isNull, or, sql, type Column, type SQL } from 'drizzle-orm';
+import { and, eq, or, sql, type Column, type SQL } from 'drizzle-orm';
 import type { AppContext } from '../../context';
 import { notFound, Refusal } from '../../errors';
 import { forEachFeature } from '../../memberData';
@@ -8,6 +8,7 @@ import { DAY_MINUTES, spend, type Limit } from '../../security/limits';
 import { transactAs, type MemberWork } from '../accounts';
 import { isOpenNow, withdrawWhere } from '../offers';
 import { offers } from '../offers/tables';
+import { isCurrentHomeOf, markHome } from '../profile';
 import { homes } from '../profile/tables';
 import { refreshHomeStates } from './homeStates';
 import { loadSales } from './reading';
@@ -19,9 +20,6 @@ const NEW_MOVES: Limit = { what: 'new moves', max: 2, minutes: 30 * DAY_MINUTES 
 
 const MAX_SALES_IN_A_MOVE = 100;
 const DONE_ELSEWHERE = { selling: 'soldElsewhereAt', buying: 'boughtElsewhereAt' } as const;
-
-const isCurrentHomeOf = (memberId: string): SQL | undefined =>
-  and(eq(homes.ownerId, memberId), isNull(homes.lastFacts));
 
 function halfOf(all: Sale[], role: SaleRole, doneElsewhereAt: Date | null, openOffers: number): MoveHalf {
   const mine = all.filter((sale) => sale.role === role);
@@ -79,10 +77,7 @@ export function setDoneElsewhere(
       throw new Refusal('sale_under_way', message);
     }
     await spend(work, MARKS, memberId);
-    await work.db
-      .update(homes)
-      .set({ [DONE_ELSEWHERE[half]]: isDone ? work.clock.now() : null })
-      .where(isCurrentHomeOf(memberId));
+    await markHome(work, isCurrentHomeOf(memberId), { [DONE_ELSEWHERE[half]]: isDone ? work.clock.now() : null });
     if (isDone && half === 'buying') {
       const line = { senderId: memberId, text: 'Offer withdrawn: the buyer has found a home' };
       await withdrawWhere(work, eq(offers.buyerId, memberId), line);
@@ -97,7 +92,7 @@ export function finishMove(ctx: AppContext, memberId: string): Promise<Move> {
       const message = 'Your sale and your purchase must each be settled, or marked as done elsewhere, first.';
       throw new Refusal('move_unfinished', message);
     }
-    await work.db.update(homes).set({ movedOutAt: work.clock.now() }).where(isCurrentHomeOf(memberId));
+    await markHome(work, isCurrentHomeOf(memberId), { movedOutAt: work.clock.now() });
     await forEachFeature(work, ({ onMoveEnded }) => onMoveEnded?.(work, memberId));
     await announceMemberChanged(work, memberId);
   });

@@ -3,6 +3,7 @@ import type { AppContext } from '../../context';
 import type { Db } from '../../db/database';
 import { rowsOnlyIn } from '../../db/differences';
 import { transact } from '../../db/transaction';
+import { markHome } from '../profile';
 import { homes } from '../profile/tables';
 import { callOffSales } from './callingOff';
 import { refreshHomeStates } from './homeStates';
@@ -28,10 +29,10 @@ export async function carryOverEndings(ctx: AppContext, newer: Db): Promise<void
       .from(homes)
       .where(and(isInSlice(id), or(...[soldElsewhereAt, boughtElsewhereAt, movedOutAt].map(isNotNull)))),
   );
-  for await (const home of marked) {
+  for await (const { id: homeId, ownerId: memberId, ...marks } of marked) {
     await transact(ctx, async (work) => {
-      await work.db.update(homes).set(home).where(eq(id, home.id));
-      await refreshHomeStates(work, [home.ownerId]);
+      await markHome(work, eq(id, homeId), marks);
+      await refreshHomeStates(work, [memberId]);
     });
   }
 }

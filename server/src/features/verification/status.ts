@@ -2,13 +2,13 @@ import type { VerificationStatus } from '@movematch/domain';
 import { and, eq } from 'drizzle-orm';
 import type { Work } from '../../db/transaction';
 import { announceMemberChanged, refreshScreens, STAFF } from '../../realtime/announce';
-import { users } from '../accounts/tables';
+import { markVerification } from '../accounts';
 import { destroyImages } from './images';
 import { verifications } from './tables';
 
 /** The member's row must already be locked. */
 export async function setVerificationStatus(work: Work, memberId: string, status: VerificationStatus): Promise<void> {
-  await work.db.update(users).set({ verificationStatus: status }).where(eq(users.id, memberId));
+  await markVerification(work, memberId, status);
   await announceMemberChanged(work, memberId);
   refreshScreens(work, [memberId], 'verification');
   refreshScreens(work, [STAFF], 'admin');

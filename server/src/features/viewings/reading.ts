@@ -1,13 +1,14 @@
 import {
   MAX_PAGE_SIZE,
   MINUTE_MS,
+  unlessFormer,
   VIEWING_MINUTES,
   viewingStatusAt,
   type Person,
   type Viewing,
   type ViewingRole,
 } from '@movematch/domain';
-import { and, eq, gt, isNull, or, sql, type SQL } from 'drizzle-orm';
+import { and, eq, gt, or, sql, type SQL } from 'drizzle-orm';
 import type { AppContext } from '../../context';
 import { notFound } from '../../errors';
 import { users } from '../accounts/tables';
@@ -41,13 +42,18 @@ export function toViewing(row: ViewingRow, memberId: string, other: Person | nul
 export async function loadViewings(ctx: AppContext, memberId: string, where?: SQL, limit?: number): Promise<Viewing[]> {
   const otherId = sql`case ${ownerId} when ${memberId} then ${visitorId} else ${ownerId} end`;
   const query = ctx.db
-    .select({ row: viewings, other: { id: users.id, firstName: users.firstName, lastInitial: users.lastInitial } })
+    .select({
+      row: viewings,
+      other: { id: users.id, firstName: users.firstName, lastInitial: users.lastInitial, status: users.status },
+    })
     .from(viewings)
-    .leftJoin(users, and(eq(users.id, otherId), isNull(users.deletionRequestedAt)))
+    .leftJoin(users, eq(users.id, otherId))
     .where(and(viewingsOf(memberId), where))
     .orderBy(startsAt, viewings.id);
   const now = ctx.clock.now();
-  return (await (limit ? query.limit(limit) : query)).map(({ row, other }) => toViewing(row, memberId, other, now));
+  return (await (limit ? query.limit(limit) : query)).map(({ row, other }) =>
+    toViewing(row, memberId, unlessFormer(other), now),
+  );
 }
 
 export function listUpcoming(ctx: AppContext, memberId: string): Promise<Viewing[]> {
