@@ -45,7 +45,7 @@ export interface MemberData {
   onKeyLost?: (work: Work) => PromiseLike<unknown>;
 }
 
-/** Features take their turns from the lowest layer up, which is also the order in which locks are taken. */
+/** Features take their turns in the order of `FEATURES`, which is also the order in which locks are taken. */
 export async function forEachFeature(
   ctx: AppContext,
   step: (feature: MemberData) => PromiseLike<unknown> | undefined,

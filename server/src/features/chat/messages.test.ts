@@ -6,7 +6,7 @@ import { connectPair, DATABASE_KINDS, sendText, trySend, type TestMember, type T
 import { serveSuite } from '../../testing/suite';
 import { lockMembers } from '../accounts';
 import { users } from '../accounts/tables';
-import { markBlocked } from '.';
+import { markBlocked } from './lifecycle';
 import { messages } from './tables';
 
 const upTo = (count: number) => Array.from({ length: count }, (_, index) => index + 1);
@@ -36,7 +36,8 @@ describe.each(DATABASE_KINDS)('messages on %s', (database) => {
     ];
     for (const [index, text] of texts.entries()) {
       const ack = await sendText(fromA, id, text);
-      const message = { ...ack, seq: index + 1, senderId: a.id, kind: 'text', text, offerId: null, readAt: null };
+      const unset = { offerId: null, viewingId: null, readAt: null };
+      const message = { ...ack, seq: index + 1, senderId: a.id, kind: 'text', text, ...unset };
       for (const socket of [fromB, fromA, secondDevice]) expect(await socket.next('message.new')).toEqual(message);
       expect((await page(b, id, { after: index })).items).toEqual([message]);
     }

@@ -1,6 +1,7 @@
 import type { CircleProgress, LinkStage } from '@movematch/domain';
 import { sql } from 'drizzle-orm';
 import type { AppContext } from '../../context';
+import { instantOf } from '../../db/columns';
 import { queryRows } from '../../db/database';
 import { idsOf, type StoredCircle } from './stored';
 
@@ -21,7 +22,7 @@ export async function readProgress(ctx: AppContext, circle: StoredCircle): Promi
     ctx.db,
     sql`select chat.id as "conversationId",
         exists (select from offers where conversation_id = chat.id and seller_id = link.seller
-          and status = 'open' and expires_at > ${ctx.clock.now().toISOString()}::text::timestamptz) as "hasOpenOffer",
+          and status = 'open' and expires_at > ${instantOf(ctx.clock.now())}) as "hasOpenOffer",
         (select settlement_date::text from sales join offers on offers.id = offer_id
           where sales.conversation_id = chat.id and sales.home_id = seat.home_id and sales.status <> 'calledOff'
           limit 1) as "agreedDate"
