@@ -14,13 +14,25 @@ test('Property detail explains the score and the move, and unlocks offers once c
 }) => {
   const me = await addHomeowner(server, {
     ownedProperty: { beds: 4, estValueAud: 1_600_000 },
-    wantedHome: { types: ['villa'], bedsMin: 3, bedsMax: 3 },
+    wantedHome: {
+      types: ['villa'],
+      bedsMin: 3,
+      bedsMax: 3,
+      priceMaxAud: 1_200_000,
+      mustHaves: ['Single level', 'A shed'],
+    },
   });
   const { earliest } = me.profile.timeframe;
   const blair = await addHomeowner(server, {
     firstName: 'Blair',
     lastInitial: 'T',
-    ownedProperty: { type: 'villa', beds: 2, description: 'Sunny rooms open to a paved courtyard. '.repeat(20) },
+    ownedProperty: {
+      type: 'villa',
+      beds: 2,
+      features: { singleLevel: true, pool: false },
+      strataQuarterlyAud: 620,
+      description: 'Sunny rooms open to a paved courtyard. '.repeat(20),
+    },
     wantedHome: { bedsMin: 4, bedsMax: 5, priceMaxAud: 1_700_000 },
     timeframe: { earliest: plusDays(earliest, 90), latest: plusDays(earliest, 400) },
   });
@@ -45,7 +57,12 @@ test('Property detail explains the score and the move, and unlocks offers once c
     'Frees up about $300k to $400k',
     'before loans, duty and selling costs',
     'A strong fit',
-    'Single level',
+    'Single level: yes',
+    'Pool: no',
+    'Strata fee: $620 a quarter',
+    'A shed',
+    'within the 10% leeway',
+    'Measured against your timeframe',
     'Are there stairs',
     'strata fees',
     'Cottesloe WA 6011',
@@ -54,6 +71,7 @@ test('Property detail explains the score and the move, and unlocks offers once c
     "You can make an offer once you've both connected.",
   ])
     await expect(shown(page, text).first()).toBeVisible();
+  await expect(shown(page, /swap/i)).toHaveCount(0);
   await page.unrouteAll({ behavior: 'ignoreErrors' });
   await expect(page.getByRole('group', { name: 'Beds: yours 4, theirs 2' })).toBeVisible();
   await expect(button(page, 'Make offer')).toBeDisabled();

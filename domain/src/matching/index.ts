@@ -4,6 +4,7 @@ export * from './match';
 export * from './matchId';
 export * from './plan';
 export * from './routes';
+export * from './savedHomes';
 export * from './score';
 export * from './suitability';
 export * from './visits';

@@ -35,6 +35,8 @@ export const matchSchema = z.object({
   conversationId: z.string().optional(),
   /** The Connect that awaits an answer, whichever of us sent it. `about` is from my side. */
   request: z.object({ about: z.enum(CONNECT_SUBJECTS), note: z.string().nullable() }).nullable(),
+  /** Null unless I have saved their home. The note is for my eyes only. */
+  saved: z.object({ note: z.string() }).nullable(),
   owner: personSchema,
   property: publicPropertySchema.extend({ underOffer: z.boolean() }),
   /** When they were verified or last edited their profile, whichever is later. */

@@ -62,10 +62,12 @@ const listQuery = filterQuery.extend({
   overview: queryFlag.default(false),
 });
 
+export const connectNoteSchema = z.object({ note: paragraph(MAX_CONNECT_NOTE_LENGTH) });
+
 const connectBody = z.object({
   /** Without one, a Connect is about their home, unless they are a buyer whose home is not on my list. */
   about: choice(CONNECT_SUBJECTS).nullish(),
-  note: paragraph(MAX_CONNECT_NOTE_LENGTH).nullish(),
+  note: connectNoteSchema.shape.note.nullish(),
 });
 
 export type MatchFilter = z.output<typeof filterQuery>;

@@ -68,6 +68,7 @@ export const dataExportSchema = z.object({
   ),
   connectNotes: z.array(z.object({ recipientId: z.string(), text: z.string(), sentAt: instantSchema })),
   connectsReceived: z.array(z.object({ otherId: z.string(), connectedAt: instantSchema.nullable() })),
+  savedHomes: z.array(z.object({ ownerId: z.string(), note: z.string(), savedAt: instantSchema })),
   conversations: z.array(
     z.object({
       id: z.string(),

@@ -4,6 +4,7 @@ export { goBack } from './navigation';
 export { followDeviceState, untilDoneOrOffline, useIsOnline } from './network';
 export { observable, useObserved } from './observable';
 export { openDeviceSettings } from './openSettings';
+export { shareText } from './shareText';
 export { formatAge, formatDay, formatInstant } from './time';
 export { useIsAppInFront } from './useIsAppInFront';
 export { useWhenInFront } from './useWhenInFront';

@@ -11,6 +11,7 @@ export * from '../features/offers/tables';
 export * from '../features/privacy/tables';
 export * from '../features/profile/tables';
 export * from '../features/sales/tables';
+export * from '../features/savedHomes/tables';
 export * from '../features/team/tables';
 export * from '../features/verification/tables';
 export * from '../features/viewings/tables';

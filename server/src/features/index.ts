@@ -13,6 +13,7 @@ import { offersFeature } from './offers';
 import { privacyFeature } from './privacy';
 import { profileFeature } from './profile';
 import { salesFeature } from './sales';
+import { savedHomesFeature } from './savedHomes';
 import { followProfileFinance, teamFeature } from './team';
 import { readBirthDates, verificationFeature } from './verification';
 import { viewingsFeature } from './viewings';
@@ -33,6 +34,7 @@ export const FEATURES: Feature[] = [
   detailsFeature,
   viewingsFeature,
   worksheetFeature,
+  savedHomesFeature,
   circlesFeature,
   moderationFeature,
   waitingFeature,

@@ -7,6 +7,7 @@ import {
   profileRoutes,
   safetyRoutes,
   saleRoutes,
+  savedHomeRoutes,
   staffRoutes,
   teamRoutes,
   teamStaffRoutes,
@@ -123,6 +124,12 @@ async function negotiate({ member, partner, conversationId }: FullLife, canary: 
   await member.call(offerRoutes.make, { params: { id: conversationId }, body: offerInput() });
 }
 
+async function saveEachOthersHomes({ member, partner }: FullLife, canary: Canary): Promise<void> {
+  const params = { id: matchIdOf(member.id, partner.id) };
+  await member.call(savedHomeRoutes.saveHome, { params, body: { note: canary('saved note') } });
+  await partner.call(savedHomeRoutes.saveHome, { params, body: { note: "Partner's private note" } });
+}
+
 async function fallOut(server: TestServer, member: TestMember, admin: TestMember, canary: Canary): Promise<void> {
   const [foe, critic] = [await addHomeowner(server), await addHomeowner(server)];
   const withMember = ({ id }: TestMember): { id: string } => ({ id: matchIdOf(id, member.id) });
@@ -148,6 +155,7 @@ export async function liveFullLife(server: TestServer, admin: TestMember): Promi
   await gatherTeam(member, admin, canary);
   await negotiate(life, canary);
   await viewAndShare(life, canary);
+  await saveEachOthersHomes(life, canary);
   await fallOut(server, member, admin, canary);
   await leaveMailRecords(server.ctx, member.id, canary('former email', asEmail));
   return life;

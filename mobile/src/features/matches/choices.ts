@@ -1,4 +1,4 @@
-import { matchRoutes, type Match } from '@movematch/domain';
+import { matchRoutes, type ConnectRequest, type Match } from '@movematch/domain';
 import { refreshTopics, request } from '@/api';
 import { observable, useObserved } from '@/lib';
 import { addToView, replaceMatch } from './savedMatches';
@@ -6,6 +6,7 @@ import { addToView, replaceMatch } from './savedMatches';
 interface Outcome {
   iConnected?: boolean;
   isHidden?: boolean;
+  saved?: Match['saved'];
 }
 
 const OUTCOMES = {
@@ -24,27 +25,37 @@ let lastRequest: Promise<unknown> = Promise.resolve();
 
 const afterDrawing = (): Promise<void> => new Promise((resolve) => setTimeout(resolve));
 
-/** Shows the choice at once, and takes it back if the server does not agree. */
-export async function choose(id: string, choice: Choice): Promise<Match> {
-  const outcome = { ...expected.get()[id], ...OUTCOMES[choice] };
+/** Shows the outcome at once, and takes it back if `send` fails. */
+export async function expecting<Result>(id: string, change: Outcome, send: () => Promise<Result>): Promise<Result> {
+  const outcome = { ...expected.get()[id], ...change };
   expected.set({ ...expected.get(), [id]: outcome });
-  // A view shows only the cards that belong in it, so a refusal takes this back too.
-  if (choice === 'connect' || choice === 'hide') addToView(choice === 'hide' ? 'hidden' : 'waiting', id);
   const stopExpecting = (): void => {
     const { [id]: latest, ...others } = expected.get();
     if (latest === outcome) expected.set(others);
   };
 
   // In turn, so that a quick Undo cannot overtake its Hide.
-  const sent = lastRequest.then(afterDrawing).then(() => request(matchRoutes[choice], { params: { id } }));
+  const sent = lastRequest.then(afterDrawing).then(send);
   lastRequest = sent.catch(stopExpecting);
   try {
-    const match = await sent;
-    replaceMatch(id, match);
-    return match;
+    return await sent;
   } finally {
     void refreshTopics('matches').then(stopExpecting);
   }
+}
+
+export function choose(id: string, choice: Choice, body?: ConnectRequest): Promise<Match> {
+  const params = { id };
+  const chosen = expecting(id, OUTCOMES[choice], async () => {
+    const match = await (choice === 'connect'
+      ? request(matchRoutes.connect, { params, body })
+      : request(matchRoutes[choice], { params }));
+    replaceMatch(id, match);
+    return match;
+  });
+  // A view shows only the cards that belong in it, so a refusal takes this back too.
+  if (choice === 'connect' || choice === 'hide') addToView(choice === 'hide' ? 'hidden' : 'waiting', id);
+  return chosen;
 }
 
 export function useExpectedChoices(): Expectations {
@@ -54,8 +65,9 @@ export function useExpectedChoices(): Expectations {
 export function withChoices(match: Match, expectations: Expectations): Match {
   const outcome = expectations[match.id];
   if (!outcome) return match;
-  const { iConnected = match.iConnected, isHidden = match.status === 'hidden' } = outcome;
-  return { ...match, iConnected, status: isHidden ? 'hidden' : match.conversationId ? 'connected' : 'suggested' };
+  const { iConnected = match.iConnected, isHidden = match.status === 'hidden', saved = match.saved } = outcome;
+  const status = isHidden ? 'hidden' : match.conversationId ? 'connected' : 'suggested';
+  return { ...match, iConnected, saved, status };
 }
 
 /** `connecting` lasts from my tap until the server names our conversation. */

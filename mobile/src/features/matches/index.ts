@@ -1,5 +1,10 @@
+export { ConnectNoteScreen } from './ConnectNoteScreen';
 export { MatchesScreen } from './list/MatchesScreen';
-export { useIncomingCount } from './list/useMatchCounts';
+export { BuyersScreen, FitsScreen, SwapsScreen } from './overview/TileListScreen';
+export { useIncomingCount } from './overview/useOverview';
 export { MyHomeScreen } from './property/MyHomeScreen';
 export { PropertyScreen } from './property/PropertyScreen';
+export { CompareScreen } from './saved/CompareScreen';
+export { SavedHomesScreen } from './saved/SavedHomesScreen';
+export { SavedNoteScreen } from './saved/SavedNoteScreen';
 export { moneyGapText } from './property/reasons';

@@ -1,4 +1,13 @@
-import { dayNumber, formatDate, groupDigits, todayIn, type Match } from '@movematch/domain';
+import {
+  dayNumber,
+  formatAud,
+  formatDate,
+  groupDigits,
+  todayIn,
+  wantsOnlyLand,
+  type HomeFacts,
+  type Match,
+} from '@movematch/domain';
 import { serverNow } from '@/api';
 import { i18n } from '@/i18n';
 
@@ -8,7 +17,7 @@ const EXACT_BELOW_KM = 11;
 export const counted = (count: number): { count: number; total: string } => ({ count, total: groupDigits(count) });
 
 /** "houses, units or villas". Hermes has no list format. */
-export function eitherOf(words: string[]): string {
+function eitherOf(words: string[]): string {
   const [others, last = ''] = [words.slice(0, -1).join(', '), words.at(-1)];
   return others ? i18n.t('matches.either', { others, last }) : last;
 }
@@ -24,6 +33,26 @@ export function bedroomsText({ bedsMin, bedsMax }: { bedsMin: number; bedsMax: n
   return bedsMin === bedsMax
     ? i18n.t('matches.bedrooms', { count: bedsMin })
     : i18n.t('matches.bedroomRange', { from: bedsMin, to: bedsMax });
+}
+
+/** "2-bed villa, Claremont" */
+export function shortTitle({ type, beds, suburb }: HomeFacts): string {
+  const name = i18n.t(`common.home.type.${type}`);
+  if (type === 'land' || beds === 0) return i18n.t('matches.card.withoutBeds', { type: name, suburb });
+  return i18n.t('matches.card.withBeds', { beds, type: name.toLowerCase(), suburb });
+}
+
+/** Their budget and areas are theirs alone. */
+export function wantsText({ theyWant }: Match): string {
+  const types = eitherOf(theyWant.types.map((type) => i18n.t(`matches.widen.types.${type}`)));
+  if (wantsOnlyLand(theyWant.types)) return i18n.t('matches.buyer.wants', { types });
+  return i18n.t('matches.buyer.wantsRooms', { types, beds: bedroomsText(theyWant) });
+}
+
+export function strataText(quarterlyAud: number): string {
+  return quarterlyAud === 0
+    ? i18n.t('common.home.noStrata')
+    : i18n.t('common.home.strata', { amount: formatAud(quarterlyAud) });
 }
 
 export function distanceText({ inMyAreas, why: { area } }: Match): string {

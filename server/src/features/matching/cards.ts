@@ -95,6 +95,7 @@ export function toMatch(ctx: AppContext, viewer: Viewer, candidate: Candidate): 
     theyConnected: tie.theyConnected,
     conversationId: tie.conversationId,
     request: candidate.request,
+    saved: viewer.savedHomes[id] ?? null,
     owner: { id, firstName: row.firstName, lastInitial: row.lastInitial },
     property: Object.assign(property, { underOffer: them.homeState === 'underOffer' }),
     listedAt: new Date(row.listedAt).toISOString(),

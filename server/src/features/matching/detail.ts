@@ -18,6 +18,10 @@ function isStillConnected({ tie, row: { status } }: Candidate): boolean {
 }
 
 /** Anyone can work out a match's id, so this is what keeps a profile from those it was not suggested to. */
+export function mayOpen({ standing }: Viewer, candidate: Candidate): boolean {
+  return isStillConnected(candidate) || (standing === 'matching' && candidate.takesPart && isIntroduced(candidate));
+}
+
 export async function openMatch(
   ctx: AppContext,
   member: Member,
@@ -25,13 +29,12 @@ export async function openMatch(
 ): Promise<{ viewer: Viewer; candidate: Candidate }> {
   const viewer = await readViewer(ctx, member);
   const [candidate] = viewer ? await readCandidates(ctx, viewer, [otherId]) : [];
-  if (viewer && candidate && isStillConnected(candidate)) return { viewer, candidate };
+  if (viewer && candidate && mayOpen(viewer, candidate)) return { viewer, candidate };
   if (viewer?.standing !== 'matching') {
     const remedy = viewer?.standing === 'paused' ? 'Resume matching' : 'Bring your profile and dates up to date';
     throw new Refusal('not_matching', `${remedy} to see this home.`);
   }
-  if (!candidate?.takesPart || !isIntroduced(candidate)) throw notFound('match');
-  return { viewer, candidate };
+  throw notFound('match');
 }
 
 export async function readMatch(ctx: AppContext, member: Member, matchId: string): Promise<Match> {

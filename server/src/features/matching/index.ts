@@ -6,6 +6,7 @@ import { OpenScreens } from './openScreens';
 import { endpoints } from './routes';
 
 export { readCandidates, toMatch, type Candidate } from './cards';
+export { mayOpen, openMatch, requireOtherMember } from './detail';
 export { introduce } from './introduce';
 export { readViewer, type Viewer } from './viewer';
 

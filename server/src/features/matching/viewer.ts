@@ -1,4 +1,4 @@
-import { readMustHaves, unverifiedPlan, type HomeFeature, type MatchStanding } from '@movematch/domain';
+import { readMustHaves, unverifiedPlan, type HomeFeature, type Match, type MatchStanding } from '@movematch/domain';
 import { eq, sql } from 'drizzle-orm';
 import type { AppContext } from '../../context';
 import { perDb } from '../../db/database';
@@ -17,7 +17,10 @@ import {
   type MemberPlan,
 } from '../market';
 import { profiles } from '../profile/tables';
+import { savedHomes } from '../savedHomes/tables';
 import { tieFactsOf, tiesFrom, type Tie } from './ties';
+
+type SavedHomes = Record<string, Match['saved'] | undefined>;
 
 /** The member who is asking, as the database has them now, and the market that they look at. */
 export interface Viewer extends CircleSeeker {
@@ -25,10 +28,17 @@ export interface Viewer extends CircleSeeker {
   plan: MemberPlan;
   /** Those of my must-haves that name a listed feature. */
   mustHaves: HomeFeature[];
+  /** By the id of each home's owner. */
+  savedHomes: SavedHomes;
   ties: Map<string, Tie>;
   /** The same ties, for those members whom the index knows. */
   tiesBySlot: Map<number, Tie>;
 }
+
+const mySavedHomes = sql<SavedHomes>`(
+  select coalesce(json_object_agg(owner_id, json_build_object('note', note)), '{}')
+  from ${savedHomes} where user_id = ${sql.placeholder('id')}
+)`;
 
 const viewerQuery = perDb((db) =>
   db
@@ -37,6 +47,7 @@ const viewerQuery = perDb((db) =>
         ...planColumns,
         mustHaves: profiles.mustHaves,
         unverifiedEdits: profiles.unverifiedEdits,
+        savedHomes: mySavedHomes,
         facts: tieFactsOf(sql.placeholder('id')),
       }),
     )
@@ -65,7 +76,17 @@ export async function readViewer(ctx: AppContext, { id }: Pick<Member, 'id'>): P
     if (tie.hidden || tie.blocked) unwanted.add(slot);
   }
   const standing = standingOf(row, outlook.me, outlook.today);
-  return { id, standing, plan, mustHaves: readMustHaves(row.mustHaves).features, outlook, ties, tiesBySlot, unwanted };
+  return {
+    id,
+    standing,
+    plan,
+    mustHaves: readMustHaves(row.mustHaves).features,
+    savedHomes: row.savedHomes,
+    outlook,
+    ties,
+    tiesBySlot,
+    unwanted,
+  };
 }
 
 export function seesMatches(viewer: Viewer): boolean {

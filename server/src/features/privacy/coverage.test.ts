@@ -26,6 +26,8 @@ const COLUMNS: Record<string, Coverage> = {
   'match_choices.other_id': 'connectsReceived',
   'connect_notes.sender_id': 'connectNotes',
   'connect_notes.recipient_id': THEIRS,
+  'saved_homes.user_id': 'savedHomes',
+  'saved_homes.owner_id': THEIRS,
   'conversations.member_a_id': 'conversations',
   'conversations.member_b_id': 'conversations',
   'conversations.pinned_owner_id': 'conversations',

@@ -14,6 +14,7 @@ import { offersCases } from './offers';
 import { privacyCases } from './privacy';
 import { profileCases } from './profile';
 import { salesCases } from './sales';
+import { savedHomesCases } from './savedHomes';
 import { teamCases } from './team';
 import { verificationCases } from './verification';
 import { viewingsCases } from './viewings';
@@ -25,6 +26,7 @@ export const ROUTE_CASES: RouteCase[] = [
   ...profileCases,
   ...verificationCases,
   ...matchingCases,
+  ...savedHomesCases,
   ...chatCases,
   ...offersCases,
   ...salesCases,

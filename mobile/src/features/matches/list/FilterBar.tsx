@@ -1,29 +1,27 @@
 import { ownDirection } from '@movematch/domain';
-import { memo, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
+import { MustHavesPill } from '../MustHaves';
 import { useProfile } from '@/features/profile';
 import { useTranslate } from '@/i18n';
 import { CountDot, Pill, PillRail } from '@/ui';
 import { directionsFrom, narrowingCount, type Filters } from './filters';
 import { AreaAndOrderPills, FiltersSheet } from './FiltersSheet';
-
-interface FilterBarProps {
-  filters: Filters;
-  onChange: (filters: Filters) => void;
-}
+import { setFilters, useFilters } from './rememberedFilters';
 
 /** The filters that are one tap away. Those set in the sheet show their value here, and a tap takes them off. */
-export const FilterBar = memo(function FilterBar({ filters, onChange }: FilterBarProps): ReactNode {
+export function FilterBar(): ReactNode {
   const t = useTranslate();
+  const filters = useFilters();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const profile = useProfile().data;
-  const change = (part: Partial<Filters>): void => onChange({ ...filters, ...part });
+  const change = (part: Partial<Filters>): void => setFilters({ ...filters, ...part });
 
   const count = narrowingCount(filters);
   const directions = directionsFrom(profile?.ownedProperty.type);
   const mine = profile && ownDirection(profile.ownedProperty, profile.wantedHome);
-  const oneTapDirections = directions
-    .filter((direction) => ['upsizing', 'downsizing', mine, filters.direction].includes(direction))
-    .sort((a, b) => Number(b === mine) - Number(a === mine));
+  const oneTapDirections = directions.filter(
+    (direction) => direction === filters.direction || (direction === mine && mine !== 'similar'),
+  );
 
   return (
     <>
@@ -50,6 +48,7 @@ export const FilterBar = memo(function FilterBar({ filters, onChange }: FilterBa
             onPress={() => change({ minScore: undefined })}
           />
         )}
+        {filters.mustHaves && <MustHavesPill isOn onChange={(mustHaves) => change({ mustHaves })} />}
         <AreaAndOrderPills filters={filters} onChange={change} />
         {oneTapDirections.map((direction) => (
           <Pill
@@ -64,10 +63,10 @@ export const FilterBar = memo(function FilterBar({ filters, onChange }: FilterBa
         <FiltersSheet
           applied={filters}
           directions={directions}
-          onApply={onChange}
+          onApply={setFilters}
           onClose={() => setIsSheetOpen(false)}
         />
       )}
     </>
   );
-});
+}

@@ -1,11 +1,12 @@
-import { PROPERTY_TYPES, type MoveDirection, type PropertyType } from '@movematch/domain';
+import { matchRoutes, PROPERTY_TYPES, type MoveDirection, type PropertyType } from '@movematch/domain';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { MustHavesPill, useMyMustHaves } from '../MustHaves';
+import { useRead } from '@/api';
 import { useTranslate } from '@/i18n';
 import { Button, Pill, Sheet, Text } from '@/ui';
 import { counted } from '../wording';
-import { NO_FILTERS, type Filters } from './filters';
-import { useMatchCounts } from './useMatchCounts';
+import { countQuery, NO_FILTERS, type Filters } from './filters';
 
 const LOWEST_SCORES = [undefined, 70, 80, 90];
 
@@ -20,7 +21,8 @@ interface FiltersSheetProps {
 export function FiltersSheet({ applied, directions, onApply, onClose }: FiltersSheetProps): ReactNode {
   const t = useTranslate();
   const [draft, setDraft] = useState(applied);
-  const total = useMatchCounts(draft)?.total;
+  const total = useRead(matchRoutes.counts, { query: countQuery(draft) }).data?.total;
+  const mustHaves = useMyMustHaves().map((feature) => t(`common.home.feature.${feature}`));
 
   const change = (part: Partial<Filters>): void => setDraft({ ...draft, ...part });
   const toggleType = (toggled: PropertyType): void =>
@@ -53,6 +55,14 @@ export function FiltersSheet({ applied, directions, onApply, onClose }: FiltersS
           />
         ))}
       </PillGroup>
+      {mustHaves.length > 0 && (
+        <PillGroup
+          title={t('matches.features.title')}
+          help={t('matches.filters.mustHavesHelp', { list: mustHaves.join(', ') })}
+        >
+          <MustHavesPill isOn={draft.mustHaves} onChange={(isOn) => change({ mustHaves: isOn })} />
+        </PillGroup>
+      )}
       <PillGroup role="radiogroup" title={t('matches.filters.score')}>
         {LOWEST_SCORES.map((score) => (
           <Pill

@@ -1,11 +1,10 @@
-import type { Match, PublicProperty } from '@movematch/domain';
+import type { HomeState, Match, PublicProperty } from '@movematch/domain';
 import { router } from 'expo-router';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useTranslate } from '@/i18n';
 import {
   bandText,
-  Button,
   Card,
   HomeFactsRow,
   HomePicture,
@@ -16,56 +15,50 @@ import {
   Text,
   Touchable,
 } from '@/ui';
-import { hide, unhide } from '../actions';
-import { ConnectButton } from '../ConnectButton';
 import { HomeSketch } from '../HomeSketch';
-import { DirectionTag, PictureTags, StageNote } from '../MatchTags';
+import { DirectionTag, FitTag, HomeStateTag, NewTag, TwoWayTag } from '../MatchTags';
+import { MustHaveAnswers } from '../MustHaves';
+import { SavePill } from '../saved/SavePill';
 import { distanceText, sharedDatesText } from '../wording';
+import { CardActions } from './CardActions';
+
+const pictureSizeOf = ({ photos }: PublicProperty): string => (photos.length > 0 ? 'aspect-[3/2]' : 'h-40');
 
 export const HomeCard = memo(function HomeCard({ match }: { match: Match }): ReactNode {
-  const t = useTranslate();
-  const isHidden = match.status === 'hidden';
+  const { id, listedAt, property, direction, score, twoWay, fitsMe, isSwap, mustHaves } = match;
   return (
     <Card flush testID="match-card">
       <Overview
-        id={match.id}
-        property={match.property}
-        direction={match.direction}
-        score={match.score}
-        twoWay={match.twoWay}
+        {...{ id, listedAt, property, direction, score, twoWay, fitsMe, isSwap, mustHaves }}
+        homeState={match.theirProgress.homeState}
+        mayBeAboveTopPrice={match.why.home.mayBeAboveTopPrice}
         distance={distanceText(match)}
         dates={sharedDatesText(match)}
       />
-      <View className="gap-3 p-4">
-        <StageNote match={match} />
-        <View className="flex-row flex-wrap gap-2">
-          <ConnectButton match={match} className="grow-[3]" />
-          <Button
-            kind="neutral"
-            label={t(isHidden ? 'matches.action.unhide' : 'matches.action.hide')}
-            onPress={() => (isHidden ? unhide(match) : hide(match))}
-            className="grow"
-          />
-        </View>
+      {/* Over the picture but outside its button, where a screen reader could not reach it. */}
+      <View
+        pointerEvents="box-none"
+        className={`absolute inset-x-0 top-0 items-start justify-end px-3 pb-2 ${pictureSizeOf(property)}`}
+      >
+        <SavePill match={match} />
       </View>
+      <CardActions match={match} />
     </Card>
   );
 });
 
-interface OverviewProps extends Pick<Match, 'id' | 'property' | 'direction' | 'score' | 'twoWay'> {
+type Shown = 'id' | 'listedAt' | 'property' | 'direction' | 'score' | 'twoWay' | 'fitsMe' | 'isSwap' | 'mustHaves';
+
+interface OverviewProps extends Pick<Match, Shown> {
+  homeState: HomeState;
+  mayBeAboveTopPrice: boolean;
   distance: string;
   dates: string;
 }
 
 /** Takes only what it shows, so that a tap on Connect draws just the buttons again. */
-const Overview = memo(function Overview({
-  id,
-  property,
-  direction,
-  distance,
-  dates,
-  ...marks
-}: OverviewProps): ReactNode {
+const Overview = memo(function Overview({ id, property, ...card }: OverviewProps): ReactNode {
+  const t = useTranslate();
   return (
     <Touchable onPress={() => router.push(`/property/${id}`)}>
       <CoverPicture property={property} />
@@ -75,25 +68,41 @@ const Overview = memo(function Overview({
             {bandText(property.valueBand)}
           </Text>
           <View>
-            <DirectionTag direction={direction} />
+            <DirectionTag direction={card.direction} />
           </View>
         </View>
         <Text weight="medium">{`${homeTitle(property)}, ${property.state}`}</Text>
         <HomeFactsRow home={property} />
-        <IconLine icon="location-outline" text={distance} />
-        <IconLine icon="calendar-outline" text={dates} />
+        <IconLine icon="location-outline" text={card.distance} />
+        <IconLine icon="calendar-outline" text={card.dates} />
+        {card.mayBeAboveTopPrice && <IconLine icon="wallet-outline" text={t('matches.card.leeway')} />}
+        <MustHaveAnswers answers={card.mustHaves} />
       </View>
-      <PictureTags match={marks} />
+      <View className="absolute inset-x-3 top-3 flex-row items-start gap-1">
+        <View className="flex-1 flex-row flex-wrap gap-1">
+          {card.twoWay && <TwoWayTag />}
+          <FitTag fitsMe={card.fitsMe} isSwap={card.isSwap} />
+          <HomeStateTag homeState={card.homeState} />
+          <NewTag id={id} listedAt={card.listedAt} />
+        </View>
+        <View className="rounded-full bg-card px-3 py-1">
+          <Text size="detail" weight="bold">
+            {t('matches.card.score', { score: card.score })}
+          </Text>
+        </View>
+      </View>
     </Touchable>
   );
 });
 
-function CoverPicture({ property: { photos, type } }: { property: PublicProperty }): ReactNode {
+function CoverPicture({ property }: { property: PublicProperty }): ReactNode {
   const t = useTranslate();
-  if (photos.length === 0) return <HomeSketch type={type} caption={t('matches.card.noPhotos')} className="h-40" />;
+  const { photos, type } = property;
+  const size = pictureSizeOf(property);
+  if (photos.length === 0) return <HomeSketch type={type} caption={t('matches.card.noPhotos')} className={size} />;
   return (
     <View>
-      <HomePicture photo={photos[0]} className="aspect-[3/2]" />
+      <HomePicture photo={photos[0]} className={size} />
       <View
         aria-hidden
         className="absolute bottom-3 right-3 flex-row items-center gap-1 rounded-full bg-black/70 px-2 py-1"

@@ -4,12 +4,13 @@ import { View } from 'react-native';
 import { useTranslate } from '@/i18n';
 import { Button, CentredMessage, Text } from '@/ui';
 import { narrowingCount, type Filters } from './filters';
+import { InviteNeighbour } from './InviteNeighbour';
 import type { TabView } from './ViewTabs';
 import { Widenings } from './Widenings';
 
 const FEW_MATCHES = 10;
 
-/** The counts of a widening are for the whole list and for my areas, so they hold under no other filter. */
+/** A widening counts homes that fit, which are all in my areas. Any other filter could leave them out. */
 const suitsWidening = (filters: Filters): boolean => narrowingCount({ ...filters, near: false }) === 0;
 
 const EMPTY_ICONS = { incoming: 'hand-right-outline', waiting: 'time-outline', hidden: 'eye-off-outline' } as const;
@@ -35,7 +36,7 @@ export function NoMatches({ filters, onClearFilters }: { filters: Filters; onCle
         <CentredMessage icon="options-outline" title={t('matches.empty.filtered')}>
           <Button kind="secondary" label={t('matches.filters.clear')} onPress={onClearFilters} />
         </CentredMessage>
-        {suitsWidening(filters) && <Widenings onlyInMyAreas />}
+        {suitsWidening(filters) && <Widenings />}
       </>
     );
 
@@ -43,7 +44,7 @@ export function NoMatches({ filters, onClearFilters }: { filters: Filters; onCle
     <>
       <CentredMessage icon="home-outline" title={t('matches.empty.all')} />
       <Widenings />
-      <View className="mt-3 flex-row flex-wrap justify-center">
+      <View className="my-3 flex-row flex-wrap justify-center">
         <Button kind="plain" label={t('matches.empty.editAreas')} onPress={() => router.push('/edit-profile/areas')} />
         <Button
           kind="plain"
@@ -51,6 +52,7 @@ export function NoMatches({ filters, onClearFilters }: { filters: Filters; onCle
           onPress={() => router.push('/edit-profile/timeframe')}
         />
       </View>
+      <InviteNeighbour />
     </>
   );
 }
@@ -62,7 +64,12 @@ export function ListEnd({ length, filters }: { length: number; filters: Filters 
       <Text size="detail" colour="second" className="px-4 text-center">
         {t('matches.end')}
       </Text>
-      {length < FEW_MATCHES && suitsWidening(filters) && <Widenings onlyInMyAreas={filters.near} />}
+      {length < FEW_MATCHES && suitsWidening(filters) && (
+        <>
+          <Widenings />
+          <InviteNeighbour />
+        </>
+      )}
     </View>
   );
 }

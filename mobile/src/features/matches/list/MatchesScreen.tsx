@@ -1,39 +1,45 @@
 import { groupDigits, type MatchCounts } from '@movematch/domain';
-import { memo, useEffect, useState, type ComponentProps, type ReactNode } from 'react';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useEffect, useState, type ComponentProps, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { useUser } from '@/auth';
 import { NeedsAnswer, UpdatesButton } from '@/features/notices';
 import { i18n, useTranslate } from '@/i18n';
 import { useIsOnline } from '@/lib';
-import { Screen } from '@/ui';
+import { Button, Screen, Text } from '@/ui';
 import { OutOfMatching } from '../OutOfMatching';
+import { CountTiles } from '../overview/CountTiles';
+import { FitRail } from '../overview/FitRail';
+import { useCounts } from '../overview/useOverview';
 import { recheckOldMatches } from '../savedMatches';
 import { VerifyPrompt } from '../VerifyPrompt';
 import { counted } from '../wording';
 import { CardList } from './CardList';
 import { FilterBar } from './FilterBar';
-import { NO_FILTERS, type Filters } from './filters';
+import { mainQuery, narrowingCount, NO_FILTERS } from './filters';
 import { EmptyView, ListEnd, NoMatches } from './ListEnd';
+import { setFilters, useFilters } from './rememberedFilters';
 import { useLingeringAnswers } from './useLingeringAnswers';
-import { useMatchCounts } from './useMatchCounts';
 import { useMatchList } from './useMatchList';
 import { ViewTabs, type TabView } from './ViewTabs';
 
-function summaryOf(view: TabView, counts: MatchCounts): string {
-  if (view !== 'all') return i18n.t(`matches.totalIn.${view}`, counted(counts[view]));
-  const { total, inMyAreas } = counts;
-  const all = i18n.t('matches.total', counted(total));
-  return total > 0 ? i18n.t('matches.totalWithNear', { total: all, near: groupDigits(inMyAreas) }) : all;
+/** Mail links to `/matches?view=buyers`. Buyers then opens over this screen, so that Back leads here. */
+function useLinkToBuyers(): void {
+  const { view } = useLocalSearchParams<{ view?: string }>();
+  useEffect(() => {
+    if (view !== 'buyers') return;
+    router.setParams({ view: undefined });
+    router.push('/matches/buyers');
+  }, [view]);
 }
 
 export function MatchesScreen(): ReactNode {
   const t = useTranslate();
   const [chosenView, setView] = useState<TabView>('all');
-  const [filters, setFilters] = useState(NO_FILTERS);
-  const { standing } = useMatchList('all', filters);
-  const allCounts = useMatchCounts();
-  const isLocked = (standing ?? allCounts?.standing) === 'unverified';
-  const view = isLocked ? 'all' : chosenView;
-  const shownCounts = useMatchCounts(view === 'all' ? filters : NO_FILTERS);
+  const standing = useCounts()?.standing;
+  const isVerified = useUser().verificationStatus === 'verified';
+  const view = isVerified ? chosenView : 'all';
+  useLinkToBuyers();
 
   const isOnline = useIsOnline();
   useEffect(() => {
@@ -48,20 +54,21 @@ export function MatchesScreen(): ReactNode {
       </Screen>
     );
 
+  const actions = (
+    <>
+      {isVerified && (
+        <Button kind="plain" size="header" label={t('matches.saved.open')} onPress={() => router.push('/saved')} />
+      )}
+      <UpdatesButton />
+    </>
+  );
   return (
-    // A blank subtitle keeps its line, so that the list does not jump when the count arrives.
-    <Screen
-      isTab
-      scrolls={false}
-      actions={<UpdatesButton />}
-      title={t('matches.title')}
-      subtitle={shownCounts ? summaryOf(view, shownCounts) : '\u00A0'}
-    >
-      {!isLocked && <ViewTabs view={view} counts={allCounts} onChange={setView} />}
+    <Screen isTab scrolls={false} actions={actions} title={t('matches.title')}>
+      {isVerified && <ViewTabs view={view} onChange={setView} />}
       <View className="flex-1">
         {/* It stays under the other views, so that it comes back at once and at the same place. */}
         <View aria-hidden={view !== 'all'} className={`flex-1 ${view === 'all' ? '' : 'covered'}`}>
-          <AllView filters={filters} onFilter={setFilters} isLocked={isLocked} />
+          <AllView />
         </View>
         {view !== 'all' && <OtherView key={view} view={view} onSeeAll={() => setView('all')} />}
       </View>
@@ -69,40 +76,69 @@ export function MatchesScreen(): ReactNode {
   );
 }
 
-interface AllViewProps {
-  filters: Filters;
-  onFilter: (filters: Filters) => void;
-  isLocked: boolean;
+function summaryOf({ total, inMyAreas }: MatchCounts): string {
+  const all = i18n.t('matches.total', counted(total));
+  return total > 0 ? i18n.t('matches.totalWithNear', { total: all, near: groupDigits(inMyAreas) }) : all;
 }
 
-const AllView = memo(function AllView({ filters, onFilter, isLocked }: AllViewProps): ReactNode {
-  const { list } = useMatchList('all', filters);
-  const total = useMatchCounts()?.total;
+function AllView(): ReactNode {
+  const filters = useFilters();
+  const { list, counts } = useMatchList(mainQuery(filters));
+  const isNarrowed = narrowingCount(filters) > 0;
+  const hasNothingToFilter = counts?.total === 0 && !isNarrowed;
   return (
-    <>
-      <FilterBar filters={filters} onChange={onFilter} />
-      <CardList
-        subject={JSON.stringify(filters)}
-        list={list}
-        header={
-          <>
-            <NeedsAnswer />
-            {isLocked && <VerifyPrompt matchCount={total} />}
-          </>
-        }
-        empty={<NoMatches filters={filters} onClearFilters={() => onFilter(NO_FILTERS)} />}
-        footer={<ListEnd length={list.items.length} filters={filters} />}
-      />
-    </>
+    <CardList
+      shows="homes"
+      list={list}
+      header={
+        <>
+          <NeedsAnswer />
+          <CountTiles />
+          <VerifyPrompt matchCount={isNarrowed ? undefined : counts?.total} />
+          <FitRail />
+          {!hasNothingToFilter && <ListHeading summary={counts && summaryOf(counts)} />}
+        </>
+      }
+      empty={<NoMatches filters={filters} onClearFilters={() => setFilters(NO_FILTERS)} />}
+      footer={<ListEnd length={list.items.length} filters={filters} />}
+    />
   );
-});
+}
 
+function ListHeading({ summary }: { summary: string | undefined }): ReactNode {
+  const t = useTranslate();
+  return (
+    <View className="-mb-2 pt-1">
+      <Text size="heading" role="heading" aria-level={2}>
+        {t('matches.allTitle')}
+      </Text>
+      {/* A blank keeps its line, so that the list does not jump when the count arrives. */}
+      <Text size="note" colour="second">
+        {summary ?? '\u00A0'}
+      </Text>
+      <View className="-mx-4 pt-1">
+        <FilterBar />
+      </View>
+    </View>
+  );
+}
+
+/** The filters narrow only the main list, so that they can never hide a member who is waiting for an answer. */
 function OtherView(props: ComponentProps<typeof EmptyView>): ReactNode {
-  const { list } = useMatchList(props.view);
+  const t = useTranslate();
+  const { view } = props;
+  const { list } = useMatchList({ view });
   const items = useLingeringAnswers(list.items);
+  const counts = useCounts();
+  const length = list.query.hasNextPage ? counts?.[view] : list.items.length;
+  const summary = length ? (
+    <Text size="note" colour="second">
+      {t(`matches.totalIn.${view}`, counted(length))}
+    </Text>
+  ) : undefined;
   return (
     <View className="absolute inset-0 bg-page">
-      <CardList list={{ ...list, items }} empty={<EmptyView {...props} />} />
+      <CardList shows="requests" list={{ ...list, items }} header={summary} empty={<EmptyView {...props} />} />
     </View>
   );
 }

@@ -22,11 +22,11 @@ function valueOf(change: Widening): string {
   }
 }
 
-/** Changes to my profile that would bring more homes. Draws nothing when none would. */
-export function Widenings({ onlyInMyAreas = false }: { onlyInMyAreas?: boolean }): ReactNode {
+/** Changes to my profile that would bring more homes that fit, or more buyers. Draws nothing when none would. */
+export function Widenings({ onlyForBuyers = false }: { onlyForBuyers?: boolean }): ReactNode {
   const t = useTranslate();
   const all = useRead(matchRoutes.suggestions).data?.items ?? [];
-  const suggestions = all.filter(({ moreInMyAreas }) => !onlyInMyAreas || moreInMyAreas > 0);
+  const suggestions = all.filter(({ moreBuyers }) => !onlyForBuyers || moreBuyers > 0);
   if (suggestions.length === 0) return null;
   return (
     <Section title={t('matches.widen.title')}>
@@ -37,7 +37,7 @@ export function Widenings({ onlyInMyAreas = false }: { onlyInMyAreas?: boolean }
   );
 }
 
-function WideningCard({ change, moreMatches, moreInMyAreas }: Suggestion): ReactNode {
+function WideningCard({ change, moreFits, moreBuyers }: Suggestion): ReactNode {
   const t = useTranslate();
   const profile = useProfile().data;
   const save = useSaveProfile();
@@ -59,9 +59,10 @@ function WideningCard({ change, moreMatches, moreInMyAreas }: Suggestion): React
   return (
     <Card>
       <Text>
-        {t(moreInMyAreas > 0 ? 'matches.widen.bringsNear' : 'matches.widen.brings', {
+        {t(`matches.widen.brings.${moreBuyers === 0 ? 'fits' : moreFits === 0 ? 'buyers' : 'both'}`, {
           change: t(`matches.widen.${change.kind}.change`, { value }),
-          ...counted(moreInMyAreas || moreMatches),
+          fits: t('matches.widen.moreFits', counted(moreFits)),
+          buyers: t('matches.widen.moreBuyers', counted(moreBuyers)),
         })}
       </Text>
       <Button

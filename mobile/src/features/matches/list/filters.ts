@@ -4,19 +4,27 @@ export interface Filters {
   types: PropertyType[];
   minScore?: number;
   near: boolean;
+  mustHaves: boolean;
   direction?: MoveDirection;
   bestForMe: boolean;
 }
 
-export const NO_FILTERS: Filters = { types: [], near: false, bestForMe: false };
+export const NO_FILTERS: Filters = { types: [], near: false, mustHaves: false, bestForMe: false };
 
 /** Leaves out whatever is not set, so that equal filters share one saved read. The order plays no part in a count. */
-export function countQuery({ types, minScore, near, direction }: Filters): MatchFilterInput {
-  return { type: types.join(',') || undefined, minScore, near: near || undefined, direction };
+export function countQuery({ types, minScore, near, mustHaves, direction }: Filters): MatchFilterInput {
+  return {
+    type: types.join(',') || undefined,
+    minScore,
+    near: near || undefined,
+    mustHaves: mustHaves || undefined,
+    direction,
+  };
 }
 
-export function listQuery(filters: Filters): MatchFilterInput {
-  return { ...countQuery(filters), sort: filters.bestForMe ? 'score' : undefined };
+/** The one read that Matches opens with. */
+export function mainQuery(filters: Filters): MatchFilterInput & { overview: true } {
+  return { ...countQuery(filters), sort: filters.bestForMe ? 'score' : undefined, overview: true };
 }
 
 /** How many of the filters leave homes out. */

@@ -1,34 +1,41 @@
-import { matchRoutes, type MatchCard, type MatchStanding, type MatchView } from '@movematch/domain';
-import { useMemo } from 'react';
+import {
+  matchRoutes,
+  type MatchCard,
+  type MatchCounts,
+  type MatchFilterInput,
+  type MatchStanding,
+} from '@movematch/domain';
 import { usePages, type PagedRead } from '@/api';
 import { useExpectedChoices, withChoices } from '../choices';
 import { shareCards } from '../savedMatches';
-import { listQuery, NO_FILTERS } from './filters';
 
-function belongsIn(view: MatchView, card: MatchCard): boolean {
+function belongsIn(view: MatchFilterInput['view'], card: MatchCard): boolean {
   if (card.locked) return true;
   if (card.status === 'hidden') return view === 'hidden';
   return view !== 'hidden' && (view !== 'waiting' || card.iConnected);
 }
 
-/** The filters narrow only the main list, so that they can never hide a member who is waiting for an answer. */
-export function useMatchList(
-  view: MatchView,
-  filters = NO_FILTERS,
-): { list: PagedRead<MatchCard, unknown>; standing: MatchStanding | undefined } {
-  const { items: saved, query } = usePages(
-    matchRoutes.list,
-    { query: view === 'all' ? listQuery(filters) : { view } },
-    { onPage: shareCards },
-  );
+/** The cards as my latest taps have left them. */
+export function useShownCards(saved: MatchCard[], view?: MatchFilterInput['view']): MatchCard[] {
   const expected = useExpectedChoices();
-  const items = useMemo(() => {
-    // A home whose score changed between two pages can be in both.
-    const seen = new Set<string>();
-    return saved
-      .filter((card) => card.locked || (!seen.has(card.id) && seen.add(card.id)))
-      .map((card) => (card.locked ? card : withChoices(card, expected)))
-      .filter((card) => belongsIn(view, card));
-  }, [saved, expected, view]);
-  return { list: { items, query }, standing: query.data?.pages[0]?.standing };
+  // A home whose score changed between two pages can be in both.
+  const seen = new Set<string>();
+  return saved
+    .filter((card) => card.locked || (!seen.has(card.id) && seen.add(card.id)))
+    .map((card) => (card.locked ? card : withChoices(card, expected)))
+    .filter((card) => belongsIn(view, card));
+}
+
+export interface MatchList {
+  list: PagedRead<MatchCard, unknown>;
+  standing: MatchStanding | undefined;
+  /** Only for the main list, and for its own filters. */
+  counts: MatchCounts | undefined;
+}
+
+export function useMatchList(filter: MatchFilterInput): MatchList {
+  const { items: saved, query } = usePages(matchRoutes.list, { query: filter }, { onPage: shareCards });
+  const items = useShownCards(saved, filter.view);
+  const firstPage = query.data?.pages[0];
+  return { list: { items, query }, standing: firstPage?.standing, counts: firstPage?.overview?.counts };
 }

@@ -3,22 +3,20 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { WorksheetButton } from '@/features/worksheet';
 import { useTranslate } from '@/i18n';
-import { Callout, Card, Icon, Section, Text } from '@/ui';
-import { SIZE_FACTS, sizeFactOf } from './HomeSummary';
+import { Callout, Card, Icon, IconLine, Section, Text } from '@/ui';
+import { comparedFactOf, SIZE_FACTS } from './HomeSummary';
 import { moneyGapText } from './reasons';
 
 export function BesideMyHome({ match, myHome }: { match: Match; myHome: HomeFacts | undefined }): ReactNode {
   const t = useTranslate();
   const { moves, moneyGap } = match;
+  const opposite = moves.areOpposite && moves.mine !== 'similar' ? t(`matches.move.opposite.${moves.mine}`) : undefined;
   return (
     <Section title={t('matches.move.title')}>
-      {moves.areOpposite && moves.mine !== 'similar' && (
-        <Callout
-          tone="good"
-          icon="swap-horizontal"
-          title={t(`matches.move.opposite.${moves.mine}`)}
-          message={t('matches.move.oppositeHelp')}
-        />
+      {match.isSwap ? (
+        <Callout tone="good" icon="repeat" title={opposite} message={t('matches.move.swapHelp')} />
+      ) : (
+        opposite && <IconLine icon="resize-outline" text={opposite} />
       )}
       {myHome && <Comparison mine={myHome} theirs={match.property} />}
       <Card className="flex-row">
@@ -39,10 +37,9 @@ const FACTS = ['type', ...SIZE_FACTS] as const;
 
 function Comparison({ mine, theirs }: { mine: HomeFacts; theirs: HomeFacts }): ReactNode {
   const t = useTranslate();
+  const facts = theirs.type === 'land' ? (['type', 'land'] as const) : FACTS;
   const valueOf = (home: HomeFacts, fact: (typeof FACTS)[number]): string =>
-    fact === 'type'
-      ? t(`common.home.type.${home.type}`)
-      : (sizeFactOf(home, fact) ?? t(fact === 'land' ? 'matches.move.notGiven' : 'matches.move.none'));
+    fact === 'type' ? t(`common.home.type.${home.type}`) : comparedFactOf(home, fact);
   return (
     <Card>
       <View aria-hidden className="flex-row gap-2">
@@ -53,7 +50,7 @@ function Comparison({ mine, theirs }: { mine: HomeFacts; theirs: HomeFacts }): R
           </Text>
         ))}
       </View>
-      {FACTS.map((fact) => {
+      {facts.map((fact) => {
         const row = {
           label: t(`matches.property.facts.${fact}`),
           mine: valueOf(mine, fact),

@@ -1,37 +1,38 @@
-import { wantsOnlyLand, type Match, type PropertyType } from '@movematch/domain';
+import type { FitTest, Match } from '@movematch/domain';
 import type { ReactNode } from 'react';
-import { useTranslate } from '@/i18n';
-import { Card, IconLine, Section, Tag, Text, type IconName } from '@/ui';
-import { bedroomsText, eitherOf } from '../wording';
+import { i18n, useTranslate } from '@/i18n';
+import { Card, IconLine, Section, Tag, Text } from '@/ui';
+import { wantsText } from '../wording';
 
 const LEVEL_TONES = { strong: 'good', fair: 'info', weak: 'neutral' } as const;
 
-const markOf = (isMet: boolean): IconName => (isMet ? 'checkmark-circle-outline' : 'close-circle-outline');
+function missText(miss: FitTest, bedsOutside: number): string {
+  if (miss !== 'beds') return i18n.t(`matches.fit.misses.${miss}`);
+  return i18n.t(bedsOutside > 0 ? 'matches.fit.moreBeds' : 'matches.fit.fewerBeds', { count: Math.abs(bedsOutside) });
+}
 
-/** Speaks only of type and bedrooms: their budget and areas are theirs alone. */
-export function FitForThem({ match, myType }: { match: Match; myType: PropertyType | undefined }): ReactNode {
+/** The verdict is the number of misses, and the lines below it are those misses, so the two cannot disagree. */
+export function FitForThem({
+  match,
+  saysWhatTheyWant = true,
+}: {
+  match: Match;
+  saysWhatTheyWant?: boolean;
+}): ReactNode {
   const t = useTranslate();
-  const { theyWant, fitForThem: fit } = match;
-  const wantsRooms = !wantsOnlyLand(theyWant.types);
-  const types = eitherOf(theyWant.types.map((type) => t(`matches.widen.types.${type}`)));
-  const count = Math.abs(fit.bedsOutside);
-  const bedsKey = count === 0 ? 'bedsFit' : fit.bedsOutside > 0 ? 'moreBeds' : 'fewerBeds';
-
+  const { level, misses, bedsOutside } = match.fitForThem;
+  const { isLooking } = match.theirProgress;
   return (
     <Section title={t('matches.fit.title', { name: match.owner.firstName })}>
       <Card>
-        <Tag tone={LEVEL_TONES[fit.level]} label={t(`matches.fit.level.${fit.level}`)} />
-        <Text>
-          {t(wantsRooms ? 'matches.fit.wantsRooms' : 'matches.fit.wants', { types, beds: bedroomsText(theyWant) })}
-        </Text>
-        <IconLine
-          icon={markOf(fit.isTypeWanted)}
-          text={t(fit.isTypeWanted ? 'matches.fit.typeWanted' : 'matches.fit.typeNotWanted')}
-        />
-        {wantsRooms && myType !== 'land' && (
-          <IconLine icon={markOf(count === 0)} text={t(`matches.fit.${bedsKey}`, { count })} />
-        )}
-        {fit.level === 'weak' && !match.iConnected && (
+        <Tag tone={LEVEL_TONES[level]} label={t(`matches.fit.level.${level}`)} />
+        {saysWhatTheyWant && <Text>{wantsText(match)}</Text>}
+        {misses.length === 0 && <IconLine icon="checkmark-circle-outline" text={t('matches.fit.noMiss')} />}
+        {misses.map((miss) => (
+          <IconLine key={miss} icon="close-circle-outline" text={missText(miss, bedsOutside)} />
+        ))}
+        {!isLooking && <IconLine icon="information-circle-outline" text={t('matches.fit.notLooking')} />}
+        {!match.fitForThem.isSuggested && !match.iConnected && !match.theyConnected && (
           <IconLine icon="information-circle-outline" text={t('matches.fit.stillAsk')} />
         )}
       </Card>

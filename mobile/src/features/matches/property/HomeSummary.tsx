@@ -15,9 +15,14 @@ const ICONS: Record<SizeFact, IconName> = {
 };
 
 /** Undefined for the rooms of bare land, and for a land size that was not given. */
-export function sizeFactOf(home: HomeFacts, fact: SizeFact): string | undefined {
+function sizeFactOf(home: HomeFacts, fact: SizeFact): string | undefined {
   if (fact !== 'land') return home.type === 'land' ? undefined : String(home[fact]);
   return home.landSqm ? i18n.t('common.home.land', { size: groupDigits(home.landSqm) }) : undefined;
+}
+
+/** For a table, which has no gaps. */
+export function comparedFactOf(home: HomeFacts, fact: SizeFact): string {
+  return sizeFactOf(home, fact) ?? i18n.t(fact === 'land' ? 'matches.move.notGiven' : 'matches.move.none');
 }
 
 interface HomeSummaryProps {

@@ -5,6 +5,7 @@ import { useUser } from '@/auth';
 import { useProfile } from '@/features/profile';
 import { useTranslate } from '@/i18n';
 import { Button, Callout, NotLoaded, Screen } from '@/ui';
+import { HomeFeatures } from './HomeFeatures';
 import { Description, Location, Owner } from './HomeSections';
 import { HomeSummary } from './HomeSummary';
 import { LoadingPropertyPage, PropertyPage } from './PropertyPage';
@@ -40,6 +41,7 @@ export function MyHomeScreen(): ReactNode {
       <HomeSummary property={property}>
         <Callout icon="eye" title={t('matches.mine.title')} message={t('matches.mine.message')} />
       </HomeSummary>
+      <HomeFeatures property={property} />
       <Description text={property.description} />
       <Location property={property} />
       <Owner person={user} isVerified={user.verificationStatus === 'verified'} />

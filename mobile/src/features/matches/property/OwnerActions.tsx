@@ -7,7 +7,7 @@ import { Row, RowGroup } from '@/ui';
 import { hide } from '../actions';
 import { replaceMatch } from '../savedMatches';
 
-export function OwnerActions({ match }: { match: Match }): ReactNode {
+export function OwnerActions({ match, hideLabel }: { match: Match; hideLabel: string }): ReactNode {
   const t = useTranslate();
   const block = useBlockMember({ leaveFor: '/matches', onBlocked: () => replaceMatch(match.id, null) });
   const { owner } = match;
@@ -21,9 +21,7 @@ export function OwnerActions({ match }: { match: Match }): ReactNode {
   return (
     <>
       <RowGroup>
-        {match.status !== 'hidden' && (
-          <Row isAction icon="eye-off-outline" label={t('matches.property.hide')} onPress={hideAndLeave} />
-        )}
+        {match.status !== 'hidden' && <Row isAction icon="eye-off-outline" label={hideLabel} onPress={hideAndLeave} />}
         <Row icon="flag-outline" label={t('matches.property.report', { name })} onPress={() => openReport(owner)} />
       </RowGroup>
       <RowGroup>

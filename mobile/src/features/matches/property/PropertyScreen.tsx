@@ -1,22 +1,29 @@
-import type { Match } from '@movematch/domain';
-import { useQuery } from '@tanstack/react-query';
-import { router, useLocalSearchParams } from 'expo-router';
-import { type ReactNode } from 'react';
+import type { ConnectSubject, Match } from '@movematch/domain';
+import { useLocalSearchParams } from 'expo-router';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useUser } from '@/auth';
 import { useProfile } from '@/features/profile';
 import { useTranslate } from '@/i18n';
-import { Button, Callout, CentredMessage, NotLoaded, Screen, StaleBanner, Tag } from '@/ui';
+import { Button, Callout, NotLoaded, Screen, StaleBanner, Tag } from '@/ui';
 import { unhide } from '../actions';
-import { useExpectedChoices, withChoices } from '../choices';
-import { DirectionTag, StageNote, TwoWayTag } from '../MatchTags';
+import { stageOf } from '../choices';
+import { ConnectWithNoteButton } from '../ConnectButton';
+import { HomeGone } from '../HomeGone';
+import { DirectionTag, FitTag, HomeStateTag, TwoWayTag } from '../MatchTags';
 import { OutOfMatching } from '../OutOfMatching';
-import { fetchMatch, findListedMatch, matchKey } from '../savedMatches';
+import { isAboutMyHomeOnly } from '../requests';
+import { PrivateNote } from '../saved/PrivateNote';
+import { SavePill } from '../saved/SavePill';
+import { StageNote } from '../StageNote';
+import { useMatch } from '../useMatch';
 import { VerifyPrompt } from '../VerifyPrompt';
 import { distanceText } from '../wording';
 import { ActionBar } from './ActionBar';
 import { BesideMyHome } from './BesideMyHome';
+import { BuyerPage } from './BuyerPage';
 import { FitForThem } from './FitForThem';
+import { HomeFeatures } from './HomeFeatures';
 import { Description, Location, Owner } from './HomeSections';
 import { HomeSummary } from './HomeSummary';
 import { OwnerActions } from './OwnerActions';
@@ -26,22 +33,14 @@ import { WorthAsking } from './WorthAsking';
 
 export function PropertyScreen(): ReactNode {
   const t = useTranslate();
-  const { matchId } = useLocalSearchParams<{ matchId: string }>();
+  const { matchId, about } = useLocalSearchParams<{ matchId: string; about?: ConnectSubject }>();
   const { status } = useUser();
-  const expected = useExpectedChoices();
-  // A card holds all that this screen shows, so it opens from the list's copy while that is checked.
-  const query = useQuery({
-    queryKey: matchKey(matchId),
-    queryFn: () => fetchMatch(matchId),
-    initialData: () => findListedMatch(matchId),
-    staleTime: 0,
-  });
-  const match = query.data === undefined ? findListedMatch(matchId) : query.data;
+  const { match, query } = useMatch(matchId);
 
   const refusal = query.error?.code;
   const isLockedOut = refusal === 'verification_required' || refusal === 'not_matching';
   if (match && !isLockedOut)
-    return <MatchedHome match={withChoices(match, expected)} banner={<StaleBanner query={query} />} />;
+    return <OpenMatch key={`${matchId} ${about}`} match={match} about={about} banner={<StaleBanner query={query} />} />;
   if (query.isLoading) return <LoadingPropertyPage back="/matches" />;
 
   return (
@@ -59,20 +58,19 @@ export function PropertyScreen(): ReactNode {
   );
 }
 
-function HomeGone(): ReactNode {
-  const t = useTranslate();
-  return (
-    <CentredMessage
-      icon="home-outline"
-      title={t('matches.property.gone.title')}
-      message={t('matches.property.gone.message')}
-    >
-      <Button label={t('matches.property.gone.action')} onPress={() => router.dismissTo('/matches')} />
-    </CentredMessage>
-  );
+interface PageProps {
+  match: Match;
+  banner: ReactNode;
 }
 
-function MatchedHome({ match, banner }: { match: Match; banner: ReactNode }): ReactNode {
+/** Chosen once, so that answering a request does not turn the page into another. */
+function OpenMatch({ about, ...page }: PageProps & { about: ConnectSubject | undefined }): ReactNode {
+  const { match } = page;
+  const [isPerson] = useState(about ? about === 'myHome' : stageOf(match) === 'incoming' && isAboutMyHomeOnly(match));
+  return isPerson ? <BuyerPage {...page} /> : <MatchedHome {...page} />;
+}
+
+function MatchedHome({ match, banner }: PageProps): ReactNode {
   const t = useTranslate();
   const { property } = match;
   const profile = useProfile().data;
@@ -84,6 +82,8 @@ function MatchedHome({ match, banner }: { match: Match; banner: ReactNode }): Re
           <>
             <Tag tone="info" label={t('matches.card.score', { score: match.score })} />
             {match.twoWay && <TwoWayTag />}
+            <FitTag fitsMe={match.fitsMe} isSwap={match.isSwap} />
+            <HomeStateTag homeState={match.theirProgress.homeState} />
             <DirectionTag direction={match.direction} />
           </>
         }
@@ -95,16 +95,22 @@ function MatchedHome({ match, banner }: { match: Match; banner: ReactNode }): Re
             <Button kind="neutral" label={t('matches.action.unhide')} onPress={() => unhide(match)} />
           </Callout>
         )}
+        <View className="flex-row flex-wrap items-center justify-between">
+          <SavePill match={match} />
+          <ConnectWithNoteButton match={match} />
+        </View>
+        {match.saved && <PrivateNote id={match.id} note={match.saved.note} />}
       </HomeSummary>
-      <Description text={match.property.description} />
+      <HomeFeatures property={property} mustHaves={match.mustHaves} />
+      <Description text={property.description} />
       <WhyThisMatch match={match} timeframe={profile?.timeframe} />
       <BesideMyHome match={match} myHome={profile?.ownedProperty} />
-      <FitForThem match={match} myType={profile?.ownedProperty.type} />
+      <FitForThem match={match} />
       <WorthAsking match={match} mustHaves={profile?.wantedHome.mustHaves ?? []} />
-      <Location property={match.property} distance={distanceText(match)} />
+      <Location property={property} distance={distanceText(match)} />
       <View className="gap-3">
         <Owner person={match.owner} isVerified />
-        <OwnerActions match={match} />
+        <OwnerActions match={match} hideLabel={t('matches.property.hide')} />
       </View>
     </PropertyPage>
   );

@@ -48,8 +48,9 @@ export function WhyThisMatch({ match, timeframe }: { match: Match; timeframe: Ti
                 {part === 'time' && shared && timeframe && <SharedDates shared={shared} timeframe={timeframe} />}
               </ScorePart>
             );
+          const isInLeeway = part === 'home' && match.why.home.mayBeAboveTopPrice;
           return (
-            points < MAX_POINTS[part] && (
+            (points < MAX_POINTS[part] || isInLeeway) && (
               <IconLine key={part} icon={markOf(part, points).name} text={reasons[part].join('. ')} />
             )
           );

@@ -1,4 +1,4 @@
-import { questionsToAsk, type Match } from '@movematch/domain';
+import { questionsToAsk, readMustHaves, type Match } from '@movematch/domain';
 import type { ReactNode } from 'react';
 import { useTranslate } from '@/i18n';
 import { Card, IconLine, Section, Text, type IconName } from '@/ui';
@@ -10,7 +10,7 @@ export function WorthAsking({ match, mustHaves }: { match: Match; mustHaves: str
   );
   return (
     <Section title={t('matches.ask.title')}>
-      <Checklist title={t('matches.ask.mustHaves')} icon="star-outline" lines={mustHaves} />
+      <Checklist title={t('matches.ask.mustHaves')} icon="star-outline" lines={readMustHaves(mustHaves).questions} />
       <Checklist title={t('matches.ask.questions')} icon="help-circle-outline" lines={questions} />
     </Section>
   );

@@ -12,20 +12,28 @@ import { datesText, distanceText, sharedDatesAhead, sharedDatesText } from '../w
 const present = (lines: (string | false)[]): string[] => lines.filter((line) => line !== false);
 
 function homeReasons({ why: { home }, property }: Match): string[] {
-  if (home.points === MAX_POINTS.home)
-    return [i18n.t(property.type === 'land' ? 'matches.why.landFits' : 'matches.why.homeFits')];
+  const leeway = home.mayBeAboveTopPrice && i18n.t('matches.card.leeway');
+  if (home.points === MAX_POINTS.home) {
+    const isLand = property.type === 'land';
+    if (leeway) return [i18n.t(isLand ? 'matches.why.typeWanted' : 'matches.why.sizeFits'), leeway];
+    return [i18n.t(isLand ? 'matches.why.landFits' : 'matches.why.homeFits')];
+  }
   const count = Math.abs(home.bedsOutside);
   return present([
     i18n.t(home.isTypeWanted ? 'matches.why.typeWanted' : 'matches.why.typeNotWanted'),
     count > 0 && i18n.t(home.bedsOutside > 0 ? 'matches.why.moreBeds' : 'matches.why.fewerBeds', { count }),
     home.price !== 'within' && i18n.t(`matches.why.price.${home.price}`),
+    leeway,
   ]);
 }
 
-function timeReason(match: Match): string {
+function timeReasons(match: Match): string[] {
   const shared = sharedDatesAhead(match);
-  if (!shared) return sharedDatesText(match);
-  return i18n.t('matches.why.sharedDays', { count: shared.days, dates: datesText(shared.from, shared.to) });
+  if (!shared) return [sharedDatesText(match)];
+  return [
+    i18n.t('matches.why.sharedDays', { count: shared.days, dates: datesText(shared.from, shared.to) }),
+    i18n.t(`matches.why.measuredAgainst.${match.why.time.measuredAgainst}`, { name: match.owner.firstName }),
+  ];
 }
 
 /** Each part of my score in plain words, with what missed. */
@@ -34,7 +42,7 @@ export function reasonsFor(match: Match): Record<keyof ScoreParts, string[]> {
   return {
     home: homeReasons(match),
     area: present([distanceText(match), !match.inMyAreas && i18n.t('matches.why.areaRule', { km: AREA_RADIUS_KM })]),
-    time: [timeReason(match)],
+    time: timeReasons(match),
     finance: present([
       iHaveDecided && theyHaveDecided && i18n.t('matches.why.financeBoth'),
       !iHaveDecided && i18n.t('matches.why.financeMine'),

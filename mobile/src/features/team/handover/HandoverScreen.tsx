@@ -6,10 +6,10 @@ import { useRead } from '@/api';
 import { useChatSummary } from '@/features/chat';
 import { useSharedDetails, withoutRefused } from '@/features/details';
 import { useTranslate } from '@/i18n';
+import { shareText } from '@/lib';
 import { useServerEvent } from '@/socket';
 import { Button, Callout, Card, Loaded, Screen, Section, Text, toast, toastFailure } from '@/ui';
 import { MyDetails, TheirDetails } from './SharedDetails';
-import { shareText } from './shareText';
 import { briefText, missingLines } from './texts';
 
 /** From a chat or a sale: what the two members have shared, and the brief that it makes for their agents. */

@@ -1,0 +1,1 @@
+export { ConnectNoteScreen as default } from '@/features/matches';

@@ -1,0 +1,1 @@
+export { BuyersScreen as default } from '@/features/matches';

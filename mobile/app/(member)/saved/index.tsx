@@ -1,0 +1,1 @@
+export { SavedHomesScreen as default } from '@/features/matches';

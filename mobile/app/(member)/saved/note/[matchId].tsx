@@ -1,0 +1,1 @@
+export { SavedNoteScreen as default } from '@/features/matches';

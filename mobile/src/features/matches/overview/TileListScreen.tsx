@@ -1,0 +1,75 @@
+import type { MatchFilterInput } from '@movematch/domain';
+import { useLocalSearchParams } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useTranslate } from '@/i18n';
+import { Button, CentredMessage, Screen, Text } from '@/ui';
+import { CardList } from '../list/CardList';
+import { InviteNeighbour } from '../list/InviteNeighbour';
+import { useMatchList } from '../list/useMatchList';
+import { Widenings } from '../list/Widenings';
+import { MustHavesPill } from '../MustHaves';
+import { OutOfMatching } from '../OutOfMatching';
+import { VerifyPrompt } from '../VerifyPrompt';
+
+const LISTS = {
+  fits: { filter: { fit: true, sort: 'swaps' }, icon: 'home-outline' },
+  swaps: { filter: { swap: true }, icon: 'repeat' },
+  buyers: { filter: { view: 'buyers' }, icon: 'people-outline' },
+} as const satisfies Record<string, { filter: MatchFilterInput; icon: string }>;
+type ListName = keyof typeof LISTS;
+
+export const FitsScreen = (): ReactNode => <TileList name="fits" />;
+export const SwapsScreen = (): ReactNode => <TileList name="swaps" />;
+export const BuyersScreen = (): ReactNode => <TileList name="buyers" />;
+
+/** The whole list behind a count. The main list's filters play no part, so that it is as long as the count says. */
+function TileList({ name }: { name: ListName }): ReactNode {
+  const t = useTranslate();
+  const isOfHomes = name !== 'buyers';
+  const params = useLocalSearchParams<{ mustHaves?: string }>();
+  const [needsMustHaves, setNeedsMustHaves] = useState(isOfHomes && params.mustHaves === 'true');
+  const { list, standing } = useMatchList({ ...LISTS[name].filter, mustHaves: needsMustHaves || undefined });
+  const title = t(`matches.lists.${name}.title`);
+
+  if (standing === 'paused' || standing === 'timeframeLapsed')
+    return (
+      <Screen back="/matches" title={title}>
+        <OutOfMatching standing={standing} />
+      </Screen>
+    );
+
+  const header = (
+    <>
+      <Text size="label" weight="regular" colour="second">
+        {t(`matches.lists.${name}.about`)}
+      </Text>
+      <VerifyPrompt />
+      {isOfHomes && (
+        <View className="flex-row">
+          <MustHavesPill isOn={needsMustHaves} onChange={setNeedsMustHaves} />
+        </View>
+      )}
+    </>
+  );
+  const empty = needsMustHaves ? (
+    <CentredMessage
+      icon="star-outline"
+      title={t('matches.lists.noneWithMustHaves')}
+      message={t('matches.lists.notStatedHelp')}
+    >
+      <Button kind="secondary" label={t('matches.lists.showAll')} onPress={() => setNeedsMustHaves(false)} />
+    </CentredMessage>
+  ) : (
+    <View className="gap-6">
+      <CentredMessage icon={LISTS[name].icon} title={t(`matches.lists.${name}.empty`)} />
+      <Widenings onlyForBuyers={!isOfHomes} />
+      <InviteNeighbour />
+    </View>
+  );
+  return (
+    <Screen back="/matches" scrolls={false} title={title}>
+      <CardList shows={isOfHomes ? 'homes' : 'buyers'} list={list} header={header} empty={empty} />
+    </Screen>
+  );
+}

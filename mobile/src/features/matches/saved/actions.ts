@@ -1,0 +1,45 @@
+import { savedHomeRoutes, type Match } from '@movematch/domain';
+import { router } from 'expo-router';
+import { request } from '@/api';
+import { i18n } from '@/i18n';
+import { ask, toast, toastProblem } from '@/ui';
+import { expecting } from '../choices';
+import { storeSaved } from '../savedMatches';
+
+/** Saves a home, with a note or keeping the one that it has. Null takes it off the list. */
+export function setSaved(id: string, saved: { note?: string } | null): Promise<void> {
+  const params = { id };
+  const shown: Match['saved'] = saved && { note: saved.note ?? '' };
+  return expecting(id, { saved: shown }, async () => {
+    await (saved
+      ? request(savedHomeRoutes.saveHome, { params, body: saved })
+      : request(savedHomeRoutes.unsaveHome, { params }));
+    storeSaved(id, shown);
+  });
+}
+
+export const openNote = (id: string): void => router.push(`/saved/note/${id}`);
+
+export function saveHome(id: string): Promise<void> {
+  return setSaved(id, {}).then(
+    () => toast(i18n.t('matches.saved.added'), { label: i18n.t('matches.saved.addNote'), onPress: () => openNote(id) }),
+    (failure: unknown) => toastProblem(failure, () => saveHome(id)),
+  );
+}
+
+function remove(id: string): Promise<void> {
+  return setSaved(id, null).then(
+    () => toast(i18n.t('matches.saved.removed')),
+    (failure: unknown) => toastProblem(failure, () => remove(id)),
+  );
+}
+
+export async function unsaveHome(id: string, note: string): Promise<void> {
+  const question = {
+    title: i18n.t('matches.saved.removeQuestion'),
+    message: i18n.t('matches.saved.removeLosesNote'),
+    confirmLabel: i18n.t('matches.saved.remove'),
+    destructive: true,
+  };
+  if (!note || (await ask(question))) await remove(id);
+}

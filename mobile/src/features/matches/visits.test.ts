@@ -1,0 +1,28 @@
+import type { Match } from '@movematch/domain';
+import { act, renderHook } from '@testing-library/react-native';
+import { openStoresFor, wipeStores } from '@/storage';
+import { recordLook, useIsNew } from './visits';
+
+const at = (time: string) => `2027-03-10T${time}:00.000Z`;
+const card = (id: string, time: string) => ({ id, listedAt: at(time) }) as Match;
+const isNew = (match: Match) => renderHook(() => useIsNew(match)).result.current;
+const look = (memberId: string, time: string, cards: Match[]) => act(() => recordLook(memberId, at(time), cards));
+
+test('a card is new for the whole of the visit after it was listed, and only to the member who missed it', () => {
+  const [old, joined] = [card('old', '00:00'), card('joined', '02:00')];
+  openStoresFor('alex');
+  look('alex', '01:00', [old]);
+  expect(isNew(old)).toBe(false);
+
+  look('alex', '03:00', [old, joined]);
+  look('alex', '03:20', [old, joined]);
+  expect([old, joined, card('old', '02:30')].map(isNew)).toEqual([false, true, false]);
+
+  look('alex', '05:00', [old, joined]);
+  expect(isNew(joined)).toBe(false);
+
+  wipeStores();
+  openStoresFor('blair');
+  look('blair', '07:00', []);
+  expect(isNew(card('later', '06:00'))).toBe(false);
+});
