@@ -1,11 +1,14 @@
-import { randomUUID } from 'node:crypto';
+import { createHash, randomUUID } from 'node:crypto';
 import { existsSync, mkdirSync, openAsBlob, renameSync, writeFileSync } from 'node:fs';
 import { dirname } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { PGlite } from '@electric-sql/pglite';
+import { readMigrationFiles } from 'drizzle-orm/migrator';
 import pg from 'pg';
 import type { Database } from '../db/database';
 import { embeddedDatabase } from '../db/embedded';
+import { migrateDatabase } from '../db/migrate';
+import { MIGRATIONS_DIR } from '../paths';
 
 export type DatabaseKind = Database['kind'];
 
@@ -15,23 +18,29 @@ export const TEST_POSTGRES_URL = process.env.TEST_POSTGRES_URL;
 /** For `describe.each`. PGlite's single connection hides races, so those tests run on PostgreSQL too. */
 export const DATABASE_KINDS: DatabaseKind[] = TEST_POSTGRES_URL ? ['embedded', 'postgres'] : ['embedded'];
 
-// Loading an empty cluster takes a sixth of the time that creating one does.
-const EMPTY_CLUSTER = fileURLToPath(new URL('../../../node_modules/.cache/empty-cluster.tar', import.meta.url));
-
-export async function emptyCluster(): Promise<Blob> {
-  if (!existsSync(EMPTY_CLUSTER)) {
+/** Loading a cluster takes a sixth of the time that creating one does, so each is made once and kept. */
+async function keptCluster(name: string, prepare?: (database: Database) => Promise<void>): Promise<Blob> {
+  const file = fileURLToPath(new URL(`../../../node_modules/.cache/${name}-cluster.tar`, import.meta.url));
+  if (!existsSync(file)) {
     const client = await PGlite.create();
-    const unfinished = `${EMPTY_CLUSTER}.${randomUUID()}`;
+    await prepare?.(embeddedDatabase(client));
+    await client.exec('checkpoint');
+    const unfinished = `${file}.${randomUUID()}`;
     mkdirSync(dirname(unfinished), { recursive: true });
     writeFileSync(unfinished, Buffer.from(await (await client.dumpDataDir('none')).arrayBuffer()));
-    renameSync(unfinished, EMPTY_CLUSTER);
+    renameSync(unfinished, file);
     await client.close();
   }
-  return openAsBlob(EMPTY_CLUSTER);
+  return openAsBlob(file);
 }
 
+export const emptyCluster = (): Promise<Blob> => keptCluster('empty');
+
+/** Already migrated. */
 export async function openInMemory(): Promise<Database> {
-  return embeddedDatabase(await PGlite.create({ loadDataDir: await emptyCluster() }));
+  const migrations = JSON.stringify(readMigrationFiles({ migrationsFolder: MIGRATIONS_DIR }));
+  const name = createHash('sha256').update(migrations).digest('hex').slice(0, 12);
+  return embeddedDatabase(await PGlite.create({ loadDataDir: await keptCluster(name, migrateDatabase) }));
 }
 
 export interface ScratchDatabase {
