@@ -2,7 +2,7 @@ import { matchRoutes, teamRoutes, teamStaffRoutes } from '@movematch/domain';
 import { addHomeowner } from '@movematch/server/testing';
 import type { Locator, Page } from '@playwright/test';
 import { auditScreen } from '../support/audit';
-import { button, expect, field, goOffline, goOnline, radio, shown, tab, test } from '../support/fixtures';
+import { button, expect, field, goOffline, goOnline, radio, shown, test } from '../support/fixtures';
 
 const PAT = { name: 'Pat Lee', firm: 'Lee Settlements', licence: 'SA 1234', phone: '(08) 9123 4567' };
 const SAM = { name: 'Sam Ng', firm: 'Ng Legal', licence: '77', email: 'sam@example.com' };

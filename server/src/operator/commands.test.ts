@@ -46,7 +46,7 @@ test('only someone who can read the data folder reaches the commands', async () 
 
 test('a backup that is abandoned half-way lets requests through again', async () => {
   await streamTask(readConfig(env), 'snapshotDatabase', async (tar) => {
-    for await (const _ of tar) break;
+    for await (const chunk of tar) if (chunk.length > 0) break;
   });
   await api.call(accountRoutes.health);
 });

@@ -22,7 +22,7 @@ export { hasName, setName } from './names';
 export { findResettable, issueResetCode } from './resetCodes';
 export { endSessions, startSession } from './sessions';
 export { createAccount, createAdmin } from './signIn';
-export { clearSuspension, markPaused, markSuspended, markVerification } from './standing';
+export { clearSuspension, markJoinsCircles, markPaused, markSuspended, markVerification } from './standing';
 export { readUser, setNotifications } from './user';
 
 /** Verification builds on accounts, so its part in a reset is handed in. */

@@ -16,6 +16,9 @@ async function change(work: Work, id: string, to: Partial<typeof users.$inferIns
 export const markPaused = (work: Work, id: string, paused: boolean): Promise<boolean> =>
   change(work, id, { paused }, ne(users.paused, paused));
 
+export const markJoinsCircles = (work: Work, id: string, joinsCircles: boolean): Promise<boolean> =>
+  change(work, id, { joinsCircles }, ne(users.joinsCircles, joinsCircles));
+
 export const markSuspended = (work: Work, id: string): Promise<boolean> =>
   change(work, id, { suspendedAt: work.clock.now() }, isNull(users.suspendedAt));
 

@@ -1,18 +1,26 @@
-import { moneyGap, type Circle, type CircleHome, type CircleMember, type Person } from '@movematch/domain';
+import {
+  moneyGap,
+  unlessFormer,
+  type Circle,
+  type CircleHome,
+  type CircleMember,
+  type Person,
+  type UserStatus,
+} from '@movematch/domain';
 import type { AppContext } from '../../context';
 import type { Viewer } from '../matching';
 import { readProgress } from './progress';
 import type { LiveCircle } from './recheck';
 import type { StoredCircle } from './stored';
 
-type Seat = Person & { home: CircleHome; status?: string };
+type Seat = Person & { home: CircleHome; status?: UserStatus };
 
 /** Until all have joined, a member sees only their own seller and buyer. */
 function shown(viewer: Viewer, seats: Seat[], hasFormed: boolean): Pick<Circle, 'members' | 'moneyGap'> {
   const members = seats.map((seat, place): CircleMember => {
     const isNeighbour = place <= 1 || place === seats.length - 1;
-    const isGone = seat.status === 'suspended' || seat.status === 'deletionRequested';
-    const { id, firstName, lastInitial, home } = seat;
+    const { id, firstName, lastInitial, home, status = 'active' } = seat;
+    const isGone = status === 'suspended' || !unlessFormer({ status });
     return (hasFormed || isNeighbour) && !isGone ? { id, firstName, lastInitial, home } : {};
   });
   const band = members[1]?.home?.valueBand;

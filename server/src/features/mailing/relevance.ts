@@ -1,5 +1,6 @@
 import { kindsTimed, LAPSE_WARNING_DAYS, type NoticeKind } from '@movematch/domain';
 import { inArray, sql, type SQL } from 'drizzle-orm';
+import { instantOf } from '../../db/columns';
 import { IS_SEEN } from '../notices';
 import { notices } from '../notices/tables';
 import { IS_UNANSWERED, isInvited } from '../waiting';
@@ -57,8 +58,6 @@ export const isTomorrow = (now: SQL): SQL =>
 /** A condition on `profiles`. Perth's day is the last to begin, so nobody is warned early. */
 export const isLapsing = (now: SQL): SQL => sql`(is_looking or home_state = 'forSale')
   and latest - (${now} at time zone 'Australia/Perth')::date between 0 and ${LAPSE_WARNING_DAYS}`;
-
-export const instantOf = (time: Date): SQL => sql`${time.toISOString()}::text::timestamptz`;
 
 /** A column of `notices`: false once it has been seen, answered or overtaken. */
 export function isWorthMailing(now: Date): SQL<boolean> {

@@ -3,7 +3,7 @@ import type { AppContext } from '../../context';
 import type { Db } from '../../db/database';
 import { rowsOnlyIn } from '../../db/differences';
 import { transact } from '../../db/transaction';
-import { lockMembers } from '../accounts';
+import { clearSuspension, lockMembers } from '../accounts';
 import { users } from '../accounts/tables';
 import { block } from './blocking';
 import { suspend } from './standing';
@@ -19,8 +19,7 @@ async function carryOverDecisions(ctx: AppContext, newer: Db): Promise<void> {
       .where(and(isInSlice(reportedId), ne(status, 'open'))),
   );
   for await (const report of decided) {
-    if (report.isSuspensionLifted)
-      await ctx.db.update(users).set({ suspendedAt: null }).where(eq(users.id, report.reportedId));
+    if (report.isSuspensionLifted) await transact(ctx, (work) => clearSuspension(work, report.reportedId));
     await ctx.db.update(reports).set(report).where(eq(id, report.id));
   }
 }

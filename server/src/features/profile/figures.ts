@@ -12,7 +12,7 @@ import type { AppContext } from '../../context';
 import { Refusal } from '../../errors';
 import { scaled, tooMany } from '../../security/limits';
 import type { MemberWork } from '../accounts';
-import { heldFigures, homes, profiles, suburbs } from './tables';
+import { heldFigures, homes, suburbs, type profiles } from './tables';
 
 type Stored = typeof profiles.$inferSelect;
 type Figures = PriceRange & Pick<Stored, 'estValueAud' | 'suburbId'>;
