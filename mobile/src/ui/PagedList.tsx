@@ -1,5 +1,5 @@
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { useLayoutEffect, useRef, useState, type ReactNode } from 'react';
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { useState, type ReactNode } from 'react';
 import { RefreshControl, View } from 'react-native';
 import type { PagedRead } from '@/api';
 import { useIsOnline } from '@/lib';
@@ -14,8 +14,6 @@ interface PagedListProps<Item> extends Pick<
   'renderItem' | 'keyExtractor' | 'onEndReachedThreshold'
 > {
   list: PagedRead<Item, unknown>;
-  /** When this changes, the list starts again from its top. Unlike a new `key`, it keeps the rows for reuse. */
-  subject?: string;
   empty: ReactNode;
   skeleton?: ReactNode;
   header?: ReactNode;
@@ -33,7 +31,6 @@ const Gap = (): ReactNode => <View className="h-3" />;
 /** An endless list with pull to refresh, and its loading, empty and failed states. */
 export function PagedList<Item>({
   list: { items, query },
-  subject,
   empty,
   skeleton,
   header,
@@ -44,10 +41,6 @@ export function PagedList<Item>({
   const dockHeight = useDockHeight();
   const isOnline = useIsOnline();
   const { action, card } = usePalette();
-  const rows = useRef<FlashListRef<Item>>(null);
-  useLayoutEffect(() => {
-    if (rows.current?.getAbsoluteLastScrollOffset()) rows.current.scrollToOffset({ offset: 0, animated: false });
-  }, [subject]);
 
   const pull = (): void => {
     setIsPulling(true);
@@ -62,7 +55,6 @@ export function PagedList<Item>({
 
   return (
     <FlashList
-      ref={rows}
       data={items}
       contentContainerStyle={{ ...CONTENT, paddingBottom: GUTTER + dockHeight }}
       maintainVisibleContentPosition={NO_ANCHORING}

@@ -56,7 +56,7 @@ const notice = {
         'Your plans: the home you own, its suburb, photos and estimated value, the home and areas you want, your price range, dates and finance choice. Once you are verified, also your earlier estimates and suburbs, so that you can go back to one.',
         'Only if you give them: the times of your viewings, your worksheet figures, and any legal name, phone number or street address that you share with a member. The figures and shared details are stored encrypted.',
         'Your identity: legal name, date of birth, a photo of your ID and a selfie. All are stored encrypted.',
-        'What you do here: who you connect with, hide, block or report, your messages and when they are read, your offers, your settlement agent and your move team requests, with any phone number you add.',
+        'What you do here: who you connect with, hide, block or report, the homes you save and your notes on them, your messages and when they are read, your offers, your settlement agent and your move team requests, with any phone number you add.',
         'Your network address, used only to limit repeated attempts.',
         'A cookie with a random number, and coded records of the last 10 devices and networks that you signed in from, so that a stranger guessing passwords cannot lock you out.',
       ],
@@ -90,7 +90,7 @@ const notice = {
         'Your home and its photos, as other members see them.',
         'Your move team requests, with an outline of your move and any accepted offers, so that they can introduce a broker or agent.',
         'A conversation, only if one of you reports it. Each look at a conversation or an ID image is logged.',
-        'Never your worksheet, or the details that you share with a member.',
+        'Never your worksheet, your saved homes and their notes, or the details that you share with a member.',
       ],
     },
     {
