@@ -12,5 +12,6 @@ export default defineConfig({
     // Generous, because tests assert results, never speed.
     testTimeout: 120_000,
     hookTimeout: 120_000,
+    expect: { poll: { timeout: 30_000 } },
   },
 });

@@ -73,7 +73,8 @@ describe.each(DATABASE_KINDS)('with no mail, on the %s database', (database) => 
   });
 
   test('the clock alone ends an offer and brings up lapsing dates', async () => {
-    const today = todayIn('WA', server.clock.now());
+    const today = plusDays(todayIn('WA', server.clock.now()), 1);
+    server.clock.set(`${today}T12:00:00+08:00`);
     const member = await addHomeowner(server, { timeframe: { earliest: today, latest: plusDays(today, 15) } });
     const buyer = await addHomeowner(server);
     const params = { id: await connectMembers(server, buyer.id, member.id) };
