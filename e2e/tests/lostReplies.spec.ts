@@ -1,7 +1,7 @@
-import { profileRoutes, staffRoutes } from '@movematch/domain';
+import { accountRoutes, profileRoutes, routeUrl, staffRoutes } from '@movematch/domain';
 import { addHomeowner, plainJpeg } from '@movematch/server/testing';
 import { auditScreen } from '../support/audit';
-import { button, expect, field, shown, test } from '../support/fixtures';
+import { button, checkbox, expect, field, shown, test } from '../support/fixtures';
 import { loseNextReply } from '../support/lostReply';
 import { drawnPhotos, pickPhotos } from '../support/onboarding';
 
@@ -26,6 +26,30 @@ test('a reset and a deletion whose replies are lost both end as they really did'
   await expect(shown(page, 'Checking whether your request arrived')).toBeVisible();
   await page.unroute('**/api/deletions/*');
   await expect(shown(page, 'Your account is closed')).toBeVisible();
+});
+
+test('a sign-up and a change of password whose replies are lost both go ahead', async ({ server, openApp }) => {
+  const [email, first, second] = ['margaret@example.com', 'a long password', 'a new and long password'];
+  const page = await openApp(null, '/sign-up');
+  await field(page, 'First name').fill('Margaret');
+  await field(page, 'Email').fill(email);
+  await field(page, 'Password').fill(first);
+  await checkbox(page, /terms/i).click();
+  await loseNextReply(page, `**${routeUrl(accountRoutes.signUp)}`);
+  const lostSignUp = page.waitForEvent('requestfailed');
+  await button(page, 'Create account').click();
+  await lostSignUp;
+  await expect(page).toHaveURL('/onboarding');
+
+  await page.goto('/settings/password');
+  await field(page, 'Current password').fill(first);
+  await field(page, 'New password').fill(second);
+  await loseNextReply(page, `**${routeUrl(accountRoutes.changePassword)}`);
+  const lostChange = page.waitForEvent('requestfailed', (sent) => sent.method() !== 'GET');
+  await button(page, 'Save new password').click();
+  await lostChange;
+  await expect(shown(page, 'Your password has been changed.')).toBeVisible();
+  await server.anonymous.call(accountRoutes.signIn, { body: { email, password: second } });
 });
 
 test('photos outlast the closing of the app, arrive once each and in order, and can be put back', async ({

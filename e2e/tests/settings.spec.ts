@@ -67,7 +67,10 @@ test('signing out warns of unsent messages, then leaves nothing on the device', 
   const page = await openApp(member, `/chat/${conversationId}`);
   await field(page, 'Message').fill('Written in the tunnel');
   await goOffline(page);
+  // Until the app has heard, its socket is still open and would take the message.
+  await expect(shown(page, "You're offline. Showing")).toBeVisible();
   await button(page, 'Send').click();
+  await expect(field(page, 'Message')).toHaveValue('');
   await field(page, 'Message').fill('Half a thought');
   await expect.poll(() => savedOnDevice(page)).toContain('Half a thought');
   await page.goto('/settings');

@@ -1,6 +1,13 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect, useState } from 'react';
-import { useForm, type DefaultValues, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import { useEffect, useRef, useState } from 'react';
+import {
+  useForm,
+  type DefaultValues,
+  type FieldValues,
+  type Path,
+  type PathValue,
+  type UseFormReturn,
+} from 'react-hook-form';
 import type { z } from 'zod';
 import { draftStore } from '@/storage';
 import { editsTo, mergeEdits, withEdits } from './edits';
@@ -10,6 +17,8 @@ export interface SchemaForm<Input extends FieldValues, Output> extends UseFormRe
   discardDraft: (() => void) | undefined;
   /** What to save: the newest stored values, with only this form's edits made to them. */
   mergedInto: (newest: unknown) => Input;
+  /** Gives a top-level field a starting value that arrived late. It is no edit, and never replaces what was typed. */
+  prefill: <Name extends Path<Input>>(name: Name, value: PathValue<Input, Name>) => void;
 }
 
 /**
@@ -22,11 +31,11 @@ export function useSchemaForm<Input extends FieldValues, Output>(
   defaults: DefaultValues<NoInfer<Input>>,
   draftKey?: string,
 ): SchemaForm<Input, Output> {
-  const [opened] = useState(defaults);
-  const [draft, setDraft] = useState(() => (draftKey ? editsTo(opened, draftStore.read(draftKey)) : undefined));
+  const opened = useRef(defaults);
+  const [draft, setDraft] = useState(() => (draftKey ? editsTo(defaults, draftStore.read(draftKey)) : undefined));
   const form = useForm<Input, unknown, Output>({
     resolver: (values, ...rest) => zodResolver(typeof schema === 'function' ? schema(values) : schema)(values, ...rest),
-    defaultValues: withEdits(opened, draft),
+    defaultValues: withEdits(defaults, draft),
     mode: 'onTouched',
   });
 
@@ -34,21 +43,25 @@ export function useSchemaForm<Input extends FieldValues, Output>(
   useEffect(() => {
     if (!draftKey) return undefined;
     const save = ({ values }: { values: Input }): void => {
-      const edits = editsTo(opened, values);
+      const edits = editsTo(opened.current, values);
       if (edits) draftStore.write(draftKey, edits);
       else draftStore.remove(draftKey);
     };
     return subscribe({ formState: { values: true }, callback: save });
-  }, [subscribe, draftKey, opened]);
+  }, [subscribe, draftKey]);
 
   const discardDraft = (): void => {
-    form.reset(opened, { keepFieldsRef: true });
+    form.reset(opened.current, { keepFieldsRef: true });
     if (draftKey) draftStore.remove(draftKey);
     setDraft(undefined);
   };
   return {
     ...form,
     discardDraft: draft ? discardDraft : undefined,
-    mergedInto: (newest) => mergeEdits(opened, form.getValues(), newest),
+    mergedInto: (newest) => mergeEdits(opened.current, form.getValues(), newest),
+    prefill(name, value) {
+      opened.current = { ...opened.current, [name]: value };
+      if (!form.getValues(name)) form.setValue(name, value);
+    },
   };
 }

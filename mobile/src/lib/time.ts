@@ -1,12 +1,12 @@
 import { MINUTE_MS } from '@movematch/domain';
 import { format } from 'date-fns/format';
-import { formatDistanceToNowStrict } from 'date-fns/formatDistanceToNowStrict';
+import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { i18n } from '@/i18n';
 
 /** "3 hours ago". Hermes has no RelativeTimeFormat. */
-export function formatAge(instant: string): string {
-  if (Date.now() - Date.parse(instant) < MINUTE_MS) return i18n.t('common.justNow');
-  return formatDistanceToNowStrict(instant, { addSuffix: true });
+export function formatAge(instant: string, now: Date): string {
+  if (now.getTime() - Date.parse(instant) < MINUTE_MS) return i18n.t('common.justNow');
+  return formatDistanceStrict(instant, now, { addSuffix: true });
 }
 
 /** "6 Jan 2027, 3:05 pm", in this device's time zone. */

@@ -74,9 +74,12 @@ function DockTab({ name, isActive, count, navigation }: DockTabProps): ReactNode
     >
       <View>
         <Icon name={isActive ? ICONS[name] : `${ICONS[name]}-outline`} colour={colour} />
-        <View className="absolute -top-1 left-4">
-          <CountDot count={count} />
-        </View>
+        {/* The ring parts the count from a filled icon of the same colour. */}
+        {count > 0 && (
+          <View className="absolute -top-1.5 left-3.5 rounded-full bg-card p-0.5">
+            <CountDot count={count} />
+          </View>
+        )}
       </View>
       <Text
         size="fine"

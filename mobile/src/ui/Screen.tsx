@@ -105,7 +105,7 @@ function Header({ title, subtitle, back, actions }: HeaderProps): ReactNode {
           </Text>
         )}
         {subtitle && (
-          <Text size="note" colour="second">
+          <Text size="note" colour="second" maxFontSizeMultiplier={LARGEST_BAR_SCALE}>
             {subtitle}
           </Text>
         )}

@@ -4,6 +4,8 @@ require('react-native-gesture-handler/jestSetup');
 
 delete Intl.PluralRules;
 delete Intl.RelativeTimeFormat;
+delete Intl.ListFormat;
+delete Intl.Segmenter;
 const { NumberFormat } = Intl;
 Intl.NumberFormat = function (locale, options) {
   if (options?.notation === 'compact') throw new RangeError('Hermes has no compact notation');

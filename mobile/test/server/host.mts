@@ -1,5 +1,6 @@
 // Runs in its own process: the real server, and the staff and other members that a test needs.
 import {
+  circleRoutes,
   matchIdOf,
   matchRoutes,
   offerRoutes,
@@ -8,7 +9,15 @@ import {
   viewingRoutes,
   type Role,
 } from '@movematch/domain';
-import { addHomeowner, connectMembers, plainJpeg, sendText, startTestServer } from '@movematch/server/testing';
+import {
+  addCircle,
+  addHomeowner,
+  connectMembers,
+  firstCircleOf,
+  plainJpeg,
+  sendText,
+  startTestServer,
+} from '@movematch/server/testing';
 
 const server = await startTestServer();
 const staff = await server.addAdmin();
@@ -29,6 +38,12 @@ const commands = {
     for (let stranger = 0; stranger < 2; stranger++) await addHomeowner(server);
     await connectMembers(server, id, other.id);
     return { email, password, conversationId: await connectMembers(server, id, neighbour.id) };
+  },
+  /** Ada, who is the last of three still to join. */
+  async addMemberInvitedToCircle() {
+    const [ada, ...others] = await addCircle(server);
+    for (const other of others) await other.call(circleRoutes.joinCircle, { params: await firstCircleOf(other) });
+    return { email: ada!.email, password: ada!.password };
   },
   async addApplicant(legalName: string) {
     const applicant = await server.addMember({ verified: false, firstName: 'Pat' });

@@ -1,7 +1,7 @@
 import { groupDigits, MINUTE_MS, staffRoutes, TOTALS } from '@movematch/domain';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { serverNow, useRead } from '@/api';
+import { useRead, useServerNow } from '@/api';
 import { useTranslate } from '@/i18n';
 import { formatInstant } from '@/lib';
 import { Card, Text } from '@/ui';
@@ -11,8 +11,9 @@ const NOT_YET_KNOWN = '–';
 /** It has its full size from the start, so that the queues below it never move under a finger. */
 export function TotalsCard(): ReactNode {
   const t = useTranslate();
+  const now = useServerNow();
   const { data } = useRead(staffRoutes.totals);
-  const isOld = data && serverNow().getTime() - Date.parse(data.countedAt) > MINUTE_MS;
+  const isOld = data && now.getTime() - Date.parse(data.countedAt) > MINUTE_MS;
   return (
     <Card>
       <View role="list" aria-label={t('admin.totals.title')} className="flex-row flex-wrap gap-x-5 gap-y-2">

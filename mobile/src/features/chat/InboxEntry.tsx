@@ -26,12 +26,12 @@ export const InboxEntry = memo(function InboxEntry({ conversation }: { conversat
 
   const isUnread = unreadCount > 0;
   const name = nameOf(conversation);
-  const age = shortAge(conversation.lastMessageAt);
+  const now = useServerNow();
+  const age = shortAge(conversation.lastMessageAt, now);
   const home = pinnedProperty && homeTitle(pinnedProperty);
   const preview = unsent
     ? t(unsent.refusal ? 'chat.preview.notSent' : 'chat.preview.sending', { text: unsent.text })
     : previewOf(lastMessage, me.id);
-  const now = useServerNow();
   const offer = waitingOffer && new Date(waitingOffer.expiresAt) > now ? waitingOffer : null;
   const unread = isUnread && t('chat.unread', { count: unreadCount });
   // The offer's own line says all that a preview of its card would.

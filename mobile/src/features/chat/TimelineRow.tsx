@@ -1,5 +1,6 @@
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { useServerNow } from '@/api';
 import { OfferCard, OutcomeLine } from '@/features/offers';
 import { ViewingInChat } from '@/features/viewings';
 import { useTranslate } from '@/i18n';
@@ -19,15 +20,20 @@ export const TimelineRow = memo(function TimelineRow({ startsDay, followsGap, ..
   return (
     <View className="gap-2 px-4 py-1">
       {followsGap && <TimelineNote text={t('chat.gap')} />}
-      {startsDay && (
-        <Text size="note" weight="semibold" colour="second" role="heading" aria-level={2} className="pt-3 text-center">
-          {dayHeading(entry.sentAt)}
-        </Text>
-      )}
+      {startsDay && <DayHeading instant={entry.sentAt} />}
       <Content {...entry} />
     </View>
   );
 });
+
+function DayHeading({ instant }: { instant: string }): ReactNode {
+  const now = useServerNow();
+  return (
+    <Text size="note" weight="semibold" colour="second" role="heading" aria-level={2} className="pt-3 text-center">
+      {dayHeading(instant, now)}
+    </Text>
+  );
+}
 
 function Content({
   conversationId,

@@ -1,7 +1,7 @@
 import type { Conversation, HomeSummary, Message } from '@movematch/domain';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
-import { isThisYear } from 'date-fns/isThisYear';
+import { isSameYear } from 'date-fns/isSameYear';
 import { i18n } from '@/i18n';
 import { memberName } from '@/lib';
 
@@ -17,20 +17,20 @@ export function clockTime(instant: string): string {
   return format(instant, 'h:mm aaa');
 }
 
-const daysAgo = (instant: string): number => differenceInCalendarDays(Date.now(), instant);
-
 /** "Today", "Yesterday" or "Monday 4 January". */
-export function dayHeading(instant: string): string {
-  if (daysAgo(instant) === 0) return i18n.t('chat.today');
-  if (daysAgo(instant) === 1) return i18n.t('chat.yesterday');
-  return format(instant, isThisYear(instant) ? 'EEEE d MMMM' : 'd MMMM yyyy');
+export function dayHeading(instant: string, now: Date): string {
+  const daysAgo = differenceInCalendarDays(now, instant);
+  if (daysAgo <= 0) return i18n.t('chat.today');
+  if (daysAgo === 1) return i18n.t('chat.yesterday');
+  return format(instant, isSameYear(instant, now) ? 'EEEE d MMMM' : 'd MMMM yyyy');
 }
 
-/** "3:05 pm", "Yesterday" or "4 Jan". Unlike "2 minutes ago", it stays true while the list sits open. */
-export function shortAge(instant: string): string {
-  if (daysAgo(instant) === 0) return clockTime(instant);
-  if (daysAgo(instant) === 1) return i18n.t('chat.yesterday');
-  return format(instant, isThisYear(instant) ? 'd MMM' : 'd MMM yyyy');
+/** "3:05 pm", "Yesterday" or "4 Jan". */
+export function shortAge(instant: string, now: Date): string {
+  const daysAgo = differenceInCalendarDays(now, instant);
+  if (daysAgo <= 0) return clockTime(instant);
+  if (daysAgo === 1) return i18n.t('chat.yesterday');
+  return format(instant, isSameYear(instant, now) ? 'd MMM' : 'd MMM yyyy');
 }
 
 export function previewOf(message: Message | null, myId: string): string {

@@ -1,5 +1,4 @@
 import { formatDate, todayIn, type Circle, type CircleHome, type CircleMember } from '@movematch/domain';
-import { serverNow } from '@/api';
 import { i18n } from '@/i18n';
 import type { Tone } from '@/ui';
 
@@ -43,8 +42,8 @@ export function statusTag({
 }
 
 /** Nobody can move on a day that has gone. */
-export function sharedDatesText({ shared, members }: Circle): string {
-  const today = todayIn(members[0]?.home?.state ?? 'NSW', serverNow());
+export function sharedDatesText({ shared, members }: Circle, now: Date): string {
+  const today = todayIn(members[0]?.home?.state ?? 'NSW', now);
   const from = shared.from < today && today <= shared.to ? today : shared.from;
   return i18n.t('circles.sharedDates', { from: formatDate(from), to: formatDate(shared.to) });
 }

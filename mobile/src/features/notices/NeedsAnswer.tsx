@@ -1,7 +1,7 @@
 import type { WaitingItem, WaitingKind } from '@movematch/domain';
 import { format } from 'date-fns/format';
 import { useState, type ReactNode } from 'react';
-import { serverNow } from '@/api';
+import { useServerNow } from '@/api';
 import { i18n, useTranslate } from '@/i18n';
 import { Row, RowGroup, type IconName } from '@/ui';
 import { useOpenScreen } from './useOpenScreen';
@@ -30,14 +30,15 @@ function detailOf({ kind, dueAt, sale }: WaitingItem): string | undefined {
 }
 
 /** A saved copy can outlive a deadline. Lapsed dates are the one thing that still waits afterwards. */
-const isCurrent = ({ kind, dueAt }: WaitingItem): boolean =>
-  !dueAt || kind.startsWith('dates') || Date.parse(dueAt) > serverNow().getTime();
+const isCurrent = ({ kind, dueAt }: WaitingItem, now: Date): boolean =>
+  !dueAt || kind.startsWith('dates') || Date.parse(dueAt) > now.getTime();
 
 export function NeedsAnswer(): ReactNode {
   const t = useTranslate();
+  const now = useServerNow();
   const open = useOpenScreen();
   const [isOpen, setIsOpen] = useState(false);
-  const items = useWaiting().items.filter(isCurrent);
+  const items = useWaiting().items.filter((item) => isCurrent(item, now));
   if (items.length === 0) return null;
   const shown = isOpen || items.length <= SHOWN_AT_FIRST ? items : items.slice(0, SHOWN_AT_FIRST - 1);
   return (

@@ -1,6 +1,6 @@
 import { noticeRoutes, type Update } from '@movematch/domain';
 import { useEffect, useState, type ReactNode } from 'react';
-import { usePages } from '@/api';
+import { usePages, useServerNow } from '@/api';
 import { useTranslate } from '@/i18n';
 import { formatAge, useIsAppInFront } from '@/lib';
 import { CentredMessage, PagedList, Row, RowGroup, Screen, Tag } from '@/ui';
@@ -44,11 +44,12 @@ export function UpdatesScreen(): ReactNode {
 function UpdateRow({ update, isNew }: { update: Update; isNew: boolean }): ReactNode {
   const t = useTranslate();
   const open = useOpenScreen();
+  const now = useServerNow();
   return (
     <RowGroup>
       <Row
         label={update.headline}
-        detail={formatAge(update.createdAt)}
+        detail={formatAge(update.createdAt, now)}
         trailing={isNew && <Tag tone="info" label={t('notices.updates.new')} />}
         onPress={() => open(update.screen)}
       />

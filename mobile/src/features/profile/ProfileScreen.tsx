@@ -2,6 +2,7 @@ import { formatAud, hasLapsed, placeLabel, type OwnedProperty, type Profile } fr
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useServerNow } from '@/api';
 import { useUser } from '@/auth';
 import { ConfirmEmailPrompt, RemovedPhotoNotices } from '@/features/account';
 import { useTranslate } from '@/i18n';
@@ -38,15 +39,7 @@ export function ProfileScreen(): ReactNode {
       <Loaded query={useProfile()}>
         {(profile) => (
           <>
-            {hasLapsed(profile.timeframe, todayAtHome(profile)) && (
-              <Callout
-                tone="caution"
-                title={t('profile.summary.lapsed.title')}
-                message={t('profile.summary.lapsed.message')}
-              >
-                <Button label={t('profile.summary.lapsed.action')} onPress={() => edit('timeframe')} />
-              </Callout>
-            )}
+            <LapsedDates profile={profile} />
             <MyHome home={profile.ownedProperty} />
             <MyPlans profile={profile} />
           </>
@@ -57,6 +50,17 @@ export function ProfileScreen(): ReactNode {
         <Row icon="settings-outline" label={t('profile.settings')} onPress={() => router.push('/settings')} />
       </RowGroup>
     </Screen>
+  );
+}
+
+function LapsedDates({ profile }: { profile: Profile }): ReactNode {
+  const t = useTranslate();
+  const now = useServerNow();
+  if (!hasLapsed(profile.timeframe, todayAtHome(profile, now))) return null;
+  return (
+    <Callout tone="caution" title={t('profile.summary.lapsed.title')} message={t('profile.summary.lapsed.message')}>
+      <Button label={t('profile.summary.lapsed.action')} onPress={() => edit('timeframe')} />
+    </Callout>
   );
 }
 

@@ -94,7 +94,7 @@ function ProposalForm({ conversation: { id, other }, homes, first }: FormProps):
       ) : (
         <>
           <WhenFields control={control} timeZone={timeZoneOf(home)} />
-          {home.ownerId === myId && <AddressField control={control} conversationId={id} name={name} />}
+          {home.ownerId === myId && <AddressField form={form} conversationId={id} name={name} />}
           <Text size="detail" colour="second">
             {t('viewings.form.safety')}
           </Text>

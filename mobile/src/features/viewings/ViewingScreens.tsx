@@ -4,7 +4,7 @@ import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { z } from 'zod';
 import { request, serverNow, toProblem, useRead } from '@/api';
 import { withoutRefused } from '@/features/details';
-import { SubmitButton, useSchemaForm, useSubmission } from '@/forms';
+import { DraftNotice, SubmitButton, useSchemaForm, useSubmission } from '@/forms';
 import { useTranslate } from '@/i18n';
 import { goBack, haptics, useWhenInFront } from '@/lib';
 import { draftStore } from '@/storage';
@@ -97,11 +97,10 @@ function TimeForm({ viewing }: { viewing: Viewing }): ReactNode {
       back={`/chat/${conversationId}`}
       footer={<SubmitButton label={t('viewings.form.sendSuggestion')} submission={submission} />}
     >
+      <DraftNotice form={form} />
       <Text colour="second">{t('viewings.form.now', { when: whenText(viewing) })}</Text>
       <WhenFields control={form.control} timeZone={timeZone} viewingId={id} />
-      {role === 'owner' && (
-        <AddressField control={form.control} conversationId={conversationId} name={otherName(viewing)} />
-      )}
+      {role === 'owner' && <AddressField form={form} conversationId={conversationId} name={otherName(viewing)} />}
     </Screen>
   );
 }
@@ -124,11 +123,12 @@ function ConfirmForm({ viewing }: { viewing: Viewing }): ReactNode {
       back={`/chat/${conversationId}`}
       footer={<SubmitButton label={t('viewings.form.confirm')} submission={submission} />}
     >
+      <DraftNotice form={form} />
       <Card>
         <ViewingTime viewing={viewing} />
         <ClashWarning {...viewing} />
       </Card>
-      <AddressField control={form.control} conversationId={conversationId} name={otherName(viewing)} />
+      <AddressField form={form} conversationId={conversationId} name={otherName(viewing)} />
       <Text size="detail" colour="second">
         {t('viewings.form.safety')}
       </Text>

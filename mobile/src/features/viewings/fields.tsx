@@ -1,10 +1,10 @@
 import { calendarDateSchema, streetAddressSchema, timeOfDaySchema, viewingStart, zoneLabel } from '@movematch/domain';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
-import { useController, useWatch, type Control, type FieldValues, type Path } from 'react-hook-form';
+import { useWatch, type Control, type FieldValues, type Path, type PathValue } from 'react-hook-form';
 import { z } from 'zod';
 import { useServerNow } from '@/api';
 import { useSharedDetails } from '@/features/details';
-import { DateField, TextField } from '@/forms';
+import { DateField, TextField, type SchemaForm } from '@/forms';
 import { useTranslate } from '@/i18n';
 import { Card, Text } from '@/ui';
 import { ClashWarning } from './ClashWarning';
@@ -52,16 +52,20 @@ export function WhenFields<Values extends FieldValues>({
 }
 
 export function AddressField<Values extends FieldValues>({
-  control,
+  form: { control, prefill },
   conversationId,
   name,
-}: FieldsProps<Values> & { conversationId: string; name: string }): ReactNode {
+}: {
+  form: FieldsProps<Values> & Pick<SchemaForm<Values, unknown>, 'prefill'>;
+  conversationId: string;
+  name: string;
+}): ReactNode {
   const t = useTranslate();
   const details = useSharedDetails(conversationId).data;
-  const { field } = useController({ control, name: 'address' as Path<Values> });
   const remembered = details?.mine.heldAddress ?? details?.remembered.address;
-  // It may arrive after the form has opened, and never replaces what has been typed.
-  const fill = useEffectEvent((address: string) => field.value || field.onChange(address));
+  const fill = useEffectEvent((address: string) =>
+    prefill('address' as Path<Values>, address as PathValue<Values, Path<Values>>),
+  );
   useEffect(() => void (remembered && fill(remembered)), [remembered]);
 
   if (details?.mine.address) return <Text colour="second">{t('viewings.address.alreadyShared', { name })}</Text>;

@@ -8,6 +8,7 @@ import { useTranslate } from '@/i18n';
 import { formatDay } from '@/lib';
 import { Button, Callout } from '@/ui';
 import { AccountPage } from './AccountPage';
+import { StreetPicture } from './StreetPicture';
 import { SupportIfStuck } from './SupportIfStuck';
 
 /** The fields alone, for any page that needs someone to sign in. */
@@ -44,7 +45,7 @@ export function SignInForm(): ReactNode {
 export function SignInScreen(): ReactNode {
   const t = useTranslate();
   return (
-    <AccountPage title={t('welcome.signInTitle')} subtitle={t('welcome.signInSubtitle')}>
+    <AccountPage title={t('welcome.signInTitle')} subtitle={t('welcome.signInSubtitle')} picture={<StreetPicture />}>
       <SignInForm />
       <Button kind="plain" label={t('welcome.toSignUp')} onPress={() => router.replace('/sign-up')} />
     </AccountPage>

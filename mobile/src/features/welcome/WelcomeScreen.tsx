@@ -2,24 +2,21 @@ import { APP_NAME } from '@movematch/domain';
 import { Image } from 'expo-image';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useColorScheme, View } from 'react-native';
+import { View } from 'react-native';
 import { wasSignedOutByServer } from '@/auth';
 import { useTranslate } from '@/i18n';
 import { useObserved } from '@/lib';
-import { FADE_MS, RADII } from '@/theme';
+import { RADII } from '@/theme';
 import { Button, Callout, LARGEST_BAR_SCALE, Screen, Text } from '@/ui';
 import mark from '../../../assets/splash.png';
-import streetAtDusk from '../../../assets/welcome-dark.png';
-import streetByDay from '../../../assets/welcome-light.png';
+import { StreetPicture } from './StreetPicture';
 
 const MARK_STYLE = { width: 36, height: 36, borderRadius: RADII.sm };
-const PICTURE_STYLE = { aspectRatio: 9 / 4, borderRadius: RADII.lg };
 const STEPS = ['describe', 'meet', 'offer'] as const;
 
 export function WelcomeScreen(): ReactNode {
   const t = useTranslate();
   const isReturning = useObserved(wasSignedOutByServer);
-  const picture = useColorScheme() === 'dark' ? streetAtDusk : streetByDay;
   const buttons = (
     <>
       <Button
@@ -46,7 +43,7 @@ export function WelcomeScreen(): ReactNode {
         <Callout isAlert tone="caution" title={t('welcome.signedOut.title')} message={t('welcome.signedOut.message')} />
       )}
       <View className="gap-2">
-        <Image source={picture} accessibilityLabel="" transition={FADE_MS.long} style={PICTURE_STYLE} />
+        <StreetPicture />
         <Text size="display" role="heading" aria-level={1} className="mt-3">
           {t('welcome.title')}
         </Text>

@@ -1,6 +1,6 @@
 import { displayName, REPORT_STATUSES, staffRoutes, type ReportStatus } from '@movematch/domain';
 import { useState, type ReactNode } from 'react';
-import { usePages } from '@/api';
+import { usePages, useServerNow } from '@/api';
 import { useTranslate } from '@/i18n';
 import { formatAge } from '@/lib';
 import { PagedList, RadioRail, Screen } from '@/ui';
@@ -11,6 +11,7 @@ import { ReportTag } from './ReportTag';
 
 export function ReportQueueScreen(): ReactNode {
   const t = useTranslate();
+  const now = useServerNow();
   const [status, setStatus] = useState<ReportStatus>('open');
   const list = usePages(staffRoutes.reports, { query: { status } });
   return (
@@ -30,7 +31,7 @@ export function ReportQueueScreen(): ReactNode {
             title={t('admin.reports.about', { name: displayName(item.reported) })}
             detail={item.reason ?? t('admin.reports.reasonErased')}
             tags={<ReportTag status={item.status} />}
-            note={formatAge(item.createdAt)}
+            note={formatAge(item.createdAt, now)}
           />
         )}
         empty={<EmptyQueue isWaitingList={status === 'open'} />}

@@ -1,5 +1,6 @@
 import { displayName, type QueuedRequest } from '@movematch/domain';
 import type { ReactNode } from 'react';
+import { useServerNow } from '@/api';
 import { nameAndFirm, offerLines, StatusTag, requestTitle } from '@/features/team';
 import { useTranslate } from '@/i18n';
 import { formatAge } from '@/lib';
@@ -9,6 +10,7 @@ import { timeframeText } from './timeframeText';
 
 export function RequestRecord({ request }: { request: QueuedRequest }): ReactNode {
   const t = useTranslate();
+  const now = useServerNow();
   const { id, status, member, move, acceptedOffers, contact, createdAt } = request;
   return (
     <RecordCard
@@ -16,7 +18,7 @@ export function RequestRecord({ request }: { request: QueuedRequest }): ReactNod
       title={displayName(member)}
       detail={requestTitle(request)}
       tags={<StatusTag status={status} />}
-      note={t('admin.requests.asked', { age: formatAge(createdAt) })}
+      note={t('admin.requests.asked', { age: formatAge(createdAt, now) })}
     >
       <IconLine icon="mail-outline" text={member.email} />
       {move && (

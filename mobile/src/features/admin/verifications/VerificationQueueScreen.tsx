@@ -1,6 +1,6 @@
 import { displayName, REVIEW_STATUSES, verificationStaffRoutes, type ReviewStatus } from '@movematch/domain';
 import { useState, type ReactNode } from 'react';
-import { usePages } from '@/api';
+import { usePages, useServerNow } from '@/api';
 import { VerificationTag } from '@/features/verification';
 import { useTranslate } from '@/i18n';
 import { formatAge } from '@/lib';
@@ -11,6 +11,7 @@ import { useWaitingText } from '../useWaitingText';
 
 export function VerificationQueueScreen(): ReactNode {
   const t = useTranslate();
+  const now = useServerNow();
   const [status, setStatus] = useState<ReviewStatus>('pending');
   const list = usePages(verificationStaffRoutes.verifications, { query: { status } });
   return (
@@ -30,7 +31,7 @@ export function VerificationQueueScreen(): ReactNode {
             title={displayName(item.member)}
             detail={item.member.email}
             tags={<VerificationTag status={item.status} />}
-            note={formatAge(item.submittedAt)}
+            note={formatAge(item.submittedAt, now)}
           />
         )}
         empty={<EmptyQueue isWaitingList={status === 'pending'} />}

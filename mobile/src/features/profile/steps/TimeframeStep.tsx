@@ -9,6 +9,7 @@ import {
 import { useDeferredValue, useEffect, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
+import { useServerNow } from '@/api';
 import { ChoiceField, DateField, FieldFrame } from '@/forms';
 import { useTranslate } from '@/i18n';
 import { Card, Pill, Text } from '@/ui';
@@ -27,7 +28,7 @@ export function TimeframeStep({ form: { control, getValues, setValue, trigger } 
     control,
     name: ['timeframe.earliest', 'timeframe.latest', 'finance.mode'],
   });
-  const today = todayAtHome(getValues());
+  const today = todayAtHome(getValues(), useServerNow());
   const earliestDate = calendarDateSchema.safeParse(earliest).data;
   const latestDate = calendarDateSchema.safeParse(latest).data;
 

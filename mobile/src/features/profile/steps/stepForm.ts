@@ -13,6 +13,7 @@ import { findSuburb } from '@movematch/domain/suburbs';
 import { useEffect } from 'react';
 import { useFormState, useWatch, type FieldPath, type UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
+import { serverNow } from '@/api';
 import { i18n } from '@/i18n';
 
 export const STEPS = ['home', 'wanted', 'areas', 'timeframe'] as const;
@@ -61,8 +62,8 @@ export function isKnownSuburb(typed: unknown, saved?: Profile): boolean {
   );
 }
 
-export function todayAtHome({ ownedProperty }: ProfileInput): CalendarDate {
-  return todayIn(placeSchema.safeParse(ownedProperty).data?.state ?? 'NSW', new Date());
+export function todayAtHome({ ownedProperty }: ProfileInput, now: Date): CalendarDate {
+  return todayIn(placeSchema.safeParse(ownedProperty).data?.state ?? 'NSW', now);
 }
 
 const PARTS = {
@@ -89,7 +90,7 @@ export function stepSchema(
     ownedProperty: ownedProperty.and(knownSuburb),
     areaSearch: z.string().refine((text) => text.trim() === '', i18n.t('profile.areas.notAdded')),
     // The server lets a lapsed date stand, so that it blocks no other edit. On this step it is the thing to put right.
-    timeframe: timeframeSchemaOn(todayAtHome(values), saved && { ...saved.timeframe, latest: '' }),
+    timeframe: timeframeSchemaOn(todayAtHome(values, serverNow()), saved && { ...saved.timeframe, latest: '' }),
   });
   return schema.pick(PARTS[step]) as unknown as z.ZodType<Partial<ProfileInput>, StepValues>;
 }
