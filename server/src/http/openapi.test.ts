@@ -160,7 +160,7 @@ describe.each(DATABASE_KINDS)('requests generated from the OpenAPI description (
   test('it names choices, files and boxes that must be ticked', () => {
     const partsOf = (id: string) => requestSchema(operations.get(id)!).properties!;
     const { type, sort } = partsOf('matches.list').query!.properties!;
-    expect(sort!.enum).toEqual(['twoWay', 'score']);
+    expect(sort!.enum).toEqual(['twoWay', 'score', 'swaps']);
     expect(type!.anyOf![0]!.enum).toEqual(PROPERTY_TYPES);
     expect(partsOf('verification.submit').body).toMatchObject({
       properties: { idImage: { format: 'binary' }, selfie: { format: 'binary' } },

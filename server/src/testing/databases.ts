@@ -1,5 +1,5 @@
 import { createHash, randomUUID } from 'node:crypto';
-import { existsSync, mkdirSync, openAsBlob, renameSync, writeFileSync } from 'node:fs';
+import { existsSync, mkdirSync, readFileSync, renameSync, writeFileSync } from 'node:fs';
 import { dirname } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { PGlite } from '@electric-sql/pglite';
@@ -31,7 +31,8 @@ async function keptCluster(name: string, prepare?: (database: Database) => Promi
     renameSync(unfinished, file);
     await client.close();
   }
-  return openAsBlob(file);
+  // Not openAsBlob, whose reads fail if another worker replaces the file meanwhile.
+  return new Blob([readFileSync(file)]);
 }
 
 export const emptyCluster = (): Promise<Blob> => keptCluster('empty');
