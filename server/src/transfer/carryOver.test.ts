@@ -1,5 +1,5 @@
 import { execFileSync } from 'node:child_process';
-import { cpSync, renameSync, rmSync } from 'node:fs';
+import { cpSync, existsSync, mkdirSync, renameSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 import {
   accountRoutes,
@@ -7,11 +7,13 @@ import {
   detailsRoutes,
   offerRoutes,
   privacyRoutes,
+  privacyStaffRoutes,
   profileRoutes,
   safetyRoutes,
   staffRoutes,
 } from '@movematch/domain';
 import { eq } from 'drizzle-orm';
+import { extract } from 'tar';
 import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
 import { readConfig } from '../config';
 import {
@@ -54,11 +56,13 @@ async function beforeTheBackup(server: TestServer) {
   const photo = await blocked.a.call(profileRoutes.addPhoto, { files: { photo: await plainJpeg() } });
   const sharing = await connectPair(server);
   await sharePhone(sharing, '0412 345 678');
-  return { admin, leaver, blocked, suspended, sharing, offerIds, photo };
+  const purged = await addHomeowner(server);
+  await purged.call(profileRoutes.addPhoto, { files: { photo: await plainJpeg() } });
+  return { admin, leaver, purged, blocked, suspended, sharing, offerIds, photo };
 }
 type Cast = Awaited<ReturnType<typeof beforeTheBackup>>;
 
-async function stopThings(server: TestServer, { admin, leaver, blocked, suspended, sharing, photo }: Cast) {
+async function stopThings(server: TestServer, { admin, leaver, purged, blocked, suspended, sharing, photo }: Cast) {
   await sharePhone(sharing, null);
   await sharing.a.call(circleRoutes.chooseCircles, { body: { joinsCircles: false } });
   await blocked.a.call(safetyRoutes.blockMember, { params: { id: blocked.b.id } });
@@ -72,6 +76,8 @@ async function stopThings(server: TestServer, { admin, leaver, blocked, suspende
   const report = await suspended.a.call(safetyRoutes.report, { body: { reportedId: suspended.b.id, reason: 'Fraud' } });
   await admin.call(staffRoutes.suspendReported, { params: { id: report.id } });
   await leaver.call(privacyRoutes.requestDeletion);
+  const { id } = await purged.call(privacyRoutes.requestDeletion);
+  await admin.call(privacyStaffRoutes.purgeNow, { params: { id } });
 }
 
 async function serve(env: Record<string, string>) {
@@ -81,14 +87,16 @@ async function serve(env: Record<string, string>) {
     const { accessToken } = await server.anonymous.call(accountRoutes.signIn, { body: { email, password } });
     return new ApiClient(server.url, accessToken);
   };
-  return { url: server.url, db: server.ctx.db, signIn };
+  return { url: server.url, ctx: server.ctx, signIn };
 }
 
 async function expectStillStopped(
   env: Record<string, string>,
-  { leaver, blocked, suspended, sharing, offerIds }: Cast,
+  { leaver, purged, blocked, suspended, sharing, offerIds }: Cast,
 ) {
-  const { url, db, signIn } = await serve(env);
+  const { url, ctx, signIn } = await serve(env);
+  expect(await ctx.db.$count(tables.users, eq(tables.users.id, purged.id))).toBe(0);
+  expect(existsSync(join(ctx.config.MEDIA_DIR, 'photos', purged.id))).toBe(false);
   await expect(signIn(leaver)).rejects.toThrow('deletion_pending');
   await expect(signIn(blocked.a)).rejects.toThrow('wrong_credentials');
   expect((await new ApiClient(url, blocked.b.token).refusal(accountRoutes.me)).status).toBe(401);
@@ -109,7 +117,7 @@ async function expectStillStopped(
 
   const details = await (await signIn(sharing.b)).call(detailsRoutes.read, { params: { id: sharing.conversationId } });
   expect(details.theirs.phone).toBeNull();
-  expect(await db.$count(tables.users, eq(tables.users.joinsCircles, false))).toBe(1);
+  expect(await ctx.db.$count(tables.users, eq(tables.users.joinsCircles, false))).toBe(1);
 }
 
 describe('a restore of a backup that was made beside the running server', () => {
@@ -138,11 +146,13 @@ describe('a restore of a backup that was made beside the running server', () => 
     await expectStillStopped({ DATA_DIR: at('by-backup') }, cast);
   });
 
-  test('takes no password from a folder that is older than the backup', async () => {
-    await restore(readConfig({ DATA_DIR: at('older') }), first, {}, quiet);
-    renameSync(at('older', 'database'), at('live', 'database'));
+  test('takes no password from a folder that is older than the backup, even one named as newer', async () => {
+    mkdirSync(at('older'));
+    await extract({ file: first, cwd: at('older') });
     const said: string[] = [];
-    await restore(readConfig({ DATA_DIR: at('from-second') }), second, {}, (line) => said.push(line));
+    await restore(readConfig({ DATA_DIR: at('from-second') }), second, { newer: at('older') }, (line) =>
+      said.push(line),
+    );
     expect(said).toContainEqual(expect.stringContaining('Taking only deletions'));
     await (await serve({ DATA_DIR: at('from-second') })).signIn(cast.blocked.a, NEW_PASSWORD);
   });
