@@ -72,7 +72,7 @@ test('a request says which kind it is, a buyer opens as a person, and mail can l
   for (const other of [buyer, swapper])
     await other.call(matchRoutes.connect, { params: { id: matchIdOf(me.id, other.id) } });
   const page = await openApp(me, '/matches?view=buyers');
-  await expect(buyerCards(page)).toHaveText([/Blair T\.Swap/, /Grace T\./]);
+  await expect(buyerCards(page)).toHaveText([/Blair T\..*Swap/, /Grace T\./]);
   await button(page, 'Back').click();
   await expect(page).toHaveURL('/matches');
 

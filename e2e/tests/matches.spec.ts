@@ -148,11 +148,12 @@ test('a downsizer reaches a nearby single-level home from a cold start in two ta
 
   const page = await openApp(me, '/delete-account');
   const asked = new Set<string>();
-  page.on('request', (request) => request.url().includes('/api/matches') && asked.add(request.url()));
+  // Only a short list asks for suggestions, which come at its end.
+  page.on('request', (request) => /\/api\/matches(?!\/suggestions)/.test(request.url()) && asked.add(request.url()));
   await page.goto('/');
   await expect(button(page, '7 homes that fit')).toBeInViewport();
   await expect(page.getByTestId('fit-card').first()).toBeInViewport({ ratio: 1 });
-  expect([...asked].map((url) => new URL(url).search)).toEqual(['?overview=true']);
+  expect([...asked]).toEqual([`${server.url}/api/matches?overview=true`]);
 
   const shortcut = button(page, 'Only those with my must-haves');
   await expect(shortcut).toBeInViewport({ ratio: 1 });

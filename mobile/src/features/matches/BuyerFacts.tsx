@@ -1,6 +1,7 @@
 import { displayName, type Match } from '@movematch/domain';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useServerNow } from '@/api';
 import { useTranslate } from '@/i18n';
 import { Avatar, IconLine, Text } from '@/ui';
 import { NewTag, SwapTag } from './MatchTags';
@@ -9,6 +10,7 @@ import { sharedDatesText, wantsText } from './wording';
 /** What a seller needs to know of someone who may want to buy. */
 export function BuyerFacts({ match }: { match: Match }): ReactNode {
   const t = useTranslate();
+  const now = useServerNow();
   const { owner, theirProgress } = match;
   const finance = match.why.finance.theyHaveDecided ? 'financeDecided' : 'financeUndecided';
   return (
@@ -26,7 +28,7 @@ export function BuyerFacts({ match }: { match: Match }): ReactNode {
         </View>
       </View>
       <IconLine icon="search-outline" text={wantsText(match)} />
-      <IconLine icon="calendar-outline" text={sharedDatesText(match)} />
+      <IconLine icon="calendar-outline" text={sharedDatesText(match, now)} />
       <IconLine icon="wallet-outline" text={t(`matches.buyer.${finance}`)} />
       <IconLine icon="key-outline" text={t(`matches.buyer.ownHome.${theirProgress.homeState}`)} />
     </View>

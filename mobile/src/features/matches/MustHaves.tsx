@@ -45,9 +45,7 @@ export function MustHaveAnswers({ answers }: { answers: Match['mustHaves'] }): R
   );
 }
 
-/** Draws nothing for a member with no must-have that it could test. */
 export function MustHavesPill({ isOn, onChange }: { isOn: boolean; onChange: (isOn: boolean) => void }): ReactNode {
   const t = useTranslate();
-  if (useMyMustHaves().length === 0 && !isOn) return null;
   return <Pill label={t('matches.filters.mustHaves')} selected={isOn} onPress={() => onChange(!isOn)} />;
 }

@@ -8,7 +8,6 @@ import {
   type HomeFacts,
   type Match,
 } from '@movematch/domain';
-import { serverNow } from '@/api';
 import { i18n } from '@/i18n';
 
 const EXACT_BELOW_KM = 11;
@@ -64,16 +63,16 @@ export function distanceText({ inMyAreas, why: { area } }: Match): string {
 }
 
 /** The score counts both timeframes whole, but nobody can move on a day that has gone. */
-export function sharedDatesAhead({ why, property }: Match): Match['why']['time']['shared'] {
+export function sharedDatesAhead({ why, property }: Match, now: Date): Match['why']['time']['shared'] {
   const { shared } = why.time;
-  const today = todayIn(property.state, serverNow());
+  const today = todayIn(property.state, now);
   if (!shared || shared.to < today) return null;
   const from = shared.from < today ? today : shared.from;
   return { from, to: shared.to, days: dayNumber(shared.to) - dayNumber(from) + 1 };
 }
 
-export function sharedDatesText(match: Match): string {
-  const shared = sharedDatesAhead(match);
+export function sharedDatesText(match: Match, now: Date): string {
+  const shared = sharedDatesAhead(match, now);
   return shared
     ? i18n.t('matches.card.sharedDates', { dates: datesText(shared.from, shared.to) })
     : i18n.t('matches.card.noSharedDates');

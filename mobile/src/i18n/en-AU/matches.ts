@@ -25,7 +25,7 @@ export const matches = {
     },
     buyers: {
       title: 'Buyers for my home',
-      about: 'Your home fits their plans, so they may want to buy it.',
+      about: 'They may want to buy: your home fits their plans.',
       empty: 'No buyers for your home just now',
     },
     noneWithMustHaves: 'None has all your must-haves',

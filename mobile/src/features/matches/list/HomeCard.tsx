@@ -2,6 +2,7 @@ import type { HomeState, Match, PublicProperty } from '@movematch/domain';
 import { router } from 'expo-router';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { useServerNow } from '@/api';
 import { useTranslate } from '@/i18n';
 import {
   bandText,
@@ -25,6 +26,7 @@ import { CardActions } from './CardActions';
 const pictureSizeOf = ({ photos }: PublicProperty): string => (photos.length > 0 ? 'aspect-[3/2]' : 'h-40');
 
 export const HomeCard = memo(function HomeCard({ match }: { match: Match }): ReactNode {
+  const now = useServerNow();
   const { id, listedAt, property, direction, score, twoWay, fitsMe, isSwap, mustHaves } = match;
   return (
     <Card flush testID="match-card">
@@ -33,7 +35,7 @@ export const HomeCard = memo(function HomeCard({ match }: { match: Match }): Rea
         homeState={match.theirProgress.homeState}
         mayBeAboveTopPrice={match.why.home.mayBeAboveTopPrice}
         distance={distanceText(match)}
-        dates={sharedDatesText(match)}
+        dates={sharedDatesText(match, now)}
       />
       {/* Over the picture but outside its button, where a screen reader could not reach it. */}
       <View

@@ -66,7 +66,7 @@ function FitCard({
 }: Pick<Match, 'id' | 'listedAt' | 'property' | 'isSwap' | 'mustHaves'>): ReactNode {
   const width = useScaledWidth(CARD_WIDTH);
   return (
-    <View style={{ width }} className="max-w-72">
+    <View style={{ width }} className="max-w-[320px]">
       <Card flush testID="fit-card" className="grow">
         <Touchable onPress={() => router.push(`/property/${id}`)} className="grow">
           {property.photos.length > 0 ? (

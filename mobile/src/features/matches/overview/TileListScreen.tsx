@@ -8,7 +8,7 @@ import { CardList } from '../list/CardList';
 import { InviteNeighbour } from '../list/InviteNeighbour';
 import { useMatchList } from '../list/useMatchList';
 import { Widenings } from '../list/Widenings';
-import { MustHavesPill } from '../MustHaves';
+import { MustHavesPill, useMyMustHaves } from '../MustHaves';
 import { OutOfMatching } from '../OutOfMatching';
 import { VerifyPrompt } from '../VerifyPrompt';
 
@@ -30,6 +30,7 @@ function TileList({ name }: { name: ListName }): ReactNode {
   const params = useLocalSearchParams<{ mustHaves?: string }>();
   const [needsMustHaves, setNeedsMustHaves] = useState(isOfHomes && params.mustHaves === 'true');
   const { list, standing } = useMatchList({ ...LISTS[name].filter, mustHaves: needsMustHaves || undefined });
+  const hasMustHaves = useMyMustHaves().length > 0;
   const title = t(`matches.lists.${name}.title`);
 
   if (standing === 'paused' || standing === 'timeframeLapsed')
@@ -45,7 +46,7 @@ function TileList({ name }: { name: ListName }): ReactNode {
         {t(`matches.lists.${name}.about`)}
       </Text>
       <VerifyPrompt />
-      {isOfHomes && (
+      {isOfHomes && hasMustHaves && (
         <View className="flex-row">
           <MustHavesPill isOn={needsMustHaves} onChange={setNeedsMustHaves} />
         </View>

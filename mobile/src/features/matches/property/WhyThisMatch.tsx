@@ -9,6 +9,7 @@ import {
 } from '@movematch/domain';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { useServerNow } from '@/api';
 import { useTranslate } from '@/i18n';
 import { Card, FoldToggle, Icon, IconLine, Section, Text } from '@/ui';
 import { reasonsFor } from './reasons';
@@ -29,7 +30,7 @@ function markOf(part: keyof ScoreParts, points: number): (typeof MARKS)[keyof ty
 export function WhyThisMatch({ match, timeframe }: { match: Match; timeframe: Timeframe | undefined }): ReactNode {
   const t = useTranslate();
   const [isOpen, setIsOpen] = useState(false);
-  const reasons = reasonsFor(match);
+  const reasons = reasonsFor(match, useServerNow());
   const { shared } = match.why.time;
   return (
     <Section title={t('matches.why.title')}>

@@ -27,9 +27,9 @@ function homeReasons({ why: { home }, property }: Match): string[] {
   ]);
 }
 
-function timeReasons(match: Match): string[] {
-  const shared = sharedDatesAhead(match);
-  if (!shared) return [sharedDatesText(match)];
+function timeReasons(match: Match, now: Date): string[] {
+  const shared = sharedDatesAhead(match, now);
+  if (!shared) return [sharedDatesText(match, now)];
   return [
     i18n.t('matches.why.sharedDays', { count: shared.days, dates: datesText(shared.from, shared.to) }),
     i18n.t(`matches.why.measuredAgainst.${match.why.time.measuredAgainst}`, { name: match.owner.firstName }),
@@ -37,12 +37,12 @@ function timeReasons(match: Match): string[] {
 }
 
 /** Each part of my score in plain words, with what missed. */
-export function reasonsFor(match: Match): Record<keyof ScoreParts, string[]> {
+export function reasonsFor(match: Match, now: Date): Record<keyof ScoreParts, string[]> {
   const { iHaveDecided, theyHaveDecided } = match.why.finance;
   return {
     home: homeReasons(match),
     area: present([distanceText(match), !match.inMyAreas && i18n.t('matches.why.areaRule', { km: AREA_RADIUS_KM })]),
-    time: timeReasons(match),
+    time: timeReasons(match, now),
     finance: present([
       iHaveDecided && theyHaveDecided && i18n.t('matches.why.financeBoth'),
       !iHaveDecided && i18n.t('matches.why.financeMine'),

@@ -2,7 +2,7 @@ import { MAX_COMPARED_HOMES, savedHomeRoutes, type Match, type Profile, type Pub
 import { router, useLocalSearchParams, type Href } from 'expo-router';
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
-import { useRead } from '@/api';
+import { useRead, useServerNow } from '@/api';
 import { useProfile } from '@/features/profile';
 import { useTranslate } from '@/i18n';
 import { HomePicture, homeTitle, Loaded, Screen, Text, Touchable } from '@/ui';
@@ -36,7 +36,7 @@ export function CompareScreen(): ReactNode {
 function Columns({ mine, matches }: { mine: Profile['ownedProperty']; matches: Match[] }): ReactNode {
   const t = useTranslate();
   const width = useScaledWidth(COLUMN_WIDTH);
-  const rows = compareHomes(mine, matches, useMyMustHaves());
+  const rows = compareHomes(mine, matches, useMyMustHaves(), useServerNow());
   const names = [t('matches.compare.mine'), ...matches.map(({ property }) => homeTitle(property))];
   return (
     <ScrollView horizontal className="-mx-4 grow-0" contentContainerClassName="grow px-4">

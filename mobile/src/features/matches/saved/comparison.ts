@@ -38,7 +38,7 @@ function strataCell({ strataQuarterlyAud: fee }: PublicProperty): Cell {
   return { text: fee === 0 ? i18n.t('matches.move.none') : formatAud(fee) };
 }
 
-export function compareHomes(mine: MyHome, matches: Match[], mustHaves: HomeFeature[]): ComparedRow[] {
+export function compareHomes(mine: MyHome, matches: Match[], mustHaves: HomeFeature[], now: Date): ComparedRow[] {
   const theirs = matches.map(({ property }) => property);
   const ofHomes = (label: string, cellOf: (home: PublicProperty) => Cell): ComparedRow => ({
     label,
@@ -71,7 +71,7 @@ export function compareHomes(mine: MyHome, matches: Match[], mustHaves: HomeFeat
     ...featuresWorthARow(theirs, mustHaves).map(featureRow),
     ofHomes(i18n.t('matches.compare.strata'), strataCell),
     ofMatches(i18n.t('matches.property.location'), distanceText),
-    ofMatches(i18n.t('matches.compare.dates'), sharedDatesText),
+    ofMatches(i18n.t('matches.compare.dates'), (match) => sharedDatesText(match, now)),
     ofMatches(i18n.t('matches.compare.note'), ({ saved }) => saved?.note || i18n.t('matches.move.none')),
   ];
 }
