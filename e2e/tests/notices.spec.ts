@@ -59,7 +59,7 @@ test("a mail's link opens its chat after signing in, and the member can stop and
 
     const elsewhere = await newDevice({});
     await elsewhere.setContent(html);
-    await elsewhere.getByRole('link', { name: 'Stop notices about offers and sales' }).click();
+    await elsewhere.getByRole('link', { name: 'Stop emails about offers' }).click();
     await expect(button(elsewhere, 'Stop them')).toBeVisible();
     await auditScreen(elsewhere, 'unsubscribe');
     expect((await seller.call(accountRoutes.me)).notifications.offer).toBe(true);

@@ -1,7 +1,7 @@
 import { accountRoutes as routes } from '@movematch/domain';
 import { afterAll, afterEach, beforeAll, expect, test } from 'vitest';
 import { readConfig } from './config';
-import { createMailer } from './mail';
+import { createMailer, isAddressRefused } from './mail';
 import { startSmtpServer, startTestServer, type TestServer, type TestSmtpServer } from './testing';
 
 let smtp: TestSmtpServer;
@@ -60,4 +60,30 @@ test('off loopback, no password is sent without TLS and a certificate that holds
   await check(plain, '127.0.0.1');
   expect(plain.logins).toEqual(['mailer']);
   await Promise.all([plain.close(), selfSigned.close()]);
+});
+
+test.each([
+  [true, 'onRcptTo', 550, 'No such user here'],
+  [true, 'onRcptTo', 550, '5.1.1 Recipient address rejected: User unknown in relay recipient table'],
+  [true, 'onData', 550, '5.2.1 This mailbox is disabled'],
+  [false, 'onRcptTo', 451, 'Try again later'],
+  [false, 'onRcptTo', 530, 'Authentication required'],
+  [false, 'onRcptTo', 554, '5.7.1 Access denied'],
+  [false, 'onRcptTo', 550, '5.1.8 Sender address rejected: Domain not found'],
+  [false, 'onRcptTo', 550, 'Relay not permitted'],
+  [false, 'onData', 550, '5.4.5 Daily sending quota exceeded'],
+  [false, 'onData', 554, 'Message rejected: Email address is not verified'],
+])('an address is at fault (%s) when %s answers %i %s', async (isRefused, step, responseCode, text) => {
+  const refusing = await startSmtpServer({
+    [step]: (subject, _session, done) => {
+      subject.resume?.();
+      done(Object.assign(new Error(text), { responseCode }));
+    },
+  });
+  const mail = { to: 'someone@example.com', subject: 'Hello', text: 'Hello' };
+  const error = await createMailer(readConfig(refusing.env))!
+    .send(mail)
+    .catch((failure) => failure);
+  await refusing.close();
+  expect([error.responseCode, isAddressRefused(error)]).toEqual([responseCode, isRefused]);
 });

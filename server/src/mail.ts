@@ -37,9 +37,17 @@ export function createMailer({ SMTP_URL, MAIL_FROM }: Config): Mailer | null {
   return { send: (mail) => transport.sendMail(mail), check: () => transport.verify() };
 }
 
-/** Whether the recipient was turned away for good. Refusals of our sign-in, sender or policy are the operator's to mend. */
+/** No such mailbox or domain, or one that is closed or full (RFC 3463). */
+const RECIPIENT_STATUSES = ['5.1.1', '5.1.2', '5.1.3', '5.1.4', '5.1.6', '5.1.10', '5.2.1', '5.2.2'];
+
+/**
+ * Whether the recipient was turned away for good. A refusal of our sign-in, sender, quota or relaying is a 5xx too, and
+ * often comes only after the recipient is named. It is the operator's to mend, and must not stop every member's mail.
+ */
 export function isAddressRefused(error: unknown): boolean {
   const { command, responseCode = 0, response = '' } = error as Partial<SmtpFailure>;
-  const isAboutUs = responseCode === AUTHENTICATION_REQUIRED || /\b5\.7\.\d/.test(response);
-  return (command === 'RCPT TO' || command === 'DATA') && responseCode >= 500 && !isAboutUs;
+  if (responseCode < 500 || (command !== 'RCPT TO' && command !== 'DATA')) return false;
+  const status = /^\d{3}[ -](5\.\d+\.\d+)/.exec(response)?.[1];
+  if (status) return RECIPIENT_STATUSES.includes(status);
+  return command === 'RCPT TO' && responseCode !== AUTHENTICATION_REQUIRED && !/\b(sender|relay)/i.test(response);
 }

@@ -20,6 +20,8 @@ export interface Database {
   run<Row>(name: string, text: string, values: unknown[]): Promise<Row[]>;
   /** Runs `task` while no other server runs one of the same name. `session` is the connection that holds the lock. */
   exclusively<Result>(name: string, task: (session: Db) => Promise<Result>): Promise<Result>;
+  /** The same, but does nothing if another server is running one. */
+  unlessTaken(name: string, task: () => Promise<void>): Promise<void>;
   listen(channel: string, listener: Listener): Promise<void>;
   applyMigrations(migrationsFolder: string): Promise<void>;
   /** Room left on the database's disk, or Infinity where that is not the server's to see. */

@@ -66,6 +66,16 @@ export async function openPostgres(connectionString: string, log: Logger, settin
     return client;
   }
 
+  /** A lock that the task takes ends with its connection, even if the server is killed. */
+  async function withSession<Result>(task: (client: pg.Client) => Promise<Result>): Promise<Result> {
+    const client = await connectAlone();
+    try {
+      return await task(client);
+    } finally {
+      await client.end();
+    }
+  }
+
   async function listen(channel: string, listener: Listener): Promise<void> {
     const client = await connectAlone();
     dropWhenSilent(client);
@@ -90,16 +100,16 @@ export async function openPostgres(connectionString: string, log: Logger, settin
     db,
     run: async <Row>(name: string, text: string, values: unknown[]) =>
       (await pool.query({ name, text, values })).rows as Row[],
-    async exclusively(name, task) {
-      // The lock ends with this connection, even if the server is killed.
-      const client = await connectAlone();
-      try {
+    exclusively: (name, task) =>
+      withSession(async (client) => {
         await client.query('select pg_advisory_lock(hashtext($1))', [name]);
-        return await task(drizzle(client, DRIZZLE_OPTIONS));
-      } finally {
-        await client.end();
-      }
-    },
+        return task(drizzle(client, DRIZZLE_OPTIONS));
+      }),
+    unlessTaken: (name, task) =>
+      withSession(async (client) => {
+        const lock = 'select pg_try_advisory_lock(hashtext($1)) as "isMine"';
+        if ((await client.query<{ isMine: boolean }>(lock, [name])).rows[0]?.isMine) await task();
+      }),
     listen,
     applyMigrations: (migrationsFolder) => migrate(db, { migrationsFolder }),
     freeBytes: () => Infinity,

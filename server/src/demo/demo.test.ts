@@ -1,4 +1,4 @@
-import { existsSync, rmSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 import {
   accountRoutes,
@@ -8,7 +8,7 @@ import {
   settlementGap,
   type Match,
 } from '@movematch/domain';
-import { afterAll, expect, test } from 'vitest';
+import { afterAll, expect, test, vi } from 'vitest';
 import { ApiClient, profileInputOf, runCommand, scratchFolder, startServerProcess } from '../testing';
 import { inventMembers, take } from './invent';
 
@@ -57,6 +57,14 @@ test('the demo keeps to its own folder, and prints sign-ins that work on every s
       const photo = await fetch(demo.url + property.photos[0]!.thumbUrl);
       expect([photo.status, photo.headers.get('content-type')]).toEqual([200, 'image/jpeg']);
     }
+
+    const mail = join(folder, 'demo', 'mail');
+    expect(demo.output()).toContain(mail);
+    await client.call(accountRoutes.forgotPassword, { body: { email: downsizer!.user.email } });
+    await vi.waitFor(() => {
+      const letters = readdirSync(mail).map((name) => readFileSync(join(mail, name), 'utf8'));
+      expect(letters).toContainEqual(expect.stringContaining(`To: ${downsizer!.user.email}`));
+    }, 20_000);
     expect(existsSync(realFolder)).toBe(false);
   } finally {
     await demo.stop();

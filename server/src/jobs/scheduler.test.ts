@@ -1,3 +1,4 @@
+import { once } from 'node:events';
 import { expect, test, vi } from 'vitest';
 import { systemClock } from '../clock';
 import { createScratchDatabase, startTestServer, TEST_POSTGRES_URL } from '../testing';
@@ -26,3 +27,18 @@ test.runIf(TEST_POSTGRES_URL)(
     await postgres.drop();
   },
 );
+
+test.runIf(TEST_POSTGRES_URL)("another server's slow job is neither repeated nor waited for", async () => {
+  const server = await startTestServer({ database: 'postgres' });
+  const run = vi.fn(async (_ctx, stopping) => void (await once(stopping, 'abort')));
+  const [busy, idle] = [1, 2].map(() =>
+    startScheduler(server.ctx, [{ name: 'slow', schedule: '0 0 29 2 *', isSlow: true, run }]),
+  );
+  await busy.catchUp();
+  await vi.waitFor(() => expect(run).toHaveBeenCalled(), 30_000);
+  await idle.runAll();
+  await idle.stop();
+  expect(run).toHaveBeenCalledTimes(1);
+  await busy.stop();
+  await server.close();
+});

@@ -20,7 +20,8 @@ async function runOnce(ctx: AppContext, job: Job, isScheduled: boolean, stopping
   if (!job.freesSpace && !hasRoom(ctx)) return;
   const key = `job:${job.name}`;
   const minute = ctx.clock.now().toISOString().slice(0, 16);
-  await ctx.database.exclusively(key, async () => {
+  // A server that queued behind another's slow job could not stop until that had finished.
+  await ctx.database[job.isSlow ? 'unlessTaken' : 'exclusively'](key, async () => {
     const [last] = await ctx.db.select().from(serverState).where(eq(serverState.key, key));
     if (isScheduled && last?.value === minute) return;
     await job.run(ctx, stopping);

@@ -22,6 +22,7 @@ export interface TestSmtpServer {
   /** The settings that point a server at it. */
   env: { SMTP_URL: string; MAIL_FROM: string };
   behaviour: SmtpBehaviour;
+  connections: number;
   /** The user name of each sign-in. */
   logins: string[];
   /** The recipient of each try, refused or not. */
@@ -47,6 +48,7 @@ export async function startSmtpServer(options: SMTPServerOptions = {}): Promise<
     disableReverseLookup: true,
     closeTimeout: 1,
     onConnect(_session, done) {
+      smtp.connections++;
       if (smtp.behaviour !== 'hang') done(smtp.behaviour === 'refuseConnections' ? refusal(421) : null);
     },
     onAuth({ username = '' }, _session, done) {
@@ -79,6 +81,7 @@ export async function startSmtpServer(options: SMTPServerOptions = {}): Promise<
     port,
     env: { SMTP_URL: `smtp://mailer:secret@127.0.0.1:${port}`, MAIL_FROM: 'MoveMatch <no-reply@example.com>' },
     behaviour: 'accept',
+    connections: 0,
     logins: [],
     attempts: [],
     mails: [],

@@ -15,20 +15,27 @@ export interface NamedNotice {
 
 const MAX_ITEMS = 20;
 const NO_BANK_DETAILS = `${APP_NAME} never sends or asks for bank details. Don't act on any that arrive by email or message.`;
+const NO_REPLIES = 'A reply to this email will not reach the other member. Please answer in the app.';
 const LIST = new Intl.ListFormat('en-AU');
 
 const linkTo = ({ config }: AppContext, path: string): string | undefined =>
   config.PUBLIC_URL && new URL(path, config.PUBLIC_URL).href;
 
-async function toItem(ctx: AppContext, { notice, other }: NamedNotice): Promise<Letter['items'][number]> {
+async function toItem(
+  ctx: AppContext,
+  recipient: Recipient,
+  { notice, other }: NamedNotice,
+): Promise<Letter['items'][number]> {
   const { detail, action: label } = WORDING[notice.kind];
   const url = linkTo(ctx, screenFor(notice.kind, notice));
   return {
     headline: headlineOf(notice.kind, other),
-    detail: typeof detail === 'function' ? await detail(ctx, notice) : detail,
+    detail: typeof detail === 'function' ? await detail(ctx, notice, recipient) : detail,
     link: label && url ? { label, url } : undefined,
   };
 }
+
+const otherUpdates = (count: number): string => `${count} other ${count === 1 ? 'update' : 'updates'}`;
 
 /** The most pressing first, and each line once. */
 function inOrder(named: NamedNotice[]): NamedNotice[] {
@@ -40,19 +47,21 @@ function inOrder(named: NamedNotice[]): NamedNotice[] {
 /** One mail for everything that a member has yet to hear. */
 export async function compose(ctx: AppContext, recipient: Recipient, named: NamedNotice[]): Promise<Omit<Mail, 'to'>> {
   const ordered = inOrder(named);
-  const items = await Promise.all(ordered.slice(0, MAX_ITEMS).map((one) => toItem(ctx, one)));
+  const items = await Promise.all(ordered.slice(0, MAX_ITEMS).map((one) => toItem(ctx, recipient, one)));
   const letter: Letter = { greeting: `Hello ${recipient.firstName},`, items, footnotes: [NO_BANK_DETAILS] };
-  if (ordered.length > MAX_ITEMS) items.push({ headline: `${ordered.length - MAX_ITEMS} more are in the app` });
+  if (ordered.length > MAX_ITEMS)
+    items.push({ headline: `See ${otherUpdates(ordered.length - MAX_ITEMS)} in the app` });
+  if (named.some(({ notice }) => notice.conversationId)) letter.footnotes.unshift(NO_REPLIES);
 
   const switches = NOTICE_SWITCHES.filter((kind) =>
     named.some(({ notice }) => NOTICE_RULES[notice.kind].switch === kind),
   );
   const stopUrl = switches.length > 0 ? linkTo(ctx, unsubscribePath(ctx, recipient.id, switches)) : undefined;
   const topics = LIST.format(switches.map((kind) => SWITCH_NAMES[kind]));
-  if (stopUrl) letter.footnotes.push({ label: `Stop notices about ${topics}`, url: stopUrl });
-  else if (topics) letter.footnotes.push(`You can stop notices about ${topics} in the app's Settings.`);
+  if (stopUrl) letter.footnotes.push({ label: `Stop emails about ${topics}`, url: stopUrl });
+  else if (topics) letter.footnotes.push(`You can stop emails about ${topics} in the app's Settings.`);
 
-  const more = ordered.length > 1 ? `, and ${ordered.length - 1} more` : '';
+  const more = ordered.length > 1 ? ` (and ${otherUpdates(ordered.length - 1)})` : '';
   return {
     subject: `${items[0]?.headline}${more}`,
     text: asText(letter),

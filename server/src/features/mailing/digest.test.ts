@@ -3,7 +3,7 @@ import { afterEach, beforeEach, describe, expect, test } from 'vitest';
 import { DATABASE_KINDS, profileInput, submitIdentity, type ProfileOverrides, MailedMarket } from '../../testing';
 
 const NEW_HOME = 'There is a new home that fits your plans';
-const NEW_BUYER = 'A new buyer may want your home';
+const NEW_BUYER = 'Someone new may want to buy your home';
 const HOBART = [{ suburb: 'Battery Point', state: 'TAS', postcode: '7004' }];
 /** Owns a home that the usual member wants, and wants none of theirs. */
 const SELLER: ProfileOverrides = { wantedAreas: HOBART };
@@ -31,7 +31,7 @@ describe.each(DATABASE_KINDS)('on the %s database', (kind) => {
     await untilPerth(1, '06:50');
     expect(market.subjectsFor(member)).toEqual([]);
     await untilPerth(0, '07:05');
-    expect(market.subjectsFor(member)).toEqual([`${NEW_HOME}, and 2 more`]);
+    expect(market.subjectsFor(member)).toEqual([`${NEW_HOME} (and 2 other updates)`]);
     expect(market.smtp.mailsTo(member.email)[0].text).toContain(NEW_BUYER);
     // The buyer buys from the member, who buys from the seller, who buys from the buyer.
     expect(market.smtp.mailsTo(member.email)[0].text).toContain('There is a new move circle for you');

@@ -67,6 +67,8 @@ describe.each(DATABASE_KINDS)('on the %s database', (kind) => {
   };
 
   test('an offer and its answer are mailed once within five minutes, with a link and nothing private', async () => {
+    market.server.clock.set(`${plusDays(today(), 1)}T23:30:20+08:00`);
+    const lastDay = Number(plusDays(today(), 7).slice(8));
     const { buyer, seller, id } = await pair();
     const made = await offer(buyer, id, { conditions: 'Private words' });
     await market.pass(2);
@@ -79,6 +81,7 @@ describe.each(DATABASE_KINDS)('on the %s database', (kind) => {
     expect(isEncrypted).toBe(true);
     for (const part of [text, parsed.html]) {
       expect(part).toContain(`${PUBLIC_URL}/chat/${id}`);
+      expect(part).toMatch(RegExp(`until \\w+,? ${lastDay} \\w+ at 11:3\\d\\spm`));
       expect(part).not.toMatch(/850,?000|Private words|Cottesloe/);
     }
 
@@ -186,7 +189,7 @@ describe.each(DATABASE_KINDS)('on the %s database', (kind) => {
     await market.pass(4);
     expect([newcomer, seller, buyer].map((member) => market.subjectsFor(member))).toEqual([
       ["We couldn't verify your identity"],
-      ['A contact has been assigned to your move team'],
+      ['We have found a contact for your move team'],
       ['A sale that you were part of has been called off'],
     ]);
   });
@@ -205,8 +208,8 @@ describe.each(DATABASE_KINDS)('on the %s database', (kind) => {
 
     expect(market.subjectsFor(buyer)).toEqual(['Your password was changed', 'Your email address was changed']);
     const [{ text, parsed }] = market.smtp.mailsTo(seller.email);
-    const day = new Date(purgeAt).toLocaleDateString('en-US', { timeZone: 'Australia/Sydney', day: 'numeric' });
-    expect(text).toContain(`erase the rest of your data on ${day} `);
+    const day = new Date(purgeAt).toLocaleDateString('en-US', { timeZone: 'Australia/Perth', day: 'numeric' });
+    expect(text).toMatch(RegExp(`erase the rest of your data on \\w+,? ${day} `));
     expect(parsed.headers.map(({ key }) => key)).not.toContain('list-unsubscribe');
   });
 
@@ -217,7 +220,7 @@ describe.each(DATABASE_KINDS)('on the %s database', (kind) => {
     });
     await buyer.call(accountRoutes.changeEmail, { body: { email: `new.${buyer.email}`, password: TEST_PASSWORD } });
     await market.pass(0);
-    expect(market.subjectsFor(buyer)).toEqual(['Your password was changed, and 1 more']);
+    expect(market.subjectsFor(buyer)).toEqual(['Your password was changed (and 1 other update)']);
   });
 
   test("a day's outage ends in one mail, with the offer in its subject", async () => {
@@ -238,7 +241,7 @@ describe.each(DATABASE_KINDS)('on the %s database', (kind) => {
     market.smtp.behaviour = 'accept';
     await market.pass(31);
     await market.pass(31);
-    expect(market.subjectsFor(seller)).toEqual(['Alex T. has made you an offer, and 1 more']);
+    expect(market.subjectsFor(seller)).toEqual(['Alex T. has made you an offer (and 1 other update)']);
     expect(market.smtp.mailsTo(seller.email)[0].text).toContain('Casey T. has sent you a message');
   });
 

@@ -1,9 +1,10 @@
-import type { MailStatus, NotificationSettings, UserStatus } from '@movematch/domain';
+import type { MailStatus, NotificationSettings, State, UserStatus } from '@movematch/domain';
 import { eq } from 'drizzle-orm';
 import type { AppContext } from '../../context';
 import { notFound } from '../../errors';
 import { emitTo } from '../../realtime/announce';
 import { users } from '../accounts/tables';
+import { profiles, suburbs } from '../profile/tables';
 import { mailRefusals } from './tables';
 
 export interface Recipient {
@@ -11,6 +12,8 @@ export interface Recipient {
   email: string;
   firstName: string;
   status: UserStatus;
+  /** Of their home, if they have said. */
+  state: State | null;
   notifications: NotificationSettings;
   mailStatus: MailStatus;
 }
@@ -20,9 +23,20 @@ const hashOf = (ctx: AppContext, address: string): string => ctx.keys.sign('mail
 export async function findRecipient(ctx: AppContext, memberId: string): Promise<Recipient | undefined> {
   const { id, email, firstName, status, notifications, emailConfirmedAt } = users;
   const [row] = await ctx.db
-    .select({ id, email, firstName, status, notifications, emailConfirmedAt, refused: mailRefusals.addressHash })
+    .select({
+      id,
+      email,
+      firstName,
+      status,
+      notifications,
+      emailConfirmedAt,
+      state: suburbs.state,
+      refused: mailRefusals.addressHash,
+    })
     .from(users)
     .leftJoin(mailRefusals, eq(mailRefusals.userId, id))
+    .leftJoin(profiles, eq(profiles.userId, id))
+    .leftJoin(suburbs, eq(suburbs.id, profiles.suburbId))
     .where(eq(id, memberId));
   if (!row) return undefined;
   if (!ctx.mailer) return { ...row, mailStatus: 'off' };

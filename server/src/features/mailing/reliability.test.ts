@@ -1,6 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { accountRoutes, MINUTE_MS, offerRoutes } from '@movematch/domain';
 import { expect, onTestFinished, test, vi } from 'vitest';
+import { transact } from '../../db/transaction';
 import {
   createScratchDatabase,
   MovableClock,
@@ -13,6 +14,7 @@ import {
   TEST_POSTGRES_URL,
   MailedMarket,
 } from '../../testing';
+import { recordNotice } from '../notices';
 
 async function sharedDatabase() {
   const [postgres, smtp] = [await createScratchDatabase(), await startSmtpServer()];
@@ -52,6 +54,7 @@ test.runIf(TEST_POSTGRES_URL)(
 
     const killed = await startServerProcess({ ...env, DATA_DIR: scratchFolder() });
     expect((await fetch(`${killed.url}/api/health`)).status).toBe(200);
+    await vi.waitFor(() => expect(smtp.connections).toBeGreaterThan(0), 30_000);
     await killed.stop('SIGKILL');
 
     smtp.behaviour = 'accept';
@@ -78,4 +81,17 @@ test('a mail that meets a hang is given up on, and sent at the next try', async 
   expect(market.subjectsFor(seller)).toEqual([]);
   await market.pass(5);
   expect(market.subjectsFor(seller)).toEqual(['Alex T. has made you an offer']);
+});
+
+test('a stop does not wait for the turns of a slow rate', async () => {
+  const market = await MailedMarket.start(undefined, { MAIL_PER_MINUTE: '1', RATE_LIMIT_SCALE: '1' });
+  for (let count = 0; count < 5; count++) {
+    const member = await market.homeowner();
+    await transact(market.server.ctx, (work) => recordNotice(work, member.id, 'passwordChanged'));
+  }
+  const running = market.server.runJobs();
+  await vi.waitFor(() => expect(market.smtp.mails).not.toEqual([]), 30_000);
+  expect(market.smtp.mails).toHaveLength(1);
+  await Promise.all([market.close(), running]);
+  expect(market.smtp.mails).toHaveLength(5);
 });

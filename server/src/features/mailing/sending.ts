@@ -11,12 +11,13 @@ const AT_ONCE = 5;
 const BATCH = 25;
 
 /** Spaces turns evenly. This is real time, which no clock setting should stretch or skip. */
-function pace(perMinute: number): Outgoing['takeTurn'] {
+function pace(perMinute: number, stopping: AbortSignal): Outgoing['takeTurn'] {
   let nextAt = 0;
   return async () => {
     const wait = Math.max(0, nextAt - performance.now());
     nextAt = performance.now() + wait + MINUTE_MS / perMinute;
-    await sleep(wait);
+    // At a slow rate, the few mails that are in hand would hold up a stop for minutes.
+    await sleep(wait, undefined, { signal: stopping }).catch(() => undefined);
   };
 }
 
@@ -34,7 +35,7 @@ async function nextMembers({ db, clock }: AppContext): Promise<string[]> {
 export async function sendDueMail(ctx: AppContext, stopping: AbortSignal): Promise<void> {
   const { mailer, config } = ctx;
   if (!mailer) return;
-  const out = { mailer, takeTurn: pace(config.MAIL_PER_MINUTE * config.RATE_LIMIT_SCALE) };
+  const out = { mailer, takeTurn: pace(config.MAIL_PER_MINUTE * config.RATE_LIMIT_SCALE, stopping) };
   const limit = pLimit(AT_ONCE);
   while (!stopping.aborted) {
     const members = await nextMembers(ctx);

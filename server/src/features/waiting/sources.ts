@@ -14,10 +14,15 @@ export const IS_UNANSWERED = sql`theirs.connected_at is not null
   and not exists (select from blocks where blocker_id = theirs.user_id and blocked_id = theirs.other_id)
   and exists (select from users where id = theirs.user_id and status = 'active')`;
 
-/** A condition on `circles` and a member's row of `circle_members` called `seat`. */
+/** For a row of `profiles` and its row of `suburbs`. */
+const LAPSES_AT = sql`(latest + 1)::timestamp at time zone ${SUBURB_TIME_ZONE}`;
+
+/** A condition on `circles` and a member's row of `circle_members` called `seat`. Dates lapse with no write. */
 export const isInvited = (now: SQL): SQL => sql`status = 'forming' and expires_at > ${now} and seat.joined_at is null
   and not exists (select from circle_members as other join match_choices on other_id = other.user_id
-    where other.circle_id = seat.circle_id and match_choices.user_id = seat.user_id and hidden_at is not null)`;
+    where other.circle_id = seat.circle_id and match_choices.user_id = seat.user_id and hidden_at is not null)
+  and not exists (select from circle_members as other join profiles using (user_id) join suburbs on suburbs.id = suburb_id
+    where other.circle_id = seat.circle_id and ${LAPSES_AT} <= ${now})`;
 
 /** Each gives `kind, id, other_id, conversation_id, due_at, sale`. */
 export const SOURCES: SQL[] = [
@@ -37,7 +42,7 @@ export const SOURCES: SQL[] = [
   sql`select case when lapses_at > ${NOW} then 'datesLapsing' else 'datesLapsed' end, user_id, null, null,
       lapses_at - interval '1 minute', null
     from profiles join suburbs on suburbs.id = suburb_id,
-    lateral (select (latest + 1)::timestamp at time zone ${SUBURB_TIME_ZONE} as lapses_at) as dates
+    lateral (select ${LAPSES_AT} as lapses_at) as dates
     where user_id = ${ME} and (is_looking or home_state = 'forSale')
       and lapses_at <= ${NOW} + interval '${sql.raw(String(LAPSE_WARNING_DAYS + 1))} days'`,
 
