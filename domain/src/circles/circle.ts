@@ -57,7 +57,7 @@ export const circleSchema = z.object({
   iJoined: z.boolean(),
   /** While it is forming. */
   lapsesAt: instantSchema.nullable(),
-  /** How many others it keeps from a circle of mine that has just broken. */
+  /** How many of its named members it keeps from a circle of mine that has just broken. */
   keptCount: z.number(),
   /** Once it has formed. */
   progress: progressSchema.nullable(),

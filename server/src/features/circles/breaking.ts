@@ -15,8 +15,8 @@ import { circleMembers, circles } from './tables';
 /** The same circle is not suggested for this long, so that nobody who has said no is asked again and again. */
 const BROKEN_DAYS = 90;
 
-/** The others learn that it is broken, and not why or through whom. They keep their chats. */
-export async function breakCircle(work: Work, circleId: string, leaverId: string): Promise<void> {
+/** The others learn that it is broken, and not why. They keep their chats. */
+export async function breakCircle(work: Work, circleId: string, leaverId?: string): Promise<void> {
   const brokenAt = work.clock.now();
   const broken = await work.db
     .update(circles)
@@ -26,7 +26,7 @@ export async function breakCircle(work: Work, circleId: string, leaverId: string
   if (broken.length === 0) return;
   const members = await work.db
     .update(circleMembers)
-    .set({ hasLeft: eq(circleMembers.userId, leaverId) })
+    .set({ hasLeft: leaverId !== undefined && eq(circleMembers.userId, leaverId) })
     .where(eq(circleMembers.circleId, circleId))
     .returning();
   for (const { userId, joinedAt, hasLeft } of members) {
@@ -43,6 +43,14 @@ export async function leaveCircles(
 ): Promise<void> {
   for (const circle of await readStored(work, memberId))
     if (which(circle) && !circle.members[0]?.hasMoved) await breakCircle(work, circle.id, memberId);
+}
+
+/** Neither of the two has left, so both are told like the rest, and nothing shows which of them it was. */
+export async function breakCirclesBetween(work: Work, pair: readonly [string, string]): Promise<void> {
+  for (const { id, members } of await readStored(work, pair[0])) {
+    const stillMoving = members.filter((member) => pair.includes(member.id) && !member.hasMoved);
+    if (stillMoving.length === pair.length) await breakCircle(work, id);
+  }
 }
 
 /** A member of a formed circle who has sold to, or bought from, someone outside it. */

@@ -146,6 +146,7 @@ describe.each(DATABASE_KINDS)('on the %s database', (kind) => {
       const circle = await formCircle(members);
       await happen(ben, cleo, circle);
       expect(await list(ada)).toMatchObject([{ id: circle.id, status: 'broken', joinedCount: 0, progress: null }]);
+      expect((await read(ada, circle)).members).toEqual([{}, {}, {}]);
       expect((await updates(ada))[0]).toBe('circleBroken');
       expect(await chats(ada)).toHaveLength(2);
       expect((await join(ada, circle)).status).toBe('broken');
@@ -171,6 +172,41 @@ describe.each(DATABASE_KINDS)('on the %s database', (kind) => {
     const circle = await join(first, await firstCircleOf(first));
     await second.call(profileRoutes.save, { body: profileInput({}, server.clock.now()) });
     expect([(await read(first, circle)).status, await waiting(third)]).toEqual(['broken', []]);
+  });
+
+  test('a block in a formed circle is told to both as it is to the rest', async () => {
+    const members = await addCircle(server, 4);
+    const [ada, , cleo] = members;
+    const circle = await formCircle(members);
+    await ada.call(safetyRoutes.blockMember, { params: cleo });
+    for (const member of members) expect((await updates(member))[0]).toBe('circleBroken');
+    const seen = await Promise.all(members.map((member) => read(member, circle)));
+    expect(seen).toEqual(Array(4).fill({ ...seen[0], status: 'broken' }));
+  });
+
+  test("a mended four's count of kept members does not give away the unnamed one", async () => {
+    const price = ownPrice();
+    const members = await addCircle(server, 4, price);
+    const [ada, ben, , dev] = members;
+    const circle = await formCircle(members);
+    const [seller] = [
+      await addHomeowner(server, circlePlan(1, 4, price)),
+      await addHomeowner(server, circlePlan(2, 4, price)),
+    ];
+    await reloadMarket(server.ctx);
+    await leave(ben, circle);
+    const alike = (await list(ada)).filter(({ members }) => members[1].id === seller.id);
+    const expected = { keptCount: 1, members: [{ id: ada.id }, { id: seller.id }, {}, { id: dev.id }] };
+    expect(alike).toMatchObject([expected, expected]);
+  });
+
+  test('a note on a waiting Connect opens the chat that the circle makes', async () => {
+    const members = await addCircle(server);
+    const [ada, ben] = members;
+    await ada.call(matchRoutes.connect, { params: { id: matchIdOf(ada.id, ben.id) }, body: { note: 'Lovely garden' } });
+    await formCircle(members);
+    const withNote = (await chats(ben)).filter((chat) => JSON.stringify(chat).includes('Lovely garden'));
+    expect(withNote).toMatchObject([{ other: { id: ada.id } }]);
   });
 
   test('timeframes that overlap only between neighbours make no circle', async () => {
@@ -238,6 +274,20 @@ describe.each(DATABASE_KINDS)('on the %s database', (kind) => {
           : [[2, 2, 2]],
       ).toContainEqual(chatCounts);
     }
+  });
+
+  test("an invitation stops waiting once another member's dates have passed", async () => {
+    const [price, today] = [ownPrice(), todayIn('WA', server.clock.now())];
+    const timeframe = { earliest: today, latest: plusDays(today, 15) };
+    const ada = await addHomeowner(server, { ...circlePlan(0, 3, price), timeframe });
+    const longer = { ...timeframe, latest: plusDays(today, 90) };
+    const ben = await addHomeowner(server, { ...circlePlan(1, 3, price), timeframe: longer });
+    await addHomeowner(server, { ...circlePlan(2, 3, price), timeframe: longer });
+    server.clock.advance(10 * DAY_MS);
+    await join(await ada.signInAgain(), await firstCircleOf(ada));
+    expect(await waiting(await ben.signInAgain())).toEqual(['circleInvited']);
+    server.clock.advance(7 * DAY_MS);
+    expect(await waiting(await ben.signInAgain())).toEqual([]);
   });
 
   test('a purge takes the circle, and an invitation lapses after 14 days', async () => {

@@ -3,7 +3,7 @@ import type { AppContext } from '../../context';
 import type { Db } from '../../db/database';
 import { transact } from '../../db/transaction';
 import type { ExportSection, MemberData } from '../../memberData';
-import { breakCircle, eraseCirclesOf, leaveCircles, reviewCirclesOf } from './breaking';
+import { breakCircle, breakCirclesBetween, eraseCirclesOf, leaveCircles, reviewCirclesOf } from './breaking';
 import { readJoinsCircles } from './reading';
 import { idsOf } from './stored';
 import { circleMembers, circles } from './tables';
@@ -31,8 +31,7 @@ export const memberData: MemberData = {
   // A Hide stays private unless the member had joined, which would otherwise still open a chat.
   onHide: (work, [memberId, hiddenId]) =>
     leaveCircles(work, memberId, (circle) => Boolean(circle.members[0]?.hasJoined) && idsOf(circle).includes(hiddenId)),
-  onBlock: (work, [blockerId, blockedId]) =>
-    leaveCircles(work, blockedId, (circle) => idsOf(circle).includes(blockerId)),
+  onBlock: breakCirclesBetween,
   onSuspension: (work, memberId) => leaveCircles(work, memberId),
   onDeletionRequest: (work, memberId) => leaveCircles(work, memberId),
   onPurge: eraseCirclesOf,

@@ -59,8 +59,8 @@ export async function listCircles(ctx: AppContext, memberId: string): Promise<Ci
   if (!outset) return [];
   const { viewer, stored } = outset;
   const underWay = [...withStatus(stored, 'formed'), ...withStatus(stored, 'forming'), ...brokenLately(ctx, stored)];
-  const kept = membersToKeep(ctx, stored);
-  const suggested = (await findSuggestions(ctx, outset)).map((circle) => suggestedView(viewer, circle, kept));
+  const [broken] = brokenLately(ctx, stored);
+  const suggested = (await findSuggestions(ctx, outset)).map((circle) => suggestedView(viewer, circle, broken));
   return [...(await viewStored(ctx, viewer, underWay)), ...suggested].slice(0, MAX_CIRCLES);
 }
 
@@ -93,7 +93,7 @@ export async function findCircle(
   }
   const live = (await findSuggestions(ctx, outset)).find((circle) => circle.id === id);
   if (!live) throw notFound('circle');
-  return { circle: suggestedView(outset.viewer, live, membersToKeep(ctx, outset.stored)), memberIds: idsOf(live) };
+  return { circle: suggestedView(outset.viewer, live, brokenLately(ctx, outset.stored)[0]), memberIds: idsOf(live) };
 }
 
 export const readCircle = async (ctx: AppContext, memberId: string, id: string): Promise<Circle> =>

@@ -38,7 +38,7 @@ export const circleMembers = pgTable(
     /** As it was at the latest joining. */
     home: jsonb().$type<CircleHome>().notNull(),
     joinedAt: instant(),
-    /** The circle broke through this member. Nobody is told so. */
+    /** The circle broke through this member. The others are offered first the circles that keep the rest. */
     hasLeft: boolean().notNull().default(false),
   },
   (table) => [

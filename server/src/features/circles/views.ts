@@ -16,19 +16,35 @@ import type { StoredCircle } from './stored';
 type Seat = Person & { home: CircleHome; status?: UserStatus };
 
 /** Until all have joined, a member sees only their own seller and buyer. */
+const isNamed = (place: number, size: number, hasFormed: boolean): boolean =>
+  hasFormed || place <= 1 || place === size - 1;
+
 function shown(viewer: Viewer, seats: Seat[], hasFormed: boolean): Pick<Circle, 'members' | 'moneyGap'> {
   const members = seats.map((seat, place): CircleMember => {
-    const isNeighbour = place <= 1 || place === seats.length - 1;
     const { id, firstName, lastInitial, home, status = 'active' } = seat;
     const isGone = status === 'suspended' || !unlessFormer({ status });
-    return (hasFormed || isNeighbour) && !isGone ? { id, firstName, lastInitial, home } : {};
+    return isNamed(place, seats.length, hasFormed) && !isGone ? { id, firstName, lastInitial, home } : {};
   });
   const band = members[1]?.home?.valueBand;
   return { members, moneyGap: band ? moneyGap(viewer.plan.ownedProperty.estValueAud, band) : null };
 }
 
-export function suggestedView(viewer: Viewer, { id, members, shared }: LiveCircle, kept: string[]): Circle {
-  const keptCount = members.filter((member) => kept.includes(member.id)).length;
+/** Only those whom I know in both circles, since a count of the others would put a name to an unnamed member. */
+function countKept(members: Person[], broken: StoredCircle | undefined): number {
+  const known = broken?.members.filter(
+    ({ hasLeft }, place, all) => place > 0 && !hasLeft && isNamed(place, all.length, broken.settlementDate !== null),
+  );
+  return members.filter(
+    ({ id }, place) => isNamed(place, members.length, false) && known?.some((member) => member.id === id),
+  ).length;
+}
+
+export function suggestedView(
+  viewer: Viewer,
+  { id, members, shared }: LiveCircle,
+  broken: StoredCircle | undefined,
+): Circle {
+  const keptCount = countKept(members, broken);
   const untouched = { joinedCount: 0, iJoined: false, lapsesAt: null, progress: null };
   return { id, status: 'suggested', shared, keptCount, ...untouched, ...shown(viewer, members, false) };
 }
@@ -45,18 +61,20 @@ export async function storedView(
     id: circle.id,
     status,
     shared: live?.shared ?? { from: circle.sharedFrom, to: circle.sharedTo },
-    // How many had joined a broken circle could say who broke it.
-    joinedCount: status === 'broken' ? 0 : circle.members.filter(({ hasJoined }) => hasJoined).length,
+    joinedCount: circle.members.filter(({ hasJoined }) => hasJoined).length,
     iJoined: Boolean(circle.members[0]?.hasJoined),
     lapsesAt: status === 'forming' ? (circle.expiresAt?.toISOString() ?? null) : null,
     keptCount: 0,
     progress: status === 'formed' ? await readProgress(ctx, circle) : null,
-    ...shown(viewer, live?.members ?? circle.members, circle.settlementDate !== null),
+    ...shown(viewer, live?.members ?? circle.members, status === 'formed'),
+    // How many had joined, or who is now missing, could say who broke it and why.
+    ...(status === 'broken' && { joinedCount: 0, members: circle.members.map(() => ({})), moneyGap: null }),
   };
 }
 
-/** A block, or my own Hide, of any member takes the circle out of my sight. */
-export function isInSight({ ties }: Viewer, { members }: StoredCircle): boolean {
-  const isUnwanted = ({ id }: Person): boolean => Boolean(ties.get(id)?.blocked || ties.get(id)?.hidden);
+/** My own Hide of any member takes a circle out of my sight. One that a block broke must not just vanish. */
+export function isInSight({ ties }: Viewer, { members, status }: StoredCircle): boolean {
+  const isUnwanted = ({ id }: Person): boolean =>
+    Boolean((ties.get(id)?.blocked && status !== 'broken') || ties.get(id)?.hidden);
   return !members[0]?.hasMoved && !members.some(isUnwanted);
 }

@@ -40,6 +40,9 @@ function stillTrue(now: SQL): Partial<Record<NoticeKind, SQL>> {
     circleInvited: sql`select from circle_members as seat join circles on id = circle_id
       where id = notices.record_id and seat.user_id = notices.user_id and ${isInvited(now)}`,
     circleFormed: sql`select from circles where id = notices.record_id and status = 'formed'`,
+    // The job that records this takes no member's lock, so a block or a deletion can cross with it.
+    message: sql`select from inbox_entries join users on users.id = notices.other_id
+      where conversation_id = notices.conversation_id and user_id = notices.user_id and status in ('active', 'paused')`,
     connectRequested: sql`select from match_choices as theirs
       where theirs.user_id = notices.other_id and theirs.other_id = notices.user_id and ${IS_UNANSWERED}`,
     datesLapsing: sql`select from profiles where user_id = notices.user_id and ${isLapsing(now)}`,

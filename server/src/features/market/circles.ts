@@ -1,5 +1,5 @@
 import { fromDayNumber } from '@movematch/domain';
-import { and, sql } from 'drizzle-orm';
+import { and, sql, type Placeholder, type SQL } from 'drizzle-orm';
 import type { AppContext } from '../../context';
 import { perDb } from '../../db/database';
 import { blocks } from '../moderation/tables';
@@ -16,7 +16,19 @@ export interface CircleSeeker {
   outlook: Outlook;
   /** The slots of the members whom I have hidden, or with whom there is a block. */
   unwanted: ReadonlySet<number>;
+  /** From `brokenCirclesOf`. These are not found again. */
+  broken?: string[];
 }
+
+/** Each is its other members' ids in order, with commas between. A member with a new home makes it a new circle. */
+export const brokenCirclesOf = (memberId: Placeholder): SQL<string[]> => sql`to_json(array(
+  select (
+    select string_agg(coalesce(owner.user_id::text, 'moved'), ',' order by seat.position < mine.position, seat.position)
+    from circle_members as seat
+    left join profiles as owner on owner.user_id = seat.user_id and owner.property_id = seat.home_id
+    where seat.circle_id = mine.circle_id and (seat.user_id <> mine.user_id or owner.user_id is null))
+  from circle_members as mine join circles on circles.id = mine.circle_id
+  where mine.user_id = ${memberId} and circles.status = 'broken'))`;
 
 export interface CircleTerms {
   weakestScore: number;
@@ -32,8 +44,6 @@ export interface FoundCircle extends CircleTerms {
 interface CircleOptions {
   /** Up to three members to keep together: circles with more of them come first. */
   keep?: string[];
-  /** Members who are to be in none, such as one who has just left. */
-  without?: string[];
 }
 
 const blocksAmong = perDb((db) => {
@@ -53,15 +63,24 @@ const toCircleTerms = ({ weakestScore, firstDay, lastDay }: Terms): CircleTerms 
 /** Blocks between other members are rare, so they are looked up only among the circles found, which may mean a repeat. */
 export async function searchUnblocked(
   ctx: AppContext,
-  { outlook, unwanted }: Omit<CircleSeeker, 'id'>,
-  { keep = [], without = [], takesAny }: CircleOptions & { takesAny: boolean },
+  { outlook, unwanted: excluded, broken = [] }: Omit<CircleSeeker, 'id'>,
+  { keep = [], takesAny }: CircleOptions & { takesAny: boolean },
 ): Promise<RankedCircle[]> {
   const { directory } = outlook.market;
   const slotsOf = (ids: string[]): number[] => [...new Set(ids)].flatMap((id) => directory.find(id) ?? []);
-  const excluded = new Set([...unwanted, ...slotsOf(without)]);
+  const brokenSlots = new Set(
+    broken.map((ids) =>
+      ids
+        .split(',')
+        .map((id) => directory.find(id) ?? 'gone')
+        .join(),
+    ),
+  );
+  const hasBroken = (members: Entry[]): boolean =>
+    brokenSlots.size > 0 && brokenSlots.has(members.map(({ slot }) => slot).join());
   const blockedBy = new Map<number | undefined, Set<number | undefined>>();
   const mayMeet = (members: Entry[]): boolean =>
-    !members.some((one) => members.some((other) => blockedBy.get(one.slot)?.has(other.slot)));
+    !hasBroken(members) && !members.some((one) => members.some((other) => blockedBy.get(one.slot)?.has(other.slot)));
 
   for (;;) {
     const circles = await inTurns(searchCircles({ outlook, excluded, kept: slotsOf(keep), mayMeet, takesAny }));

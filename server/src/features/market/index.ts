@@ -2,7 +2,14 @@ import type { AppContext } from '../../context';
 import type { Feature } from '../../feature';
 import { liveMarketOf } from './liveMarket';
 
-export { circleAmong, countCircles, findCircles, type CircleSeeker, type FoundCircle } from './circles';
+export {
+  brokenCirclesOf,
+  circleAmong,
+  countCircles,
+  findCircles,
+  type CircleSeeker,
+  type FoundCircle,
+} from './circles';
 export type { Entry, MemberPlan } from './entry';
 export { Leaders, type Position } from './leaders';
 export { liveMarketOf, type MarketChange } from './liveMarket';

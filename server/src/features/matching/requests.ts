@@ -1,5 +1,5 @@
 import type { Match } from '@movematch/domain';
-import { and, eq, inArray, isNotNull, or, type SQL } from 'drizzle-orm';
+import { and, eq, exists, inArray, isNotNull, not, or, type SQL } from 'drizzle-orm';
 import type { AppContext } from '../../context';
 import type { Member, MemberWork } from '../accounts';
 import { appendMessage, requireParticipant } from '../chat';
@@ -39,6 +39,29 @@ type MemberRef = string | typeof matchChoices.userId | typeof matchChoices.other
 function latestNote(sender: MemberRef, recipient: MemberRef): SQL | undefined {
   const { senderId, recipientId, isLatest } = connectNotes;
   return and(eq(senderId, sender), eq(recipientId, recipient), isLatest);
+}
+
+/** The note on a Connect that still awaits its answer. */
+export async function readWaitingNote(
+  { db }: AppContext,
+  senderId: string,
+  recipientId: string,
+): Promise<string | null> {
+  const { userId, otherId, connectedAt } = matchChoices;
+  const hasAsked = (from: string, to: string): SQL =>
+    exists(
+      db
+        .select({ userId })
+        .from(matchChoices)
+        .where(and(eq(userId, from), eq(otherId, to), isNotNull(connectedAt))),
+    );
+  const [note] = await db
+    .select({ text: connectNotes.text })
+    .from(connectNotes)
+    .where(
+      and(latestNote(senderId, recipientId), hasAsked(senderId, recipientId), not(hasAsked(recipientId, senderId))),
+    );
+  return note?.text ?? null;
 }
 
 /** For each Connect that will wait, with a note or without, so that an earlier note is not shown again. */

@@ -6,6 +6,7 @@ import { jsonRow } from '../../db/jsonRow';
 import type { Member } from '../accounts';
 import { users } from '../accounts/tables';
 import {
+  brokenCirclesOf,
   learnPlacesOf,
   liveMarketOf,
   Outlook,
@@ -49,6 +50,7 @@ const viewerQuery = perDb((db) =>
         unverifiedEdits: profiles.unverifiedEdits,
         savedHomes: mySavedHomes,
         facts: tieFactsOf(sql.placeholder('id')),
+        broken: brokenCirclesOf(sql.placeholder('id')),
       }),
     )
     .from(profiles)
@@ -86,6 +88,7 @@ export async function readViewer(ctx: AppContext, { id }: Pick<Member, 'id'>): P
     ties,
     tiesBySlot,
     unwanted,
+    broken: row.broken,
   };
 }
 
