@@ -50,7 +50,7 @@ export const circles = {
   leaveQuestion: {
     title: 'Leave this circle?',
     message:
-      'The others will learn that it is broken, but not who left or why. It cannot be restarted. Your chats, offers and sales stay as they are.',
+      'The others will learn that it is broken, but not why. It cannot be restarted. Your chats, offers and sales stay as they are.',
     confirm: 'Yes, leave',
   },
   seeOthers: 'See other circles',
