@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { wantsOnlyLand } from '../profile/homes';
 import { distanceKm, type Point } from '../suburbs/distance';
-import { dayNumber, fromDayNumber } from '../values/dates';
+import { dayNumber } from '../values/dates';
 import { valueBandOf } from '../values/money';
 import type { MovePlan, NamedPoint } from './plan';
 import {
@@ -13,6 +13,7 @@ import {
   isFinanceDecided,
   isWithinArea,
   lowestValueFor,
+  sharedDays,
   SUGGESTED_SCORE,
   timePoints,
 } from './score';
@@ -70,10 +71,12 @@ function explainArea(areas: readonly NamedPoint[], home: Point): ScoreParts['are
 function explainTime(mine: MovePlan['timeframe'], theirs: MovePlan['timeframe']): ScoreParts['time'] {
   const [myFirst, myLast] = [dayNumber(mine.earliest), dayNumber(mine.latest)];
   const [theirFirst, theirLast] = [dayNumber(theirs.earliest), dayNumber(theirs.latest)];
-  const [first, last] = [Math.max(myFirst, theirFirst), Math.min(myLast, theirLast)];
+  const days = sharedDays(myFirst, myLast, theirFirst, theirLast);
+  const from = myFirst > theirFirst ? mine.earliest : theirs.earliest;
+  const to = myLast < theirLast ? mine.latest : theirs.latest;
   return {
     points: timePoints(myFirst, myLast, theirFirst, theirLast),
-    shared: first <= last ? { from: fromDayNumber(first), to: fromDayNumber(last), days: last - first + 1 } : null,
+    shared: days > 0 ? { from, to, days } : null,
     measuredAgainst: myLast - myFirst <= theirLast - theirFirst ? 'mine' : 'theirs',
   };
 }

@@ -10,8 +10,20 @@ type RowOf<Selected extends Fields> = {
       : never;
 };
 
-/** Selects a wide row as one JSON value, which parses far faster than the driver and Drizzle convert cell by cell. */
+/** Names the cells that `jsonRow` selects. */
+export function rowReader<Selected extends Fields>(fields: Selected): (cells: unknown[]) => RowOf<Selected> {
+  const names = Object.keys(fields);
+  return (cells) => {
+    // Starting from a copy gives every row one shape, which keeps reading its fields fast.
+    const row: Record<string, unknown> = { ...fields };
+    for (let at = 0; at < names.length; at++) row[names[at] as string] = cells[at];
+    return row as RowOf<Selected>;
+  };
+}
+
+/** Selects a wide row as one JSON array, which is far quicker than the driver and Drizzle converting cell by cell. */
 export function jsonRow<Selected extends Fields>(fields: Selected): { row: SQL<RowOf<Selected>> } {
-  const pairs = Object.entries(fields).map(([name, field]) => sql`${sql.raw(`'${name}'`)}, ${field}`);
-  return { row: sql`json_build_object(${sql.join(pairs, sql`, `)})` };
+  // Nested, because Drizzle drops the table's name from a column that a selection names directly.
+  const cells = Object.values(fields).map((field) => sql`${field}`);
+  return { row: sql`json_build_array(${sql.join(cells, sql`, `)})`.mapWith(rowReader(fields)) };
 }

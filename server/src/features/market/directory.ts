@@ -55,8 +55,9 @@ export class Directory {
   }
 
   idOf(slot: number): string {
-    let hex = '';
-    for (const word of this.wordsAt(slot)) hex += word.toString(16).padStart(8, '0');
+    const bytes = Buffer.allocUnsafe(WORDS * 4);
+    for (let word = 0; word < WORDS; word++) bytes.writeUInt32BE(this.#ids[slot * WORDS + word] as number, word * 4);
+    const hex = bytes.toString('hex');
     return `${hex.slice(0, 8)}-${hex.slice(8, 12)}-${hex.slice(12, 16)}-${hex.slice(16, 20)}-${hex.slice(20)}`;
   }
 

@@ -2,41 +2,33 @@ import { setImmediate } from 'node:timers/promises';
 import { sql } from 'drizzle-orm';
 import type { AppContext } from '../../context';
 import { queryRows } from '../../db/database';
+import { jsonRow, rowReader } from '../../db/jsonRow';
 import { transact, type Work } from '../../db/transaction';
 import { users } from '../accounts/tables';
 import { profiles } from '../profile/tables';
 import type { MemberPlan } from './entry';
 import { Market } from './market';
 import type { Places } from './places';
-import { learnPlaces, learnPlacesOf, planColumns, toPlan, type PlanRow } from './plans';
+import { learnPlacesOf, planColumns, toPlan } from './plans';
 import { accountTakesPart } from './takingPart';
 
 // Small enough that a reload never holds up other requests for long.
 const BATCH_ROWS = 1000;
 
-// A member comes as a bare array, because writing and parsing the names would double the load's time.
-const NAMES = Object.keys(planColumns);
-const CELLS = sql`json_build_array(${sql.join(Object.values(planColumns), sql`, `)})`;
-
-function named({ cells }: { cells: unknown[] }): PlanRow {
-  const row: Record<string, unknown> = { ...planColumns };
-  for (let at = 0; at < NAMES.length; at++) row[NAMES[at] as string] = cells[at];
-  return row as PlanRow;
-}
-
 const DECLARE_CURSOR = sql`
   declare market no scroll cursor for
-  select ${CELLS} as cells from ${profiles} join ${users} on ${users.id} = ${profiles.userId}`;
+  select ${jsonRow(planColumns).row} as cells from ${profiles} join ${users} on ${users.id} = ${profiles.userId}`;
+
+const readRow = rowReader(planColumns);
 
 async function* streamPlans(work: Work, places: Places): AsyncGenerator<MemberPlan[]> {
-  await learnPlaces(work, places);
   // A cursor is otherwise planned for its first rows, not for all of them.
   await work.db.execute(sql`set local cursor_tuple_fraction = 1`);
   await work.db.execute(DECLARE_CURSOR);
   const fetchBatch = (): Promise<{ cells: unknown[] }[]> =>
     queryRows(work.db, sql.raw(`fetch ${BATCH_ROWS} from market`));
   for (let batch = await fetchBatch(); batch.length > 0;) {
-    const rows = batch.map(named).filter(accountTakesPart);
+    const rows = batch.map(({ cells }) => readRow(cells)).filter(accountTakesPart);
     await learnPlacesOf(work, places, rows);
     // PostgreSQL prepares the next batch while this one is packed.
     const next = fetchBatch();

@@ -57,7 +57,8 @@ export class Places {
     this.#byOrdinal.push(place);
     this.#bySuburbId.set(suburbId, place);
     this.#listedIn.push(0);
-    this.#neighbours.clear();
+    if (this.#neighbours.size === 0) return;
+    for (const { ordinal } of this.within(place, AREA_RADIUS_KM)) this.#neighbours.delete(ordinal);
   }
 
   ofSuburb(suburbId: number): Place {

@@ -38,14 +38,7 @@ export const amongMembers = sql`${profiles.userId} = any(${sql.placeholder('ids'
 
 const { id: suburbId, name: suburb, state, postcode, lat, lng } = suburbs;
 
-/** Learns these suburbs, or all of them. */
-export async function learnPlaces(ctx: AppContext, places: Places, suburbIds?: number[]): Promise<void> {
-  const rows = await ctx.db
-    .select({ suburbId, suburb, state, postcode, lat, lng })
-    .from(suburbs)
-    .where(suburbIds && inArray(suburbId, suburbIds));
-  for (const row of rows) places.add(row);
-}
+const SUBURBS_AT_ONCE = 300;
 
 /** Makes sure that `toPlan` knows every suburb of these rows. It seldom has anything to fetch. */
 export async function learnPlacesOf(ctx: AppContext, places: Places, rows: PlanRow[]): Promise<void> {
@@ -54,7 +47,13 @@ export async function learnPlacesOf(ctx: AppContext, places: Places, rows: PlanR
     if (!places.has(row.suburbId)) unknown.add(row.suburbId);
     for (const id of row.areaSuburbIds) if (!places.has(id)) unknown.add(id);
   }
-  if (unknown.size > 0) await learnPlaces(ctx, places, [...unknown]);
+  for (const ids = [...unknown]; ids.length > 0;) {
+    const found = await ctx.db
+      .select({ suburbId, suburb, state, postcode, lat, lng })
+      .from(suburbs)
+      .where(inArray(suburbId, ids.splice(-SUBURBS_AT_ONCE)));
+    for (const place of found) places.add(place);
+  }
 }
 
 export function toPlan(places: Places, row: PlanRow): MemberPlan {

@@ -61,6 +61,7 @@ export class Scan {
   /** Every stretch that could hold a home in scope. */
   readonly stretches: Stretch[] = [];
   readonly #bands: Span[];
+  readonly #sides: boolean[];
   readonly #lowestValue: number;
   readonly #highestValue: number;
 
@@ -70,6 +71,7 @@ export class Scan {
   ) {
     const { market, me } = outlook;
     this.#bands = bandsAround(me.areas.map((area) => market.places.at(area).lat));
+    this.#sides = scope.onlyInMyAreas ? [true] : [true, false];
     this.#lowestValue = lowestValueFor(me.priceMin);
     this.#highestValue = highestValueFor(me.priceMax);
     for (const shelf of market.shelves.all) if (scope.admits(shelf)) this.#addStretches(shelf);
@@ -113,7 +115,14 @@ export class Scan {
     // Most of a market is counted here, where only the dates are left to decide.
     const timeNeeded = this.scope.minScore - (bestScore - MAX_POINTS.time);
     const { inMyAreas } = this.outlook.masks;
-    for (const [from, to] of this.#bandsOn(shelf)) count += this.#countByDates(shelf, from, to, timeNeeded, inMyAreas);
+    for (const band of this.#bands)
+      count += this.#countByDates(
+        shelf,
+        shelf.firstRowFrom(band[0]),
+        shelf.firstRowFrom(band[1]),
+        timeNeeded,
+        inMyAreas,
+      );
     return isNear ? count : this.#countByDates(shelf, 0, shelf.size, timeNeeded, undefined) - count;
   }
 
@@ -144,7 +153,7 @@ export class Scan {
     const pointsOutOfRange = homePoints(isTypeWanted, false);
     const finance = financePoints(me.isFinanceDecided && shelf.isFinanceDecided);
     const bestAnywhere = (this.#mayBeInRange(shelf) ? pointsInRange : pointsOutOfRange) + finance + MAX_POINTS.time;
-    for (const isNear of this.scope.onlyInMyAreas ? [true] : [true, false]) {
+    for (const isNear of this.#sides) {
       const bestScore = bestAnywhere + areaPoints(isNear);
       if (bestScore >= this.scope.minScore)
         this.stretches.push({ shelf, isNear, pointsInRange, pointsOutOfRange, finance, bestScore });

@@ -2,7 +2,7 @@ import { setImmediate } from 'node:timers/promises';
 import type { MatchCounts, MatchFilter, MatchView } from '@movematch/domain';
 import type { AppContext } from '../../context';
 import type { Member } from '../accounts';
-import { countCircles } from '../market';
+import { countCircles, inTurns } from '../market';
 import { countFits, countMatches, NO_FILTER } from './search';
 import { readViewer, seesMatches, type Viewer } from './viewer';
 
@@ -16,12 +16,14 @@ export async function countsFor(
   if (!viewer || !seesMatches(viewer)) return { standing: viewer?.standing ?? 'noProfile', ...NONE };
   const sizeOf = (view: MatchView): number => countMatches(viewer, { ...NO_FILTER, view }).total;
   // A query that has been asked for is sent only once this turn ends, and can then run during the count.
-  const [circles, sizes] = await Promise.all([
-    setImmediate().then(() => countCircles(ctx, viewer)),
-    setImmediate().then(() => ({ ...countMatches(viewer, filter), ...countFits(viewer) })),
+  await setImmediate();
+  const fits = await inTurns(countFits(viewer));
+  const [circles, size] = await Promise.all([
+    countCircles(ctx, viewer),
+    setImmediate().then(() => countMatches(viewer, filter)),
   ]);
   const views = { incoming: sizeOf('incoming'), waiting: sizeOf('waiting'), hidden: sizeOf('hidden') };
-  return { standing: viewer.standing, ...sizes, ...views, circles };
+  return { standing: viewer.standing, ...size, ...fits, ...views, circles };
 }
 
 export async function readCounts(ctx: AppContext, member: Member, filter: MatchFilter): Promise<MatchCounts> {

@@ -1,21 +1,28 @@
 import {
   OVERVIEW_FITS,
+  type Match,
   type MatchCard,
   type MatchFilter,
   type MatchListQuery,
+  type MatchOverview,
   type matchRoutes,
   type RouteOutput,
 } from '@movematch/domain';
 import type { AppContext } from '../../context';
 import type { Member } from '../accounts';
 import type { Position } from '../market';
-import { readCandidates, toMatch } from './cards';
+import { readCandidates, toMatch, type Candidate } from './cards';
 import { countsFor } from './counts';
 import { readCursor, writeCursor } from './cursor';
 import { orderOf } from './order';
 import { isListed } from './pairing';
 import { NO_FILTER, rankMatches } from './search';
 import { readViewer, type Viewer } from './viewer';
+
+interface PageRequest {
+  limit: number;
+  after?: Position;
+}
 
 interface Cards {
   items: MatchCard[];
@@ -25,16 +32,42 @@ interface Cards {
 
 const SWAPS_THEN_FITS: MatchFilter = { ...NO_FILTER, fit: true, sort: 'swaps' };
 
+interface ReadCard {
+  candidate: Candidate;
+  card: Match;
+}
+
+type CardReader = (ids: string[]) => Promise<ReadCard[]>;
+
+/** Reads the cards of members who take part. What is asked for at one time shares a query, and each card is made once. */
+function cardReader(ctx: AppContext, viewer: Viewer): CardReader {
+  const wanted = new Set<string>();
+  let reading: Promise<Map<string, ReadCard>> | undefined;
+  return async (ids) => {
+    for (const id of ids) wanted.add(id);
+    const cards = await (reading ??= Promise.resolve().then(async () => {
+      const batch = [...wanted];
+      wanted.clear();
+      reading = undefined;
+      const candidates = (await readCandidates(ctx, viewer, batch)).filter(({ takesPart }) => takesPart);
+      return new Map(
+        candidates.map((candidate) => [candidate.id, { candidate, card: toMatch(ctx, viewer, candidate) }]),
+      );
+    }));
+    return ids.flatMap((id) => cards.get(id) ?? []);
+  };
+}
+
 /** The index proposes members and the database's rows decide, so a stale index can never show the wrong one. */
 async function readCards(
-  ctx: AppContext,
-  viewer: Viewer | undefined,
+  viewer: Viewer,
+  read: CardReader,
   filter: MatchFilter,
-  { limit, after }: { limit: number; after?: Position },
+  { limit, after }: PageRequest,
 ): Promise<Cards> {
-  if (viewer?.standing === 'unverified')
+  if (viewer.standing === 'unverified')
     return { items: rankMatches(viewer, filter, limit).map(() => ({ locked: true })) };
-  if (viewer?.standing !== 'matching') return { items: [] };
+  if (viewer.standing !== 'matching') return { items: [] };
 
   const items: MatchCard[] = [];
   let next = after;
@@ -42,8 +75,7 @@ async function readCards(
     const room = limit - items.length;
     const positions = rankMatches(viewer, filter, room + 1, next);
     const ids = positions.slice(0, room).map((position) => position.id);
-    for (const candidate of await readCandidates(ctx, viewer, ids))
-      if (candidate.takesPart && isListed(viewer, filter, candidate)) items.push(toMatch(ctx, viewer, candidate));
+    for (const { candidate, card } of await read(ids)) if (isListed(viewer, filter, candidate)) items.push(card);
     next = positions.length > room ? positions[room - 1] : undefined;
   } while (next && items.length < limit);
   return { items, next };
@@ -58,14 +90,17 @@ export async function listMatches(
   const after = query.cursor === undefined ? undefined : readCursor(ctx, member.id, order, query.cursor);
   const asOf = ctx.clock.now().toISOString();
   const viewer = await readViewer(ctx, member);
-  const readOverview = async (): Promise<RouteOutput<typeof matchRoutes.list>['overview']> => {
-    const fits = readCards(ctx, viewer, SWAPS_THEN_FITS, { limit: OVERVIEW_FITS });
+  const read = viewer && cardReader(ctx, viewer);
+  const cardsOf = async (filter: MatchFilter, page: PageRequest): Promise<Cards> =>
+    viewer && read ? readCards(viewer, read, filter, page) : { items: [] };
+  const readOverview = async (): Promise<MatchOverview> => {
+    const fits = cardsOf(SWAPS_THEN_FITS, { limit: OVERVIEW_FITS });
     const [{ items }, counts] = await Promise.all([fits, countsFor(ctx, viewer, query)]);
     return { asOf, counts, fits: items };
   };
   // Together, so that the index is counted while the database reads the cards.
   const [{ items, next }, overview] = await Promise.all([
-    readCards(ctx, viewer, query, { limit: query.limit, after }),
+    cardsOf(query, { limit: query.limit, after }),
     query.overview && !after ? readOverview() : undefined,
   ]);
   const nextCursor = next ? writeCursor(ctx, member.id, order, next) : null;

@@ -1,5 +1,5 @@
 import { MAX_POINTS, MAX_SCORE, SUGGESTED_SCORE, type MatchFilter, type MatchSort } from '@movematch/domain';
-import { isLapsed, Leaders, Scan, type Entry, type Position, type Visit } from '../market';
+import { isLapsed, Leaders, Scan, type Entry, type Position, type Steps, type Visit } from '../market';
 import { orderOf, rankOf, scoreToReach } from './order';
 import { featuresNeeded, isListed, isSwap, pairWith, passesHomeFilter, type Pairing } from './pairing';
 import { NO_TIE } from './ties';
@@ -107,8 +107,11 @@ export interface FitCounts {
   swaps: number;
 }
 
-export function countFits({ outlook, unwanted }: Viewer): FitCounts {
-  const wantedOf = (members: readonly Entry[]): Entry[] => members.filter(({ slot }) => !unwanted.has(slot));
-  const [fits, buyers] = [wantedOf(outlook.fits), wantedOf(outlook.buyers)];
+export function* countFits({ outlook, unwanted }: Viewer): Steps<FitCounts> {
+  const isWanted = ({ slot }: Entry): boolean => !unwanted.has(slot);
+  const fits = outlook.fits.filter(isWanted);
+  yield;
+  const buyers = outlook.buyers.filter(isWanted);
+  yield;
   return { fits: fits.length, buyers: buyers.length, swaps: fits.filter((them) => outlook.isBuyer(them)).length };
 }

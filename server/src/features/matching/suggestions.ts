@@ -23,8 +23,7 @@ function* climb(viewer: Viewer, now: FitCounts, ladder: Ladder): Steps<Gain[]> {
   for (const step of ladder) {
     const gains: Gain[] = [];
     for (const change of step) {
-      yield;
-      const { fits, buyers } = countFits(afterChange(viewer, change));
+      const { fits, buyers } = yield* countFits(afterChange(viewer, change));
       if (fits + buyers > now.fits + now.buyers)
         gains.push({ change, moreFits: fits - now.fits, moreBuyers: buyers - now.buyers });
     }
@@ -34,11 +33,12 @@ function* climb(viewer: Viewer, now: FitCounts, ladder: Ladder): Steps<Gain[]> {
 }
 
 function* suggest(viewer: Viewer): Steps<Suggestion[]> {
-  const fitsNow = countFits(viewer);
+  const fitsNow = yield* countFits(viewer);
   const gains: Gain[] = [];
   for (const ladderFor of LADDERS) gains.push(...(yield* climb(viewer, fitsNow, ladderFor(viewer))));
   if (gains.length === 0) return [];
 
+  yield;
   const now = countMatches(viewer, NO_FILTER);
   const suggestions: Suggestion[] = [];
   for (const gain of gains.sort(mostHelpfulFirst).slice(0, MAX_SUGGESTIONS)) {
