@@ -26,6 +26,7 @@ test.each([
   ['a step was skipped', move({ sales: [sale(['agentsAppointed'])] }, {}), { step: 'contractSigned' }],
   ['one sale is behind', move({ sales: [sale(['viewed'])] }, { sales: [sale()] }), { half: 'buying', step: 'viewed' }],
   ['there are two purchases', move({ sales: [sale()] }, { sales: [sale(), sale()] }), { kind: 'chooseSale' }],
+  ['a second purchase follows a settled one', move({}, { sales: [...settled.sales, sale()] }), { kind: 'chooseSale' }],
   ['the seller must choose', move(settled, { sales: [sale([], AT, { isContested: true })] }), { kind: 'awaitChoice' }],
   ['one half is left', move(settled, {}), { kind: 'findMatch', half: 'buying' }],
   ['both halves are done', move(settled, { doneElsewhereAt: AT }), { kind: 'finish' }],

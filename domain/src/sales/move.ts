@@ -23,6 +23,9 @@ export type Move = z.infer<typeof moveSchema>;
 
 export const activeSalesOf = (half: MoveHalf): Sale[] => half.sales.filter((sale) => sale.status === 'active');
 
+/** Also a purchase that is active beside one that has settled. */
+export const hasSpareSale = (half: MoveHalf): boolean => half.sales.length > 1 && activeSalesOf(half).length > 0;
+
 export function isHalfDone(half: MoveHalf): boolean {
   return activeSalesOf(half).length === 0 && (half.sales.length > 0 || half.doneElsewhereAt !== null);
 }
@@ -37,7 +40,7 @@ export type MoveAction =
 /** The one thing to do next: a choice, then the sale that is furthest behind, then a half that has not begun. */
 export function nextMoveAction(move: Move): MoveAction {
   if (move.movedAt) return { kind: 'startAgain' };
-  const crowded = MOVE_HALVES.find((half) => activeSalesOf(move[half]).length > 1);
+  const crowded = MOVE_HALVES.find((half) => hasSpareSale(move[half]));
   if (crowded) return { kind: 'chooseSale', half: crowded };
 
   const [step] = MOVE_HALVES.flatMap((half) =>

@@ -14,6 +14,8 @@ describe('the clock at a home', () => {
     ['Coolangatta', 'QLD', '4225', '00:00', '00:00', 'Brisbane time'],
     ['Tweed Heads', 'NSW', '2485', '23:00', '00:00', 'Sydney time'],
     ['Broken Hill', 'NSW', '2880', '23:30', '00:30', 'Broken Hill time'],
+    ['Silverton', 'NSW', '2880', '23:30', '00:30', 'Broken Hill time'],
+    ['Mutawintji', 'NSW', '2880', '23:00', '00:00', 'Sydney time'],
     ['Tibooburra', 'NSW', '2880', '23:00', '00:00', 'Sydney time'],
     ['Lord Howe Island', 'NSW', '2898', '23:00', '23:30', 'Lord Howe Island time'],
     ['Norfolk Island', 'NSW', '2899', '22:00', '23:00', 'Norfolk Island time'],

@@ -9,9 +9,22 @@ const ZONES_BY_POSTCODE: Partial<Record<string, string>> = {
   6799: 'Indian/Cocos',
 };
 
-/** Two outback postcodes span two zones. */
+/** Two outback postcodes span two zones. In 2880, only the County of Yancowinna keeps Broken Hill's time. */
 const EXCEPTIONS = [
-  { postcode: '2880', suburbs: ['Cameron Corner', 'Milparinka', 'Packsaddle', 'Tibooburra'], zone: 'Australia/Sydney' },
+  {
+    postcode: '2880',
+    suburbs: [
+      'Broughams Gate',
+      'Cameron Corner',
+      'Fowlers Gap',
+      'Little Topar',
+      'Milparinka',
+      'Mutawintji',
+      'Packsaddle',
+      'Tibooburra',
+    ],
+    zone: 'Australia/Sydney',
+  },
   { postcode: '6443', suburbs: ['Cocklebiddy', 'Eucla', 'Madura', 'Mundrabilla'], zone: 'Australia/Eucla' },
 ];
 

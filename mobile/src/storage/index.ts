@@ -1,4 +1,4 @@
-export { clearImageCache, sweepPickedPhotos, wipePictures } from './pictures';
+export { clearImageCache, removeCalendarFiles, sweepPickedPhotos, wipePictures } from './pictures';
 export { refreshTokenStore } from './refreshToken';
 export { saveFile } from './saveFile';
 export {

@@ -1,5 +1,6 @@
 import { Directory, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
+import type { FileKind } from './fileKinds';
 import { SHARED_FILES_FOLDER } from './stores';
 
 // Where the picker and the converter leave their copies, ID photos among them.
@@ -19,6 +20,11 @@ function removeFolders(names: string[]): void {
 /** For start-up: an app that was closed halfway through a form had no chance to remove its photos. */
 export function sweepPickedPhotos(): void {
   removeFolders(PICKED_PHOTO_FOLDERS);
+}
+
+/** A viewing's calendar file holds the address. */
+export function removeCalendarFiles(): void {
+  removeFolders([`${SHARED_FILES_FOLDER}/${'calendar' satisfies FileKind}`]);
 }
 
 /** The cache cannot forget one picture, so the rest are fetched again as they are shown. */

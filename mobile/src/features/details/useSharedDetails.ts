@@ -3,6 +3,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { onReconnect, queryClient, useRead, type Problem } from '@/api';
 import { useServerEvent } from '@/socket';
+import { removeCalendarFiles } from '@/storage';
 
 type Read<Data> = Pick<UseQueryResult<Data, Problem>, 'data' | 'error' | 'isPaused' | 'refetch'>;
 
@@ -16,7 +17,10 @@ export function useSharedDetails(conversationId: string): Read<ConversationDetai
   return withoutRefused(useRead(detailsRoutes.read, { params: { id: conversationId } }));
 }
 
-const forgetUnshown = (): void => queryClient.removeQueries({ queryKey: [detailsRoutes.read.topic], type: 'inactive' });
+function forgetUnshown(): void {
+  queryClient.removeQueries({ queryKey: [detailsRoutes.read.topic], type: 'inactive' });
+  removeCalendarFiles();
+}
 
 /** Open screens read again by themselves. A copy that none is showing would otherwise flash up when next opened. */
 export function useForgetOldDetails(): void {

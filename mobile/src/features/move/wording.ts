@@ -1,4 +1,11 @@
-import { activeSalesOf, type MoveAction, type MoveHalf, type Sale, type SaleRole } from '@movematch/domain';
+import {
+  activeSalesOf,
+  hasSpareSale,
+  type MoveAction,
+  type MoveHalf,
+  type Sale,
+  type SaleRole,
+} from '@movematch/domain';
 import { i18n } from '@/i18n';
 import { memberName } from '@/lib';
 
@@ -11,9 +18,8 @@ export function firstNameOf({ other }: Sale): string {
 }
 
 export function halfStatus(half: MoveHalf): string {
-  const count = activeSalesOf(half).length;
-  if (count > 1) return i18n.t('move.summary.several', { count });
-  if (count === 1) return i18n.t('move.summary.active');
+  if (hasSpareSale(half)) return i18n.t('move.summary.several', { count: half.sales.length });
+  if (activeSalesOf(half).length > 0) return i18n.t('move.summary.active');
   if (half.sales.length > 0) return i18n.t('move.summary.settled');
   return i18n.t(half.doneElsewhereAt ? 'move.summary.elsewhere' : 'move.summary.notBegun');
 }

@@ -1,4 +1,4 @@
-import { activeSalesOf, type Offer } from '@movematch/domain';
+import { hasSpareSale, type Offer } from '@movematch/domain';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useUser } from '@/auth';
@@ -11,7 +11,7 @@ export function NextSteps({ offer }: { offer: Offer }): ReactNode {
   const t = useTranslate();
   const half = offer.seller?.id === useUser().id ? 'selling' : 'buying';
   const move = useMove().data;
-  const hasSeveral = move !== undefined && activeSalesOf(move[half]).length > 1;
+  const hasSeveral = move !== undefined && hasSpareSale(move[half]);
   return (
     <RowGroup>
       <Row

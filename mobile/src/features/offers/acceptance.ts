@@ -1,4 +1,4 @@
-import { activeSalesOf, hasSettlementDatePassed, type CalendarDate, type Move, type Offer } from '@movematch/domain';
+import { hasSettlementDatePassed, type CalendarDate, type Move, type Offer } from '@movematch/domain';
 import { i18n } from '@/i18n';
 import { memberName } from '@/lib';
 
@@ -23,9 +23,9 @@ export function outlookFor(
   const isSelling = offer.seller?.id === myId;
   if (offer.isBackUp && !isSelling) return refused(i18n.t('offers.outlook.underOffer'));
 
-  const active = move ? activeSalesOf(move[isSelling ? 'selling' : 'buying']) : [];
-  const [other, ...more] = active.filter((sale) => sale.conversationId !== offer.conversationId);
-  if (!other) return { canAccept: true, warning: active[0] && i18n.t('offers.outlook.newTerms') };
+  const sales = move?.[isSelling ? 'selling' : 'buying'].sales ?? [];
+  const [other, ...more] = sales.filter((sale) => sale.conversationId !== offer.conversationId);
+  if (!other) return { canAccept: true, warning: sales[0] && i18n.t('offers.outlook.newTerms') };
   if (!isSelling) return { canAccept: true, warning: i18n.t('offers.outlook.secondPurchase') };
   if (more.length > 0) return refused(i18n.t('offers.outlook.chooseFirst'));
   const warning = i18n.t('offers.outlook.replaces', { name: memberName(other.other) });

@@ -129,17 +129,17 @@ export const move = {
       },
       agentsAppointed: {
         title: { selling: 'Appoint an agent for your sale', buying: 'Appoint an agent for your purchase' },
-        help: 'You and {{name}} each need a settlement agent, conveyancer or solicitor.',
+        help: 'You and {{name}} each need a settlement agent, conveyancer or solicitor. Once you both have one, tick it below.',
         action: 'Choose your settlement agent',
       },
       contractSigned: {
         title: { selling: 'Sign the contract for your sale', buying: 'Sign the contract for your purchase' },
-        help: 'Your agent draws it up from the brief. Pay nothing until they advise it, and never act on bank details from a message or email.',
+        help: 'Your agent draws it up from the brief. Tick it below once it is signed. Pay nothing until they advise it, and never act on bank details from a message or email.',
         action: 'Open the brief',
       },
       inspectionsAndFinance: {
         title: { selling: "Allow for the buyer's inspections and finance", buying: 'Complete inspections and finance' },
-        help: 'Your contract sets the deadlines. Check them with your agent.',
+        help: 'Your contract sets the deadlines. Check them with your agent, and tick this below when it is done.',
         action: 'Talk to {{name}}',
       },
       settled: {

@@ -82,6 +82,7 @@ test('the brief has the current terms of both sides of a swap, the right agent f
   const socket = await a.openSocket();
   await b.call(teamRoutes.saveAgent, agent('Home state'));
   await socket.next('changed', ({ topics }) => topics.includes('details'));
+  expect((await brief(b)).missing.mine).toEqual(['agent']);
   await b.call(teamRoutes.saveBuyingAgent, agent('Interstate'));
 
   const party = { legalName: DETAILS.legalName, phone: DETAILS.phone };

@@ -26,8 +26,8 @@ export async function asRecipientSees(ctx: AppContext, share: Share): Promise<Sh
   const typed = { legalName: share.legalName, phone: share.phone, address: visibleAddress(share) };
   if (!share.sharesAgent) return { ...NOTHING_SHARED, ...typed };
   const main = await readAgent(ctx, share.userId);
-  const interstate = (await liveInDifferentStates(ctx, share)) ? await readAgent(ctx, share.userId, 'buying') : null;
-  return { ...typed, sellingAgent: main, buyingAgent: interstate ?? main };
+  const buyingAgent = (await liveInDifferentStates(ctx, share)) ? await readAgent(ctx, share.userId, 'buying') : main;
+  return { ...typed, sellingAgent: main, buyingAgent };
 }
 
 async function rememberedDetails(ctx: AppContext, memberId: string): Promise<TypedDetails> {

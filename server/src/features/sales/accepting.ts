@@ -12,7 +12,7 @@ import {
   withdrawWhere,
 } from '../offers';
 import { offers } from '../offers/tables';
-import { memberToday } from '../profile';
+import { isCurrentHomeOf, markHome, memberToday } from '../profile';
 import { lockSales } from './access';
 import { endSales, isActive } from './callingOff';
 import { refreshHomeStates } from './homeStates';
@@ -71,6 +71,8 @@ export async function acceptOffer(
       await work.db
         .insert(sales)
         .values({ ...parties, conversationId, offerId, status: 'active', startedAt: work.clock.now() });
+      // The mark withdrew their offers, so a buyer who has it made this one afterwards, and is looking again.
+      await markHome(work, isCurrentHomeOf(buyerId), { boughtElsewhereAt: null });
     }
 
     const accepted = await announceAnswer(work, offerId, 'accept');

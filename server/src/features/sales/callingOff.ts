@@ -5,7 +5,8 @@ import type { Work } from '../../db/transaction';
 import { Refusal } from '../../errors';
 import { appendLine } from '../chat';
 import { recordNotice } from '../notices';
-import { announceOffers } from '../offers';
+import { announceOffers, withdrawWhere } from '../offers';
+import { offers } from '../offers/tables';
 import { actOnSale, lockSales, saleClosed } from './access';
 import { partiesTo, refreshHomeStates } from './homeStates';
 import { sales, type SaleRow } from './tables';
@@ -67,8 +68,13 @@ export async function callOffSales(work: Work, where: SQL | undefined, cause: Ca
 /** A repeat, or the loser of a race to call it off, gets the sale as it is: `calledOffBy` says who was first. */
 export function callOffSale(ctx: AppContext, memberId: string, saleId: string, reason?: string | null): Promise<Sale> {
   return actOnSale(ctx, memberId, saleId, async (work) => {
-    if (work.sale.status === 'settled') throw saleClosed(work.sale);
-    await callOffSales(work, eq(sales.id, saleId), { memberId, calledOffBy: work.role, reason });
+    const { sale, role } = work;
+    if (sale.status === 'settled') throw saleClosed(sale);
+    if (sale.status === 'calledOff' || !sale.homeId) return;
+    // Accepting new terms that were left open would otherwise start the sale again.
+    const newTerms = and(eq(offers.conversationId, sale.conversationId), eq(offers.homeId, sale.homeId));
+    await withdrawWhere(work, newTerms, { senderId: memberId, text: 'Offer withdrawn: the sale is called off' });
+    await callOffSales(work, eq(sales.id, saleId), { memberId, calledOffBy: role, reason });
   });
 }
 

@@ -119,6 +119,7 @@ class Model {
     } else if (action === 'callOff' && party) {
       await this.expect(undefined, party, saleRoutes.callOff, { params: sale });
       sale.status = 'calledOff';
+      this.open = this.open.filter(({ buyer, seller }) => buyer !== sale.buyer || seller !== sale.seller);
     } else if (action === 'settle' && party) {
       await this.expect(undefined, party, saleRoutes.tickStep, { params: { id: sale.id, step: 'settled' } });
       sale.status = 'settled';

@@ -166,6 +166,16 @@ test('a seller sees every offer on their home, and a buyer all of theirs', async
 });
 
 describe('calling off', () => {
+  test("withdraws the pair's open terms for that home, but not the other side of a swap or a later offer", async () => {
+    const { seller, buyer, chat, saleId } = await saleWithBackUp();
+    const statusOf = async ({ id }: { id: string }) => (await buyer.call(offerRoutes.read, on(id))).status;
+    const [newTerms, otherSide] = [await make(buyer, chat), await make(seller, chat)];
+    await buyer.call(routes.callOff, on(saleId));
+    const later = await make(buyer, chat);
+    await buyer.call(routes.callOff, on(saleId));
+    expect(await Promise.all([newTerms, otherSide, later].map(statusOf))).toEqual(['withdrawn', 'open', 'open']);
+  });
+
   test('either party can, a repeat changes nothing, and back-ups hear of it', async () => {
     const { seller, buyer, backUp, chat, backUpChat, backUpOffer, saleId } = await saleWithBackUp();
     const tooLong = await buyer.refusal(routes.callOff, { ...on(saleId), body: { reason: 'x'.repeat(301) } });
@@ -282,6 +292,15 @@ describe('my move', () => {
     expect(await backUp.call(routes.markDoneElsewhere, half('selling'))).toEqual(marked);
     await backUp.call(routes.unmarkDoneElsewhere, half('buying'));
     expect(await stateOf(backUp)).toBe('sold, looking');
+  });
+
+  test('a purchase here takes the place of one marked as done elsewhere', async () => {
+    const [buyer, seller] = [await addHomeowner(server), await addHomeowner(server)];
+    await buyer.call(routes.markDoneElsewhere, half('buying'));
+    const saleId = await agreeSale(buyer, seller, await connectMembers(server, buyer.id, seller.id));
+    await seller.call(routes.callOff, on(saleId));
+    expect((await buyer.call(routes.move)).buying).toMatchObject({ doneElsewhereAt: null, calledOff: { id: saleId } });
+    expect(await stateOf(buyer)).toBe('forSale, looking');
   });
 
   test('the next home of someone who has moved inherits no chat, offer, sale or photo', async () => {
