@@ -28,7 +28,7 @@ test('SMTP_URL needs a MAIL_FROM that holds an address', () => {
 });
 
 test('a reset code is mailed from MAIL_FROM, works, and is not logged', async () => {
-  const { email } = await server.addMember();
+  const { email } = await server.addMember({ verified: false });
   expect(await askForCode('nobody@example.com')).toEqual(await askForCode(email));
   const code = await smtp.nextCode(email);
   expect(smtp.mails).toMatchObject([{ isEncrypted: true, parsed: { from: { address: 'no-reply@example.com' } } }]);

@@ -120,6 +120,11 @@ describe.each(DATABASE_KINDS)('email addresses on %s', (database) => {
     expect(user.id).toBe(member.id);
   });
 
+  test('a verified member with no birth date on record is not handed to an unconfirmed address', async () => {
+    const { email } = await server.addMember();
+    expect((await refusedReset(await resetByMail(email))).fields?.code).toContain('Contact support');
+  });
+
   test("the mailbox's owner has five guesses at the birth date, and staff can still let the member in", async () => {
     const member = await join();
     await smtp.nextCode(member.email);

@@ -98,7 +98,7 @@ test('new networks push out old ones, but never a device', async () => {
 });
 
 test("strangers' requests for a code neither stop the owner's nor spoil it", async () => {
-  const { email, password } = await server.addMember();
+  const { email, password } = await server.addMember({ verified: false });
   const home = newAddress();
   await statusFrom(home, routes.signIn, { email, password });
   expect(await statusFrom(home, routes.forgotPassword, { email })).toBe(200);

@@ -41,9 +41,14 @@ async function birthDateRefusal(
   dob: Reset['dob'],
   readBirthDates: BirthDateReader,
 ): Promise<Refusal | undefined> {
-  const { emailConfirmedAt } = await work.db.select().from(users).where(eq(users.id, userId)).then(theRow);
-  const birthDates = emailConfirmedAt ? [] : await readBirthDates(work, userId);
-  if (birthDates.length === 0) return undefined;
+  const user = await work.db.select().from(users).where(eq(users.id, userId)).then(theRow);
+  if (user.emailConfirmedAt) return undefined;
+  const birthDates = await readBirthDates(work, userId);
+  if (birthDates.length === 0) {
+    if (user.verificationStatus !== 'verified') return undefined;
+    // Their check was dropped with a lost secret key.
+    return invalid({ code: "This email is not confirmed, so we can't use a code sent to it. Contact support." });
+  }
   if (!dob)
     return invalid({ dob: 'This email is not confirmed, so also enter the date of birth that you gave with your ID.' });
   await spend(work, LIMITS.birthDateGuesses, userId);
