@@ -119,5 +119,5 @@ export const SWITCH_NAMES: Record<NoticeSwitch, string> = {
   identity: 'your identity check',
   team: 'your move team',
   dates: 'your moving dates',
-  digest: 'new matches',
+  digest: 'what is new each morning',
 };
