@@ -236,3 +236,24 @@ test('staff sign in and enlarge an ID photo, which is never cached', async () =>
   const source = { uri: expect.stringMatching(/^data:image\/jpeg;base64,\/9j\//) };
   expect(screen.UNSAFE_getAllByType(Image).at(-1)!.props).toMatchObject({ source, cachePolicy: 'none' });
 });
+
+test('the last member joins a circle, which opens its chats and shows on My move', async () => {
+  const { email, password } = await onServer('addMemberInvitedToCircle');
+  await tap('Sign in');
+  await fill({ Email: email, Password: password });
+  await tap('Sign in');
+  await tap(/An invitation to a move circle/);
+  await see('You are invited: 2 of 3 have joined');
+  await tap("I'm interested");
+  await see('Everyone has joined');
+  await tap('Chat with Ben');
+  await control('Make offer');
+
+  act(() => router.dismissAll());
+  await tap('Move team', 'tab');
+  await tap(/^My move/);
+  await tap(/My circle for Ben's home/);
+  await tap('Leave this circle');
+  await tap('Yes, leave');
+  await see(/^This circle is not going ahead/);
+});
