@@ -1,4 +1,5 @@
 import type { Query } from '@tanstack/react-query';
+import { observable } from '@/lib/observable';
 import { clearImageCache } from '@/storage';
 import { queryClient } from './queryClient';
 
@@ -23,13 +24,17 @@ function withoutItems(data: unknown, ids: string[]): unknown {
   return items ? { ...(data as object), items: items.filter((item) => !mentions(item, ids)) } : data;
 }
 
-const erasedIds = new Set<string>();
+const erasedIds = observable<string[]>([]);
 
-export const wasErased = (id: string): boolean => erasedIds.has(id);
+/** Also true of an id that is made from an erased one, as a match's is from its members'. */
+export const wasErased = (id: string): boolean => mentions(id, erasedIds.get());
+
+/** For what is kept outside the query cache. */
+export const onErase = erasedIds.subscribe;
 
 /** For a block. Reading again is not enough then, because a read that is refused keeps what it last had. */
 export function eraseReads(...ids: string[]): void {
-  for (const id of ids) erasedIds.add(id);
+  erasedIds.set([...erasedIds.get(), ...ids]);
   for (const query of queryClient.getQueryCache().findAll({ predicate: (read) => isAbout(read, ids) })) {
     const exactly = { queryKey: query.queryKey, exact: true };
     const data = withoutItems(query.state.data, ids);

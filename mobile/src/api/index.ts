@@ -1,4 +1,4 @@
-export { dropUnshownReads, eraseReads, wasErased } from './forgetting';
+export { dropUnshownReads, eraseReads, onErase, wasErased } from './forgetting';
 export { pagesQuery, routeQuery, storeRead, useAction, usePages, useRead, type PagedRead } from './hooks';
 export { keys } from './keys';
 export { trueOutcomeOf } from './lostReplies';

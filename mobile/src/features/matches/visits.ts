@@ -1,4 +1,5 @@
 import { isNewSince, type Match, type MatchCard, type Visit } from '@movematch/domain';
+import { onErase, wasErased } from '@/api';
 import { observable, useObserved } from '@/lib';
 import { cacheStore } from '@/storage';
 
@@ -9,6 +10,11 @@ const MOST_REMEMBERED = 500;
 
 const previousVisit = observable<Visit | undefined>(undefined);
 let visitorId: string | undefined;
+
+onErase(() => {
+  const last = cacheStore.read<Visit>(KEY);
+  if (last) cacheStore.write(KEY, { ...last, seenIds: last.seenIds.filter((id) => !wasErased(id)) } satisfies Visit);
+});
 
 /** Notes what is on show for the next visit. Cards stay marked as new for the whole of this one. */
 export function recordLook(memberId: string, asOf: string, cards: MatchCard[]): void {
