@@ -2,24 +2,15 @@ import type { AppContext } from '../../context';
 import type { Feature } from '../../feature';
 import { liveMarketOf } from './liveMarket';
 
-export {
-  brokenCirclesOf,
-  circleAmong,
-  countCircles,
-  findCircles,
-  type CircleSeeker,
-  type FoundCircle,
-} from './circles';
+export { brokenCirclesOf, circleAmong, countCircles, findCircles, type CircleSeeker } from './circles';
 export type { Entry, MemberPlan } from './entry';
 export { Leaders, type Position } from './leaders';
 export { liveMarketOf, type MarketChange } from './liveMarket';
 export { loadMarket } from './loadMarket';
-export type { Market } from './market';
 export { findNewFits, indexedPlanRow, type NewFits, type PlanChange } from './newFits';
 export { Outlook, type Comparison } from './outlook';
-export type { Place } from './places';
-export { amongMembers, learnPlacesOf, planColumns, readPlanRows, toPlan, type PlanRow } from './plans';
-export { Scan, type Scope, type Visit } from './scan';
+export { amongMembers, learnPlacesOf, planColumns, readPlanRows, toPlan } from './plans';
+export { Scan, type Visit } from './scan';
 export { isLapsed, standingOf, todayAt } from './takingPart';
 export { inTurns, type Steps } from './turns';
 
