@@ -1,5 +1,5 @@
 import type { Query } from '@tanstack/react-query';
-import { observable } from '@/lib/observable';
+import { observable } from '@/lib';
 import { clearImageCache } from '@/storage';
 import { queryClient } from './queryClient';
 

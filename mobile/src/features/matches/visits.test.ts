@@ -1,7 +1,10 @@
-import type { Match } from '@movematch/domain';
+import { matchIdOf, type Match, type Visit } from '@movematch/domain';
 import { act, renderHook } from '@testing-library/react-native';
-import { openStoresFor, wipeStores } from '@/storage';
+import { eraseReads } from '@/api';
+import { cacheStore, openStoresFor, wipeStores } from '@/storage';
 import { recordLook, useIsNew } from './visits';
+
+jest.mock('expo-image', () => ({ Image: { clearMemoryCache: jest.fn(), clearDiskCache: jest.fn() } }));
 
 const at = (time: string) => `2027-03-10T${time}:00.000Z`;
 const card = (id: string, time: string) => ({ id, listedAt: at(time) }) as Match;
@@ -25,4 +28,12 @@ test('a card is new for the whole of the visit after it was listed, and only to 
   openStoresFor('blair');
   look('blair', '07:00', []);
   expect(isNew(card('later', '06:00'))).toBe(false);
+});
+
+test('a block takes the member out of the record of the last visit', () => {
+  openStoresFor('cleo');
+  const [blocked, kept] = [matchIdOf('cleo', 'dev'), matchIdOf('cleo', 'eve')];
+  look('cleo', '01:00', [card(blocked, '00:00'), card(kept, '00:00')]);
+  eraseReads('dev');
+  expect(cacheStore.read<Visit>('matches.visit')!.seenIds).toEqual([kept]);
 });
