@@ -39,7 +39,7 @@ test('the demo keeps to its own folder, and prints sign-ins that work on every s
     expect(demo.output()).toContain('invented');
     expect(demo.output()).not.toContain('Inventing');
     expect(signInsIn(demo.output())).toEqual(signInsIn(first.output()));
-    const [downsizer, upsizer, admin, mover] = await Promise.all(
+    const [downsizer, upsizer, admin, mover, buyer] = await Promise.all(
       signInsIn(demo.output()).map((body) => new ApiClient(demo.url).call(accountRoutes.signIn, { body })),
     );
     expect(admin!.user.role).toBe('admin');
@@ -52,6 +52,11 @@ test('the demo keeps to its own folder, and prints sign-ins that work on every s
     const pair = matches.find(({ owner }) => owner.id === upsizer!.user.id);
     expect(pair).toMatchObject({ score: 100, twoWay: true, moves: { mine: 'downsizing', theirs: 'upsizing' } });
     expect((await client.call(matchRoutes.counts)).incoming).toBe(2);
+    const listed = async (query: object) =>
+      (await client.call(matchRoutes.list, { query: { limit: 100, ...query } })).items as Match[];
+    expect((await listed({ fit: true, mustHaves: true })).map(({ id }) => id)).toContain(pair!.id);
+    const distantBuyer = (await listed({ view: 'buyers' })).find(({ owner }) => owner.id === buyer!.user.id);
+    expect(distantBuyer?.score).toBeLessThan(50);
     for (const { property } of matches) {
       expect(property.description).toContain('invented');
       const photo = await fetch(demo.url + property.photos[0]!.thumbUrl);

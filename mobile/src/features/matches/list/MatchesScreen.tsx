@@ -1,5 +1,5 @@
 import { groupDigits, type MatchCounts } from '@movematch/domain';
-import { router, useLocalSearchParams } from 'expo-router';
+import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import { useEffect, useState, type ComponentProps, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useUser } from '@/auth';
@@ -23,29 +23,21 @@ import { useLingeringAnswers } from './useLingeringAnswers';
 import { useMatchList } from './useMatchList';
 import { ViewTabs, type TabView } from './ViewTabs';
 
-/** Mail links to `/matches?view=buyers`. Buyers then opens over this screen, so that Back leads here. */
-function useLinkToBuyers(): void {
-  const { view } = useLocalSearchParams<{ view?: string }>();
-  useEffect(() => {
-    if (view !== 'buyers') return;
-    router.setParams({ view: undefined });
-    router.push('/matches/buyers');
-  }, [view]);
-}
-
 export function MatchesScreen(): ReactNode {
+  // Mail links to `/matches?view=buyers`.
+  const isLinkToBuyers = useLocalSearchParams().view === 'buyers';
   const t = useTranslate();
   const [chosenView, setView] = useState<TabView>('all');
   const standing = useCounts()?.standing;
   const isVerified = useUser().verificationStatus === 'verified';
   const view = isVerified ? chosenView : 'all';
-  useLinkToBuyers();
 
   const isOnline = useIsOnline();
   useEffect(() => {
     if (isOnline) void recheckOldMatches();
   }, [isOnline]);
 
+  if (isLinkToBuyers) return <Redirect href="/matches/buyers" />;
   if (standing === 'paused' || standing === 'timeframeLapsed')
     return (
       <Screen isTab title={t('matches.title')} actions={<UpdatesButton />}>
