@@ -71,6 +71,19 @@ export function field(page: Page, label: string): Locator {
 const APP_FILES = (url: URL): boolean => !/^\/(api|socket\.io)\//.test(url.pathname);
 const API_CALLS = (url: URL): boolean => url.pathname.startsWith('/api/');
 
+const offline = new WeakSet<BrowserContext>();
+
+/**
+ * For a test that reloads while offline with messages waiting. Chromium tells a page that it is online again as it
+ * unloads, and lets its socket through. This starts the app afresh.
+ */
+export async function refuseSocketsWhileOffline(page: Page): Promise<void> {
+  await page.routeWebSocket(/socket\.io/, (socket) =>
+    offline.has(page.context()) ? socket.close() : socket.connectToServer(),
+  );
+  await page.reload();
+}
+
 /** Airplane mode. The app's own files still load, as they do from a phone's storage, so a reload is a cold start. */
 export async function goOffline(page: Page): Promise<void> {
   // Chromium takes a page that was served this way for a public site, which must ask to open a socket to loopback.
@@ -84,10 +97,12 @@ export async function goOffline(page: Page): Promise<void> {
   });
   // Chromium's offline mode alone has let messages out around a reload. With no API, a fresh page gets no socket token.
   await page.context().route(API_CALLS, (route) => route.abort('internetdisconnected'));
+  offline.add(page.context());
   await page.context().setOffline(true);
 }
 
 export async function goOnline(page: Page): Promise<void> {
+  offline.delete(page.context());
   await page.context().unroute(API_CALLS);
   await page.context().setOffline(false);
   await page.context().unroute(APP_FILES);

@@ -11,7 +11,16 @@ import { addHomeowner, connectMembers, connectPair, sendText, type ConnectedPair
 import type { Page } from '@playwright/test';
 import { auditScreen } from '../support/audit';
 import { messageRow, openChatMenu, sendMessage } from '../support/chat';
-import { button, expect, field, goOffline, goOnline, shown, test } from '../support/fixtures';
+import {
+  button,
+  expect,
+  field,
+  goOffline,
+  goOnline,
+  refuseSocketsWhileOffline,
+  shown,
+  test,
+} from '../support/fixtures';
 import { savedOnDevice } from '../support/storage';
 
 const chatsTab = (page: Page) => page.getByRole('tab', { name: /^Chats/ });
@@ -64,6 +73,7 @@ test('acceptance check 10: offline text shows Sending, survives a reload and is 
 }) => {
   const pair = await connectPair(server);
   const page = await openApp(pair.a, `/chat/${pair.conversationId}`);
+  await refuseSocketsWhileOffline(page);
   await sendMessage(page, 'Before the flight');
   await expect(messageRow(page, 'Before the flight')).toContainText('Sent');
   await expect(field(page, 'Message')).toBeFocused();

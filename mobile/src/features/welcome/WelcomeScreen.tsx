@@ -57,6 +57,7 @@ export function WelcomeScreen(): ReactNode {
           <NumberedStep key={step} number={index + 1} {...t(`welcome.steps.${step}`, { returnObjects: true })} />
         ))}
       </View>
+      <Button kind="plain" label={t('privacy.notice.title')} onPress={() => router.push('/privacy')} />
     </Screen>
   );
 }
