@@ -37,7 +37,7 @@ whenChanged([lockfile], 'node_modules/.installed', () =>
 if (process.argv.includes('web')) {
   const sources = ['domain/src', 'mobile/app', 'mobile/src', 'mobile/assets'].flatMap((folder) => filesIn(folder));
   const inputs = [lockfile, ...sources, ...filesIn('mobile', {})].filter(
-    (file) => !/\.test\.|\.d\.ts$|tsbuildinfo$/.test(file),
+    (file) => !/\.test\.|\.d\.ts$|\.d\.ts$|tsbuildinfo$/.test(file),
   );
   whenChanged(inputs, 'mobile/dist/.built', () => {
     process.env.EXPO_OFFLINE = '1';

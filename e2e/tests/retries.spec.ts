@@ -4,8 +4,15 @@ import type { Page } from '@playwright/test';
 import { openChatMenu } from '../support/chat';
 import { button, expect, shown, tab, test } from '../support/fixtures';
 
-const failOnce = (page: Page, address: string) =>
-  page.route(address, (route) => route.fulfill({ status: 502, body: '<h1>Bad gateway</h1>' }), { times: 1 });
+/** The next action at this address. Reads of it go through. */
+async function failOnce(page: Page, address: string) {
+  let hasFailed = false;
+  await page.route(address, (route) => {
+    if (hasFailed || route.request().method() === 'GET') return route.fallback();
+    hasFailed = true;
+    return route.fulfill({ status: 502, body: '<h1>Bad gateway</h1>' });
+  });
+}
 
 test('Connect and Find me one can be tried again after a server fault', async ({ server, openApp }) => {
   const [member] = [await addHomeowner(server), await addHomeowner(server, { firstName: 'Blair' })];
