@@ -41,7 +41,8 @@ test('a seller finds a buyer whom their list never shows, connects and accepts a
   await expect(shown(buyersPage, 'Margaret owns a home that fits you.')).toBeVisible();
   await expect(shown(buyersPage, '“We could show you through on Saturday.”')).toBeVisible();
   await button(buyersPage, 'Connect').click();
-  await button(buyersPage, 'Open chat').click();
+  // The note arrives as a message, whose toast can replace the one for connecting. Both open the chat.
+  await button(buyersPage, /^Open( chat)?$/).click();
   await expect(messageRow(buyersPage, 'We could show you through on Saturday.')).toBeVisible();
   await expect(button(buyersPage, /^Margaret's home, /)).toBeVisible();
   await button(buyersPage, 'Make offer').click();
