@@ -1,4 +1,4 @@
-import { formatDate, todayIn, type Circle, type CircleHome, type CircleMember } from '@movematch/domain';
+import type { Circle, CircleHome, CircleMember } from '@movematch/domain';
 import { i18n } from '@/i18n';
 import type { Tone } from '@/ui';
 
@@ -39,11 +39,4 @@ export function statusTag({
   if (status === 'forming')
     return { label: i18n.t(iJoined ? 'circles.status.waiting' : 'circles.status.invited', counts), tone: 'info' };
   return { label: i18n.t(`circles.status.${status}`), tone: status === 'formed' ? 'good' : 'caution' };
-}
-
-/** Nobody can move on a day that has gone. */
-export function sharedDatesText({ shared, members }: Circle, now: Date): string {
-  const today = todayIn(members[0]?.home?.state ?? 'NSW', now);
-  const from = shared.from < today && today <= shared.to ? today : shared.from;
-  return i18n.t('circles.sharedDates', { from: formatDate(from), to: formatDate(shared.to) });
 }

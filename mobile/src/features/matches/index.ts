@@ -8,3 +8,4 @@ export { CompareScreen } from './saved/CompareScreen';
 export { SavedHomesScreen } from './saved/SavedHomesScreen';
 export { SavedNoteScreen } from './saved/SavedNoteScreen';
 export { moneyGapText } from './property/reasons';
+export { datesAhead, datesText } from './wording';

@@ -1,10 +1,8 @@
-import type { Match } from '@movematch/domain';
-import { sharedDatesAhead } from './wording';
+import { datesAhead } from './wording';
 
 const NOW = new Date('2027-03-10T04:00:00Z');
 
-const sharing = (from: string, to: string) =>
-  sharedDatesAhead({ property: { state: 'WA' }, why: { time: { shared: { from, to, days: 0 } } } } as Match, NOW);
+const sharing = (from: string, to: string) => datesAhead({ from, to }, 'WA', NOW);
 
 test('shared dates leave out the days that have gone', () => {
   expect(sharing('2027-01-01', '2027-03-12')).toEqual({ from: '2027-03-10', to: '2027-03-12', days: 3 });

@@ -7,10 +7,13 @@ import {
   wantsOnlyLand,
   type HomeFacts,
   type Match,
+  type State,
 } from '@movematch/domain';
 import { i18n } from '@/i18n';
 
 const EXACT_BELOW_KM = 11;
+
+type Dates = Record<'from' | 'to', string>;
 
 /** For a string that is pluralised by a count and shows it with commas. */
 export const counted = (count: number): { count: number; total: string } => ({ count, total: groupDigits(count) });
@@ -63,16 +66,15 @@ export function distanceText({ inMyAreas, why: { area } }: Match): string {
 }
 
 /** The score counts both timeframes whole, but nobody can move on a day that has gone. */
-export function sharedDatesAhead({ why, property }: Match, now: Date): Match['why']['time']['shared'] {
-  const { shared } = why.time;
-  const today = todayIn(property.state, now);
+export function datesAhead(shared: Dates | null, state: State, now: Date): (Dates & { days: number }) | null {
+  const today = todayIn(state, now);
   if (!shared || shared.to < today) return null;
   const from = shared.from < today ? today : shared.from;
   return { from, to: shared.to, days: dayNumber(shared.to) - dayNumber(from) + 1 };
 }
 
 export function sharedDatesText(match: Match, now: Date): string {
-  const shared = sharedDatesAhead(match, now);
+  const shared = datesAhead(match.why.time.shared, match.property.state, now);
   return shared
     ? i18n.t('matches.card.sharedDates', { dates: datesText(shared.from, shared.to) })
     : i18n.t('matches.card.noSharedDates');

@@ -32,7 +32,7 @@ export const circles = {
     keeps: 'Keeps {{count}} from your last circle',
   },
   lapses: 'It lapses on {{day}} unless everyone has joined.',
-  sharedDates: 'You can all move between {{from}} and {{to}}',
+  sharedDates: 'You can all move {{dates}}',
   gapCaveat: 'Before loans, duty and selling costs.',
   dates: {
     suggested: 'Suggested settlement day: {{date}}',

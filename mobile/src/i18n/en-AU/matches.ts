@@ -97,8 +97,7 @@ export const matches = {
   note: {
     title: 'Connect with {{name}}',
     label: 'Your note',
-    hint: 'A line or two about your plans, up to {{most}} characters.',
-    whoReads: '{{name}} sees it with your request, and it starts your chat. Staff can read it if it is reported.',
+    hint: 'Up to {{most}} characters. {{name}} sees it with your request, and it starts your chat. Staff can read it if it is reported.',
     sent: 'Your request and note are sent to {{name}}.',
     alreadyAsked: "You've already asked {{name}} to connect. Withdraw that request to send this note.",
   },

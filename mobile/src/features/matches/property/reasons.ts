@@ -7,7 +7,7 @@ import {
   type ScoreParts,
 } from '@movematch/domain';
 import { i18n } from '@/i18n';
-import { datesText, distanceText, sharedDatesAhead, sharedDatesText } from '../wording';
+import { datesAhead, datesText, distanceText, sharedDatesText } from '../wording';
 
 const present = (lines: (string | false)[]): string[] => lines.filter((line) => line !== false);
 
@@ -28,7 +28,7 @@ function homeReasons({ why: { home }, property }: Match): string[] {
 }
 
 function timeReasons(match: Match, now: Date): string[] {
-  const shared = sharedDatesAhead(match, now);
+  const shared = datesAhead(match.why.time.shared, match.property.state, now);
   if (!shared) return [sharedDatesText(match, now)];
   return [
     i18n.t('matches.why.sharedDays', { count: shared.days, dates: datesText(shared.from, shared.to) }),
