@@ -3,11 +3,17 @@
 TOOLS="${XDG_CACHE_HOME:-$HOME/.cache}/movematch"
 SEAWEEDFS="$TOOLS/seaweedfs"
 
+install_from_debian() {
+  apt-get update -qq
+  DEBIAN_FRONTEND=noninteractive apt-get install -y -qq --no-install-recommends "$@"
+}
+
+install_browser() {
+  command -v chromium-headless-shell >/dev/null || install_from_debian chromium-headless-shell
+}
+
 install_services() {
-  if ! compgen -G '/usr/lib/postgresql/*/bin/initdb' >/dev/null; then
-    apt-get update -qq
-    DEBIAN_FRONTEND=noninteractive apt-get install -y -qq postgresql
-  fi
+  compgen -G '/usr/lib/postgresql/*/bin/initdb' >/dev/null || install_from_debian postgresql
   [ -x "$SEAWEEDFS/bin/weed" ] || micromamba create -y -q -p "$SEAWEEDFS" -c conda-forge seaweedfs
 }
 
@@ -40,7 +46,7 @@ start_services() {
 
   postgres_tool initdb -D "$services/postgres" -A trust -U postgres -E UTF8 --no-sync >/dev/null
   postgres_tool pg_ctl -D "$services/postgres" -l "$services/postgres.log" -w start \
-    -o "-p $port -c listen_addresses=127.0.0.1 -c unix_socket_directories=$services -c max_connections=300" >/dev/null
+    -o "-p $port -c listen_addresses=127.0.0.1 -c unix_socket_directories=$services -c max_connections=300 -c fsync=off" >/dev/null
   export TEST_POSTGRES_URL="postgres://postgres@127.0.0.1:$port/postgres"
 
   mkdir "$services/s3"

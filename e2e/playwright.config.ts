@@ -1,6 +1,6 @@
 import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
-import { findBrowser } from './support/browser';
+import { findBrowser, HEADLESS_SHELL } from './support/browser';
 
 export default defineConfig({
   testDir: 'tests',
@@ -13,5 +13,9 @@ export default defineConfig({
   timeout: 180_000,
   expect: { timeout: 20_000 },
   reporter: 'list',
-  use: { actionTimeout: 20_000, screenshot: 'only-on-failure', launchOptions: { executablePath: findBrowser() } },
+  use: {
+    actionTimeout: 20_000,
+    screenshot: 'only-on-failure',
+    launchOptions: { executablePath: findBrowser(HEADLESS_SHELL) },
+  },
 });

@@ -1,7 +1,28 @@
+import { readFileSync } from 'node:fs';
+import { createRequire } from 'node:module';
 import { join } from 'node:path';
-import { AxeBuilder } from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
+import type Axe from 'axe-core';
 import { PHONE } from './browser';
+
+const AXE_SOURCE = readFileSync(createRequire(import.meta.url).resolve('axe-core/axe.min.js'), 'utf8');
+/** Dark differs from light in its colours alone. */
+const COLOUR_RULES = ['color-contrast', 'link-in-text-block'];
+
+/** The page's global, once the source has run there. */
+declare const axe: typeof Axe;
+
+async function findSeriousViolations(options: Axe.RunOptions): Promise<string[]> {
+  const { violations } = await axe.run({ ...options, resultTypes: ['violations'], selectors: false });
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .map(({ id, nodes }) => `${id}: ${nodes[0]?.html.slice(0, 200)}`);
+}
+
+/** The page hears of a new size or colour scheme in one frame, and the app has redrawn by the next. */
+function nextPaint(): Promise<unknown> {
+  return new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve)));
+}
 
 /** Controls under 44 points, and text that is cut off by the screen's edge or by its own box. */
 function findLayoutFaults(): string[] {
@@ -32,34 +53,28 @@ function findLayoutFaults(): string[] {
  * With `SCREENSHOTS` set to a folder, it also saves a picture of each.
  */
 export async function auditScreen(page: Page, name: string): Promise<void> {
-  const capture = async (variant: string) => {
+  // Polled, because a sheet may still be sliding or fading in.
+  const expectNone = async (findFaults: () => Promise<string[]>, variant: string) => {
+    await expect
+      .configure({ soft: true })
+      .poll(findFaults, { message: `${name}, ${variant}` })
+      .toEqual([]);
     if (process.env.SCREENSHOTS)
       await page.screenshot({ path: join(process.env.SCREENSHOTS, `${name}-${variant}.png`) });
   };
   const expectTidy = async (variant: string) => {
-    const tidy = expect
-      .configure({ soft: true })
-      .poll(() => page.evaluate(findLayoutFaults), { message: `${name}, ${variant}`, timeout: 5000 });
-    await tidy.toEqual([]);
-    await capture(variant);
+    await page.evaluate(nextPaint);
+    await expectNone(() => page.evaluate(findLayoutFaults), variant);
   };
   const setTextSize = (size: string) =>
     page.evaluate((fontSize) => void (document.documentElement.style.fontSize = fontSize), size);
 
+  if (await page.evaluate(() => !('axe' in window))) await page.evaluate(AXE_SOURCE);
   for (const colorScheme of ['dark', 'light'] as const) {
     await page.emulateMedia({ colorScheme });
-    const { violations } = await new AxeBuilder({ page })
-      .setLegacyMode()
-      .options({ resultTypes: ['violations'] })
-      .analyze();
-    const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
-    expect
-      .soft(
-        serious.map(({ id, nodes }) => `${id}: ${nodes[0]?.html.slice(0, 200)}`),
-        `${name}, ${colorScheme}`,
-      )
-      .toEqual([]);
-    await capture(colorScheme);
+    await page.evaluate(nextPaint);
+    const options = colorScheme === 'dark' ? { runOnly: COLOUR_RULES } : {};
+    await expectNone(() => page.evaluate(findSeriousViolations, options), colorScheme);
   }
 
   await page.setViewportSize({ width: 320, height: 640 });

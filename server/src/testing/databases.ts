@@ -1,11 +1,12 @@
 import { createHash, randomUUID } from 'node:crypto';
 import { existsSync, mkdirSync, readFileSync, renameSync, writeFileSync } from 'node:fs';
-import { dirname } from 'node:path';
+import { dirname, join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { PGlite } from '@electric-sql/pglite';
 import { readMigrationFiles } from 'drizzle-orm/migrator';
 import pg from 'pg';
 import type { Database } from '../db/database';
+import { DATABASE_FOLDER } from '../db/dataFolder';
 import { embeddedDatabase } from '../db/embedded';
 import { migrateDatabase } from '../db/migrate';
 import { MIGRATIONS_DIR } from '../paths';
@@ -35,13 +36,20 @@ async function keptCluster(name: string, prepare?: (database: Database) => Promi
   return new Blob([readFileSync(file)]);
 }
 
-export const emptyCluster = (): Promise<Blob> => keptCluster('empty');
+/** Gives a data folder the empty database that a first start would create, and runs a script in it. */
+export async function createEmbedded(dataDir: string, script = ''): Promise<void> {
+  mkdirSync(dataDir, { recursive: true });
+  const client = await PGlite.create(join(dataDir, DATABASE_FOLDER), { loadDataDir: await keptCluster('empty') });
+  await client.exec(script).finally(() => client.close());
+}
 
 /** Already migrated. */
 export async function openInMemory(): Promise<Database> {
   const migrations = JSON.stringify(readMigrationFiles({ migrationsFolder: MIGRATIONS_DIR }));
   const name = createHash('sha256').update(migrations).digest('hex').slice(0, 12);
-  return embeddedDatabase(await PGlite.create({ loadDataDir: await keptCluster(name, migrateDatabase) }));
+  // Setting up the usual 128 MB of buffers is a third of the start, and the files are in memory anyway.
+  const startParams = [...PGlite.defaultStartParams, '-c', 'shared_buffers=16MB'];
+  return embeddedDatabase(await PGlite.create({ loadDataDir: await keptCluster(name, migrateDatabase), startParams }));
 }
 
 export interface ScratchDatabase {

@@ -4,7 +4,7 @@ import { eq } from 'drizzle-orm';
 import type { AppContext } from '../context';
 import { users } from '../db/schema';
 import { transact } from '../db/transaction';
-import { createAccount, startSession } from '../features/accounts';
+import { hashPassword, startSession } from '../features/accounts';
 import { announceMemberChanged } from '../realtime/announce';
 import { ApiClient } from './client';
 import { RecordingSocket } from './socket';
@@ -58,11 +58,16 @@ export class TestMember extends ApiClient {
   }
 }
 
+/** Made once, since a hash costs more than the rest of a member. */
+let sharedHash: Promise<string> | undefined;
+
 export async function addMember(host: MemberHost, options: MemberOptions = {}): Promise<TestMember> {
   const { firstName = 'Alex', lastInitial = 'T', role = 'member', verified = role === 'member' } = options;
-  const email = `${randomUUID()}@example.com`;
-  const id = await createAccount(host.ctx, { email, password: TEST_PASSWORD, firstName, lastInitial }, role);
-  const member = await new TestMember(host, String(id), email).signInAgain();
+  const [id, email] = [randomUUID(), `${randomUUID()}@example.com`];
+  const passwordHash = await (sharedHash ??= hashPassword(TEST_PASSWORD));
+  const { db, clock } = host.ctx;
+  await db.insert(users).values({ id, email, firstName, lastInitial, passwordHash, role, createdAt: clock.now() });
+  const member = await new TestMember(host, id, email).signInAgain();
   if (verified) await member.update({ verificationStatus: 'verified' });
   return member;
 }

@@ -1,10 +1,17 @@
 import { spawn, type ChildProcessWithoutNullStreams } from 'node:child_process';
 import { once } from 'node:events';
+import { basename, join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 
 const PROGRAM = new URL('../cli/main.ts', import.meta.url);
 
 type Env = Record<string, string | undefined>;
+
+/** Vitest bundles the programs into TEST_BUNDLES as it starts. Elsewhere they run from source, as `npm start` does. */
+function nodeArgumentsFor(program: URL): string[] {
+  const [source, bundles] = [fileURLToPath(program), process.env.TEST_BUNDLES];
+  return bundles ? [join(bundles, `${basename(source, '.ts')}.js`)] : ['--import', import.meta.resolve('tsx'), source];
+}
 
 function launch(
   args: string[],
@@ -12,9 +19,7 @@ function launch(
   program = PROGRAM,
 ): { child: ChildProcessWithoutNullStreams; output: () => string } {
   const settings = { PATH: process.env.PATH, PORT: '0', RATE_LIMIT_SCALE: '1000', ...env };
-  const child = spawn(process.execPath, ['--import', import.meta.resolve('tsx'), fileURLToPath(program), ...args], {
-    env: settings,
-  });
+  const child = spawn(process.execPath, [...nodeArgumentsFor(program), ...args], { env: settings });
   let output = '';
   for (const stream of [child.stdout, child.stderr]) stream.on('data', (chunk: Buffer) => (output += String(chunk)));
   const kill = (): boolean => child.kill('SIGKILL');

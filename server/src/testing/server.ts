@@ -1,11 +1,11 @@
-import { mkdtempSync, rmSync } from 'node:fs';
+import { existsSync, mkdtempSync, readdirSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { readConfig } from '../config';
 import { startServer, type RunningServer } from '../server';
 import { ApiClient } from './client';
 import { MovableClock } from './clock';
-import { createScratchDatabase, openInMemory, type DatabaseKind } from './databases';
+import { createEmbedded, createScratchDatabase, openInMemory, type DatabaseKind } from './databases';
 import { addMember, type MemberOptions, type TestMember } from './members';
 
 interface TestServerOptions {
@@ -28,6 +28,8 @@ export function scratchFolder(): string {
   return mkdtempSync(join(tmpdir(), 'movematch-'));
 }
 
+const isUnused = (folder: string): boolean => !existsSync(folder) || readdirSync(folder).length === 0;
+
 /** The real server, on a free loopback port. */
 export async function startTestServer(options: TestServerOptions = {}): Promise<TestServer> {
   const { env = {}, clock = new MovableClock() } = options;
@@ -45,6 +47,7 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
     logs.push(line);
     if (line.startsWith('{"level":50')) process.stderr.write(line);
   };
+  if (!config.DATABASE_URL && env.DATA_DIR && isUnused(env.DATA_DIR)) await createEmbedded(env.DATA_DIR);
   const database = config.DATABASE_URL || env.DATA_DIR ? undefined : await openInMemory();
   const server = await startServer(config, { clock, database, logDestination: { write } });
 

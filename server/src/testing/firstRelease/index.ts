@@ -12,7 +12,7 @@ import { writeData } from './write';
 
 export * from './cast';
 export { GREETING } from './chats';
-export { PASSWORD, SECRET_KEY, signed } from './formats';
+export { PASSWORD, signed } from './formats';
 export { MUST_HAVES } from './members';
 export { FOUND_AGENT, OWN_AGENT } from './team';
 export { ROWS, storedImage, writeBackup, writeData } from './write';

@@ -1,11 +1,10 @@
 import { createHash } from 'node:crypto';
 import { mkdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
-import { PGlite } from '@electric-sql/pglite';
 import pg from 'pg';
 import { create } from 'tar';
 import { MIGRATIONS_DIR } from '../../paths';
-import { emptyCluster } from '../databases';
+import { createEmbedded } from '../databases';
 import { plainJpeg } from '../images';
 import { idOf, MARGARETS_PHOTOS, type Rows } from './cast';
 import { CHAT_ROWS } from './chats';
@@ -65,8 +64,7 @@ export async function writeData(dataDir: string, databaseUrl?: string): Promise<
     await client.connect();
     await client.query(databaseScript()).finally(() => client.end());
   } else {
-    const client = await PGlite.create(join(dataDir, 'database'), { loadDataDir: await emptyCluster() });
-    await client.exec(databaseScript()).finally(() => client.close());
+    await createEmbedded(dataDir, databaseScript());
   }
 }
 
