@@ -54,6 +54,7 @@ export default defineConfig(
     '**/.expo/',
     'data/',
     'demo-data/',
+    'server/test-bundles/',
     'mobile/{android,ios,native-bundles}/',
     '**/test-results/',
   ]),
