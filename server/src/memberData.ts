@@ -25,6 +25,10 @@ export interface MemberData {
   /** The first member has blocked the second. */
   onBlock?: PairStep;
   onSuspension?: MemberStep;
+  /** Their sale has settled, or they have sold elsewhere. */
+  onHomeSold?: MemberStep;
+  /** They have found their next home elsewhere. */
+  onBoughtElsewhere?: MemberStep;
   /** The member has tapped "We've moved". Their profile stays, out of matching. */
   onMoveEnded?: MemberStep;
   /** The member starts again with a new home, which must inherit nothing from the last. */

@@ -33,8 +33,6 @@ export function screenFor(
     case 'circleBroken':
       return `/circles/${recordId}`;
     case 'circleLapsed':
-    case 'newBuyers':
-      return '/matches?view=buyers';
     case 'newCircles':
       return '/circles';
     case 'connectRequested':

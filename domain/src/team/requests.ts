@@ -28,6 +28,7 @@ const STEP_CAUSES = [
   'agentChosen',
   'ownAgent',
   'financeChanged',
+  'newMove',
   'accountDeleted',
 ] as const;
 export type StepCause = (typeof STEP_CAUSES)[number];

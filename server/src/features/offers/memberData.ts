@@ -37,6 +37,13 @@ export const memberData: MemberData = {
   textTables: [offers],
   exportSections: { offersMade: offersWhere(offers.fromUserId), offersReceived: offersWhere(offers.toUserId) },
   onBlock: (work, [oneId, otherId]) => withdrawWhere(work, and(offersOf(oneId), offersOf(otherId)), lineFrom(oneId)),
+  onHomeSold: (work, senderId) =>
+    withdrawWhere(work, eq(offers.sellerId, senderId), { senderId, text: 'Offer withdrawn: the home is sold' }),
+  onBoughtElsewhere: (work, senderId) =>
+    withdrawWhere(work, eq(offers.buyerId, senderId), {
+      senderId,
+      text: 'Offer withdrawn: the buyer has found a home',
+    }),
   onMoveEnded: withdrawAllOf,
   onSuspension: withdrawAllOf,
   onDeletionRequest: withdrawAllOf,

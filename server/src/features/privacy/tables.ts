@@ -15,7 +15,7 @@ export const deletions = pgTable(
     purgeAt: instant().notNull(),
     filesErasedAt: instant(),
     purgedAt: instant(),
-    /** When the embedded database's files were rewritten without the purged rows. */
+    /** When the database's files were rewritten without the purged rows. */
     cleanedAt: instant(),
   },
   (table) => [

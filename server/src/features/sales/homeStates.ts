@@ -1,9 +1,10 @@
 import type { HomeState } from '@movematch/domain';
 import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
 import type { Work } from '../../db/transaction';
+import { forEachFeature } from '../../memberData';
 import { refreshScreens } from '../../realtime/announce';
 import { appendLine } from '../chat';
-import { announceOffers, lockOpenOffers, withdrawWhere } from '../offers';
+import { announceOffers, lockOpenOffers } from '../offers';
 import { offers } from '../offers/tables';
 import { setProgress } from '../profile';
 import { homes, profiles } from '../profile/tables';
@@ -27,15 +28,16 @@ const BACK_UP_LINES = {
   forSale: 'The home is for sale again, and this offer is still open',
 };
 
-async function tellBackUpBuyers(work: Work, homeId: string, sellerId: string, state: HomeState): Promise<void> {
-  const onHome = eq(offers.homeId, homeId);
-  if (state === 'sold')
-    return withdrawWhere(work, onHome, { senderId: sellerId, text: 'Offer withdrawn: the home is sold' });
-
+async function tellBackUpBuyers(
+  work: Work,
+  homeId: string,
+  sellerId: string,
+  state: keyof typeof BACK_UP_LINES,
+): Promise<void> {
   const isFromAnotherBuyer = sql`not ${hasSale(
     sql`${sales.homeId} = ${homeId} and ${sales.conversationId} = ${offers.conversationId} and ${sales.status} = 'active'`,
   )}`;
-  const open = await lockOpenOffers(work, and(onHome, isFromAnotherBuyer));
+  const open = await lockOpenOffers(work, and(eq(offers.homeId, homeId), isFromAnotherBuyer));
   await announceOffers(
     work,
     open.map(({ id }) => id),
@@ -65,8 +67,9 @@ export async function refreshHomeStates(work: Work, memberIds: string[]): Promis
     const [after] = await work.db.select(trueState).from(homes).where(eq(homes.id, before.propertyId));
     if (!after || (after.homeState === before.homeState && after.isLooking === before.isLooking)) continue;
     await setProgress(work, before.userId, after);
-    if (after.homeState !== before.homeState)
-      await tellBackUpBuyers(work, before.propertyId, before.userId, after.homeState);
+    if (after.homeState === before.homeState) continue;
+    if (after.homeState === 'sold') await forEachFeature(work, ({ onHomeSold }) => onHomeSold?.(work, before.userId));
+    else await tellBackUpBuyers(work, before.propertyId, before.userId, after.homeState);
   }
 }
 

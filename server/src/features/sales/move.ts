@@ -6,7 +6,7 @@ import { forEachFeature } from '../../memberData';
 import { announceMemberChanged, refreshScreens } from '../../realtime/announce';
 import { DAY_MINUTES, spend, type Limit } from '../../security/limits';
 import { transactAs, type MemberWork } from '../accounts';
-import { isOpenNow, withdrawWhere } from '../offers';
+import { isOpenNow } from '../offers';
 import { offers } from '../offers/tables';
 import { isCurrentHomeOf, markHome } from '../profile';
 import { homes } from '../profile/tables';
@@ -15,7 +15,6 @@ import { loadSales } from './reading';
 import { sales } from './tables';
 
 const MARKS: Limit = { what: 'changes to your move', max: 20, minutes: 60 };
-/** A new home starts the limits on changing an estimate or a suburb afresh. */
 const NEW_MOVES: Limit = { what: 'new moves', max: 2, minutes: 30 * DAY_MINUTES };
 
 const MAX_SALES_IN_A_MOVE = 100;
@@ -78,10 +77,8 @@ export function setDoneElsewhere(
     }
     await spend(work, MARKS, memberId);
     await markHome(work, isCurrentHomeOf(memberId), { [DONE_ELSEWHERE[half]]: isDone ? work.clock.now() : null });
-    if (isDone && half === 'buying') {
-      const line = { senderId: memberId, text: 'Offer withdrawn: the buyer has found a home' };
-      await withdrawWhere(work, eq(offers.buyerId, memberId), line);
-    }
+    if (isDone && half === 'buying')
+      await forEachFeature(work, ({ onBoughtElsewhere }) => onBoughtElsewhere?.(work, memberId));
   });
 }
 

@@ -4,20 +4,34 @@ import { agreeSale, connectPair, finishMove, startTestServer, tables } from '../
 import { copyTable } from '../../transfer/copyRows';
 import { carryOverEndings } from './restoring';
 
-const COPIED = ['users', 'suburbs', 'homes', 'profiles', 'conversations', 'offers', 'sales'];
+const COPIED = ['users', 'suburbs', 'homes', 'profiles', 'conversations', 'offers', 'sales', 'sale_steps'];
 
-test('a restore revives neither a sale that was called off nor the home of a member who has moved', async () => {
+test('a restore ends again each sale and move that has ended since', async () => {
   const [newer, restored] = [await startTestServer(), await startTestServer()];
   onTestFinished(() => Promise.all([newer.close(), restored.close()]).then(() => undefined));
-  const { a: buyer, b: seller, conversationId } = await connectPair(newer);
-  const id = await agreeSale(buyer, seller, conversationId);
+  const startSale = async () => {
+    const { a: buyer, b: seller, conversationId } = await connectPair(newer);
+    const id = await agreeSale(buyer, seller, conversationId);
+    return { buyer, seller, params: { id, step: 'settled' as const } };
+  };
+  const [calledOff, settled, unsettled] = [await startSale(), await startSale(), await startSale()];
+  await unsettled.buyer.call(saleRoutes.tickStep, unsettled);
   for (const table of COPIED) await copyTable(newer.ctx.db, restored.ctx.db, table, () => undefined);
-  await buyer.call(saleRoutes.callOff, { params: { id } });
-  await finishMove(buyer);
 
-  await carryOverEndings(restored.ctx, newer.ctx.db);
-  const { db } = restored.ctx;
-  expect(await db.select().from(tables.sales)).toMatchObject([{ status: 'calledOff', calledOffBy: 'buyer' }]);
-  const states = (await db.select().from(tables.profiles)).map((row) => [row.userId, [row.homeState, row.isLooking]]);
-  expect(Object.fromEntries(states)).toEqual({ [buyer.id]: ['sold', false], [seller.id]: ['forSale', true] });
+  await calledOff.buyer.call(saleRoutes.callOff, { params: calledOff.params });
+  await finishMove(calledOff.buyer);
+  await settled.seller.call(saleRoutes.tickStep, settled);
+  await unsettled.seller.call(saleRoutes.untickStep, unsettled);
+  await unsettled.seller.call(saleRoutes.callOff, { params: unsettled.params });
+
+  const { sales, saleSteps, profiles } = tables;
+  const stateOf = async ({ ctx: { db } }: typeof newer) => ({
+    sales: await db.select({ status: sales.status, calledOffBy: sales.calledOffBy }).from(sales).orderBy(sales.id),
+    steps: await db.select().from(saleSteps),
+    profiles: await db.select().from(profiles).orderBy(profiles.userId),
+  });
+  for (const _ of ['once', 'again']) {
+    await carryOverEndings(restored.ctx, newer.ctx.db);
+    expect(await stateOf(restored)).toEqual(await stateOf(newer));
+  }
 });

@@ -312,6 +312,7 @@ describe('my move', () => {
     await seller.call(matchRoutes.connect, on(matchIdOf(seller.id, asked.id)));
     await tick(seller, saleId, 'settled');
     await finishMove(seller);
+    expect((await seller.refusal(matchRoutes.connect, on(matchIdOf(seller.id, asked.id)))).code).toBe('not_matching');
     expect((await asked.call(matchRoutes.counts)).incoming).toBe(0);
     expect(await buyer.call(matchRoutes.detail, on(matchIdOf(buyer.id, seller.id)))).toMatchObject({
       status: 'connected',

@@ -1,4 +1,4 @@
-import type { FinanceMode } from '@movematch/domain';
+import type { FinanceMode, StepCause } from '@movematch/domain';
 import type { Work } from '../../db/transaction';
 import { refreshScreens } from '../../realtime/announce';
 import { spend } from '../../security/limits';
@@ -19,7 +19,7 @@ export async function followProfileFinance(work: Work, memberId: string, mode: F
   await syncBrokerRequest(work, memberId, mode);
 }
 
-/** Call this, holding the member's lock, when they ask to be deleted. */
-export async function closeOpenRequests(work: Work, memberId: string): Promise<void> {
-  for (const row of await openRequestsOf(work, memberId)) await closeRequest(work, row, 'accountDeleted');
+/** The member's row must already be locked. */
+export async function closeOpenRequests(work: Work, memberId: string, cause: StepCause): Promise<void> {
+  for (const row of await openRequestsOf(work, memberId)) await closeRequest(work, row, cause);
 }

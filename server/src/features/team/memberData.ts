@@ -13,6 +13,8 @@ export const memberData: MemberData = {
     settlementAgent: (ctx, id) => readAgent(ctx, id),
     buyingAgent: (ctx, id) => readAgent(ctx, id, 'buying'),
   },
-  onDeletionRequest: closeOpenRequests,
+  // A member has one open request of each kind, so one from their last move would stand in the way of the next.
+  onNewMove: (work, id) => closeOpenRequests(work, id, 'newMove'),
+  onDeletionRequest: (work, id) => closeOpenRequests(work, id, 'accountDeleted'),
   carryOver: closeRequestsClosedSince,
 };

@@ -1,7 +1,8 @@
-import { and } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import type { Work } from '../../db/transaction';
 import type { MemberData } from '../../memberData';
 import { refreshScreens } from '../../realtime/announce';
+import { sales } from '../sales/tables';
 import { cancelUpcoming } from './changes';
 import { loadViewings, viewingsOf } from './reading';
 import { cancelViewingsChangedSince } from './restoring';
@@ -18,11 +19,18 @@ async function removeFromCards(work: Work, memberId: string): Promise<void> {
   if (members.size > 0) refreshScreens(work, [...members], 'viewings');
 }
 
+/** The buyer of a home may want to see it again before moving in. */
+const isNotItsBuyer = sql`not exists (
+  select from ${sales}
+  where ${sales.homeId} = ${viewings.homeId} and ${sales.buyerId} = ${viewings.visitorId} and ${sales.status} = 'settled')`;
+
 export const memberData: MemberData = {
   exportSections: { viewings: (ctx, memberId) => loadViewings(ctx, memberId) },
   onBlock: (work, [one, other]) => cancelUpcoming(work, and(viewingsOf(one), viewingsOf(other))),
   onSuspension: cancelAllOf,
   onDeletionRequest: removeFromCards,
+  onHomeSold: (work, id) => cancelUpcoming(work, and(eq(viewings.ownerId, id), isNotItsBuyer), id),
+  onBoughtElsewhere: (work, id) => cancelUpcoming(work, eq(viewings.visitorId, id), id),
   onMoveEnded: cancelAllOf,
   carryOver: cancelViewingsChangedSince,
 };

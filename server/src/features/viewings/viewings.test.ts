@@ -17,6 +17,7 @@ import { eq } from 'drizzle-orm';
 import { afterEach, describe, expect, test } from 'vitest';
 import {
   addHomeowner,
+  agreeSale,
   arrangeViewing,
   askToView,
   connectMembers,
@@ -164,6 +165,33 @@ describe('arranging a viewing', () => {
     await owner.call(saleRoutes.startNewMove);
     expect(await addressSeenBy(visitor, conversationId)).toBeNull();
     expect(await owner.call(worksheetRoutes.read)).toEqual(BLANK_WORKSHEET);
+  });
+
+  test("a settled sale cancels other visitors' viewings of the home, and keeps its buyer's", async () => {
+    const pair = await meet();
+    const { visitor: buyer, owner, conversationId } = pair;
+    const backUp = await addHomeowner(server);
+    const backUpChat = await connectMembers(server, backUp.id, owner.id);
+    const kept = [await arrangeViewing(pair), await askToView(owner, backUpChat)];
+    const cancelled = await arrangeViewing({ visitor: backUp, owner, conversationId: backUpChat });
+    const upcoming = async () => (await owner.call(routes.upcoming)).items.map(({ id }) => id).sort();
+
+    const id = await agreeSale(buyer, owner, conversationId);
+    expect(await upcoming()).toContain(cancelled.id);
+    await buyer.call(saleRoutes.tickStep, { params: { id, step: 'settled' } });
+    expect(await upcoming()).toEqual(kept.map(({ id }) => id).sort());
+    expect((await linesOf(backUp, backUpChat)).at(-1)).toBe('Viewing cancelled');
+  });
+
+  test.each([
+    ['selling', 'visitor'],
+    ['buying', 'owner'],
+  ] as const)('%s elsewhere leaves only the viewing in which the member is the %s', async (half, role) => {
+    const pair = await meet();
+    await arrangeViewing(pair);
+    await askToView(pair.owner, pair.conversationId);
+    await pair.owner.call(saleRoutes.markDoneElsewhere, { params: { half } });
+    expect((await pair.owner.call(routes.upcoming)).items).toMatchObject([{ role }]);
   });
 
   test.each(['suspension', 'deletion'])("an owner's %s cancels it and tells the visitor", async (ending) => {

@@ -24,6 +24,12 @@ export const isInvited = (now: SQL): SQL => sql`status = 'forming' and expires_a
   and not exists (select from circle_members as other join profiles using (user_id) join suburbs on suburbs.id = suburb_id
     where other.circle_id = seat.circle_id and ${LAPSES_AT} <= ${now})`;
 
+const STEPS = sql.raw(`'{${SALE_STEPS.join()}}'::text[]`);
+
+/** The domain's `nextStepOf`, for a row of `sales`. */
+const NEXT_STEP = sql`(${STEPS})[1 + (
+  select coalesce(max(array_position(${STEPS}, step)), 0) from sale_steps where sale_id = sales.id)]`;
+
 /** Each gives `kind, id, other_id, conversation_id, due_at, sale`. */
 export const SOURCES: SQL[] = [
   sql`select 'offer', id, from_user_id, conversation_id, expires_at, null::json from offers
@@ -49,16 +55,15 @@ export const SOURCES: SQL[] = [
   sql`select 'identityRejected', id, null, null, null, null from users
     where id = ${ME} and verification_status = 'rejected'`,
 
-  sql`select case when seller_id = ${ME} then 'chooseBuyer' else 'choosePurchase' end, ${ME}, null, null, null, null
-    from sales where ${ME} in (buyer_id, seller_id) and status = 'active'
-    group by seller_id = ${ME} having count(*) > 1`,
+  sql`select case role when 'seller' then 'chooseBuyer' else 'choosePurchase' end, ${ME}, null, null, null, null
+      from sales, lateral (values ('seller', seller_id, home_id), ('buyer', buyer_id, buyer_home_id)) as party(role, member, home)
+      where ${ME} in (buyer_id, seller_id) and member = ${ME} and status <> 'calledOff'
+      group by role, home having count(*) > 1 and bool_or(status = 'active')`,
 
   sql`select 'saleStep', id, case ${ME} when buyer_id then seller_id else buyer_id end, conversation_id, null,
-      json_build_object('role', case ${ME} when buyer_id then 'buyer' else 'seller' end, 'step', (
-        select name from unnest('{${sql.raw(SALE_STEPS.join())}}'::text[]) with ordinality as steps(name, place)
-        where not exists (select from sale_steps where sale_id = sales.id and step = name) order by place limit 1))
+      json_build_object('role', case ${ME} when buyer_id then 'buyer' else 'seller' end, 'step', ${NEXT_STEP})
     from sales where ${ME} in (buyer_id, seller_id) and status = 'active' and not is_contested order by started_at`,
 
-  sql`select 'connectRequested', theirs.user_id, theirs.user_id, null, null, null from match_choices as theirs
-    where theirs.other_id = ${ME} and ${IS_UNANSWERED} order by theirs.connected_at`,
+  sql`select 'connectRequested', theirs.user_id, theirs.user_id, null, null, null from match_choices as theirs join profiles using (user_id) join suburbs on suburbs.id = suburb_id
+      where theirs.other_id = ${ME} and ${IS_UNANSWERED} and ${LAPSES_AT} > ${NOW} order by theirs.connected_at`,
 ];

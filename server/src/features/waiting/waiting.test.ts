@@ -62,14 +62,28 @@ describe.each(DATABASE_KINDS)('with no mail, on the %s database', (database) => 
     expect(await waiting(seller)).toMatchObject([
       { id, sale: { role: 'seller', step: 'agentsAppointed' }, screen: '/move' },
     ]);
+    await buyer.call(saleRoutes.tickStep, { params: { id, step: 'contractSigned' } });
+    expect(await waiting(seller)).toMatchObject([{ sale: { step: 'inspectionsAndFinance' } }]);
 
     const second = await addHomeowner(server);
     await agreeSale(buyer, second, await connectMembers(server, buyer.id, second.id));
     expect(await kinds(buyer)).toEqual(['choosePurchase', 'saleStep', 'saleStep']);
+    await seller.call(saleRoutes.tickStep, { params: { id, step: 'settled' } });
+    expect(await kinds(buyer)).toEqual(['choosePurchase', 'saleStep']);
 
     const rejected = await addHomeowner(server, { verified: false });
     await rejected.update({ verificationStatus: 'rejected' });
     expect(await kinds(rejected)).toEqual(['identityRejected']);
+  });
+
+  test('a Connect waits only while its sender takes part', async () => {
+    const today = todayIn('NSW', server.clock.now());
+    const asker = await addHomeowner(server, { timeframe: { earliest: today, latest: plusDays(today, 15) } });
+    const member = await addHomeowner(server);
+    await asker.call(matchRoutes.connect, { params: { id: matchIdOf(asker.id, member.id) } });
+    expect(await kinds(member)).toEqual(['connectRequested']);
+    server.clock.advance(17 * DAY_MS);
+    expect(await kinds(await member.signInAgain())).toEqual([]);
   });
 
   test('the clock alone ends an offer and brings up lapsing dates', async () => {
