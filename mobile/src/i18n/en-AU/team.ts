@@ -157,6 +157,7 @@ export const team = {
       agentChosen: 'Agent chosen',
       ownAgent: 'Own agent entered',
       financeChanged: 'Finance choice changed',
+      newMove: 'New move started',
       accountDeleted: 'Account deletion requested',
     },
   },

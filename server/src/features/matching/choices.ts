@@ -8,6 +8,7 @@ import { spend } from '../../security/limits';
 import { sendNotice, transactAs, type MemberWork } from '../accounts';
 import { openConversation } from '../chat';
 import { recordNotice } from '../notices';
+import { hasMovedOut } from '../profile';
 import { toMatch, type Candidate } from './cards';
 import { openMatch, requireOtherMember } from './detail';
 import { LIMITS } from './limits';
@@ -73,6 +74,7 @@ export const connect = actionOnMatch<ConnectRequest>(async (work, other, input) 
   const { id: otherId, tie, request: theirRequest } = other;
   if (tie.iConnected) return undefined;
   const { id } = work.me;
+  if (await hasMovedOut(work, id)) throw new Refusal('not_matching', 'Start a new move in My move to connect again.');
   await spend(work, LIMITS.connects, id);
   await spend(work, LIMITS.connectsWithOneMember, `${id} ${otherId}`);
   const request = { about: input.about ?? likelySubject(other), note: input.note || null };

@@ -8,7 +8,7 @@ export { setJoinsCircles } from './circleChoice';
 export { homeDetailColumns, loadPublicHomes, toPublicProperty, type HomeRow } from './homes';
 export { loadHomeSummaries } from './homeSummaries';
 export { dropPhoto, listPhotos, storePhoto } from './photos';
-export { isCurrentHomeOf, markHome, setProgress } from './progress';
+export { hasMovedOut, isCurrentHomeOf, markHome, setProgress } from './progress';
 export { memberToday, readProfile } from './read';
 export { saveProfile, setFinanceMode } from './save';
 export { storeSuburbs } from './suburbs';

@@ -1,5 +1,6 @@
 import type { HomeState } from '@movematch/domain';
-import { and, eq, isNull, type SQL } from 'drizzle-orm';
+import { and, eq, isNotNull, isNull, type SQL } from 'drizzle-orm';
+import type { AppContext } from '../../context';
 import type { Work } from '../../db/transaction';
 import { announceMemberChanged } from '../../realtime/announce';
 import { homes, profiles } from './tables';
@@ -8,6 +9,11 @@ type HomeMarks = Partial<Pick<typeof homes.$inferSelect, 'soldElsewhereAt' | 'bo
 
 export const isCurrentHomeOf = (memberId: string): SQL | undefined =>
   and(eq(homes.ownerId, memberId), isNull(homes.lastFacts));
+
+/** Whether the member has ended their move, and not yet started another. */
+export async function hasMovedOut({ db }: AppContext, memberId: string): Promise<boolean> {
+  return (await db.$count(homes, and(isCurrentHomeOf(memberId), isNotNull(homes.movedOutAt)))) > 0;
+}
 
 /** Records what an owner has said of their own move. */
 export async function markHome(work: Work, which: SQL | undefined, marks: HomeMarks): Promise<void> {

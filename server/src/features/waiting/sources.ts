@@ -56,14 +56,16 @@ export const SOURCES: SQL[] = [
     where id = ${ME} and verification_status = 'rejected'`,
 
   sql`select case role when 'seller' then 'chooseBuyer' else 'choosePurchase' end, ${ME}, null, null, null, null
-      from sales, lateral (values ('seller', seller_id, home_id), ('buyer', buyer_id, buyer_home_id)) as party(role, member, home)
-      where ${ME} in (buyer_id, seller_id) and member = ${ME} and status <> 'calledOff'
-      group by role, home having count(*) > 1 and bool_or(status = 'active')`,
+    from sales,
+      lateral (values ('seller', seller_id, home_id), ('buyer', buyer_id, buyer_home_id)) as party(role, member, home)
+    where ${ME} in (buyer_id, seller_id) and member = ${ME} and status <> 'calledOff'
+    group by role, home having count(*) > 1 and bool_or(status = 'active')`,
 
   sql`select 'saleStep', id, case ${ME} when buyer_id then seller_id else buyer_id end, conversation_id, null,
       json_build_object('role', case ${ME} when buyer_id then 'buyer' else 'seller' end, 'step', ${NEXT_STEP})
     from sales where ${ME} in (buyer_id, seller_id) and status = 'active' and not is_contested order by started_at`,
 
-  sql`select 'connectRequested', theirs.user_id, theirs.user_id, null, null, null from match_choices as theirs join profiles using (user_id) join suburbs on suburbs.id = suburb_id
-      where theirs.other_id = ${ME} and ${IS_UNANSWERED} and ${LAPSES_AT} > ${NOW} order by theirs.connected_at`,
+  sql`select 'connectRequested', theirs.user_id, theirs.user_id, null, null, null
+    from match_choices as theirs join profiles using (user_id) join suburbs on suburbs.id = suburb_id
+    where theirs.other_id = ${ME} and ${IS_UNANSWERED} and ${LAPSES_AT} > ${NOW} order by theirs.connected_at`,
 ];
