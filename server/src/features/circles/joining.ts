@@ -8,7 +8,6 @@ import { spend, type Limit } from '../../security/limits';
 import { lockMembers, requireAccess } from '../accounts';
 import { introduce } from '../matching';
 import { matchChoices } from '../matching/tables';
-import { blocks } from '../moderation/tables';
 import { recordNotice } from '../notices';
 import { memberToday } from '../profile';
 import { findCircle, readCircle } from './reading';
@@ -97,8 +96,7 @@ export async function joinCircle(ctx: AppContext, myId: string, id: string): Pro
     if (stored && (stored.status !== 'forming' || stored.members[0]?.hasJoined)) return;
 
     const [live] = await recheck(work, [memberIds]);
-    const isAmongUs = and(inArray(blocks.blockerId, memberIds), inArray(blocks.blockedId, memberIds));
-    if (live?.id === id && (await work.db.$count(blocks, isAmongUs)) === 0) await join(work, myId, live, stored);
+    if (live?.id === id) await join(work, myId, live, stored);
   });
   return readCircle(ctx, myId, id);
 }

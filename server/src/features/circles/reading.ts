@@ -13,34 +13,31 @@ interface Outset {
   viewer: Viewer;
   /** Every stored circle of mine, in sight or not. None of them is suggested again. */
   stored: StoredCircle[];
+  /** Those that I had joined and that someone else broke in the last fortnight, the newest first. */
+  brokenLately: StoredCircle[];
 }
 
 async function readOutset(ctx: AppContext, id: string): Promise<Outset | undefined> {
   const [viewer, stored] = await Promise.all([readViewer(ctx, { id }), readStored(ctx, id)]);
-  return viewer && { viewer, stored };
-}
-
-/** Those that I had joined and that someone else broke in the last fortnight, the newest first. */
-function brokenLately({ clock }: AppContext, stored: StoredCircle[]): StoredCircle[] {
-  const since = clock.now().getTime() - INVITATION_DAYS * DAY_MS;
-  return stored
+  const since = ctx.clock.now().getTime() - INVITATION_DAYS * DAY_MS;
+  const brokenLately = stored
     .filter(({ brokenAt, members: [me] }) => Number(brokenAt) > since && me?.hasJoined && !me.hasLeft)
     .reverse();
-}
-
-function membersToKeep(ctx: AppContext, stored: StoredCircle[]): string[] {
-  const others = brokenLately(ctx, stored)[0]?.members.slice(1) ?? [];
-  return idsOf({ members: others.filter(({ hasLeft }) => !hasLeft) });
+  return viewer && { viewer, stored, brokenLately };
 }
 
 /** The index proposes, and the database has the last word. */
-async function findSuggestions(ctx: AppContext, { viewer, stored }: Outset): Promise<LiveCircle[]> {
+async function findSuggestions(ctx: AppContext, { viewer, stored, brokenLately }: Outset): Promise<LiveCircle[]> {
   if (viewer.standing !== 'matching') return [];
-  const found = await findCircles(ctx, viewer, { keep: membersToKeep(ctx, stored) });
-  const live = await recheck(
-    ctx,
-    found.map(({ memberIds }) => memberIds),
-  );
+  const keep = idsOf({ members: brokenLately[0]?.members.slice(1).filter(({ hasLeft }) => !hasLeft) ?? [] });
+  const search = async (ignoresBlocks: boolean): ReturnType<typeof recheck> => {
+    const found = await findCircles(ctx, viewer, { keep, ignoresBlocks });
+    const lists = found.map(({ memberIds }) => memberIds);
+    return recheck(ctx, lists);
+  };
+  // Blocks between the others are rare, so the search goes round them only once a circle has failed.
+  const hoped = await search(true);
+  const live = hoped.includes(undefined) ? await search(false) : hoped;
   return live.flatMap((circle) => (circle && !stored.some(({ id }) => id === circle.id) ? circle : []));
 }
 
@@ -57,10 +54,11 @@ const withStatus = (stored: StoredCircle[], status: StoredCircle['status']): Sto
 export async function listCircles(ctx: AppContext, memberId: string): Promise<Circle[]> {
   const outset = await readOutset(ctx, memberId);
   if (!outset) return [];
-  const { viewer, stored } = outset;
-  const underWay = [...withStatus(stored, 'formed'), ...withStatus(stored, 'forming'), ...brokenLately(ctx, stored)];
-  const [broken] = brokenLately(ctx, stored);
-  const suggested = (await findSuggestions(ctx, outset)).map((circle) => suggestedView(viewer, circle, broken));
+  const { viewer, stored, brokenLately } = outset;
+  const underWay = [...withStatus(stored, 'formed'), ...withStatus(stored, 'forming'), ...brokenLately];
+  const suggested = (await findSuggestions(ctx, outset)).map((circle) =>
+    suggestedView(viewer, circle, brokenLately[0]),
+  );
   return [...(await viewStored(ctx, viewer, underWay)), ...suggested].slice(0, MAX_CIRCLES);
 }
 
@@ -93,7 +91,7 @@ export async function findCircle(
   }
   const live = (await findSuggestions(ctx, outset)).find((circle) => circle.id === id);
   if (!live) throw notFound('circle');
-  return { circle: suggestedView(outset.viewer, live, brokenLately(ctx, outset.stored)[0]), memberIds: idsOf(live) };
+  return { circle: suggestedView(outset.viewer, live, outset.brokenLately[0]), memberIds: idsOf(live) };
 }
 
 export const readCircle = async (ctx: AppContext, memberId: string, id: string): Promise<Circle> =>

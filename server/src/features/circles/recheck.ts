@@ -1,6 +1,6 @@
 import { createHmac } from 'node:crypto';
 import { valueBandOf, type Circle, type CircleHome, type Person } from '@movematch/domain';
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { AppContext } from '../../context';
 import { perDb } from '../../db/database';
 import { jsonRow } from '../../db/jsonRow';
@@ -15,16 +15,19 @@ import {
   toPlan,
   todayAt,
   type Entry,
+  type Market,
 } from '../market';
+import { blocks } from '../moderation/tables';
 import { profiles } from '../profile/tables';
 
 export interface LiveMember extends Person {
   homeId: string;
   home: CircleHome;
   entry: Entry;
+  blockedIds: string[];
 }
 
-/** A circle that the database bears out now, blocks apart. */
+/** A circle that the database bears out now. */
 export interface LiveCircle {
   id: string;
   members: LiveMember[];
@@ -39,6 +42,7 @@ const membersQuery = perDb((db) =>
         homeId: profiles.propertyId,
         firstName: users.firstName,
         lastInitial: users.lastInitial,
+        blockedIds: sql<string[]>`array(select blocked_id from ${blocks} where blocker_id = ${profiles.userId})`,
       }),
     )
     .from(profiles)
@@ -57,8 +61,7 @@ function circleIdOf(ctx: AppContext, members: LiveMember[]): string {
 }
 
 /** Those of these members who take part. */
-async function readMembers(ctx: AppContext, ids: string[]): Promise<Map<string, LiveMember>> {
-  const market = liveMarketOf(ctx).current;
+async function readMembers(ctx: AppContext, market: Market, ids: string[]): Promise<Map<string, LiveMember>> {
   const rows = (await membersQuery(ctx.db).execute({ ids })).map(({ row }) => row);
   await learnPlacesOf(ctx, market.places, rows);
   const today = todayAt(ctx.clock.now());
@@ -67,10 +70,10 @@ async function readMembers(ctx: AppContext, ids: string[]): Promise<Map<string, 
     const plan = toPlan(market.places, row);
     const entry = market.entryFor(plan);
     if (standingOf(row, entry, today) !== 'matching') continue;
-    const { id, firstName, lastInitial, homeId, type, beds, estValueAud } = row;
+    const { id, firstName, lastInitial, homeId, type, beds, estValueAud, blockedIds } = row;
     const { suburb, state } = plan.ownedProperty.place;
     const home = { type, beds, suburb, state, valueBand: valueBandOf(estValueAud) };
-    members.set(id, { id, firstName, lastInitial, homeId, home, entry });
+    members.set(id, { id, firstName, lastInitial, homeId, home, entry, blockedIds });
   }
   return members;
 }
@@ -78,11 +81,15 @@ async function readMembers(ctx: AppContext, ids: string[]): Promise<Map<string, 
 /** For each list of members, the circle that they make in that order, if they still do. It takes one query for all. */
 export async function recheck(ctx: AppContext, lists: string[][]): Promise<(LiveCircle | undefined)[]> {
   if (lists.length === 0) return [];
-  const known = await readMembers(ctx, [...new Set(lists.flat())]);
+  // Taken once: a reload numbers the places afresh.
+  const market = liveMarketOf(ctx).current;
+  const known = await readMembers(ctx, market, [...new Set(lists.flat())]);
   return lists.map((ids) => {
     const members = ids.flatMap((id) => known.get(id) ?? []);
+    const hasBlock = members.some(({ blockedIds }) => blockedIds.some((id) => ids.includes(id)));
+    if (hasBlock || members.length < ids.length) return undefined;
     const entries = members.map(({ entry }) => entry);
-    const terms = members.length === ids.length ? circleAmong(liveMarketOf(ctx).current, entries) : undefined;
+    const terms = circleAmong(market, entries);
     return terms && { id: circleIdOf(ctx, members), members, shared: terms.shared };
   });
 }

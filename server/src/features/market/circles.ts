@@ -44,6 +44,8 @@ export interface FoundCircle extends CircleTerms {
 interface CircleOptions {
   /** Up to three members to keep together: circles with more of them come first. */
   keep?: string[];
+  /** Saves a trip to the database, for a caller who looks for blocks between the others itself. */
+  ignoresBlocks?: boolean;
 }
 
 const blocksAmong = perDb((db) => {
@@ -64,7 +66,7 @@ const toCircleTerms = ({ weakestScore, firstDay, lastDay }: Terms): CircleTerms 
 export async function searchUnblocked(
   ctx: AppContext,
   { outlook, unwanted: excluded, broken = [] }: Omit<CircleSeeker, 'id'>,
-  { keep = [], takesAny }: CircleOptions & { takesAny: boolean },
+  { keep = [], ignoresBlocks, takesAny }: CircleOptions & { takesAny: boolean },
 ): Promise<RankedCircle[]> {
   const { directory } = outlook.market;
   const slotsOf = (ids: string[]): number[] => [...new Set(ids)].flatMap((id) => directory.find(id) ?? []);
@@ -84,7 +86,7 @@ export async function searchUnblocked(
 
   for (;;) {
     const circles = await inTurns(searchCircles({ outlook, excluded, kept: slotsOf(keep), mayMeet, takesAny }));
-    if (circles.length === 0) return circles;
+    if (circles.length === 0 || ignoresBlocks) return circles;
     const slots = new Set(circles.flatMap(({ others }) => others.map(({ slot }) => slot)));
     for (const block of await blocksAmong(ctx.db).execute({ ids: [...slots].map((slot) => directory.idOf(slot)) })) {
       const blocker = directory.find(block.blockerId);

@@ -32,7 +32,7 @@ const [PLACE, VALUE, FEATURES, PRICE_MIN, PRICE_MAX, FIRST_DAY, LAST_DAY, AREAS]
 const ROW_WORDS = AREAS + MAX_WANTED_AREAS;
 
 /** Room for `rows` entries. */
-export class Page {
+class Page {
   readonly words: Int32Array;
   readonly bytes: Uint8Array;
 

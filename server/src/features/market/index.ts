@@ -7,6 +7,7 @@ export type { Entry, MemberPlan } from './entry';
 export { Leaders, type Position } from './leaders';
 export { liveMarketOf, type MarketChange } from './liveMarket';
 export { loadMarket } from './loadMarket';
+export type { Market } from './market';
 export { findNewFits, indexedPlanRow, type NewFits, type PlanChange } from './newFits';
 export { Outlook, type Comparison } from './outlook';
 export { amongMembers, learnPlacesOf, planColumns, readPlanRows, toPlan } from './plans';

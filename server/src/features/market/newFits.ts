@@ -120,7 +120,7 @@ export async function* findNewFits(ctx: AppContext, changes: PlanChange[]): Asyn
   const [news, turns] = [new News(market), new Turns()];
 
   async function follow({ memberId, before }: PlanChange, unwanted = new Set<number>()): Promise<void> {
-    const me = market.find(memberId);
+    const me = market.copyOf(memberId);
     if (!me || isLapsed(me, today)) return;
     const now = new Outlook(market, me, today);
     const then = before ? new Outlook(market, market.entryFor(toPlan(market.places, before)), today) : undefined;

@@ -5,7 +5,7 @@ import { memberData } from './memberData';
 import { OpenScreens } from './openScreens';
 import { endpoints } from './routes';
 
-export { readCandidates, toMatch, type Candidate } from './cards';
+export { readCandidates, toMatch } from './cards';
 export { mayOpen, openMatch, requireOtherMember } from './detail';
 export { introduce } from './introduce';
 export { readViewer, type Viewer } from './viewer';
