@@ -57,6 +57,15 @@ test('a seller finds a buyer whom their list never shows, connects and accepts a
   await expect(buyersPage.getByRole('group', { name: 'Your offer' })).toContainText('Accepted (non-binding)');
   expect((await seller.call(saleRoutes.list)).items).toMatchObject([{ role: 'seller', status: 'active' }]);
 
+  // Neither is told that the market is thin, now that their lists are empty.
+  await page.goto('/matches/buyers');
+  await expect(shown(page, 'You have found your buyer')).toBeVisible();
+  await buyersPage.goto('/matches/fits');
+  await expect(shown(buyersPage, 'You have found your next home')).toBeVisible();
+  await button(buyersPage, 'Back').click();
+  await expect(shown(buyersPage, 'Your purchase from Margaret')).toBeVisible();
+  await expect(button(buyersPage, 'See what would help')).toBeHidden();
+
   const onlooker = await openApp(await addHomeowner(server));
   await expect(onlooker.getByTestId('match-card')).toHaveText([/Under offer/]);
   await shown(onlooker, 'House in Cottesloe').click();

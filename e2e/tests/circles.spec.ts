@@ -22,6 +22,9 @@ test('three members, no two of them a swap, go from a circle to three accepted o
   await button(ada, 'See this circle').click();
   await expect(shown(ada, 'Each sale depends on the others')).toBeVisible();
   await auditScreen(ada, 'circle-suggested');
+  await button(ada, 'About Cleo').click();
+  await expect(ada.getByRole('heading', { name: 'Cleo may want to buy' })).toBeVisible();
+  await button(ada, 'Back').click();
   await button(ada, "I'm interested").dblclick();
   await expect(shown(ada, 'Waiting: 1 of 3 have joined')).toBeVisible();
 
@@ -76,7 +79,7 @@ test('a circle of four breaks, and is mended with a new member', async ({ server
   await confirm(cleo, 'Yes, leave');
   await expect(shown(ada, 'This circle is not going ahead')).toBeVisible();
   await button(ada, 'See other circles').click();
-  await expect(shown(ada, 'Keeps 2 from your last circle')).toBeVisible();
+  await expect(shown(ada, 'Keeps 2 members of your last circle')).toBeVisible();
   await expect(shown(ada, 'Ben would buy from another verified member')).toBeVisible();
   await auditScreen(ada, 'circles-mending');
   await button(ada, 'See this circle').click();

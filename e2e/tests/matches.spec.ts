@@ -16,13 +16,15 @@ test('acceptance check 1: an unverified member sees blurred matches, and Chats a
 }) => {
   await addHomeowner(server, { firstName: 'Blair' });
   await addHomeowner(server, { ownedProperty: UNIT });
+  for (let home = 0; home < 2; home++) await addHomeowner(server, { ownedProperty: RICHMOND });
   const newcomer = await addHomeowner(server, { verified: false });
   const page = await openApp(newcomer);
 
-  await expect(shown(page, '2 homes match your plans')).toBeVisible();
-  for (const count of ['2 homes that fit', '2 buyers for my home', '2 swaps'])
+  await expect(shown(page, '4 matches, 2 in your areas')).toBeVisible();
+  for (const count of ['2 homes that fit', '4 buyers for my home', '2 swaps'])
     await expect(button(page, count)).toBeInViewport();
-  await expect(page.getByTestId('locked-card')).toHaveCount(2);
+  await expect(page.getByTestId('locked-card')).toHaveCount(3);
+  await expect(button(page, 'Filters')).toBeHidden();
   await expect(page.getByTestId('blur').first()).toHaveCSS('backdrop-filter', /blur/);
   await expect(page.locator('body')).not.toContainText(/Blair|Cottesloe/);
   await auditScreen(page, 'matches-locked');
@@ -231,8 +233,9 @@ test('a thin market offers only changes that bring a fit, and an invitation', as
 
   await addHomeowner(server, { ownedProperty: UNIT });
   await page.reload();
-  await button(page, /^No home fits your plans just now/).click();
-  await expect(shown(page, 'Including units brings 1 more home that fits. Your buyers stay the same.')).toBeVisible();
+  await button(page, 'See what would help').click();
+  for (const text of ['No home fits your plans yet', '1 more home that fits', 'Your buyers would stay the same.'])
+    await expect(shown(page, text)).toBeVisible();
   await auditScreen(page, 'fits-empty');
   await button(page, 'Include units').click();
   await expect(cards(page)).toHaveText([/Unit in Cottesloe/]);
@@ -263,6 +266,7 @@ test('an open list follows changes, and says why when I am paused or my dates ha
   await server.ctx.db.update(tables.profiles).set({ earliest: '2020-01-01', latest: '2020-06-01' });
   await page.reload();
   await expect(shown(page, 'Your move dates have passed')).toBeVisible();
+  await expect(shown(page, /dates have passed/)).toHaveCount(1);
   await button(page, 'Choose new dates').click();
   await expect(page).toHaveURL('/edit-profile/timeframe');
 });

@@ -26,7 +26,8 @@ function NeighbourButton({ neighbour: { id, firstName: name }, isSeller, convers
       <Button kind="secondary" label={t('circles.links.chat', { name })} onPress={() => openChat(conversationId)} />
     );
   const label = isSeller ? t('circles.links.seeHome') : t('circles.links.seeBuyer', { name });
-  return <Button kind="neutral" label={label} onPress={() => router.push(`/property/${matchIdOf(myId, id)}`)} />;
+  const href = `/property/${matchIdOf(myId, id)}?about=${isSeller ? 'theirHome' : 'myHome'}` as const;
+  return <Button kind="neutral" label={label} onPress={() => router.push(href)} />;
 }
 
 /** Each purchase in turn, from mine round to the sale of my home. */

@@ -56,7 +56,7 @@ function Ended(words: { title: string; message: string }): ReactNode {
 function CirclePage({ circle }: { circle: Circle }): ReactNode {
   const t = useTranslate();
   const { status, lapsesAt, progress } = circle;
-  if (status === 'broken') return <Ended title={t('circles.status.broken')} message={t('circles.sentence.broken')} />;
+  if (status === 'broken') return <Ended title={t('circles.broken.title')} message={t('circles.broken.message')} />;
   return (
     <>
       <Card>
@@ -65,8 +65,8 @@ function CirclePage({ circle }: { circle: Circle }): ReactNode {
         {progress ? <Settlement progress={progress} /> : <CircleFacts circle={circle} />}
         {lapsesAt && <IconLine icon="time-outline" text={t('circles.lapses', { day: formatDay(lapsesAt) })} />}
       </Card>
-      <Callout message={t('circles.dependence')} />
       <CircleLinks circle={circle} />
+      <Callout message={t('circles.dependence')} />
       {status !== 'suggested' && <LeaveButton circle={circle} />}
     </>
   );

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { storeRead, usePages, useRead } from '@/api';
 import { useTranslate } from '@/i18n';
-import { Button, Card, CentredMessage, PagedList, Screen, Text } from '@/ui';
+import { Button, Callout, Card, CentredMessage, PagedList, Screen, Text } from '@/ui';
 import { CircleFacts, CircleTag } from './CircleFacts';
 import { CirclePicture } from './CirclePicture';
 import { sentenceFor } from './wording';
@@ -33,23 +33,24 @@ function NoCircles(): ReactNode {
   const t = useTranslate();
   const hasLeft = useRead(circleRoutes.formedCircles).data?.joinsCircles === false;
   const message = t(hasLeft ? 'circles.empty.switchedOff' : 'circles.empty.message');
-  return <CentredMessage icon="sync-outline" title={t('circles.empty.title')} message={message} />;
+  return (
+    <CentredMessage icon="sync-outline" title={t('circles.empty.title')} message={message}>
+      <Button kind="secondary" label={t('matches.empty.seeAll')} onPress={() => router.dismissTo('/matches')} />
+    </CentredMessage>
+  );
 }
 
 function CircleCard({ circle }: { circle: Circle }): ReactNode {
   const t = useTranslate();
-  const isBroken = circle.status === 'broken';
+  if (circle.status === 'broken')
+    return <Callout tone="neutral" title={t('circles.broken.listed')} message={t('circles.broken.message')} />;
   return (
     <Card role="group" aria-label={t('circles.one')}>
       <CircleTag circle={circle} />
-      {!isBroken && <CirclePicture members={circle.members} />}
+      <CirclePicture members={circle.members} />
       <Text>{sentenceFor(circle)}</Text>
-      {!isBroken && (
-        <>
-          <CircleFacts circle={circle} />
-          <Button kind="secondary" label={t('circles.see')} onPress={() => router.push(`/circles/${circle.id}`)} />
-        </>
-      )}
+      <CircleFacts circle={circle} />
+      <Button kind="secondary" label={t('circles.see')} onPress={() => router.push(`/circles/${circle.id}`)} />
     </Card>
   );
 }

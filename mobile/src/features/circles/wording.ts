@@ -9,8 +9,7 @@ const homeText = (home: CircleHome | undefined): string =>
 
 const nameOf = (member: CircleMember | undefined): string => member?.firstName ?? i18n.t('circles.unnamed');
 
-export function sentenceFor({ status, members }: Circle): string {
-  if (status === 'broken') return i18n.t('circles.sentence.broken');
+export function sentenceFor({ members }: Circle): string {
   const names = { seller: nameOf(members[1]), middle: nameOf(members[2]), buyer: nameOf(members.at(-1)) };
   const ends = i18n.t('circles.sentence.ends', { ...names, home: homeText(members[1]?.home) });
   return `${ends} ${i18n.t(members.length === 3 ? 'circles.sentence.three' : 'circles.sentence.four', names)}`;
@@ -38,5 +37,5 @@ export function statusTag({
     return keptCount > 0 ? { label: i18n.t('circles.status.keeps', { count: keptCount }), tone: 'info' } : null;
   if (status === 'forming')
     return { label: i18n.t(iJoined ? 'circles.status.waiting' : 'circles.status.invited', counts), tone: 'info' };
-  return { label: i18n.t(`circles.status.${status}`), tone: status === 'formed' ? 'good' : 'caution' };
+  return status === 'formed' ? { label: i18n.t('circles.status.formed'), tone: 'good' } : null;
 }

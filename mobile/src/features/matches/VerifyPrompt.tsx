@@ -4,17 +4,16 @@ import { useUser } from '@/auth';
 import { VERIFICATION_LOOKS } from '@/features/verification';
 import { useTranslate } from '@/i18n';
 import { Button, Callout } from '@/ui';
-import { counted } from './wording';
 
 /** Draws nothing for a verified member. */
-export function VerifyPrompt({ matchCount }: { matchCount?: number }): ReactNode {
+export function VerifyPrompt(): ReactNode {
   const t = useTranslate();
   const status = useUser().verificationStatus;
   if (status === 'verified') return null;
   return (
     <Callout
       {...VERIFICATION_LOOKS[status]}
-      title={matchCount ? t('matches.verify.found', counted(matchCount)) : t('matches.verify.title')}
+      title={t(`matches.verify.${status}.title`)}
       message={t(`matches.verify.${status}.message`)}
     >
       <Button

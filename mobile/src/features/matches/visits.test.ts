@@ -9,7 +9,10 @@ jest.mock('expo-image', () => ({ Image: { clearMemoryCache: jest.fn(), clearDisk
 const at = (time: string) => `2027-03-10T${time}:00.000Z`;
 const card = (id: string, time: string) => ({ id, listedAt: at(time) }) as Match;
 const isNew = (match: Match) => renderHook(() => useIsNew(match)).result.current;
-const look = (memberId: string, time: string, cards: Match[]) => act(() => recordLook(memberId, at(time), cards));
+function look(memberId: string, time: string, cards: Match[], readAt = time) {
+  jest.spyOn(Date, 'now').mockReturnValue(Date.parse(at(time)));
+  act(() => recordLook(memberId, at(readAt), cards));
+}
 
 test('a card is new for the whole of the visit after it was listed, and only to the member who missed it', () => {
   const [old, joined] = [card('old', '00:00'), card('joined', '02:00')];
@@ -28,6 +31,15 @@ test('a card is new for the whole of the visit after it was listed, and only to 
   openStoresFor('blair');
   look('blair', '07:00', []);
   expect(isNew(card('later', '06:00'))).toBe(false);
+});
+
+test('a card that was saved to the device unseen stays new when the fresh list arrives', () => {
+  const joined = card('joined', '02:00');
+  openStoresFor('dev');
+  look('dev', '01:00', []);
+  look('dev', '09:00', [joined], '02:01');
+  look('dev', '09:00', [joined]);
+  expect(isNew(joined)).toBe(true);
 });
 
 test('a block takes the member out of the record of the last visit', () => {

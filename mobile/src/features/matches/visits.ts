@@ -9,7 +9,7 @@ const VISIT_GAP_MS = 30 * 60_000;
 const MOST_REMEMBERED = 500;
 
 const previousVisit = observable<Visit | undefined>(undefined);
-let visitorId: string | undefined;
+let lastLook: { memberId: string; at: number } | undefined;
 
 onErase(() => {
   const last = cacheStore.read<Visit>(KEY);
@@ -19,9 +19,9 @@ onErase(() => {
 /** Notes what is on show for the next visit. Cards stay marked as new for the whole of this one. */
 export function recordLook(memberId: string, asOf: string, cards: MatchCard[]): void {
   const last = cacheStore.read<Visit>(KEY);
-  const hasBeenAway = last !== undefined && Date.parse(asOf) - Date.parse(last.at) > VISIT_GAP_MS;
-  if (visitorId !== memberId || hasBeenAway) previousVisit.set(last);
-  visitorId = memberId;
+  // By the device's clock: `asOf` also jumps when a saved copy gives way to a fresh one, within one visit.
+  if (lastLook?.memberId !== memberId || Date.now() - lastLook.at > VISIT_GAP_MS) previousVisit.set(last);
+  lastLook = { memberId, at: Date.now() };
 
   const ids = [...cards.flatMap((card) => (card.locked ? [] : card.id)), ...(last?.seenIds ?? [])];
   // A saved copy can be older than the last look.

@@ -33,12 +33,13 @@ function detailOf({ kind, dueAt, sale }: WaitingItem): string | undefined {
 const isCurrent = ({ kind, dueAt }: WaitingItem, now: Date): boolean =>
   !dueAt || kind.startsWith('dates') || Date.parse(dueAt) > now.getTime();
 
-export function NeedsAnswer(): ReactNode {
+/** `except` is what the screen says in full by itself. */
+export function NeedsAnswer({ except }: { except?: WaitingKind }): ReactNode {
   const t = useTranslate();
   const now = useServerNow();
   const open = useOpenScreen();
   const [isOpen, setIsOpen] = useState(false);
-  const items = useWaiting().items.filter((item) => isCurrent(item, now));
+  const items = useWaiting().items.filter((item) => item.kind !== except && isCurrent(item, now));
   if (items.length === 0) return null;
   const shown = isOpen || items.length <= SHOWN_AT_FIRST ? items : items.slice(0, SHOWN_AT_FIRST - 1);
   return (

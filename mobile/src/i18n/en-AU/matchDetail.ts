@@ -43,8 +43,7 @@ export const matchDetail = {
     gallery: 'Photos',
   },
   mine: {
-    title: 'How your matches see it',
-    message: 'They see a range in place of your estimate, and your suburb but never your street.',
+    message: 'This is how your matches see your home.',
     editHome: 'Edit details',
     editPhotos: 'Edit photos',
   },
@@ -52,7 +51,6 @@ export const matchDetail = {
     title: 'Why this match',
     total: '{{score}} out of {{most}}',
     twoWay: "Two-way: your home is among {{name}}'s matches too.",
-    oneWay: 'How well this home suits your plans.',
     showParts: 'How the score adds up',
     hideParts: 'Hide the points',
     points: '{{points}} of {{most}}',
@@ -60,6 +58,7 @@ export const matchDetail = {
     homeFits: 'The type, bedrooms and price you want',
     sizeFits: 'The type and bedrooms you want',
     landFits: 'Land in your price range',
+    landWanted: 'Land, as you asked for',
     typeWanted: 'A type of home you want',
     typeNotWanted: 'Not a type of home you asked for',
     moreBeds_one: '{{count}} bedroom more than you want',
@@ -82,7 +81,7 @@ export const matchDetail = {
   fit: {
     title: 'How your home suits {{name}}',
     level: { strong: 'A strong fit', fair: 'Misses on one thing', weak: 'Not a close fit' },
-    noMiss: "It's the kind of home they want, in their areas and near their price, and your dates overlap.",
+    noMiss: "It's what they want, in their areas and near their price, and your dates overlap.",
     misses: {
       type: "Yours isn't a type they asked for.",
       price: 'Your estimate is outside their price range.',
@@ -121,8 +120,7 @@ export const matchDetail = {
   },
   ask: {
     title: 'Worth asking',
-    mustHaves: 'Your other must-haves',
-    questions: 'Questions for this move',
+    mustHave: 'Your must-have: {{mustHave}}',
     topics: {
       stairs: 'Are there stairs or steps, inside or on the way in?',
       storage: 'How much storage is there?',

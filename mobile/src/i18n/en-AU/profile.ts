@@ -51,7 +51,9 @@ export const profile = {
   photos: {
     title: 'Photos of your home',
     label: 'Photos',
-    hint: 'Up to {{max}}. Avoid showing your house number. Tap a photo to move or remove it.',
+    hint_zero: 'Up to {{max}}. Avoid showing your house number.',
+    hint_one: 'Up to {{max}}. Avoid showing your house number. Tap a photo to remove it.',
+    hint_other: 'Up to {{max}}. Avoid showing your house number. Tap a photo to move or remove it.',
     full: 'You have {{max}} photos, the most allowed. Tap one to move or remove it.',
     savedAtOnce: 'Changes to photos are sent by themselves. The first one is your cover photo.',
     add: 'Add photos',

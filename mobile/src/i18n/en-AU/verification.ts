@@ -37,8 +37,7 @@ export const verification = {
   },
   pending: {
     title: "We're checking your details",
-    message:
-      'There is nothing more to do. Your matches will unlock by themselves once a staff member has approved your ID.',
+    message: 'Your matches will unlock by themselves once a staff member has approved your ID.',
     sent: 'Sent',
   },
   verified: {

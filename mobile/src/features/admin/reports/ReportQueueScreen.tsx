@@ -15,7 +15,7 @@ export function ReportQueueScreen(): ReactNode {
   const [status, setStatus] = useState<ReportStatus>('open');
   const list = usePages(staffRoutes.reports, { query: { status } });
   return (
-    <Screen title={t('admin.reports.title')} subtitle={useWaitingText('reports').text} scrolls={false}>
+    <Screen title={t('admin.reports.title')} subtitle={useWaitingText('reports')} scrolls={false}>
       <RadioRail
         options={REPORT_STATUSES}
         labelOf={(option) => t(`admin.reports.status.${option}`)}

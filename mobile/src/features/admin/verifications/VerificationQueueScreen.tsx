@@ -15,7 +15,7 @@ export function VerificationQueueScreen(): ReactNode {
   const [status, setStatus] = useState<ReviewStatus>('pending');
   const list = usePages(verificationStaffRoutes.verifications, { query: { status } });
   return (
-    <Screen title={t('admin.verifications.title')} subtitle={useWaitingText('verifications').text} scrolls={false}>
+    <Screen title={t('admin.verifications.title')} subtitle={useWaitingText('verifications')} scrolls={false}>
       <RadioRail
         options={REVIEW_STATUSES}
         labelOf={(option) => t(`verification.status.${option}`)}

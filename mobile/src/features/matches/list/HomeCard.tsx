@@ -98,10 +98,9 @@ const Overview = memo(function Overview({ id, property, ...card }: OverviewProps
 });
 
 function CoverPicture({ property }: { property: PublicProperty }): ReactNode {
-  const t = useTranslate();
   const { photos, type } = property;
   const size = pictureSizeOf(property);
-  if (photos.length === 0) return <HomeSketch type={type} caption={t('matches.card.noPhotos')} className={size} />;
+  if (photos.length === 0) return <HomeSketch type={type} className={size} />;
   return (
     <View>
       <HomePicture photo={photos[0]} className={size} />

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useUser } from '@/auth';
 import { useTranslate } from '@/i18n';
 import { Button, CentredMessage, Text } from '@/ui';
 import { narrowingCount, type Filters } from './filters';
@@ -30,6 +31,7 @@ export function EmptyView({ view, onSeeAll }: { view: Exclude<TabView, 'all'>; o
 
 export function NoMatches({ filters, onClearFilters }: { filters: Filters; onClearFilters: () => void }): ReactNode {
   const t = useTranslate();
+  const isVerified = useUser().verificationStatus === 'verified';
   if (narrowingCount(filters) > 0)
     return (
       <>
@@ -41,19 +43,24 @@ export function NoMatches({ filters, onClearFilters }: { filters: Filters; onCle
     );
 
   return (
-    <>
-      <CentredMessage icon="home-outline" title={t('matches.empty.all')} />
+    <View className="grow gap-6">
+      <CentredMessage icon="home-outline" title={t('matches.empty.all')}>
+        <View className="flex-row flex-wrap justify-center">
+          <Button
+            kind="plain"
+            label={t('matches.empty.editAreas')}
+            onPress={() => router.push('/edit-profile/areas')}
+          />
+          <Button
+            kind="plain"
+            label={t('matches.empty.editTimeframe')}
+            onPress={() => router.push('/edit-profile/timeframe')}
+          />
+        </View>
+      </CentredMessage>
       <Widenings />
-      <View className="my-3 flex-row flex-wrap justify-center">
-        <Button kind="plain" label={t('matches.empty.editAreas')} onPress={() => router.push('/edit-profile/areas')} />
-        <Button
-          kind="plain"
-          label={t('matches.empty.editTimeframe')}
-          onPress={() => router.push('/edit-profile/timeframe')}
-        />
-      </View>
-      <InviteNeighbour />
-    </>
+      {isVerified && <InviteNeighbour />}
+    </View>
   );
 }
 

@@ -10,6 +10,8 @@ import { Button, Screen, Text } from '@/ui';
 import { OutOfMatching } from '../OutOfMatching';
 import { CountTiles } from '../overview/CountTiles';
 import { FitRail } from '../overview/FitRail';
+import { MoveInHand } from '../overview/MoveInHand';
+import { useMyProgress } from '../overview/useMyProgress';
 import { useCounts } from '../overview/useOverview';
 import { recheckOldMatches } from '../savedMatches';
 import { VerifyPrompt } from '../VerifyPrompt';
@@ -28,7 +30,9 @@ export function MatchesScreen(): ReactNode {
   const isLinkToBuyers = useLocalSearchParams().view === 'buyers';
   const t = useTranslate();
   const [chosenView, setView] = useState<TabView>('all');
-  const standing = useCounts()?.standing;
+  const counts = useCounts();
+  const standing = counts?.standing;
+  const { hasMoved } = useMyProgress(standing === 'matching' && counts?.fits === 0);
   const isVerified = useUser().verificationStatus === 'verified';
   const view = isVerified ? chosenView : 'all';
 
@@ -38,21 +42,22 @@ export function MatchesScreen(): ReactNode {
   }, [isOnline]);
 
   if (isLinkToBuyers) return <Redirect href="/matches/buyers" />;
-  if (standing === 'paused' || standing === 'timeframeLapsed')
+  const isOut = standing === 'paused' || standing === 'timeframeLapsed';
+  if (isOut || hasMoved)
     return (
       <Screen isTab title={t('matches.title')} actions={<UpdatesButton />}>
-        <NeedsAnswer />
-        <OutOfMatching standing={standing} />
+        <NeedsAnswer except={standing === 'timeframeLapsed' ? 'datesLapsed' : undefined} />
+        {isOut ? <OutOfMatching standing={standing} /> : <MoveInHand stage="moved" />}
       </Screen>
     );
 
   const actions = (
-    <>
+    <View className="flex-row gap-2">
       {isVerified && (
         <Button kind="plain" size="header" label={t('matches.saved.open')} onPress={() => router.push('/saved')} />
       )}
       <UpdatesButton />
-    </>
+    </View>
   );
   return (
     <Screen isTab scrolls={false} actions={actions} title={t('matches.title')}>
@@ -76,31 +81,31 @@ function summaryOf({ total, inMyAreas }: MatchCounts): string {
 function AllView(): ReactNode {
   const filters = useFilters();
   const { list, counts } = useMatchList(mainQuery(filters));
-  const isNarrowed = narrowingCount(filters) > 0;
-  const hasNothingToFilter = counts?.total === 0 && !isNarrowed;
+  const hasNothingToFilter = counts?.total === 0 && narrowingCount(filters) === 0;
+  const isVerified = useUser().verificationStatus === 'verified';
   return (
     <CardList
       shows="homes"
       list={list}
       header={
         <>
-          <NeedsAnswer />
+          <NeedsAnswer except="identityRejected" />
           <CountTiles />
-          <VerifyPrompt matchCount={isNarrowed ? undefined : counts?.total} />
+          <VerifyPrompt />
           <FitRail />
-          {!hasNothingToFilter && <ListHeading summary={counts && summaryOf(counts)} />}
+          {!hasNothingToFilter && <ListHeading summary={counts && summaryOf(counts)} hasFilters={isVerified} />}
         </>
       }
       empty={<NoMatches filters={filters} onClearFilters={() => setFilters(NO_FILTERS)} />}
-      footer={<ListEnd length={list.items.length} filters={filters} />}
+      footer={isVerified && <ListEnd length={list.items.length} filters={filters} />}
     />
   );
 }
 
-function ListHeading({ summary }: { summary: string | undefined }): ReactNode {
+function ListHeading({ summary, hasFilters }: { summary: string | undefined; hasFilters: boolean }): ReactNode {
   const t = useTranslate();
   return (
-    <View className="-mb-2 pt-1">
+    <View className="pt-1">
       <Text size="heading" role="heading" aria-level={2}>
         {t('matches.allTitle')}
       </Text>
@@ -108,9 +113,11 @@ function ListHeading({ summary }: { summary: string | undefined }): ReactNode {
       <Text size="note" colour="second">
         {summary ?? '\u00A0'}
       </Text>
-      <View className="-mx-4 pt-1">
-        <FilterBar />
-      </View>
+      {hasFilters && (
+        <View className="-mx-4 -mb-2 pt-1">
+          <FilterBar />
+        </View>
+      )}
     </View>
   );
 }

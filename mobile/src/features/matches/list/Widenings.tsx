@@ -1,5 +1,6 @@
 import { formatAudShort, matchRoutes, widened, type Profile, type Suggestion, type Widening } from '@movematch/domain';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { useRead } from '@/api';
 import { useProfile, useSaveProfile } from '@/features/profile';
 import { mergeEdits } from '@/forms';
@@ -22,6 +23,13 @@ function valueOf(change: Widening): string {
   }
 }
 
+function gainText({ moreFits, moreBuyers }: Suggestion): string {
+  const fits = i18n.t('matches.widen.moreFits', counted(moreFits));
+  const buyers = i18n.t('matches.widen.moreBuyers', counted(moreBuyers));
+  if (moreBuyers === 0) return fits;
+  return moreFits === 0 ? buyers : i18n.t('matches.widen.both', { fits, buyers });
+}
+
 /** Changes to my profile that would bring more homes that fit, or more buyers. Draws nothing when none would. */
 export function Widenings({ onlyForBuyers = false }: { onlyForBuyers?: boolean }): ReactNode {
   const t = useTranslate();
@@ -30,14 +38,27 @@ export function Widenings({ onlyForBuyers = false }: { onlyForBuyers?: boolean }
   if (suggestions.length === 0) return null;
   return (
     <Section title={t('matches.widen.title')}>
-      {suggestions.map((suggestion) => (
-        <WideningCard key={JSON.stringify(suggestion.change)} {...suggestion} />
-      ))}
+      <Card>
+        {suggestions.map((suggestion, at) => (
+          <View
+            key={JSON.stringify(suggestion.change)}
+            className={`gap-2 ${at > 0 ? 'border-t border-hairline pt-3' : ''}`}
+          >
+            <Text weight="medium">{gainText(suggestion)}</Text>
+            <WideningButton change={suggestion.change} />
+          </View>
+        ))}
+        {suggestions.every(({ moreBuyers }) => moreBuyers === 0) && (
+          <Text size="note" colour="second">
+            {t('matches.widen.buyersStay')}
+          </Text>
+        )}
+      </Card>
     </Section>
   );
 }
 
-function WideningCard({ change, moreFits, moreBuyers }: Suggestion): ReactNode {
+function WideningButton({ change }: { change: Widening }): ReactNode {
   const t = useTranslate();
   const profile = useProfile().data;
   const save = useSaveProfile();
@@ -55,22 +76,6 @@ function WideningCard({ change, moreFits, moreBuyers }: Suggestion): ReactNode {
         (failure: unknown) => toastProblem(failure, apply),
       );
 
-  const value = valueOf(change);
-  return (
-    <Card>
-      <Text>
-        {t(`matches.widen.brings.${moreBuyers === 0 ? 'fits' : moreFits === 0 ? 'buyers' : 'both'}`, {
-          change: t(`matches.widen.${change.kind}.change`, { value }),
-          fits: t('matches.widen.moreFits', counted(moreFits)),
-          buyers: t('matches.widen.moreBuyers', counted(moreBuyers)),
-        })}
-      </Text>
-      <Button
-        kind="secondary"
-        label={t(`matches.widen.${change.kind}.action`, { value })}
-        busy={save.isPending}
-        onPress={apply}
-      />
-    </Card>
-  );
+  const label = t(`matches.widen.${change.kind}`, { value: valueOf(change) });
+  return <Button kind="secondary" label={label} busy={save.isPending} onPress={apply} />;
 }

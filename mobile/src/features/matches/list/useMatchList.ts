@@ -9,6 +9,9 @@ import { usePages, type PagedRead } from '@/api';
 import { useExpectedChoices, withChoices } from '../choices';
 import { shareCards } from '../savedMatches';
 
+/** They are all the same drawing, so more would say nothing. */
+const MOST_LOCKED_CARDS = 3;
+
 function belongsIn(view: MatchFilterInput['view'], card: MatchCard): boolean {
   if (card.locked) return true;
   if (card.status === 'hidden') return view === 'hidden';
@@ -21,7 +24,7 @@ export function useShownCards(saved: MatchCard[], view?: MatchFilterInput['view'
   // A home whose score changed between two pages can be in both.
   const seen = new Set<string>();
   return saved
-    .filter((card) => card.locked || (!seen.has(card.id) && seen.add(card.id)))
+    .filter((card, at) => (card.locked ? at < MOST_LOCKED_CARDS : !seen.has(card.id) && seen.add(card.id)))
     .map((card) => (card.locked ? card : withChoices(card, expected)))
     .filter((card) => belongsIn(view, card));
 }

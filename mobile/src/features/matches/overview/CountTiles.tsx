@@ -19,14 +19,15 @@ type TileName = keyof typeof DESTINATIONS;
 const TILES = Object.keys(DESTINATIONS) as TileName[];
 const NARROWEST = 64;
 
-/** Each count opens its list, and an empty one is left out. Before verification the first three all lead there. */
+/** Each count opens its list, and an empty one is left out. Before verification they all lead there. */
 export function CountTiles(): ReactNode {
   const counts = useCounts();
-  if (!counts || TILES.every((name) => counts[name] === 0)) return null;
+  const tiles = TILES.filter((name) => counts?.[name]);
+  if (!counts || tiles.length === 0) return null;
   const isLocked = counts.standing === 'unverified';
   return (
     <View className="flex-row flex-wrap gap-2">
-      {TILES.filter((name) => (isLocked ? name !== 'circles' : counts[name] > 0)).map((name) => (
+      {tiles.map((name) => (
         <Tile key={name} name={name} count={counts[name]} href={isLocked ? '/verify' : DESTINATIONS[name]} />
       ))}
     </View>

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useTranslate } from '@/i18n';
-import { bandText, Button, Card, HomePicture, Row, RowGroup, Text, Touchable } from '@/ui';
+import { bandText, Button, Callout, Card, HomePicture, Row, RowGroup, Text, Touchable } from '@/ui';
 import { HomeSketch } from '../HomeSketch';
 import { RecordLook } from '../list/RecordLook';
 import { useShownCards } from '../list/useMatchList';
@@ -11,6 +11,7 @@ import { NewTag, SwapTag } from '../MatchTags';
 import { MustHaveAnswers, useMyMustHaves } from '../MustHaves';
 import { useScaledWidth } from '../useScaledWidth';
 import { shortTitle } from '../wording';
+import { useMyProgress } from './useMyProgress';
 import { useCounts, useOverview } from './useOverview';
 
 const CARD_WIDTH = 220;
@@ -34,7 +35,7 @@ export function FitRail(): ReactNode {
           <FitCard key={id} {...{ id, listedAt, property, isSwap, mustHaves }} />
         ))}
       </ScrollView>
-      <MustHavesShortcut />
+      {fits.length > 1 && <MustHavesShortcut />}
       <RecordLook cards={cards} />
     </View>
   );
@@ -106,19 +107,16 @@ function MustHavesShortcut(): ReactNode {
   );
 }
 
-/** An empty list says what would help by itself. */
+/** An empty list says what would help by itself, and someone who has found a home needs no help. */
 function NoFits(): ReactNode {
   const t = useTranslate();
   const counts = useCounts();
-  if (counts?.standing !== 'matching' || counts.fits > 0 || counts.total === 0) return null;
+  const hasNone = counts?.standing === 'matching' && counts.fits === 0 && counts.total > 0;
+  const { hasFoundHome } = useMyProgress(hasNone);
+  if (!hasNone || hasFoundHome) return null;
   return (
-    <RowGroup>
-      <Row
-        icon="search-outline"
-        label={t('matches.lists.fits.empty')}
-        detail={t('matches.rail.whatWouldHelp')}
-        onPress={() => router.push('/matches/fits')}
-      />
-    </RowGroup>
+    <Callout icon="search" title={t('matches.lists.fits.empty')} message={t('matches.rail.nearMisses')}>
+      <Button label={t('matches.rail.whatWouldHelp')} onPress={() => router.push('/matches/fits')} />
+    </Callout>
   );
 }

@@ -3,14 +3,19 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useTranslate } from '@/i18n';
-import { Button, CentredMessage, Screen, Text } from '@/ui';
+import { Button, CentredMessage, Screen, Skeleton, Text } from '@/ui';
+import { BuyerCardSkeleton } from '../list/BuyerCard';
 import { CardList } from '../list/CardList';
+import { HomeCardSkeleton } from '../list/HomeCard';
 import { InviteNeighbour } from '../list/InviteNeighbour';
 import { useMatchList } from '../list/useMatchList';
 import { Widenings } from '../list/Widenings';
 import { MustHavesPill, useMyMustHaves } from '../MustHaves';
 import { OutOfMatching } from '../OutOfMatching';
 import { VerifyPrompt } from '../VerifyPrompt';
+import { MoveInHand } from './MoveInHand';
+import { useMyProgress } from './useMyProgress';
+import { useCounts } from './useOverview';
 
 const LISTS = {
   fits: { filter: { fit: true, sort: 'swaps' }, icon: 'home-outline' },
@@ -40,7 +45,8 @@ function TileList({ name }: { name: ListName }): ReactNode {
       </Screen>
     );
 
-  const header = (
+  const isEmpty = list.query.data !== undefined && list.items.length === 0;
+  const header = (!isEmpty || needsMustHaves) && (
     <>
       <Text size="label" weight="regular" colour="second">
         {t(`matches.lists.${name}.about`)}
@@ -62,15 +68,34 @@ function TileList({ name }: { name: ListName }): ReactNode {
       <Button kind="secondary" label={t('matches.lists.showAll')} onPress={() => setNeedsMustHaves(false)} />
     </CentredMessage>
   ) : (
-    <View className="gap-6">
-      <CentredMessage icon={LISTS[name].icon} title={t(`matches.lists.${name}.empty`)} />
-      <Widenings onlyForBuyers={!isOfHomes} />
-      <InviteNeighbour />
-    </View>
+    <NobodyYet name={name} isBeingChecked={list.query.isFetching} />
   );
   return (
     <Screen back="/matches" scrolls={false} title={title}>
       <CardList shows={isOfHomes ? 'homes' : 'buyers'} list={list} header={header} empty={empty} />
     </Screen>
+  );
+}
+
+function NobodyYet({ name, isBeingChecked }: { name: ListName; isBeingChecked: boolean }): ReactNode {
+  const t = useTranslate();
+  const { hasFoundHome, hasFoundBuyer } = useMyProgress();
+  const count = useCounts()?.[name];
+  // The copy on this device can be older than the count that was tapped.
+  if (count && isBeingChecked)
+    return <Skeleton>{name === 'buyers' ? <BuyerCardSkeleton /> : <HomeCardSkeleton />}</Skeleton>;
+  if (hasFoundHome && name !== 'buyers') return <MoveInHand stage="foundHome" />;
+  if (hasFoundBuyer && name !== 'fits') return <MoveInHand stage="foundBuyer" />;
+  return (
+    <View className="gap-6">
+      <CentredMessage
+        icon={LISTS[name].icon}
+        title={t(`matches.lists.${name}.empty`)}
+        message={t('matches.lists.keepsLooking')}
+      />
+      {/* A change is counted in fits and buyers, and promises no swap. */}
+      {name !== 'swaps' && <Widenings onlyForBuyers={name === 'buyers'} />}
+      <InviteNeighbour />
+    </View>
   );
 }

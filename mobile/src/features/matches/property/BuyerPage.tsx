@@ -18,6 +18,7 @@ export function BuyerPage({ match, banner }: { match: Match; banner: ReactNode }
     <Screen
       back="/matches"
       title={t('matches.buyer.title', { name })}
+      subtitle={match.isBuyer ? t('matches.buyer.fits') : undefined}
       footer={
         <>
           <ConnectButton match={match} about="myHome" />
@@ -30,7 +31,7 @@ export function BuyerPage({ match, banner }: { match: Match; banner: ReactNode }
         <BuyerFacts match={match} />
         <StageNote match={match} />
       </Card>
-      <FitForThem match={match} saysWhatTheyWant={false} />
+      {!match.isBuyer && <FitForThem match={match} saysWhatTheyWant={false} />}
       <View className="gap-3">
         <RowGroup>
           <Row

@@ -20,20 +20,14 @@ export function HomeFeatures({ property, mustHaves = [] }: HomeFeaturesProps): R
   const hasOthers = others.length > 0 || strata !== null;
   if (mustHaves.length === 0 && !hasOthers) return null;
   return (
-    <Section title={t('matches.features.title')}>
-      {mustHaves.length > 0 && (
-        <Card>
-          <Text weight="semibold">{t('matches.features.mustHaves')}</Text>
-          <MustHaveAnswers answers={mustHaves} />
-        </Card>
-      )}
-      {hasOthers && (
-        <Card>
-          <Text weight="semibold">{t('matches.features.ownerSays')}</Text>
-          <MustHaveAnswers answers={others} />
-          {strata !== null && <IconLine icon="receipt-outline" text={strataText(strata)} />}
-        </Card>
-      )}
+    <Section title={t('matches.features.ownerSays')}>
+      <Card>
+        {mustHaves.length > 0 && <Text weight="semibold">{t('matches.features.mustHaves')}</Text>}
+        <MustHaveAnswers answers={mustHaves} />
+        {mustHaves.length > 0 && hasOthers && <Text weight="semibold">{t('matches.features.others')}</Text>}
+        <MustHaveAnswers answers={others} />
+        {strata !== null && <IconLine icon="receipt-outline" text={strataText(strata)} />}
+      </Card>
     </Section>
   );
 }

@@ -39,7 +39,7 @@ export function MyHomeScreen(): ReactNode {
   return (
     <PropertyPage property={property} back="/profile" footer={footer}>
       <HomeSummary property={property}>
-        <Callout icon="eye" title={t('matches.mine.title')} message={t('matches.mine.message')} />
+        <Callout icon="eye" message={t('matches.mine.message')} />
       </HomeSummary>
       <HomeFeatures property={property} />
       <Description text={property.description} />

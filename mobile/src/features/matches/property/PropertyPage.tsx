@@ -16,7 +16,7 @@ import { HomeSketch } from '../HomeSketch';
 import { PhotoHero } from './PhotoHero';
 import { PropertyHeader } from './PropertyHeader';
 
-const HERO = { heightPerWidth: 0.86, shortest: 280, tallest: 420 };
+const HERO = { heightPerWidth: 0.86, shortest: 280, tallest: 420, withoutPhotos: 240 };
 const BODY_OVERLAP = 20;
 /** The share of the scroll by which the photos lag behind the body. */
 const PARALLAX = 0.4;
@@ -35,7 +35,8 @@ export function PropertyPage({ property, back, footer, children }: PropertyPageP
   const insets = useSafeAreaInsets();
   const { onScreenLayout, onFooterLayout } = useToastPosition();
   const hasPhotos = Boolean(property?.photos.length);
-  const heroHeight = Math.round(clamp(useWindowDimensions().width * HERO.heightPerWidth, HERO.shortest, HERO.tallest));
+  const photoHeight = Math.round(clamp(useWindowDimensions().width * HERO.heightPerWidth, HERO.shortest, HERO.tallest));
+  const heroHeight = property && !hasPhotos ? HERO.withoutPhotos : photoHeight;
 
   const isMotionReduced = useReducedMotion();
   const scrolled = useSharedValue(0);
@@ -63,7 +64,7 @@ export function PropertyPage({ property, back, footer, children }: PropertyPageP
           ) : hasPhotos ? (
             <PhotoHero photos={property.photos} />
           ) : (
-            <HomeSketch type={property.type} size={104} caption={t('matches.card.noPhotos')} className="flex-1" />
+            <HomeSketch type={property.type} size={80} caption={t('matches.card.noPhotos')} className="flex-1" />
           )}
         </Animated.View>
         <View className="gap-8 rounded-t-xl bg-page px-4 pb-8 pt-6" style={{ marginTop: -BODY_OVERLAP }}>

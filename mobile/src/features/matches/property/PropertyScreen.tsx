@@ -96,7 +96,7 @@ function MatchedHome({ match, banner }: PageProps): ReactNode {
           </Callout>
         )}
         <View className="flex-row flex-wrap items-center justify-between">
-          <SavePill match={match} />
+          <SavePill match={match} isQuiet />
           <ConnectWithNoteButton match={match} />
         </View>
         {match.saved && <PrivateNote id={match.id} note={match.saved.note} />}

@@ -37,9 +37,11 @@ export function WhyThisMatch({ match, timeframe }: { match: Match; timeframe: Ti
       <Card>
         <View>
           <Text size="title">{t('matches.why.total', { score: match.score, most: MAX_SCORE })}</Text>
-          <Text size="detail" colour="second">
-            {t(match.twoWay ? 'matches.why.twoWay' : 'matches.why.oneWay', { name: match.owner.firstName })}
-          </Text>
+          {match.twoWay && (
+            <Text size="detail" colour="second">
+              {t('matches.why.twoWay', { name: match.owner.firstName })}
+            </Text>
+          )}
         </View>
         {PARTS.map((part) => {
           const { points } = match.why[part];

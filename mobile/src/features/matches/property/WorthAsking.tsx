@@ -1,7 +1,7 @@
 import { questionsToAsk, readMustHaves, type Match } from '@movematch/domain';
 import type { ReactNode } from 'react';
 import { useTranslate } from '@/i18n';
-import { Card, IconLine, Section, Text, type IconName } from '@/ui';
+import { Card, IconLine, Section } from '@/ui';
 
 export function WorthAsking({ match, mustHaves }: { match: Match; mustHaves: string[] }): ReactNode {
   const t = useTranslate();
@@ -10,20 +10,14 @@ export function WorthAsking({ match, mustHaves }: { match: Match; mustHaves: str
   );
   return (
     <Section title={t('matches.ask.title')}>
-      <Checklist title={t('matches.ask.mustHaves')} icon="star-outline" lines={readMustHaves(mustHaves).questions} />
-      <Checklist title={t('matches.ask.questions')} icon="help-circle-outline" lines={questions} />
+      <Card>
+        {readMustHaves(mustHaves).questions.map((mustHave) => (
+          <IconLine key={mustHave} icon="star-outline" text={t('matches.ask.mustHave', { mustHave })} />
+        ))}
+        {questions.map((question) => (
+          <IconLine key={question} icon="help-circle-outline" text={question} />
+        ))}
+      </Card>
     </Section>
-  );
-}
-
-function Checklist({ title, icon, lines }: { title: string; icon: IconName; lines: string[] }): ReactNode {
-  if (lines.length === 0) return null;
-  return (
-    <Card>
-      <Text weight="semibold">{title}</Text>
-      {lines.map((line) => (
-        <IconLine key={line} icon={icon} text={line} />
-      ))}
-    </Card>
   );
 }

@@ -13,14 +13,15 @@ const present = (lines: (string | false)[]): string[] => lines.filter((line) => 
 
 function homeReasons({ why: { home }, property }: Match): string[] {
   const leeway = home.mayBeAboveTopPrice && i18n.t('matches.card.leeway');
+  const isLand = property.type === 'land';
+  const typeWanted = i18n.t(isLand ? 'matches.why.landWanted' : 'matches.why.typeWanted');
   if (home.points === MAX_POINTS.home) {
-    const isLand = property.type === 'land';
-    if (leeway) return [i18n.t(isLand ? 'matches.why.typeWanted' : 'matches.why.sizeFits'), leeway];
+    if (leeway) return [isLand ? typeWanted : i18n.t('matches.why.sizeFits'), leeway];
     return [i18n.t(isLand ? 'matches.why.landFits' : 'matches.why.homeFits')];
   }
   const count = Math.abs(home.bedsOutside);
   return present([
-    i18n.t(home.isTypeWanted ? 'matches.why.typeWanted' : 'matches.why.typeNotWanted'),
+    home.isTypeWanted ? typeWanted : i18n.t('matches.why.typeNotWanted'),
     count > 0 && i18n.t(home.bedsOutside > 0 ? 'matches.why.moreBeds' : 'matches.why.fewerBeds', { count }),
     home.price !== 'within' && i18n.t(`matches.why.price.${home.price}`),
     leeway,

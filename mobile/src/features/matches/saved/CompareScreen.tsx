@@ -6,10 +6,10 @@ import { useRead, useServerNow } from '@/api';
 import { useProfile } from '@/features/profile';
 import { useTranslate } from '@/i18n';
 import { HomePicture, homeTitle, Loaded, Screen, Text, Touchable } from '@/ui';
+import { HomeGone } from '../HomeGone';
 import { AnswerLine, useMyMustHaves } from '../MustHaves';
 import { useScaledWidth } from '../useScaledWidth';
 import { compareHomes, type Cell } from './comparison';
-import { NothingSaved } from './SavedHomesScreen';
 
 // Two columns and the edge of a third on a phone, which shows that there is more to the side.
 const COLUMN_WIDTH = 140;
@@ -26,7 +26,7 @@ export function CompareScreen(): ReactNode {
     <Screen back="/saved" title={t('matches.compare.title')} subtitle={t('matches.compare.caveat')}>
       <Loaded query={saved.data ? profile : { ...saved, data: undefined }}>
         {({ ownedProperty }: Profile) =>
-          matches.length > 0 ? <Columns mine={ownedProperty} matches={matches} /> : <NothingSaved />
+          matches.length > 0 ? <Columns mine={ownedProperty} matches={matches} /> : <HomeGone />
         }
       </Loaded>
     </Screen>

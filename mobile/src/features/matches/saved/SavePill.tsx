@@ -4,14 +4,14 @@ import { useTranslate } from '@/i18n';
 import { Pill } from '@/ui';
 import { saveHome, unsaveHome } from './actions';
 
-export function SavePill({ match: { id, saved } }: { match: Match }): ReactNode {
+export function SavePill({ match: { id, saved }, isQuiet }: { match: Match; isQuiet?: boolean }): ReactNode {
   const t = useTranslate();
   return (
     <Pill
       icon={saved ? 'bookmark' : 'bookmark-outline'}
       label={t(saved ? 'matches.saved.isSaved' : 'common.save')}
       selected={Boolean(saved)}
-      onPress={() => void (saved ? unsaveHome(id, saved.note) : saveHome(id))}
+      onPress={() => void (saved ? unsaveHome(id, saved.note) : saveHome(id, isQuiet))}
     />
   );
 }

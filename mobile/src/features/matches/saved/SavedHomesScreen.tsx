@@ -59,7 +59,7 @@ export function SavedHomesScreen(): ReactNode {
   );
 }
 
-export function NothingSaved(): ReactNode {
+function NothingSaved(): ReactNode {
   const t = useTranslate();
   return (
     <CentredMessage icon="bookmark-outline" title={t('matches.saved.empty')} message={t('matches.saved.emptyHelp')}>

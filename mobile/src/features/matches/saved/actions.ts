@@ -20,10 +20,12 @@ export function setSaved(id: string, saved: { note?: string } | null): Promise<v
 
 export const openNote = (id: string): void => router.push(`/saved/note/${id}`);
 
-export function saveHome(id: string): Promise<void> {
+/** `isQuiet` is for a screen that offers the note itself. */
+export function saveHome(id: string, isQuiet = false): Promise<void> {
+  const addNote = { label: i18n.t('matches.saved.addNote'), onPress: () => openNote(id) };
   return setSaved(id, {}).then(
-    () => toast(i18n.t('matches.saved.added'), { label: i18n.t('matches.saved.addNote'), onPress: () => openNote(id) }),
-    (failure: unknown) => toastProblem(failure, () => saveHome(id)),
+    () => (isQuiet ? undefined : toast(i18n.t('matches.saved.added'), addNote)),
+    (failure: unknown) => toastProblem(failure, () => saveHome(id, isQuiet)),
   );
 }
 

@@ -22,7 +22,7 @@ export function PhotoEditor(): ReactNode {
     <>
       <FieldFrame
         label={t('profile.photos.label')}
-        hint={t(room > 0 ? 'profile.photos.hint' : 'profile.photos.full', { max: MAX_PHOTOS })}
+        hint={t(room > 0 ? 'profile.photos.hint' : 'profile.photos.full', { max: MAX_PHOTOS, count: photos.length })}
         optional
       >
         <View className="flex-row flex-wrap gap-2 py-1">
