@@ -39,7 +39,7 @@ test("two members go from a viewing to We've moved, with a third as back-up buye
   test.slow();
   const { sue, bert, cleo, bertsChat, cleosChat } = await sellerAndTwoBuyers(server);
   const [seller, buyer] = [await openApp(sue, `/chat/${bertsChat}`), await openApp(bert, `/chat/${bertsChat}`)];
-  await expect(shown(seller, "for Bert's home")).toBeVisible();
+  await expect(shown(seller, 'for their home')).toBeVisible();
   await arrangeViewingInApp(buyer, seller);
 
   await make(cleo, cleosChat, { amountAud: 1_150_000, conditions: 'Subject to finance' });

@@ -1,8 +1,9 @@
 import { DAY_MS, formatDate, offerRoutes, plusDays, privacyRoutes, privacyStaffRoutes } from '@movematch/domain';
-import { connectPair, offerInput, type TestMember } from '@movematch/server/testing';
+import { connectPair, offerInput, sendText, type TestMember } from '@movematch/server/testing';
 import type { Page } from '@playwright/test';
 import { auditScreen } from '../support/audit';
 import { button, expect, field, goOffline, goOnline, shown, test } from '../support/fixtures';
+import { loseNextReply } from '../support/lostReply';
 import { savedOnDevice } from '../support/storage';
 
 const SETTLES = offerInput().settlementDate;
@@ -126,18 +127,35 @@ test("an unsent counter does not keep a purged member's conditions", async ({ se
   await expect.poll(() => savedOnDevice(page)).not.toContain('Private conditions');
 });
 
-test('an offer whose reply is lost is shown as sent, once', async ({ server, openApp }) => {
-  const { a, conversationId } = await connectPair(server);
-  const page = await openApp(a, `/chat/${conversationId}/offer`);
-  await page.route(`**/api/conversations/${conversationId}/offers`, async (route) => {
-    await route.fetch();
-    await route.abort();
-  });
+test('with no socket and lost replies, an offer and an acceptance each show as done, once', async ({
+  server,
+  openApp,
+}) => {
+  const { a, b, conversationId } = await connectPair(server);
+  const page = await openApp(a, '/terms');
+  await page.routeWebSocket(/socket\.io/, (socket) => socket.close());
+  await page.goto(`/chat/${conversationId}`);
+  await button(page, 'Make offer').click();
+  await loseNextReply(page, '**/offers');
   await fillOffer(page, '1.2m');
   await tickBox(page).click();
   await button(page, 'Send offer').click();
   await expect(card(page, 'Your offer')).toContainText('Open');
-  expect(await storedOffers(a, conversationId)).toHaveLength(1);
+  const [sent, ...repeats] = await storedOffers(a, conversationId);
+  expect(repeats).toEqual([]);
+
+  await b.call(offerRoutes.counter, { params: sent!, body: offerInput() });
+  const socket = await b.openSocket();
+  for (const text of ['One', 'Two', 'Three', 'Four']) await sendText(socket, conversationId, text);
+  await page.reload();
+  await button(page, /\$850,000 offer to answer/).click();
+  await button(page, 'Respond').click();
+  await loseNextReply(page, '**/accept');
+  await button(page, 'Accept (non-binding)').click();
+  await expect(shown(page, 'You accepted the offer.')).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(shown(page, 'Under offer to you')).toBeVisible();
+  await expect(shown(page, /offer to answer/)).toBeHidden();
 });
 
 test('a swap shows who pays and whether the dates line up, and ends with "Withdraw mine and counter"', async ({

@@ -12,6 +12,7 @@ import {
 import { auditScreen } from '../support/audit';
 import { openChatMenu } from '../support/chat';
 import { button, checkbox, expect, field, goOffline, goOnline, radio, shown, test } from '../support/fixtures';
+import { loseNextReply } from '../support/lostReply';
 import { savedOnDevice } from '../support/storage';
 import { arrangeViewingInApp, chooseTime, viewingCard } from '../support/viewings';
 
@@ -35,7 +36,9 @@ test('a viewing across two time zones, from proposal to calendar to cancellation
   await expect(shown(visitor, '8:30 am your time')).toBeVisible();
   await expect(shown(visitor, /You view Casey's home: .*9:00 am$/)).toBeVisible();
   await auditScreen(visitor, 'viewing-form');
+  await loseNextReply(visitor, '**/conversations/*/viewings');
   await button(visitor, 'Propose this time').click();
+  await expect(visitor).toHaveURL(`/chat/${id}`);
   await expect(viewingCard(visitor)).toContainText(/10:30 am Brisbane time8:30 am your time.*Waiting for Blair/);
   await expect(viewingCard(owner)).toContainText(/10:30 amAlex views your home/);
   await auditScreen(owner, 'viewing-proposed');
@@ -72,7 +75,6 @@ test('a viewing across two time zones, from proposal to calendar to cancellation
   await expect(shown(owner, /You're offline. Check your connection/)).toBeVisible();
   await goOnline(owner);
   await button(owner, 'Try again').click();
-  await button(owner, 'Yes, cancel it').click();
   await expect(viewingCard(visitor)).toContainText('Blair cancelled it.');
   await expect(viewingCard(visitor)).not.toContainText('Invented Parade');
 
@@ -82,6 +84,8 @@ test('a viewing across two time zones, from proposal to calendar to cancellation
   await chooseTime(visitor, viewingTime(9));
   await field(visitor, 'Your street address').fill('3 Invented Lane');
   await button(visitor, 'Propose this time').click();
+  await button(owner, 'Back').click();
+  await button(owner, /^Alex T\..*Your home, Viewing time to answer/).click();
   const invitation = viewingCard(owner).filter({ hasText: "You view Alex's home" });
   await expect(invitation).toContainText('You get the address once the time is confirmed');
   await button(invitation, 'Accept this time').click();
@@ -135,6 +139,18 @@ test("shared details fill the agents' brief, and leave the other's device when t
 
   await button(seller, 'Take back: Phone').click();
   await expect(shown(buyer, /From Blair: phone/)).toHaveCount(2);
+
+  // Shared again with its reply lost, and then unticked: it must not stay shared.
+  await expect(button(seller, 'Take back: Phone')).toBeHidden();
+  await button(seller, 'Change what I share').click();
+  await checkbox(seller, /phone number$/).click();
+  await field(seller, 'Phone').fill('0491 570 006');
+  await loseNextReply(seller, '**/details');
+  await button(seller, 'Save what I share').click();
+  await expect(shown(seller, /^We didn't hear back/)).toBeVisible();
+  await expect(shown(buyer, /Seller's phone/)).toBeVisible();
+  await checkbox(seller, /phone number$/).click();
+  await button(seller, 'Save what I share').click();
   await expect(shown(buyer, /0491/)).toHaveCount(0);
   await expect.poll(() => savedOnDevice(buyer)).toContain('Australia/Perth');
   expect(await savedOnDevice(buyer)).not.toMatch(/Invented Street|Blair Invented|0491 570|Pat Lee/);

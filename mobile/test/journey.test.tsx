@@ -6,7 +6,7 @@ import { ExpoRoot, router } from 'expo-router';
 import { act, fireEvent, getMockContext, render, screen } from 'expo-router/testing-library';
 import { shareAsync } from 'expo-sharing';
 import { colorScheme } from 'nativewind';
-import { Platform, StyleSheet } from 'react-native';
+import { Platform, Share, StyleSheet } from 'react-native';
 import { PALETTES, TYPE_SCALE } from '@/theme/tokens';
 import { camera } from './device/camera';
 import './device/network';
@@ -105,6 +105,17 @@ async function verify() {
   });
 }
 
+async function saveHome() {
+  await tap('Save', 'checkbox');
+  await tap('Add a note');
+  await fill({ 'Your note': 'Ask about the roof' });
+  await tap('Save');
+  await tap('Saved');
+  await control('Edit note');
+  await see('Ask about the roof');
+  await tap('Back');
+}
+
 async function connect() {
   await tap(/House in Cottesloe/);
   await see(/Blair T\./);
@@ -157,6 +168,21 @@ async function offer(conversationId: string) {
   await see('Accepted (non-binding)');
 }
 
+async function shareDetails(conversationId: string) {
+  await tap('More options');
+  await tap(/Details and brief$/);
+  await tap('Share my details');
+  await tap(/Share my phone number$/, 'checkbox');
+  await fill({ Phone: '0491 570 006' });
+  await tap('Save what I share');
+  await control('Take back: Phone');
+  expect(await onServer('neighbourReadsDetails', conversationId)).toMatchObject({ phone: '0491 570 006' });
+
+  const shareSheet = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+  await tap('Share brief');
+  expect(shareSheet.mock.lastCall![0].message).toMatch(/^NON-BINDING.*12 Invented Street.*\$1,200,000/s);
+}
+
 async function finishMove() {
   await tap(/^My move/);
   await tap(/Viewed/, 'checkbox');
@@ -198,6 +224,12 @@ async function lookAround() {
   act(() => router.back());
 }
 
+async function signIn({ email, password }: { email: string; password: string }) {
+  await tap('Sign in');
+  await fill({ Email: email, Password: password });
+  await tap('Sign in');
+}
+
 async function signOut() {
   await tap('Settings');
   await tap('Sign out');
@@ -210,10 +242,12 @@ test('a new member goes from sign-up to moving day', async () => {
   await signUp();
   await onboard();
   await verify();
+  await saveHome();
   const conversationId = await connect();
   await chat(conversationId);
   await view();
   await offer(conversationId);
+  await shareDetails(conversationId);
   await lookAround();
   await tap('Move team', 'tab');
   await finishMove();
@@ -224,10 +258,7 @@ test('a new member goes from sign-up to moving day', async () => {
 
 test('staff sign in and enlarge an ID photo, which is never cached', async () => {
   await onServer('addApplicant', 'Pat Applicant');
-  const { email, password } = await onServer('addAccount', 'admin');
-  await tap('Sign in');
-  await fill({ Email: email, Password: password });
-  await tap('Sign in');
+  await signIn(await onServer('addAccount', 'admin'));
   await tap(/Verification queue/);
   await tap(/^Pat /);
   await tap('Enlarge Selfie');
@@ -238,10 +269,7 @@ test('staff sign in and enlarge an ID photo, which is never cached', async () =>
 });
 
 test('the last member joins a circle, which opens its chats and shows on My move', async () => {
-  const { email, password } = await onServer('addMemberInvitedToCircle');
-  await tap('Sign in');
-  await fill({ Email: email, Password: password });
-  await tap('Sign in');
+  await signIn(await onServer('addMemberInvitedToCircle'));
   await tap(/An invitation to a move circle/);
   await see('You are invited: 2 of 3 have joined');
   await tap("I'm interested");
@@ -256,4 +284,24 @@ test('the last member joins a circle, which opens its chats and shows on My move
   await tap('Leave this circle');
   await tap('Yes, leave');
   await see(/^This circle is not going ahead/);
+});
+
+test('a seller connects with a buyer, answers their offer and finds the sale on My move', async () => {
+  await signIn(await onServer('addSeller'));
+  await tap(/buyers? for my home$/);
+  await tap(/Blair T\./);
+  await see('Blair may want to buy');
+  await tap('Connect');
+  await control(/^Withdraw/);
+  const { conversationId } = await onServer('neighbourConnects', require('@/auth').currentUser.get().id);
+  await onServer('neighbourOffers', conversationId!);
+
+  act(() => router.dismissAll());
+  await see('Needs your answer');
+  await tap(/An offer from Blair T\./);
+  await tap('Respond');
+  await tap('Accept (non-binding)');
+  await tap(/My move$/);
+  await tap(/Agents appointed/, 'checkbox');
+  await see('Sign the contract for your sale');
 });

@@ -22,3 +22,15 @@ export function trueOutcomeOf<Input, Result>(
     }
   };
 }
+
+/** After a lost reply, `find` looks once for what the change would have left. The failure stands if it finds nothing. */
+export function orFindResult<Result>(
+  sending: Promise<Result>,
+  find: () => Promise<Result | undefined>,
+): Promise<Result> {
+  return sending.catch(async (failure: unknown) => {
+    const found = failure instanceof NoReply ? await find().catch(() => undefined) : undefined;
+    if (found === undefined) throw failure;
+    return found;
+  });
+}

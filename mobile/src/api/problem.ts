@@ -26,8 +26,8 @@ export class Problem extends Error {
 
 /** The request left and no answer of our server's came back, so it may or may not have been carried out. */
 export class NoReply extends Problem {
-  constructor(code: LocalCode) {
-    super(code, i18n.t(`common.errors.${code}`));
+  constructor(code: LocalCode, message: string = i18n.t(`common.errors.${code}`)) {
+    super(code, message);
   }
 }
 
@@ -44,14 +44,16 @@ function hasTimedOut({ code, config }: AxiosError): boolean {
   return code === 'ETIMEDOUT' || Date.now() >= (config?.timesOutAt ?? Infinity);
 }
 
+/** A change that got no answer says so, since "You're offline" would claim that it was not carried out. */
 export function toProblem(error: unknown): Problem {
   if (error instanceof Problem) return error;
   if (!isAxiosError(error)) return localProblem('unexpected');
-  if (!error.response) return new NoReply(hasTimedOut(error) ? 'timeout' : 'offline');
+  const doubt = error.config?.tokens && error.config.method !== 'get' ? i18n.t('forms.noReply') : undefined;
+  if (!error.response) return new NoReply(hasTimedOut(error) ? 'timeout' : 'offline', doubt);
 
   // A proxy's error page is not one of our errors.
   const body = errorBodySchema.safeParse(error.response.data).data;
-  if (!body) return new NoReply('unexpected');
+  if (!body) return new NoReply('unexpected', doubt);
   // The API's own summary names fields by their keys, which mean nothing to a member.
   const message = Object.values(body.fields ?? {})[0] ?? body.message;
   return new Problem(body.code as ErrorCode, message, body.fields, body.details);

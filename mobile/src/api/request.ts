@@ -5,10 +5,12 @@ import {
   type Route,
   type RouteInput,
   type RouteOutput,
+  type Topic,
 } from '@movematch/domain';
 import { onlineManager } from '@tanstack/react-query';
 import { create, isAxiosError, type AxiosRequestConfig } from 'axios';
 import { config } from '@/config';
+import { observable } from '@/lib';
 import { localProblem, sessionEnded, toProblem } from './problem';
 import { noteServerTime } from './serverClock';
 import { uploadPart } from './uploadPart';
@@ -91,6 +93,13 @@ export function isServerReachable(): Promise<boolean> {
   );
 }
 
+const lastChange = observable<Topic | undefined>(undefined);
+
+/** Runs once a change of the member's under one of these topics has been answered, or has failed. */
+export function onOwnChange(topics: Topic[], listener: () => void): () => void {
+  return lastChange.subscribe(() => topics.some((topic) => topic === lastChange.get()) && listener());
+}
+
 /** Calls a route of the shared contract. It never queues, and fails only with a `Problem`. */
 export async function request<R extends Route>(
   route: R,
@@ -117,5 +126,7 @@ export async function request<R extends Route>(
     return route.response === 'image' ? (new Uint8Array(response.data as Uint8Array) as RouteOutput<R>) : response.data;
   } catch (error) {
     throw toProblem(error);
+  } finally {
+    if (route.method !== 'GET') lastChange.set(route.topic);
   }
 }

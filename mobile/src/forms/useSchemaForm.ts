@@ -10,11 +10,18 @@ import {
 } from 'react-hook-form';
 import type { z } from 'zod';
 import { draftStore } from '@/storage';
+import { readDraft, saveDraft } from './drafts';
 import { editsTo, mergeEdits, withEdits } from './edits';
 
+export interface ReopenedDraft {
+  isUnanswered: boolean;
+  discard: () => void;
+}
+
 export interface SchemaForm<Input extends FieldValues, Output> extends UseFormReturn<Input, unknown, Output> {
-  /** Set while the form shows what was typed on an earlier visit and never sent. For `DraftNotice`. */
-  discardDraft: (() => void) | undefined;
+  draftKey: string | undefined;
+  /** Set while the form shows what was typed on an earlier visit. For `DraftNotice`. */
+  reopenedDraft: ReopenedDraft | undefined;
   /** What to save: the newest stored values, with only this form's edits made to them. */
   mergedInto: (newest: unknown) => Input;
   /** Gives a top-level field a starting value that arrived late. It is no edit, and never replaces what was typed. */
@@ -32,32 +39,30 @@ export function useSchemaForm<Input extends FieldValues, Output>(
   draftKey?: string,
 ): SchemaForm<Input, Output> {
   const opened = useRef(defaults);
-  const [draft, setDraft] = useState(() => (draftKey ? editsTo(defaults, draftStore.read(draftKey)) : undefined));
+  const [draft, setDraft] = useState(() => (draftKey ? readDraft(draftKey) : undefined));
+  const [edits] = useState(() => editsTo(defaults, draft?.edits));
   const form = useForm<Input, unknown, Output>({
     resolver: (values, ...rest) => zodResolver(typeof schema === 'function' ? schema(values) : schema)(values, ...rest),
-    defaultValues: withEdits(defaults, draft),
+    defaultValues: withEdits(defaults, edits),
     mode: 'onTouched',
   });
 
   const { subscribe } = form;
   useEffect(() => {
     if (!draftKey) return undefined;
-    const save = ({ values }: { values: Input }): void => {
-      const edits = editsTo(opened.current, values);
-      if (edits) draftStore.write(draftKey, edits);
-      else draftStore.remove(draftKey);
-    };
+    const save = ({ values }: { values: Input }): void => saveDraft(draftKey, editsTo(opened.current, values));
     return subscribe({ formState: { values: true }, callback: save });
   }, [subscribe, draftKey]);
 
-  const discardDraft = (): void => {
+  const discard = (): void => {
     form.reset(opened.current, { keepFieldsRef: true });
     if (draftKey) draftStore.remove(draftKey);
     setDraft(undefined);
   };
   return {
     ...form,
-    discardDraft: draft ? discardDraft : undefined,
+    draftKey,
+    reopenedDraft: draft && edits ? { isUnanswered: draft.isUnanswered, discard } : undefined,
     mergedInto: (newest) => mergeEdits(opened.current, form.getValues(), newest),
     prefill(name, value) {
       opened.current = { ...opened.current, [name]: value };

@@ -4,6 +4,7 @@ import { get, useFormState, type FieldValues, type Path, type UseFormReturn } fr
 import { Problem, toProblem } from '@/api';
 import { i18n } from '@/i18n';
 import { toastProblem } from '@/ui';
+import { sendingDraft } from './drafts';
 
 export interface Submission {
   submit: () => Promise<void>;
@@ -14,7 +15,7 @@ export interface Submission {
 
 /** Validates, sends, and puts the server's complaints beside their fields. What was typed always stays. */
 export function useSubmission<Input extends FieldValues, Output>(
-  form: UseFormReturn<Input, unknown, Output>,
+  form: UseFormReturn<Input, unknown, Output> & { draftKey?: string },
   send: (values: Output) => Promise<unknown>,
 ): Submission {
   const isOpen = useRef(true);
@@ -25,7 +26,7 @@ export function useSubmission<Input extends FieldValues, Output>(
 
   const attempt = async (values: Output): Promise<void> => {
     try {
-      await send(values);
+      await sendingDraft(form.draftKey, () => send(values));
     } catch (failure) {
       // The member left while it was under way, and would otherwise take it as done.
       if (!isOpen.current) return toastProblem(failure, () => attempt(values));

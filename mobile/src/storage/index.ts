@@ -8,7 +8,6 @@ export {
   openStoresFor,
   outboxStore,
   photoQueueStore,
-  SHARED_FILES_FOLDER,
   wipeStores,
 } from './stores';
 export { waitingPhotos } from './waitingPhotos';

@@ -1,6 +1,7 @@
 // Runs in its own process: the real server, and the staff and other members that a test needs.
 import {
   circleRoutes,
+  detailsRoutes,
   matchIdOf,
   matchRoutes,
   offerRoutes,
@@ -14,6 +15,7 @@ import {
   addHomeowner,
   connectMembers,
   firstCircleOf,
+  offerInput,
   plainJpeg,
   sendText,
   startTestServer,
@@ -38,6 +40,10 @@ const commands = {
     for (let stranger = 0; stranger < 2; stranger++) await addHomeowner(server);
     await connectMembers(server, id, other.id);
     return { email, password, conversationId: await connectMembers(server, id, neighbour.id) };
+  },
+  async addSeller() {
+    const { email, password } = await addHomeowner(server);
+    return { email, password };
   },
   /** Ada, who is the last of three still to join. */
   async addMemberInvitedToCircle() {
@@ -66,6 +72,8 @@ const commands = {
     const { id, version } = (await neighbour.call(viewingRoutes.upcoming)).items[0]!;
     return neighbour.call(viewingRoutes.accept, { params: { id }, body: { version, address } });
   },
+  neighbourOffers: (id: string) => neighbour.call(offerRoutes.make, { params: { id }, body: offerInput() }),
+  neighbourReadsDetails: async (id: string) => (await neighbour.call(detailsRoutes.read, { params: { id } })).theirs,
   async neighbourAccepts(conversationId: string) {
     const [offer] = (await neighbour.call(offerRoutes.list, { params: { id: conversationId } })).items;
     return neighbour.call(offerRoutes.accept, { params: { id: offer!.id } });

@@ -15,6 +15,7 @@ import { Timeline } from './Timeline';
 import { useIsVerified } from './useInbox';
 import { useThread, useThreadField } from './useThread';
 import { VerifyPrompt } from './VerifyPrompt';
+import { WaitingOfferBar } from './WaitingOfferBar';
 import { nameOf } from './wording';
 
 export function ChatScreen(): ReactNode {
@@ -56,6 +57,7 @@ function Chat({ id }: { id: string }): ReactNode {
       pinned={
         <View className="gap-2 px-4 pb-1">
           <PinnedHome conversation={conversation} />
+          {conversation.waitingOffer && <WaitingOfferBar thread={thread} offer={conversation.waitingOffer} />}
           <SwapBanner conversationId={id} />
           <StaleBanner query={read} />
         </View>

@@ -4,12 +4,13 @@ import { memo, useSyncExternalStore, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useServerNow } from '@/api';
 import { useUser } from '@/auth';
-import { WaitingOfferLine, waitingOfferText } from '@/features/offers';
+import { useUpcomingViewings } from '@/features/viewings';
 import { useTranslate } from '@/i18n';
 import { CARD_SHADOW } from '@/theme';
-import { Avatar, CountDot, homeTitle, SkeletonBlock, Text, Touchable } from '@/ui';
+import { Avatar, CountDot, homeTitle, Icon, SkeletonBlock, Text, Touchable } from '@/ui';
 import { HomeThumb } from './HomeThumb';
 import { useEngine } from './useThread';
+import { waitsIn, type Wait } from './waits';
 import { nameOf, previewOf, shortAge } from './wording';
 
 const ROW = 'flex-row items-center gap-3 rounded-lg bg-card p-3';
@@ -18,7 +19,7 @@ export const InboxEntry = memo(function InboxEntry({ conversation }: { conversat
   const t = useTranslate();
   const engine = useEngine();
   const me = useUser();
-  const { id, other, pinnedProperty, unreadCount, lastMessage, waitingOffer } = conversation;
+  const { id, other, pinnedProperty, unreadCount, lastMessage } = conversation;
   const unsent = useSyncExternalStore(engine.outbox.unsent.subscribe, () => {
     const entries = engine.outbox.inConversation(id);
     return entries.find(({ refusal }) => refusal) ?? entries.at(-1);
@@ -28,15 +29,14 @@ export const InboxEntry = memo(function InboxEntry({ conversation }: { conversat
   const name = nameOf(conversation);
   const now = useServerNow();
   const age = shortAge(conversation.lastMessageAt, now);
-  const home = pinnedProperty && homeTitle(pinnedProperty);
+  const home = pinnedProperty && (pinnedProperty.ownerId === me.id ? t('chat.myHome') : homeTitle(pinnedProperty));
   const preview = unsent
     ? t(unsent.refusal ? 'chat.preview.notSent' : 'chat.preview.sending', { text: unsent.text })
     : previewOf(lastMessage, me.id);
-  const offer = waitingOffer && new Date(waitingOffer.expiresAt) > now ? waitingOffer : null;
+  const waits = waitsIn(conversation, useUpcomingViewings(), now);
+  const latestWait = unsent ? undefined : waits.find(({ isLatest }) => isLatest);
   const unread = isUnread && t('chat.unread', { count: unreadCount });
-  // The offer's own line says all that a preview of its card would.
-  const isOfferLatest = offer !== null && !unsent && lastMessage?.kind === 'offer' && lastMessage.offerId === offer.id;
-  const label = [name, unread, home, !isOfferLatest && preview, offer && waitingOfferText(offer), age];
+  const label = [name, unread, home, !latestWait && preview, ...waits.map(({ text }) => text), age];
 
   const open = (): void => {
     // The row has enough to draw the chat's header without waiting.
@@ -62,8 +62,8 @@ export const InboxEntry = memo(function InboxEntry({ conversation }: { conversat
           </Text>
         )}
         <View className="flex-row items-center gap-2">
-          {isOfferLatest ? (
-            <WaitingOfferLine offer={offer} />
+          {latestWait ? (
+            <WaitLine wait={latestWait} />
           ) : (
             <Text
               size="detail"
@@ -77,12 +77,24 @@ export const InboxEntry = memo(function InboxEntry({ conversation }: { conversat
           )}
           <CountDot count={unreadCount} />
         </View>
-        {offer && !isOfferLatest && <WaitingOfferLine offer={offer} />}
+        {waits.map((wait) => wait !== latestWait && <WaitLine key={wait.icon} wait={wait} />)}
       </View>
       {pinnedProperty && <HomeThumb home={pinnedProperty} />}
     </Touchable>
   );
 });
+
+function WaitLine({ wait: { icon, text, isForMe } }: { wait: Wait }): ReactNode {
+  const colour = isForMe ? 'action-ink' : 'second';
+  return (
+    <View className="shrink grow flex-row items-center gap-1">
+      <Icon name={icon} size={14} colour={colour} />
+      <Text size="detail" weight={isForMe ? 'semibold' : 'regular'} colour={colour} className="shrink">
+        {text}
+      </Text>
+    </View>
+  );
+}
 
 export function RowSkeletons(): ReactNode {
   return [0, 1, 2].map((row) => (

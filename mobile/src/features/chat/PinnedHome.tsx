@@ -2,6 +2,7 @@ import type { Conversation, HomeSummary } from '@movematch/domain';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useIsAgreedHere } from '@/features/offers';
 import { useTranslate } from '@/i18n';
 import { CARD_SHADOW } from '@/theme';
 import { bandText, Button, homeTitle, LARGEST_BAR_SCALE, Text, Touchable } from '@/ui';
@@ -16,13 +17,10 @@ function openHome(home: HomeSummary, { other, matchId }: Conversation): void {
 
 /** The home that the chat is about, and the way to make an offer. */
 export function PinnedHome({ conversation }: { conversation: Conversation }): ReactNode {
-  const t = useTranslate();
   const home = conversation.pinnedProperty;
+  const isAgreedHere = useIsAgreedHere(conversation.id, home?.id);
   if (!home) return null;
-  const owner = whoseHome(home, conversation);
-  const { homeState } = home;
-  const whose =
-    homeState === 'underOffer' || homeState === 'sold' ? t(`chat.homeState.${homeState}`, { whose: owner }) : owner;
+  const whose = whoseHome(home, conversation, isAgreedHere);
   return (
     <View style={CARD_SHADOW} className="flex-row items-center gap-2 rounded-lg bg-card p-2">
       <Touchable
@@ -66,7 +64,7 @@ function OfferButton({
       />
       {!isTheirsPinned && (
         <Text size="note" colour="second" className="text-center" {...IN_BAR}>
-          {t('chat.offerIsFor', { name: other?.firstName })}
+          {t('chat.offerIsFor')}
         </Text>
       )}
     </View>

@@ -1,10 +1,13 @@
-import { chatRoutes, type Conversation } from '@movematch/domain';
+import { chatRoutes, type Conversation, type Topic } from '@movematch/domain';
 import { useEffect } from 'react';
-import { usePages, useRead, type PagedRead } from '@/api';
+import { onOwnChange, refreshTopics, usePages, useRead, type PagedRead } from '@/api';
 import { useUser } from '@/auth';
 import { useServerEvent } from '@/socket';
 import { removeRow, showMessage, showReceipt } from './inboxCache';
 import { engineOf } from './liveEngine';
+
+/** Changes that add a line to a chat, or close it. */
+const SHOWN_IN_CHATS: Topic[] = ['offers', 'viewings', 'details', 'sales', 'safety'];
 
 export function useIsVerified(): boolean {
   return useUser().verificationStatus === 'verified';
@@ -24,7 +27,14 @@ export function useChatSync(): void {
   useServerEvent('message.read', (receipt) => showReceipt(receipt, id));
   useServerEvent('conversation.blocked', ({ conversationId }) => removeRow(conversationId));
   useEffect(() => {
-    if (isVerified) engineOf(id).start();
+    if (!isVerified) return undefined;
+    const engine = engineOf(id);
+    engine.start();
+    // These go by HTTP, which can get through while the socket is down, or dead and not yet known to be.
+    return onOwnChange(SHOWN_IN_CHATS, () => {
+      engine.catchUp();
+      void refreshTopics('conversations', 'notices');
+    });
   }, [id, isVerified]);
 }
 

@@ -9,8 +9,14 @@ export function nameOf({ other }: Pick<Conversation, 'other'>): string {
   return memberName(other);
 }
 
-export function whoseHome(home: HomeSummary, { other }: Conversation): string {
-  return home.ownerId === other?.id ? i18n.t('chat.theirHome', { name: other.firstName }) : i18n.t('chat.myHome');
+/** "Bob's home", "Bob's home, under offer" or, when the sale is between these two, "Under offer to you". */
+export function whoseHome({ ownerId, homeState }: HomeSummary, { other }: Conversation, isAgreedHere: boolean): string {
+  const isTheirs = ownerId === other?.id;
+  const name = other?.firstName;
+  const whose = isTheirs ? i18n.t('chat.theirHome', { name }) : i18n.t('chat.myHome');
+  if (homeState === 'forSale') return whose;
+  if (isAgreedHere && name) return i18n.t(`chat.agreed.${homeState}.${isTheirs ? 'toMe' : 'toThem'}`, { name });
+  return i18n.t(`chat.homeState.${homeState}`, { whose });
 }
 
 export function clockTime(instant: string): string {

@@ -5,10 +5,9 @@ import { useWindowDimensions, View } from 'react-native';
 import { useServerNow } from '@/api';
 import { useUser } from '@/auth';
 import { useTranslate } from '@/i18n';
-import { Button, Card, Tag, Text } from '@/ui';
+import { Button, Card, homeTitle, Tag, Text } from '@/ui';
 import { OfferSheet } from './OfferSheet';
-
-import { comparedBy, lookOf, timeLeft } from './wording';
+import { lookOf, otherPartyName, timeLeft } from './wording';
 
 /** Two fit across a phone, and one with large text. */
 const LEAST_WIDTH = 160;
@@ -23,7 +22,7 @@ export function OfferColumn({ offer }: { offer: Offer }): ReactNode {
   const terms = termsOf(offer);
   const status = offerStatusAt(offer, now);
   const { tone, icon, label } = lookOf(offer, status);
-  const title = comparedBy(offer, myId);
+  const title = otherPartyName(offer, myId);
 
   return (
     <View
@@ -35,6 +34,11 @@ export function OfferColumn({ offer }: { offer: Offer }): ReactNode {
       <Card className="grow">
         <View>
           <Text weight="semibold">{title}</Text>
+          {offer.home && offer.buyer?.id === myId && (
+            <Text size="note" colour="second">
+              {homeTitle(offer.home)}
+            </Text>
+          )}
           {terms && <Text size="title">{formatAud(terms.amountAud)}</Text>}
         </View>
         {terms && <Fact label={t('offers.card.settlement')} value={formatDate(terms.settlementDate)} />}

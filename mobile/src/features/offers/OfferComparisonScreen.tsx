@@ -8,8 +8,7 @@ import { useTranslate } from '@/i18n';
 import { formatDay } from '@/lib';
 import { Button, CentredMessage, PagedList, Row, RowGroup, Screen, Text } from '@/ui';
 import { OfferColumn } from './OfferColumn';
-
-import { comparedBy, lookOf } from './wording';
+import { lookOf, otherPartyName } from './wording';
 
 const agreedThenDearest = (a: Offer, b: Offer): number =>
   Number(isAgreed(b)) - Number(isAgreed(a)) || (b.amountAud ?? 0) - (a.amountAud ?? 0);
@@ -67,7 +66,7 @@ function EarlierOffer({ offer }: { offer: Offer }): ReactNode {
   return (
     <RowGroup>
       <Row
-        label={[amount, comparedBy(offer, useUser().id)].filter(Boolean).join(', ')}
+        label={[amount, otherPartyName(offer, useUser().id)].filter(Boolean).join(', ')}
         detail={[label, formatDay(offer.closedAt ?? offer.createdAt)].join(', ')}
         onPress={() => router.push(`/chat/${offer.conversationId}`)}
       />

@@ -1,12 +1,4 @@
-import {
-  formatAud,
-  formatDate,
-  isAgreed,
-  offerStatusAt,
-  termsOf,
-  type Conversation,
-  type Offer,
-} from '@movematch/domain';
+import { formatAud, formatDate, offerStatusAt, termsOf, type Conversation, type Offer } from '@movematch/domain';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useServerNow } from '@/api';
@@ -19,7 +11,7 @@ import { ConfirmationCard } from './ConfirmationCard';
 import { OpenOfferNotice } from './OpenOfferNotice';
 import { TermsCard } from './TermsCard';
 import { useOfferForm } from './useOfferForm';
-import { useOffers } from './useOffers';
+import { useIsAgreedHere } from './useOffers';
 import { nameOf, senderOf } from './wording';
 
 export function OfferForm({ conversation, parent }: { conversation: Conversation; parent?: Offer }): ReactNode {
@@ -35,8 +27,7 @@ export function OfferForm({ conversation, parent }: { conversation: Conversation
     (each) => each && each.ownerId !== myId,
   );
   const home = (parent ? parent.home : theirHome) ?? undefined;
-  const { current } = useOffers(conversation.id);
-  const isOursAlready = current.some((offer) => isAgreed(offer) && offer.propertyId === home?.id);
+  const isOursAlready = useIsAgreedHere(conversation.id, home?.id);
   const isBackUp = !parent && theirHome?.homeState === 'underOffer' && !isOursAlready;
   const parentTerms = parent && termsOf(parent);
 
@@ -71,7 +62,7 @@ export function OfferForm({ conversation, parent }: { conversation: Conversation
       back={`/chat/${conversation.id}`}
       footer={footer}
     >
-      <DraftNotice form={form} />
+      {(parent || !myOpenOffer) && <DraftNotice form={form} />}
       {isReplacingMine && !isLeaving && <OpenOfferNotice offer={myOpenOffer} isCountering={parent !== undefined} />}
       {isBackUp && <Callout tone="caution" message={t('offers.form.underOffer')} />}
       {home && (

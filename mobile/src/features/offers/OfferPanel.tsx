@@ -9,6 +9,7 @@ import { Button, Callout, Icon, Text, TONES } from '@/ui';
 import { NextSteps } from './NextSteps';
 import { OfferDetails } from './OfferDetails';
 import { OfferSheet } from './OfferSheet';
+import { useMove } from './useMove';
 import { lookOf, offerTitle, timeLeft } from './wording';
 
 /** A whole offer, tinted by its status, with whatever this member can do next. */
@@ -20,6 +21,8 @@ export function OfferPanel({ offer, showsWhenMade }: { offer: Offer; showsWhenMa
 
   const status = offerStatusAt(offer, now);
   const actions = offerActionsFor(offer, myId, now);
+  // Read ahead, so that the sheet opens with its warnings already in it.
+  useMove(actions.includes('accept'));
   const { tone, icon, label } = lookOf(offer, status);
   const { fill, colour } = TONES[tone];
   const title = offerTitle(offer, myId);

@@ -11,7 +11,7 @@ import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { refreshTopics, request, toProblem, useServerNow } from '@/api';
+import { orFindResult, refreshTopics, request, toProblem, useServerNow } from '@/api';
 import { useUser } from '@/auth';
 import { useProfile } from '@/features/profile';
 import { useTranslate } from '@/i18n';
@@ -28,16 +28,19 @@ const BUTTON_KINDS = { accept: 'primary', counter: 'secondary', decline: 'neutra
 
 async function sendAnswer(offerId: string, answer: Answer, replaceSaleId?: string): Promise<void> {
   const params = { id: offerId };
+  const { leadsTo } = OFFER_ACTIONS[answer];
+  const findAnswered = (): Promise<Offer | undefined> =>
+    request(offerRoutes.read, { params }).then((offer) => (offer.status === leadsTo ? offer : undefined));
   try {
     const sending =
       answer === 'accept'
         ? request(offerRoutes.accept, { params, body: { replaceSaleId } })
         : request(offerRoutes[answer], { params });
-    storeOffer(await sending);
+    storeOffer(await orFindResult(sending, findAnswered));
   } catch (failure) {
     void refreshTopics('offers');
     // A retry after a lost reply finds its own work already done.
-    if (toProblem(failure).details.status !== OFFER_ACTIONS[answer].leadsTo) throw failure;
+    if (toProblem(failure).details.status !== leadsTo) throw failure;
   } finally {
     void refreshTopics('sales');
   }
@@ -62,6 +65,8 @@ export function OfferSheet({ offer, onClose }: { offer: Offer; onClose: () => vo
   const act = (action: OfferAction): void => {
     if (isPending) return;
     if (action !== 'counter') return mutate(action);
+    // The form needs it, and it may have been read only as one of several.
+    storeOffer(offer);
     onClose();
     router.push(`/chat/${offer.conversationId}/offer?counter=${offer.id}`);
   };

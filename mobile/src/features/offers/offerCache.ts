@@ -1,8 +1,9 @@
-import { laterOfferCopy, offerRoutes, type Offer, type RouteOutput } from '@movematch/domain';
+import { laterOfferCopy, offerRoutes, saleRoutes, type Offer, type RouteOutput } from '@movematch/domain';
 import type { InfiniteData } from '@tanstack/react-query';
 import { isReading, keys, queryClient, refreshTopics, wasErased, type RequestInput } from '@/api';
 
 export type OfferPage = RouteOutput<typeof offerRoutes.list>;
+type ComparisonPage = RouteOutput<typeof saleRoutes.offers>;
 
 export function listInput(conversationId: string): RequestInput<typeof offerRoutes.list> {
   return { params: { id: conversationId }, query: { limit: 50 } };
@@ -41,6 +42,11 @@ export function storeOffer(offer: Offer): void {
   );
   queryClient.setQueryData<Offer>(keys.single(offerRoutes.read, { params: { id: offer.id } }), (held) =>
     held || !list ? laterOfferCopy(held, offer) : undefined,
+  );
+  queryClient.setQueriesData<InfiniteData<ComparisonPage>>(
+    { queryKey: keys.route(saleRoutes.offers), type: 'active' },
+    (held) =>
+      held && { ...held, pages: held.pages.map((page) => ({ ...page, current: replaced(page.current, offer) })) },
   );
   if (isReading('offers')) void refreshTopics('offers');
 }

@@ -1,4 +1,4 @@
-import { findSwap, offerRoutes, type Offer, type Swap } from '@movematch/domain';
+import { findSwap, isAgreed, offerRoutes, type Offer, type Swap } from '@movematch/domain';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { refreshTopics, usePages, useRead, type PagedRead, type Problem, useServerNow } from '@/api';
 import { useUser } from '@/auth';
@@ -29,6 +29,11 @@ export function useOffer(conversationId: string, offerId: string): OfferRead {
   const enabled = !listed && !query.isLoading;
   const { data, error, isPaused, refetch } = useRead(offerRoutes.read, { params: { id: offerId } }, { enabled });
   return listed ? { data: listed, error: null, isPaused: false, refetch } : { data, error, isPaused, refetch };
+}
+
+/** Whether it is these two members who have a sale of this home. */
+export function useIsAgreedHere(conversationId: string, homeId: string | undefined): boolean {
+  return useOffers(conversationId).current.some((offer) => isAgreed(offer) && offer.propertyId === homeId);
 }
 
 export function useSwap(conversationId: string): Swap | null {

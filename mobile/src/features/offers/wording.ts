@@ -14,7 +14,7 @@ import {
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { i18n } from '@/i18n';
 import { memberName } from '@/lib';
-import { homeTitle, type IconName, type Tone } from '@/ui';
+import { type IconName, type Tone } from '@/ui';
 
 const STATUS_LOOKS: Record<OfferStatus, { tone: Tone; icon: IconName }> = {
   open: { tone: 'info', icon: 'pricetag' },
@@ -61,10 +61,9 @@ export function offerName(offer: Offer, myId: string): string {
   return i18n.t('offers.named', { title, amount: formatAud(offer.amountAud), home: homeInSentence(offer.home) });
 }
 
-/** What tells offers apart: a seller's by their buyers, and a buyer's by their homes. */
-export function comparedBy(offer: Offer, myId: string): string {
-  if (offer.seller?.id === myId) return memberName(offer.buyer);
-  return offer.home ? homeTitle(offer.home) : i18n.t('offers.card.homeGone');
+/** The other party, who tells offers apart: two homes can both be a "House in Cottesloe". */
+export function otherPartyName({ buyer, seller }: Offer, myId: string): string {
+  return memberName(seller?.id === myId ? buyer : seller);
 }
 
 /** "$850,000 for the villa in Cottesloe, settling on 6 Apr 2027" */

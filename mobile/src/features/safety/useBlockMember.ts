@@ -1,6 +1,6 @@
 import { safetyRoutes } from '@movematch/domain';
 import { router, type Href } from 'expo-router';
-import { eraseReads, useAction } from '@/api';
+import { eraseReads, orFindResult, useAction } from '@/api';
 import { useTranslate } from '@/i18n';
 import { useWhenInFront } from '@/lib';
 import { ask, toast, toastProblem } from '@/ui';
@@ -33,8 +33,12 @@ export function useBlockMember({
       eraseReads(member.id);
       whenInFront(() => router.dismissTo(leaveFor));
     };
-    const send = (): Promise<void> =>
-      block.mutateAsync({ params: { id: member.id } }).then(finish, (failure: unknown) => toastProblem(failure, send));
+    const sendOnce = (): Promise<unknown> => block.mutateAsync({ params: { id: member.id } });
+    const send = (): Promise<void> => {
+      // The question has closed, and nothing else on the screen shows that this is under way.
+      toast(t('safety.block.sending', { name }));
+      return orFindResult(sendOnce(), sendOnce).then(finish, (failure: unknown) => toastProblem(failure, send));
+    };
 
     const isSure = await ask({
       title: t('safety.block.title', { name }),

@@ -10,7 +10,7 @@ import { goBack, haptics, memberName, useWhenInFront } from '@/lib';
 import { draftStore } from '@/storage';
 import { Callout, Card, Screen, Text } from '@/ui';
 import { AddressField, addressSchema, useAsksAddress, WhenFields, whenSchema } from './fields';
-import { changeViewing, useUpcomingViewings } from './useViewings';
+import { changeViewing, findProposal, useUpcomingViewings } from './useViewings';
 import { ViewingCard } from './ViewingCard';
 
 interface ProposalProps {
@@ -59,7 +59,7 @@ function ProposalForm({ conversation: { id, other }, homes, first }: FormProps):
     draftKey,
   );
   const submission = useSubmission(form, async (body) => {
-    await changeViewing(request(viewingRoutes.propose, { params: { id }, body }));
+    await changeViewing(request(viewingRoutes.propose, { params: { id }, body }), () => findProposal(id, body));
     haptics.sent();
     draftStore.remove(draftKey);
     whenInFront(() => goBack(`/chat/${id}`));
@@ -82,7 +82,7 @@ function ProposalForm({ conversation: { id, other }, homes, first }: FormProps):
       back={`/chat/${id}`}
       footer={!showsArranged && <SubmitButton label={t('viewings.form.send')} submission={submission} />}
     >
-      <DraftNotice form={form} />
+      {!showsArranged && <DraftNotice form={form} />}
       <Card>
         <ChoiceField control={control} name="homeId" label={t('viewings.form.home')} options={options} />
       </Card>

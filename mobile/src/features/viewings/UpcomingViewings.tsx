@@ -1,16 +1,11 @@
-import { isUpcoming, type Viewing } from '@movematch/domain';
+import { isUpcoming } from '@movematch/domain';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useServerNow } from '@/api';
 import { useTranslate } from '@/i18n';
 import { Row, RowGroup } from '@/ui';
-import { storeViewing, useUpcomingViewings } from './useViewings';
+import { useUpcomingViewings } from './useViewings';
 import { whenText, whoViewsWhat } from './wording';
-
-function open(viewing: Viewing): void {
-  storeViewing(viewing);
-  router.push(`/viewing/${viewing.id}`);
-}
 
 /** Draws nothing when there are none. */
 export function UpcomingViewings(): ReactNode {
@@ -26,7 +21,7 @@ export function UpcomingViewings(): ReactNode {
           icon="calendar-outline"
           label={whenText(viewing)}
           detail={`${whoViewsWhat(viewing)}\n${t(`viewings.status.${viewing.status}`)}`}
-          onPress={() => open(viewing)}
+          onPress={() => router.push(`/viewing/${viewing.id}`)}
         />
       ))}
     </RowGroup>

@@ -8,7 +8,7 @@ import { useTranslate } from '@/i18n';
 import { haptics } from '@/lib';
 import { saveFile } from '@/storage';
 import { ask, Button, useToastedTask } from '@/ui';
-import { changeViewing } from './useViewings';
+import { changeViewing, findViewing } from './useViewings';
 import { otherName } from './wording';
 
 /** One filled button for the likely answer, and quiet ways out. */
@@ -19,11 +19,13 @@ export function ViewingActions({ viewing }: { viewing: Viewing }): ReactNode {
     const { fileName, text } = await request(viewingRoutes.calendar, { params: { id } });
     await saveFile(fileName, text, 'calendar');
   });
-  const cancel = useToastedTask(async () => {
+  const cancel = useToastedTask(() =>
+    changeViewing(request(viewingRoutes.cancel, { params: { id } }), () => findViewing(id, 'cancelled')),
+  );
+  const askThenCancel = async (): Promise<void> => {
     const question = t('viewings.cancelQuestion', { returnObjects: true, name: otherName(viewing) });
-    if (await ask({ ...question, destructive: true }))
-      await changeViewing(request(viewingRoutes.cancel, { params: { id } }));
-  });
+    if (await ask({ ...question, destructive: true })) cancel.run();
+  };
 
   if (!other || status === 'past' || (status === 'cancelled' && !cancelledBy)) return null;
   if (status === 'lapsed' || status === 'cancelled') {
@@ -43,7 +45,7 @@ export function ViewingActions({ viewing }: { viewing: Viewing }): ReactNode {
         />
       )}
       <Button kind="plain" label={t('viewings.suggest')} onPress={() => router.push(`/viewing/${id}/time`)} />
-      <Button kind="plain" label={t('viewings.cancel')} busy={cancel.isBusy} onPress={cancel.run} />
+      <Button kind="plain" label={t('viewings.cancel')} busy={cancel.isBusy} onPress={askThenCancel} />
     </View>
   );
 }
@@ -54,7 +56,8 @@ function AcceptButton({ viewing: { id, conversationId, role, version } }: { view
   const myAddress = useSharedDetails(conversationId).data?.mine.address;
   // A retry must answer the time that was on screen at the tap, not one that has come since.
   const accept = useToastedTask(async (seenVersion: number) => {
-    await changeViewing(request(viewingRoutes.accept, { params: { id }, body: { version: seenVersion } }));
+    const sending = request(viewingRoutes.accept, { params: { id }, body: { version: seenVersion } });
+    await changeViewing(sending, () => findViewing(id, 'confirmed'));
     haptics.agreed();
   });
   const press = (): void =>

@@ -2,7 +2,7 @@ import { isUpcoming, viewingRoutes, wallTimeIn, type Viewing } from '@movematch/
 import { useLocalSearchParams } from 'expo-router';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { z } from 'zod';
-import { request, serverNow, toProblem, useRead } from '@/api';
+import { request, serverNow, toProblem } from '@/api';
 import { withoutRefused } from '@/features/details';
 import { DraftNotice, SubmitButton, useSchemaForm, useSubmission } from '@/forms';
 import { useTranslate } from '@/i18n';
@@ -11,9 +11,9 @@ import { draftStore } from '@/storage';
 import { Button, Card, Loaded, Screen, Text } from '@/ui';
 import { ClashWarning } from './ClashWarning';
 import { AddressField, addressSchema, useAsksAddress, WhenFields, whenSchema } from './fields';
-import { changeViewing } from './useViewings';
+import { changeViewing, useViewing } from './useViewings';
 import { ViewingCard, ViewingTime } from './ViewingCard';
-import { otherName, whenText } from './wording';
+import { otherName, whenText, whoViewsWhat } from './wording';
 
 interface ViewingScreenProps {
   openChat?: (conversationId: string) => void;
@@ -24,7 +24,7 @@ interface ViewingScreenProps {
 export function ViewingScreen({ openChat, form }: ViewingScreenProps): ReactNode {
   const t = useTranslate();
   const { id } = useLocalSearchParams<{ id: string }>();
-  const read = withoutRefused(useRead(viewingRoutes.read, { params: { id } }));
+  const read = withoutRefused(useViewing(id));
   if (form && read.data && isUpcoming(read.data, serverNow())) return form(read.data);
   return (
     <Screen title={t('viewings.title')} back="/chats">
@@ -94,6 +94,7 @@ function TimeForm({ viewing }: { viewing: Viewing }): ReactNode {
   return (
     <Screen
       title={t('viewings.suggest')}
+      subtitle={whoViewsWhat(viewing)}
       back={`/chat/${conversationId}`}
       footer={<SubmitButton label={t('viewings.form.sendSuggestion')} submission={submission} />}
     >

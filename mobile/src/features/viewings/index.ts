@@ -2,3 +2,4 @@ export { ConfirmViewingScreen, SuggestTimeScreen, ViewingScreen } from './Viewin
 export { ProposeViewingScreen } from './ProposeViewingScreen';
 export { UpcomingViewings } from './UpcomingViewings';
 export { ViewingInChat } from './ViewingInChat';
+export { useUpcomingViewings } from './useViewings';

@@ -30,10 +30,15 @@ export const chat = {
     sending: 'Waiting to send: {{text}}',
     notSent: "A message wasn't sent",
   },
+  waits: {
+    theirOffer: '{{amount}} offer to answer',
+    myOffer: 'Your offer: {{amount}}',
+    viewing: 'Viewing time to answer',
+  },
   messages: 'Messages',
   beginning: {
     title: "You're connected",
-    message: 'Ask about the home, or arrange a visit. Never send money or bank details through chat.',
+    message: 'Ask about the home. Never send money or bank details through chat.',
   },
   gap: "Some messages here haven't loaded yet.",
   older: { offline: 'Earlier messages will load when you reconnect.', retry: 'Load earlier messages' },
@@ -68,8 +73,12 @@ export const chat = {
     },
   },
   makeOffer: 'Make offer',
-  offerIsFor: "for {{name}}'s home",
+  offerIsFor: 'for their home',
   homeState: { underOffer: '{{whose}}, under offer', sold: '{{whose}}, sold' },
+  agreed: {
+    underOffer: { toMe: 'Under offer to you', toThem: 'Under offer to {{name}}' },
+    sold: { toMe: 'Sold to you', toThem: 'Sold to {{name}}' },
+  },
   menu: {
     open: 'More options',
     offers: 'Offer history',

@@ -19,12 +19,11 @@ export const offers = {
     seller: 'Your home is under offer to another buyer, so this offer is a back-up.',
   },
   named: '{{title}}: {{amount}} for the {{home}}',
-  waiting: { forMe: '{{amount}} offer to answer', forThem: 'Your {{amount}} offer is waiting' },
   outlook: {
     datePassed: 'Its settlement date has passed, so it needs new terms. Counter with a new date.',
     underOffer: "This home is under offer to someone else. You can't accept unless the seller calls that sale off.",
     newTerms: 'Accepting replaces the terms that the two of you agreed before.',
-    secondPurchase: 'You are already buying a home. Accepting gives you two, until you call one off.',
+    secondPurchase: 'You are already buying a home. Accepting adds this one, and calls nothing off.',
     chooseFirst: 'You have accepted more than one offer on your home. Choose between them in My move first.',
     replaces:
       'Your home is under offer to {{name, fullStop}} Accepting calls that sale off, and they are told. This changes nothing in any contract signed outside {{app}}.',

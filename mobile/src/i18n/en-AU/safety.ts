@@ -3,9 +3,10 @@ export const safety = {
   block: {
     title: 'Block {{name}}?',
     message:
-      "You will disappear from each other's matches and chats, and any open offers between you will be withdrawn. This can't be undone.",
+      "You will disappear from each other's matches and chats. Any open offer, viewing or sale between you will be called off. This can't be undone.",
     confirm: 'Block',
     action: 'Block {{name}}',
+    sending: 'Blocking {{name}}…',
     done: 'You have blocked {{name}}.',
   },
   report: {

@@ -42,6 +42,11 @@ export class ChatEngine {
     if (this.ports.connection.socket.connected) this.#handlers.connect();
   }
 
+  /** Fetches whatever the socket has not brought. */
+  catchUp(): void {
+    this.#catchUp.request();
+  }
+
   /** For good: the next session makes a new engine. */
   stop(): void {
     this.#isStopped = true;

@@ -8,7 +8,7 @@ import {
   type DetailsChange,
 } from '@movematch/domain';
 import { useLocalSearchParams } from 'expo-router';
-import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { refreshTopics, request, storeRead, useRead } from '@/api';
@@ -76,10 +76,15 @@ function ShareForm({ id, details }: { id: string; details: ConversationDetails }
     address: startOf('address'),
     agent: mine.sharesAgent,
   });
+  // A save whose reply was lost may have changed these, so they are sent even once they are back as they began.
+  const sentFields = useRef<string[]>([]);
   const submission = useSubmission(form, async (chosen) => {
     // Only what changed here, so that nothing taken back on another device is shared again.
     const before = { ...mine, agent: mine.sharesAgent };
-    const changed = Object.entries(chosen).filter(([field, value]) => value !== before[field as keyof typeof chosen]);
+    const changed = Object.entries(chosen).filter(
+      ([field, value]) => value !== before[field as keyof typeof chosen] || sentFields.current.includes(field),
+    );
+    sentFields.current = changed.map(([field]) => field);
     const body: DetailsChange = Object.fromEntries(changed);
     storeRead(detailsRoutes.read, { params: { id } }, await request(detailsRoutes.change, { params: { id }, body }));
     void refreshTopics('details');

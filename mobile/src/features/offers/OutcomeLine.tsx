@@ -1,9 +1,7 @@
-import { formatAud, type WaitingOffer } from '@movematch/domain';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useUser } from '@/auth';
-import { i18n } from '@/i18n';
-import { Icon, Text } from '@/ui';
+import { Text } from '@/ui';
 import { useOffer } from './useOffers';
 import { offerName } from './wording';
 
@@ -27,23 +25,6 @@ export function OutcomeLine({ conversationId, offerId, text }: OutcomeLineProps)
           {offerName(offer, myId)}
         </Text>
       )}
-    </View>
-  );
-}
-
-export function waitingOfferText({ isForMe, amountAud }: WaitingOffer): string {
-  return i18n.t(isForMe ? 'offers.waiting.forMe' : 'offers.waiting.forThem', { amount: formatAud(amountAud) });
-}
-
-/** For a row in the list of chats. */
-export function WaitingOfferLine({ offer }: { offer: WaitingOffer }): ReactNode {
-  const colour = offer.isForMe ? 'action-ink' : 'second';
-  return (
-    <View className="shrink grow flex-row items-center gap-1">
-      <Icon name={offer.isForMe ? 'pricetag' : 'pricetag-outline'} size={14} colour={colour} />
-      <Text size="detail" weight={offer.isForMe ? 'semibold' : 'regular'} colour={colour} className="shrink">
-        {waitingOfferText(offer)}
-      </Text>
     </View>
   );
 }
