@@ -49,6 +49,11 @@ export type User = z.infer<typeof userSchema>;
 export const personSchema = z.object({ id: z.string(), firstName: z.string(), lastInitial: z.string() });
 export type Person = z.infer<typeof personSchema>;
 
+/** Takes just those fields, from a member or from the columns of a table of members. */
+export function personOf<From extends Record<keyof Person, unknown>>(from: From): Pick<From, keyof Person> {
+  return { id: from.id, firstName: from.firstName, lastInitial: from.lastInitial };
+}
+
 /** "Margaret T.", or "Sukarno" for someone with one name. */
 export function displayName(person: Pick<Person, 'firstName' | 'lastInitial'>): string {
   return person.lastInitial ? `${person.firstName} ${person.lastInitial}.` : person.firstName;

@@ -24,6 +24,11 @@ export const pageQueryFields = {
   cursor: z.string().max(400, 'This cursor is not one that we gave out.').optional(),
 };
 
+export interface PageQuery {
+  limit: number;
+  cursor?: string;
+}
+
 /** A staff queue runs oldest first, so a short first page would leave out whatever has just arrived. */
 export const queueQueryFields = { ...pageQueryFields, limit: wholeNumber(1, MAX_PAGE_SIZE).default(MAX_PAGE_SIZE) };
 

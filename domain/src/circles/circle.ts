@@ -6,7 +6,6 @@ import { dayNumber, fromDayNumber, type CalendarDate } from '../values/dates';
 
 /** A `suggested` circle is stored nowhere. It is `forming` from the first member's joining until the last's. */
 export const CIRCLE_STATUSES = ['suggested', 'forming', 'formed', 'broken'] as const;
-export type CircleStatus = (typeof CIRCLE_STATUSES)[number];
 
 export const INVITATION_DAYS = 14;
 /** Circles that a member has joined and that still wait for others. */

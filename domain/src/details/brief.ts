@@ -10,7 +10,6 @@ const partySchema = z.object({
   phone: z.string().nullable(),
   agent: contactSchema.nullable(),
 });
-export type BriefParty = z.infer<typeof partySchema>;
 
 /** An active sale, with its current terms and whatever its two parties have shared with each other. */
 const briefSaleSchema = z.object({

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import type { HomeFacts } from '../profile/property';
-import { blankable, contactSchema, phoneSchema } from '../team/contacts';
+import { contactSchema, phoneSchema } from '../team/contacts';
 import { STATES } from '../values/states';
-import { line } from '../values/text';
+import { blankable, line } from '../values/text';
 
 const NOT_AN_ADDRESS = 'Enter the number and street, like 12 Wattle Street.';
 

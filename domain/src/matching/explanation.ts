@@ -100,7 +100,7 @@ export function totalOf({ home, area, time, finance }: ScoreParts): number {
 export const FIT_TESTS = ['type', 'beds', 'price', 'area', 'dates'] as const;
 export type FitTest = (typeof FIT_TESTS)[number];
 
-export function missesOf({ home, area, time }: ScoreParts): FitTest[] {
+function missesOf({ home, area, time }: ScoreParts): FitTest[] {
   const isMet: Record<FitTest, boolean> = {
     type: home.isTypeWanted,
     beds: home.bedsOutside === 0,

@@ -59,8 +59,7 @@ export const matchSchema = z.object({
 export type Match = z.infer<typeof matchSchema>;
 
 /** What an unverified member is sent. Any fact about the home would move with their own edits, and so give it away. */
-export const lockedMatchSchema = z.object({ locked: z.literal(true) });
-export type LockedMatch = z.infer<typeof lockedMatchSchema>;
+const lockedMatchSchema = z.object({ locked: z.literal(true) });
 
 export const matchCardSchema = z.discriminatedUnion('locked', [matchSchema, lockedMatchSchema]);
 export type MatchCard = z.infer<typeof matchCardSchema>;

@@ -55,7 +55,6 @@ export const memberRecordSchema = userSchema
 export type MemberRecord = z.infer<typeof memberRecordSchema>;
 
 export const memberFileSchema = memberRecordSchema.extend(listingSchema.shape);
-export type MemberFile = z.infer<typeof memberFileSchema>;
 
 /** The log holds ids. Names are looked up when it is read, and are null for anyone purged. */
 export const auditEntrySchema = z.object({

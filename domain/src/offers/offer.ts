@@ -8,7 +8,6 @@ export const OFFER_STATUSES = ['open', 'accepted', 'declined', 'countered', 'wit
 export type OfferStatus = (typeof OFFER_STATUSES)[number];
 
 export const SALE_STATUSES = ['active', 'calledOff', 'settled'] as const;
-export type SaleStatus = (typeof SALE_STATUSES)[number];
 
 /** The home as it was when the offer was made, with a band in place of its value. */
 export const offerHomeSchema = homeFactsSchema.extend({ id: z.string(), valueBand: valueBandSchema });

@@ -1,11 +1,5 @@
 import { z } from 'zod';
-import { emailSchema, line, plainText } from '../values/text';
-
-/** A field that may be left out, null or blank. All three are stored as null. */
-export function blankable<Output>(schema: z.ZodType<Output>): z.ZodDefault<z.ZodType<Output | null, string | null>> {
-  const blankToNull = (value: unknown): unknown => (typeof value === 'string' && !plainText(value) ? null : value);
-  return (z.preprocess(blankToNull, schema.nullable()) as z.ZodType<Output | null, string | null>).default(null);
-}
+import { blankable, emailSchema, line, plainText } from '../values/text';
 
 /** The number as a dialler wants it. The "(0)" in "+61 (0)8 ..." is written but never dialled. */
 export function dialNumber(phone: string): string {

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { instantSchema } from '../api/shapes';
-import { choice, paragraph } from '../values/text';
-import { AGENT_PURPOSES, assignedContactInputSchema, blankable, contactSchema, phoneSchema } from './contacts';
+import { blankable, choice, paragraph } from '../values/text';
+import { AGENT_PURPOSES, assignedContactInputSchema, contactSchema, phoneSchema } from './contacts';
 
 export const REQUEST_KINDS = ['broker', 'settlementFind', 'agentAssist'] as const;
 export type RequestKind = (typeof REQUEST_KINDS)[number];

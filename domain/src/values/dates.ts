@@ -42,18 +42,37 @@ export function formatDate(date: CalendarDate): string {
   return format(toLocalDate(date), 'd MMM yyyy');
 }
 
-const stateCalendars = new Map<State, Intl.DateTimeFormat>();
+/** What a clock on the wall shows. It names a moment only together with a zone. */
+export interface WallTime {
+  date: CalendarDate;
+  /** `HH:mm`, on the 24-hour clock. */
+  time: string;
+}
+
+const clocks = new Map<string, Intl.DateTimeFormat>();
+
+/** The clock in an IANA zone at this moment. Hermes names no offsets, so the digits are read from formatted text. */
+export function wallTimeIn(timeZone: string, moment: Date): WallTime {
+  const clock =
+    clocks.get(timeZone) ??
+    new Intl.DateTimeFormat('en-US', {
+      timeZone,
+      year: 'numeric',
+      month: '2-digit',
+      day: '2-digit',
+      hour: '2-digit',
+      minute: '2-digit',
+      hour12: false,
+    });
+  clocks.set(timeZone, clock);
+  const [month, day, year, hour, minute] = clock.format(moment).split(/\D+/);
+  // This format calls midnight 24.
+  return { date: `${year}-${month}-${day}`, time: `${String(Number(hour) % 24).padStart(2, '0')}:${minute}` };
+}
 
 /** A member's "today" is today in the state of their home. */
 export function todayIn(state: State, now: Date): CalendarDate {
-  let calendar = stateCalendars.get(state);
-  if (!calendar) {
-    const timeZone = STATE_TIME_ZONES[state];
-    calendar = new Intl.DateTimeFormat('en-US', { timeZone, year: 'numeric', month: '2-digit', day: '2-digit' });
-    stateCalendars.set(state, calendar);
-  }
-  const [month, day, year] = calendar.format(now).split('/');
-  return `${year}-${month}-${day}`;
+  return wallTimeIn(STATE_TIME_ZONES[state], now).date;
 }
 
 const MONTHS = 'january february march april may june july august september october november december'.split(' ');

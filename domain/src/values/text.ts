@@ -53,6 +53,12 @@ export function line(max: number, missing: string): z.ZodString {
   return exactText(max, missing).overwrite(tidyLine).min(1, missing);
 }
 
+/** A field that may be left out, null or blank. All three are stored as null. */
+export function blankable<Output>(schema: z.ZodType<Output>): z.ZodDefault<z.ZodType<Output | null, string | null>> {
+  const blankToNull = (value: unknown): unknown => (typeof value === 'string' && !plainText(value) ? null : value);
+  return (z.preprocess(blankToNull, schema.nullable()) as z.ZodType<Output | null, string | null>).default(null);
+}
+
 const squash = (text: string): string => text.replace(/[\s_-]+/g, '').toLowerCase();
 
 /** One of a fixed set, whatever its letter case and spacing. */

@@ -2,8 +2,8 @@ import { z } from 'zod';
 import { defineRoutes } from '../api/route';
 import { idParams, idSchema, MAX_PAGE_SIZE } from '../api/shapes';
 import { streetAddressSchema } from '../details/details';
-import { blankable } from '../team/contacts';
 import { calendarDateSchema } from '../values/dates';
+import { blankable } from '../values/text';
 import { timeOfDaySchema } from './times';
 import { viewingSchema } from './viewing';
 
@@ -12,7 +12,7 @@ const address = blankable(streetAddressSchema);
 const version = z.int('Send the version of the viewing that you last read.');
 
 /** By the clock at the home. */
-export const viewingTimeSchema = z.object(
+const viewingTimeSchema = z.object(
   { date: calendarDateSchema, time: timeOfDaySchema, address },
   'Send a date and a time.',
 );

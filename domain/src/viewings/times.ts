@@ -1,37 +1,9 @@
 import { format } from 'date-fns/format';
 import { z } from 'zod';
-import { DAY_MS, toLocalDate, type CalendarDate } from '../values/dates';
+import { DAY_MS, toLocalDate, wallTimeIn, type WallTime } from '../values/dates';
 import { lenient } from '../values/text';
 
-/** What a clock on the wall shows. It names a moment only together with a zone. */
-export interface WallTime {
-  date: CalendarDate;
-  /** `HH:mm`, on the 24-hour clock. */
-  time: string;
-}
-
 const twoDigits = (value: number): string => String(value).padStart(2, '0');
-
-const clocks = new Map<string | undefined, Intl.DateTimeFormat>();
-
-/** The clock in an IANA zone at this moment. Hermes names no offsets, so the digits are read from formatted text. */
-export function wallTimeIn(timeZone: string, moment: Date): WallTime {
-  const clock =
-    clocks.get(timeZone) ??
-    new Intl.DateTimeFormat('en-US', {
-      timeZone,
-      year: 'numeric',
-      month: '2-digit',
-      day: '2-digit',
-      hour: '2-digit',
-      minute: '2-digit',
-      hour12: false,
-    });
-  clocks.set(timeZone, clock);
-  const [month, day, year, hour, minute] = clock.format(moment).split(/\D+/);
-  // This format calls midnight 24.
-  return { date: `${year}-${month}-${day}`, time: `${twoDigits(Number(hour) % 24)}:${minute}` };
-}
 
 const asIfUtc = ({ date, time }: WallTime): number => Date.parse(`${date}T${time}:00Z`);
 

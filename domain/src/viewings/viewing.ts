@@ -2,14 +2,14 @@ import { z } from 'zod';
 import { personSchema } from '../accounts/user';
 import { instantSchema } from '../api/shapes';
 import { homeFactsSchema } from '../profile/property';
-import { DAY_MS, MINUTE_MS } from '../values/dates';
-import { formatTimeOfDay, formatWallTime, momentsOf, wallTimeIn, type WallTime } from './times';
+import { DAY_MS, MINUTE_MS, wallTimeIn, type WallTime } from '../values/dates';
+import { formatTimeOfDay, formatWallTime, momentsOf } from './times';
 import { zoneLabel } from './zones';
 
 export const VIEWING_MINUTES = 30;
 /** Two viewings that start closer together than this leave too little time to get from one to the other. */
-export const CLASH_MINUTES = 60;
-export const MAX_DAYS_TO_VIEWING = 180;
+const CLASH_MINUTES = 60;
+const MAX_DAYS_TO_VIEWING = 180;
 
 export const VIEWING_ROLES = ['owner', 'visitor'] as const;
 export type ViewingRole = (typeof VIEWING_ROLES)[number];

@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { MINUTE_MS } from '../values/dates';
-import { momentsOf, timeOfDaySchema, wallTimeIn } from './times';
+import { wallTimeIn } from '../values/dates';
+import { momentsOf, timeOfDaySchema } from './times';
 import { clashingViewings, formatViewingTime, viewingStart, viewingStatusAt, type Viewing } from './viewing';
 import { timeZoneOf, zoneLabel } from './zones';
 

@@ -3,9 +3,14 @@ import { idSchema } from '../api/shapes';
 import { audAmount } from '../values/money';
 import { lenient } from '../values/text';
 
-export const SALE_FIGURES = ['salePriceAud', 'loanOwingAud', 'sellingCostsAud'] as const;
-export const PURCHASE_FIGURES = ['purchasePriceAud', 'dutyAud', 'feesAud'] as const;
-export const WORKSHEET_FIGURES = [...SALE_FIGURES, ...PURCHASE_FIGURES] as const;
+export const WORKSHEET_FIGURES = [
+  'salePriceAud',
+  'loanOwingAud',
+  'sellingCostsAud',
+  'purchasePriceAud',
+  'dutyAud',
+  'feesAud',
+] as const;
 export type WorksheetFigure = (typeof WORKSHEET_FIGURES)[number];
 
 /** Null has not been filled in, which is not the same as $0. */

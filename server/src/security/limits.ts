@@ -1,4 +1,5 @@
 import { isIPv6 } from 'node:net';
+import { MINUTE_MS } from '@movematch/domain';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { inArray, lte, sql } from 'drizzle-orm';
 import { Address6 } from 'ip-address';
@@ -32,7 +33,7 @@ export function networkOf(ip: string): string {
   ).correctForm();
 }
 
-const resetTime = (now: Date, limit: Limit): Date => new Date(now.getTime() + limit.minutes * 60_000);
+const resetTime = (now: Date, limit: Limit): Date => new Date(now.getTime() + limit.minutes * MINUTE_MS);
 
 export function scaled(config: Config, max: number): number {
   return Math.ceil(max * config.RATE_LIMIT_SCALE);

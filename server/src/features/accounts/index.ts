@@ -20,7 +20,7 @@ export { sendNotice } from './notices';
 export { confirmationCode } from './email';
 export { hasName, setName } from './names';
 export { findResettable, issueResetCode } from './resetCodes';
-export { endSessions, startSession } from './sessions';
+export { startSession } from './sessions';
 export { createAccount, createAdmin } from './signIn';
 export { clearSuspension, markJoinsCircles, markPaused, markSuspended, markVerification } from './standing';
 export { readUser, setNotifications } from './user';

@@ -1,5 +1,5 @@
 import { randomInt } from 'node:crypto';
-import { APP_NAME, CODE_LENGTH, RESET_CODE_MINUTES } from '@movematch/domain';
+import { APP_NAME, CODE_LENGTH, MINUTE_MS, RESET_CODE_MINUTES } from '@movematch/domain';
 import { and, eq, gt, isNull } from 'drizzle-orm';
 import type { AppContext } from '../../context';
 import { transact, type Work } from '../../db/transaction';
@@ -22,7 +22,7 @@ export const hashCode = (ctx: AppContext, code: string): string => ctx.keys.sign
 
 async function storeCode(ctx: AppContext, userId: string, isMailed: boolean): Promise<IssuedCode> {
   const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
-  const expiresAt = new Date(ctx.clock.now().getTime() + RESET_CODE_MINUTES * 60_000);
+  const expiresAt = new Date(ctx.clock.now().getTime() + RESET_CODE_MINUTES * MINUTE_MS);
   await ctx.db.insert(resetCodes).values({ userId, codeHash: hashCode(ctx, code), isMailed, expiresAt });
   return { code, expiresAt };
 }

@@ -7,6 +7,6 @@ import { listStaffActions } from './service';
 export { recordStaffAction, recordStaffRead } from './service';
 
 export const auditFeature: Feature = {
-  endpoints: [handle(staffRoutes.auditLog, ({ ctx, query }) => listStaffActions(ctx, query.limit, query.cursor))],
+  endpoints: [handle(staffRoutes.auditLog, ({ ctx, query }) => listStaffActions(ctx, query))],
   memberData,
 };

@@ -1,4 +1,4 @@
-import type { AuditEntry, Page } from '@movematch/domain';
+import { MINUTE_MS, personOf, type AuditEntry, type Page, type PageQuery } from '@movematch/domain';
 import { and, eq, gt } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { AppContext } from '../../context';
@@ -22,7 +22,7 @@ export async function recordStaffAction(ctx: AppContext, action: StaffAction): P
   await ctx.db.insert(auditLog).values({ ...action, staffRef, at: ctx.clock.now() });
 }
 
-const ONE_READING_MS = 15 * 60_000;
+const ONE_READING_MS = 15 * MINUTE_MS;
 
 /** An open screen reads its record again whenever any queue changes, so repeats within a sitting make one entry. */
 export async function recordStaffRead(
@@ -41,13 +41,13 @@ export async function recordStaffRead(
 
 const staff = alias(users, 'staff');
 
-export async function listStaffActions(ctx: AppContext, limit: number, cursor?: string): Promise<Page<AuditEntry>> {
+export async function listStaffActions(ctx: AppContext, { limit, cursor }: PageQuery): Promise<Page<AuditEntry>> {
   const page = keyset('newest', auditLog.at, auditLog.id, cursor);
   const rows = await ctx.db
     .select({
       entry: auditLog,
-      staff: { id: staff.id, firstName: staff.firstName, lastInitial: staff.lastInitial, email: staff.email },
-      member: { id: users.id, firstName: users.firstName, lastInitial: users.lastInitial },
+      staff: { ...personOf(staff), email: staff.email },
+      member: personOf(users),
     })
     .from(auditLog)
     .leftJoin(staff, eq(staff.id, auditLog.staffId))

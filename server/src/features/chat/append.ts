@@ -89,8 +89,8 @@ function broadcast(ctx: AppContext, draft: Draft, row: StoredRow, message: Messa
 }
 
 /** Adds the acting member's message, and broadcasts it after commit. Only text raises a notice. */
-export async function appendMessage(work: ChatWork, conversation: { id: string }, content: Content): Promise<Message> {
-  const draft = { ...content, conversationId: conversation.id, senderId: work.me.id };
+export async function appendMessage(work: ChatWork, content: Content): Promise<Message> {
+  const draft = { ...content, conversationId: work.conversation.id, senderId: work.me.id };
   const sentAt = work.clock.now().toISOString();
   const row = theRow(await queryRows<StoredRow>(work.db, appendStatement(serialise([draft], sentAt))));
   const message = messageFrom(draft, row, sentAt);

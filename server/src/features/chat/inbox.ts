@@ -1,4 +1,4 @@
-import type { Conversation, Page } from '@movematch/domain';
+import type { Conversation, Page, PageQuery } from '@movematch/domain';
 import { and, eq, sql, sum, type SQL } from 'drizzle-orm';
 import type { AppContext } from '../../context';
 import { perDb, type Db } from '../../db/database';
@@ -83,7 +83,7 @@ const unreadQuery = perDb((db) => {
 export async function listConversations(
   ctx: AppContext,
   memberId: string,
-  { limit, cursor }: { limit: number; cursor?: string },
+  { limit, cursor }: PageQuery,
 ): Promise<Page<Conversation>> {
   const query = cursor === undefined ? firstPageQuery(ctx.db) : inboxQuery(ctx.db, undefined, cursor);
   const rows = await query.execute({ memberId, limit: limit + 1 });

@@ -40,17 +40,16 @@ export async function openConversation(
   return created.id;
 }
 
-/** Closes the pair's conversation and hides it from both. Returns its id, or null if they never connected. */
-export async function markBlocked(work: Work, oneId: string, otherId: string): Promise<string | null> {
+/** Closes the pair's conversation and hides it from both. */
+export async function markBlocked(work: Work, oneId: string, otherId: string): Promise<void> {
   const [blocked] = await work.db
     .update(conversations)
     .set({ blockedAt: sql`coalesce(${conversations.blockedAt}, ${work.clock.now().toISOString()})` })
     .where(isBetween([oneId, otherId]))
     .returning({ conversationId: conversations.id });
-  if (!blocked) return null;
+  if (!blocked) return;
 
   await work.db.delete(inboxEntries).where(eq(inboxEntries.conversationId, blocked.conversationId));
   work.afterCommit((ctx) => emitTo(ctx, [oneId, otherId], 'conversation.blocked', blocked));
   refreshScreens(work, [oneId, otherId], 'conversations');
-  return blocked.conversationId;
 }

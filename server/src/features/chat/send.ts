@@ -27,8 +27,7 @@ async function sendAlone(ctx: AppContext, senderId: string, frame: SendFrame): P
   try {
     return await actInConversation(ctx, senderId, frame.conversationId, async (work) => {
       const original = await findOriginal(work, senderId, frame);
-      if (!original)
-        return appendMessage(work, work.conversation, { kind: 'text', text: frame.text, clientId: frame.clientId });
+      if (!original) return appendMessage(work, { kind: 'text', text: frame.text, clientId: frame.clientId });
       if (mayBeUnheard(work, original))
         work.afterCommit((committed) => emitTo(committed, [work.other.id, senderId], 'message.new', original));
       return original;

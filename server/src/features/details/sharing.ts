@@ -54,7 +54,7 @@ export function changeDetails(
     const added = newlyShared(before, after);
     if (added.length === 0) return;
     await spend(work, DETAILS_SHARED, memberId);
-    await appendMessage(work, work.conversation, { kind: 'system', text: `Details shared: ${added.join(', ')}` });
+    await appendMessage(work, { kind: 'system', text: `Details shared: ${added.join(', ')}` });
   });
 }
 

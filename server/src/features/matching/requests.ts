@@ -80,7 +80,7 @@ export async function postNotes(
   const post = async (me: Member, other: Member, text: string | null): Promise<void> => {
     if (!text) return;
     const conversation = await requireParticipant(work, me.id, conversationId);
-    await appendMessage({ ...work, me, other, conversation }, conversation, { kind: 'text', text });
+    await appendMessage({ ...work, me, other, conversation }, { kind: 'text', text });
   };
   await post(work.other as Member, work.me, notes.theirs);
   await post(work.me, work.other as Member, notes.mine);

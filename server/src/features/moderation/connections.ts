@@ -1,4 +1,4 @@
-import { unlessFormer, type Page, type PastConnection } from '@movematch/domain';
+import { personOf, unlessFormer, type Page, type PageQuery, type PastConnection } from '@movematch/domain';
 import { and, eq } from 'drizzle-orm';
 import type { AppContext } from '../../context';
 import { keyset } from '../../db/keyset';
@@ -30,18 +30,17 @@ export async function conversationBetween(ctx: AppContext, oneId: string, otherI
 export async function listPastConnections(
   ctx: AppContext,
   memberId: string,
-  { limit, cursor }: { limit: number; cursor?: string },
+  { limit, cursor }: PageQuery,
 ): Promise<Page<PastConnection>> {
   const page = keyset('newest', conversations.createdAt, conversations.id, cursor);
-  const { id, firstName, lastInitial, status } = users;
   const rows = await ctx.db
     .select({
       conversationId: conversations.id,
       createdAt: conversations.createdAt,
-      partner: { id, firstName, lastInitial, status },
+      partner: { ...personOf(users), status: users.status },
     })
     .from(conversations)
-    .innerJoin(users, eq(id, partnerOf(memberId)))
+    .innerJoin(users, eq(users.id, partnerOf(memberId)))
     .where(and(conversationsOf(memberId), page.where))
     .orderBy(...page.orderBy)
     .limit(limit + 1);

@@ -1,4 +1,12 @@
-import { MAX_PAGE_SIZE, MAX_SEQ, seqSchema, type Evidence, type Page, type ReportedNote } from '@movematch/domain';
+import {
+  MAX_PAGE_SIZE,
+  MAX_SEQ,
+  seqSchema,
+  type Evidence,
+  type Page,
+  type PageQuery,
+  type ReportedNote,
+} from '@movematch/domain';
 import { and, desc, eq, lt } from 'drizzle-orm';
 import type { AppContext } from '../../context';
 import { Refusal } from '../../errors';
@@ -25,7 +33,7 @@ export async function readEvidence(
   ctx: AppContext,
   staffId: string,
   reportId: string,
-  { limit, cursor }: { limit: number; cursor?: string },
+  { limit, cursor }: PageQuery,
 ): Promise<Page<Evidence> & { connectNotes: ReportedNote[] }> {
   const before = cursor === undefined ? MAX_SEQ : decodeCursor(seqSchema, cursor);
   const { conversationId, hasEvidence, reportedId, reporterId } = await readReport(ctx, reportId);

@@ -1,4 +1,11 @@
-import type { Page, ParsedInput, ReportReview, ReportStatus, staffRoutes } from '@movematch/domain';
+import {
+  personOf,
+  type Page,
+  type ParsedInput,
+  type ReportReview,
+  type ReportStatus,
+  type staffRoutes,
+} from '@movematch/domain';
 import { and, eq, exists, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { AppContext } from '../../context';
@@ -31,7 +38,7 @@ async function selectReviews(
       hasNotes: exists(notes).mapWith(Boolean),
       row: reports,
       reported: { id, firstName, lastInitial, role, status, suspendedAt },
-      reporter: { id: reporter.id, firstName: reporter.firstName, lastInitial: reporter.lastInitial },
+      reporter: personOf(reporter),
     })
     .from(reports)
     .innerJoin(users, eq(users.id, reports.reportedId))

@@ -1,4 +1,4 @@
-import type { Totals } from '@movematch/domain';
+import { MINUTE_MS, type Totals } from '@movematch/domain';
 import { sql } from 'drizzle-orm';
 import { perServer, type AppContext } from '../../context';
 import { queryRows } from '../../db/database';
@@ -12,7 +12,7 @@ import { sales } from '../sales/tables';
 
 /** Up to here, counting takes a few milliseconds and is done for every request. */
 export const MEMBERS_COUNTED_LIVE = 2000;
-const KEPT_MS = 10 * 60_000;
+const KEPT_MS = 10 * MINUTE_MS;
 
 const stateAt = perServer<{ latest?: Totals; counting?: Promise<Totals> }>(() => ({}));
 

@@ -71,10 +71,10 @@ export async function setOfferStatus(work: ChatWork, offerId: string, action: Of
 export async function tellOtherParty(
   work: ChatWork,
   kind: NoticeKind,
-  content: Parameters<typeof appendMessage>[2],
+  content: Parameters<typeof appendMessage>[1],
 ): Promise<void> {
   const { me, other, conversation } = work;
-  await appendMessage(work, conversation, content);
+  await appendMessage(work, content);
   const about = { otherId: me.id, conversationId: conversation.id, recordId: content.offerId };
   await recordNotice(work, other.id, kind, { ...about, isInChat: true });
   work.afterCommit((ctx) => sendNotice(ctx, other, me, { kind: 'offer', conversationId: conversation.id }));

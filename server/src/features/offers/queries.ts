@@ -1,4 +1,4 @@
-import type { Offer, offerRoutes, RouteOutput } from '@movematch/domain';
+import type { Offer, offerRoutes, PageQuery, RouteOutput } from '@movematch/domain';
 import { and, eq, inArray, or } from 'drizzle-orm';
 import type { AppContext } from '../../context';
 import { keyset } from '../../db/keyset';
@@ -37,7 +37,7 @@ export async function listOffers(
   ctx: AppContext,
   memberId: string,
   conversationId: string,
-  { limit, cursor }: { limit: number; cursor?: string },
+  { limit, cursor }: PageQuery,
 ): Promise<RouteOutput<typeof offerRoutes.list>> {
   const conversation = await requireParticipant(ctx, memberId, conversationId);
   const { where } = keyset('newest', offers.createdAt, offers.id, cursor);

@@ -1,4 +1,12 @@
-import { offerStatusAt, termsOf, unlessFormer, type Offer, type Person, type UserStatus } from '@movematch/domain';
+import {
+  offerStatusAt,
+  personOf,
+  termsOf,
+  unlessFormer,
+  type Offer,
+  type Person,
+  type UserStatus,
+} from '@movematch/domain';
 import { and, desc, eq, inArray, ne, or, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { AppContext } from '../../context';
@@ -35,7 +43,7 @@ interface JoinedOffer extends Pick<Offer, 'sale' | 'isBackUp'> {
 /** Offers also go out over sockets, where no schema filters them. */
 function shown(party: Party): Person | null {
   const member = unlessFormer(party);
-  return member && { id: member.id, firstName: member.firstName, lastInitial: member.lastInitial };
+  return member && personOf(member);
 }
 
 function present({ row, parent, sale, ...joined }: JoinedOffer, now: Date): Offer {
@@ -74,13 +82,8 @@ export async function loadOffers(ctx: AppContext, where: SQL | undefined, limit:
   const rows = await ctx.db
     .select({
       row: offers,
-      buyer: { id: buyers.id, firstName: buyers.firstName, lastInitial: buyers.lastInitial, status: buyers.status },
-      seller: {
-        id: sellers.id,
-        firstName: sellers.firstName,
-        lastInitial: sellers.lastInitial,
-        status: sellers.status,
-      },
+      buyer: { ...personOf(buyers), status: buyers.status },
+      seller: { ...personOf(sellers), status: sellers.status },
       parent: { id, amountAud, settlementDate, conditions },
       sale: { id: sales.id, status: sales.status },
       isBackUp: isBehindAnotherBuyer,

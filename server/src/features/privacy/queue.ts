@@ -1,4 +1,5 @@
 import {
+  personOf,
   purgeDate,
   type Deletion,
   type Page,
@@ -52,7 +53,7 @@ export function selectEntries(
   return ctx.db
     .select({
       deletion: deletions,
-      member: { id: users.id, firstName: users.firstName, lastInitial: users.lastInitial },
+      member: personOf(users),
       isAccountOpen: sql<boolean>`${isNotNull(users.id)} and ${isNull(users.deletionRequestedAt)}`,
       hasOpenReport: sql<boolean>`${openReports} > 0`,
     })

@@ -5,7 +5,7 @@ import type { FinanceFollower } from './save';
 import { followSuburbFile } from './suburbs';
 
 export { setJoinsCircles } from './circleChoice';
-export { homeDetailColumns, loadPublicHomes, toPublicProperty, type HomeRow } from './homes';
+export { homeDetailColumns, loadPublicHomes, toPublicProperty } from './homes';
 export { loadHomeSummaries } from './homeSummaries';
 export { dropPhoto, listPhotos, storePhoto } from './photos';
 export { hasMovedOut, isCurrentHomeOf, markHome, setProgress } from './progress';

@@ -1,4 +1,4 @@
-import type { PhotoSize } from '@movematch/domain';
+import { CHATTING_STATUSES, type PhotoSize } from '@movematch/domain';
 import { and, eq, inArray, notExists, or, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { AppContext } from '../../context';
@@ -11,7 +11,6 @@ import { linkSecondsLeft, type PhotoLink } from './photoLinks';
 import { photos } from './tables';
 
 const [owner, viewer] = [alias(users, 'owner'), alias(users, 'viewer')];
-const UNRESTRICTED = ['active', 'paused'] as const;
 
 const visiblePhotoQuery = perDb((db) => {
   const blockBetween = db
@@ -24,12 +23,12 @@ const visiblePhotoQuery = perDb((db) => {
       ),
     );
   const maySee = and(
-    inArray(owner.status, UNRESTRICTED),
-    inArray(viewer.status, UNRESTRICTED),
+    inArray(owner.status, CHATTING_STATUSES),
+    inArray(viewer.status, CHATTING_STATUSES),
     notExists(blockBetween),
   );
   // Staff judge reports, so neither a suspension nor a block hides a photo from them.
-  const isStaff = and(eq(viewer.role, 'admin'), inArray(viewer.status, UNRESTRICTED));
+  const isStaff = and(eq(viewer.role, 'admin'), inArray(viewer.status, CHATTING_STATUSES));
   return db
     .select({ id: photos.id, userId: photos.userId })
     .from(photos)

@@ -1,4 +1,4 @@
-import type { MoveHalfName, RouteOutput, saleRoutes } from '@movematch/domain';
+import type { MoveHalfName, PageQuery, RouteOutput, saleRoutes } from '@movematch/domain';
 import { and, eq, ne, or, sql, type SQL } from 'drizzle-orm';
 import type { AppContext } from '../../context';
 import { keyset } from '../../db/keyset';
@@ -26,7 +26,7 @@ export async function listMoveOffers(
   ctx: AppContext,
   memberId: string,
   half: MoveHalfName,
-  { limit, cursor }: { limit: number; cursor?: string },
+  { limit, cursor }: PageQuery,
 ): Promise<RouteOutput<typeof saleRoutes.offers>> {
   const isMine = and(offersIn(half, memberId), isUnblocked);
   const page = keyset('newest', offers.createdAt, offers.id, cursor);

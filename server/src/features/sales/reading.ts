@@ -1,4 +1,12 @@
-import { SALE_STEPS, termsOf, type Page, type Sale, type SaleRole, type StepTick } from '@movematch/domain';
+import {
+  SALE_STEPS,
+  termsOf,
+  type Page,
+  type PageQuery,
+  type Sale,
+  type SaleRole,
+  type StepTick,
+} from '@movematch/domain';
 import { and, eq, inArray, or, sql, type SQL } from 'drizzle-orm';
 import type { AppContext } from '../../context';
 import { keyset } from '../../db/keyset';
@@ -31,7 +39,7 @@ export async function loadSales(
   ctx: AppContext,
   memberId: string,
   where: SQL | undefined,
-  { limit, cursor }: { limit: number; cursor?: string },
+  { limit, cursor }: PageQuery,
 ): Promise<Sale[]> {
   const page = keyset('newest', sales.startedAt, sales.id, cursor);
   const rows = await ctx.db
@@ -74,11 +82,7 @@ export async function readSale(ctx: AppContext, memberId: string, saleId: string
   return theRow(await loadSales(ctx, memberId, eq(sales.id, saleId), { limit: 1 }));
 }
 
-export async function listSales(
-  ctx: AppContext,
-  memberId: string,
-  { limit, cursor }: { limit: number; cursor?: string },
-): Promise<Page<Sale>> {
+export async function listSales(ctx: AppContext, memberId: string, { limit, cursor }: PageQuery): Promise<Page<Sale>> {
   const rows = await loadSales(ctx, memberId, undefined, { limit: limit + 1, cursor });
   return pageOf(rows, limit, (sale) => [sale.startedAt, sale.id]);
 }

@@ -30,7 +30,7 @@ test('a restore ends again each sale and move that has ended since', async () =>
     steps: await db.select().from(saleSteps),
     profiles: await db.select().from(profiles).orderBy(profiles.userId),
   });
-  for (const _ of ['once', 'again']) {
+  for (let run = 0; run < 2; run++) {
     await carryOverEndings(restored.ctx, newer.ctx.db);
     expect(await stateOf(restored)).toEqual(await stateOf(newer));
   }

@@ -1,4 +1,4 @@
-import type { FinanceMode, NewRequest, Page, TeamRequest } from '@movematch/domain';
+import type { FinanceMode, NewRequest, Page, PageQuery, TeamRequest } from '@movematch/domain';
 import { and, eq } from 'drizzle-orm';
 import type { AppContext } from '../../context';
 import { keyset } from '../../db/keyset';
@@ -27,7 +27,7 @@ import { teamRequests } from './tables';
 export async function listRequests(
   ctx: AppContext,
   memberId: string,
-  { limit, cursor }: { limit: number; cursor?: string },
+  { limit, cursor }: PageQuery,
 ): Promise<Page<TeamRequest>> {
   const { where, orderBy } = keyset('newest', teamRequests.createdAt, teamRequests.id, cursor);
   const rows = await ctx.db

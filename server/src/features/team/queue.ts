@@ -2,6 +2,7 @@ import {
   QUEUE_COUNT_CAP,
   REQUEST_STATUSES,
   type Page,
+  type PageQuery,
   type QueuedRequest,
   type RequestCounts,
   type RequestKind,
@@ -59,7 +60,7 @@ export async function withMemberFacts(ctx: AppContext, rows: RequestRow[]): Prom
 
 export async function readQueue(
   ctx: AppContext,
-  query: QueueFilter & { limit: number; cursor?: string },
+  query: QueueFilter & PageQuery,
 ): Promise<Page<QueuedRequest> & { counts: RequestCounts }> {
   const { where, orderBy } = keyset('oldest', teamRequests.createdAt, teamRequests.id, query.cursor);
   const [rows, counts] = await Promise.all([

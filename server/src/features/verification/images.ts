@@ -1,4 +1,4 @@
-import { IDENTITY_IMAGES, type IdentityImage } from '@movematch/domain';
+import { IDENTITY_IMAGES, MINUTE_MS, type IdentityImage } from '@movematch/domain';
 import { eq, lte } from 'drizzle-orm';
 import type { AppContext } from '../../context';
 import type { Work } from '../../db/transaction';
@@ -8,7 +8,7 @@ import { seal, unseal } from '../../security/sealing';
 import { imageDisposals } from './tables';
 
 /** Far longer than storing two images takes, so that only an upload cut short by a crash is swept. */
-const UPLOAD_GRACE_MS = 10 * 60_000;
+const UPLOAD_GRACE_MS = 10 * MINUTE_MS;
 
 interface Submission {
   id: string;

@@ -1,4 +1,5 @@
 import {
+  personOf,
   routeUrl,
   verificationStaffRoutes,
   type IdentityImage,
@@ -26,9 +27,8 @@ async function selectReviews(
   orderBy: SQL[] = [],
   limit = 1,
 ): Promise<SealedCheck[]> {
-  const { id, firstName, lastInitial, email } = users;
   const rows = await ctx.db
-    .select({ row: verifications, member: { id, firstName, lastInitial, email }, rejections: rejectionCount })
+    .select({ row: verifications, member: { ...personOf(users), email: users.email }, rejections: rejectionCount })
     .from(verifications)
     .innerJoin(users, eq(users.id, verifications.userId))
     .where(where)

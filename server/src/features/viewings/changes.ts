@@ -35,7 +35,7 @@ export const asIRead = (work: ChatWork, row: ViewingRow): Viewing =>
 /** Follows every change that a member makes. The line counts as unread, which is how one who was away finds out. */
 export async function announceViewing(work: ChatWork, event: ViewingEvent, row: ViewingRow): Promise<Viewing> {
   refreshScreens(work, [row.ownerId, row.visitorId], 'viewings');
-  await appendMessage(work, work.conversation, { kind: 'system', ...lineOf(event, row) });
+  await appendMessage(work, { kind: 'system', ...lineOf(event, row) });
   const about = { otherId: work.me.id, conversationId: row.conversationId, recordId: row.id };
   await recordNotice(work, work.other.id, NOTICES[event], { ...about, isInChat: true });
   return asIRead(work, row);

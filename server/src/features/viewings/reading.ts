@@ -1,6 +1,7 @@
 import {
   MAX_PAGE_SIZE,
   MINUTE_MS,
+  personOf,
   unlessFormer,
   VIEWING_MINUTES,
   viewingStatusAt,
@@ -44,7 +45,7 @@ export async function loadViewings(ctx: AppContext, memberId: string, where?: SQ
   const query = ctx.db
     .select({
       row: viewings,
-      other: { id: users.id, firstName: users.firstName, lastInitial: users.lastInitial, status: users.status },
+      other: { ...personOf(users), status: users.status },
     })
     .from(viewings)
     .leftJoin(users, eq(users.id, otherId))
