@@ -13,6 +13,16 @@ import './device/network';
 import { onServer, startServer, stopServer } from './server';
 import { control, eventually, fill, pickDate, see, tap } from './user';
 
+// The library's own mock draws a sheet in place, among the screens that an open sheet hides from a screen reader.
+jest.mock('@gorhom/bottom-sheet', () => {
+  const { Portal, PortalProvider } = require('@gorhom/portal');
+  return {
+    __esModule: true,
+    ...require('@gorhom/bottom-sheet/mock'),
+    BottomSheetModal: Portal,
+    BottomSheetModalProvider: PortalProvider,
+  };
+});
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
 beforeAll(async () => {
