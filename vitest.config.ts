@@ -11,8 +11,8 @@ export default defineConfig({
     // A test therefore undoes whatever it stubs outside its own server.
     isolate: false,
     // Generous, because tests assert results, never speed.
-    testTimeout: 120_000,
-    hookTimeout: 120_000,
+    testTimeout: 300_000,
+    hookTimeout: 300_000,
     expect: { poll: { timeout: 30_000 } },
   },
 });
