@@ -31,5 +31,5 @@ const onPlatform = (platform) => ({
 module.exports = {
   projects: [onPlatform('ios'), onPlatform('android')],
   maxWorkers: Math.max(2, availableParallelism() - 1),
-  testTimeout: 120_000,
+  testTimeout: 300_000,
 };

@@ -1,7 +1,7 @@
 import { accountRoutes } from '@movematch/domain';
 import { focusManager, onlineManager } from '@tanstack/react-query';
-import { waitFor } from '@testing-library/react-native';
 import { network } from './device/network';
+import { eventually } from './user';
 
 jest.mock('expo-router', () => ({}));
 jest.mock('@/config', () => ({ config: { serverUrl: 'http://localhost' } }));
@@ -33,7 +33,7 @@ test('a phone that wakes believing it is offline goes by whether the server answ
   const wake = async () => {
     network.sent = [];
     for (const isInFront of [false, true]) focusManager.setFocused(isInFront);
-    await waitFor(() => expect(network.sent).toHaveLength(1));
+    await eventually(() => expect(network.sent).toHaveLength(1));
     await new Promise((resolve) => setTimeout(resolve, 10));
   };
   onlineManager.setOnline(false);
@@ -44,6 +44,6 @@ test('a phone that wakes believing it is offline goes by whether the server answ
 
   network.intercept = () => ({ status: 200, body: '{}' });
   await wake();
-  await waitFor(() => expect(onlineManager.isOnline()).toBe(true));
+  await eventually(() => expect(onlineManager.isOnline()).toBe(true));
   expect(reconnected).toHaveBeenCalledTimes(1);
 });

@@ -1,5 +1,5 @@
 import type { User } from '@movematch/domain';
-import { renderHook, waitFor } from '@testing-library/react-native';
+import { renderHook } from '@testing-library/react-native';
 import { Directory, File, Paths } from 'expo-file-system';
 import { getPendingResultAsync, launchCameraAsync, launchImageLibraryAsync } from 'expo-image-picker';
 import { router } from 'expo-router';
@@ -11,6 +11,7 @@ import { recoveredPhotos } from '@/features/verification/recoveredPhotos';
 import { choosePhotos, isPicking, takePhoto } from '@/photos';
 import { openStoresFor, waitingPhotos, wipeStores } from '@/storage';
 import { usePhotoWork } from '@/shell/usePhotoWork';
+import { eventually } from './user';
 
 jest.mock('expo-router', () => ({ router: { navigate: jest.fn() } }));
 jest.mock('@/api/request', () => ({ request: jest.fn() }));
@@ -58,10 +59,10 @@ test('photos outlive a restart and its sweep, keep their ids and order, and a re
   const leftover = picked('an-id-photo');
 
   renderHook(usePhotoWork);
-  await waitFor(() => expect(uploads()).toHaveLength(2));
+  await eventually(() => expect(uploads()).toHaveLength(2));
   send.mockResolvedValue({ id: 'last' }).mockResolvedValueOnce({ id: 'first' });
   send.mockRejectedValueOnce(new Problem('too_large', 'Too big'));
-  await waitFor(() => {
+  await eventually(() => {
     announceReconnection();
     expect(photoQueue.get()).toMatchObject([{ refusal: 'Too big' }]);
   });
@@ -85,7 +86,7 @@ test('a photo that is being converted at sign-out is not sent as the next member
 
 describe('when Android destroys the app behind the picker', () => {
   async function restartWith(content: string) {
-    await waitFor(() => expect(isPicking()).toBe(true));
+    await eventually(() => expect(isPicking()).toBe(true));
     jest.mocked(getPendingResultAsync).mockResolvedValue({ canceled: false, assets: [picked(content)] });
     renderHook(usePhotoWork);
   }
@@ -94,7 +95,7 @@ describe('when Android destroys the app behind the picker', () => {
     jest.mocked(launchImageLibraryAsync).mockReturnValue(never);
     void choosePhotos(1);
     await restartWith('kitchen');
-    await waitFor(() => expect(uploads()).toMatchObject([{ files: { photo: 'kitchen' } }]));
+    await eventually(() => expect(uploads()).toMatchObject([{ files: { photo: 'kitchen' } }]));
   });
 
   test('a selfie returns to its form with the ID photo taken before it, and is not sent anywhere', async () => {
@@ -103,7 +104,7 @@ describe('when Android destroys the app behind the picker', () => {
     void takePhoto('front', { for: 'selfie', taken: { idImage } });
     await restartWith('face');
 
-    await waitFor(() => expect(router.navigate).toHaveBeenCalledWith('/verify'));
+    await eventually(() => expect(router.navigate).toHaveBeenCalledWith('/verify'));
     expect(recoveredPhotos.get()).toEqual({ idImage, selfie: 'face' });
     expect(new File(idImage).exists).toBe(true);
     expect(send).not.toHaveBeenCalled();

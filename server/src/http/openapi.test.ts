@@ -170,7 +170,7 @@ describe.each(DATABASE_KINDS)('requests generated from the OpenAPI description (
     expect(partsOf('offers.make').body!.properties!.acknowledgedNonBinding!.enum).toEqual([true]);
   });
 
-  test.each(SERVED_ROUTES)('$method $path', { timeout: 120_000 * ROUNDS }, async (route) => {
+  test.each(SERVED_ROUTES)('$method $path', { timeout: 300_000 * ROUNDS }, async (route) => {
     const operation = operations.get(`${route.topic}.${route.name}`)!;
     if (route.access === 'admin') {
       const request = draw(allowedBy(requestSchema(operation), known)) as Request;

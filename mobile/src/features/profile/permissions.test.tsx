@@ -1,7 +1,7 @@
 import { profileRoutes } from '@movematch/domain';
 import { findSuburb } from '@movematch/domain/suburbs';
 import { QueryClientProvider } from '@tanstack/react-query';
-import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import * as ImagePicker from 'expo-image-picker';
 import { openSettings } from 'expo-linking';
 import * as Location from 'expo-location';
@@ -9,6 +9,7 @@ import { queryClient, storeRead } from '@/api';
 import { DialogHost } from '@/ui';
 import { PhotoEditor } from './photos/PhotoEditor';
 import { NearbyFinder } from './steps/NearbyFinder';
+import { eventually, see, tap } from '../../../test/user';
 
 jest.mock('expo-router', () => ({}));
 jest.mock('expo-linking', () => ({ openSettings: jest.fn() }));
@@ -45,7 +46,7 @@ describe('using my location', () => {
     const place = { suburb: 'Fremantle', state: 'WA', postcode: '6160' };
     const { lat, lng } = findSuburb(place)!;
     locate(true, fixAt(lat, lng));
-    expect(await screen.findAllByText(/ WA \d{4}$/)).toHaveLength(3);
+    expect(await see(/ WA \d{4}$/)).toHaveLength(3);
     expect(onChoose).not.toHaveBeenCalled();
     fireEvent.press(screen.getByText('Fremantle WA 6160'));
     expect(onChoose).toHaveBeenCalledWith(place);
@@ -53,7 +54,7 @@ describe('using my location', () => {
 
   test('when denied, reads no position, says to type, and links to Settings', async () => {
     locate(false);
-    await screen.findByText(/don't have permission.*Type a suburb/);
+    await see(/don't have permission.*Type a suburb/);
     fireEvent.press(screen.getByText('Open Settings'));
     expect(openSettings).toHaveBeenCalled();
     expect(Location.getLastKnownPositionAsync).not.toHaveBeenCalled();
@@ -61,7 +62,7 @@ describe('using my location', () => {
 
   test('offers nothing to someone overseas', async () => {
     locate(true, fixAt(-36.85, 174.76));
-    expect(await screen.findByText(/don't seem to be near an Australian suburb/)).toBeTruthy();
+    await see(/don't seem to be near an Australian suburb/);
   });
 
   test('gives up when no fix comes', async () => {
@@ -89,14 +90,14 @@ describe('adding photos', () => {
 
   test('when denied, shows a prompt that links to Settings and opens no picker', async () => {
     add(false, 0);
-    fireEvent.press(await screen.findByText('Open Settings'));
-    await waitFor(() => expect(openSettings).toHaveBeenCalled());
+    await tap('Open Settings');
+    await eventually(() => expect(openSettings).toHaveBeenCalled());
     expect(ImagePicker.launchImageLibraryAsync).not.toHaveBeenCalled();
   });
 
   test('when allowed, lets the picker choose only as many as there is room for', async () => {
     add(true, 7);
-    await waitFor(() =>
+    await eventually(() =>
       expect(ImagePicker.launchImageLibraryAsync).toHaveBeenCalledWith(expect.objectContaining({ selectionLimit: 3 })),
     );
   });
