@@ -8,6 +8,7 @@ import { transactAs } from '../accounts';
 import { announceChange, announceWithdrawal } from './changes';
 import { erasePhotoFiles, erasePhotoFolder, writePhotoFiles } from './photoFiles';
 import { linkPhoto } from './photoLinks';
+import { refuseIfMovedOut } from './progress';
 import { photos } from './tables';
 
 async function photoIdsOf(ctx: AppContext, userId: string): Promise<string[]> {
@@ -58,6 +59,7 @@ export async function storePhoto(
     await writePhotoFiles(ctx, photo, upload);
     await transactAs(ctx, { id: userId, access: 'member' }, async (work) => {
       if (await isStored(work, photo)) return;
+      await refuseIfMovedOut(work, userId);
       const position = await nextPosition(work, userId);
       await work.db.insert(photos).values({ ...photo, position, createdAt: work.clock.now() });
       await announceChange(work, userId);

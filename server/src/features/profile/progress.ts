@@ -2,6 +2,7 @@ import type { HomeState } from '@movematch/domain';
 import { and, eq, isNotNull, isNull, type SQL } from 'drizzle-orm';
 import type { AppContext } from '../../context';
 import type { Work } from '../../db/transaction';
+import { Refusal } from '../../errors';
 import { announceMemberChanged } from '../../realtime/announce';
 import { homes, profiles } from './tables';
 
@@ -13,6 +14,15 @@ export const isCurrentHomeOf = (memberId: string): SQL | undefined =>
 /** Whether the member has ended their move, and not yet started another. */
 export async function hasMovedOut({ db }: AppContext, memberId: string): Promise<boolean> {
   return (await db.$count(homes, and(isCurrentHomeOf(memberId), isNotNull(homes.movedOutAt)))) > 0;
+}
+
+/** A next home typed over the last would be shown to everyone whom its owner connected with on the way there. */
+export async function refuseIfMovedOut(ctx: AppContext, memberId: string): Promise<void> {
+  if (await hasMovedOut(ctx, memberId))
+    throw new Refusal(
+      'move_ended',
+      'You have moved out of this home. Start a new move in My move to describe your next.',
+    );
 }
 
 /** Records what an owner has said of their own move. */

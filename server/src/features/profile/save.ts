@@ -19,6 +19,7 @@ import { invalid, theRow } from '../../errors';
 import { markPaused, readUser, transactAs } from '../accounts';
 import { announceChange, announceWithdrawal } from './changes';
 import { guardFigures } from './figures';
+import { refuseIfMovedOut } from './progress';
 import { readProfile } from './read';
 import { resolvePlace, storeSuburbs, type SuburbRow } from './suburbs';
 import { homes, profiles } from './tables';
@@ -55,6 +56,7 @@ export function saveProfile(
   followFinance: FinanceFollower,
 ): Promise<Profile> {
   return transactAs(ctx, { id: userId, access: 'member' }, async (work) => {
+    await refuseIfMovedOut(work, userId);
     const saved = await readProfile(work, userId);
     const places = checkInContext(work, input, saved);
 

@@ -321,8 +321,13 @@ describe('my move', () => {
     expect(await stateOf(seller)).toBe('sold, not looking');
     expect((await seller.refusal(routes.unmarkDoneElsewhere, half('buying'))).code).toBe('move_ended');
 
+    const nextHome = { body: profileInput({ ownedProperty: { beds: 5 } }) };
+    const nextPhoto = { files: { photo: await plainJpeg() } };
+    expect((await seller.refusal(profileRoutes.save, nextHome)).code).toBe('move_ended');
+    expect((await seller.refusal(profileRoutes.addPhoto, nextPhoto)).code).toBe('move_ended');
+
     for (let tap = 0; tap < 2; tap++) await seller.call(routes.startNewMove);
-    const next = await seller.call(profileRoutes.save, { body: profileInput({ ownedProperty: { beds: 5 } }) });
+    const next = await seller.call(profileRoutes.save, nextHome);
     expect(next.ownedProperty.id).not.toBe(oldHomeId);
     expect(next.ownedProperty.photos).toEqual([]);
     expect(await stateOf(seller)).toBe('forSale, looking');
