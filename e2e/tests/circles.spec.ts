@@ -3,6 +3,7 @@ import { addCircle, addHomeowner, circlePlan, formCircle, ownPrice } from '@move
 import type { Page } from '@playwright/test';
 import { auditScreen } from '../support/audit';
 import { button, checkbox, expect, field, shown, test } from '../support/fixtures';
+import { loseNextReply } from '../support/lostReply';
 
 const confirm = (page: Page, label: string) => button(page.getByRole('dialog'), label).click();
 
@@ -25,8 +26,10 @@ test('three members, no two of them a swap, go from a circle to three accepted o
   await button(ada, 'About Cleo').click();
   await expect(ada.getByRole('heading', { name: 'Cleo may want to buy' })).toBeVisible();
   await button(ada, 'Back').click();
+  await loseNextReply(ada, /join$/);
   await button(ada, "I'm interested").dblclick();
   await expect(shown(ada, 'Waiting: 1 of 3 have joined')).toBeVisible();
+  await expect(button(ada, 'Try again')).toBeHidden();
 
   const pages = [ada];
   for (const member of members.slice(1)) {

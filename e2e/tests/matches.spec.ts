@@ -3,6 +3,7 @@ import { addHomeowner, fillMarket, plainJpeg, profileInput, reloadMarket, tables
 import type { Page } from '@playwright/test';
 import { auditScreen } from '../support/audit';
 import { button, checkbox, expect, goOffline, shown, tab, test } from '../support/fixtures';
+import { loseNextReply } from '../support/lostReply';
 
 const cards = (page: Page) => page.getByTestId('match-card').filter({ visible: true });
 const cardOf = (page: Page, title: string) => cards(page).filter({ hasText: title });
@@ -237,7 +238,9 @@ test('a thin market offers only changes that bring a fit, and an invitation', as
   for (const text of ['No home fits your plans yet', '1 more home that fits', 'Your buyers would stay the same.'])
     await expect(shown(page, text)).toBeVisible();
   await auditScreen(page, 'fits-empty');
+  await loseNextReply(page, /profile$/);
   await button(page, 'Include units').click();
+  await expect(shown(page, 'Your profile is updated.')).toBeVisible();
   await expect(cards(page)).toHaveText([/Unit in Cottesloe/]);
   expect((await me.call(profileRoutes.read)).wantedHome.types).toEqual(['house', 'unit']);
 });

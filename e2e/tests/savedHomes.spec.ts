@@ -2,6 +2,7 @@ import { matchIdOf, profileRoutes, savedHomeRoutes } from '@movematch/domain';
 import { addHomeowner, plainJpeg } from '@movematch/server/testing';
 import { auditScreen } from '../support/audit';
 import { button, checkbox, expect, field, goOffline, shown, test } from '../support/fixtures';
+import { loseNextReply } from '../support/lostReply';
 
 test('homes are saved with a private note, and three are compared beside my own', async ({ server, openApp }) => {
   const me = await addHomeowner(server, {
@@ -19,6 +20,7 @@ test('homes are saved with a private note, and three are compared beside my own'
   });
   await unit.call(profileRoutes.addPhoto, { files: { photo: await plainJpeg() } });
   const page = await openApp(me);
+  await loseNextReply(page, /saved-homes/);
   await checkbox(page, 'Save').click();
   await button(page, 'Add a note').click();
   await field(page, 'Your note').fill('Ask about the roof');

@@ -1,7 +1,7 @@
 import { circleRoutes, formatDate, type Circle, type CircleProgress } from '@movematch/domain';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { storeRead, useRead } from '@/api';
+import { orFindResult, refreshTopics, request, storeRead, useRead } from '@/api';
 import { useTranslate } from '@/i18n';
 import { formatDay, haptics } from '@/lib';
 import {
@@ -15,15 +15,24 @@ import {
   Loaded,
   Screen,
   Text,
-  useToastedAction,
+  useToastedTask,
+  type Task,
 } from '@/ui';
 import { CircleFacts, CircleTag } from './CircleFacts';
 import { CircleLinks } from './CircleLinks';
 import { CirclePicture } from './CirclePicture';
 
-const showAnswer = {
-  onSuccess: (circle: Circle) => storeRead(circleRoutes.circle, { params: { id: circle.id } }, circle),
-};
+/** Joining and leaving are both safe to repeat. */
+function useAnswer(answer: 'joinCircle' | 'leaveCircle', id: string): Task<void> {
+  const route = circleRoutes[answer];
+  const input = { params: { id } };
+  const send = (): Promise<Circle> => request(route, input);
+  return useToastedTask(() =>
+    orFindResult(send(), send)
+      .then((circle) => storeRead(circleRoutes.circle, input, circle))
+      .finally(() => void refreshTopics(route.topic)),
+  );
+}
 
 export function CircleScreen(): ReactNode {
   const t = useTranslate();
@@ -89,33 +98,33 @@ function Settlement({ progress: { settlementDate, datesAgree } }: { progress: Ci
 
 function JoinButton({ circle: { id, joinedCount, members } }: { circle: Circle }): ReactNode {
   const t = useTranslate();
-  const join = useToastedAction(circleRoutes.joinCircle, showAnswer);
+  const join = useAnswer('joinCircle', id);
   const onPress = (): void => {
     haptics.sent();
-    join.mutate({ params: { id } });
+    join.run();
   };
   return (
     <>
       <Text size="detail" colour="second" className="text-center" maxFontSizeMultiplier={LARGEST_BAR_SCALE}>
         {t(joinedCount === members.length - 1 ? 'circles.joinLastNote' : 'circles.joinNote')}
       </Text>
-      <Button label={t('circles.join')} busy={join.isPending} onPress={onPress} />
+      <Button label={t('circles.join')} busy={join.isBusy} onPress={onPress} />
     </>
   );
 }
 
 function LeaveButton({ circle: { id, iJoined } }: { circle: Circle }): ReactNode {
   const t = useTranslate();
-  const leave = useToastedAction(circleRoutes.leaveCircle, showAnswer);
+  const leave = useAnswer('leaveCircle', id);
   const confirm = async (): Promise<void> => {
     const { title, message, confirm: confirmLabel } = t('circles.leaveQuestion', { returnObjects: true });
-    if (await ask({ title, message, confirmLabel, destructive: true })) leave.mutate({ params: { id } });
+    if (await ask({ title, message, confirmLabel, destructive: true })) leave.run();
   };
   return (
     <Button
       kind="plain"
       label={t(iJoined ? 'circles.leave' : 'circles.decline')}
-      busy={leave.isPending}
+      busy={leave.isBusy}
       onPress={confirm}
     />
   );

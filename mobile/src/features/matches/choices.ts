@@ -1,5 +1,5 @@
 import { matchRoutes, type ConnectRequest, type Match } from '@movematch/domain';
-import { refreshTopics, request } from '@/api';
+import { orFindResult, refreshTopics, request } from '@/api';
 import { observable, useObserved } from '@/lib';
 import { addToView, replaceMatch } from './savedMatches';
 
@@ -25,8 +25,12 @@ let lastRequest: Promise<unknown> = Promise.resolve();
 
 const afterDrawing = (): Promise<void> => new Promise((resolve) => setTimeout(resolve));
 
-/** Shows the outcome at once, and takes it back if `send` fails. */
-export async function expecting<Result>(id: string, change: Outcome, send: () => Promise<Result>): Promise<Result> {
+/** Shows the outcome at once, and takes it back if `send` fails. It must be safe to repeat, for a lost reply. */
+export async function expecting<Result extends object>(
+  id: string,
+  change: Outcome,
+  send: () => Promise<Result>,
+): Promise<Result> {
   const outcome = { ...expected.get()[id], ...change };
   expected.set({ ...expected.get(), [id]: outcome });
   const stopExpecting = (): void => {
@@ -35,7 +39,7 @@ export async function expecting<Result>(id: string, change: Outcome, send: () =>
   };
 
   // In turn, so that a quick Undo cannot overtake its Hide.
-  const sent = lastRequest.then(afterDrawing).then(send);
+  const sent = lastRequest.then(afterDrawing).then(() => orFindResult(send(), send));
   lastRequest = sent.catch(stopExpecting);
   try {
     return await sent;

@@ -1,6 +1,6 @@
 import { profileRoutes, type Profile, type ProfileInput } from '@movematch/domain';
 import { useMutation, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
-import { refreshTopics, request, storeRead, useRead, type Problem } from '@/api';
+import { orFindResult, refreshTopics, request, storeRead, useRead, type Problem } from '@/api';
 import { updateUser, useUser } from '@/auth';
 import { useToastedAction } from '@/ui';
 
@@ -9,7 +9,8 @@ export function useProfile(): UseQueryResult<Profile, Problem> {
 }
 
 export async function saveWholeProfile(body: ProfileInput): Promise<Profile> {
-  const profile = await request(profileRoutes.save, { body });
+  const save = (): Promise<Profile> => request(profileRoutes.save, { body });
+  const profile = await orFindResult(save(), save);
   storeRead(profileRoutes.read, {}, profile);
   void refreshTopics('matches', 'team');
   return profile;

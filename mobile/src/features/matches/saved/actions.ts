@@ -7,14 +7,16 @@ import { expecting } from '../choices';
 import { storeSaved } from '../savedMatches';
 
 /** Saves a home, with a note or keeping the one that it has. Null takes it off the list. */
-export function setSaved(id: string, saved: { note?: string } | null): Promise<void> {
+export async function setSaved(id: string, saved: { note?: string } | null): Promise<void> {
   const params = { id };
   const shown: Match['saved'] = saved && { note: saved.note ?? '' };
-  return expecting(id, { saved: shown }, async () => {
+  const outcome = { saved: shown };
+  await expecting(id, outcome, async () => {
     await (saved
       ? request(savedHomeRoutes.saveHome, { params, body: saved })
       : request(savedHomeRoutes.unsaveHome, { params }));
     storeSaved(id, shown);
+    return outcome;
   });
 }
 
