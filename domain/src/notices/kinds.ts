@@ -29,6 +29,7 @@ export const NOTICE_RULES = {
   offerAccepted: rule('soon', 'offer', (name) => `${name} has accepted your offer (non-binding)`),
   offerDeclined: rule('soon', 'offer', (name) => `${name} has declined your offer`),
   offerWithdrawn: rule('never', 'offer', (name) => `${name} has withdrawn an offer`),
+  offerExpired: rule('never', 'offer', () => 'An offer expired before it was answered'),
   passwordChanged: rule('always', undefined, () => 'Your password was changed'),
   emailChanged: rule('always', undefined, () => 'Your email address was changed'),
   deletionRequested: rule('always', undefined, () => 'We have received your request to delete your data'),

@@ -78,6 +78,7 @@ export const WORDING: Record<NoticeKind, Wording> = {
   offerAccepted: { detail: 'No contract exists yet, and no money should be paid.', action: 'See what comes next' },
   offerDeclined: { detail: 'You can talk it over, or make another offer.', ...CHAT },
   offerWithdrawn: CHAT,
+  offerExpired: CHAT,
   passwordChanged: {
     detail: (ctx) => `If this wasn't you, reset your password from the sign-in screen and ${contactUs(ctx)}.`,
   },

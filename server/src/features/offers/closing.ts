@@ -5,6 +5,7 @@ import { transact, type Work } from '../../db/transaction';
 import { emitTo, refreshScreens } from '../../realtime/announce';
 import { appendLine } from '../chat';
 import { conversations } from '../chat/tables';
+import { recordNotice } from '../notices';
 import { loadOffers } from './reading';
 import { offers } from './tables';
 
@@ -33,12 +34,17 @@ export function closeOffers(
   work: Work,
   where: SQL | undefined,
   status: ClosedOfferStatus,
-): Promise<Pick<typeof offers.$inferSelect, 'id' | 'conversationId' | 'toUserId'>[]> {
+): Promise<Pick<typeof offers.$inferSelect, 'id' | 'conversationId' | 'fromUserId' | 'toUserId'>[]> {
   return work.db
     .update(offers)
     .set({ status, closedAt: status === 'expired' ? offers.expiresAt : work.clock.now() })
     .where(and(isStoredOpen, where))
-    .returning({ id: offers.id, conversationId: offers.conversationId, toUserId: offers.toUserId });
+    .returning({
+      id: offers.id,
+      conversationId: offers.conversationId,
+      fromUserId: offers.fromUserId,
+      toUserId: offers.toUserId,
+    });
 }
 
 /** The open offers that match, with their conversations locked, as they must be before an offer is written to. */
@@ -74,8 +80,12 @@ export async function withdrawWhere(
 export async function expireWhere(work: Work, where: SQL | undefined): Promise<void> {
   const closed = await closeOffers(work, and(where, lte(offers.expiresAt, work.clock.now())), 'expired');
   await announceOffers(work, idsOf(closed));
-  for (const { id, conversationId, toUserId } of closed)
+  for (const { id, conversationId, fromUserId, toUserId } of closed) {
     if (toUserId) await appendLine(work, conversationId, { senderId: toUserId, text: 'Offer expired', offerId: id });
+    // It names nobody, since either may have blocked the other or left after the time ran out.
+    for (const userId of [fromUserId, toUserId])
+      if (userId) await recordNotice(work, userId, 'offerExpired', { conversationId, recordId: id });
+  }
 }
 
 /** Tells both members of offers that the clock has expired. No rule waits for this to run. */

@@ -1,6 +1,7 @@
 import {
   chatRoutes,
   DAY_MS,
+  noticeRoutes,
   offerRoutes as routes,
   privacyRoutes,
   privacyStaffRoutes,
@@ -217,7 +218,7 @@ describe('expiry', () => {
     expect(await statuses(a, id)).toEqual(['open', 'expired']);
   });
 
-  test('the job tells open screens, and leaves one unread line for the sender', async () => {
+  test('the job tells open screens, leaves one unread line for the sender, and one update for each', async () => {
     const { a, b, id, offer } = await negotiation();
     await passDays(8, a, b);
     expect((await b.call(chatRoutes.conversation, on({ id }))).waitingOffer).toBeNull();
@@ -230,6 +231,10 @@ describe('expiry', () => {
       lastMessage: { kind: 'system', text: 'Offer expired', offerId: offer.id, seq: 2 },
       unreadCount: 1,
     });
+    for (const member of [a, b]) {
+      const expiries = (await member.call(noticeRoutes.updates)).items.filter(({ kind }) => kind === 'offerExpired');
+      expect(expiries).toMatchObject([{ screen: `/chat/${id}`, isSeen: false }]);
+    }
   });
 });
 
