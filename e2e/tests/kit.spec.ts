@@ -44,6 +44,22 @@ test('the filters keep Reset and Apply in sight on a small phone and at 200% tex
   }
 });
 
+test('at 200% text a question keeps both answers in sight, and a footer leaves room to read', async ({
+  server,
+  openApp,
+}) => {
+  const page = await openApp(await addHomeowner(server), '/settings', { viewport: { width: 320, height: 640 } });
+  await page.evaluate(() => void (document.documentElement.style.fontSize = '200%'));
+  await button(page, 'Sign out').click();
+  for (const name of ['Yes, sign out', 'Stay signed in']) await expect(button(page, name)).toBeInViewport({ ratio: 1 });
+  await button(page, 'Stay signed in').click();
+
+  await page.goto('/team/agent');
+  await page.evaluate(() => void (document.documentElement.style.fontSize = '200%'));
+  await expect(shown(page, 'Save agent')).toHaveCSS('font-size', '24px');
+  await expect(shown(page, /^These details are only for you/)).toHaveCSS('font-size', '32px');
+});
+
 test('a failure does not look like a confirmation', async ({ server, openApp }) => {
   await addHomeowner(server);
   const page = await openApp(await addHomeowner(server));
@@ -53,7 +69,7 @@ test('a failure does not look like a confirmation', async ({ server, openApp }) 
 
   await page.route('**/api/matches/**', (route) => route.fulfill({ status: 502, body: '' }));
   await button(page, 'Undo').click();
-  await expect(toastSaying('Something went wrong')).toHaveCSS('background-color', 'rgb(254, 226, 226)');
+  await expect(toastSaying("We didn't hear back")).toHaveCSS('background-color', 'rgb(254, 226, 226)');
   await auditScreen(page, 'toast-failure');
 });
 

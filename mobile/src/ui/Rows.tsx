@@ -41,11 +41,13 @@ interface RowContent {
   icon?: IconName;
   destructive?: boolean;
   trailing?: ReactNode;
+  /** Under the label, where it takes no width from long or large text. */
+  below?: ReactNode;
 }
 
 const ROW = 'flex-row items-center gap-3 px-4 py-3';
 
-function RowBody({ label, detail, icon, destructive, trailing }: RowContent): ReactNode {
+function RowBody({ label, detail, icon, destructive, trailing, below }: RowContent): ReactNode {
   return (
     <>
       {icon && <Icon name={icon} colour={destructive ? 'danger' : 'second'} />}
@@ -56,6 +58,7 @@ function RowBody({ label, detail, icon, destructive, trailing }: RowContent): Re
             {detail}
           </Text>
         ) : null}
+        {below}
       </View>
       {trailing ? <View className="max-w-[45%]">{trailing}</View> : null}
     </>

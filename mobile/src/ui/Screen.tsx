@@ -5,11 +5,11 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslate } from '@/i18n';
 import { goBack, useIsOnline } from '@/lib';
+import { Bar } from './Bar';
 import { IconButton } from './Button';
 import { Icon } from './Icon';
 import { ScrollingBody } from './ScrollingBody';
 import { Text } from './Text';
-import { LARGEST_BAR_SCALE } from './textScale';
 import { useToastPosition } from './toastPosition';
 import { useDockHeight } from './useDockHeight';
 
@@ -55,22 +55,22 @@ export function Screen({
   const dockHeight = useDockHeight();
   const { onScreenLayout, onHeaderLayout, onFooterLayout } = useToastPosition(pinned !== undefined);
   const footerBar = (
-    <View onLayout={onFooterLayout}>
+    <Bar onLayout={onFooterLayout}>
       {footer ? (
         <View className="gap-2 border-t border-hairline bg-card px-4 pt-3" style={{ paddingBottom: homeBar + 12 }}>
           {footer}
         </View>
       ) : null}
-    </View>
+    </Bar>
   );
 
   return (
     <View onLayout={onScreenLayout} className="flex-1 bg-page" style={{ paddingTop: insets.top }}>
-      <View onLayout={onHeaderLayout}>
+      <Bar onLayout={onHeaderLayout}>
         <Header back={back} {...header} />
         <OfflineStrip />
         {pinned}
-      </View>
+      </Bar>
       {scrolls ? (
         <ScrollingBody
           footer={footerBar}
@@ -100,12 +100,12 @@ function Header({ title, subtitle, back, actions }: HeaderProps): ReactNode {
       {back && <IconButton icon="chevron-back" label={t('common.back')} onPress={() => goBack(back)} />}
       <View className="flex-1">
         {title && (
-          <Text size="title" role="heading" aria-level={1} maxFontSizeMultiplier={LARGEST_BAR_SCALE}>
+          <Text size="title" role="heading" aria-level={1}>
             {title}
           </Text>
         )}
         {subtitle && (
-          <Text size="note" colour="second" maxFontSizeMultiplier={LARGEST_BAR_SCALE}>
+          <Text size="note" colour="second">
             {subtitle}
           </Text>
         )}
@@ -119,11 +119,11 @@ export function OfflineStrip(): ReactNode {
   const t = useTranslate();
   if (useIsOnline()) return null;
   return (
-    <View role="status" className="mb-2 flex-row items-center justify-center gap-2 bg-caution-tint px-4 py-1.5">
+    <Bar role="status" className="mb-2 flex-row items-center justify-center gap-2 bg-caution-tint px-4 py-1.5">
       <Icon name="cloud-offline-outline" size={16} colour="caution" />
       <Text size="detail" weight="medium" colour="caution" className="shrink">
         {t('common.offline.strip')}
       </Text>
-    </View>
+    </Bar>
   );
 }

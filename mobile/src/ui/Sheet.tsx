@@ -12,6 +12,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslate } from '@/i18n';
 import { SPRINGS } from '@/theme';
 import { useAnnouncement } from './announce';
+import { Bar } from './Bar';
 import { IconButton } from './Button';
 import { useCoverScreens } from './SheetHost';
 import { Text } from './Text';
@@ -90,23 +91,23 @@ function Panel({ title, onClose, footer, children }: SheetProps): ReactNode {
     <View ref={panel} role="dialog" aria-modal aria-label={title} tabIndex={-1} className="flex-1 web:outline-none">
       <BottomSheetScrollView style={keepFocusAbove(covered)}>
         <View className="gap-4 px-4" style={{ paddingBottom: covered + 16 }}>
-          <View className="flex-row items-center">
+          <Bar className="flex-row items-center">
             <Text size="title" role="heading" aria-level={2} className="flex-1">
               {title}
             </Text>
             <IconButton icon="close" label={t('common.close')} onPress={onClose} />
-          </View>
+          </Bar>
           {children}
         </View>
       </BottomSheetScrollView>
       {footer ? (
-        <View
+        <Bar
           onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
           className="absolute inset-x-0 bottom-0 border-t border-hairline bg-card px-4 pt-3"
           style={{ paddingBottom: homeBar + 12 }}
         >
           {footer}
-        </View>
+        </Bar>
       ) : null}
     </View>
   );

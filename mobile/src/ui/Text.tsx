@@ -1,6 +1,7 @@
-import { memo, type ReactNode } from 'react';
+import { memo, use, type ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
 import { TYPE_SCALE } from '@/theme';
+import { LargestTextScale } from './Bar';
 import { growingUpTo, lineGrowingUpTo } from './textScale';
 
 // Class names are spelled out in full, because Tailwind finds them by reading the source.
@@ -61,9 +62,18 @@ export const Text = memo(function Text({
   weight,
   colour = 'ink',
   className = '',
+  maxFontSizeMultiplier,
   ...rest
 }: TextProps): ReactNode {
   const font = WEIGHTS[weight ?? USUAL_WEIGHTS[size] ?? 'regular'];
-  const style = rest.maxFontSizeMultiplier ? cappedStyle(size, rest.maxFontSizeMultiplier) : undefined;
-  return <NativeText style={style} className={`${SIZES[size]} ${font} ${COLOURS[colour]} ${className}`} {...rest} />;
+  const largestScale = maxFontSizeMultiplier ?? use(LargestTextScale);
+  const style = largestScale ? cappedStyle(size, largestScale) : undefined;
+  return (
+    <NativeText
+      style={style}
+      maxFontSizeMultiplier={largestScale}
+      className={`${SIZES[size]} ${font} ${COLOURS[colour]} ${className}`}
+      {...rest}
+    />
+  );
 });

@@ -6,6 +6,7 @@ import { useTranslate } from '@/i18n';
 import { observable, useObserved } from '@/lib';
 import { FLOATING_SHADOW } from '@/theme';
 import { useAnnouncement } from './announce';
+import { Bar } from './Bar';
 import { IconButton } from './Button';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -68,7 +69,7 @@ export function ToastHost(): ReactNode {
   return (
     <View pointerEvents="box-none" className="absolute inset-x-4 justify-end" style={place}>
       <KeyboardStickyView enabled={position?.edge === 'bottom'} offset={{ opened: insets.bottom }}>
-        <View role="status">
+        <Bar role="status">
           {current && (
             <View
               style={FLOATING_SHADOW}
@@ -94,7 +95,7 @@ export function ToastHost(): ReactNode {
               <IconButton icon="close" colour={colour} label={t('common.close')} onPress={dismissToast} />
             </View>
           )}
-        </View>
+        </Bar>
       </KeyboardStickyView>
     </View>
   );

@@ -1,4 +1,5 @@
 export { MayAnnounce, useAnnouncement } from './announce';
+export { Bar } from './Bar';
 export { Button, IconButton } from './Button';
 export { Callout, ProblemBanner } from './Callout';
 export { Card, Detail, Section } from './Card';

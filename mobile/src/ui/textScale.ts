@@ -1,6 +1,6 @@
 import { PixelRatio, Platform } from 'react-native';
 
-/** A bar that never scrolls away grows less with the text size than content does, or it would crowd that out. */
+/** For text in a `Bar`, or with as little room as one. */
 export const LARGEST_BAR_SCALE = 1.5;
 
 /** `maxFontSizeMultiplier` for a browser, which scales text through `rem`. React Native's types do not know that unit. */

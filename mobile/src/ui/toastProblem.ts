@@ -1,6 +1,6 @@
 import type { Route } from '@movematch/domain';
 import { useMutation } from '@tanstack/react-query';
-import { toProblem, useAction } from '@/api';
+import { NoReply, toProblem, useAction } from '@/api';
 import { i18n } from '@/i18n';
 import { toastFailure } from './Toast';
 
@@ -12,12 +12,15 @@ export function toastProblem(failure: unknown, retry: () => unknown): void {
   toastFailure(message, isTemporary ? { label: i18n.t('common.retry'), onPress: retry } : undefined);
 }
 
-/** An action whose failure is shown that way. */
+/** An action whose failure is shown that way. One that is safe to repeat is first sent once more if its reply is lost. */
 export function useToastedAction<R extends Route>(
   route: R,
   options?: Omit<NonNullable<Parameters<typeof useAction<R>>[1]>, 'onError'>,
 ): ReturnType<typeof useAction<R>> {
+  const isSafeToRepeat = route.method === 'PUT' || route.method === 'DELETE';
   const action = useAction(route, {
+    retry: (failures, problem) => isSafeToRepeat && failures === 0 && problem instanceof NoReply,
+    retryDelay: 0,
     ...options,
     onError: (problem, input): void => toastProblem(problem, () => action.mutate(input)),
   });

@@ -5,11 +5,9 @@ import { View } from 'react-native';
 import { useIsAgreedHere } from '@/features/offers';
 import { useTranslate } from '@/i18n';
 import { CARD_SHADOW } from '@/theme';
-import { bandText, Button, homeTitle, LARGEST_BAR_SCALE, Text, Touchable } from '@/ui';
+import { bandText, Button, homeTitle, Text, Touchable } from '@/ui';
 import { HomeThumb } from './HomeThumb';
 import { whoseHome } from './wording';
-
-const IN_BAR = { maxFontSizeMultiplier: LARGEST_BAR_SCALE };
 
 function openHome(home: HomeSummary, { other, matchId }: Conversation): void {
   router.push(home.ownerId === other?.id ? `/property/${matchId}` : '/property/mine');
@@ -31,10 +29,10 @@ export function PinnedHome({ conversation }: { conversation: Conversation }): Re
       >
         <HomeThumb home={home} />
         <View className="flex-1">
-          <Text size="label" weight="semibold" {...IN_BAR}>
+          <Text size="label" weight="semibold">
             {homeTitle(home)}
           </Text>
-          <Text size="note" colour="second" {...IN_BAR}>
+          <Text size="note" colour="second">
             {whose}
           </Text>
         </View>
@@ -63,7 +61,7 @@ function OfferButton({
         size="compact"
       />
       {!isTheirsPinned && (
-        <Text size="note" colour="second" className="text-center" {...IN_BAR}>
+        <Text size="note" colour="second" className="text-center">
           {t('chat.offerIsFor')}
         </Text>
       )}

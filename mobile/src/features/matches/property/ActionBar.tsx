@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useTranslate } from '@/i18n';
-import { Button, LARGEST_BAR_SCALE, Text } from '@/ui';
+import { Button, Text } from '@/ui';
 import { stageOf } from '../choices';
 import { ConnectButton } from '../ConnectButton';
 
@@ -14,13 +14,7 @@ export function ActionBar({ match }: { match: Match }): ReactNode {
   return (
     <>
       {!isConnected && (
-        <Text
-          size="note"
-          colour="second"
-          aria-live="polite"
-          maxFontSizeMultiplier={LARGEST_BAR_SCALE}
-          className="text-center"
-        >
+        <Text size="note" colour="second" aria-live="polite" className="text-center">
           {t(stage === 'waiting' ? 'matches.property.offerAfterThem' : 'matches.property.offerLater', {
             name: match.owner.firstName,
           })}

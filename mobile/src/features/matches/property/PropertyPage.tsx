@@ -11,7 +11,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslate } from '@/i18n';
-import { homeTitle, OfflineStrip, Skeleton, SkeletonBlock, useToastPosition } from '@/ui';
+import { Bar, homeTitle, OfflineStrip, Skeleton, SkeletonBlock, useToastPosition } from '@/ui';
 import { HomeSketch } from '../HomeSketch';
 import { PhotoHero } from './PhotoHero';
 import { PropertyHeader } from './PropertyHeader';
@@ -78,7 +78,7 @@ export function PropertyPage({ property, back, footer, children }: PropertyPageP
         style={{ paddingBottom: insets.bottom + 12 }}
       >
         <OfflineStrip />
-        <View className="gap-2 px-4 pt-3">{footer}</View>
+        <Bar className="gap-2 px-4 pt-3">{footer}</Bar>
       </View>
     </View>
   );
