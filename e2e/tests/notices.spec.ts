@@ -1,5 +1,13 @@
 import { accountRoutes, matchIdOf, matchRoutes, noticeRoutes, offerRoutes } from '@movematch/domain';
-import { addHomeowner, askToView, connectPair, MailedMarket, offerInput, PUBLIC_URL } from '@movematch/server/testing';
+import {
+  addHomeowner,
+  askToView,
+  connectMembers,
+  connectPair,
+  MailedMarket,
+  offerInput,
+  PUBLIC_URL,
+} from '@movematch/server/testing';
 import { auditScreen } from '../support/audit';
 import { button, expect, field, shown, test } from '../support/fixtures';
 
@@ -29,6 +37,13 @@ test('with no mail server, what waits heads the first screen and Updates says wh
   await auditScreen(page, 'updates');
   await button(page, /^Alex T\. has proposed a viewing time/).click();
   await expect(page).toHaveURL(`/chat/${id}`);
+
+  await test.step('what arrives while Updates lies under the chat is still new on Matches', async () => {
+    await askToView(admirer, await connectMembers(server, admirer.id, seller.id));
+    await expect(page.getByText('Casey T. has proposed a viewing time')).toBeAttached();
+    await page.goto('/matches');
+    await expect(button(page, 'Updates (1)')).toBeVisible();
+  });
 
   await page.goto('/settings');
   await expect(shown(page, 'These appear while the app is open. Unread counts always show.')).toBeVisible();

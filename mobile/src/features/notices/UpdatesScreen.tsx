@@ -1,27 +1,25 @@
 import { noticeRoutes, type Update } from '@movematch/domain';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useIsFocused } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { usePages, useServerNow } from '@/api';
 import { useTranslate } from '@/i18n';
-import { formatAge, useIsAppInFront } from '@/lib';
-import { CentredMessage, PagedList, Row, RowGroup, Screen, Tag } from '@/ui';
+import { formatAge } from '@/lib';
+import { CentredMessage, PagedList, Row, RowGroup, Screen, Tag, Text } from '@/ui';
 import { useOpenScreen } from './useOpenScreen';
-import { markSeen } from './useSeenNotices';
+import { useMarkSeen } from './useSeenNotices';
 
 export function UpdatesScreen(): ReactNode {
   const t = useTranslate();
   const list = usePages(noticeRoutes.updates, {}, { staleTime: 0 });
-  const unseen = list.items.filter(({ isSeen }) => !isSeen).map(({ id }) => id);
+  const unseen = list.items.filter(({ isSeen }) => !isSeen);
+  // This screen stays mounted under those that it opens, and what arrives meanwhile has not been seen.
+  useMarkSeen(useIsFocused() ? unseen : []);
 
   // They count as seen at once, but say "New" for the rest of this visit.
   const [newIds, setNewIds] = useState<string[]>([]);
-  const arrived = unseen.filter((id) => !newIds.includes(id));
+  const arrived = unseen.map(({ id }) => id).filter((id) => !newIds.includes(id));
   if (arrived.length > 0) setNewIds([...newIds, ...arrived]);
-
-  const isInFront = useIsAppInFront();
-  const ids = unseen.join();
-  useEffect(() => {
-    if (ids && isInFront) markSeen(ids.split(','));
-  }, [ids, isInFront]);
 
   return (
     <Screen title={t('notices.updates.title')} scrolls={false}>
@@ -49,8 +47,14 @@ function UpdateRow({ update, isNew }: { update: Update; isNew: boolean }): React
     <RowGroup>
       <Row
         label={update.headline}
-        detail={formatAge(update.createdAt, now)}
-        trailing={isNew && <Tag tone="info" label={t('notices.updates.new')} />}
+        below={
+          <View className="flex-row flex-wrap items-center gap-x-2">
+            <Text size="detail" colour="second">
+              {formatAge(update.createdAt, now)}
+            </Text>
+            {isNew && <Tag tone="info" label={t('notices.updates.new')} />}
+          </View>
+        }
         onPress={() => open(update.screen)}
       />
     </RowGroup>

@@ -8,9 +8,14 @@ import { useWaiting } from './useWaiting';
 
 const ANSWERED_UNDER: Topic[] = ['offers', 'viewings', 'sales', 'matches', 'profile', 'verification'];
 
-/** If this is lost, the member at worst gets a mail about something that they know. */
-export function markSeen(ids: string[]): void {
-  if (ids.length > 0) request(noticeRoutes.markSeen, { body: { ids } }).catch(() => undefined);
+/** Reports notices as seen while the app is in front. If that is lost, the member at worst gets a mail about one. */
+export function useMarkSeen(inView: { id: string }[]): void {
+  const [isOnline, isInFront] = [useIsOnline(), useIsAppInFront()];
+  const ids = inView.map(({ id }) => id).join();
+  useEffect(() => {
+    if (ids && isOnline && isInFront)
+      request(noticeRoutes.markSeen, { body: { ids: ids.split(',') } }).catch(() => undefined);
+  }, [ids, isOnline, isInFront]);
 }
 
 /** Keeps what waits for the member current, and reports a notice as seen once its screen is in front of them. */
@@ -21,10 +26,5 @@ export function useSeenNotices(): void {
   });
 
   const pathname = usePathname();
-  const [isOnline, isInFront] = [useIsOnline(), useIsAppInFront()];
-  const inView = useWaiting().unseen.filter(({ screen }) => screen.split('?')[0] === pathname);
-  const ids = inView.map(({ id }) => id).join();
-  useEffect(() => {
-    if (ids && isOnline && isInFront) markSeen(ids.split(','));
-  }, [ids, isOnline, isInFront]);
+  useMarkSeen(useWaiting().unseen.filter(({ screen }) => screen.split('?')[0] === pathname));
 }
