@@ -4,29 +4,27 @@ import type { Page } from '@playwright/test';
 import { openChatMenu } from '../support/chat';
 import { button, expect, shown, tab, test } from '../support/fixtures';
 
-/** The next action at this address. Reads of it go through. */
-async function failOnce(page: Page, address: string) {
-  let hasFailed = false;
+/** Actions at this address fail until the member taps "Try again". Reads of it go through. */
+async function failUntilRetried(page: Page, address: string, act: () => Promise<void>) {
   await page.route(address, (route) => {
-    if (hasFailed || route.request().method() === 'GET') return route.fallback();
-    hasFailed = true;
+    if (route.request().method() === 'GET') return route.fallback();
     return route.fulfill({ status: 502, body: '<h1>Bad gateway</h1>' });
   });
+  await act();
+  await expect(button(page, 'Try again')).toBeVisible();
+  await page.unroute(address);
+  await button(page, 'Try again').click();
 }
 
 test('Connect and Find me one can be tried again after a server fault', async ({ server, openApp }) => {
   const [member] = [await addHomeowner(server), await addHomeowner(server, { firstName: 'Blair' })];
   const page = await openApp(member, '/matches');
-  await failOnce(page, '**/connect');
-  await button(page, 'Connect').click();
-  await button(page, 'Try again').click();
+  await failUntilRetried(page, '**/connect', () => button(page, 'Connect').click());
   await expect(shown(page, 'Waiting for Blair to connect too')).toBeVisible();
   await expect.poll(async () => (await member.call(matchRoutes.counts)).waiting).toBe(1);
 
   await tab(page, 'Move team').click();
-  await failOnce(page, '**/me/team-requests');
-  await button(page, 'Find me one').click();
-  await button(page, 'Try again').click();
+  await failUntilRetried(page, '**/me/team-requests', () => button(page, 'Find me one').click());
   await expect(button(page, 'Add a note or phone number')).toBeVisible();
   expect((await member.call(teamRoutes.overview)).latest.settlementFind?.status).toBe('submitted');
 });
@@ -34,10 +32,8 @@ test('Connect and Find me one can be tried again after a server fault', async ({
 test('a block that is tried again still leaves the chat', async ({ server, openApp }) => {
   const { a, conversationId } = await connectPair(server);
   const page = await openApp(a, `/chat/${conversationId}`);
-  await failOnce(page, '**/block');
   await button(await openChatMenu(page), 'Block').click();
-  await button(page.getByRole('dialog', { name: /^Block/ }), 'Block').click();
-  await button(page, 'Try again').click();
+  await failUntilRetried(page, '**/block', () => button(page.getByRole('dialog', { name: /^Block/ }), 'Block').click());
   await expect(page).toHaveURL('/chats');
   expect((await a.call(chatRoutes.list)).items).toEqual([]);
 });

@@ -110,6 +110,7 @@ test("shared details fill the agents' brief, and leave the other's device when t
     const offer = await a.call(offerRoutes.make, { params, body: offerInput({ amountAud }) });
     await b.call(offerRoutes.accept, { params: offer });
   }
+  await button(buyer, 'Read the brief').click();
   await expect(
     shown(buyer, /Indicative price: \$1,200,000.*From Blair: legal name, phone, settlement agent/s),
   ).toBeVisible();

@@ -23,6 +23,12 @@ const settled = { sales: [sale(['settled'])] };
 test.each([
   ['nothing has begun', move({}, {}), { kind: 'findMatch', half: 'selling' }],
   ['an offer is open', move({}, { openOffers: 1 }), { kind: 'seeOffers', half: 'buying' }],
+  [
+    'offers wait beside a purchase',
+    move({ openOffers: 2 }, { sales: [sale()] }),
+    { kind: 'seeOffers', half: 'selling' },
+  ],
+  ['only a back-up is open', move({ sales: [sale()], openOffers: 1 }, {}), { kind: 'takeStep' }],
   ['a step was skipped', move({ sales: [sale(['agentsAppointed'])] }, {}), { step: 'contractSigned' }],
   ['one sale is behind', move({ sales: [sale(['viewed'])] }, { sales: [sale()] }), { half: 'buying', step: 'viewed' }],
   ['there are two purchases', move({ sales: [sale()] }, { sales: [sale(), sale()] }), { kind: 'chooseSale' }],

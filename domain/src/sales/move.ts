@@ -37,11 +37,18 @@ export type MoveAction =
   | { kind: 'awaitChoice'; half: 'buying' }
   | { kind: 'finish' | 'startAgain' };
 
-/** The one thing to do next: a choice, then the sale that is furthest behind, then a half that has not begun. */
+/**
+ * The one thing to do next: a choice, then open offers, since they expire, then the sale that is furthest behind, then
+ * a half that has not begun.
+ */
 export function nextMoveAction(move: Move): MoveAction {
   if (move.movedAt) return { kind: 'startAgain' };
   const crowded = MOVE_HALVES.find((half) => hasSpareSale(move[half]));
   if (crowded) return { kind: 'chooseSale', half: crowded };
+
+  const notBegun = MOVE_HALVES.filter((half) => move[half].sales.length === 0 && !move[half].doneElsewhereAt);
+  const withOffers = notBegun.find((half) => move[half].openOffers > 0);
+  if (withOffers) return { kind: 'seeOffers', half: withOffers };
 
   const [step] = MOVE_HALVES.flatMap((half) =>
     move[half].sales.flatMap((sale) => {
@@ -51,9 +58,6 @@ export function nextMoveAction(move: Move): MoveAction {
   ).sort((a, b) => SALE_STEPS.indexOf(a.step) - SALE_STEPS.indexOf(b.step));
   if (step) return step;
 
-  const notBegun = MOVE_HALVES.filter((half) => move[half].sales.length === 0 && !move[half].doneElsewhereAt);
-  const withOffers = notBegun.find((half) => move[half].openOffers > 0);
-  if (withOffers) return { kind: 'seeOffers', half: withOffers };
   if (notBegun[0]) return { kind: 'findMatch', half: notBegun[0] };
   return isHalfDone(move.buying) ? { kind: 'finish' } : { kind: 'awaitChoice', half: 'buying' };
 }

@@ -1,18 +1,20 @@
-import { MOVE_HALVES, nextMoveAction } from '@movematch/domain';
+import { nextMoveAction, teamRoutes } from '@movematch/domain';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useRead } from '@/api';
 import { useMove } from '@/features/offers';
 import { useTranslate } from '@/i18n';
 import { CARD_SHADOW } from '@/theme';
 import { Icon, Text, Touchable } from '@/ui';
-import { actionWording, halfStatus } from './wording';
+import { actionWording } from './wording';
 
-/** The way into My move, saying how far it has come. */
+/** The way into My move, saying what comes next. */
 export function MoveSummary(): ReactNode {
   const t = useTranslate();
   const move = useMove().data;
-  const next = move && actionWording(nextMoveAction(move)).title;
+  const team = useRead(teamRoutes.overview).data;
+  const next = move && actionWording(nextMoveAction(move), team).title;
   return (
     <Touchable
       style={CARD_SHADOW}
@@ -21,18 +23,9 @@ export function MoveSummary(): ReactNode {
     >
       <View className="flex-1 gap-1">
         <Text size="heading">{t('move.title')}</Text>
-        {move && !move.movedAt && (
-          <View>
-            {MOVE_HALVES.map((half) => (
-              <Text key={half} size="detail" colour="second">
-                {t(`move.summary.${half}`, { status: halfStatus(move[half]) })}
-              </Text>
-            ))}
-          </View>
-        )}
         {next && (
           <Text size="label" weight="semibold" colour="action-ink">
-            {move.movedAt ? next : t('move.summary.next', { action: next })}
+            {move.movedAt ? next : t('move.summary', { action: next })}
           </Text>
         )}
       </View>

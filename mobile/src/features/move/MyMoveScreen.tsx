@@ -1,4 +1,13 @@
-import { MOVE_HALVES, nextMoveAction, settlementGap, type Move } from '@movematch/domain';
+import {
+  activeSalesOf,
+  isHalfDone,
+  MOVE_HALVES,
+  nextMoveAction,
+  settlementGap,
+  type Move,
+  type MoveHalf,
+  type MoveHalfName,
+} from '@movematch/domain';
 import { Redirect } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useUser } from '@/auth';
@@ -10,6 +19,13 @@ import { useTranslate } from '@/i18n';
 import { Callout, Loaded, Screen, Text } from '@/ui';
 import { HalfSection } from './HalfSection';
 import { NextAction } from './NextAction';
+
+const hasNews = (half: MoveHalf): boolean => activeSalesOf(half).length > 0 || half.calledOff !== null;
+
+/** Selling comes first, unless only the purchase has anything to follow. */
+function halvesInOrder({ selling, buying }: Move): readonly MoveHalfName[] {
+  return hasNews(buying) && !hasNews(selling) ? ['buying', 'selling'] : MOVE_HALVES;
+}
 
 export function MyMoveScreen(): ReactNode {
   const t = useTranslate();
@@ -24,11 +40,11 @@ export function MyMoveScreen(): ReactNode {
             <SettlementGap move={move} />
             <MyCircles />
             <UpcomingViewings />
-            {MOVE_HALVES.map((half) => (
+            {halvesInOrder(move).map((half) => (
               <HalfSection key={half} move={move} half={half} />
             ))}
-            {!move.movedAt && <WorksheetButton />}
-            {MOVE_HALVES.some((half) => move[half].sales.length > 0) && (
+            {!MOVE_HALVES.every((half) => isHalfDone(move[half])) && <WorksheetButton />}
+            {MOVE_HALVES.some((half) => activeSalesOf(move[half]).some(({ isContested }) => !isContested)) && (
               <Text size="note" colour="second" className="px-1">
                 {t('move.footnote')}
               </Text>

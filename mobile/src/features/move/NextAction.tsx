@@ -1,17 +1,19 @@
-import type { MoveAction, Sale, SaleStep } from '@movematch/domain';
+import { teamRoutes, type MoveAction } from '@movematch/domain';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useRead } from '@/api';
 import { useOpenChat } from '@/features/chat';
 import { useTranslate } from '@/i18n';
 import { Button, Card, Text } from '@/ui';
 import { tasks, useMoveTask } from './actions';
-import { actionWording, firstNameOf } from './wording';
+import { actionWording, firstNameOf, stageOf, type Stage, type StepAction } from './wording';
 
 /** The one thing to do next, and the way to it. */
 export function NextAction({ action }: { action: MoveAction }): ReactNode {
   const t = useTranslate();
-  const { title, help } = actionWording(action);
+  const team = useRead(teamRoutes.overview).data;
+  const { title, help } = actionWording(action, team);
   return (
     <Card role="group" aria-label={t('move.next.label')}>
       <View className="gap-1">
@@ -20,12 +22,16 @@ export function NextAction({ action }: { action: MoveAction }): ReactNode {
             {t('move.next.label')}
           </Text>
         )}
-        <Text size="title" role="heading" aria-level={2}>
+        <Text size="heading" role="heading" aria-level={2}>
           {title}
         </Text>
         <Text colour="second">{help}</Text>
       </View>
-      <ActionButtons action={action} />
+      {action.kind === 'takeStep' ? (
+        <StepButtons action={action} stage={stageOf(action, team)} />
+      ) : (
+        <ActionButtons action={action} />
+      )}
     </Card>
   );
 }
@@ -45,8 +51,6 @@ function ActionButtons({ action }: { action: MoveAction }): ReactNode {
           onPress={() => router.push(`/move/offers/${action.half}`)}
         />
       );
-    case 'takeStep':
-      return <StepButton sale={action.sale} step={action.step} />;
     case 'finish':
       return <Button label={t('move.next.finish.action')} busy={isBusy} onPress={() => run(tasks.finish())} />;
     case 'startAgain':
@@ -70,22 +74,29 @@ function ActionButtons({ action }: { action: MoveAction }): ReactNode {
   }
 }
 
-function StepButton({ sale, step }: { sale: Sale; step: SaleStep }): ReactNode {
+/** The way to the step, unless nothing is left to do here, and the way to say that it is done. */
+function StepButtons({ action: { sale, step }, stage }: { action: StepAction; stage: Stage }): ReactNode {
   const t = useTranslate();
   const openChat = useOpenChat();
   const { run, isBusy } = useMoveTask();
-  const ways: Record<SaleStep, () => unknown> = {
+  const ways = {
     viewed: () => router.push(`/chat/${sale.conversationId}/viewing?homeId=${sale.home?.id}`),
     agentsAppointed: () => router.dismissTo('/team'),
     contractSigned: () => router.push(`/chat/${sale.conversationId}/agent`),
     inspectionsAndFinance: () => openChat(sale.conversationId),
-    settled: () => run(tasks.tick(sale, 'settled')),
   };
+  const hasWay = stage !== 'settled' && stage !== 'theirAgent';
   return (
-    <Button
-      label={t(`move.next.step.${step}.action`, { name: firstNameOf(sale) })}
-      busy={isBusy}
-      onPress={ways[step]}
-    />
+    <>
+      {hasWay && (
+        <Button label={t(`move.next.step.${stage}.action`, { name: firstNameOf(sale) })} onPress={ways[stage]} />
+      )}
+      <Button
+        kind={hasWay ? 'neutral' : 'primary'}
+        label={t(`move.next.step.${stage}.done`)}
+        busy={isBusy}
+        onPress={() => run(tasks.tick(sale, step))}
+      />
+    </>
   );
 }

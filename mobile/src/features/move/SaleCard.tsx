@@ -14,6 +14,8 @@ export function SaleCard({ sale, hasMoved }: { sale: Sale; hasMoved: boolean }):
   const t = useTranslate();
   const openChat = useOpenChat();
   const isActive = sale.status === 'active';
+  // Going ahead with one buyer calls off the others.
+  const isMineToChoose = sale.isContested && sale.role === 'seller';
   return (
     <Card>
       <SaleHeading sale={sale} />
@@ -27,7 +29,7 @@ export function SaleCard({ sale, hasMoved }: { sale: Sale; hasMoved: boolean }):
             className="grow"
           />
         )}
-        {isActive && (
+        {isActive && !sale.isContested && (
           <Button
             kind="neutral"
             label={t('move.sale.brief')}
@@ -36,7 +38,7 @@ export function SaleCard({ sale, hasMoved }: { sale: Sale; hasMoved: boolean }):
           />
         )}
       </View>
-      {isActive && (
+      {isActive && !isMineToChoose && (
         <Button kind="plain" label={t('move.sale.callOff')} onPress={() => router.push(`/move/call-off/${sale.id}`)} />
       )}
     </Card>

@@ -1,5 +1,5 @@
 import { MOVE_HALVES, saleRoutes, type Move, type MoveHalfName, type Sale, type SaleStep } from '@movematch/domain';
-import { keys, queryClient, refreshTopics, request, storeRead } from '@/api';
+import { keys, orFindResult, queryClient, refreshTopics, request, storeRead } from '@/api';
 import { currentUser, updateUser } from '@/auth';
 import { i18n } from '@/i18n';
 import { haptics, memberName } from '@/lib';
@@ -93,9 +93,12 @@ export const tasks = {
   }),
 };
 
-/** Asks the task's question, if it has one, and sends it. A failure is a toast, and the move is read again either way. */
+/** Asks the task's question, if it has one, and sends it, once more if its reply is lost. A failure is a toast. */
 export function useMoveTask(): { run: (task: MoveTask) => Promise<void>; isBusy: boolean } {
-  const { run, isBusy } = useToastedTask((task: MoveTask) => task.send().finally(() => void refreshTopics('sales')));
+  const { run, isBusy } = useToastedTask((task: MoveTask) => {
+    const send = (): Promise<true> => task.send().then(() => true);
+    return orFindResult(send(), send).finally(() => void refreshTopics('sales'));
+  });
   const askThenRun = async (task: MoveTask): Promise<void> => {
     if (!isBusy && (!task.question || (await ask(task.question)))) run(task);
   };

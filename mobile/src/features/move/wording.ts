@@ -1,11 +1,4 @@
-import {
-  activeSalesOf,
-  hasSpareSale,
-  type MoveAction,
-  type MoveHalf,
-  type Sale,
-  type SaleRole,
-} from '@movematch/domain';
+import type { MoveAction, MoveTeam, Sale, SaleRole, SaleStep } from '@movematch/domain';
 import { i18n } from '@/i18n';
 import { memberName } from '@/lib';
 
@@ -17,19 +10,24 @@ export function firstNameOf({ other }: Sale): string {
   return other?.firstName ?? memberName(null);
 }
 
-export function halfStatus(half: MoveHalf): string {
-  if (hasSpareSale(half)) return i18n.t('move.summary.several', { count: half.sales.length });
-  if (activeSalesOf(half).length > 0) return i18n.t('move.summary.active');
-  if (half.sales.length > 0) return i18n.t('move.summary.settled');
-  return i18n.t(half.doneElsewhereAt ? 'move.summary.elsewhere' : 'move.summary.notBegun');
+export type StepAction = Extract<MoveAction, { kind: 'takeStep' }>;
+
+/** A step, or the part of appointing agents that is left once the member has their own. */
+export type Stage = SaleStep | 'theirAgent';
+
+export function stageOf({ step, half, sale }: StepAction, team: MoveTeam | undefined): Stage {
+  const isInterstate = half === 'buying' && sale.home?.state !== team?.move?.sellingState;
+  const agent = isInterstate ? team?.buyingAgent : team?.agent;
+  return step === 'agentsAppointed' && agent ? 'theirAgent' : step;
 }
 
-export function actionWording(action: MoveAction): { title: string; help: string } {
+export function actionWording(action: MoveAction, team: MoveTeam | undefined): { title: string; help: string } {
   if (action.kind === 'takeStep') {
-    const key = `move.next.step.${action.step}` as const;
+    const key = `move.next.step.${stageOf(action, team)}` as const;
+    const name = firstNameOf(action.sale);
     return {
-      title: i18n.t(`${key}.title.${action.half}`),
-      help: i18n.t(`${key}.help`, { name: firstNameOf(action.sale) }),
+      title: i18n.t(`${key}.title.${action.half}`, { name }),
+      help: i18n.t(`${key}.help`, { name }),
     };
   }
   const key =

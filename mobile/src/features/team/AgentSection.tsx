@@ -31,6 +31,10 @@ function useFindAgent(purpose: AgentPurpose): Task<void> {
   });
 }
 
+type Search = MoveTeam['latest']['settlementFind'];
+
+const isUnderWay = (search: Search): boolean => search !== null && isOpenRequest(search);
+
 /** The main agent, and a second one when the move may cross a border or there is one already. */
 export function AgentSections({ team }: { team: MoveTeam }): ReactNode {
   const t = useTranslate();
@@ -42,6 +46,8 @@ export function AgentSections({ team }: { team: MoveTeam }): ReactNode {
         .map(({ state }) => state)
     : [];
   const showsSecond = states.length > 0 || buyingAgent || (search && (isOpenRequest(search) || offersContact(search)));
+  const offersToFind =
+    (!agent && !isUnderWay(latest.settlementFind)) || (showsSecond && !buyingAgent && !isUnderWay(search));
   return (
     <>
       <AgentSection purpose="main" title={t('team.kind.settlementFind')} agent={agent} search={latest.settlementFind}>
@@ -57,6 +63,12 @@ export function AgentSections({ team }: { team: MoveTeam }): ReactNode {
           search={search}
         />
       )}
+      {/* "Find me one" sends it with one tap. */}
+      {offersToFind && (
+        <Text size="note" colour="second" className="-mt-3 px-1">
+          {t('team.whatIsShared')}
+        </Text>
+      )}
     </>
   );
 }
@@ -65,21 +77,19 @@ interface AgentSectionProps {
   purpose: AgentPurpose;
   title: string;
   agent: SettlementAgent | null;
-  search: MoveTeam['latest']['settlementFind'];
-  /** Shown on the agent's card, or on the choice that stands in for it. */
+  search: Search;
+  /** Shown with the choice between one's own agent and a search. */
   children?: ReactNode;
 }
 
 function AgentSection({ purpose, title, agent, search, children }: AgentSectionProps): ReactNode {
   const t = useTranslate();
-  const choice = search && isOpenRequest(search) ? null : <OwnOrFind purpose={purpose}>{children}</OwnOrFind>;
+  const choice = isUnderWay(search) ? null : <OwnOrFind purpose={purpose}>{children}</OwnOrFind>;
   const hasContactWaiting = search !== null && offersContact(search);
   return (
     <Section title={title}>
       {agent ? (
-        <MyAgent purpose={purpose} agent={agent}>
-          {children}
-        </MyAgent>
+        <MyAgent purpose={purpose} agent={agent} />
       ) : (
         <>
           {!hasContactWaiting && choice}
@@ -100,8 +110,6 @@ function OwnOrFind({ purpose, children }: Pick<AgentSectionProps, 'purpose' | 'c
   return (
     <Card>
       <Text>{words.about}</Text>
-      {children}
-      <Button kind="secondary" icon="person-outline" label={words.own} onPress={() => enterOwnAgent(purpose)} />
       <Button
         kind={purpose === 'main' ? 'primary' : 'secondary'}
         icon="search-outline"
@@ -109,15 +117,13 @@ function OwnOrFind({ purpose, children }: Pick<AgentSectionProps, 'purpose' | 'c
         busy={find.isBusy}
         onPress={find.run}
       />
+      <Button kind="secondary" icon="person-outline" label={words.own} onPress={() => enterOwnAgent(purpose)} />
+      {children}
     </Card>
   );
 }
 
-function MyAgent({
-  purpose,
-  agent,
-  children,
-}: Pick<AgentSectionProps, 'purpose' | 'children'> & { agent: SettlementAgent }): ReactNode {
+function MyAgent({ purpose, agent }: { purpose: AgentPurpose; agent: SettlementAgent }): ReactNode {
   const t = useTranslate();
   const find = useFindAgent(purpose);
   const remove = useToastedTask(async () => {
@@ -131,7 +137,6 @@ function MyAgent({
       <Card>
         <Tag tone="good" icon="checkmark" label={t(`team.agent.source.${agent.source}`)} />
         <ContactDetails contact={agent} />
-        {children}
       </Card>
       <RowGroup>
         <Row icon="create-outline" label={t('team.agent.edit')} onPress={() => enterOwnAgent(purpose)} />

@@ -1,14 +1,12 @@
 import { isOpenRequest, offersContact, teamRoutes, type TeamRequest } from '@movematch/domain';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { request as call } from '@/api';
 import { useTranslate } from '@/i18n';
 import { ask, Button, Card, Row, RowGroup, Text, toast, useToastedTask } from '@/ui';
 import { ContactDetails } from './ContactDetails';
 import { topicList } from './labels';
 import { StatusTag, TitleAndStatus } from './StatusTag';
-import { Timeline } from './Timeline';
 import { changeTeam } from './changeTeam';
 
 interface LatestRequestProps {
@@ -67,8 +65,6 @@ function RequestCard({ request }: { request: TeamRequest }): ReactNode {
           onPress={() => router.push({ pathname: '/team/someone-else', params: { kind } })}
         />
       )}
-      <View className="h-px bg-hairline" />
-      <Timeline request={request} />
     </Card>
   );
 }

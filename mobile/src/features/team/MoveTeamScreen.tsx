@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { refreshTopics, useRead } from '@/api';
 import { MoveSummary } from '@/features/move';
 import { useTranslate } from '@/i18n';
-import { Loaded, Row, RowGroup, Screen, Section, Text } from '@/ui';
+import { Loaded, Row, RowGroup, Screen, Section } from '@/ui';
 import { AgentSections } from './AgentSection';
 import { EarlierContacts } from './EarlierContacts';
 import { FinanceSection } from './FinanceSection';
@@ -17,16 +17,12 @@ export function MoveTeamScreen(): ReactNode {
   // The tab stays mounted while the profile and offers that it shows are changed elsewhere.
   useFocusEffect(refresh);
   return (
-    <Screen isTab title={t('team.title')} subtitle={t('team.subtitle')}>
+    <Screen isTab title={t('team.title')}>
       <MoveSummary />
       <Loaded query={useRead(teamRoutes.overview)}>
         {(team) => (
           <>
             <AgentSections team={team} />
-            {/* Between the two choices that send a request with one tap. */}
-            <Text size="note" colour="second" className="-mt-3 px-1">
-              {t('team.whatIsShared')}
-            </Text>
             <FinanceSection team={team} />
             <AssistanceSection request={team.latest.agentAssist} />
             <EarlierContacts team={team} />

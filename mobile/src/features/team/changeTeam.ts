@@ -1,13 +1,16 @@
 import { useNavigation } from 'expo-router/react-navigation';
-import { refreshTopics, toProblem } from '@/api';
+import { orFindResult, refreshTopics, toProblem } from '@/api';
 import { useTranslate } from '@/i18n';
 import { untilDoneOrOffline } from '@/lib';
 import { ask, toastFailure } from '@/ui';
 
-/** Sends a change, and waits until the screens behind show it. A refusal often means that they were out of date. */
+/**
+ * Sends a change, once more if its reply is lost, and waits until the screens behind show it. A refusal often means
+ * that they were out of date.
+ */
 export async function changeTeam<Result>(send: () => Promise<Result>): Promise<Result> {
   const refresh = (): Promise<void> => refreshTopics('team', 'admin');
-  const result = await send().catch((failure: unknown) => {
+  const result = await orFindResult(send(), send).catch((failure: unknown) => {
     void refresh();
     throw failure;
   });

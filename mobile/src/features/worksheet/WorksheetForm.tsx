@@ -5,6 +5,7 @@ import {
   worksheetFiguresSchema,
   worksheetRoutes,
   type State,
+  type Worksheet,
   type WorksheetFigure,
   type WorksheetSums,
 } from '@movematch/domain';
@@ -12,24 +13,12 @@ import type { ReactNode } from 'react';
 import { useController, useWatch, type Control } from 'react-hook-form';
 import { View } from 'react-native';
 import type { z } from 'zod';
-import { request, storeRead } from '@/api';
+import { orFindResult, request, storeRead } from '@/api';
 import { AmountField, DraftNotice, SubmitButton, useSchemaForm, useSubmission } from '@/forms';
 import { useTranslate } from '@/i18n';
 import { goBack, useWhenInFront } from '@/lib';
 import { draftStore } from '@/storage';
-import {
-  Button,
-  Card,
-  Detail,
-  homeTitle,
-  LARGEST_BAR_SCALE,
-  openAddress,
-  Pill,
-  Screen,
-  Section,
-  Text,
-  toast,
-} from '@/ui';
+import { Button, Card, Detail, homeTitle, openAddress, Pill, Screen, Section, Text, toast } from '@/ui';
 import type { KnownPrice, Start } from './prices';
 
 type FormControl = Control<z.input<typeof worksheetFiguresSchema>, unknown, unknown>;
@@ -49,7 +38,8 @@ export function WorksheetForm({ start, states, draftKey }: WorksheetFormProps): 
   const submission = useSubmission(form, async () => {
     // Figures that were saved on another device since this form opened stay, unless they were changed here too.
     const body = { ...form.mergedInto(figures), homeId: home?.id };
-    storeRead(worksheetRoutes.read, {}, await request(worksheetRoutes.save, { body }));
+    const send = (): Promise<Worksheet> => request(worksheetRoutes.save, { body });
+    storeRead(worksheetRoutes.read, {}, await orFindResult(send(), send));
     draftStore.remove(draftKey);
     toast(t('worksheet.saved'));
     whenInFront(goBack);
@@ -147,11 +137,9 @@ function Outcome({ sums: { outcome, outcomeAud, blanks } }: { sums: WorksheetSum
   const figures = blanks.map((name) => t(`worksheet.figure.${name}`).toLowerCase()).join(', ');
   return (
     <View role="status">
-      <Text size="title" maxFontSizeMultiplier={LARGEST_BAR_SCALE}>
-        {t(`worksheet.${outcome}`, { amount: formatAud(outcomeAud) })}
-      </Text>
+      <Text size="title">{t(`worksheet.${outcome}`, { amount: formatAud(outcomeAud) })}</Text>
       {blanks.length > 0 && (
-        <Text size="note" colour="second" maxFontSizeMultiplier={LARGEST_BAR_SCALE}>
+        <Text size="note" colour="second">
           {t('worksheet.blanks', { figures })}
         </Text>
       )}

@@ -45,7 +45,13 @@ export function startingFigures(
       salePriceAud: sellForAud ?? soldForAud ?? figures.salePriceAud ?? estimateAud ?? null,
       purchasePriceAud: buyForAud ?? boughtForAud ?? figures.purchasePriceAud ?? maxAud ?? null,
     },
-    salePrices: knownPrices({ offer: sellForAud, agreed: soldForAud, estimate: estimateAud }),
-    purchasePrices: knownPrices({ offer: buyForAud, agreed: boughtForAud, bandTop: maxAud, bandBottom: minAud }),
+    salePrices: knownPrices({
+      offer: sellForAud,
+      ...(soldForAud ? { agreed: soldForAud } : { estimate: estimateAud }),
+    }),
+    purchasePrices: knownPrices({
+      offer: buyForAud,
+      ...(boughtForAud ? { agreed: boughtForAud } : { bandTop: maxAud, bandBottom: minAud }),
+    }),
   };
 }

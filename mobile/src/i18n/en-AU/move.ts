@@ -1,18 +1,9 @@
 export const move = {
   title: 'My move',
-  subtitle: 'Non-binding. Nothing here is a contract.',
+  subtitle: 'Nothing here is a contract.',
   footnote: "Either of you can tick a step. We don't check them, and we don't work out deadlines or legal rights.",
   halves: { selling: 'Selling my home', buying: 'Buying my next home' },
-  summary: {
-    selling: 'Selling: {{status}}',
-    buying: 'Buying: {{status}}',
-    next: 'Next: {{action}}',
-    notBegun: 'No offer accepted yet',
-    active: 'Accepted (non-binding)',
-    several: '{{count}} offers accepted',
-    settled: 'Settled',
-    elsewhere: 'Done elsewhere',
-  },
+  summary: 'Next: {{action}}',
   steps: {
     viewed: 'Viewed',
     agentsAppointed: 'Agents appointed',
@@ -26,7 +17,7 @@ export const move = {
     current: 'Tick when done',
     settleTitle: 'Has it settled?',
     settleMessage:
-      'Tick this once your agent has told you that settlement is complete. The home is then shown as sold, and other offers on it are withdrawn.',
+      'Go on only once your agent has told you so. The home is then shown as sold, and other offers on it are withdrawn.',
     settleConfirm: 'Yes, it has settled',
     untickTitle: 'Remove the tick from "{{step}}"?',
     untickMessage: 'It changes for both of you.',
@@ -113,7 +104,7 @@ export const move = {
     chooseSale: {
       selling: {
         title: 'Choose one buyer',
-        help: 'You have accepted more than one offer on your home. Choose below which one goes ahead.',
+        help: 'You have accepted more than one offer on your home.',
       },
       buying: {
         title: 'Choose one home',
@@ -124,28 +115,37 @@ export const move = {
     step: {
       viewed: {
         title: { selling: 'Show your home', buying: 'View the home' },
-        help: 'Agree on a time with {{name}}. If that has already happened, tick it below.',
+        help: 'Agree on a time with {{name}}.',
         action: 'Arrange a viewing',
+        done: 'It has been viewed',
       },
       agentsAppointed: {
         title: { selling: 'Appoint an agent for your sale', buying: 'Appoint an agent for your purchase' },
-        help: 'You and {{name}} each need a settlement agent, conveyancer or solicitor. Once you both have one, tick it below.',
+        help: 'You and {{name}} each need one for the legal work.',
         action: 'Choose your settlement agent',
+        done: 'We both have one',
+      },
+      theirAgent: {
+        title: { selling: 'Check that your buyer has an agent', buying: 'Check that the seller has an agent' },
+        help: 'You have yours. {{name}} needs one too.',
+        done: 'We both have one',
       },
       contractSigned: {
         title: { selling: 'Sign the contract for your sale', buying: 'Sign the contract for your purchase' },
-        help: 'Your agent draws it up from the brief. Tick it below once it is signed. Pay nothing until they advise it, and never act on bank details from a message or email.',
+        help: 'Your agent draws it up from the brief. Pay nothing until they advise it.',
         action: 'Open the brief',
+        done: 'It is signed',
       },
       inspectionsAndFinance: {
         title: { selling: "Allow for the buyer's inspections and finance", buying: 'Complete inspections and finance' },
-        help: 'Your contract sets the deadlines. Check them with your agent, and tick this below when it is done.',
+        help: 'Your contract sets the deadlines. Check them with your agent.',
         action: 'Talk to {{name}}',
+        done: 'These are done',
       },
       settled: {
         title: { selling: 'Settle your sale', buying: 'Settle your purchase' },
         help: 'Your agent will tell you when settlement is complete.',
-        action: 'Mark as settled',
+        done: 'Mark as settled',
       },
     },
     finish: {
@@ -158,7 +158,7 @@ export const move = {
     },
     startAgain: {
       title: "You've moved",
-      help: 'We hope you enjoy your new home. You are out of matching, and can keep your account for next time or have your data deleted.',
+      help: 'We hope you enjoy your new home. You are out of matching, and your account is here for next time.',
       action: 'Start a new move',
       delete: 'Request data deletion',
       askTitle: 'Start a new move?',

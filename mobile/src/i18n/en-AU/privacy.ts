@@ -1,14 +1,14 @@
 const deletion = {
   title: 'Request data deletion',
   warningTitle: 'This cannot be undone',
-  warning: 'Your {{app}} account closes straight away, and we erase what we hold about you.',
+  warning: 'We close your account and erase what we hold about you.',
   consequences: [
     {
       title: 'Straight away',
       points: [
         'You are signed out everywhere, and this device is cleared.',
         "You leave everyone's matches, and your photos and ID images are destroyed.",
-        'Open offers are withdrawn and move team requests are closed.',
+        'Open offers are withdrawn, sales under way are called off, and move team requests are closed.',
         'Viewings are cancelled, and details that you shared with other members are destroyed.',
       ],
     },

@@ -1,6 +1,5 @@
 export const team = {
   title: 'My move team',
-  subtitle: 'The people who help you sell, buy and settle',
   backToTeam: 'Go to my move team',
   whatIsShared:
     'Our staff, and the person they introduce, get your first name and initial, email, suburb, the states and dates of your move, the price and date of any accepted offer, and any note or phone number you add.',
@@ -37,8 +36,7 @@ export const team = {
   },
   agent: {
     main: {
-      about:
-        'A settlement agent does the legal work of a sale or purchase: checking the title, handling the money and putting the home in its new name.',
+      about: 'They do the legal work of a sale or purchase, and handle the money.',
       find: 'Find me one',
       own: 'I have my own',
       formTitle: 'My settlement agent',
@@ -95,7 +93,7 @@ export const team = {
     brokerDetail: "We'll introduce you to a broker about a loan",
     cash: 'Cash buyer',
     cashDetail: "You don't need a loan",
-    note: 'Either choice counts towards your match scores. A broker gets your contact details and an outline of your move.',
+    note: 'Either choice counts towards your match scores. A broker gets your contact details, and the suburb, dates and agreed prices of your move.',
     askAgain: 'Ask for a broker again',
     toCash: {
       title: 'Switch to cash buyer?',

@@ -1,6 +1,6 @@
 import { detailsRoutes, type Brief } from '@movematch/domain';
 import { router, useLocalSearchParams } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useRead } from '@/api';
 import { useChatSummary } from '@/features/chat';
@@ -8,7 +8,7 @@ import { useSharedDetails, withoutRefused } from '@/features/details';
 import { useTranslate } from '@/i18n';
 import { shareText } from '@/lib';
 import { useServerEvent } from '@/socket';
-import { Button, Callout, Card, Loaded, Screen, Section, Text, toast, toastFailure } from '@/ui';
+import { Button, Callout, Card, FoldToggle, Loaded, Screen, Section, Text, toast, toastFailure } from '@/ui';
 import { MyDetails, TheirDetails } from './SharedDetails';
 import { briefText, missingLines } from './texts';
 
@@ -34,12 +34,12 @@ export function HandoverScreen(): ReactNode {
             <>
               <MyDetails conversationId={id} name={name} mine={mine} />
               <TheirDetails name={name} theirs={theirs} />
-              <Callout tone="caution" {...t('details.bankWarning', { returnObjects: true })} />
               <Section title={t('details.brief.title')}>
                 <Loaded query={brief}>
                   {(current) => <BriefCard brief={current} name={name} sharesAgent={mine.sharesAgent} />}
                 </Loaded>
               </Section>
+              <Callout tone="caution" {...t('details.bankWarning', { returnObjects: true })} />
             </>
           )}
         </Loaded>
@@ -50,6 +50,7 @@ export function HandoverScreen(): ReactNode {
 
 function BriefCard({ brief, name, sharesAgent }: { brief: Brief; name: string; sharesAgent: boolean }): ReactNode {
   const t = useTranslate();
+  const [isOpen, setIsOpen] = useState(false);
   if (brief.sales.length === 0) return <Callout message={t('details.brief.noSale')} />;
 
   const text = briefText(brief, name);
@@ -57,7 +58,10 @@ function BriefCard({ brief, name, sharesAgent }: { brief: Brief; name: string; s
   const share = (): Promise<void> =>
     shareText(t('details.text.heading'), text).then(
       (outcome) => (outcome === 'copied' ? toast(t('details.brief.copied')) : undefined),
-      () => toastFailure(t('details.brief.shareFailed')),
+      () => {
+        setIsOpen(true);
+        toastFailure(t('details.brief.shareFailed'));
+      },
     );
   return (
     <Card>
@@ -75,11 +79,14 @@ function BriefCard({ brief, name, sharesAgent }: { brief: Brief; name: string; s
         label={t('details.brief.share')}
         onPress={share}
       />
-      <View className="rounded-md bg-field p-3">
-        <Text size="label" weight="regular" selectable>
-          {text}
-        </Text>
-      </View>
+      <FoldToggle label={t('details.brief.read')} isOpen={isOpen} onChange={setIsOpen} />
+      {isOpen && (
+        <View className="rounded-md bg-field p-3">
+          <Text size="label" weight="regular" selectable>
+            {text}
+          </Text>
+        </View>
+      )}
     </Card>
   );
 }

@@ -45,7 +45,7 @@ function myLines(mine: ConversationDetails['mine']): Line[] {
 
 function DetailLine({ label, value }: Line): ReactNode {
   return (
-    <View className="shrink grow basis-40">
+    <View className="max-w-full shrink grow">
       <Text size="detail" colour="second">
         {label}
       </Text>
@@ -59,14 +59,12 @@ function DetailLine({ label, value }: Line): ReactNode {
 export function TheirDetails({ name, theirs }: { name: string; theirs: SharedDetails }): ReactNode {
   const t = useTranslate();
   const lines = linesOf(theirs);
+  if (lines.length === 0) return null;
   return (
     <Section title={t('details.theirs.title', { name })}>
       <Card>
-        {lines.length === 0 && <Text colour="second">{t('details.theirs.nothing', { name })}</Text>}
         {lines.map((line) => (
-          <View key={line.label} className="flex-row">
-            <DetailLine {...line} />
-          </View>
+          <DetailLine key={line.label} {...line} />
         ))}
       </Card>
     </Section>
@@ -92,11 +90,11 @@ export function MyDetails({ conversationId: id, name, mine }: MyDetailsProps): R
       <Card>
         {lines.length === 0 && <Text colour="second">{t('details.mine.nothing')}</Text>}
         {lines.map((line) => (
-          <View key={line.label} className="flex-row flex-wrap items-center">
+          <View key={line.label} className="flex-row flex-wrap items-center gap-x-2">
             <DetailLine {...line} />
             <Button
               kind="plain"
-              size="compact"
+              size="header"
               label={t('details.mine.takeBack')}
               aria-label={t('details.mine.takeBackDetail', { detail: line.label })}
               onPress={() => takeBack(line.detail)}
