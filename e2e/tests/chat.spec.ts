@@ -10,6 +10,7 @@ import {
 import { addHomeowner, connectMembers, connectPair, sendText, type ConnectedPair } from '@movematch/server/testing';
 import type { Page } from '@playwright/test';
 import { auditScreen } from '../support/audit';
+import { goBack } from '../support/back';
 import { messageRow, openChatMenu, sendMessage } from '../support/chat';
 import {
   button,
@@ -138,7 +139,7 @@ test('counts, ticks and notices follow what has really been seen', async ({ serv
   expect((await b.call(chatRoutes.unread)).unreadCount).toBe(1);
   await button(blair, 'Back').click();
   await expect(messageRow(alex, 'Ten it is')).toContainText('Read');
-  await button(blair, 'Back').click();
+  await goBack(blair);
   await expect(chatsTab(blair)).toHaveAccessibleName('Chats');
 
   await b.call(accountRoutes.saveNotifications, { body: { message: false } });

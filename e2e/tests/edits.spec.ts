@@ -42,6 +42,7 @@ test('a profile form saves exactly what it says it has', async ({ server, openAp
     await button(page, 'Fremantle WA 6160').click();
     await button(page, 'Save').click();
     await expect(button(page, /^Areas.*Cottesloe.*Fremantle/)).toBeVisible();
+    await expect(page).toHaveURL('/profile');
   });
 
   await test.step('dates that have lapsed', async () => {

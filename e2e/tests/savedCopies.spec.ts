@@ -1,6 +1,7 @@
 import { DAY_MS, plusDays, profileRoutes, safetyRoutes, todayIn } from '@movematch/domain';
 import { addHomeowner, connectPair, sendText } from '@movematch/server/testing';
 import { auditScreen } from '../support/audit';
+import { goBack } from '../support/back';
 import { openChatMenu } from '../support/chat';
 import { button, checkbox, expect, field, goOffline, goOnline, shown, test } from '../support/fixtures';
 import { savedOnDevice } from '../support/storage';
@@ -14,7 +15,7 @@ test('the newest copy of a home is the one shown, and is kept until the server r
   const card = page.getByTestId('match-card').filter({ visible: true }).first();
   await card.getByText('House in Cottesloe').click();
   await expect(shown(page, 'House in Cottesloe, WA')).toBeVisible();
-  await button(page, 'Back').click();
+  await goBack(page);
 
   const ownedProperty = { ...blair.profile.ownedProperty, estValueAud: 1_350_000, baths: 1 };
   await blair.call(profileRoutes.save, { body: { ...blair.profile, ownedProperty } });

@@ -1,6 +1,7 @@
 import { matchIdOf, profileRoutes, savedHomeRoutes } from '@movematch/domain';
 import { addHomeowner, plainJpeg } from '@movematch/server/testing';
 import { auditScreen } from '../support/audit';
+import { goBack } from '../support/back';
 import { button, checkbox, expect, field, goOffline, shown, test } from '../support/fixtures';
 import { loseNextReply } from '../support/lostReply';
 
@@ -57,7 +58,7 @@ test('homes are saved with a private note, and three are compared beside my own'
   await expect(shown(page, 'before loans, duty and selling costs')).toBeInViewport();
   await auditScreen(page, 'compare');
 
-  await button(page, 'Back').click();
+  await goBack(page);
   await unit.call(profileRoutes.setPaused, { body: { paused: true } });
   await page.reload();
   await expect(rows.last()).toContainText(/No longer among your matches.*Ask about the roof/);
