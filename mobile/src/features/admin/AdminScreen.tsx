@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useRead } from '@/api';
 import { useUser } from '@/auth';
 import { useTranslate } from '@/i18n';
-import { Row, RowGroup, Screen, StaleBanner, Tag, type IconName } from '@/ui';
+import { CountDot, Row, RowGroup, Screen, StaleBanner, type IconName } from '@/ui';
 import { TotalsCard } from './TotalsCard';
 import { useWaitingText } from './useWaitingText';
 
@@ -33,12 +33,8 @@ export function AdminScreen(): ReactNode {
 }
 
 function QueueRow({ queue, ...row }: { queue: keyof QueueCounts; icon: IconName; label: string }): ReactNode {
-  const waiting = useWaitingText(queue);
+  const { count, text } = useWaitingText(queue);
   return (
-    <Row
-      {...row}
-      trailing={waiting && <Tag tone="info" label={waiting} />}
-      onPress={() => router.push(`/admin/${queue}`)}
-    />
+    <Row {...row} detail={text} trailing={<CountDot count={count} />} onPress={() => router.push(`/admin/${queue}`)} />
   );
 }

@@ -2,9 +2,16 @@ import { formatQueueCount, staffRoutes, type QueueCounts } from '@movematch/doma
 import { useRead } from '@/api';
 import { useTranslate } from '@/i18n';
 
-/** "3 waiting", or nothing for a queue that is empty or not yet counted. */
-export function useWaitingText(queue: keyof QueueCounts): string | undefined {
+// Holds the line's place, so that rows do not move under a thumb when the counts arrive.
+const BLANK_LINE = '\u00a0';
+
+/** "3 waiting", once the counts have loaded. */
+export function useWaitingText(queue: keyof QueueCounts): { count: number; text: string } {
   const t = useTranslate();
   const count = useRead(staffRoutes.queueCounts).data?.[queue];
-  return count ? t('admin.waiting', { total: formatQueueCount(count) }) : undefined;
+  if (count === undefined) return { count: 0, text: BLANK_LINE };
+  return {
+    count,
+    text: count > 0 ? t('admin.waiting', { total: formatQueueCount(count) }) : t('admin.nothingWaiting'),
+  };
 }

@@ -11,7 +11,6 @@ import {
   Card,
   CentredMessage,
   IconLine,
-  LARGEST_BAR_SCALE,
   Loaded,
   Screen,
   Text,
@@ -105,7 +104,7 @@ function JoinButton({ circle: { id, joinedCount, members } }: { circle: Circle }
   };
   return (
     <>
-      <Text size="detail" colour="second" className="text-center" maxFontSizeMultiplier={LARGEST_BAR_SCALE}>
+      <Text size="detail" colour="second" className="text-center">
         {t(joinedCount === members.length - 1 ? 'circles.joinLastNote' : 'circles.joinNote')}
       </Text>
       <Button label={t('circles.join')} busy={join.isBusy} onPress={onPress} />

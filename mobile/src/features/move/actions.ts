@@ -1,6 +1,7 @@
 import { MOVE_HALVES, saleRoutes, type Move, type MoveHalfName, type Sale, type SaleStep } from '@movematch/domain';
 import { keys, orFindResult, queryClient, refreshTopics, request, storeRead } from '@/api';
 import { currentUser, updateUser } from '@/auth';
+import { dropOnboardingDraft } from '@/features/profile';
 import { i18n } from '@/i18n';
 import { haptics, memberName } from '@/lib';
 import { ask, useToastedTask, type Question } from '@/ui';
@@ -85,6 +86,7 @@ export const tasks = {
       confirmLabel: i18n.t('move.next.startAgain.askConfirm'),
     },
     async send() {
+      dropOnboardingDraft();
       await request(saleRoutes.startNewMove);
       const user = currentUser.get();
       if (user) updateUser({ ...user, hasProfile: false });

@@ -16,6 +16,12 @@ import { saveWholeProfile } from './useProfile';
 const DRAFT_KEY = 'onboarding';
 const STEP_KEY = 'onboarding.step';
 
+/** Also before a new move: an app that closed while the last profile was being saved still holds the old home's. */
+export function dropOnboardingDraft(): void {
+  draftStore.remove(DRAFT_KEY);
+  draftStore.remove(STEP_KEY);
+}
+
 export function OnboardingScreen(): ReactNode {
   // Read once: saving sets this too, and that must lead on to Verify.
   const [hadProfile] = useState(useUser().hasProfile);
@@ -46,8 +52,7 @@ function OnboardingStep({ step, goTo }: { step: Step; goTo: (step: Step) => void
       return goTo(stepAtFault);
     }
     updateUser({ ...user, hasProfile: true });
-    draftStore.remove(DRAFT_KEY);
-    draftStore.remove(STEP_KEY);
+    dropOnboardingDraft();
     whenInFront(() => router.replace('/verify'));
   };
   const submission = useSubmission(form, async () => (next ? goTo(next) : finish()));

@@ -1,5 +1,5 @@
 export { EditProfileScreen } from './EditProfileScreen';
-export { OnboardingScreen } from './OnboardingScreen';
+export { dropOnboardingDraft, OnboardingScreen } from './OnboardingScreen';
 export { queueAdditions, startPhotoQueue } from './photos/queue';
 export { useUnsentPhotoCount } from './photos/useMyPhotos';
 export { ProfileScreen } from './ProfileScreen';

@@ -57,7 +57,7 @@ export const common = {
     openSettings: 'Open Settings',
     notNow: 'Not now',
   },
-  photoUnreadable: "We couldn't open that photo. Please choose it again.",
+  photoUnreadable: "We couldn't open that as a photo. Try again, or choose another.",
   zoom: { in: 'Zoom in', out: 'Zoom out' },
   support: {
     contact: 'Contact support',

@@ -258,8 +258,8 @@ export const matches = {
     },
   },
   inHand: {
-    foundHome: { title: 'You have found your next home', message: 'If that falls through, this list fills again.' },
-    foundBuyer: { title: 'You have found your buyer', message: 'If that falls through, this list fills again.' },
+    foundHome: { title: 'You have found your next home', message: 'This list is for members who are still looking.' },
+    foundBuyer: { title: 'You have found your buyer', message: 'This list is for homes that are still for sale.' },
     moved: { title: 'You have moved', message: 'To see matches again, start a new move.' },
     open: 'Go to My move',
   },

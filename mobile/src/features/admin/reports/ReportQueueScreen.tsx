@@ -14,8 +14,9 @@ export function ReportQueueScreen(): ReactNode {
   const now = useServerNow();
   const [status, setStatus] = useState<ReportStatus>('open');
   const list = usePages(staffRoutes.reports, { query: { status } });
+  const waiting = useWaitingText('reports');
   return (
-    <Screen title={t('admin.reports.title')} subtitle={useWaitingText('reports')} scrolls={false}>
+    <Screen title={t('admin.reports.title')} subtitle={waiting.count > 0 ? waiting.text : undefined} scrolls={false}>
       <RadioRail
         options={REPORT_STATUSES}
         labelOf={(option) => t(`admin.reports.status.${option}`)}

@@ -14,8 +14,13 @@ export function VerificationQueueScreen(): ReactNode {
   const now = useServerNow();
   const [status, setStatus] = useState<ReviewStatus>('pending');
   const list = usePages(verificationStaffRoutes.verifications, { query: { status } });
+  const waiting = useWaitingText('verifications');
   return (
-    <Screen title={t('admin.verifications.title')} subtitle={useWaitingText('verifications')} scrolls={false}>
+    <Screen
+      title={t('admin.verifications.title')}
+      subtitle={waiting.count > 0 ? waiting.text : undefined}
+      scrolls={false}
+    >
       <RadioRail
         options={REVIEW_STATUSES}
         labelOf={(option) => t(`verification.status.${option}`)}
