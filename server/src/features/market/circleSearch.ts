@@ -53,6 +53,7 @@ interface Neighbour {
   bound: number;
   /** What a seller of mine refuses in a home, or what the home of a buyer of mine is like. */
   traits: number;
+  idStart: number;
 }
 
 /** My sellers or my buyers, in the order in which their circles could rank. */
@@ -76,17 +77,17 @@ class SeatingSearch {
   ) {}
 
   *run(): Steps {
-    const sellers = this.#side(this.query.outlook.fits, true);
-    yield;
-    const buyers = this.#side(this.query.outlook.buyers, false);
+    yield* this.query.outlook.findFitsAndBuyers();
+    const sellers = yield* this.#side(this.query.outlook.fits, true);
+    const buyers = yield* this.#side(this.query.outlook.buyers, false);
     for (;;) {
-      yield;
       const [sellersLeft, buyersLeft] = [this.#end(sellers) - sellers.next, this.#end(buyers) - buyers.next];
       if (sellersLeft <= 0 || buyersLeft <= 0) return;
       const [side, farSide] = sellersLeft <= buyersLeft ? [sellers, buyers] : [buyers, sellers];
       const { member, terms } = side.neighbours[side.next++] as Neighbour;
       if (this.seating.seats.length === 2) this.#close([member], terms, farSide);
       else yield* this.#passThroughMiddles(member, terms, farSide);
+      yield;
     }
   }
 
@@ -98,18 +99,24 @@ class SeatingSearch {
     return member.joinsCircles && slot !== outlook.me.slot && !excluded.has(slot);
   }
 
-  #side(members: readonly Entry[], isSellers: boolean): Side {
+  *#side(members: readonly Entry[], isSellers: boolean): Steps<Side> {
     const { me, market } = this.query.outlook;
+    const { directory } = market;
     const mine = termsOf(me);
     const neighbours: Neighbour[] = [];
     for (const member of members) {
       if (!this.#maySit(member, isSellers ? 0 : -1)) continue;
       const terms = withLink(mine, me, member);
       const traits = isSellers ? traitsRefusedBy(member) : traitsOf(member);
-      neighbours.push({ member, terms, bound: rankOf(this.seating.tier, terms), traits });
+      const idStart = directory.firstWordAt(member.slot);
+      neighbours.push({ member, terms, bound: rankOf(this.seating.tier, terms), traits, idStart });
     }
+    yield;
     if (!this.query.takesAny)
-      neighbours.sort((a, b) => b.bound - a.bound || market.directory.compareSlots(a.member.slot, b.member.slot));
+      neighbours.sort(
+        (a, b) => b.bound - a.bound || a.idStart - b.idStart || directory.compareSlots(a.member.slot, b.member.slot),
+      );
+    yield;
     return { isSellers, neighbours, next: 0 };
   }
 

@@ -74,10 +74,14 @@ export class Directory {
     return 0;
   }
 
+  /** The start of the slot's id. It nearly always settles `compareSlots`, so a long sort reads it once. */
+  firstWordAt(slot: number): number {
+    return this.#ids[slot * WORDS] as number;
+  }
+
   /** Negative when the first slot's id sorts before the second's. */
   compareSlots(one: number, other: number): number {
-    const firstWords = (this.#ids[one * WORDS] as number) - (this.#ids[other * WORDS] as number);
-    return firstWords || this.compare(one, this.wordsAt(other));
+    return this.firstWordAt(one) - this.firstWordAt(other) || this.compare(one, this.wordsAt(other));
   }
 
   /** The bucket that holds this id, or the empty one where it belongs. */

@@ -10,6 +10,7 @@ export { loadMarket } from './loadMarket';
 export type { Market } from './market';
 export { findNewFits, indexedPlanRow, type NewFits, type PlanChange } from './newFits';
 export { Outlook, type Comparison } from './outlook';
+export type { Place } from './places';
 export { amongMembers, learnPlacesOf, planColumns, readPlanRows, toPlan } from './plans';
 export { Scan, type Visit } from './scan';
 export { isLapsed, standingOf, todayAt } from './takingPart';

@@ -12,8 +12,8 @@ import type { Places } from './places';
 import { learnPlacesOf, planColumns, toPlan } from './plans';
 import { accountTakesPart } from './takingPart';
 
-// Small enough that a reload never holds up other requests for long.
-const BATCH_ROWS = 1000;
+// Small enough that other requests hardly wait, and that a batch is garbage before a collection has to copy it.
+const BATCH_ROWS = 200;
 
 const DECLARE_CURSOR = sql`
   declare market no scroll cursor for

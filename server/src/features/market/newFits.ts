@@ -10,7 +10,7 @@ import type { Market } from './market';
 import { Outlook } from './outlook';
 import { learnPlacesOf, toPlan, toPlanRow, type PlanRow } from './plans';
 import { isLapsed, todayAt } from './takingPart';
-import { Turns } from './turns';
+import { inTurns, Turns } from './turns';
 
 export interface PlanChange {
   memberId: string;
@@ -124,12 +124,14 @@ export async function* findNewFits(ctx: AppContext, changes: PlanChange[]): Asyn
     if (!me || isLapsed(me, today)) return;
     const now = new Outlook(market, me, today);
     const then = before ? new Outlook(market, market.entryFor(toPlan(market.places, before)), today) : undefined;
+    await inTurns(now.findFitsAndBuyers(), turns);
     const newBuyers = now.buyers.filter((them) => !unwanted.has(them.slot) && !then?.isBuyer(them));
     const newSellers = now.fits.filter((them) => !unwanted.has(them.slot) && !then?.fitsMe(them));
     news.add('fitOwnerId', newBuyers, me);
     news.add('buyerId', newSellers, me);
-    if (newBuyers.length + newSellers.length > 0)
-      news.add('circleMemberId', await newlyInCircles(ctx, now, then?.me, unwanted), me);
+    if (newBuyers.length + newSellers.length === 0) return;
+    if (turns.isOver) await turns.pass();
+    news.add('circleMemberId', await newlyInCircles(ctx, now, then?.me, unwanted), me);
   }
 
   for (let start = 0; start < changes.length; start += BATCH_SIZE) {

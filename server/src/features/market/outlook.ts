@@ -3,6 +3,7 @@ import type { Entry } from './entry';
 import type { Market } from './market';
 import { fits, homePointsFor, sharedPoints } from './rules';
 import type { Today } from './takingPart';
+import type { Steps } from './turns';
 
 /** Me and one other member, judged in both directions. */
 export interface Comparison {
@@ -41,6 +42,14 @@ export class Outlook {
   /** The members whom my home fits. */
   get buyers(): readonly Entry[] {
     return (this.#buyers ??= this.market.buyers.fittedBy(this.me, this.today));
+  }
+
+  /** Either can take a whole turn in a large market, so work that needs both finds them here first. */
+  *findFitsAndBuyers(): Steps {
+    void this.fits;
+    yield;
+    void this.buyers;
+    yield;
   }
 
   /** Tables by ordinal. They are made again if the market has learnt of another place meanwhile. */

@@ -19,8 +19,7 @@ export class Turns {
 /** Long work that yields wherever it could pause. */
 export type Steps<Result = void> = Generator<undefined, Result>;
 
-export async function inTurns<Result>(steps: Steps<Result>): Promise<Result> {
-  const turns = new Turns();
+export async function inTurns<Result>(steps: Steps<Result>, turns = new Turns()): Promise<Result> {
   for (;;) {
     const step = steps.next();
     if (step.done) return step.value;

@@ -109,9 +109,7 @@ export interface FitCounts {
 
 export function* countFits({ outlook, unwanted }: Viewer): Steps<FitCounts> {
   const isWanted = ({ slot }: Entry): boolean => !unwanted.has(slot);
-  const fits = outlook.fits.filter(isWanted);
-  yield;
-  const buyers = outlook.buyers.filter(isWanted);
-  yield;
+  yield* outlook.findFitsAndBuyers();
+  const [fits, buyers] = [outlook.fits.filter(isWanted), outlook.buyers.filter(isWanted)];
   return { fits: fits.length, buyers: buyers.length, swaps: fits.filter((them) => outlook.isBuyer(them)).length };
 }

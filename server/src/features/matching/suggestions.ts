@@ -23,6 +23,7 @@ function* climb(viewer: Viewer, now: FitCounts, ladder: Ladder): Steps<Gain[]> {
   for (const step of ladder) {
     const gains: Gain[] = [];
     for (const change of step) {
+      yield;
       const { fits, buyers } = yield* countFits(afterChange(viewer, change));
       if (fits + buyers > now.fits + now.buyers)
         gains.push({ change, moreFits: fits - now.fits, moreBuyers: buyers - now.buyers });

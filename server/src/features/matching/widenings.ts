@@ -11,6 +11,7 @@ import {
   type Widening,
 } from '@movematch/domain';
 import { distanceKm, findSuburb } from '@movematch/domain/suburbs';
+import type { Place } from '../market';
 import type { Viewer } from './viewer';
 
 /** Changes of one kind in steps, the mildest first. Each step lists alternatives, all valid to save. */
@@ -19,27 +20,28 @@ export type Ladder = Widening[][];
 const FURTHEST_AREA_KM = 100;
 const AREAS_CONSIDERED = 12;
 
-/** The places outside my areas with a home that would fit me if they were inside. */
-function placesJustOutside({ outlook, plan, unwanted }: Viewer): Set<number> {
-  const { market, me, today, masks } = outlook;
-  const withinReach = plan.wantedAreas.flatMap((area) => market.places.within(area, FURTHEST_AREA_KM));
-  const outside = [...new Set(withinReach)].map(({ ordinal }) => ordinal).filter((place) => !masks.inMyAreas[place]);
-  const homes = market.sellers.fitting(me, today, outside).filter(({ slot }) => !unwanted.has(slot));
-  return new Set(homes.map(({ place }) => place));
+/** The suburbs within reach that are outside my areas, the closest first. */
+function placesJustOutside({ outlook: { market, masks }, plan: { wantedAreas } }: Viewer): Place[] {
+  const withinReach = new Set(wantedAreas.flatMap((area) => market.places.within(area, FURTHEST_AREA_KM)));
+  return [...withinReach]
+    .filter(({ ordinal }) => !masks.inMyAreas[ordinal])
+    .map((place) => ({ place, km: Math.min(...wantedAreas.map((mine) => distanceKm(mine, place))) }))
+    .sort((a, b) => a.km - b.km)
+    .map(({ place }) => place);
 }
 
-/** The closest suburbs that have such homes. */
+/** The closest suburbs with a home that would fit me if they were in my areas. */
 function areas(viewer: Viewer): Ladder {
-  const { wantedAreas } = viewer.plan;
   // A suburb picked for its homes would tell an unverified member where one of them is.
-  if (viewer.standing !== 'matching' || wantedAreas.length >= MAX_WANTED_AREAS) return [];
-  const closest = [...placesJustOutside(viewer)]
-    .map((ordinal) => viewer.outlook.market.places.at(ordinal))
-    .map((area) => ({ area, km: Math.min(...wantedAreas.map((mine) => distanceKm(mine, area))) }))
-    .sort((a, b) => a.km - b.km)
-    .slice(0, AREAS_CONSIDERED)
-    .filter(({ area }) => findSuburb(area));
-  return [closest.map(({ area }) => ({ kind: 'addArea', area }))];
+  if (viewer.standing !== 'matching' || viewer.plan.wantedAreas.length >= MAX_WANTED_AREAS) return [];
+  const { market, me, today } = viewer.outlook;
+  const closest: Widening[] = [];
+  for (const area of placesJustOutside(viewer)) {
+    const hasFit = market.sellers.fitting(me, today, [area.ordinal]).some(({ slot }) => !viewer.unwanted.has(slot));
+    if (hasFit && findSuburb(area)) closest.push({ kind: 'addArea', area });
+    if (closest.length === AREAS_CONSIDERED) break;
+  }
+  return [closest];
 }
 
 /** Land and a home are different searches, so neither is offered to someone who wants the other. */
