@@ -29,9 +29,16 @@ const hashOf = (words: Uint32Array, start: number): number => (words[start] as n
  */
 export class Directory {
   #size = 0;
-  #ids = new Uint32Array(FIRST_CAPACITY * WORDS);
+  #ids: Uint32Array;
   /** Slot + 1, or 0 for an empty bucket. Never more than half full. */
-  #buckets = new Int32Array(FIRST_CAPACITY * 2);
+  #buckets: Int32Array;
+
+  /** Growing a large table holds up every request, so a load says how many members to expect. */
+  constructor(expected = 0) {
+    const capacity = 2 ** Math.ceil(Math.log2(Math.max(expected, FIRST_CAPACITY)));
+    this.#ids = new Uint32Array(capacity * WORDS);
+    this.#buckets = new Int32Array(capacity * 2);
+  }
 
   /** One more than the highest slot. */
   get size(): number {

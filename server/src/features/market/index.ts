@@ -14,7 +14,7 @@ export type { Place } from './places';
 export { amongMembers, learnPlacesOf, planColumns, readPlanRows, toPlan } from './plans';
 export { Scan, type Visit } from './scan';
 export { isLapsed, standingOf, todayAt } from './takingPart';
-export { inTurns, type Steps } from './turns';
+export { inTurns, Turns, type Steps } from './turns';
 
 /** Subscribes before loading, so that no change falls between the two. */
 async function followMarket(ctx: AppContext): Promise<() => Promise<void>> {

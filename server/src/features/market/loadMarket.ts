@@ -41,5 +41,7 @@ async function* streamPlans(work: Work, places: Places): AsyncGenerator<MemberPl
 
 /** One scan of the profiles, in batches, so that the rows are never all in memory. */
 export function loadMarket(ctx: AppContext): Promise<Market> {
-  return transact(ctx, (work) => Market.load((places) => streamPlans(work, places)));
+  return transact(ctx, async (work) =>
+    Market.load(await work.db.$count(profiles), (places) => streamPlans(work, places)),
+  );
 }

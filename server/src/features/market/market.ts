@@ -8,16 +8,17 @@ import { inTurns } from './turns';
 /** The plans of all verified, active members, packed for searching. It only proposes: the database has the last word. */
 export class Market {
   readonly places = new Places();
-  readonly directory = new Directory();
   readonly entries = new Entries();
   /** Homes by kind, for the scored list. Sold homes are on no shelf. */
   readonly shelves = new Shelves(this.places);
   readonly sellers = new Sellers(this);
   readonly buyers = new Buyers(this);
 
+  constructor(readonly directory = new Directory()) {}
+
   /** `read` must yield each member once. */
-  static async load(read: (places: Places) => AsyncIterable<MemberPlan[]>): Promise<Market> {
-    const market = new Market();
+  static async load(expected: number, read: (places: Places) => AsyncIterable<MemberPlan[]>): Promise<Market> {
+    const market = new Market(new Directory(expected));
     for await (const plans of read(market.places)) for (const plan of plans) market.#add(plan, 'append');
     for (const steps of [market.shelves.sort(), market.sellers.trim(), market.buyers.trim()]) await inTurns(steps);
     return market;

@@ -10,7 +10,7 @@ import {
 } from '@movematch/domain';
 import type { AppContext } from '../../context';
 import type { Member } from '../accounts';
-import type { Position } from '../market';
+import { Turns, type Position } from '../market';
 import { readCandidates, toMatch, type Candidate } from './cards';
 import { countsFor } from './counts';
 import { readCursor, writeCursor } from './cursor';
@@ -91,8 +91,11 @@ export async function listMatches(
   const asOf = ctx.clock.now().toISOString();
   const viewer = await readViewer(ctx, member);
   const read = viewer && cardReader(ctx, viewer);
-  const cardsOf = async (filter: MatchFilter, page: PageRequest): Promise<Cards> =>
-    viewer && read ? readCards(viewer, read, filter, page) : { items: [] };
+  const turns = new Turns();
+  const cardsOf = async (filter: MatchFilter, page: PageRequest): Promise<Cards> => {
+    if (turns.isOver) await turns.pass();
+    return viewer && read ? readCards(viewer, read, filter, page) : { items: [] };
+  };
   const readOverview = async (): Promise<MatchOverview> => {
     const fits = cardsOf(SWAPS_THEN_FITS, { limit: OVERVIEW_FITS });
     const [{ items }, counts] = await Promise.all([fits, countsFor(ctx, viewer, query)]);
