@@ -13,7 +13,7 @@ test('a partner hears of a change without waiting in the queue, and the others i
   await partner.call(matchRoutes.connect, { params: { id: matchIdOf(partner.id, mover.id) } });
 
   // No turn comes while the queue's clock stands still.
-  const stillClock = vi.spyOn(performance, 'now').mockReturnValue(performance.now());
+  const stillClock = vi.spyOn(performance, 'eventLoopUtilization').mockReturnValue(performance.eventLoopUtilization());
   onTestFinished(() => stillClock.mockRestore());
   const emit = vi.spyOn(server.ctx.connections, 'emit');
   const [partnerSocket, onlookerSocket] = [await partner.openSocket(), await onlooker.openSocket()];

@@ -8,7 +8,7 @@ let queue: RefreshQueue;
 beforeEach(() => {
   [now, refreshed] = [0, []];
   vi.useFakeTimers({ toFake: ['setInterval', 'clearInterval'] });
-  vi.spyOn(performance, 'now').mockImplementation(() => now);
+  vi.spyOn(performance, 'eventLoopUtilization').mockImplementation(() => ({ idle: now, active: 0, utilization: 0 }));
   queue = new RefreshQueue((id) => !id.startsWith('gone') && refreshed.push(id) > 0);
 });
 afterEach(() => {
@@ -19,7 +19,7 @@ afterEach(() => {
 const members = (count: number) => Array.from({ length: count }, (_, at) => `member ${at}`);
 const addAll = (ids: string[]) => ids.forEach((id) => queue.add(id));
 
-/** Fires the timer once after each gap, and returns how many members each firing let out. */
+/** Fires the timer once after each spell of idleness, and returns how many members each firing let out. */
 function fireAfter(gaps: number[]) {
   return gaps.map((gap) => {
     const before = refreshed.length;
@@ -29,7 +29,7 @@ function fireAfter(gaps: number[]) {
   });
 }
 
-test('fifty leave in a second, one at a time and oldest first', () => {
+test('on an idle server fifty leave in a second, one at a time and oldest first', () => {
   addAll(members(200));
   const sizes = Array.from({ length: 100 }, () => {
     const before = refreshed.length;
@@ -39,6 +39,11 @@ test('fifty leave in a second, one at a time and oldest first', () => {
   });
   expect(sizes).toEqual(Array.from({ length: 50 }, () => [0, 1]).flat());
   expect(refreshed).toEqual(members(50));
+});
+
+test('a busy server lets out fewer, and one with no time to spare none', () => {
+  addAll(members(200));
+  expect(fireAfter([5, 5, 5, 5, 0, 0, 0, 0, 20])).toEqual([0, 0, 0, 1, 0, 0, 0, 0, 1]);
 });
 
 test('a late timer keeps the rate, and a stall ends in no burst', () => {

@@ -1,7 +1,12 @@
-/** One home can be a match for a large share of the market, so refetches are let out at 50 a second. */
+/**
+ * One home can be a match for a large share of the market, and a refetch costs more the larger that is. So one is let
+ * out for each 20 ms that the server has been idle: at most 50 a second, and never in place of other work.
+ */
 const GAP_MS = 20;
-/** A late timer makes up the turns that it missed, but so few that a stall never ends in a burst. */
+/** A late timer makes up the turns that it missed, but so few that they are no burst. */
 const MAX_AT_ONCE = 5;
+
+const idleMs = (): number => performance.eventLoopUtilization().idle;
 
 /** Members waiting for a refresh, oldest first. They leave evenly spaced, so other requests get in between. */
 export class RefreshQueue {
@@ -20,7 +25,7 @@ export class RefreshQueue {
   add(memberId: string): void {
     this.#waiting.add(memberId);
     if (this.#timer) return;
-    this.#lastTurnAt = performance.now();
+    this.#lastTurnAt = idleMs();
     this.#timer = setInterval(() => this.#letOut(), GAP_MS).unref();
   }
 
@@ -35,7 +40,7 @@ export class RefreshQueue {
   }
 
   #letOut(): void {
-    const elapsedTurns = Math.floor((performance.now() - this.#lastTurnAt) / GAP_MS);
+    const elapsedTurns = Math.floor((idleMs() - this.#lastTurnAt) / GAP_MS);
     this.#lastTurnAt += elapsedTurns * GAP_MS;
     let turns = Math.min(elapsedTurns, MAX_AT_ONCE);
     for (const memberId of this.#waiting) {
