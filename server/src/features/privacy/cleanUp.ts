@@ -1,5 +1,5 @@
 import { DAY_MS } from '@movematch/domain';
-import { and, getTableName, inArray, isNotNull, isNull } from 'drizzle-orm';
+import { and, getTableName, isNotNull, isNull, sql } from 'drizzle-orm';
 import type { AppContext } from '../../context';
 import { rewriteFiles, sizeOfTables } from '../../db/rewrite';
 import { OperatorError } from '../../errors';
@@ -28,7 +28,9 @@ export async function cleanUp(ctx: AppContext): Promise<string[]> {
   // A member purged between two steps is not among these, and so gets a rewrite of their own.
   const ids = (await findOwedCleanUps(ctx)).map(({ id }) => id);
   const left = await rewriteFiles(ctx, personalTables(ctx));
-  await ctx.db.update(deletions).set({ cleanedAt: ctx.clock.now() }).where(inArray(deletions.id, ids));
+  // One parameter, since a long gap between clean-ups can owe more than a statement takes.
+  const isOwed = sql`${deletions.id} = any(${sql.param(ids)}::uuid[])`;
+  await ctx.db.update(deletions).set({ cleanedAt: ctx.clock.now() }).where(isOwed);
   return left;
 }
 

@@ -221,6 +221,17 @@ describe.each(DATABASE_KINDS)('on %s', (database) => {
     expect(entries).toMatchObject([{ action: 'deletion.purge', staff: { id: admin.id }, member: null }]);
   });
 
+  test('the job gets through more requests than it reads at once', async () => {
+    await server.ctx.db.execute(`insert into deletions (member_id, requested_at, purge_at)
+      select gen_random_uuid(), '2001-01-01', '2001-01-08' from generate_series(1, 201)`);
+    await server.runJobs();
+    const rows = await server.ctx.db
+      .delete(tables.deletions)
+      .where(eq(tables.deletions.purgeAt, new Date('2001-01-08')))
+      .returning();
+    expect(rows.filter(({ purgedAt }) => purgedAt)).toHaveLength(201);
+  });
+
   test('a failing photo store delays only the files and the receipt', async () => {
     const [early, late] = [await server.addMember(), await server.addMember()];
     for (const member of [early, late])

@@ -1,5 +1,5 @@
 import { purgeDate } from '@movematch/domain';
-import { asc, eq, isNull } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import type { AppContext } from '../../context';
 import { transact } from '../../db/transaction';
 import { Refusal } from '../../errors';
@@ -7,9 +7,11 @@ import { lockMembers, transactAs } from '../accounts';
 import { recordStaffAction } from '../audit';
 import { cleanUpIfDue } from './cleanUp';
 import { completePurge, eraseFiles, eraseRecords } from './erase';
-import { isHeld, readEntry, selectEntries, type QueueEntry } from './queue';
+import { isHeld, readEntry, readQueue, type QueueEntry } from './queue';
 import { beginDeletion } from './request';
 import { deletions, type DeletionRow } from './tables';
+
+const READ_AT_ONCE = 200;
 
 /** Returns false while a report holds it. Reporting takes the member's lock too, so none slips in unseen. */
 function eraseUnlessHeld(ctx: AppContext, { id, memberId, requestedAt }: DeletionRow): Promise<boolean> {
@@ -46,9 +48,13 @@ async function advance(ctx: AppContext, { deletion, member, isAccountOpen }: Que
 
 /** Takes every waiting deletion as far as it can go now. One that fails holds up no other, and is tried again. */
 export async function purgeDue(ctx: AppContext): Promise<void> {
-  for (const entry of await selectEntries(ctx, isNull(deletions.purgedAt), [asc(deletions.purgeAt)])) {
-    await advance(ctx, entry).catch((err: unknown) => ctx.log.error({ err }, 'a deletion will be tried again'));
-  }
+  let cursor: string | undefined;
+  do {
+    const page = await readQueue(ctx, { status: 'waiting', limit: READ_AT_ONCE, cursor });
+    for (const entry of page.items)
+      await advance(ctx, entry).catch((err: unknown) => ctx.log.error({ err }, 'a deletion will be tried again'));
+    cursor = page.nextCursor ?? undefined;
+  } while (cursor);
   await cleanUpIfDue(ctx);
 }
 

@@ -39,12 +39,7 @@ export function isHeld(ctx: AppContext, { deletion, hasOpenReport }: QueueEntry)
   return hasOpenReport && ctx.clock.now() < purgeDate(deletion.requestedAt, true);
 }
 
-export function selectEntries(
-  ctx: AppContext,
-  where: SQL | undefined,
-  orderBy: SQL[] = [],
-  limit = Number.MAX_SAFE_INTEGER,
-): Promise<QueueEntry[]> {
+function selectEntries(ctx: AppContext, where: SQL | undefined, orderBy: SQL[] = [], limit = 1): Promise<QueueEntry[]> {
   // Counted, because the planner may answer `exists` by reading every open report.
   const openReports = ctx.db.$count(
     reports,
@@ -70,20 +65,24 @@ export async function readEntry(ctx: AppContext, id: string): Promise<QueueEntry
   return entry;
 }
 
-export async function listDeletions(
-  ctx: AppContext,
-  { status, limit, cursor }: ParsedInput<typeof privacyStaffRoutes.deletions>['query'],
-): Promise<Page<QueuedDeletion>> {
+type QueueQuery = ParsedInput<typeof privacyStaffRoutes.deletions>['query'];
+
+export async function readQueue(ctx: AppContext, { status, limit, cursor }: QueueQuery): Promise<Page<QueueEntry>> {
   const isWaiting = status === 'waiting';
   const page = isWaiting
     ? keyset('oldest', deletions.purgeAt, deletions.id, cursor)
     : keyset('newest', deletions.purgedAt, deletions.id, cursor);
   const inStatus = (isWaiting ? isNull : isNotNull)(deletions.purgedAt);
   const entries = await selectEntries(ctx, and(inStatus, page.where), page.orderBy, limit + 1);
-  const items = entries.map((entry) => ({
+  return pageOf(entries, limit, ({ deletion: { purgedAt, purgeAt, id } }) => [(purgedAt ?? purgeAt).toISOString(), id]);
+}
+
+export async function listDeletions(ctx: AppContext, query: QueueQuery): Promise<Page<QueuedDeletion>> {
+  const { items, nextCursor } = await readQueue(ctx, query);
+  const shown = (entry: QueueEntry): QueuedDeletion => ({
     ...toDeletion(entry.deletion),
     member: entry.member,
     heldByReport: isHeld(ctx, entry),
-  }));
-  return pageOf(items, limit, (item) => [item.purgedAt ?? item.purgeAt, item.id]);
+  });
+  return { items: items.map(shown), nextCursor };
 }
