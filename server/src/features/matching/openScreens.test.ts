@@ -1,3 +1,4 @@
+import { performance } from 'node:perf_hooks';
 import { matchIdOf, matchRoutes } from '@movematch/domain';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { addHomeowner, startTestServer } from '../../testing';

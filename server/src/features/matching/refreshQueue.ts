@@ -1,3 +1,5 @@
+import { performance } from 'node:perf_hooks';
+
 /**
  * One home can be a match for a large share of the market, and a refetch costs more the larger that is. So one is let
  * out for each 20 ms that the server has been idle: at most 50 a second, and never in place of other work.
