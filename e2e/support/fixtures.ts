@@ -30,6 +30,8 @@ export const test = base.extend<{
     await provide(async (options) => {
       const context = await browser.newContext({ ...PHONE, ...options });
       contexts.push(context);
+      // NetInfo listens only to this where it exists, and the headless shell's never reports going offline.
+      await context.addInitScript('delete Navigator.prototype.connection');
       context.on('weberror', (failure) => crashes.push(String(failure.error().stack)));
       return context.newPage();
     });

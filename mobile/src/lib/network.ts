@@ -1,11 +1,15 @@
+import NetInfo from '@react-native-community/netinfo';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 import { useObserved } from './observable';
-import { watchSignal } from './watchSignal';
 
 /** Makes the query client's idea of "online" and "in front" the device's. Everything else reads them from there. */
 export function followDeviceState(): void {
-  onlineManager.setEventListener(watchSignal);
+  // NetInfo would otherwise poll a Google address. Our own requests show whether the server answers.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
+  onlineManager.setEventListener((setOnline) =>
+    NetInfo.addEventListener((state) => setOnline(state.isConnected !== false)),
+  );
   focusManager.setEventListener((setFocused) => {
     const subscription = AppState.addEventListener('change', (state) => setFocused(state !== 'background'));
     return () => subscription.remove();
