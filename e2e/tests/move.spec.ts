@@ -122,6 +122,9 @@ test("two members go from a viewing to We've moved, with a third as back-up buye
 
   await button(buyer, /I've sold elsewhere$/).click();
   await confirm(buyer, 'Yes, mark as done');
+  await seller.goto('/matches');
+  await expect(shown(seller, 'Your sale and purchase are done')).toBeVisible();
+  await button(seller, 'Go to My move').click();
   for (const page of [seller, buyer]) {
     await button(page, "We've moved").click();
     await confirm(page, 'Yes, finish my move');

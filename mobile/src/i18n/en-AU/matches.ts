@@ -260,6 +260,7 @@ export const matches = {
   inHand: {
     foundHome: { title: 'You have found your next home', message: 'This list is for members who are still looking.' },
     foundBuyer: { title: 'You have found your buyer', message: 'This list is for homes that are still for sale.' },
+    done: { title: 'Your sale and purchase are done', message: 'Tell us when you have moved.' },
     moved: { title: 'You have moved', message: 'To see matches again, start a new move.' },
     open: 'Go to My move',
   },

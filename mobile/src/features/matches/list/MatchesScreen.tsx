@@ -32,7 +32,7 @@ export function MatchesScreen(): ReactNode {
   const [chosenView, setView] = useState<TabView>('all');
   const counts = useCounts();
   const standing = counts?.standing;
-  const { hasMoved } = useMyProgress(standing === 'matching' && counts?.fits === 0);
+  const { isDone, hasMoved } = useMyProgress(standing === 'matching' && counts?.fits === 0);
   const isVerified = useUser().verificationStatus === 'verified';
   const view = isVerified ? chosenView : 'all';
 
@@ -43,11 +43,11 @@ export function MatchesScreen(): ReactNode {
 
   if (isLinkToBuyers) return <Redirect href="/matches/buyers" />;
   const isOut = standing === 'paused' || standing === 'timeframeLapsed';
-  if (isOut || hasMoved)
+  if (isOut || isDone || hasMoved)
     return (
       <Screen isTab title={t('matches.title')} actions={<UpdatesButton />}>
         <NeedsAnswer except={standing === 'timeframeLapsed' ? 'datesLapsed' : undefined} />
-        {isOut ? <OutOfMatching standing={standing} /> : <MoveInHand stage="moved" />}
+        {isOut ? <OutOfMatching standing={standing} /> : <MoveInHand stage={hasMoved ? 'moved' : 'done'} />}
       </Screen>
     );
 

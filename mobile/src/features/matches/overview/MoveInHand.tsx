@@ -4,7 +4,7 @@ import { useTranslate } from '@/i18n';
 import { Button, CentredMessage } from '@/ui';
 
 /** Takes the place of a list that the member no longer needs. */
-export function MoveInHand({ stage }: { stage: 'foundHome' | 'foundBuyer' | 'moved' }): ReactNode {
+export function MoveInHand({ stage }: { stage: 'foundHome' | 'foundBuyer' | 'done' | 'moved' }): ReactNode {
   const t = useTranslate();
   return (
     <CentredMessage

@@ -1,9 +1,11 @@
-import { saleRoutes, type MoveHalf } from '@movematch/domain';
+import { isHalfDone, saleRoutes, type MoveHalf } from '@movematch/domain';
 import { useRead } from '@/api';
 
 interface MyProgress {
   hasFoundHome: boolean;
   hasFoundBuyer: boolean;
+  /** Both halves are done, whether or not the member has said that they have moved. */
+  isDone: boolean;
   hasMoved: boolean;
 }
 
@@ -17,6 +19,7 @@ export function useMyProgress(isNeeded = true): MyProgress {
   return {
     hasFoundHome: isTaken(current?.buying),
     hasFoundBuyer: isTaken(current?.selling),
+    isDone: current !== undefined && isHalfDone(current.selling) && isHalfDone(current.buying),
     hasMoved: Boolean(current?.movedAt),
   };
 }

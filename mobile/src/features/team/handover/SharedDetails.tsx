@@ -90,14 +90,14 @@ export function MyDetails({ conversationId: id, name, mine }: MyDetailsProps): R
       <Card>
         {lines.length === 0 && <Text colour="second">{t('details.mine.nothing')}</Text>}
         {lines.map((line) => (
-          <View key={line.label} className="flex-row flex-wrap items-center gap-x-2">
+          <View key={line.label} className="flex-row flex-wrap items-center gap-x-4">
             <DetailLine {...line} />
             <Button
               kind="plain"
-              size="header"
               label={t('details.mine.takeBack')}
               aria-label={t('details.mine.takeBackDetail', { detail: line.label })}
               onPress={() => takeBack(line.detail)}
+              className="-mx-4"
             />
           </View>
         ))}
