@@ -1,8 +1,8 @@
-import { formatAud, hasLapsed, placeLabel, type OwnedProperty, type Profile } from '@movematch/domain';
+import { formatAud, hasLapsed, placeLabel, saleRoutes, type OwnedProperty, type Profile } from '@movematch/domain';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useServerNow } from '@/api';
+import { useRead, useServerNow } from '@/api';
 import { useUser } from '@/auth';
 import { ConfirmEmailPrompt, RemovedPhotoNotices } from '@/features/account';
 import { useTranslate } from '@/i18n';
@@ -30,26 +30,42 @@ const edit = (part: Step | 'photos' | 'features'): void => router.push(`/edit-pr
 
 export function ProfileScreen(): ReactNode {
   const t = useTranslate();
+  const query = useProfile();
+  const hasMoved = Boolean(useRead(saleRoutes.move).data?.movedAt);
   return (
     <Screen isTab title={t('profile.title')}>
       <IdentityCard />
       <ConfirmEmailPrompt />
       <RemovedPhotoNotices />
       <PhotoQueueNotice />
-      <Loaded query={useProfile()}>
-        {(profile) => (
-          <>
-            <LapsedDates profile={profile} />
-            <MyHome home={profile.ownedProperty} />
-            <MyPlans profile={profile} />
-          </>
-        )}
-      </Loaded>
+      {hasMoved ? (
+        <Moved />
+      ) : (
+        <Loaded query={query}>
+          {(profile) => (
+            <>
+              <LapsedDates profile={profile} />
+              <MyHome home={profile.ownedProperty} />
+              <MyPlans profile={profile} />
+            </>
+          )}
+        </Loaded>
+      )}
       <RowGroup>
-        <PauseSwitch />
+        {!hasMoved && <PauseSwitch />}
         <Row icon="settings-outline" label={t('profile.settings')} onPress={() => router.push('/settings')} />
       </RowGroup>
     </Screen>
+  );
+}
+
+/** The old home can no longer be edited. */
+function Moved(): ReactNode {
+  const t = useTranslate();
+  return (
+    <Callout title={t('profile.summary.moved.title')} message={t('profile.summary.moved.message')}>
+      <Button label={t('profile.summary.moved.action')} onPress={() => router.push('/move')} />
+    </Callout>
   );
 }
 

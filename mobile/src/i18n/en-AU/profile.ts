@@ -167,6 +167,11 @@ export const profile = {
       message: "You won't get matches, or appear in anyone else's, until you choose new dates.",
       action: 'Choose new dates',
     },
+    moved: {
+      title: 'You have moved',
+      message: 'To describe your new home, start a new move.',
+      action: 'Go to My move',
+    },
     home: 'My home',
     estimate: 'Your estimate: {{amount}}',
     editHome: 'Edit my home',
