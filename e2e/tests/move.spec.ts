@@ -10,7 +10,7 @@ import {
 } from '@movematch/server/testing';
 import type { Locator, Page } from '@playwright/test';
 import { auditScreen } from '../support/audit';
-import { button, checkbox, expect, field, goOffline, goOnline, shown, test } from '../support/fixtures';
+import { button, checkbox, expect, field, goOffline, goOnline, shown, tab, test } from '../support/fixtures';
 import { loseNextReply } from '../support/lostReply';
 import { savedOnDevice } from '../support/storage';
 import { arrangeViewingInApp } from '../support/viewings';
@@ -134,6 +134,12 @@ test("two members go from a viewing to We've moved, with a third as back-up buye
   await button(buyer, 'Request data deletion').click();
   await expect(buyer).toHaveURL(/delete-account/);
 
+  await seller.goto('/matches');
+  await expect(shown(seller, 'To see matches again, start a new move.')).toBeVisible();
+  await tab(seller, 'Profile').click();
+  await expect(shown(seller, 'To describe your new home, start a new move.')).toBeVisible();
+  await expect(button(seller, 'Edit my home')).toBeHidden();
+  await button(seller, 'Go to My move').click();
   await button(seller, 'Start a new move').click();
   await confirm(seller, 'Yes, start again');
   await expect(shown(seller, 'Step 1 of 4')).toBeVisible();
