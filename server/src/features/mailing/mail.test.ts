@@ -307,8 +307,8 @@ describe.each(DATABASE_KINDS)('on the %s database', (kind) => {
     ]);
     await read(seller, id);
     await market.pass(89 * DAY);
-    expect(await updates()).toMatchObject([{ isSeen: true }]);
+    expect(await updates()).toMatchObject([{ kind: 'offerExpired' }, { kind: 'offerMade', isSeen: true }]);
     await market.pass(2 * DAY);
-    expect(await updates()).toEqual([]);
+    expect(await updates()).toMatchObject([{ kind: 'offerExpired' }]);
   });
 });
