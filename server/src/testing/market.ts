@@ -8,7 +8,7 @@ import { TestMember, type AccountChange, type MemberHost } from './members';
 
 export { inventMembers, take, type InventedMember } from '../demo/invent';
 export { Random } from '../demo/random';
-export { loadMarket } from '../features/market';
+export { liveMarketOf, loadMarket } from '../features/market';
 
 const BATCH_SIZE = 5000;
 const WRITERS = 3;
