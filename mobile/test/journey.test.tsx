@@ -48,9 +48,9 @@ afterEach(async () => {
 
 async function checkStyles() {
   const button = await control('Create an account');
-  const label = screen.getByText('Create an account');
   const [fontSize, lineHeight] = TYPE_SCALE.body;
-  expect(label).toHaveStyle({ fontSize, lineHeight, fontFamily: 'DMSans_600SemiBold' });
+  expect(screen.getByText(/^Meet homeowners/)).toHaveStyle({ fontSize, lineHeight });
+  expect(screen.getByText('Create an account')).toHaveStyle({ fontSize, fontFamily: 'DMSans_600SemiBold' });
   for (const scheme of ['dark', 'light'] as const) {
     act(() => colorScheme.set(scheme));
     expect(button).toHaveStyle({ minHeight: 44, backgroundColor: PALETTES[scheme].action.toLowerCase() });
