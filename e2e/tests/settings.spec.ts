@@ -1,7 +1,7 @@
 import { accountRoutes } from '@movematch/domain';
 import { connectPair } from '@movematch/server/testing';
 import { auditScreen } from '../support/audit';
-import { button, expect, field, goOffline, shown, test } from '../support/fixtures';
+import { button, expect, field, goOffline, refuseSocketsWhileOffline, shown, test } from '../support/fixtures';
 import { savedOnDevice } from '../support/storage';
 
 test('notification choices and a new password are kept on the server', async ({ server, openApp }) => {
@@ -65,6 +65,7 @@ test('support details that could not be loaded can be asked for again', async ({
 test('signing out warns of unsent messages, then leaves nothing on the device', async ({ server, openApp }) => {
   const { a: member, conversationId } = await connectPair(server);
   const page = await openApp(member, `/chat/${conversationId}`);
+  await refuseSocketsWhileOffline(page);
   await field(page, 'Message').fill('Written in the tunnel');
   await goOffline(page);
   // Until the app has heard, its socket is still open and would take the message.
