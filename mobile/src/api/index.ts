@@ -1,7 +1,7 @@
 export { dropUnshownReads, eraseReads, onErase, wasErased } from './forgetting';
 export { pagesQuery, routeQuery, storeRead, useAction, usePages, useRead, type PagedRead } from './hooks';
 export { keys } from './keys';
-export { orFindResult, trueOutcomeOf } from './lostReplies';
+export { orFindResult, resendingIfLost, trueOutcomeOf } from './lostReplies';
 export { NoReply, Problem, sessionEnded, toProblem } from './problem';
 export { isReading, queryClient, refreshEverything, refreshTopics } from './queryClient';
 export { announceReconnection, followReconnections, onReconnect } from './reconnection';

@@ -34,3 +34,8 @@ export function orFindResult<Result>(
     return found;
   });
 }
+
+/** For a change that is safe to repeat: after a lost reply it is sent once more. */
+export function resendingIfLost<Result>(send: () => Promise<Result>): Promise<Result> {
+  return orFindResult(send(), send);
+}

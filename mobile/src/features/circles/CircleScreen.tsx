@@ -1,7 +1,7 @@
 import { circleRoutes, formatDate, type Circle, type CircleProgress } from '@movematch/domain';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { orFindResult, refreshTopics, request, storeRead, useRead } from '@/api';
+import { refreshTopics, request, resendingIfLost, storeRead, useRead } from '@/api';
 import { useTranslate } from '@/i18n';
 import { formatDay, haptics } from '@/lib';
 import {
@@ -27,7 +27,7 @@ function useAnswer(answer: 'joinCircle' | 'leaveCircle', id: string): Task<void>
   const input = { params: { id } };
   const send = (): Promise<Circle> => request(route, input);
   return useToastedTask(() =>
-    orFindResult(send(), send)
+    resendingIfLost(send)
       .then((circle) => storeRead(circleRoutes.circle, input, circle))
       .finally(() => void refreshTopics(route.topic)),
   );

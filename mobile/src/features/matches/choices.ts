@@ -1,5 +1,5 @@
 import { matchRoutes, type ConnectRequest, type Match } from '@movematch/domain';
-import { orFindResult, refreshTopics, request } from '@/api';
+import { refreshTopics, request, resendingIfLost } from '@/api';
 import { observable, useObserved } from '@/lib';
 import { addToView, replaceMatch } from './savedMatches';
 
@@ -39,7 +39,7 @@ export async function expecting<Result extends object>(
   };
 
   // In turn, so that a quick Undo cannot overtake its Hide.
-  const sent = lastRequest.then(afterDrawing).then(() => orFindResult(send(), send));
+  const sent = lastRequest.then(afterDrawing).then(() => resendingIfLost(send));
   lastRequest = sent.catch(stopExpecting);
   try {
     return await sent;

@@ -1,7 +1,7 @@
 import { callOffSchema, saleRoutes, type Sale } from '@movematch/domain';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { orFindResult, refreshTopics, request } from '@/api';
+import { refreshTopics, request, resendingIfLost } from '@/api';
 import { useMove } from '@/features/offers';
 import { DraftNotice, SubmitButton, TextField, useSchemaForm, useSubmission } from '@/forms';
 import { useTranslate } from '@/i18n';
@@ -46,7 +46,7 @@ function CallOffForm({ sale, onSend }: { sale: Sale; onSend: () => void }): Reac
   const submission = useSubmission(form, async (body) => {
     onSend();
     const send = (): Promise<Sale> => request(saleRoutes.callOff, { params: { id: sale.id }, body });
-    const ended = await orFindResult(send(), send).finally(() => void refreshTopics('sales', 'offers'));
+    const ended = await resendingIfLost(send).finally(() => void refreshTopics('sales', 'offers'));
     storeSale(ended);
     draftStore.remove(draftKey);
     toast(t(ended.calledOffBy === sale.role ? 'move.callOff.done' : 'move.callOff.already'));

@@ -1,5 +1,5 @@
 import { MOVE_HALVES, saleRoutes, type Move, type MoveHalfName, type Sale, type SaleStep } from '@movematch/domain';
-import { keys, orFindResult, queryClient, refreshTopics, request, storeRead } from '@/api';
+import { keys, queryClient, refreshTopics, request, resendingIfLost, storeRead } from '@/api';
 import { currentUser, updateUser } from '@/auth';
 import { dropOnboardingDraft } from '@/features/profile';
 import { i18n } from '@/i18n';
@@ -99,7 +99,7 @@ export const tasks = {
 export function useMoveTask(): { run: (task: MoveTask) => Promise<void>; isBusy: boolean } {
   const { run, isBusy } = useToastedTask((task: MoveTask) => {
     const send = (): Promise<true> => task.send().then(() => true);
-    return orFindResult(send(), send).finally(() => void refreshTopics('sales'));
+    return resendingIfLost(send).finally(() => void refreshTopics('sales'));
   });
   const askThenRun = async (task: MoveTask): Promise<void> => {
     if (!isBusy && (!task.question || (await ask(task.question)))) run(task);

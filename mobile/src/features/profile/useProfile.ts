@@ -1,6 +1,6 @@
 import { profileRoutes, type Profile, type ProfileInput } from '@movematch/domain';
 import { useMutation, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
-import { orFindResult, refreshTopics, request, storeRead, useRead, type Problem } from '@/api';
+import { refreshTopics, request, resendingIfLost, storeRead, useRead, type Problem } from '@/api';
 import { updateUser, useUser } from '@/auth';
 import { useToastedAction } from '@/ui';
 
@@ -10,7 +10,7 @@ export function useProfile(): UseQueryResult<Profile, Problem> {
 
 export async function saveWholeProfile(body: ProfileInput): Promise<Profile> {
   const save = (): Promise<Profile> => request(profileRoutes.save, { body });
-  const profile = await orFindResult(save(), save);
+  const profile = await resendingIfLost(save);
   storeRead(profileRoutes.read, {}, profile);
   void refreshTopics('matches', 'team');
   return profile;

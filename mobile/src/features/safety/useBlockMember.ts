@@ -1,6 +1,6 @@
 import { safetyRoutes } from '@movematch/domain';
 import { router, type Href } from 'expo-router';
-import { eraseReads, orFindResult, useAction } from '@/api';
+import { eraseReads, resendingIfLost, useAction } from '@/api';
 import { useTranslate } from '@/i18n';
 import { useWhenInFront } from '@/lib';
 import { ask, toast, toastProblem } from '@/ui';
@@ -37,7 +37,7 @@ export function useBlockMember({
     const send = (): Promise<void> => {
       // The question has closed, and nothing else on the screen shows that this is under way.
       toast(t('safety.block.sending', { name }));
-      return orFindResult(sendOnce(), sendOnce).then(finish, (failure: unknown) => toastProblem(failure, send));
+      return resendingIfLost(sendOnce).then(finish, (failure: unknown) => toastProblem(failure, send));
     };
 
     const isSure = await ask({

@@ -1,5 +1,5 @@
 import { useNavigation } from 'expo-router/react-navigation';
-import { orFindResult, refreshTopics, toProblem } from '@/api';
+import { refreshTopics, resendingIfLost, toProblem } from '@/api';
 import { useTranslate } from '@/i18n';
 import { untilDoneOrOffline } from '@/lib';
 import { ask, toastFailure } from '@/ui';
@@ -10,7 +10,7 @@ import { ask, toastFailure } from '@/ui';
  */
 export async function changeTeam<Result>(send: () => Promise<Result>): Promise<Result> {
   const refresh = (): Promise<void> => refreshTopics('team', 'admin');
-  const result = await orFindResult(send(), send).catch((failure: unknown) => {
+  const result = await resendingIfLost(send).catch((failure: unknown) => {
     void refresh();
     throw failure;
   });

@@ -13,7 +13,7 @@ import type { ReactNode } from 'react';
 import { useController, useWatch, type Control } from 'react-hook-form';
 import { View } from 'react-native';
 import type { z } from 'zod';
-import { orFindResult, request, storeRead } from '@/api';
+import { request, resendingIfLost, storeRead } from '@/api';
 import { AmountField, DraftNotice, SubmitButton, useSchemaForm, useSubmission } from '@/forms';
 import { useTranslate } from '@/i18n';
 import { goBack, useWhenInFront } from '@/lib';
@@ -39,7 +39,7 @@ export function WorksheetForm({ start, states, draftKey }: WorksheetFormProps): 
     // Figures that were saved on another device since this form opened stay, unless they were changed here too.
     const body = { ...form.mergedInto(figures), homeId: home?.id };
     const send = (): Promise<Worksheet> => request(worksheetRoutes.save, { body });
-    storeRead(worksheetRoutes.read, {}, await orFindResult(send(), send));
+    storeRead(worksheetRoutes.read, {}, await resendingIfLost(send));
     draftStore.remove(draftKey);
     toast(t('worksheet.saved'));
     whenInFront(goBack);
